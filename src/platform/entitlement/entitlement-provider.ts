@@ -1,0 +1,24 @@
+export type ProductKind = 'lifetime' | 'annual' | 'monthly';
+
+export type Entitlement =
+  | { tier: 'free' }
+  /** `expiresAtMs` is null when the store states no expiry. */
+  | { tier: 'pro'; source: ProductKind; expiresAtMs: number | null };
+
+export interface Offering {
+  kind: ProductKind;
+  /** The store's localised price, such as "24,99 €". */
+  displayPrice: string;
+}
+
+export type PurchaseResult =
+  | { status: 'purchased'; entitlement: Entitlement }
+  | { status: 'cancelled' | 'pending' | 'refused' };
+
+/** The app store. Every method rejects when the store cannot be reached. */
+export interface EntitlementProvider {
+  getOfferings(): Promise<Offering[]>;
+  purchase(kind: ProductKind): Promise<PurchaseResult>;
+  restore(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+}

@@ -1,0 +1,23 @@
+import type { HttpTransport } from '@media-control/services/http/http-transport';
+
+import type { EntitlementProvider } from './entitlement/entitlement-provider';
+import type { ForegroundMonitor } from './foreground-monitor/foreground-monitor';
+import type { NetworkMonitor } from './network-monitor/network-monitor';
+import type { PinnedTls } from './pinned-tls/pinned-tls';
+import type { SecretStore } from './secret-store/secret-store';
+import type { ExecuteSql } from './sqlite/execute-sql';
+
+/** The device facilities that the app uses. */
+export interface Platform {
+  executeSql: ExecuteSql;
+  secretStore: SecretStore;
+  httpTransport: HttpTransport;
+  pinnedTls: PinnedTls;
+  networkMonitor: NetworkMonitor;
+  foregroundMonitor: ForegroundMonitor;
+  entitlementProvider: EntitlementProvider;
+  generateUuid: () => string;
+  /** The name under which servers list this device's sessions. */
+  deviceName: string;
+  appVersion: string;
+}
