@@ -1,0 +1,20 @@
+import type { FormatNumberOptions, IntlShape } from 'react-intl';
+
+export type FormatNumber = (value: number, options?: FormatNumberOptions) => string;
+
+export interface NumberFormatters {
+  formatNumber: FormatNumber;
+  /** "64%" for a `fraction` of 0.64. */
+  formatPercent: (fraction: number) => string;
+}
+
+// Rounding would otherwise show an unfinished download as 100%.
+const MAX_INCOMPLETE_FRACTION = 0.99;
+
+export function createNumberFormatters(intl: IntlShape): NumberFormatters {
+  return {
+    formatNumber: (value, options) => intl.formatNumber(value, options),
+    formatPercent: (fraction) =>
+      intl.formatNumber(fraction < 1 ? Math.min(fraction, MAX_INCOMPLETE_FRACTION) : fraction, { style: 'percent' }),
+  };
+}

@@ -1,0 +1,24 @@
+import './plural-rules-polyfill';
+
+import { useCalendars, useLocales } from 'expo-localization';
+import type { ReactNode } from 'react';
+
+import { createI18n } from './create-i18n';
+import { type LocalePreference, resolveLocale } from './locales';
+import { I18nContext } from './use-i18n';
+
+interface I18nProviderProps {
+  locale: LocalePreference;
+  children: ReactNode;
+}
+
+export function I18nProvider({ locale, children }: I18nProviderProps): ReactNode {
+  const deviceLocales = useLocales();
+  const [calendar] = useCalendars();
+  const i18n = createI18n({
+    ...resolveLocale(locale, deviceLocales),
+    uses24HourClock: calendar.uses24hourClock ?? undefined,
+  });
+
+  return <I18nContext value={i18n}>{children}</I18nContext>;
+}

@@ -1,0 +1,32 @@
+import { defineMessages } from '../define-messages';
+
+export const commonMessages = defineMessages({
+  'common.add': { en: 'Add', fr: 'Ajouter', es: 'Añadir', de: 'Hinzufügen' },
+  'common.all': { en: 'All', fr: 'Tout', es: 'Todo', de: 'Alle' },
+  'common.back': { en: 'Back', fr: 'Retour', es: 'Atrás', de: 'Zurück' },
+  'common.cancel': { en: 'Cancel', fr: 'Annuler', es: 'Cancelar', de: 'Abbrechen' },
+  'common.clear': { en: 'Clear', fr: 'Effacer', es: 'Borrar', de: 'Leeren' },
+  'common.clearSearch': {
+    en: 'Clear search',
+    fr: 'Effacer la recherche',
+    es: 'Borrar la búsqueda',
+    de: 'Suche leeren',
+  },
+  'common.close': { en: 'Close', fr: 'Fermer', es: 'Cerrar', de: 'Schließen' },
+  'common.continue': { en: 'Continue', fr: 'Continuer', es: 'Continuar', de: 'Weiter' },
+  'common.delete': { en: 'Delete', fr: 'Supprimer', es: 'Eliminar', de: 'Löschen' },
+  'common.done': { en: 'Done', fr: 'Terminé', es: 'Listo', de: 'Fertig' },
+  'common.edit': { en: 'Edit', fr: 'Modifier', es: 'Editar', de: 'Bearbeiten' },
+  'common.hideField': { en: 'Hide {label}', fr: 'Masquer {label}', es: 'Ocultar {label}', de: '{label} verbergen' },
+  'common.loading': { en: 'Loading', fr: 'Chargement', es: 'Cargando', de: 'Wird geladen' },
+  'common.moreActions': { en: 'More actions', fr: 'Plus d’actions', es: 'Más acciones', de: 'Weitere Aktionen' },
+  'common.none': { en: 'None', fr: 'Aucun', es: 'Ninguno', de: 'Keine' },
+  'common.notSet': { en: 'Not set', fr: 'Non défini', es: 'Sin definir', de: 'Nicht festgelegt' },
+  'common.ok': { en: 'OK', fr: 'OK', es: 'Aceptar', de: 'OK' },
+  'common.remove': { en: 'Remove', fr: 'Retirer', es: 'Quitar', de: 'Entfernen' },
+  'common.retry': { en: 'Retry', fr: 'Réessayer', es: 'Reintentar', de: 'Wiederholen' },
+  'common.save': { en: 'Save', fr: 'Enregistrer', es: 'Guardar', de: 'Speichern' },
+  'common.search': { en: 'Search', fr: 'Rechercher', es: 'Buscar', de: 'Suchen' },
+  'common.seeAll': { en: 'See all', fr: 'Tout voir', es: 'Ver todo', de: 'Alle anzeigen' },
+  'common.showField': { en: 'Show {label}', fr: 'Afficher {label}', es: 'Mostrar {label}', de: '{label} anzeigen' },
+});

@@ -1,0 +1,68 @@
+import { addAlpha } from './color';
+
+export const darkPalette = {
+  background: '#0D0E12',
+  surface: '#191B21',
+  surfaceRaised: '#262932',
+  /** The selected segment of a control whose track is `surfaceRaised`. */
+  surfaceSelected: '#3A3E4A',
+  separator: '#292C34',
+  text: '#F5F6F8',
+  textSecondary: '#A3A8B4',
+  /** Text on a fill of the `text` colour. */
+  textInverse: '#0D0E12',
+  accent: '#5CB8FF',
+  /** Text on a fill of `accent`, `success`, `warning` or `danger`. */
+  onAccent: '#04182A',
+  success: '#46D68F',
+  warning: '#FFB84D',
+  danger: '#FF7A70',
+  switchThumb: '#FFFFFF',
+  shadow: '#00000066',
+  /** Dims the screen behind a sheet or a dialog. */
+  overlay: '#000000A6',
+};
+
+export type Palette = typeof darkPalette;
+
+export const blackPalette: Palette = {
+  ...darkPalette,
+  background: '#000000',
+  surface: '#121317',
+  surfaceRaised: '#202228',
+  surfaceSelected: '#34373F',
+  separator: '#23252B',
+};
+
+export const lightPalette: Palette = {
+  background: '#F3F4F7',
+  surface: '#FFFFFF',
+  surfaceRaised: '#E6E8EE',
+  surfaceSelected: '#FFFFFF',
+  separator: '#E9EBF0',
+  text: '#12141A',
+  textSecondary: '#5C6270',
+  textInverse: '#FFFFFF',
+  accent: '#0A66CC',
+  onAccent: '#FFFFFF',
+  success: '#11794A',
+  warning: '#9A5B00',
+  danger: '#C4302B',
+  switchThumb: '#FFFFFF',
+  shadow: '#12141A24',
+  overlay: '#12141A66',
+};
+
+/** The lowest opacity of `artworkScrim` at which `onArtwork` text keeps AA contrast over a white image. */
+export const MIN_SCRIM_ALPHA = 0.66;
+
+/** Artwork is the same in every theme, so the colours drawn over it are too. */
+export const artworkPalette = {
+  onArtwork: '#FFFFFF',
+  onArtworkSecondary: '#E1E3E9',
+  artworkScrim: darkPalette.background,
+  artworkControl: addAlpha(darkPalette.background, MIN_SCRIM_ALPHA),
+  artworkBadge: addAlpha(darkPalette.background, 0.85),
+  artworkBorder: '#FFFFFF29',
+  artworkTrack: '#FFFFFF4D',
+};

@@ -1,0 +1,53 @@
+import { blendColors } from './color';
+import { artworkPalette, blackPalette, darkPalette, lightPalette, type Palette } from './palettes';
+import { opacities, radii, screenInset, sizes, spacing } from './tokens';
+import { typography } from './typography';
+
+/** The meaning of a status colour. */
+export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'neutral';
+
+export type ColorName = keyof Palette | keyof typeof artworkPalette;
+
+export const toneColorNames = {
+  accent: 'accent',
+  success: 'success',
+  warning: 'warning',
+  danger: 'danger',
+  neutral: 'textSecondary',
+} as const satisfies Record<Tone, keyof Palette>;
+
+const sharedTokens = { spacing, screenInset, radii, sizes, opacities, typography };
+
+export type Theme = typeof sharedTokens & {
+  isDark: boolean;
+  colors: Record<ColorName, string>;
+  /** The background for text of each tone. Opaque, so the contrast does not depend on what is behind it. */
+  tints: Record<Tone, string>;
+};
+
+function createTheme(palette: Palette, { isDark }: { isDark: boolean }): Theme {
+  const createTint = (color: string) => blendColors(color, palette.surface, isDark ? 0.16 : 0.12);
+
+  return {
+    ...sharedTokens,
+    isDark,
+    colors: { ...palette, ...artworkPalette },
+    tints: {
+      accent: createTint(palette.accent),
+      success: createTint(palette.success),
+      warning: createTint(palette.warning),
+      danger: createTint(palette.danger),
+      neutral: createTint(palette.textSecondary),
+    },
+  };
+}
+
+export const themes = {
+  dark: createTheme(darkPalette, { isDark: true }),
+  black: createTheme(blackPalette, { isDark: true }),
+  light: createTheme(lightPalette, { isDark: false }),
+};
+
+export type ThemeName = keyof typeof themes;
+
+export type ThemePreference = ThemeName | 'system';

@@ -1,0 +1,31 @@
+import type { TextStyle } from 'react-native';
+
+// expo-font registers each weight as its own family, so a style sets fontFamily and never fontWeight.
+export const fontFamilies = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+const { regular, medium, semibold, bold } = fontFamilies;
+
+export const typography = {
+  display: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.4 },
+  largeTitle: { fontFamily: bold, fontSize: 34, lineHeight: 41, letterSpacing: -1.3 },
+  title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -1 },
+  heading: { fontFamily: bold, fontSize: 20, lineHeight: 25, letterSpacing: -0.5 },
+  headline: { fontFamily: semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
+  bodyLarge: { fontFamily: regular, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
+  body: { fontFamily: regular, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
+  bodyMedium: { fontFamily: medium, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
+  paragraph: { fontFamily: regular, fontSize: 15, lineHeight: 22, letterSpacing: -0.1 },
+  label: { fontFamily: semibold, fontSize: 14, lineHeight: 19, letterSpacing: -0.15 },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, letterSpacing: -0.05 },
+  captionStrong: { fontFamily: semibold, fontSize: 13, lineHeight: 18, letterSpacing: -0.1 },
+  footnote: { fontFamily: regular, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
+  footnoteStrong: { fontFamily: semibold, fontSize: 12, lineHeight: 16, letterSpacing: -0.1 },
+  tabLabel: { fontFamily: semibold, fontSize: 10, lineHeight: 13, letterSpacing: -0.1 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

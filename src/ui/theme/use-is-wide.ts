@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { breakpoints } from './tokens';
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= breakpoints.wide;
+}
