@@ -1,0 +1,72 @@
+import type { HttpClient } from '../http/http-client';
+import type { HttpHeaders } from '../http/http-transport';
+import type { SessionStore } from '../http/session';
+import type { Capabilities, CapabilityName } from './capabilities';
+import type { MediaType } from './title';
+
+export type ServiceCategory = 'mediaServer' | 'requestManager' | 'libraryManager' | 'downloadClient';
+
+/** The credential fields of each way to sign in. */
+export const CREDENTIAL_FIELDS = {
+  apiKey: ['apiKey'],
+  password: ['username', 'password'],
+  none: [],
+} as const;
+
+export type AuthKind = keyof typeof CREDENTIAL_FIELDS;
+
+export type CredentialField = (typeof CREDENTIAL_FIELDS)[AuthKind][number];
+
+/** Holds the fields of one `AuthKind`. */
+export type Credentials = Partial<Record<CredentialField, string>>;
+
+export interface AdapterContext {
+  serviceId: string;
+  /** Bound to one address of the service. */
+  http: HttpClient;
+  credentials: Credentials;
+  sessionStore: SessionStore;
+  device: { id: string; name: string; appVersion: string };
+}
+
+interface AdapterCore {
+  /** Makes one cheap call that fails unless the service accepts the credential. */
+  testConnection(): Promise<{ version?: string }>;
+  /** The headers that the service's images need, apart from those of a proxy. */
+  imageHeaders?: HttpHeaders;
+}
+
+export type Adapter = AdapterCore & Partial<Capabilities>;
+
+export interface ServiceIdentity {
+  /** Tells this installation from others of the same product. Most products have none. */
+  instanceId?: string;
+}
+
+export interface ServiceDefinition<Type extends string = string> {
+  type: Type;
+  displayName: string;
+  category: ServiceCategory;
+  defaultPort: number;
+  /** The form offers the first by default. */
+  authKinds: readonly [AuthKind, ...AuthKind[]];
+  capabilities: readonly CapabilityName[];
+  /** The kind of title that a library manager holds. */
+  mediaType?: MediaType;
+  /** The first path segments of the service's own web pages and API. A pasted URL is cut before the first of them. */
+  pathSegments: readonly string[];
+  /** Sends no credential. Fails with `invalidResponse` or `rejected` when another product answers. */
+  probeIdentity(http: HttpClient): Promise<ServiceIdentity>;
+  /** Makes no request. */
+  createAdapter(context: AdapterContext): Adapter;
+}
+
+/** Makes the compiler check that the adapter implements every capability that the definition lists. */
+export function defineService<Type extends string, Name extends CapabilityName>(
+  definition: Omit<ServiceDefinition<Type>, 'capabilities' | 'createAdapter'> & {
+    capabilities: readonly Name[];
+    createAdapter(context: AdapterContext): AdapterCore & Pick<Capabilities, NoInfer<Name>>;
+  },
+): ServiceDefinition<Type> {
+  return definition;
+}

@@ -1,0 +1,33 @@
+import { keyBy } from 'es-toolkit';
+
+import { jellyfinDefinition } from './adapters/jellyfin/definition';
+import { qbittorrentDefinition } from './adapters/qbittorrent/definition';
+import { radarrDefinition } from './adapters/radarr/definition';
+import { jellyseerrDefinition, overseerrDefinition, seerrDefinition } from './adapters/seerr/definition';
+import { sonarrDefinition } from './adapters/sonarr/definition';
+import { transmissionDefinition } from './adapters/transmission/definition';
+import type { ServiceDefinition } from './model/service-definition';
+
+/** Every supported service, in the order of the service picker. */
+export const SERVICE_DEFINITIONS = [
+  jellyfinDefinition,
+  seerrDefinition,
+  overseerrDefinition,
+  jellyseerrDefinition,
+  radarrDefinition,
+  sonarrDefinition,
+  qbittorrentDefinition,
+  transmissionDefinition,
+];
+
+export type ServiceType = (typeof SERVICE_DEFINITIONS)[number]['type'];
+
+const DEFINITIONS_BY_TYPE = keyBy(SERVICE_DEFINITIONS, (definition) => definition.type);
+
+export function isServiceType(value: string): value is ServiceType {
+  return Object.hasOwn(DEFINITIONS_BY_TYPE, value);
+}
+
+export function getServiceDefinition(type: ServiceType): ServiceDefinition<ServiceType> {
+  return DEFINITIONS_BY_TYPE[type];
+}
