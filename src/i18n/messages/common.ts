@@ -17,7 +17,7 @@ export const commonMessages = defineMessages({
   'common.delete': { en: 'Delete', fr: 'Supprimer', es: 'Eliminar', de: 'Löschen' },
   'common.done': { en: 'Done', fr: 'Terminé', es: 'Listo', de: 'Fertig' },
   'common.edit': { en: 'Edit', fr: 'Modifier', es: 'Editar', de: 'Bearbeiten' },
-  'common.hideField': { en: 'Hide {label}', fr: 'Masquer {label}', es: 'Ocultar {label}', de: '{label} verbergen' },
+  'common.hideValue': { en: 'Hide value', fr: 'Masquer la valeur', es: 'Ocultar el valor', de: 'Wert verbergen' },
   'common.loading': { en: 'Loading', fr: 'Chargement', es: 'Cargando', de: 'Wird geladen' },
   'common.moreActions': { en: 'More actions', fr: 'Plus d’actions', es: 'Más acciones', de: 'Weitere Aktionen' },
   'common.none': { en: 'None', fr: 'Aucun', es: 'Ninguno', de: 'Keine' },
@@ -28,5 +28,5 @@ export const commonMessages = defineMessages({
   'common.save': { en: 'Save', fr: 'Enregistrer', es: 'Guardar', de: 'Speichern' },
   'common.search': { en: 'Search', fr: 'Rechercher', es: 'Buscar', de: 'Suchen' },
   'common.seeAll': { en: 'See all', fr: 'Tout voir', es: 'Ver todo', de: 'Alle anzeigen' },
-  'common.showField': { en: 'Show {label}', fr: 'Afficher {label}', es: 'Mostrar {label}', de: '{label} anzeigen' },
+  'common.showValue': { en: 'Show value', fr: 'Afficher la valeur', es: 'Mostrar el valor', de: 'Wert anzeigen' },
 });

@@ -60,6 +60,10 @@ export const MIN_SCRIM_ALPHA = 0.66;
 export const artworkPalette = {
   onArtwork: '#FFFFFF',
   onArtworkSecondary: '#E1E3E9',
+  artworkAccent: darkPalette.accent,
+  artworkSuccess: darkPalette.success,
+  artworkWarning: darkPalette.warning,
+  artworkDanger: darkPalette.danger,
   artworkScrim: darkPalette.background,
   artworkControl: addAlpha(darkPalette.background, MIN_SCRIM_ALPHA),
   artworkBadge: addAlpha(darkPalette.background, 0.85),

@@ -16,6 +16,14 @@ export const toneColorNames = {
   neutral: 'textSecondary',
 } as const satisfies Record<Tone, keyof Palette>;
 
+export const artworkToneColorNames = {
+  accent: 'artworkAccent',
+  success: 'artworkSuccess',
+  warning: 'artworkWarning',
+  danger: 'artworkDanger',
+  neutral: 'onArtworkSecondary',
+} as const satisfies Record<Tone, ColorName>;
+
 const sharedTokens = { spacing, screenInset, radii, sizes, opacities, typography };
 
 export type Theme = typeof sharedTokens & {

@@ -19,6 +19,7 @@ export const typography = {
   bodyLarge: { fontFamily: regular, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   bodyMedium: { fontFamily: medium, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
+  bodyStrong: { fontFamily: semibold, fontSize: 15, lineHeight: 20, letterSpacing: -0.15 },
   paragraph: { fontFamily: regular, fontSize: 15, lineHeight: 22, letterSpacing: -0.1 },
   label: { fontFamily: semibold, fontSize: 14, lineHeight: 19, letterSpacing: -0.15 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, letterSpacing: -0.05 },
@@ -29,3 +30,11 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 48;
+
+/** Text scales to 200%. Titles stop at `MAX_FONT_SIZE`, above which one word is wider than a small phone. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize);
+}

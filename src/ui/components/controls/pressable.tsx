@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import {
+  Pressable as NativePressable,
+  type PressableProps as NativePressableProps,
+  type ViewProps,
+} from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+type ManagedProp = 'style' | 'children' | 'disabled' | 'onHoverIn' | 'onHoverOut' | 'onFocus' | 'onBlur' | 'onPressOut';
+
+export interface PressableProps extends Omit<NativePressableProps, ManagedProp> {
+  /** `opacity` suits a control with its own shape; `highlight` fills the background of a row. */
+  feedback?: 'opacity' | 'highlight';
+  isDisabled?: boolean;
+  /** Ignores presses without looking disabled. */
+  isBusy?: boolean;
+  style?: ViewProps['style'];
+  children?: ReactNode;
+}
+
+/** The base of every control: a button with pressed, hovered, focused and disabled feedback. */
+export function Pressable({
+  feedback = 'opacity',
+  isDisabled = false,
+  isBusy = false,
+  style,
+  ...pressableProps
+}: PressableProps): ReactNode {
+  const [isHovered, setIsHovered] = useState(false);
+  const [isFocusRingVisible, setIsFocusRingVisible] = useState(false);
+
+  return (
+    <NativePressable
+      role="button"
+      aria-busy={isBusy}
+      {...pressableProps}
+      disabled={isDisabled || isBusy}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      onFocus={() => setIsFocusRingVisible(true)}
+      onBlur={() => setIsFocusRingVisible(false)}
+      // A click also moves the focus, but only keyboard navigation needs the ring.
+      onPressOut={() => setIsFocusRingVisible(false)}
+      style={({ pressed }) => [
+        !isDisabled && styles.enabled,
+        style,
+        isHovered && (feedback === 'opacity' ? styles.hoveredOpacity : styles.highlighted),
+        pressed && (feedback === 'opacity' ? styles.pressedOpacity : styles.highlighted),
+        isFocusRingVisible && (feedback === 'opacity' ? styles.focusRing(2) : styles.focusRing(-2)),
+        isDisabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // On iPadOS this also enables the system's pointer hover effect.
+  enabled: { cursor: 'pointer' },
+  disabled: { opacity: theme.opacities.disabled },
+  hoveredOpacity: { opacity: theme.opacities.hovered },
+  pressedOpacity: { opacity: theme.opacities.pressed },
+  highlighted: { backgroundColor: theme.colors.surfaceRaised },
+  focusRing: (outlineOffset: number) => ({
+    outlineColor: theme.colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset,
+  }),
+}));

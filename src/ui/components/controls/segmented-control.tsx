@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { playSelectionHaptic } from '../../haptics';
+import { durationsMs } from '../../theme/tokens';
+import { Text } from '../text';
+import type { SingleChoiceProps } from './options';
+import { Pressable } from './pressable';
+
+interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  value: Value;
+}
+
+export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const segmentWidthPercent = 100 / options.length;
+  const thumbIndex = useDerivedValue(() => withTiming(selectedIndex, { duration: durationsMs.short }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    height: '100%',
+    width: `${segmentWidthPercent}%`,
+    left: `${thumbIndex.get() * segmentWidthPercent}%`,
+  }));
+
+  function selectValue(selectedValue: Value) {
+    playSelectionHaptic();
+    onChange(selectedValue);
+  }
+
+  return (
+    <View role="tablist" aria-label={label} style={styles.control}>
+      <View style={styles.track}>
+        <Animated.View style={thumbStyle}>
+          <View style={styles.thumb} />
+        </Animated.View>
+      </View>
+      {options.map((option, index) => (
+        <Pressable
+          key={option.label}
+          role="tab"
+          aria-selected={index === selectedIndex}
+          onPress={() => selectValue(option.value)}
+          style={styles.segment}
+        >
+          <Text variant="label" align="center">
+            {option.label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const TRACK_PADDING = 3;
+
+const styles = StyleSheet.create((theme) => ({
+  control: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING },
+  track: {
+    position: 'absolute',
+    top: theme.spacing.xs,
+    bottom: theme.spacing.xs,
+    left: 0,
+    right: 0,
+    padding: TRACK_PADDING,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.surfaceRaised,
+  },
+  thumb: {
+    flex: 1,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.surfaceSelected,
+    boxShadow: [{ offsetX: 0, offsetY: 1, blurRadius: 3, color: theme.colors.shadow }],
+  },
+  segment: {
+    flex: 1,
+    minHeight: theme.sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: theme.spacing.xs,
+    paddingVertical: theme.spacing.md,
+    borderRadius: theme.radii.pill,
+  },
+}));

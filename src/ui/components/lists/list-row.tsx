@@ -1,0 +1,117 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorName } from '../../theme/themes';
+import { Pressable } from '../controls/pressable';
+import { Icon } from '../icon';
+import { Text } from '../text';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Secondary text at the trailing edge. */
+  value?: string;
+  leading?: ReactNode;
+  /** Static content at the trailing edge, such as a Badge. */
+  trailing?: ReactNode;
+  /** A control at the trailing edge. It is outside the row's pressable, so a screen reader can reach it. */
+  control?: ReactNode;
+  /** Defaults to `true` for a row with `onPress`. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  control,
+  hasChevron,
+  isDisabled,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const hasControl = Boolean(control);
+  const contentStyle = [styles.content, hasControl && styles.contentBesideControl];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.titles}>
+          <Text variant={subtitle === undefined ? 'bodyLarge' : 'headline'} color={titleColor}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="textSecondary" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      {(hasChevron ?? onPress !== undefined) && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          {...accessibilityProps}
+          feedback={hasControl ? 'opacity' : 'highlight'}
+          isDisabled={isDisabled}
+          onPress={() => onPress()}
+          style={contentStyle}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible {...accessibilityProps} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {hasControl && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+// value and trailing wrap below the titles when less than this width would remain.
+const MIN_TITLE_WIDTH = 104;
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    minHeight: theme.sizes.row,
+    paddingLeft: theme.spacing.lg,
+    paddingRight: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  contentBesideControl: { paddingRight: theme.spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: theme.spacing.md,
+    rowGap: theme.spacing.xs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * runtime.fontScale },
+  value: { flexShrink: 1 },
+  control: { paddingRight: theme.spacing.lg },
+}));

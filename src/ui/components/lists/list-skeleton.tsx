@@ -1,0 +1,48 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Skeleton, SkeletonBlock } from '../feedback/skeleton';
+import { ListGroup } from './list-group';
+
+interface ListSkeletonProps {
+  rowCount?: number;
+  leading?: 'poster' | 'tile' | 'none';
+  hasProgressBar?: boolean;
+}
+
+export function ListSkeleton({
+  rowCount = 3,
+  leading = 'poster',
+  hasProgressBar = false,
+}: ListSkeletonProps): ReactNode {
+  return (
+    <Skeleton>
+      <ListGroup>
+        {range(rowCount).map((rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {leading === 'poster' && <SkeletonBlock width={46} height={69} radius="thumbnail" />}
+            {leading === 'tile' && <SkeletonBlock width={34} height={34} radius="poster" />}
+            <View style={styles.lines}>
+              <SkeletonBlock width={rowIndex % 2 === 0 ? '55%' : '75%'} height={14} />
+              <SkeletonBlock width="30%" height={10} />
+              {hasProgressBar && <SkeletonBlock height={4} />}
+            </View>
+          </View>
+        ))}
+      </ListGroup>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  lines: { flex: 1, gap: 10, paddingVertical: theme.spacing.xxs },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Pressable } from '../controls/pressable';
+import { joinLabels } from '../join-labels';
+import { Text } from '../text';
+import { Artwork } from './artwork';
+import type { CardShape } from './card-layout';
+import { type CardBadge, CornerBadge } from './corner-badge';
+import type { ArtworkSource } from './cover-image';
+
+export interface CardContentProps {
+  source: ArtworkSource | undefined;
+  title: string;
+  subtitle?: string;
+  badge?: CardBadge;
+  onPress: () => void;
+}
+
+interface ArtworkCardProps extends CardContentProps {
+  shape: CardShape;
+  /** Drawn over the artwork. */
+  children?: ReactNode;
+}
+
+/** The layout of PosterCard and BackdropCard. It takes the width of its parent. */
+export function ArtworkCard({ shape, source, title, subtitle, badge, onPress, children }: ArtworkCardProps): ReactNode {
+  return (
+    <Pressable aria-label={joinLabels([title, subtitle, badge?.label])} onPress={() => onPress()} style={styles.card}>
+      <Artwork shape={shape} source={source} title={title} style={styles.artwork}>
+        {children}
+        {badge && <CornerBadge badge={badge} />}
+      </Artwork>
+      <Text variant={shape === 'poster' ? 'captionStrong' : 'label'} numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant={shape === 'poster' ? 'footnote' : 'caption'} color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { gap: 1, borderRadius: theme.radii.poster },
+  artwork: { marginBottom: 6 },
+}));

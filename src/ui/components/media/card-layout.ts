@@ -1,0 +1,40 @@
+import { spacing } from '../../theme/tokens';
+
+export type CardShape = 'poster' | 'backdrop';
+
+export const ASPECT_RATIOS: Record<CardShape, number> = { poster: 2 / 3, backdrop: 16 / 9 };
+export const CARD_GAP = spacing.md;
+
+export const PREFERRED_CARD_WIDTHS = {
+  compact: { poster: 108, backdrop: 220 },
+  wide: { poster: 124, backdrop: 248 },
+} as const;
+
+/** The least width of a shelf's last card that is visible, and the least that is hidden. */
+export const MIN_PARTIAL_CARD_WIDTH = 14;
+const MIN_COLUMN_COUNT = 2;
+
+/** Returns the width nearest to `preferredWidth` at which the edge of `visibleWidth` crosses a card. */
+export function calculateShelfCardWidth(visibleWidth: number, preferredWidth: number): number {
+  const slotWidth = preferredWidth + CARD_GAP;
+  const wholeCardCount = Math.max(1, Math.floor(visibleWidth / slotWidth));
+  const partialWidth = visibleWidth - wholeCardCount * slotWidth;
+
+  if (partialWidth < MIN_PARTIAL_CARD_WIDTH) {
+    return Math.floor((visibleWidth - MIN_PARTIAL_CARD_WIDTH) / wholeCardCount - CARD_GAP);
+  }
+  if (partialWidth > preferredWidth - MIN_PARTIAL_CARD_WIDTH) {
+    return Math.ceil((visibleWidth + MIN_PARTIAL_CARD_WIDTH + CARD_GAP) / (wholeCardCount + 1) - CARD_GAP);
+  }
+  return preferredWidth;
+}
+
+export interface GridLayout {
+  columnCount: number;
+  cardWidth: number;
+}
+
+export function calculateGridLayout(contentWidth: number, preferredWidth: number): GridLayout {
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round((contentWidth + CARD_GAP) / (preferredWidth + CARD_GAP)));
+  return { columnCount, cardWidth: (contentWidth + CARD_GAP) / columnCount - CARD_GAP };
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { artworkToneColorNames, type Tone } from '../../theme/themes';
+import { Icon, type IconComponent } from '../icon';
+
+export interface CardBadge {
+  icon: IconComponent;
+  tone: Tone;
+  /** Added to the card's accessible name. */
+  label: string;
+}
+
+export function CornerBadge({ badge }: { badge: CardBadge }): ReactNode {
+  return (
+    <View style={styles.badge}>
+      <Icon icon={badge.icon} size={14} strokeWidth={2.75} color={artworkToneColorNames[badge.tone]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  badge: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    padding: 5,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.artworkBadge,
+  },
+}));

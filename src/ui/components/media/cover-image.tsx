@@ -1,0 +1,39 @@
+import type { ImageSource } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+
+import { useNativeViews } from '../../native-views/native-views';
+import { durationsMs } from '../../theme/tokens';
+
+/** A remote image, or the module id of a bundled one. */
+export type ArtworkSource = ImageSource | number;
+
+interface CoverImageProps {
+  source: ArtworkSource | undefined;
+  /** Shown when `source` is undefined or fails to load. */
+  fallback: ReactNode;
+}
+
+const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
+
+/** An image that covers its parent. */
+export function CoverImage({ source, fallback }: CoverImageProps): ReactNode {
+  const { Image } = useNativeViews();
+  // A flag would carry the failure over to the next item of a recycled cell, and to another URI of the same image.
+  const [failedUri, setFailedUri] = useState<string>();
+  const { uri, cacheKey }: ImageSource = typeof source === 'number' ? { uri: String(source) } : (source ?? {});
+
+  if (uri === undefined || uri === failedUri) {
+    return fallback;
+  }
+  return (
+    <Image
+      source={source}
+      recyclingKey={cacheKey ?? uri}
+      contentFit="cover"
+      cachePolicy="memory-disk"
+      transition={durationsMs.short}
+      onError={() => setFailedUri(uri)}
+      style={FILL_STYLE}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useContainerWidth } from '../layout/use-container-width';
+import { CARD_GAP } from './card-layout';
+import { usePosterGrid } from './use-poster-grid';
+
+type ManagedProp = 'data' | 'keyExtractor' | 'renderItem' | 'numColumns';
+
+interface PosterGridProps<Item> extends Omit<FlashListProps<Item>, ManagedProp> {
+  ref?: Ref<FlashListRef<Item>>;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** The grid sets the card's width. */
+  renderCard: (item: Item) => ReactNode;
+}
+
+/** A recycling grid that fills a screen. Spread `useScreenScrollProps({ width: 'full' })` on it. */
+export function PosterGrid<Item>({ items, getKey, renderCard, ...listProps }: PosterGridProps<Item>): ReactNode {
+  const { containerWidth, onLayout } = useContainerWidth();
+  const { columnCount } = usePosterGrid(containerWidth);
+
+  return (
+    <View onLayout={onLayout} style={styles.container}>
+      <FlashList
+        // Otherwise a change of order or filter scrolls to wherever the first visible card has moved.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...listProps}
+        data={items}
+        keyExtractor={getKey}
+        numColumns={columnCount}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell(index % columnCount, columnCount)}>{renderCard(item)}</View>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // FlashList has no column gap. These paddings give equal card widths and nothing at the outer edges.
+  cell: (columnIndex: number, columnCount: number) => ({
+    paddingLeft: (CARD_GAP * columnIndex) / columnCount,
+    paddingRight: (CARD_GAP * (columnCount - 1 - columnIndex)) / columnCount,
+    paddingBottom: CARD_GAP,
+  }),
+});

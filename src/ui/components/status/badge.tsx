@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { type Tone, toneColorNames } from '../../theme/themes';
+import { Icon, type IconComponent } from '../icon';
+import { Text } from '../text';
+
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+/** A status pill. Place it in a row; a column would stretch it. */
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+  const color = tone === 'neutral' ? 'text' : toneColorNames[tone];
+
+  return (
+    <View style={styles.badge(tone)}>
+      {icon && <Icon icon={icon} size={13} strokeWidth={2.25} color={color} />}
+      <Text variant="footnoteStrong" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  badge: (tone: Tone) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: theme.spacing.sm,
+    paddingVertical: 3,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.tints[tone],
+  }),
+  label: { flexShrink: 1 },
+}));
