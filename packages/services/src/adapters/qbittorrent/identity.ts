@@ -1,0 +1,44 @@
+import type { HttpClient } from '../../http/http-client';
+import type { HttpResponse } from '../../http/response-failure';
+import { ServiceError } from '../../http/service-error';
+import type { ServiceIdentity } from '../../model/service-definition';
+
+export const API_VERSION_PATH = '/api/v2/app/webapiVersion';
+
+const VERSION_PATTERN = /^v?(\d+\.\d+\S*)$/;
+
+/** Reads a plain-text version such as "v5.1.0" or "2.11.4". */
+export function parseVersion({ path, status, text }: HttpResponse): string {
+  const version = VERSION_PATTERN.exec(text.trim())?.[1];
+  if (version === undefined) {
+    throw new ServiceError('invalidResponse', `The response to ${path} is not a version`, { status });
+  }
+  return version;
+}
+
+function isSessionRequired({ status, text }: HttpResponse): boolean {
+  return status === 403 && text.trim() === 'Forbidden';
+}
+
+/** Without a credential, qBittorrent answers 401 only to a Host header whose name or port it does not accept. */
+function refineProbeError(error: ServiceError, { path, status, text }: HttpResponse): ServiceError {
+  if (error.kind !== 'unauthorised') {
+    return error;
+  }
+  return status === 401 && text.trim() === 'Unauthorized'
+    ? new ServiceError('forbidden', `${path} refused the Host header`, { status, reason: 'hostNotAllowed' })
+    : new ServiceError('invalidResponse', `${path} answered ${status} with another product's body`, { status });
+}
+
+/** No API route is public, so the evidence is qBittorrent's own refusal, or a version where it waives the login. */
+export async function probeIdentity(http: HttpClient): Promise<ServiceIdentity> {
+  const response = await http.sendRequest({
+    path: API_VERSION_PATH,
+    isExpectedResponse: isSessionRequired,
+    refineError: refineProbeError,
+  });
+  if (!isSessionRequired(response)) {
+    parseVersion(response);
+  }
+  return {};
+}
