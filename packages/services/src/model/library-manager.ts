@@ -21,6 +21,7 @@ export interface ManagedTitle extends StoredTitle {
 export interface ManagedSeason {
   seasonNumber: number;
   isMonitored: boolean;
+  /** Includes the episodes that are unmonitored or have not aired. */
   episodeCount: number;
   fileCount: number;
   sizeBytes: number;
@@ -83,7 +84,7 @@ export interface QueueItem {
   etaSec?: number;
   state: DownloadState;
   addedAtMs?: number;
-  /** The manager's English status messages. */
+  /** The manager's status messages, always in English, then its report of the client's state, in the server's language. */
   problemMessages: string[];
 }
 

@@ -1,0 +1,80 @@
+import type { LibraryManager, LookupTitle } from '../../model/library-manager';
+import type { TitleIdentity } from '../../model/title';
+import type { ServarrApi } from '../servarr/api';
+import { listHistoryEvents } from '../servarr/history';
+import { createSharedMethods, listUnpagedRows, searchReleases, startCommand } from '../servarr/library-manager';
+import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
+import { listQueueItems } from '../servarr/queue';
+import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, lookUpMovies } from './api';
+import { mapCalendarEntries, mapLookupTitle, mapManagedTitle, mapStoredTitle, mapTitleDetail } from './mapping';
+import { movieQueueRecordSchema, slimMovieSchema } from './schemas';
+
+async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
+  const term = formatLookupTerm(identity, ['tmdb', 'imdb']);
+  if (identity.mediaType !== 'movie' || term === undefined) {
+    return null;
+  }
+  const [movie] = await lookUpMovies(api, term);
+  return movie ? mapLookupTitle(movie) : null;
+}
+
+export function createRadarrLibraryManager(api: ServarrApi): LibraryManager {
+  return {
+    ...createSharedMethods(api),
+
+    listTitles: () =>
+      listUnpagedRows(api, {
+        // `excludeLocalCovers` spares the server a scan of its cover files; `images` is still returned.
+        request: { path: '/movie', query: { excludeLocalCovers: true } },
+        rowSchema: slimMovieSchema,
+        mapRow: (movie) => mapManagedTitle(api, movie),
+      }),
+
+    async findTitle({ mediaType, tmdbId }) {
+      if (mediaType !== 'movie' || tmdbId === undefined) {
+        return null;
+      }
+      const movie = await findMovie(api, tmdbId);
+      return movie ? mapTitleDetail(api, movie) : null;
+    },
+
+    listEpisodes: async () => [],
+
+    listHistory: ({ itemId }) => listHistoryEvents(api, { path: '/history/movie', query: { movieId: itemId } }),
+
+    listQueueItems: () =>
+      listQueueItems(api, {
+        recordSchema: movieQueueRecordSchema,
+        query: { includeMovie: true, includeUnknownMovieItems: true },
+        getTitle: ({ movie }) => movie && mapStoredTitle(api, movie),
+      }),
+
+    async listCalendarEntries(range) {
+      const movies = await listCalendarMovies(api, range);
+      return movies.flatMap((movie) => mapCalendarEntries(api, movie, range));
+    },
+
+    async searchTitles({ query }) {
+      const movies = await lookUpMovies(api, query);
+      return movies.map(mapLookupTitle);
+    },
+
+    lookUpTitle: (identity) => lookUpTitle(api, identity),
+
+    async addTitle(newTitle) {
+      const title = requireLookupTitle(await lookUpTitle(api, newTitle));
+      return mapTitleDetail(api, await addMovie(api, title, newTitle));
+    },
+
+    setMonitored: ({ part, isMonitored }) => editMovie(api, part.itemId, { monitored: isMonitored }),
+
+    setQualityProfile: ({ itemId, qualityProfileId }) => editMovie(api, itemId, { qualityProfileId }),
+
+    startAutomaticSearch: ({ itemId }) => startCommand(api, { name: 'MoviesSearch', movieIds: [Number(itemId)] }),
+
+    listReleases: ({ itemId }) => searchReleases(api, { movieId: itemId }),
+
+    deleteTitle: ({ itemId, shouldDeleteFiles = false }) =>
+      deleteMovie(api, itemId, { deleteFiles: shouldDeleteFiles }),
+  };
+}

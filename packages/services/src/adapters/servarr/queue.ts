@@ -1,0 +1,69 @@
+import { compact, groupBy, sortBy, uniqBy } from 'es-toolkit';
+import type { z } from 'zod';
+
+import type { QueryParameters } from '../../http/query-string';
+import type { QueueItem } from '../../model/library-manager';
+import type { EpisodeNumber, StoredTitle } from '../../model/title';
+import type { ServarrApi } from './api';
+import { getClientDownloadId, normaliseEpisodes } from './mapping';
+import { listAllRecords, makePageSchema } from './paging';
+import { getDownloadState, getProgress, listProblemMessages } from './queue-state';
+import type { QueueRecord } from './schemas';
+import { parseTimeSpanSec } from './time-span';
+
+// The default order is by time left, which moves records between pages while they are read.
+const PAGING_QUERY = { pageSize: 200, sortKey: 'title', sortDirection: 'ascending' };
+
+export interface QueueOptions<Row> {
+  recordSchema: z.ZodType<Row>;
+  /** The product's parameters that embed titles and include unmatched downloads. */
+  query: QueryParameters;
+  getTitle: (record: Row) => StoredTitle | undefined;
+}
+
+/** A release that the manager is holding back has no `downloadId`. */
+function getDownloadKey({ downloadId, title, id }: QueueRecord): string {
+  return downloadId ?? title ?? String(id);
+}
+
+/**
+ * A season pack has one record per episode, each with the size and the state of the whole pack.
+ * The record with the lowest id represents it, so that its id does not depend on the order of the reply.
+ */
+export function groupByDownload<Row extends QueueRecord>(records: Row[]): { record: Row; episodes: EpisodeNumber[] }[] {
+  const recordsByKey = groupBy(records, getDownloadKey);
+  return uniqBy(sortBy(records, ['id']), getDownloadKey).map((record) => {
+    const packRecords = recordsByKey[getDownloadKey(record)] ?? [];
+    return { record, episodes: normaliseEpisodes(compact(packRecords.map(({ episode }) => episode))) };
+  });
+}
+
+export async function listQueueItems<Row extends QueueRecord>(
+  api: ServarrApi,
+  { recordSchema, query, getTitle }: QueueOptions<Row>,
+): Promise<QueueItem[]> {
+  const pageSchema = makePageSchema(recordSchema);
+  const records = await listAllRecords((page) =>
+    api.requestJson(pageSchema, { path: '/queue', query: { page, ...PAGING_QUERY, ...query } }),
+  );
+
+  return groupByDownload(records).map(({ record, episodes }) => {
+    const title = getTitle(record);
+    return {
+      id: String(record.id),
+      serviceId: api.serviceId,
+      downloadId: getClientDownloadId(record),
+      downloadClientName: record.downloadClient,
+      releaseName: record.title ?? title?.name ?? '',
+      title,
+      episodes,
+      quality: record.quality,
+      sizeBytes: record.size,
+      progress: getProgress(record),
+      etaSec: parseTimeSpanSec(record.timeleft),
+      state: getDownloadState(record),
+      addedAtMs: record.added,
+      problemMessages: listProblemMessages(record),
+    };
+  });
+}
