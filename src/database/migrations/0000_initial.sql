@@ -1,0 +1,45 @@
+CREATE TABLE `cached_queries` (
+	`service_id` text NOT NULL,
+	`name` text NOT NULL,
+	`parameters` text NOT NULL,
+	`data` text,
+	`model_version` integer NOT NULL,
+	`fetched_at_ms` integer NOT NULL,
+	PRIMARY KEY(`service_id`, `name`, `parameters`),
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `device_values` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `home_networks` (
+	`profile_id` text NOT NULL,
+	`name` text NOT NULL,
+	PRIMARY KEY(`profile_id`, `name`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text,
+	`is_sample` integer NOT NULL,
+	`created_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `services` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`type` text NOT NULL,
+	`name` text NOT NULL,
+	`addresses` text NOT NULL,
+	`auth_kind` text NOT NULL,
+	`secret_ref` text NOT NULL,
+	`instance_id` text,
+	`viewer_id` text,
+	`refused_routes` text DEFAULT '[]' NOT NULL,
+	`last_ok_at_ms` integer,
+	`created_at_ms` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
