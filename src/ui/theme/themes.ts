@@ -34,7 +34,7 @@ export type Theme = typeof sharedTokens & {
 };
 
 function createTheme(palette: Palette, { isDark }: { isDark: boolean }): Theme {
-  const createTint = (color: string) => blendColors(color, palette.surface, isDark ? 0.16 : 0.12);
+  const createTint = (color: string): string => blendColors(color, palette.surface, isDark ? 0.16 : 0.12);
 
   return {
     ...sharedTokens,

@@ -11,7 +11,7 @@ interface ChipProps extends ChipPillProps {
 
 /** A filter when `isSelected` is defined, otherwise a shortcut. */
 export function Chip({ onPress, ...pillProps }: ChipProps): ReactNode {
-  function handlePress() {
+  function handlePress(): void {
     if (pillProps.isSelected !== undefined) {
       playSelectionHaptic();
     }

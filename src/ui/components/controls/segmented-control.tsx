@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
     left: `${thumbIndex.get() * segmentWidthPercent}%`,
   }));
 
-  function selectValue(selectedValue: Value) {
+  function selectValue(selectedValue: Value): void {
     playSelectionHaptic();
     onChange(selectedValue);
   }

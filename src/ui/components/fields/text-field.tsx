@@ -46,11 +46,11 @@ export function TextField({
   const hasRing = hasError || isFocused;
   const ringColor = hasError ? 'danger' : 'accent';
 
-  function focusInput() {
+  function focusInput(): void {
     inputRef.current?.focus();
   }
 
-  function handleBlur() {
+  function handleBlur(): void {
     setIsFocused(false);
     onBlur?.();
   }

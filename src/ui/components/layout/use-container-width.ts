@@ -12,7 +12,7 @@ export function useContainerWidth(): ContainerWidth {
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState<number>();
 
-  function onLayout({ nativeEvent }: LayoutChangeEvent) {
+  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     // An inactive screen reports a width of 0.
     if (nativeEvent.layout.width > 0) {
       setMeasuredWidth(nativeEvent.layout.width);

@@ -55,7 +55,7 @@ export function SwipeableRow({ actions, recyclingKey, children }: SwipeableRowPr
 }
 
 function SwipeButtons({ actions, onClose }: { actions: readonly SwipeAction[]; onClose: () => void }): ReactNode {
-  function selectAction(action: SwipeAction) {
+  function selectAction(action: SwipeAction): void {
     onClose();
     action.onSelect();
   }

@@ -12,7 +12,7 @@ export const PREFERRED_CARD_WIDTHS = {
 
 /** The least width of a shelf's last card that is visible, and the least that is hidden. */
 export const MIN_PARTIAL_CARD_WIDTH = 14;
-const MIN_COLUMN_COUNT = 2;
+const MAX_GRID_CARD_SCALE = 1.2;
 
 /** Returns the width nearest to `preferredWidth` at which the edge of `visibleWidth` crosses a card. */
 export function calculateShelfCardWidth(visibleWidth: number, preferredWidth: number): number {
@@ -34,7 +34,8 @@ export interface GridLayout {
   cardWidth: number;
 }
 
+/** Returns the fewest columns that fill `contentWidth` without enlarging a card beyond `MAX_GRID_CARD_SCALE`. */
 export function calculateGridLayout(contentWidth: number, preferredWidth: number): GridLayout {
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round((contentWidth + CARD_GAP) / (preferredWidth + CARD_GAP)));
+  const columnCount = Math.ceil((contentWidth + CARD_GAP) / (preferredWidth * MAX_GRID_CARD_SCALE + CARD_GAP));
   return { columnCount, cardWidth: (contentWidth + CARD_GAP) / columnCount - CARD_GAP };
 }

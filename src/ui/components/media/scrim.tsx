@@ -28,7 +28,7 @@ export function Scrim({
   opacity = 1,
 }: ScrimProps): ReactNode {
   const scrimColor = useUnistyles().theme.colors[color];
-  const createStop = (alpha: number) => addAlpha(scrimColor, alpha * opacity);
+  const createStop = (alpha: number): string => addAlpha(scrimColor, alpha * opacity);
   const frame = edge === 'left' ? { top: 0, bottom: 0, width: extent } : { left: 0, right: 0, height: extent };
 
   return (

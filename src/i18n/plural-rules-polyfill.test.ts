@@ -1,0 +1,21 @@
+import { createI18n } from './create-i18n';
+
+const TWO_HOURS_MS = 7_200_000;
+
+beforeAll(async () => {
+  Reflect.deleteProperty(Intl, 'PluralRules');
+  Reflect.deleteProperty(Intl, 'Locale');
+  await import('./plural-rules-polyfill');
+});
+
+test.each([
+  { locale: 'en', expected: '2 hours ago' },
+  { locale: 'fr', expected: 'il y a 2 heures' },
+  { locale: 'es', expected: 'hace 2 horas' },
+  { locale: 'de', expected: 'vor 2 Stunden' },
+] as const)(
+  'selects the $locale plural in an engine without Intl.PluralRules or Intl.Locale',
+  ({ locale, expected }) => {
+    expect(createI18n({ locale, languageTag: locale }).formatAge(0, TWO_HOURS_MS)).toBe(expected);
+  },
+);
