@@ -1,17 +1,21 @@
 import { Hono } from 'hono';
 
+import { JELLYFIN_API_KEY } from './jellyfin/auth-routes';
+import { createJellyfinApp } from './jellyfin/jellyfin-app';
 import { QBITTORRENT_CREDENTIALS } from './qbittorrent/auth-routes';
 import { createQbittorrentApp } from './qbittorrent/qbittorrent-app';
 import { createRadarrApp } from './radarr/radarr-app';
 import { RADARR } from './radarr/radarr-product';
 import { createInitialState } from './seed/initial-state';
 import { seedExtraMovies, seedExtraTorrents } from './seed/seed-extras';
+import { SEERR_API_KEY } from './seerr/auth-routes';
+import { createSeerrApp } from './seerr/seerr-app';
 import { createSonarrApp } from './sonarr/sonarr-app';
 import { SONARR } from './sonarr/sonarr-product';
 import { advancePipeline } from './state/pipeline';
 import type { StackState } from './state/stack-state';
 
-export type FakeServiceType = 'radarr' | 'sonarr' | 'qbittorrent';
+export type FakeServiceType = 'seerr' | 'radarr' | 'sonarr' | 'qbittorrent' | 'jellyfin';
 
 export interface FakeService {
   type: FakeServiceType;
@@ -65,9 +69,11 @@ export function createFakeStack({
   return {
     state,
     services: {
+      seerr: createService('seerr', 'Seerr', createSeerrApp(state), { apiKey: SEERR_API_KEY }),
       radarr: createService('radarr', 'Radarr', createRadarrApp(state), { apiKey: RADARR.apiKey }),
       sonarr: createService('sonarr', 'Sonarr', createSonarrApp(state), { apiKey: SONARR.apiKey }),
       qbittorrent: createService('qbittorrent', 'qBittorrent', createQbittorrentApp(state), QBITTORRENT_CREDENTIALS),
+      jellyfin: createService('jellyfin', 'Jellyfin', createJellyfinApp(state), { apiKey: JELLYFIN_API_KEY }),
     },
   };
 }

@@ -5,8 +5,8 @@ import { logExchange } from './traffic-log';
 export interface FakeServer {
   /** The service type in the traffic log. Omit it for a server whose responses are deliberately malformed. */
   type?: string;
-  /** A Hono app, or any other handler of Fetch API requests. */
-  app: { fetch(request: Request): Response | Promise<Response> };
+  /** A Hono app, or any other handler of Fetch API requests. `rawUrl` is the URL before `Request` normalises it. */
+  app: { fetch(request: Request, bindings: { rawUrl: string }): Response | Promise<Response> };
 }
 
 export interface FakeStackTransport {
@@ -33,7 +33,7 @@ export function createFakeStackTransport(serversByOrigin: Record<string, FakeSer
     requests.push(request);
     if (!server || unreachableOrigins.has(origin)) throw new TypeError(`Connection to origin ${origin} failed`);
 
-    const response = await server.app.fetch(new Request(url, { method, headers, body }));
+    const response = await server.app.fetch(new Request(url, { method, headers, body }), { rawUrl: url });
     if (server.type) await logExchange(server.type, request, response);
     return response;
   }

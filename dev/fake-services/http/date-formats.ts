@@ -7,6 +7,11 @@ export function formatTimestamp(epochMs: number): string {
   return `${new Date(epochMs).toISOString().slice(0, 19)}Z`;
 }
 
+/** Formats as `2027-01-09T10:00:00.0000000Z`, with .NET's seven fractional digits. */
+export function formatPreciseTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString().replace('Z', '0000Z');
+}
+
 /** Formats the UTC date as `2027-01-09`. */
 export function formatDate(epochMs: number): string {
   return new Date(epochMs).toISOString().slice(0, 10);

@@ -5,7 +5,15 @@ import { getTitlePath } from '../state/library';
 import { getPersonId } from '../state/names';
 import { RELEASE_GROUP } from '../state/releases';
 import type { StackState } from '../state/stack-state';
-import { getMovieReleaseDates, hasFile, isAnime, STUDIO_NAME, type StoredVideo, type Title } from '../state/title';
+import {
+  getMovieReleaseDates,
+  getVoteCount,
+  hasFile,
+  isAnime,
+  STUDIO_NAME,
+  type StoredVideo,
+  type Title,
+} from '../state/title';
 
 // The alternate titles bring a film to about 3.5 kB of JSON, as on a real server.
 const ALTERNATE_TITLE_REGIONS = ['Brasil', 'Deutschland', 'España', 'France', 'Italia', 'Polska', '日本'];
@@ -15,7 +23,7 @@ export function serialiseMovie(state: StackState, title: Title): Resource {
   const sizeOnDisk = video?.file.sizeBytes ?? 0;
   const { cinemaAtMs, digitalAtMs, discAtMs } = getMovieReleaseDates(title);
   const status = getMovieStatus(title, state.nowMs);
-  const rating = { votes: 1000 + (title.tmdbId % 9000), value: title.rating, type: 'user' };
+  const rating = { votes: getVoteCount(title), value: title.rating, type: 'user' };
   const percentRating = { votes: 0, value: Math.round(title.rating * 10), type: 'user' };
   return {
     ...serialiseTitleFields(title),

@@ -5,7 +5,7 @@ import { formatTimeSpan, formatTimestamp } from '../http/date-formats';
 import type { Resource } from '../http/responses';
 import { getQualityProfile } from '../state/library';
 import { RELEASE_GROUP } from '../state/releases';
-import type { HistoryEvent, QueuedDownload, Release, StackState } from '../state/stack-state';
+import type { HistoryEvent, QueuedDownload, Release, StackState, Torrent } from '../state/stack-state';
 import type { Resolution } from '../state/title';
 import { getContentPath, getRemainingBytes, getRemainingMs, isComplete, isTransferring } from '../state/torrents';
 import { INDEXER, serialiseQualityFields } from './common-resources';
@@ -16,9 +16,9 @@ const SEEDER_COUNTS: Record<Resolution, number> = { 720: 12, 1080: 84, 2160: 31 
 /** Every record of a season pack repeats these fields, including the size of the whole pack. */
 export function serialiseQueueFields(download: QueuedDownload, nowMs: number): Resource {
   const { release, torrent, importError } = download;
+  const status = getQueueStatus(torrent);
   return {
     ...serialiseQualityFields(release.title, release.resolution),
-    ...serialiseQueueStatus(download),
     ...(isTransferring(torrent) && {
       timeleft: formatTimeSpan(getRemainingMs(torrent)),
       estimatedCompletionTime: formatTimestamp(nowMs + getRemainingMs(torrent)),
@@ -27,9 +27,12 @@ export function serialiseQueueFields(download: QueuedDownload, nowMs: number): R
     size: torrent.sizeBytes,
     sizeleft: getRemainingBytes(torrent),
     added: formatTimestamp(torrent.addedAtMs),
+    status,
+    errorMessage: status === 'warning' ? 'The download is stalled with no connections' : undefined,
+    trackedDownloadState: getTrackedState(download),
     trackedDownloadStatus: importError ? 'warning' : 'ok',
     statusMessages: importError ? [{ title: release.name, messages: [importError] }] : [],
-    downloadId: getDownloadId(download),
+    downloadId: getDownloadId(torrent),
     protocol: 'torrent',
     downloadClient: DOWNLOAD_CLIENT_NAME,
     downloadClientHasPostImportCategory: false,
@@ -39,14 +42,14 @@ export function serialiseQueueFields(download: QueuedDownload, nowMs: number): R
 }
 
 export function serialiseHistoryFields({ id, type, download, occurredAtMs }: HistoryEvent): Resource {
-  const { release } = download;
+  const { release, torrent } = download;
   return {
     ...serialiseQualityFields(release.title, release.resolution),
     id,
     eventType: type,
     date: formatTimestamp(occurredAtMs),
     sourceTitle: release.name,
-    downloadId: getDownloadId(download),
+    downloadId: getDownloadId(torrent),
     qualityCutoffNotMet: false,
     data: {
       downloadClient: DOWNLOAD_CLIENT_NAME,
@@ -90,18 +93,19 @@ export function getReleaseGuid(release: Release): string {
   return `https://indexer.example.org/releases/${release.name}`;
 }
 
-export function getDownloadId({ torrent }: QueuedDownload): string {
+export function getDownloadId(torrent: Torrent): string {
   return torrent.hash.toUpperCase();
 }
 
-function serialiseQueueStatus({ torrent, importError }: QueuedDownload): Resource {
-  if (isComplete(torrent))
-    return { status: 'completed', trackedDownloadState: importError ? 'importBlocked' : 'importing' };
+export function getQueueStatus(torrent: Torrent): 'completed' | 'paused' | 'downloading' | 'warning' {
+  if (isComplete(torrent)) return 'completed';
+  if (torrent.isStopped) return 'paused';
+  return isTransferring(torrent) ? 'downloading' : 'warning';
+}
 
-  const trackedDownloadState = 'downloading';
-  if (torrent.isStopped) return { status: 'paused', trackedDownloadState };
-  if (isTransferring(torrent)) return { status: 'downloading', trackedDownloadState };
-  return { status: 'warning', trackedDownloadState, errorMessage: 'The download is stalled with no connections' };
+function getTrackedState({ torrent, importError }: QueuedDownload): string {
+  if (!isComplete(torrent)) return 'downloading';
+  return importError ? 'importBlocked' : 'importing';
 }
 
 function listRejections(state: StackState, { title, videos, resolution }: Release): string[] {

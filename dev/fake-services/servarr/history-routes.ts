@@ -27,7 +27,7 @@ export function createHistoryRoutes(state: StackState, product: ServarrProduct):
         matchesListFilter(eventTypes, type) &&
         matchesFilter(query.getNumber('seasonNumber'), video.episode?.seasonNumber) &&
         matchesFilter(query.getNumber('episodeId'), video.id) &&
-        matchesFilter(query.getString('downloadId'), getDownloadId(download)),
+        matchesFilter(query.getString('downloadId'), getDownloadId(download.torrent)),
     );
     return sortBy(events, ['occurredAtMs', 'id']).map((event) => ({
       ...product.serialiseVideoReference(state, event.video, query),

@@ -6,7 +6,7 @@ import { ZodError } from 'zod';
 import { formatTimestamp } from '../http/date-formats';
 import { readQuery } from '../http/query-reader';
 import { createImageResponse, requireFound } from '../http/responses';
-import { FREE_SPACE_BYTES, QUALITY_PROFILES, ROOT_FOLDER_PATHS } from '../state/library';
+import { listRootFolders, QUALITY_PROFILES } from '../state/library';
 import type { StackState } from '../state/stack-state';
 import { createCommandRoutes } from './command-routes';
 import { serialiseQualityProfile } from './common-resources';
@@ -74,13 +74,7 @@ function createSystemRoutes(state: StackState, { appName, version, mediaType }: 
 
   routes.get('/rootfolder', (context) =>
     context.json(
-      Object.values(ROOT_FOLDER_PATHS[mediaType]).map((path, index) => ({
-        id: index + 1,
-        path,
-        accessible: true,
-        freeSpace: FREE_SPACE_BYTES,
-        unmappedFolders: [],
-      })),
+      listRootFolders(mediaType).map((rootFolder) => ({ ...rootFolder, accessible: true, unmappedFolders: [] })),
     ),
   );
 

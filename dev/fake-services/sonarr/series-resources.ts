@@ -7,9 +7,10 @@ import { serialiseFileFields, serialiseTitleFields } from '../servarr/common-res
 import { RELEASE_GROUP } from '../state/releases';
 import type { StackState } from '../state/stack-state';
 import {
+  getVoteCount,
   hasFile,
   isAnime,
-  isContinuing,
+  hasUnreleasedVideo,
   listSeasonNumbers,
   listSeasonVideos,
   STUDIO_NAME,
@@ -33,8 +34,8 @@ export function serialiseSeries({ nowMs }: StackState, title: Title): Resource {
     tvdbId: title.tvdbId,
     titleSlug: title.slug,
     alternateTitles: [],
-    status: isContinuing(title, nowMs) ? 'continuing' : 'ended',
-    ended: !isContinuing(title, nowMs),
+    status: hasUnreleasedVideo(title, nowMs) ? 'continuing' : 'ended',
+    ended: !hasUnreleasedVideo(title, nowMs),
     network: STUDIO_NAME,
     airTime: '21:00',
     firstAired: formatTimestamp(title.premieredAtMs),
@@ -42,7 +43,7 @@ export function serialiseSeries({ nowMs }: StackState, title: Title): Resource {
     seasonFolder: true,
     monitorNewItems: 'all',
     useSceneNumbering: false,
-    ratings: { votes: 1000 + (title.tmdbId % 9000), value: title.rating },
+    ratings: { votes: getVoteCount(title), value: title.rating },
     seasons,
     statistics: { ...serialiseStatistics(title.libraryEntry ? title.videos : [], nowMs), seasonCount: seasons.length },
   };

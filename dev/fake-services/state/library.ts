@@ -75,6 +75,14 @@ export function listLibraryTitles(state: StackState, mediaType: MediaType): Libr
   return listTitles(state, mediaType).filter(isInLibrary);
 }
 
+export function listRootFolders(mediaType: MediaType): { id: number; path: string; freeSpace: number }[] {
+  return Object.values(ROOT_FOLDER_PATHS[mediaType]).map((path, index) => ({
+    id: index + 1,
+    path,
+    freeSpace: FREE_SPACE_BYTES,
+  }));
+}
+
 export function getQualityProfile(qualityProfileId: number | undefined): QualityProfile {
   return QUALITY_PROFILES.find(({ id }) => id === qualityProfileId) ?? DEFAULT_PROFILE;
 }

@@ -43,6 +43,7 @@ export function approveRequest(state: StackState, request: MediaRequest): void {
   setRequestStatus(request, 'approved', state.nowMs);
   setVideosMonitored(request.videos, true);
   startSearch(state, title, request.videos);
+  completeFulfilledRequests(state, state.nowMs);
 }
 
 export function setRequestStatus(request: MediaRequest, status: MediaRequest['status'], updatedAtMs: number): void {
@@ -80,10 +81,13 @@ export function importDownload(state: StackState, download: QueuedDownload, impo
   for (const video of download.release.videos) storeVideoFile(video, download.release.resolution, importedAtMs);
   state.queue = state.queue.filter((candidate) => candidate !== download);
   recordHistory(state, 'downloadFolderImported', download, importedAtMs);
+  completeFulfilledRequests(state, importedAtMs);
+}
 
+function completeFulfilledRequests(state: StackState, completedAtMs: number): void {
   for (const request of state.requests.filter(({ status }) => status === 'approved')) {
     const isFulfilled = request.videos.every((video) => isVideoAvailable(video, request.is4k));
-    if (isFulfilled) setRequestStatus(request, 'completed', importedAtMs);
+    if (isFulfilled) setRequestStatus(request, 'completed', completedAtMs);
   }
 }
 

@@ -81,8 +81,8 @@ export function isAnime(title: Title): boolean {
   return title.originalLanguage === 'ja' && title.genres.includes('Animation');
 }
 
-export function isContinuing(series: Title, nowMs: number): boolean {
-  return series.videos.some((video) => video.releasedAtMs > nowMs);
+export function hasUnreleasedVideo(title: Title, nowMs: number): boolean {
+  return title.videos.some((video) => video.releasedAtMs > nowMs);
 }
 
 export function listSeasonNumbers(videos: Video[]): number[] {
@@ -109,4 +109,8 @@ export function getMovieReleaseDates({
     digitalAtMs: premieredAtMs + 21 * millisecondsInDay,
     discAtMs: premieredAtMs + 35 * millisecondsInDay,
   };
+}
+
+export function getVoteCount(title: Title): number {
+  return Math.round(title.rating * title.runtimeMinutes * 7);
 }
