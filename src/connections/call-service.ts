@@ -1,0 +1,49 @@
+import { toServiceError } from '@media-control/services/http/service-error';
+import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
+import { invariant } from 'es-toolkit';
+
+import { invalidateQueriesAfterWrite } from './queries/query-cache';
+import type { Runtime } from './runtime';
+import { selectWriteBlock, WriteBlockedError } from './write-gate';
+
+export interface CapabilityTarget<Name extends CapabilityName> {
+  serviceId: string;
+  capability: Name;
+}
+
+export type CapabilityCall<Name extends CapabilityName, Result> = (capability: Capabilities[Name]) => Promise<Result>;
+
+/** Runs a read on the service's active route. Every failure is a `ServiceError`. */
+export async function readFromService<Name extends CapabilityName, Result>(
+  { connections }: Runtime,
+  { serviceId, capability }: CapabilityTarget<Name>,
+  call: CapabilityCall<Name, Result>,
+): Promise<Result> {
+  try {
+    return await connections.getConnection(serviceId).runWithAdapter((adapter: Partial<Capabilities>) => {
+      const implementation: Capabilities[Name] | undefined = adapter[capability];
+      invariant(implementation, `Service ${serviceId} lacks capability ${capability}`);
+      return call(implementation);
+    });
+  } catch (error) {
+    throw toServiceError(error);
+  }
+}
+
+/** Runs a write once, if the write gate allows it, and then marks the service's queries as stale. */
+export async function writeToService<Name extends CapabilityName, Result>(
+  runtime: Runtime,
+  target: CapabilityTarget<Name>,
+  call: CapabilityCall<Name, Result>,
+): Promise<Result> {
+  const writeBlock = selectWriteBlock(runtime.store.getState(), target.serviceId);
+  if (writeBlock) {
+    throw new WriteBlockedError(target.serviceId, writeBlock);
+  }
+  try {
+    return await readFromService(runtime, target, call);
+  } finally {
+    // A write that timed out may still have taken effect.
+    void invalidateQueriesAfterWrite(runtime, target.serviceId);
+  }
+}

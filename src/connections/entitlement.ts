@@ -1,0 +1,43 @@
+import { attemptAsync } from 'es-toolkit';
+
+import {
+  readDeviceValue,
+  type VerifiedEntitlement,
+  writeDeviceValue,
+} from '@/database/repositories/device-value-repository';
+import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
+
+import type { Runtime, RuntimeState } from './runtime';
+
+const ENTITLEMENT_CACHE_DURATION_MS = 7 * 24 * 60 * 60_000;
+const FREE_SERVICE_LIMIT = 1;
+
+/** The entitlement that holds while the store has not answered. */
+export function getCachedEntitlement(cache: VerifiedEntitlement | undefined, nowMs: number): Entitlement {
+  const isValid = cache !== undefined && Math.abs(nowMs - cache.verifiedAtMs) <= ENTITLEMENT_CACHE_DURATION_MS;
+  return isValid ? cache.entitlement : { tier: 'free' };
+}
+
+export function canAddService({ entitlement, ownServiceIds }: RuntimeState): boolean {
+  return entitlement.tier === 'pro' || ownServiceIds.length < FREE_SERVICE_LIMIT;
+}
+
+export function canUsePaidFeatures({ entitlement, activeProfile }: RuntimeState): boolean {
+  return entitlement.tier === 'pro' || activeProfile?.isSample === true;
+}
+
+/** Records what the store has just answered. */
+export async function saveEntitlement({ database, store }: Runtime, entitlement: Entitlement): Promise<void> {
+  store.setState({ entitlement });
+  await writeDeviceValue(database, 'verifiedEntitlement', { entitlement, verifiedAtMs: Date.now() });
+}
+
+export async function loadCachedEntitlement({ database, store }: Runtime): Promise<void> {
+  const cache = await readDeviceValue(database, 'verifiedEntitlement');
+  store.setState({ entitlement: getCachedEntitlement(cache, Date.now()) });
+}
+
+export async function refreshEntitlement(runtime: Runtime): Promise<void> {
+  const [, entitlement] = await attemptAsync(() => runtime.platform.entitlementProvider.getEntitlement());
+  await (entitlement ? saveEntitlement(runtime, entitlement) : loadCachedEntitlement(runtime));
+}

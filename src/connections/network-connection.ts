@@ -1,0 +1,108 @@
+import { hasErrorKind, ServiceError, toServiceError } from '@media-control/services/http/service-error';
+
+import type { Route } from '@/database/schema/services';
+
+import type { Connection, ConnectionSnapshot } from './connection';
+import type { RouteClient } from './route-client';
+import { applyConnectionEvent, type ConnectionEffect, type ConnectionEvent } from './routing/connection-machine';
+import { type ConnectionState, getActiveRoute, hasHealth } from './routing/connection-state';
+import { summariseConnection } from './routing/connection-summary';
+
+interface NetworkConnectionOptions {
+  initialState: ConnectionState;
+  getRouteClient: (route: Route) => RouteClient;
+  onStateChange: (state: ConnectionState, previousState: ConnectionState) => void;
+}
+
+async function runEffect(
+  client: RouteClient,
+  { type, route, networkEpoch }: ConnectionEffect,
+): Promise<ConnectionEvent> {
+  try {
+    if (type === 'probe') {
+      return { ...(await client.runProbe()), route, networkEpoch };
+    }
+    await client.adapter.testConnection();
+    return { type: 'verificationSucceeded', nowMs: Date.now(), route, networkEpoch };
+  } catch (error) {
+    // A probe carries no credential, so its 401 says nothing about the credential.
+    return type === 'verify' && hasErrorKind(error, 'unauthorised')
+      ? { type: 'credentialRefused', route }
+      : { type: 'checkFailed', error: toServiceError(error), route, networkEpoch };
+  }
+}
+
+/** Drives the address-switching state machine with real requests. */
+export function createNetworkConnection({
+  initialState,
+  getRouteClient,
+  onStateChange,
+}: NetworkConnectionOptions): Connection {
+  let state = initialState;
+  let isStopped = false;
+  const stateChangeWaiters: (() => void)[] = [];
+
+  function releaseWaiters(): void {
+    stateChangeWaiters.splice(0).forEach((resolve) => resolve());
+  }
+
+  function dispatchEvent(event: ConnectionEvent): void {
+    if (isStopped) {
+      return;
+    }
+    const previousState = state;
+    const transition = applyConnectionEvent(state, event);
+    state = transition.state;
+    for (const effect of transition.effects) {
+      void runEffect(getRouteClient(effect.route), effect).then(dispatchEvent);
+    }
+    onStateChange(state, previousState);
+    releaseWaiters();
+  }
+
+  async function waitForRoute(): Promise<Route> {
+    if (hasHealth(state.local, 'unknown') && state.local.checkPhase === 'idle') {
+      dispatchEvent({ type: 'checkRequested' });
+    }
+    while (!isStopped) {
+      const { activeRoute, error } = summariseConnection(state);
+      if (activeRoute !== 'none') {
+        return activeRoute;
+      }
+      if (error) {
+        throw error;
+      }
+      await new Promise<void>((resolve) => stateChangeWaiters.push(resolve));
+    }
+    throw new ServiceError('unreachable', 'The connection was stopped');
+  }
+
+  return {
+    getSnapshot(): ConnectionSnapshot {
+      const activeRoute = getActiveRoute(state);
+      return {
+        summary: summariseConnection(state),
+        mediaEndpoint: activeRoute && getRouteClient(activeRoute).getMediaEndpoint(),
+      };
+    },
+    async runWithAdapter(work) {
+      const route = await waitForRoute();
+      try {
+        return await work(getRouteClient(route).adapter);
+      } catch (error) {
+        if (hasErrorKind(error, 'unauthorised')) {
+          dispatchEvent({ type: 'credentialRefused', route });
+        } else if (hasErrorKind(error, 'unreachable', 'timeout', 'certificate', 'proxyLogin')) {
+          dispatchEvent({ type: 'checkRequested' });
+        }
+        throw error;
+      }
+    },
+    requestCheck: () => dispatchEvent({ type: 'checkRequested' }),
+    handleNetworkChange: () => dispatchEvent({ type: 'networkChanged' }),
+    stop() {
+      isStopped = true;
+      releaseWaiters();
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { SessionStore } from '@media-control/services/http/session';
+import { invariant, isEqual, memoize } from 'es-toolkit';
+
+import type { Queryable } from '@/database/database';
+import { updateConnectionRecord } from '@/database/repositories/service-repository';
+import type { Route, Service } from '@/database/schema/services';
+import type { Platform } from '@/platform/platform';
+
+import type { Connection } from './connection';
+import { createNetworkConnection } from './network-connection';
+import { createRouteClient, type RouteClientContext } from './route-client';
+import { type ConnectionState, createConnectionState, getRefusedRoutes, ROUTES } from './routing/connection-state';
+import { readServiceSecrets, updateStoredSession } from './service-secrets';
+
+export interface ServiceConnectionContext extends RouteClientContext {
+  platform: Platform;
+  database: Queryable;
+}
+
+function getConnectionRecord(state: ConnectionState): Pick<Service, 'refusedRoutes' | 'lastOkAtMs'> {
+  return { refusedRoutes: getRefusedRoutes(state), lastOkAtMs: state.lastOkAtMs };
+}
+
+/** Reads a saved service's secrets and returns its connection, which stores new sessions and refusals. */
+export async function openServiceConnection(
+  context: ServiceConnectionContext,
+  service: Service,
+  onChange: () => void,
+): Promise<Connection> {
+  const { platform, database } = context;
+  const storedSecrets = await readServiceSecrets(platform.secretStore, service.secretRef);
+  const secrets = storedSecrets ?? { credentials: {} };
+
+  let { session } = secrets;
+  const sessionStore: SessionStore = {
+    readSession: () => session,
+    writeSession(newSession) {
+      session = newSession;
+      void updateStoredSession(platform.secretStore, service.secretRef, newSession);
+    },
+  };
+
+  return createNetworkConnection({
+    // Without its secrets the service has to be signed in to again, exactly as after a refusal.
+    initialState: createConnectionState(storedSecrets ? service : { ...service, refusedRoutes: [...ROUTES] }),
+    getRouteClient: memoize((route: Route) => {
+      const address = service.addresses[route];
+      invariant(address, `Service ${service.id} has no ${route} address`);
+      return createRouteClient(context, { service, route, address, secrets, sessionStore });
+    }),
+    onStateChange(state, previousState) {
+      const record = getConnectionRecord(state);
+      if (!isEqual(record, getConnectionRecord(previousState))) {
+        void updateConnectionRecord(database, service.secretRef, record);
+      }
+      onChange();
+    },
+  });
+}

@@ -1,0 +1,64 @@
+import { writeDeviceValue } from '@/database/repositories/device-value-repository';
+import { deleteProfile, insertProfile, listProfiles } from '@/database/repositories/profile-repository';
+import { listServices } from '@/database/repositories/service-repository';
+import type { Profile } from '@/database/schema/profiles';
+
+import { removeOtherQueries, restoreCachedQueries } from './queries/query-cache';
+import type { Runtime } from './runtime';
+import { isSampleService, resetSampleProfile, SAMPLE_PROFILE_ID } from './sample-profile';
+
+/** Loads a profile's services and cached queries from the database, then shows them. Null leads to Onboarding. */
+export async function activateProfile(runtime: Runtime, profileId: string | null): Promise<void> {
+  const { database, connections, store } = runtime;
+  const activeProfile = (await listProfiles(database)).find(({ id }) => id === profileId);
+  const allServices = await listServices(database);
+  const services = allServices.filter((service) => service.profileId === profileId);
+
+  if (activeProfile?.id !== store.getState().activeProfile?.id) {
+    await restoreCachedQueries(runtime, services);
+  }
+  await connections.setServices(services);
+  store.setState(({ settings }) => ({
+    settings: { ...settings, activeProfileId: activeProfile?.id ?? null },
+    activeProfile,
+    services,
+    ownServiceIds: allServices.filter((service) => !isSampleService(service)).map(({ id }) => id),
+    connectionSnapshots: connections.getSnapshots(),
+  }));
+  removeOtherQueries(runtime, services);
+  await writeDeviceValue(database, 'settings', store.getState().settings);
+}
+
+/** Shows a change to the active profile's rows in the database. */
+export function reloadActiveProfile(runtime: Runtime): Promise<void> {
+  return activateProfile(runtime, runtime.store.getState().settings.activeProfileId);
+}
+
+async function findOwnProfile({ database, store }: Runtime): Promise<Profile | undefined> {
+  const { activeProfile } = store.getState();
+  return activeProfile && !activeProfile.isSample
+    ? activeProfile
+    : (await listProfiles(database)).find(({ isSample }) => !isSample);
+}
+
+/** Returns the profile that a new service belongs to, which is never the sample profile. */
+export async function getOrCreateOwnProfile(runtime: Runtime): Promise<Profile> {
+  const existingProfile = await findOwnProfile(runtime);
+  if (existingProfile) {
+    return existingProfile;
+  }
+  const profile = { id: runtime.platform.generateUuid(), name: null, isSample: false, createdAtMs: Date.now() };
+  await insertProfile(runtime.database, profile);
+  return profile;
+}
+
+export async function enterSampleMode(runtime: Runtime): Promise<void> {
+  await resetSampleProfile(runtime.database);
+  await activateProfile(runtime, SAMPLE_PROFILE_ID);
+}
+
+/** Returns to the user's own profile, or to Onboarding when there is none, and deletes the sample profile. */
+export async function leaveSampleMode(runtime: Runtime): Promise<void> {
+  await activateProfile(runtime, (await findOwnProfile(runtime))?.id ?? null);
+  await deleteProfile(runtime.database, SAMPLE_PROFILE_ID);
+}

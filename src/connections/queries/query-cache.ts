@@ -1,0 +1,65 @@
+import { hasErrorKind } from '@media-control/services/http/service-error';
+import { QueryClient } from '@tanstack/react-query';
+
+import { listCachedQueries } from '@/database/repositories/cached-query-repository';
+import type { Service } from '@/database/schema/services';
+
+import type { Runtime } from '../runtime';
+
+const RETRY_DELAY_MS = 500;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Each connection knows whether its service is offline; a LAN without internet is online.
+        networkMode: 'always',
+        // The second attempt runs on whichever route the probes have chosen after the failure.
+        retry: (failureCount, error) => failureCount < 1 && hasErrorKind(error, 'unreachable', 'timeout'),
+        retryDelay: RETRY_DELAY_MS,
+      },
+      mutations: { networkMode: 'always', retry: false, gcTime: 0 },
+    },
+  });
+}
+
+/** The prefix of the keys of one service's queries. */
+export function getServiceQueryKey(serviceId: string): readonly ['service', string] {
+  return ['service', serviceId];
+}
+
+/** Puts the stored results in memory before the first render, so that screens paint without a request. */
+export async function restoreCachedQueries({ database, queryClient }: Runtime, services: Service[]): Promise<void> {
+  const cachedQueries = await listCachedQueries(
+    database,
+    services.map(({ id }) => id),
+  );
+  for (const { serviceId, name, parameters, data, fetchedAtMs } of cachedQueries) {
+    const queryKey = [...getServiceQueryKey(serviceId), name];
+    queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
+    queryClient.setQueryData([...queryKey, parameters], data, { updatedAt: fetchedAtMs });
+  }
+}
+
+/** Drops from memory the results of every service but `services`. */
+export function removeOtherQueries({ queryClient }: Runtime, services: Service[]): void {
+  queryClient.removeQueries({
+    queryKey: ['service'],
+    predicate: ({ queryKey: [, serviceId] }) => !services.some(({ id }) => id === serviceId),
+  });
+}
+
+export function refetchFailedQueries({ queryClient }: Runtime, serviceId: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    queryKey: getServiceQueryKey(serviceId),
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}
+
+export function invalidateQueriesAfterWrite({ queryClient }: Runtime, serviceId: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    queryKey: getServiceQueryKey(serviceId),
+    predicate: ({ meta }) => meta?.isKeptAfterWrite !== true,
+  });
+}

@@ -1,0 +1,69 @@
+import type { ServiceError } from '@media-control/services/http/service-error';
+import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
+import type { ViewerScope } from '@media-control/services/model/media-server';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+
+import { upsertCachedQuery } from '@/database/repositories/cached-query-repository';
+import type { Service } from '@/database/schema/services';
+
+import { readFromService } from '../call-service';
+import type { Runtime } from '../runtime';
+import { getServiceQueryKey } from './query-cache';
+
+/** How long a result is used without asking the service again. */
+export const STALE_TIME_MS = { live: 1_000, short: 30_000, long: 10 * 60_000 };
+
+export interface ServiceQueryDefinition<Name extends CapabilityName, Parameters, Data> {
+  /** Unique among all queries. */
+  name: string;
+  capability: Name;
+  staleTimeMs: number;
+  /** Keeps the result in SQLite, for the first paint and for offline use. */
+  isPersisted?: boolean;
+  /** For a result that is slow to read or that no write changes. Any other is read again after a write. */
+  isKeptAfterWrite?: boolean;
+  read: (capability: Capabilities[Name], parameters: Parameters & ViewerScope) => Promise<Data>;
+}
+
+export interface QueryTarget<Parameters> {
+  service: Service;
+  parameters: Parameters;
+}
+
+/** A read that can run on any service that has `capability`. */
+export interface ServiceQuery<Parameters, Data> {
+  capability: CapabilityName;
+  getOptions(runtime: Runtime, target: QueryTarget<Parameters>): UseQueryOptions<Data, ServiceError>;
+}
+
+export function defineServiceQuery<Name extends CapabilityName, Data, Parameters extends object = object>(
+  definition: ServiceQueryDefinition<Name, Parameters, Data>,
+): ServiceQuery<Parameters, Data> {
+  const { name, capability, staleTimeMs, isPersisted, isKeptAfterWrite, read } = definition;
+
+  function getOptions(runtime: Runtime, target: QueryTarget<Parameters>): UseQueryOptions<Data, ServiceError> {
+    const { id: serviceId, viewerId } = target.service;
+    const parameters = { ...target.parameters, viewerId: viewerId ?? undefined };
+    return {
+      queryKey: [...getServiceQueryKey(serviceId), name, parameters],
+      queryFn: async () => {
+        const data = await readFromService(runtime, { serviceId, capability }, (implementation) =>
+          read(implementation, parameters),
+        );
+        if (isPersisted) {
+          // A failed write, as for a service that was just removed, only costs the offline copy.
+          upsertCachedQuery(runtime.database, { serviceId, name, parameters, data, fetchedAtMs: Date.now() }).catch(
+            noop,
+          );
+        }
+        return data;
+      },
+      staleTime: staleTimeMs,
+      meta: { isKeptAfterWrite },
+      ...(isPersisted && { gcTime: Infinity }),
+    };
+  }
+
+  return { capability, getOptions };
+}

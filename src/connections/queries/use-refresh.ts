@@ -1,0 +1,25 @@
+import { delay } from 'es-toolkit';
+import { useState } from 'react';
+
+import { useRuntime } from '../runtime-context';
+
+/** A service that hangs keeps loading, but does not hold the refresh indicator longer than this. */
+const MAX_INDICATOR_DURATION_MS = 3_000;
+
+/** For pull to refresh and Retry: probes every service again and refetches what the focused screen shows. */
+export function useRefresh(): { isRefreshing: boolean; startRefresh: () => void } {
+  const { connections, queryClient } = useRuntime();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshQueries(): Promise<void> {
+    setIsRefreshing(true);
+    connections.checkConnections();
+    await Promise.race([
+      queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false }),
+      delay(MAX_INDICATOR_DURATION_MS),
+    ]);
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, startRefresh: () => void refreshQueries() };
+}

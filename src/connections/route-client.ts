@@ -1,0 +1,57 @@
+import { mergeHeaders } from '@media-control/services/http/http-client';
+import type { SessionStore } from '@media-control/services/http/session';
+import type { Adapter, AdapterContext } from '@media-control/services/model/service-definition';
+import { getServiceDefinition } from '@media-control/services/registry';
+
+import type { MediaEndpoint } from './connection';
+import type { CheckResult } from './routing/connection-machine';
+import { type ProbeContext, probeRoute, type RouteTarget } from './routing/probe-route';
+import { createServiceHttpClient } from './service-http-client';
+import { getProxyHeaders, type ServiceSecrets } from './service-secrets';
+import { getPinnedUrl } from './tls-transport';
+
+export interface RouteClientContext extends ProbeContext {
+  device: AdapterContext['device'];
+}
+
+/** Performs the requests to one address of a service. */
+export interface RouteClient {
+  adapter: Adapter;
+  runProbe(): Promise<CheckResult>;
+  getMediaEndpoint(): MediaEndpoint;
+}
+
+export function createRouteClient(
+  context: RouteClientContext,
+  target: RouteTarget & { secrets: ServiceSecrets; sessionStore: SessionStore },
+): RouteClient {
+  const { platform, device } = context;
+  const { service, address, secrets, sessionStore } = target;
+  const adapter = getServiceDefinition(service.type).createAdapter({
+    serviceId: service.id,
+    http: createServiceHttpClient({ platform, address, secrets }),
+    credentials: secrets.credentials,
+    sessionStore,
+    device,
+  });
+  let mediaEndpoint = { baseUrl: address.url, headers: mergeHeaders(adapter.imageHeaders, getProxyHeaders(secrets)) };
+
+  // iOS reclaims the listeners of a suspended app, so the proxy of a pinned address can have a new port at any probe.
+  async function updatePinnedBaseUrl(fingerprint: string): Promise<void> {
+    const baseUrl = await getPinnedUrl(platform.pinnedTls, address.url, fingerprint);
+    if (baseUrl !== mediaEndpoint.baseUrl) {
+      mediaEndpoint = { ...mediaEndpoint, baseUrl };
+    }
+  }
+
+  return {
+    adapter,
+    async runProbe() {
+      if (address.fingerprint !== undefined) {
+        await updatePinnedBaseUrl(address.fingerprint);
+      }
+      return probeRoute(context, target);
+    },
+    getMediaEndpoint: () => mediaEndpoint,
+  };
+}

@@ -1,0 +1,34 @@
+import type { Queryable } from '@/database/database';
+import { insertHomeNetwork, isHomeNetwork } from '@/database/repositories/profile-repository';
+import type { NetworkMonitor } from '@/platform/network-monitor/network-monitor';
+
+/** Knows whether a private address on the current network can be expected to be the user's own machine. */
+export interface NetworkTrust {
+  isCurrentNetworkTrusted(profileId: string): Promise<boolean>;
+  /** Saves a named network as a home network. One without a name is trusted until `forgetUnnamedNetwork`. */
+  trustCurrentNetwork(profileId: string): Promise<void>;
+  forgetUnnamedNetwork(): void;
+}
+
+export function createNetworkTrust(database: Queryable, networkMonitor: NetworkMonitor): NetworkTrust {
+  const profileIdsOnUnnamedNetwork = new Set<string>();
+
+  return {
+    async isCurrentNetworkTrusted(profileId) {
+      const network = await networkMonitor.getNetwork();
+      if (network.type === 'lan' && network.name !== null) {
+        return isHomeNetwork(database, profileId, network.name);
+      }
+      return network.type === 'cellular' || profileIdsOnUnnamedNetwork.has(profileId);
+    },
+    async trustCurrentNetwork(profileId) {
+      const network = await networkMonitor.getNetwork();
+      if (network.type === 'lan' && network.name !== null) {
+        await insertHomeNetwork(database, profileId, network.name);
+      } else {
+        profileIdsOnUnnamedNetwork.add(profileId);
+      }
+    },
+    forgetUnnamedNetwork: () => profileIdsOnUnnamedNetwork.clear(),
+  };
+}

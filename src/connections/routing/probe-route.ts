@@ -1,0 +1,82 @@
+import { hasErrorKind, ServiceError } from '@media-control/services/http/service-error';
+import { getHostName, isLoopbackUrl, isPlainHttpUrl } from '@media-control/services/http/service-url';
+import { attemptAsync, isEmptyObject } from 'es-toolkit';
+
+import type { Route, Service, ServiceAddress } from '@/database/schema/services';
+
+import { getProxyHeaders, type ProxySecrets } from '../service-secrets';
+import type { NetworkPlatform } from '../tls-transport';
+import type { CheckResult } from './connection-machine';
+import type { NetworkTrust } from './network-trust';
+import { probeAddress } from './probe-address';
+
+export interface ProbeContext {
+  platform: NetworkPlatform;
+  networkTrust: NetworkTrust;
+  /** The services of the probed service's profile. */
+  listServices: () => Service[];
+}
+
+export interface RouteTarget {
+  service: Service;
+  route: Route;
+  address: ServiceAddress;
+  secrets: ProxySecrets;
+}
+
+/** Whether another service on the same host still reports the instance id that was stored for it. */
+async function hasMatchingServiceOnHost(context: ProbeContext, { service, address }: RouteTarget): Promise<boolean> {
+  const matches = context.listServices().map(async ({ id, type, addresses: { local }, instanceId }) => {
+    if (id === service.id || instanceId === null || !local || getHostName(local.url) !== getHostName(address.url)) {
+      return false;
+    }
+    const [, probe] = await attemptAsync(() =>
+      probeAddress(context.platform, { type, route: 'local', address: local, secrets: {} }),
+    );
+    return probe?.instanceId === instanceId;
+  });
+  return (await Promise.all(matches)).includes(true);
+}
+
+/** Only a plain-HTTP local address is in doubt: on someone else's network it may be a stranger's machine. */
+async function isAddressTrusted(context: ProbeContext, target: RouteTarget): Promise<boolean> {
+  const { url } = target.address;
+  if (target.route === 'remote' || !isPlainHttpUrl(url) || isLoopbackUrl(url)) {
+    return true;
+  }
+  return (
+    (await context.networkTrust.isCurrentNetworkTrusted(target.service.profileId)) ||
+    hasMatchingServiceOnHost(context, target)
+  );
+}
+
+/** Probes one address of a saved service and decides whether it may receive the credential. */
+export async function probeRoute(context: ProbeContext, target: RouteTarget): Promise<CheckResult> {
+  const { service, route, address } = target;
+  const isTrusted = await isAddressTrusted(context, target);
+  // A proxy's headers are secrets too, so an address in doubt is probed without them.
+  const secrets = isTrusted ? target.secrets : {};
+
+  try {
+    const { instanceId, latencyMs } = await probeAddress(context.platform, {
+      type: service.type,
+      route,
+      address,
+      secrets,
+    });
+    if (service.instanceId !== null && instanceId !== undefined && instanceId !== service.instanceId) {
+      throw new ServiceError('invalidResponse', `Expected instance ${service.instanceId}; got ${instanceId}`, {
+        reason: 'otherInstance',
+      });
+    }
+    return isTrusted || instanceId === service.instanceId
+      ? { type: 'probeSucceeded', latencyMs }
+      : { type: 'probeUnconfirmed' };
+  } catch (error) {
+    const wereHeadersWithheld = !isTrusted && !isEmptyObject(getProxyHeaders(target.secrets));
+    if (wereHeadersWithheld && hasErrorKind(error, 'proxyLogin', 'unauthorised')) {
+      return { type: 'probeUnconfirmed' };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,19 @@
+import type { Adapter } from '@media-control/services/model/service-definition';
+import { noop } from 'es-toolkit';
+
+import type { Connection, ConnectionSnapshot } from './connection';
+
+const SAMPLE_SNAPSHOT: ConnectionSnapshot = {
+  summary: { status: 'ok', activeRoute: 'local', lastOkAtMs: null, needsNetworkConfirmation: false },
+};
+
+/** A sample service is in memory, so it is always connected. */
+export function createSampleConnection(adapter: Adapter): Connection {
+  return {
+    getSnapshot: () => SAMPLE_SNAPSHOT,
+    runWithAdapter: (work) => work(adapter),
+    requestCheck: noop,
+    handleNetworkChange: noop,
+    stop: noop,
+  };
+}

@@ -1,0 +1,32 @@
+import type { Database } from '@/database/database';
+import { deleteProfile, insertProfile } from '@/database/repositories/profile-repository';
+import { upsertService } from '@/database/repositories/service-repository';
+import type { Service } from '@/database/schema/services';
+import { SAMPLE_SERVICES } from '@/sample/sample-services';
+
+export const SAMPLE_PROFILE_ID = 'sample';
+
+export function isSampleService(service: Pick<Service, 'profileId'>): boolean {
+  return service.profileId === SAMPLE_PROFILE_ID;
+}
+
+/** The sample adapters start from the same scene at every launch, so the profile's stored rows start afresh too. */
+export function resetSampleProfile(database: Database): Promise<void> {
+  const createdAtMs = Date.now();
+  return database.runTransaction(async (transaction) => {
+    await deleteProfile(transaction, SAMPLE_PROFILE_ID);
+    await insertProfile(transaction, { id: SAMPLE_PROFILE_ID, name: null, isSample: true, createdAtMs });
+    for (const { id, type, name } of SAMPLE_SERVICES) {
+      await upsertService(transaction, {
+        id,
+        type,
+        name,
+        profileId: SAMPLE_PROFILE_ID,
+        addresses: {},
+        authKind: 'none',
+        secretRef: id,
+        createdAtMs,
+      });
+    }
+  });
+}

@@ -1,0 +1,21 @@
+import { createHttpClient, type HttpClient } from '@media-control/services/http/http-client';
+import { isPlainHttpUrl } from '@media-control/services/http/service-url';
+
+import type { ServiceAddress } from '@/database/schema/services';
+
+import { getProxyHeaders, type ProxySecrets } from './service-secrets';
+import { createTlsTransport, type NetworkPlatform } from './tls-transport';
+
+interface ServiceHttpClientOptions {
+  platform: NetworkPlatform;
+  address: ServiceAddress;
+  secrets: ProxySecrets;
+}
+
+export function createServiceHttpClient({ platform, address, secrets }: ServiceHttpClientOptions): HttpClient {
+  return createHttpClient({
+    transport: isPlainHttpUrl(address.url) ? platform.httpTransport : createTlsTransport(platform, address.fingerprint),
+    baseUrl: address.url,
+    proxyHeaders: getProxyHeaders(secrets),
+  });
+}

@@ -1,0 +1,47 @@
+import { type BasicCredentials, formatBasicAuthorization } from '@media-control/services/http/basic-auth';
+import type { HttpHeaders } from '@media-control/services/http/http-transport';
+import type { Credentials } from '@media-control/services/model/service-definition';
+
+import type { SecretStore } from '@/platform/secret-store/secret-store';
+
+export interface ProxySecrets {
+  customHeaders?: HttpHeaders;
+  proxyCredentials?: BasicCredentials;
+}
+
+/** The part of a service that lives in the secure store and nowhere else. */
+export interface ServiceSecrets extends ProxySecrets {
+  credentials: Credentials;
+  /** The cookie or token of the last login. */
+  session?: string;
+}
+
+function getSecretKey(secretRef: string): string {
+  return `service.${secretRef}`;
+}
+
+/** Resolves to undefined when the secrets are gone, as after restoring a device backup onto another device. */
+export async function readServiceSecrets(store: SecretStore, secretRef: string): Promise<ServiceSecrets | undefined> {
+  const json = await store.readSecret(getSecretKey(secretRef));
+  return json === null ? undefined : (JSON.parse(json) as ServiceSecrets);
+}
+
+export function writeServiceSecrets(store: SecretStore, secretRef: string, secrets: ServiceSecrets): Promise<void> {
+  return store.writeSecret(getSecretKey(secretRef), JSON.stringify(secrets));
+}
+
+/** Does nothing when the secrets were deleted while the login was under way. */
+export async function updateStoredSession(store: SecretStore, secretRef: string, session: string): Promise<void> {
+  const secrets = await readServiceSecrets(store, secretRef);
+  if (secrets) {
+    await writeServiceSecrets(store, secretRef, { ...secrets, session });
+  }
+}
+
+export function deleteServiceSecrets(store: SecretStore, secretRef: string): Promise<void> {
+  return store.deleteSecret(getSecretKey(secretRef));
+}
+
+export function getProxyHeaders({ customHeaders, proxyCredentials }: ProxySecrets): HttpHeaders {
+  return { ...customHeaders, ...(proxyCredentials && { authorization: formatBasicAuthorization(proxyCredentials) }) };
+}

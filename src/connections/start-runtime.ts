@@ -1,0 +1,87 @@
+import { createStore } from 'zustand/vanilla';
+
+import { applyMigrations } from '@/database/apply-migrations';
+import { createDatabase } from '@/database/database';
+import { readDeviceValue } from '@/database/repositories/device-value-repository';
+import { DEFAULT_SETTINGS } from '@/database/settings';
+import type { Platform } from '@/platform/platform';
+
+import { createConnectionPool } from './connection-pool';
+import { startDeviceMonitoring } from './device-monitoring';
+import { loadCachedEntitlement, refreshEntitlement } from './entitlement';
+import { activateProfile, enterSampleMode } from './profile-actions';
+import { createQueryClient, refetchFailedQueries } from './queries/query-cache';
+import { createNetworkTrust } from './routing/network-trust';
+import type { Runtime, RuntimeState } from './runtime';
+import { SAMPLE_PROFILE_ID } from './sample-profile';
+
+const DEVICE_ID_KEY = 'device-id';
+
+// The id is in the secure store so that no backup copies it: Jellyfin signs one of two devices with the same id out.
+async function getOrCreateDeviceId({ secretStore, generateUuid }: Platform): Promise<string> {
+  const storedId = await secretStore.readSecret(DEVICE_ID_KEY);
+  if (storedId !== null) {
+    return storedId;
+  }
+  const deviceId = generateUuid();
+  await secretStore.writeSecret(DEVICE_ID_KEY, deviceId);
+  return deviceId;
+}
+
+function publishConnectionChange(runtime: Runtime, serviceId: string): void {
+  const { connections, store } = runtime;
+  const { connectionSnapshots } = store.getState();
+  const previousSummary = connectionSnapshots[serviceId]?.summary;
+  const snapshot = connections.getConnection(serviceId).getSnapshot();
+  store.setState({ connectionSnapshots: { ...connectionSnapshots, [serviceId]: snapshot } });
+
+  const { activeRoute } = snapshot.summary;
+  if (activeRoute !== 'none' && activeRoute !== previousSummary?.activeRoute) {
+    void refetchFailedQueries(runtime, serviceId);
+  }
+}
+
+/** Resolves as soon as the stored state is loaded. It waits for no service and not for the app store. */
+export async function startRuntime(platform: Platform): Promise<Runtime> {
+  const database = createDatabase(platform.executeSql);
+  await applyMigrations(database);
+  const settings = { ...DEFAULT_SETTINGS, ...(await readDeviceValue(database, 'settings')) };
+  const device = {
+    id: await getOrCreateDeviceId(platform),
+    name: platform.deviceName,
+    appVersion: platform.appVersion,
+  };
+  const networkTrust = createNetworkTrust(database, platform.networkMonitor);
+
+  const runtime: Runtime = {
+    platform,
+    device,
+    database,
+    networkTrust,
+    queryClient: createQueryClient(),
+    store: createStore<RuntimeState>(() => ({
+      settings,
+      services: [],
+      ownServiceIds: [],
+      connectionSnapshots: {},
+      entitlement: { tier: 'free' },
+      openedAtMs: Date.now(),
+    })),
+    connections: createConnectionPool({ platform, device, database, networkTrust }, (serviceId) =>
+      publishConnectionChange(runtime, serviceId),
+    ),
+    stop() {
+      stopDeviceMonitoring();
+      runtime.connections.stopConnections();
+      runtime.queryClient.clear();
+    },
+  };
+
+  await loadCachedEntitlement(runtime);
+  await (settings.activeProfileId === SAMPLE_PROFILE_ID
+    ? enterSampleMode(runtime)
+    : activateProfile(runtime, settings.activeProfileId));
+  const stopDeviceMonitoring = startDeviceMonitoring(runtime);
+  void refreshEntitlement(runtime);
+  return runtime;
+}

@@ -1,0 +1,62 @@
+import type { HttpTransport } from '@media-control/services/http/http-transport';
+import { ServiceError } from '@media-control/services/http/service-error';
+import { getHostName } from '@media-control/services/http/service-url';
+import { attemptAsync, withTimeout } from 'es-toolkit';
+
+import type { PinnedTls } from '@/platform/pinned-tls/pinned-tls';
+import type { Platform } from '@/platform/platform';
+
+const CERTIFICATE_PROBE_TIMEOUT_MS = 2_000;
+
+export type NetworkPlatform = Pick<Platform, 'httpTransport' | 'pinnedTls'>;
+
+function getTlsPort(url: string): number {
+  return Number(new URL(url).port || 443);
+}
+
+/** Returns the loopback URL through which the HTTPS `url` is reached with its certificate pinned. Never store it. */
+export async function getPinnedUrl(pinnedTls: PinnedTls, url: string, fingerprint: string): Promise<string> {
+  const localPort = await pinnedTls.startProxy(getHostName(url), getTlsPort(url), fingerprint);
+  return `http://127.0.0.1:${localPort}${url.slice(new URL(url).origin.length)}`;
+}
+
+async function findCertificateError(
+  pinnedTls: PinnedTls,
+  url: string,
+  fingerprint?: string,
+): Promise<ServiceError | undefined> {
+  const [, certificate] = await attemptAsync(() =>
+    withTimeout(() => pinnedTls.probeCertificate(getHostName(url), getTlsPort(url)), CERTIFICATE_PROBE_TIMEOUT_MS),
+  );
+  if (!certificate) {
+    return undefined;
+  }
+
+  const presentedFingerprint = certificate.fingerprint;
+  if (fingerprint !== undefined && fingerprint !== presentedFingerprint) {
+    const message = `Expected certificate ${fingerprint}; got ${presentedFingerprint}`;
+    return new ServiceError('certificate', message, { reason: 'certificateChanged', presentedFingerprint });
+  }
+  if (fingerprint === undefined && !certificate.isTrustedBySystem) {
+    return new ServiceError('certificate', `Certificate ${presentedFingerprint} is not trusted`, {
+      presentedFingerprint,
+    });
+  }
+  return undefined;
+}
+
+/** A transport for HTTPS URLs. With `fingerprint` it accepts that one certificate; without, the system's trust decides. */
+export function createTlsTransport({ httpTransport, pinnedTls }: NetworkPlatform, fingerprint?: string): HttpTransport {
+  return async (request) => {
+    try {
+      const url = fingerprint === undefined ? request.url : await getPinnedUrl(pinnedTls, request.url, fingerprint);
+      return await httpTransport({ ...request, url });
+    } catch (error) {
+      if (request.signal.aborted) {
+        throw error;
+      }
+      // The platform's errors have no code, so only a second handshake shows whether the certificate was the cause.
+      throw (await findCertificateError(pinnedTls, request.url, fingerprint)) ?? error;
+    }
+  };
+}

@@ -1,0 +1,30 @@
+import type { RuntimeState } from './runtime';
+
+/** Why a service accepts no action. */
+export type WriteBlock = 'offline' | 'unauthorised' | 'subscriptionLapsed';
+
+export class WriteBlockedError extends Error {
+  override readonly name = 'WriteBlockedError';
+  readonly writeBlock: WriteBlock;
+
+  constructor(serviceId: string, writeBlock: WriteBlock) {
+    super(`Writes to service ${serviceId} are blocked: ${writeBlock}`);
+    this.writeBlock = writeBlock;
+  }
+}
+
+export function selectWriteBlock(state: RuntimeState, serviceId: string): WriteBlock | undefined {
+  const isBeyondFreeTier = state.ownServiceIds.slice(1).includes(serviceId);
+  if (state.entitlement.tier === 'free' && isBeyondFreeTier) {
+    return 'subscriptionLapsed';
+  }
+
+  switch (state.connectionSnapshots[serviceId]?.summary.status) {
+    case 'unreachable':
+      return 'offline';
+    case 'unauthorised':
+      return 'unauthorised';
+    default:
+      return undefined;
+  }
+}

@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm';
+
+import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
+
+import type { Queryable } from '../database';
+import { deviceValues } from '../schema/device-values';
+import type { Settings } from '../settings';
+
+export interface VerifiedEntitlement {
+  entitlement: Entitlement;
+  verifiedAtMs: number;
+}
+
+interface DeviceValues {
+  /** Lacks the settings that were added after it was written. */
+  settings: Partial<Settings>;
+  verifiedEntitlement: VerifiedEntitlement;
+}
+
+export async function readDeviceValue<Key extends keyof DeviceValues>(
+  database: Queryable,
+  key: Key,
+): Promise<DeviceValues[Key] | undefined> {
+  const [row] = await database.select().from(deviceValues).where(eq(deviceValues.key, key));
+  return row?.value as DeviceValues[Key] | undefined;
+}
+
+export async function writeDeviceValue<Key extends keyof DeviceValues>(
+  database: Queryable,
+  key: Key,
+  value: DeviceValues[Key],
+): Promise<void> {
+  await database
+    .insert(deviceValues)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: deviceValues.key, set: { value } });
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStore } from 'zustand/vanilla';
+
+import type { Entitlement, EntitlementProvider } from '@/platform/entitlement/entitlement-provider';
+import type { Network } from '@/platform/network-monitor/network-monitor';
+import type { Platform } from '@/platform/platform';
+
+import { openMemorySqlite } from './memory-sqlite';
+
+export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
+export const PRO_ENTITLEMENT: Entitlement = { tier: 'pro', source: 'lifetime', expiresAtMs: null };
+
+export interface FakePlatform extends Platform {
+  /** The content of the secure store. */
+  secrets: Map<string, string>;
+  setNetwork(network: Network): void;
+  setForeground(isInForeground: boolean): void;
+}
+
+/** A store in which every purchase succeeds. */
+export function createFakeEntitlementProvider(initialEntitlement: Entitlement = { tier: 'free' }): EntitlementProvider {
+  let entitlement = initialEntitlement;
+  return {
+    getOfferings: async () => [
+      { kind: 'lifetime', displayPrice: '£39.99' },
+      { kind: 'annual', displayPrice: '£14.99' },
+      { kind: 'monthly', displayPrice: '£1.99' },
+    ],
+    purchase: async (kind) => {
+      entitlement = { tier: 'pro', source: kind, expiresAtMs: null };
+      return { status: 'purchased', entitlement };
+    },
+    restore: async () => entitlement,
+    getEntitlement: async () => entitlement,
+  };
+}
+
+function refuseConnection(): Promise<never> {
+  return Promise.reject(new TypeError('Connection refused'));
+}
+
+/** A new device on the free tier, in the foreground, on `HOME_NETWORK`, on which no server answers. */
+export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatform {
+  const secrets = new Map<string, string>();
+  const networkStore = createStore(() => HOME_NETWORK);
+  const foregroundStore = createStore(() => true);
+
+  return {
+    executeSql: openMemorySqlite(),
+    secretStore: {
+      readSecret: async (key) => secrets.get(key) ?? null,
+      writeSecret: async (key, value) => void secrets.set(key, value),
+      deleteSecret: async (key) => void secrets.delete(key),
+    },
+    httpTransport: refuseConnection,
+    pinnedTls: { probeCertificate: refuseConnection, startProxy: refuseConnection, stopProxy: refuseConnection },
+    networkMonitor: { getNetwork: async () => networkStore.getState(), subscribeToNetwork: networkStore.subscribe },
+    foregroundMonitor: { isInForeground: foregroundStore.getState, subscribeToForeground: foregroundStore.subscribe },
+    entitlementProvider: createFakeEntitlementProvider(),
+    generateUuid: randomUUID,
+    deviceName: 'Test phone',
+    appVersion: '1.0.0',
+    ...overrides,
+    secrets,
+    setNetwork: (network) => networkStore.setState(network, true),
+    setForeground: (isInForeground) => foregroundStore.setState(isInForeground),
+  };
+}
