@@ -1,0 +1,16 @@
+import type { MediaFile } from '@media-control/services/model/title';
+
+import { SUBTITLE_LANGUAGES } from '../scene/releases';
+import type { FileRecord } from '../state/state';
+
+export function toMediaFile({ path, sizeBytes, quality, language }: FileRecord): MediaFile {
+  return {
+    path,
+    sizeBytes,
+    quality: quality.name,
+    videoCodec: quality.videoCodec,
+    audioCodec: quality.audioCodec,
+    audioLanguages: [language],
+    subtitleLanguages: SUBTITLE_LANGUAGES,
+  };
+}

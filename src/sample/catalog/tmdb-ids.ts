@@ -1,0 +1,25 @@
+export const ANIME_KEYWORD_ID = 210024;
+
+export const GENRE_IDS: Record<string, number> = {
+  Action: 28,
+  'Action & Adventure': 10759,
+  Adventure: 12,
+  Animation: 16,
+  Comedy: 35,
+  Crime: 80,
+  Documentary: 99,
+  Drama: 18,
+  Family: 10751,
+  Fantasy: 14,
+  History: 36,
+  Horror: 27,
+  Kids: 10762,
+  Music: 10402,
+  Mystery: 9648,
+  Romance: 10749,
+  'Sci-Fi & Fantasy': 10765,
+  'Science Fiction': 878,
+  Thriller: 53,
+  War: 10752,
+  Western: 37,
+};
