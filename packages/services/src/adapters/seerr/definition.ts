@@ -1,0 +1,54 @@
+import { defineService, type ServiceDefinition } from '../../model/service-definition';
+import { createSeerrApi, fetchCurrentUser, fetchPublicSettings, fetchVersion } from './api';
+import { createRequestManager } from './request-manager';
+import { type AvailabilityTable, OVERSEERR_AVAILABILITIES, SEERR_AVAILABILITIES } from './statuses';
+
+function defineSeerrService<Type extends string>(
+  type: Type,
+  displayName: string,
+  availabilities: AvailabilityTable,
+): ServiceDefinition<Type> {
+  return defineService({
+    type,
+    displayName,
+    category: 'requestManager',
+    defaultPort: 5055,
+    authKinds: ['apiKey', 'password'],
+    capabilities: ['requestManager'],
+    pathSegments: [
+      'api',
+      'collection',
+      'discover',
+      'issues',
+      'login',
+      'movie',
+      'person',
+      'profile',
+      'requests',
+      'search',
+      'settings',
+      'tv',
+      'users',
+    ],
+
+    async probeIdentity(http) {
+      const settings = await fetchPublicSettings(http);
+      return { instanceId: settings.plexClientIdentifier ?? settings.vapidPublic };
+    },
+
+    createAdapter(context) {
+      const api = createSeerrApi(context);
+      return {
+        async testConnection() {
+          const [version] = await Promise.all([fetchVersion(context.http), fetchCurrentUser(api)]);
+          return { version };
+        },
+        requestManager: createRequestManager({ serviceId: context.serviceId, availabilities }, api),
+      };
+    },
+  });
+}
+
+export const seerrDefinition = defineSeerrService('seerr', 'Seerr', SEERR_AVAILABILITIES);
+export const overseerrDefinition = defineSeerrService('overseerr', 'Overseerr', OVERSEERR_AVAILABILITIES);
+export const jellyseerrDefinition = defineSeerrService('jellyseerr', 'Jellyseerr', SEERR_AVAILABILITIES);
