@@ -10,10 +10,26 @@ const logicProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/servers/'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: ['/node_modules/(?!(fast-check|pure-rand|hono|@hono|set-cookie-parser|@formatjs|intl-messageformat)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh|fast-check|pure-rand|hono|@hono|set-cookie-parser|@formatjs|intl-messageformat|react-intl)/)',
+  ],
   moduleNameMapper: pathAliases,
   setupFilesAfterEnv: ['<rootDir>/test/setup/logic.ts'],
 };
+
+/** Name prefixes of the packages that ship JSX, Flow or only ES modules. */
+const untranspiledScreenPackages = [
+  '@?react-native',
+  '@?expo',
+  '@?hono',
+  '@formatjs',
+  '@shopify/flash-list',
+  'intl-messageformat',
+  'react-intl',
+  'set-cookie-parser',
+  'sonner-native',
+  'standard-navigation',
+];
 
 /** `*.test.tsx`: screens and components, under a phone's Jest preset. */
 function createScreenProject(platform) {
@@ -22,7 +38,17 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    moduleNameMapper: pathAliases,
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${untranspiledScreenPackages.join('|')}))`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper: {
+      ...pathAliases,
+      // The package's react-native entry is .mjs, which the preset does not transform.
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', 'react-native-unistyles/mocks'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/screens.ts'],
   };
 }
 

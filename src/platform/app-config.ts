@@ -1,0 +1,16 @@
+import Constants from 'expo-constants';
+import { z } from 'zod';
+
+const appConfigSchema = z.object({
+  name: z.string(),
+  version: z.string(),
+  ios: z.object({ bundleIdentifier: z.string() }),
+  android: z.object({ package: z.string() }),
+});
+
+export type AppConfig = z.infer<typeof appConfigSchema>;
+
+/** Reads the copy of `app.json` that the build embeds. */
+export function readAppConfig(): AppConfig {
+  return appConfigSchema.parse(Constants.expoConfig);
+}
