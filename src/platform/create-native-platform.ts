@@ -1,0 +1,29 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import { readAppConfig } from './app-config';
+import { createNativeEntitlementProvider } from './entitlement/create-native-entitlement-provider';
+import { nativeForegroundMonitor } from './foreground-monitor/native-foreground-monitor';
+import { nativeHttpTransport } from './http-transport/native-http-transport';
+import { createNativeNetworkMonitor } from './network-monitor/create-native-network-monitor';
+import { nativePinnedTls } from './pinned-tls/native-pinned-tls';
+import type { Platform } from './platform';
+import { nativeSecretStore } from './secret-store/native-secret-store';
+import { openNativeDatabase } from './sqlite/open-native-database';
+
+export function createNativePlatform(): Platform {
+  const appConfig = readAppConfig();
+
+  return {
+    executeSql: openNativeDatabase(),
+    secretStore: nativeSecretStore,
+    httpTransport: nativeHttpTransport,
+    pinnedTls: nativePinnedTls,
+    networkMonitor: createNativeNetworkMonitor(),
+    foregroundMonitor: nativeForegroundMonitor,
+    entitlementProvider: createNativeEntitlementProvider(appConfig),
+    generateUuid: randomUUID,
+    deviceName: Constants.deviceName ?? appConfig.name,
+    appVersion: appConfig.version,
+  };
+}
