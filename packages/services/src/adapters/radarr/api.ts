@@ -2,6 +2,7 @@ import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { DateRange, LookupTitle, NewManagedTitle } from '../../model/library-manager';
 import { makeRowList } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from '../servarr/api';
+import { type HistoryRecord, historyRecordSchema } from '../servarr/schemas';
 import {
   type CalendarMovie,
   calendarMovieSchema,
@@ -19,6 +20,10 @@ export async function findMovie(api: ServarrApi, tmdbId: number): Promise<MovieD
 /** Unlike `/movie/lookup/tmdb`, this route tells whether a film is in the library. */
 export function lookUpMovies(api: ServarrApi, term: string): Promise<LookupMovie[]> {
   return api.requestJson(makeRowList(lookupMovieSchema), { path: '/movie/lookup', query: { term } });
+}
+
+export function listMovieHistory(api: ServarrApi, itemId: string): Promise<HistoryRecord[]> {
+  return api.requestJson(makeRowList(historyRecordSchema), { path: '/history/movie', query: { movieId: itemId } });
 }
 
 /** Release dates are stored as midnight UTC, so the bounds are in UTC whatever the device's time zone is. */

@@ -1,11 +1,11 @@
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';
 import type { ServarrApi } from '../servarr/api';
-import { listHistoryEvents } from '../servarr/history';
+import { mapHistoryEvents } from '../servarr/history';
 import { createSharedMethods, listUnpagedRows, searchReleases, startCommand } from '../servarr/library-manager';
 import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
 import { listQueueItems } from '../servarr/queue';
-import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, lookUpMovies } from './api';
+import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, listMovieHistory, lookUpMovies } from './api';
 import { mapCalendarEntries, mapLookupTitle, mapManagedTitle, mapStoredTitle, mapTitleDetail } from './mapping';
 import { movieQueueRecordSchema, slimMovieSchema } from './schemas';
 
@@ -40,7 +40,7 @@ export function createRadarrLibraryManager(api: ServarrApi): LibraryManager {
 
     listEpisodes: async () => [],
 
-    listHistory: ({ itemId }) => listHistoryEvents(api, { path: '/history/movie', query: { movieId: itemId } }),
+    listHistory: async ({ itemId }) => mapHistoryEvents(await listMovieHistory(api, itemId)),
 
     listQueueItems: () =>
       listQueueItems(api, {

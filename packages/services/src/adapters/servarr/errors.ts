@@ -16,6 +16,11 @@ function isDuplicateRefusal({ status, text }: HttpResponse): boolean {
   return status === 400 && text.includes('has already been added');
 }
 
+/** The server passes on a failure of its metadata source as 503. While it starts, the property is `errorMessage`. */
+function isMetadataSourceFailure({ status, text }: HttpResponse): boolean {
+  return status === 503 && text.includes('"message"');
+}
+
 export function refineServarrError(error: ServiceError, response: HttpResponse): ServiceError {
   const { path, status } = response;
   if (isHostRefusal(response)) {
@@ -23,6 +28,9 @@ export function refineServarrError(error: ServiceError, response: HttpResponse):
   }
   if (isDuplicateRefusal(response)) {
     return new ServiceError('rejected', `${path} refused a duplicate title`, { status, reason: 'alreadyAdded' });
+  }
+  if (isMetadataSourceFailure(response)) {
+    return new ServiceError('rejected', `${path} could not reach the metadata source`, { status });
   }
   return error;
 }

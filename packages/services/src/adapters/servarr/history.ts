@@ -1,11 +1,8 @@
 import { compact, orderBy } from 'es-toolkit';
 
-import type { HttpRequest } from '../../http/http-client';
 import type { HistoryEvent } from '../../model/library-manager';
-import { makeRowList } from '../../parsing/tolerant-schemas';
-import type { ServarrApi } from './api';
 import { getClientDownloadId, normaliseEpisodes } from './mapping';
-import { type HistoryRecord, historyRecordSchema } from './schemas';
+import type { HistoryRecord } from './schemas';
 
 const KIND_BY_EVENT_TYPE: Record<string, HistoryEvent['kind']> = {
   grabbed: 'grabbed',
@@ -43,7 +40,7 @@ function mapHistoryEvent(record: HistoryRecord): HistoryEvent | undefined {
  * Merges the events of one kind and download into the first of them. An event that adds no episode stays separate,
  * because it is another attempt at the same download.
  */
-export function mergePackEvents(events: HistoryEvent[]): HistoryEvent[] {
+function mergePackEvents(events: HistoryEvent[]): HistoryEvent[] {
   const mergedEvents: HistoryEvent[] = [];
   const packEventsByKey = new Map<string, HistoryEvent>();
   for (const event of events) {
@@ -61,8 +58,7 @@ export function mergePackEvents(events: HistoryEvent[]): HistoryEvent[] {
   return mergedEvents;
 }
 
-export async function listHistoryEvents(api: ServarrApi, request: HttpRequest): Promise<HistoryEvent[]> {
-  const records = await api.requestJson(makeRowList(historyRecordSchema), request);
+export function mapHistoryEvents(records: HistoryRecord[]): HistoryEvent[] {
   // Timestamps have whole seconds, so the id orders the events within one second.
   const sortedRecords = orderBy(records, ['date', 'id'], ['desc', 'desc']);
   return mergePackEvents(compact(sortedRecords.map(mapHistoryEvent)));

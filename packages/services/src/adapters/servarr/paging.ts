@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { makeRowList } from '../../parsing/tolerant-schemas';
 
+export const PAGE_SIZE = 200;
+
 export interface Page<Row> {
   records: Row[];
   totalRecords: number;

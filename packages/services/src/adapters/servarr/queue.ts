@@ -6,13 +6,13 @@ import type { QueueItem } from '../../model/library-manager';
 import type { EpisodeNumber, StoredTitle } from '../../model/title';
 import type { ServarrApi } from './api';
 import { getClientDownloadId, normaliseEpisodes } from './mapping';
-import { listAllRecords, makePageSchema } from './paging';
+import { listAllRecords, makePageSchema, PAGE_SIZE } from './paging';
 import { getDownloadState, getProgress, listProblemMessages } from './queue-state';
 import type { QueueRecord } from './schemas';
 import { parseTimeSpanSec } from './time-span';
 
 // The default order is by time left, which moves records between pages while they are read.
-const PAGING_QUERY = { pageSize: 200, sortKey: 'title', sortDirection: 'ascending' };
+const PAGING_QUERY = { pageSize: PAGE_SIZE, sortKey: 'title', sortDirection: 'ascending' };
 
 export interface QueueOptions<Row> {
   recordSchema: z.ZodType<Row>;
@@ -30,7 +30,7 @@ function getDownloadKey({ downloadId, title, id }: QueueRecord): string {
  * A season pack has one record per episode, each with the size and the state of the whole pack.
  * The record with the lowest id represents it, so that its id does not depend on the order of the reply.
  */
-export function groupByDownload<Row extends QueueRecord>(records: Row[]): { record: Row; episodes: EpisodeNumber[] }[] {
+function groupByDownload<Row extends QueueRecord>(records: Row[]): { record: Row; episodes: EpisodeNumber[] }[] {
   const recordsByKey = groupBy(records, getDownloadKey);
   return uniqBy(sortBy(records, ['id']), getDownloadKey).map((record) => {
     const packRecords = recordsByKey[getDownloadKey(record)] ?? [];

@@ -3,11 +3,19 @@ import { sortBy } from 'es-toolkit';
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';
 import type { ServarrApi } from '../servarr/api';
-import { listHistoryEvents } from '../servarr/history';
+import { mapHistoryEvents } from '../servarr/history';
 import { createSharedMethods, listUnpagedRows } from '../servarr/library-manager';
 import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
 import { listQueueItems } from '../servarr/queue';
-import { addSeries, deleteSeries, editSeries, findSeries, listCalendarEpisodes, lookUpSeries } from './api';
+import {
+  addSeries,
+  deleteSeries,
+  editSeries,
+  findSeries,
+  listCalendarEpisodes,
+  listSeriesHistory,
+  lookUpSeries,
+} from './api';
 import {
   mapCalendarEntry,
   mapEpisode,
@@ -57,8 +65,7 @@ export function createSonarrLibraryManager(api: ServarrApi): LibraryManager {
       return sortBy(episodes, ['seasonNumber', 'episodeNumber']);
     },
 
-    listHistory: ({ itemId }) =>
-      listHistoryEvents(api, { path: '/history/series', query: { seriesId: itemId, includeEpisode: true } }),
+    listHistory: async ({ itemId }) => mapHistoryEvents(await listSeriesHistory(api, itemId)),
 
     listQueueItems: () =>
       listQueueItems(api, {

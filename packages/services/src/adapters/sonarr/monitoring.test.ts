@@ -1,0 +1,65 @@
+import { Hono } from 'hono';
+
+import { createFakeStack } from '@dev/fake-services/fake-stack';
+import { connectFakeManager, connectManager } from '@test/servarr/connect-manager';
+
+import type { LibraryManager } from '../../model/library-manager';
+
+/** Whorl has three monitored seasons of six episodes. */
+const WHORL = { mediaType: 'tv', tvdbId: 400_028, itemId: '3' } as const;
+const SECOND_SEASON = { kind: 'season', itemId: WHORL.itemId, seasonNumber: 2 } as const;
+
+async function listUnmonitoredEpisodes(manager: LibraryManager) {
+  const episodes = await manager.listEpisodes(WHORL);
+  return episodes.filter(({ isMonitored }) => !isMonitored);
+}
+
+test('unmonitoring a series changes no other field', async () => {
+  const { manager } = connectFakeManager('sonarr');
+  const originalTitle = await manager.findTitle(WHORL);
+
+  await manager.setMonitored({ part: { kind: 'title', itemId: WHORL.itemId }, isMonitored: false });
+
+  expect(await manager.findTitle(WHORL)).toEqual({ ...originalTitle, isMonitored: false });
+});
+
+test('unmonitoring a season leaves the series and its other seasons monitored', async () => {
+  const { manager } = connectFakeManager('sonarr');
+
+  await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
+
+  expect(await manager.findTitle(WHORL)).toMatchObject({
+    isMonitored: true,
+    seasons: [{ isMonitored: true }, { isMonitored: false }, { isMonitored: true }],
+  });
+});
+
+test("unmonitoring a season sends only that season's flag to /seasonpass", async () => {
+  const { manager, requests } = connectFakeManager('sonarr');
+
+  await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
+
+  const expectedBody = { series: [{ id: 3, seasons: [{ seasonNumber: 2, monitored: false }] }] };
+  expect(requests.find(({ url }) => url.endsWith('/seasonpass'))?.body).toBe(JSON.stringify(expectedBody));
+});
+
+test('unmonitoring a season unmonitors its episodes, which /seasonpass does not', async () => {
+  const app = new Hono()
+    .post('/api/v3/seasonpass', (context) => context.json({}, 202))
+    .route('/', createFakeStack().services.sonarr.app);
+  const { manager } = connectManager('sonarr', { app });
+
+  await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
+
+  const episodes = await listUnmonitoredEpisodes(manager);
+  expect(episodes.map(({ seasonNumber }) => seasonNumber)).toEqual([2, 2, 2, 2, 2, 2]);
+});
+
+test('unmonitoring an episode changes only that episode', async () => {
+  const { manager, getTitle } = connectFakeManager('sonarr');
+  const episodeId = String(getTitle('whorl').videos[0]?.id);
+
+  await manager.setMonitored({ part: { kind: 'episode', itemId: WHORL.itemId, episodeId }, isMonitored: false });
+
+  expect(await listUnmonitoredEpisodes(manager)).toMatchObject([{ episodeId }]);
+});
