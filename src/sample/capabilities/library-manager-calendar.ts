@@ -1,5 +1,5 @@
 import type { CalendarEntry, DateRange } from '@media-control/services/model/library-manager';
-import { lightFormat } from 'date-fns';
+import { endOfDay, isWithinInterval, lightFormat, parseISO } from 'date-fns';
 import { sortBy } from 'es-toolkit';
 
 import type { Video } from '../catalog/catalog';
@@ -9,33 +9,33 @@ import { findFile } from '../state/selectors';
 import type { SampleState, TitleRecord } from '../state/state';
 import { toStoredTitle } from './library-manager-mapping';
 
-const DATE_FORMAT = 'yyyy-MM-dd';
-
 function createVideoEntries(state: SampleState, record: TitleRecord, video: Video): CalendarEntry[] {
-  const { id, slug, episode } = video;
+  const { slug, episode } = video;
+  const id = `${record.manager.service.id}:${video.id}`;
   const title = toStoredTitle(record);
   const hasFile = findFile(state, record.manager, video) !== undefined;
   if (episode) {
     return [{ id, title, hasFile, kind: 'episode', episode, airsAtMs: getReleasedAtMs(state, video) }];
   }
   return SCENE_MOVIE_DATES.filter((movieDate) => movieDate.slug === slug).map(({ kind, offsetDays }) => ({
-    id: `${id}-${kind}`,
+    id: `${id}:${kind}`,
     title,
     hasFile,
     kind,
-    date: lightFormat(getSceneDay(state, offsetDays), DATE_FORMAT),
+    date: lightFormat(getSceneDay(state, offsetDays), 'yyyy-MM-dd'),
   }));
 }
 
-function getLocalDate(entry: CalendarEntry): string {
-  return entry.kind === 'episode' ? lightFormat(entry.airsAtMs, DATE_FORMAT) : entry.date;
+function getEntryTimeMs(entry: CalendarEntry): number {
+  return entry.kind === 'episode' ? entry.airsAtMs : parseISO(entry.date).getTime();
 }
 
 /** Returns the dates of the monitored videos of `records` that fall in `range`, earliest first. */
 export function createCalendar(state: SampleState, records: TitleRecord[], range: DateRange): CalendarEntry[] {
+  const interval = { start: parseISO(range.startDate), end: endOfDay(parseISO(range.endDate)) };
   const entries = records
     .filter((record) => record.isMonitored)
     .flatMap((record) => record.monitoredVideos.flatMap((video) => createVideoEntries(state, record, video)))
-    .filter((entry) => getLocalDate(entry) >= range.startDate && getLocalDate(entry) <= range.endDate);
-  return sortBy(entries, [getLocalDate]);
+    .filter((entry) => isWithinInterval(getEntryTimeMs(entry), interval));
+  return sortBy(entries, [getEntryTimeMs]);
 }

@@ -145,7 +145,7 @@ export function toRelease(state: SampleState, record: TitleRecord, release: Rele
     name: release.name,
     protocol: 'torrent',
     quality: release.quality.name,
-    languages: [release.language],
+    languages: [release.language.name],
     sizeBytes: release.sizeBytes,
     seederCount: release.seederCount,
     publishedAtMs: Math.max(subDays(state.startedAtMs, release.ageDays).getTime(), ...releaseTimesMs),

@@ -10,7 +10,7 @@ export function toMediaFile({ path, sizeBytes, quality, language }: FileRecord):
     quality: quality.name,
     videoCodec: quality.videoCodec,
     audioCodec: quality.audioCodec,
-    audioLanguages: [language],
+    audioLanguages: [language.streamCode],
     subtitleLanguages: SUBTITLE_LANGUAGES,
   };
 }

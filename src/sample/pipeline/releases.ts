@@ -2,7 +2,8 @@ import { compact, deburr, groupBy, sumBy } from 'es-toolkit';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
 import { listEpisodeNumbers } from '../catalog/catalog-queries';
-import { LANGUAGE_NAMES, RELEASE_TEMPLATES, type ReleaseTemplate } from '../scene/releases';
+import { getLanguage } from '../catalog/languages';
+import { RELEASE_TEMPLATES, type ReleaseTemplate } from '../scene/releases';
 import { isReleased } from '../state/release-times';
 import { findFile, listTrackedDownloads } from '../state/selectors';
 import type { ReleaseRecord, SampleState, TitleRecord } from '../state/state';
@@ -23,7 +24,11 @@ function formatContentTag(title: SampleTitle, videos: Video[]): string {
 
 export function formatReleaseName(title: SampleTitle, videos: Video[], template: ReleaseTemplate): string {
   const words = deburr(title.metadata.name).replaceAll("'", '').split(' ');
-  const tags = [formatContentTag(title, videos), template.dubLanguage?.toUpperCase(), template.quality.releaseTags];
+  const tags = [
+    formatContentTag(title, videos),
+    template.dubLanguage?.name.toUpperCase(),
+    template.quality.releaseTags,
+  ];
   return `${[...words, ...compact(tags)].join('.')}-${template.groupName}`;
 }
 
@@ -33,7 +38,7 @@ export function createRelease(title: SampleTitle, videos: Video[], template: Rel
     ...template,
     name: formatReleaseName(title, videos, template),
     videos,
-    language: template.dubLanguage ?? LANGUAGE_NAMES[title.originalLanguage] ?? title.originalLanguage,
+    language: template.dubLanguage ?? getLanguage(title.originalLanguage),
     sizeBytes: Math.round(durationMinutes * template.quality.bytesPerMinute * (template.sizeFactor ?? 1)),
   };
 }
@@ -67,7 +72,7 @@ export function listRejections(
   return compact([
     !profile.qualities.includes(quality) && `The ${profile.name} profile does not allow ${quality.name}`,
     release.seederCount === 0 && 'No seeders; at least 1 is required',
-    release.dubLanguage && `The audio is ${release.dubLanguage}, not the original language`,
+    release.dubLanguage && `The audio is ${release.dubLanguage.name}, not the original language`,
     !isUpgrade && 'Not an upgrade of the existing file',
     videos.some((video) => queuedVideos.includes(video)) && 'Another release is already in the queue',
   ]);

@@ -1,3 +1,5 @@
+import { getLanguage, type Language } from '../catalog/languages';
+
 export interface Quality {
   name: string;
   heightPx: number;
@@ -73,7 +75,7 @@ export interface ReleaseTemplate {
   ageDays: number;
   score: number;
   /** Replaces the title's original audio language. */
-  dubLanguage?: string;
+  dubLanguage?: Language;
 }
 
 /** What every search finds, in order of preference. */
@@ -109,18 +111,8 @@ export const RELEASE_TEMPLATES: ReleaseTemplate[] = [
     seederCount: 17,
     ageDays: 31,
     score: -500,
-    dubLanguage: 'Italian',
+    dubLanguage: getLanguage('it'),
   },
 ];
 
-/** By ISO 639-1 code. */
-export const LANGUAGE_NAMES: Record<string, string> = {
-  de: 'German',
-  en: 'English',
-  es: 'Spanish',
-  fr: 'French',
-  ja: 'Japanese',
-  ko: 'Korean',
-};
-
-export const SUBTITLE_LANGUAGES = ['English', 'French', 'German', 'Spanish'];
+export const SUBTITLE_LANGUAGES = ['eng', 'fre', 'ger', 'spa'];

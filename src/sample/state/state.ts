@@ -3,6 +3,7 @@ import type { PlaybackSession, Viewer } from '@media-control/services/model/medi
 import type { RequestStatus } from '@media-control/services/model/request-manager';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
+import type { Language } from '../catalog/languages';
 import type { Manager, Profile } from '../scene/managers';
 import type { Quality, ReleaseTemplate } from '../scene/releases';
 
@@ -10,7 +11,7 @@ import type { Quality, ReleaseTemplate } from '../scene/releases';
 export interface ReleaseRecord extends ReleaseTemplate {
   name: string;
   videos: Video[];
-  language: string;
+  language: Language;
   sizeBytes: number;
 }
 
@@ -35,7 +36,7 @@ export interface FileRecord {
   video: Video;
   path: string;
   quality: Quality;
-  language: string;
+  language: Language;
   sizeBytes: number;
   addedAtMs: number;
 }
