@@ -50,8 +50,12 @@ export function createServiceServer(
     const requestBytes = Number(headers['content-length'] ?? 0);
     const logEntry = { service: type, method, url, startedAtMs: Date.now(), requestBytes, responseBytes: 0 };
     requestLog.push(logEntry);
-    if (availability === 'refusing') socket.resetAndDestroy();
-    if (availability !== 'available') return;
+    if (availability === 'refusing') {
+      socket.resetAndDestroy();
+    }
+    if (availability !== 'available') {
+      return;
+    }
 
     const handleRequest = getRequestListener((request) => createResponse(request, logEntry), {
       overrideGlobalObjects: false,

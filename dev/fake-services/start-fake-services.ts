@@ -45,7 +45,9 @@ export async function startFakeServices({
   }
 
   try {
-    for (const { type } of Object.values(services)) await servers[type].listen(ports?.[type] ?? 0);
+    for (const { type } of Object.values(services)) {
+      await servers[type].listen(ports?.[type] ?? 0);
+    }
   } catch (error) {
     await stop();
     throw error;

@@ -30,11 +30,16 @@ export function createFakeStackTransport(serversByOrigin: Record<string, FakeSer
     const { url, method, headers, body } = request;
     const { origin } = new URL(url);
     const server = serversByOrigin[origin];
+    request.signal.throwIfAborted();
     requests.push(request);
-    if (!server || unreachableOrigins.has(origin)) throw new TypeError(`Connection to origin ${origin} failed`);
+    if (!server || unreachableOrigins.has(origin)) {
+      throw new TypeError(`Connection to origin ${origin} failed`);
+    }
 
     const response = await server.app.fetch(new Request(url, { method, headers, body }), { rawUrl: url });
-    if (server.type) await logExchange(server.type, request, response);
+    if (server.type) {
+      await logExchange(server.type, request, response);
+    }
     return response;
   }
 
@@ -42,18 +47,19 @@ export function createFakeStackTransport(serversByOrigin: Record<string, FakeSer
     transport: (request) => Promise.race([rejectOnAbort(request), sendRequest(request)]),
     requests,
     setReachable: (origin, isReachable) => {
-      if (isReachable) unreachableOrigins.delete(origin);
-      else unreachableOrigins.add(origin);
+      if (isReachable) {
+        unreachableOrigins.delete(origin);
+      } else {
+        unreachableOrigins.add(origin);
+      }
     },
   };
 }
 
 function rejectOnAbort({ signal, url }: TransportRequest): Promise<never> {
   return new Promise((_resolve, reject) => {
-    const rejectRequest = (): void => {
+    signal.addEventListener('abort', () => {
       reject(new Error(`Request to ${url} was aborted`));
-    };
-    if (signal.aborted) rejectRequest();
-    else signal.addEventListener('abort', rejectRequest, { once: true });
+    });
   });
 }

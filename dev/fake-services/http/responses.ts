@@ -19,7 +19,9 @@ export function createHttpError(status: ContentfulStatusCode, body: unknown): HT
 
 /** Returns `value`, or ends the request with 404 if it is undefined. */
 export function requireFound<Value>(value: Value | undefined, message = 'NotFound'): Value {
-  if (value === undefined) throw createHttpError(404, { message });
+  if (value === undefined) {
+    throw createHttpError(404, { message });
+  }
   return value;
 }
 

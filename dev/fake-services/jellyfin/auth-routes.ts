@@ -34,10 +34,14 @@ export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
   routes.post('/Users/AuthenticateByName', async (context) => {
     const { Client, Device, DeviceId, Version } = readAuthorization(context);
     const body = loginSchema.safeParse(await context.req.json()).data;
-    if (!body || !Client || !Device || !DeviceId || !Version) return context.text(ERROR_TEXT, 400);
+    if (!body || !Client || !Device || !DeviceId || !Version) {
+      return context.text(ERROR_TEXT, 400);
+    }
 
     const user = Object.values(state.users).find(({ name }) => name.toLowerCase() === body.Username.toLowerCase());
-    if (user?.password !== body.Pw) return context.text(ERROR_TEXT, 401);
+    if (user?.password !== body.Pw) {
+      return context.text(ERROR_TEXT, 401);
+    }
 
     // A login revokes the user's earlier token for the same device.
     const token = randomUUID().replaceAll('-', '');
@@ -49,7 +53,9 @@ export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
   routes.use(async (context, next) => {
     const token = readAuthorization(context).Token ?? readQuery(context).getString('ApiKey');
     const caller = logins.find((login) => login.token === token)?.user;
-    if (!caller && token !== JELLYFIN_API_KEY) return context.body(null, 401);
+    if (!caller && token !== JELLYFIN_API_KEY) {
+      return context.body(null, 401);
+    }
     context.set('caller', caller);
     return next();
   });
@@ -63,16 +69,22 @@ export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
 export function findViewer(state: StackState, context: Context<JellyfinEnv>): User | undefined {
   const { caller } = context.var;
   const userId = readQuery(context).getString('userId');
-  if (userId === undefined) return caller;
+  if (userId === undefined) {
+    return caller;
+  }
 
   const viewer = requireFound(Object.values(state.users).find(({ id }) => formatId('user', id) === userId));
-  if (!canAccessUser(caller, viewer)) throw createHttpError(403, { title: 'Forbidden', status: 403 });
+  if (!canAccessUser(caller, viewer)) {
+    throw createHttpError(403, { title: 'Forbidden', status: 403 });
+  }
   return viewer;
 }
 
 export function requireViewer(state: StackState, context: Context<JellyfinEnv>): User {
   const viewer = findViewer(state, context);
-  if (!viewer) throw createHttpError(400, { title: 'Bad Request', status: 400 });
+  if (!viewer) {
+    throw createHttpError(400, { title: 'Bad Request', status: 400 });
+  }
   return viewer;
 }
 
@@ -83,7 +95,9 @@ export function canAccessUser(caller: User | undefined, user: User): boolean {
 /** Jellyfin 12 reads only the `MediaBrowser` scheme, and none of the `X-Emby-*` headers. */
 function readAuthorization(context: Context): Record<string, string> {
   const header = context.req.header('Authorization');
-  if (!header?.startsWith('MediaBrowser ')) return {};
+  if (!header?.startsWith('MediaBrowser ')) {
+    return {};
+  }
   const matches = [...header.matchAll(/(\w+)="?([^",]+)/g)];
   return Object.fromEntries(matches.map(([, name = '', value = '']) => [name, decodeURIComponent(value)]));
 }

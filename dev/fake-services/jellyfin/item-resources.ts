@@ -100,7 +100,9 @@ function serialiseTypeFields({ title, video }: Item): Resource {
 
 /** An episode carries its own TVDB id, and none of its series' ids. */
 function serialiseProviderIds({ title, video }: Item): Resource {
-  if (video?.episode) return { Tvdb: String(video.id) };
+  if (video?.episode) {
+    return { Tvdb: String(video.id) };
+  }
   return { Tmdb: String(title.tmdbId), Imdb: title.imdbId, Tvdb: title.tvdbId?.toString() };
 }
 

@@ -73,8 +73,11 @@ export function createItemRoutes(state: StackState): Hono<JellyfinEnv> {
     const item = getItem(state, context.req.param('id'));
     const playedState = { isPlayed: true, progress: 0, lastPlayedAtMs: state.nowMs };
     for (const { id } of item.videos) {
-      if (context.req.method === 'POST') viewer.watchStatesByVideoId.set(id, playedState);
-      else viewer.watchStatesByVideoId.delete(id);
+      if (context.req.method === 'POST') {
+        viewer.watchStatesByVideoId.set(id, playedState);
+      } else {
+        viewer.watchStatesByVideoId.delete(id);
+      }
     }
     return context.json(serialiseUserData(item, viewer));
   });
@@ -88,7 +91,9 @@ function listLatestItems(state: StackState, query: QueryReader, viewer: User): I
   const items = orderBy(filterItems(listVideoItems(state), query, viewer), [getCreatedAtMs], ['desc']).filter(
     (item) => getItemWatchState(viewer, item).isPlayed === isPlayed,
   );
-  if (query.getBoolean('groupItems') === false) return items;
+  if (query.getBoolean('groupItems') === false) {
+    return items;
+  }
 
   const countsByTmdbId = countBy(items, ({ title }) => title.tmdbId);
   return uniqBy(items, ({ title }) => title).map((item) =>

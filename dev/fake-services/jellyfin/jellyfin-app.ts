@@ -24,7 +24,9 @@ export function createJellyfinApp(state: StackState): Hono {
   app.get('/Items/:id/Images/:imageType/:imageIndex?', (context) => {
     const { type, title } = getItem(state, context.req.param('id'));
     const imageType = context.req.param('imageType');
-    if (imageType !== 'Primary' && imageType !== 'Backdrop') return context.notFound();
+    if (imageType !== 'Primary' && imageType !== 'Backdrop') {
+      return context.notFound();
+    }
     // The primary image of an episode is a landscape still.
     return createImageResponse(title, imageType === 'Primary' && type !== 'Episode' ? 'posters' : 'backdrops');
   });

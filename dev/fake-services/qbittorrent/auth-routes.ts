@@ -35,7 +35,9 @@ export function createAuthRoutes(state: StackState): Hono {
 
   routes.post('/auth/login', async (context) => {
     // With a valid cookie, qBittorrent does not check the password.
-    if (hasSession(context)) return context.text('Ok.');
+    if (hasSession(context)) {
+      return context.text('Ok.');
+    }
     if (state.nowMs < bannedUntilMs) {
       return context.text('Your IP address has been banned after too many failed authentication attempts.', 403);
     }
@@ -44,7 +46,9 @@ export function createAuthRoutes(state: StackState): Hono {
     const { username, password } = QBITTORRENT_CREDENTIALS;
     if (form.get('username') !== username || form.get('password') !== password) {
       failedLoginCount += 1;
-      if (failedLoginCount >= MAX_FAILED_LOGIN_COUNT) bannedUntilMs = state.nowMs + millisecondsInHour;
+      if (failedLoginCount >= MAX_FAILED_LOGIN_COUNT) {
+        bannedUntilMs = state.nowMs + millisecondsInHour;
+      }
       return context.text('Fails.');
     }
 

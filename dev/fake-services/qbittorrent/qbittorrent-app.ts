@@ -8,15 +8,21 @@ import { createSyncCursor, serialiseDelta, serialiseFullUpdate } from './main-da
 import { serialiseTorrent } from './torrent-resource';
 
 export function createQbittorrentApp(state: StackState): Hono {
-  const api = new Hono();
+  const app = new Hono();
+  app.route('/api/v2', createAuthRoutes(state));
+  app.route('/api/v2', createAuthenticatedRoutes(state));
+  return app;
+}
+
+function createAuthenticatedRoutes(state: StackState): Hono {
+  const routes = new Hono();
   const selectTorrents = (hashes: string): Torrent[] =>
     state.torrents.filter(({ hash }) => hashes === 'all' || hashes.toLowerCase().split('|').includes(hash));
 
-  api.route('/', createAuthRoutes(state));
-  api.get('/app/version', (context) => context.text('v5.1.0'));
-  api.get('/app/webapiVersion', (context) => context.text('2.11.4'));
+  routes.get('/app/version', (context) => context.text('v5.1.0'));
+  routes.get('/app/webapiVersion', (context) => context.text('2.11.4'));
 
-  api.get('/sync/maindata', (context) => {
+  routes.get('/sync/maindata', (context) => {
     const sessionId = getSessionId(context);
     const rid = Number(context.req.query('rid') ?? 0);
     const previous = state.qbittorrentSessions.get(sessionId);
@@ -27,7 +33,7 @@ export function createQbittorrentApp(state: StackState): Hono {
     );
   });
 
-  api.get('/torrents/info', (context) => {
+  routes.get('/torrents/info', (context) => {
     const { hashes = 'all', category, offset = 0, limit = Infinity } = context.req.query();
     const torrents = selectTorrents(hashes)
       .filter((torrent) => matchesFilter(category, torrent.category))
@@ -35,20 +41,27 @@ export function createQbittorrentApp(state: StackState): Hono {
     return context.json(torrents.map((torrent) => ({ hash: torrent.hash, ...serialiseTorrent(torrent) })));
   });
 
-  api.on(['GET', 'POST'], ['/torrents/stop', '/torrents/start', '/torrents/delete'], async (context) => {
-    if (context.req.method !== 'POST') return context.text('Method Not Allowed', 405);
+  routes.on(['GET', 'POST'], ['/torrents/stop', '/torrents/start', '/torrents/delete'], async (context) => {
+    if (context.req.method !== 'POST') {
+      return context.text('Method Not Allowed', 405);
+    }
 
     const action = context.req.path.split('/').at(-1);
     const form = await readForm(context);
     const hashes = form.get('hashes');
-    if (hashes === null || (action === 'delete' && !form.has('deleteFiles'))) return context.text('Bad Request', 400);
+    if (hashes === null || (action === 'delete' && !form.has('deleteFiles'))) {
+      return context.text('Bad Request', 400);
+    }
 
     for (const torrent of selectTorrents(hashes)) {
-      if (action === 'delete') removeTorrent(state, torrent);
-      else torrent.isStopped = action === 'stop';
+      if (action === 'delete') {
+        removeTorrent(state, torrent);
+      } else {
+        torrent.isStopped = action === 'stop';
+      }
     }
     return context.text('');
   });
 
-  return new Hono().route('/api/v2', api);
+  return routes;
 }

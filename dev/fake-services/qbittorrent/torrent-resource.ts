@@ -101,13 +101,19 @@ export function serialiseServerState(torrents: Torrent[]): SyncRecord {
 }
 
 function getTorrentState(torrent: Torrent): string {
-  if (isComplete(torrent)) return torrent.isStopped ? 'stoppedUP' : 'stalledUP';
-  if (torrent.isStopped) return 'stoppedDL';
+  if (isComplete(torrent)) {
+    return torrent.isStopped ? 'stoppedUP' : 'stalledUP';
+  }
+  if (torrent.isStopped) {
+    return 'stoppedDL';
+  }
   return isTransferring(torrent) ? 'downloading' : 'stalledDL';
 }
 
 function getAvailability(torrent: Torrent): number {
-  if (isComplete(torrent)) return -1;
+  if (isComplete(torrent)) {
+    return -1;
+  }
   return isTransferring(torrent) ? 17 : torrent.downloadedBytes / torrent.sizeBytes;
 }
 

@@ -78,6 +78,8 @@ export function serialiseCredits(title: Title): Resource[] {
 
 function getMovieStatus(title: Title, nowMs: number): string {
   const { cinemaAtMs, digitalAtMs } = getMovieReleaseDates(title);
-  if (digitalAtMs <= nowMs) return 'released';
+  if (digitalAtMs <= nowMs) {
+    return 'released';
+  }
   return cinemaAtMs <= nowMs ? 'inCinemas' : 'announced';
 }

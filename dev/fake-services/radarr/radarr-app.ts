@@ -30,7 +30,9 @@ export function createRadarrApp(state: StackState): Hono {
   routes.post('/movie', async (context) => {
     const body = addMovieSchema.parse(await context.req.json());
     const title = saveTitleSettings(state, requireAddableTitle(findTitle(state, 'movie', body.tmdbId), 'TmdbId'), body);
-    if (body.addOptions?.searchForMovie) startSearch(state, title, title.videos);
+    if (body.addOptions?.searchForMovie) {
+      startSearch(state, title, title.videos);
+    }
     return context.json(serialiseMovie(state, title), 201);
   });
 

@@ -32,7 +32,9 @@ export function seedExtraMovies(state: StackState, count: number): void {
   for (const [index, title] of generateMovies(count).entries()) {
     const addedAtMs = getAddedAtMs(state, index);
     state.titles.push(saveLibraryEntry(state, title, { addedAtMs, isMonitored: index % 7 !== 6 }));
-    if (index % 10 === 9) continue;
+    if (index % 10 === 9) {
+      continue;
+    }
 
     for (const video of title.videos) {
       storeVideoFile(video, index % 8 === 7 ? 2160 : 1080, addedAtMs);
@@ -95,6 +97,8 @@ function hashSeed(seed: string): number {
 
 function getCyclicItem<Item>(items: Item[], index: number): Item {
   const item = items[index % items.length];
-  if (item === undefined) throw new RangeError('items must not be empty');
+  if (item === undefined) {
+    throw new RangeError('items must not be empty');
+  }
   return item;
 }

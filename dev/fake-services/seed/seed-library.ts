@@ -53,7 +53,9 @@ const LIBRARY_SEEDS: LibrarySeed[] = [
 ];
 
 export function seedLibrary(state: StackState): void {
-  for (const seed of LIBRARY_SEEDS) seedTitle(state, seed);
+  for (const seed of LIBRARY_SEEDS) {
+    seedTitle(state, seed);
+  }
   seedUnmanagedTorrent(state);
 }
 
@@ -66,8 +68,11 @@ function seedTitle(state: StackState, { slug, ageDays, seasonNumber, download }:
   setVideosMonitored(videos, true);
 
   for (const release of releases) {
-    if (download && release === releases.at(-1)) seedQueuedRelease(state, release, download);
-    else seedImportedRelease(state, release, addedAtMs);
+    if (download && release === releases.at(-1)) {
+      seedQueuedRelease(state, release, download);
+    } else {
+      seedImportedRelease(state, release, addedAtMs);
+    }
   }
 }
 
@@ -89,7 +94,9 @@ function seedQueuedRelease(
   download.torrent.speedBps = speedBps;
   download.torrent.downloadedBytes = Math.round(release.sizeBytes * progress);
   download.torrent.lastActivityAtMs = lastActivityAtMs;
-  if (progress === 1) completeTorrent(download.torrent, lastActivityAtMs);
+  if (progress === 1) {
+    completeTorrent(download.torrent, lastActivityAtMs);
+  }
 }
 
 /** Adds a torrent without a category, which neither Radarr nor Sonarr lists. */

@@ -49,8 +49,12 @@ export function seedPlayback(state: StackState): void {
     }
 
     const video = videos[playedCount];
-    if (!video || progress === undefined) continue;
+    if (!video || progress === undefined) {
+      continue;
+    }
     user.watchStatesByVideoId.set(video.id, { isPlayed: false, progress, lastPlayedAtMs });
-    if (session) state.playbackSessions.push({ ...session, user, video, initialProgress: progress });
+    if (session) {
+      state.playbackSessions.push({ ...session, user, video, initialProgress: progress });
+    }
   }
 }

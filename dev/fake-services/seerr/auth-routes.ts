@@ -26,15 +26,18 @@ export function createAuthRoutes(state: StackState): Hono<SeerrEnv> {
   const usersBySessionId = new Map<string | undefined, User>();
 
   function findUser(context: Context): User | undefined {
-    if (context.req.header('X-Api-Key') !== SEERR_API_KEY)
+    if (context.req.header('X-Api-Key') !== SEERR_API_KEY) {
       return usersBySessionId.get(getCookie(context, SESSION_COOKIE));
+    }
     return users.find(({ id }) => id === Number(context.req.header('X-API-User') ?? 1));
   }
 
   routes.post('/auth/local', async (context) => {
     const body = loginSchema.parse(await context.req.json());
     const user = users.find(({ email, password }) => email === body.email.toLowerCase() && password === body.password);
-    if (!user) return context.json({ message: 'Access denied.' }, 403);
+    if (!user) {
+      return context.json({ message: 'Access denied.' }, 403);
+    }
 
     const sessionId = `s:${randomUUID()}`;
     usersBySessionId.set(sessionId, user);
@@ -44,10 +47,14 @@ export function createAuthRoutes(state: StackState): Hono<SeerrEnv> {
 
   routes.use(async (context, next) => {
     const credential = context.req.header('X-Api-Key') ?? getCookie(context, SESSION_COOKIE);
-    if (!credential) return context.json({ message: `cookie '${SESSION_COOKIE}' required` }, 401);
+    if (!credential) {
+      return context.json({ message: `cookie '${SESSION_COOKIE}' required` }, 401);
+    }
 
     const user = findUser(context);
-    if (!user) return context.json(FORBIDDEN_BODY, 403);
+    if (!user) {
+      return context.json(FORBIDDEN_BODY, 403);
+    }
     context.set('user', user);
     return next();
   });

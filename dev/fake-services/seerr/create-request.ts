@@ -29,7 +29,9 @@ export function createRequest(state: StackState, caller: User, body: RequestBody
   const { mediaType, is4k } = body;
   const title = findTitle(state, mediaType, body.mediaId);
   const requestedBy = Object.values(state.users).find(({ id }) => id === body.userId) ?? caller;
-  if (!title) throw createHttpError(500, { message: `TMDB has no ${mediaType} with mediaId ${body.mediaId}` });
+  if (!title) {
+    throw createHttpError(500, { message: `TMDB has no ${mediaType} with mediaId ${body.mediaId}` });
+  }
   if (!caller.isAdmin && (is4k || requestedBy !== caller)) {
     throw createHttpError(403, { message: 'You do not have permission to make this request.' });
   }
@@ -51,7 +53,9 @@ export function createRequest(state: StackState, caller: User, body: RequestBody
     updatedAtMs: state.nowMs,
   };
   state.requests.push(request);
-  if (caller.isAdmin) approveRequest(state, request);
+  if (caller.isAdmin) {
+    approveRequest(state, request);
+  }
   return request;
 }
 
@@ -74,16 +78,22 @@ function selectVideos(state: StackState, title: Title, { seasons, is4k }: Reques
     .filter(({ status }) => status === 'pending' || status === 'approved')
     .flatMap((request) => request.videos);
   if (title.mediaType === 'movie') {
-    if (requestedVideos.length > 0) throw createHttpError(409, { message: 'Request for this media already exists.' });
+    if (requestedVideos.length > 0) {
+      throw createHttpError(409, { message: 'Request for this media already exists.' });
+    }
     return title.videos;
   }
-  if (!seasons) throw createHttpError(500, { message: 'seasons is required when mediaType is "tv"' });
+  if (!seasons) {
+    throw createHttpError(500, { message: 'seasons is required when mediaType is "tv"' });
+  }
 
   const videos = (seasons === 'all' ? listSeasonNumbers(title.videos) : seasons)
     .map((seasonNumber) => listSeasonVideos(title, seasonNumber))
     .filter((season) => !season.some((video) => requestedVideos.includes(video) || isVideoAvailable(video, is4k)))
     .flat();
-  if (videos.length === 0) throw createHttpError(202, { message: 'No seasons available to request' });
+  if (videos.length === 0) {
+    throw createHttpError(202, { message: 'No seasons available to request' });
+  }
   return videos;
 }
 

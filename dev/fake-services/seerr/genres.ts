@@ -29,7 +29,9 @@ const TMDB_GENRE_IDS: Record<string, number> = {
 export function listGenres(titles: Title[]): { id: number; name: string }[] {
   return uniq(titles.flatMap((title) => title.genres)).map((name) => {
     const id = TMDB_GENRE_IDS[name];
-    if (id === undefined) throw new RangeError(`TMDB_GENRE_IDS has no entry for genre "${name}"`);
+    if (id === undefined) {
+      throw new RangeError(`TMDB_GENRE_IDS has no entry for genre "${name}"`);
+    }
     return { id, name };
   });
 }

@@ -1,11 +1,11 @@
 import { formatTimeSpan } from '../http/date-formats';
 import type { Resource } from '../http/responses';
+import { getDownloadId, getQueueStatus } from '../servarr/activity-resources';
 import { getQualityProfile } from '../state/library';
 import { isVideoAvailable } from '../state/pipeline';
 import type { MediaRequest, StackState, User } from '../state/stack-state';
 import { hasFile, listSeasonNumbers, listSeasonVideos, type Title, type Video } from '../state/title';
 import { getRemainingBytes, getRemainingMs, isTransferring } from '../state/torrents';
-import { getDownloadId, getQueueStatus } from '../servarr/activity-resources';
 
 const REQUEST_STATUSES = { pending: 1, approved: 2, declined: 3, completed: 5 };
 const MEDIA_STATUSES = { unknown: 1, pending: 2, processing: 3, partlyAvailable: 4, available: 5 };
@@ -37,7 +37,9 @@ export function serialiseRequest(state: StackState, request: MediaRequest): Reso
 /** Returns undefined for a title that has never been requested and is in no library. */
 export function serialiseMediaInfo(state: StackState, title: Title): Resource | undefined {
   const requests = state.requests.filter((request) => request.title === title);
-  if (requests.length === 0 && !title.libraryEntry && !title.videos.some(hasFile)) return undefined;
+  if (requests.length === 0 && !title.libraryEntry && !title.videos.some(hasFile)) {
+    return undefined;
+  }
 
   return {
     ...serialiseMedia(state, title),
@@ -107,8 +109,12 @@ function serialiseStatuses(state: StackState, videos: Video[]): Resource {
 }
 
 function getMediaStatus(state: StackState, videos: Video[], is4k: boolean): number {
-  if (videos.every((video) => isVideoAvailable(video, is4k))) return MEDIA_STATUSES.available;
-  if (videos.some((video) => isVideoAvailable(video, is4k))) return MEDIA_STATUSES.partlyAvailable;
+  if (videos.every((video) => isVideoAvailable(video, is4k))) {
+    return MEDIA_STATUSES.available;
+  }
+  if (videos.some((video) => isVideoAvailable(video, is4k))) {
+    return MEDIA_STATUSES.partlyAvailable;
+  }
 
   const requestStatuses = state.requests
     .filter((request) => request.is4k === is4k && request.videos.some((video) => videos.includes(video)))
@@ -117,6 +123,8 @@ function getMediaStatus(state: StackState, videos: Video[], is4k: boolean): numb
   const isMonitored = videos.some((video) =>
     video.episode ? video.isMonitored : video.title.libraryEntry?.isMonitored,
   );
-  if (requestStatuses.includes('approved') || (isMonitored && !is4k)) return MEDIA_STATUSES.processing;
+  if (requestStatuses.includes('approved') || (isMonitored && !is4k)) {
+    return MEDIA_STATUSES.processing;
+  }
   return requestStatuses.includes('pending') ? MEDIA_STATUSES.pending : MEDIA_STATUSES.unknown;
 }

@@ -95,12 +95,19 @@ export function createRequestRoutes(state: StackState): Hono<SeerrEnv> {
   routes.get('/:id', (context) => context.json(serialiseRequest(state, getRequest(context.req.param('id')))));
 
   routes.on('POST', ['/:id/approve', '/:id/decline'], (context) => {
-    if (!context.var.user.isAdmin) return context.json(FORBIDDEN_BODY, 403);
+    if (!context.var.user.isAdmin) {
+      return context.json(FORBIDDEN_BODY, 403);
+    }
     const request = getRequest(context.req.param('id'));
-    if (request.status !== 'pending') return context.json({ message: 'Request is not pending.' }, 409);
+    if (request.status !== 'pending') {
+      return context.json({ message: 'Request is not pending.' }, 409);
+    }
 
-    if (context.req.path.endsWith('/approve')) approveRequest(state, request);
-    else setRequestStatus(request, 'declined', state.nowMs);
+    if (context.req.path.endsWith('/approve')) {
+      approveRequest(state, request);
+    } else {
+      setRequestStatus(request, 'declined', state.nowMs);
+    }
     return context.json(serialiseRequest(state, request));
   });
 
@@ -108,7 +115,9 @@ export function createRequestRoutes(state: StackState): Hono<SeerrEnv> {
     const { user } = context.var;
     const request = getRequest(context.req.param('id'));
     const isAllowed = user.isAdmin || (request.requestedBy === user && request.status === 'pending');
-    if (!isAllowed) return context.json({ message: 'You do not have permission to delete this request.' }, 401);
+    if (!isAllowed) {
+      return context.json({ message: 'You do not have permission to delete this request.' }, 401);
+    }
 
     state.requests = state.requests.filter((candidate) => candidate !== request);
     return context.body(null, 204);

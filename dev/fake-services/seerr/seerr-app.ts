@@ -72,8 +72,12 @@ function createServerRoutes(mediaType: MediaType): Hono {
 }
 
 function createErrorResponse(error: Error, context: Context): Response {
-  if (error instanceof HTTPException) return error.getResponse();
-  if (!(error instanceof ZodError)) return context.json({ message: error.message }, 500);
+  if (error instanceof HTTPException) {
+    return error.getResponse();
+  }
+  if (!(error instanceof ZodError)) {
+    return context.json({ message: error.message }, 500);
+  }
 
   const errors = error.issues.map(({ path, message }) => ({ path: ['request', ...path].join('.'), message }));
   return context.json({ message: errors.map(({ path, message }) => `${path}: ${message}`).join(', '), errors }, 400);

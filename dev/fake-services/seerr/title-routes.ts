@@ -91,8 +91,9 @@ function getTitle(state: StackState, mediaType: MediaType, context: Context): Ti
   parseQuery(context, languageShape);
   const title = findTitle(state, mediaType, Number(context.req.param('id')));
   // Seerr reports every TMDB failure as 500, including an unknown id.
-  if (!title)
+  if (!title) {
     throw createHttpError(500, { message: `Unable to retrieve ${mediaType === 'movie' ? 'movie' : 'series'}.` });
+  }
   return title;
 }
 

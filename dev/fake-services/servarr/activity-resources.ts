@@ -98,13 +98,19 @@ export function getDownloadId(torrent: Torrent): string {
 }
 
 export function getQueueStatus(torrent: Torrent): 'completed' | 'paused' | 'downloading' | 'warning' {
-  if (isComplete(torrent)) return 'completed';
-  if (torrent.isStopped) return 'paused';
+  if (isComplete(torrent)) {
+    return 'completed';
+  }
+  if (torrent.isStopped) {
+    return 'paused';
+  }
   return isTransferring(torrent) ? 'downloading' : 'warning';
 }
 
 function getTrackedState({ torrent, importError }: QueuedDownload): string {
-  if (!isComplete(torrent)) return 'downloading';
+  if (!isComplete(torrent)) {
+    return 'downloading';
+  }
   return importError ? 'importBlocked' : 'importing';
 }
 

@@ -25,8 +25,9 @@ export function createCommandRoutes(state: StackState, product: ServarrProduct):
   routes.post('/', async (context) => {
     const body = await context.req.json();
     const { name } = commandSchema.parse(body);
-    for (const { title, videos } of product.searchCommands[name]?.(state, body) ?? [])
+    for (const { title, videos } of product.searchCommands[name]?.(state, body) ?? []) {
       startSearch(state, title, videos);
+    }
 
     const command = { id: commands.length + 1, name, startedAtMs: state.nowMs };
     commands.push(command);

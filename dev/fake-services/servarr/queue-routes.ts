@@ -45,7 +45,9 @@ export function createQueueRoutes(state: StackState, product: ServarrProduct): H
 
   routes.delete('/bulk', async (context) => {
     const { ids } = bulkSchema.parse(await context.req.json());
-    for (const download of new Set(ids.map(getDownload))) removeDownload(state, download, readQuery(context));
+    for (const download of new Set(ids.map(getDownload))) {
+      removeDownload(state, download, readQuery(context));
+    }
     return context.json({});
   });
 
@@ -69,9 +71,15 @@ function listQueueRows(state: StackState, mediaType: MediaType): QueueRow[] {
 function removeDownload(state: StackState, download: QueuedDownload, query: QueryReader): void {
   const { title, videos } = download.release;
   state.queue = state.queue.filter((candidate) => candidate !== download);
-  if (query.getBoolean('removeFromClient') ?? true) removeTorrent(state, download.torrent);
-  if (!query.getBoolean('blocklist')) return;
+  if (query.getBoolean('removeFromClient') ?? true) {
+    removeTorrent(state, download.torrent);
+  }
+  if (!query.getBoolean('blocklist')) {
+    return;
+  }
 
   recordHistory(state, 'downloadFailed', download, state.nowMs);
-  if (!query.getBoolean('skipRedownload') && isInLibrary(title)) startSearch(state, title, videos);
+  if (!query.getBoolean('skipRedownload') && isInLibrary(title)) {
+    startSearch(state, title, videos);
+  }
 }

@@ -27,8 +27,10 @@ export function createServarrApp(state: StackState, product: ServarrProduct, pro
   app.get('/ping', (context) => context.json({ status: 'OK' }));
   app.get('/MediaCover/*', (context) => context.redirect('/login'));
 
-  app.use('/api/*', async (context, next) => {
-    if (readApiKey(context) !== product.apiKey) return context.body(null, 401);
+  app.use('/api/*', async (context: Context, next) => {
+    if (readApiKey(context) !== product.apiKey) {
+      return context.body(null, 401);
+    }
     context.header('X-Application-Version', product.version);
     return next();
   });
@@ -90,8 +92,12 @@ function readApiKey(context: Context): string | undefined {
 }
 
 function createErrorResponse(error: Error, context: Context): Response {
-  if (error instanceof HTTPException) return error.getResponse();
-  if (!(error instanceof ZodError)) return context.json({ message: error.message, description: error.stack }, 500);
+  if (error instanceof HTTPException) {
+    return error.getResponse();
+  }
+  if (!(error instanceof ZodError)) {
+    return context.json({ message: error.message, description: error.stack }, 500);
+  }
 
   const failures = error.issues.map(({ path, message }) => ({
     propertyName: pascalCase(path.join(' ')),

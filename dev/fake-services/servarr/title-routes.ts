@@ -46,7 +46,9 @@ export function createTitleRoutes(
 
   routes.delete('/:id', (context) => {
     const title = getLibraryTitle(state, mediaType, Number(context.req.param('id')));
-    if (readQuery(context).getBoolean('deleteFiles')) deleteVideoFiles(title.videos);
+    if (readQuery(context).getBoolean('deleteFiles')) {
+      deleteVideoFiles(title.videos);
+    }
     removeLibraryEntry(state, title);
     return context.body(null);
   });

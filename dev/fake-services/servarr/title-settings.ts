@@ -36,7 +36,9 @@ export function saveTitleSettings(
 
 /** Returns `title`, or ends the request with a validation error on `propertyName` if it is unknown or already added. */
 export function requireAddableTitle(title: Title | undefined, propertyName: string): Title {
-  if (title && !title.libraryEntry) return title;
+  if (title && !title.libraryEntry) {
+    return title;
+  }
 
   const noun = title?.mediaType === 'movie' ? 'movie' : 'series';
   const errorMessage = title ? `This ${noun} has already been added` : 'A title with this ID was not found';

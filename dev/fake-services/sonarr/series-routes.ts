@@ -51,13 +51,17 @@ export function createSeriesRoutes(state: StackState): Hono {
     const title = saveTitleSettings(state, requireAddableTitle(series, 'TvdbId'), body);
     const monitorRule = MONITOR_RULES[body.addOptions.monitor];
     if (monitorRule) {
-      for (const video of title.videos) video.isMonitored = monitorRule(video, state.nowMs);
+      for (const video of title.videos) {
+        video.isMonitored = monitorRule(video, state.nowMs);
+      }
     } else {
       updateSeasons(title, body.seasons);
     }
 
     const monitoredVideos = title.videos.filter((video) => video.isMonitored);
-    if (body.addOptions.searchForMissingEpisodes) startSearch(state, title, monitoredVideos);
+    if (body.addOptions.searchForMissingEpisodes) {
+      startSearch(state, title, monitoredVideos);
+    }
     return context.json(serialiseSeries(state, title), 201);
   });
 
@@ -82,6 +86,8 @@ export function createSeriesRoutes(state: StackState): Hono {
 function updateSeasons(title: Title, seasons: z.infer<typeof seasonsSchema>): void {
   for (const { seasonNumber, monitored } of seasons) {
     const videos = listSeasonVideos(title, seasonNumber);
-    if (monitored !== videos.some((video) => video.isMonitored)) setVideosMonitored(videos, monitored);
+    if (monitored !== videos.some((video) => video.isMonitored)) {
+      setVideosMonitored(videos, monitored);
+    }
   }
 }

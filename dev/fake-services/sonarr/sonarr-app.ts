@@ -7,6 +7,8 @@ import { createSeriesRoutes } from './series-routes';
 import { SONARR } from './sonarr-product';
 
 export function createSonarrApp(state: StackState): Hono {
-  const routes = new Hono().route('/', createSeriesRoutes(state)).route('/', createEpisodeRoutes(state));
+  const routes = new Hono();
+  routes.route('/', createSeriesRoutes(state));
+  routes.route('/', createEpisodeRoutes(state));
   return createServarrApp(state, SONARR, routes);
 }

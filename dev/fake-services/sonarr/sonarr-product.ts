@@ -38,7 +38,9 @@ export const SONARR: ServarrProduct = {
 
   findRelease: (state, query, resolution) => {
     const episodeId = query.getNumber('episodeId');
-    if (episodeId !== undefined) return createVideoRelease(getEpisode(state, episodeId), resolution);
+    if (episodeId !== undefined) {
+      return createVideoRelease(getEpisode(state, episodeId), resolution);
+    }
 
     const title = getLibraryTitle(state, 'tv', query.getNumber('seriesId'));
     return createSeasonRelease(title, query.getNumber('seasonNumber') ?? 0, resolution);

@@ -56,11 +56,15 @@ export function removeLibraryEntry(state: StackState, title: Title): void {
 }
 
 export function deleteVideoFiles(videos: Video[]): void {
-  for (const video of videos) video.file = undefined;
+  for (const video of videos) {
+    video.file = undefined;
+  }
 }
 
 export function setVideosMonitored(videos: Video[], isMonitored: boolean): void {
-  for (const video of videos) video.isMonitored = isMonitored;
+  for (const video of videos) {
+    video.isMonitored = isMonitored;
+  }
 }
 
 export function listTitles(state: StackState, mediaType: MediaType): Title[] {

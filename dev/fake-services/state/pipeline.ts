@@ -22,7 +22,9 @@ export function getStageDurationMs(state: StackState, stage: keyof typeof STAGE_
 
 /** Applies every event up to `nowMs` at the time it was due, so the result does not depend on the polling rate. */
 export function advancePipeline(state: StackState, nowMs: number): void {
-  if (nowMs < state.nowMs) return;
+  if (nowMs < state.nowMs) {
+    return;
+  }
 
   for (const search of remove(state.searches, ({ endsAtMs }) => endsAtMs <= nowMs)) {
     grabRelease(state, search.release, search.endsAtMs);
@@ -32,7 +34,9 @@ export function advancePipeline(state: StackState, nowMs: number): void {
   }
   for (const download of state.queue.filter(({ importError }) => importError === undefined)) {
     const importedAtMs = (download.torrent.completedAtMs ?? Infinity) + getStageDurationMs(state, 'import');
-    if (importedAtMs <= nowMs) importDownload(state, download, importedAtMs);
+    if (importedAtMs <= nowMs) {
+      importDownload(state, download, importedAtMs);
+    }
   }
   state.nowMs = nowMs;
 }
@@ -78,7 +82,9 @@ export function grabRelease(state: StackState, release: Release, grabbedAtMs: nu
 
 /** The torrent keeps seeding after the import. */
 export function importDownload(state: StackState, download: QueuedDownload, importedAtMs: number): void {
-  for (const video of download.release.videos) storeVideoFile(video, download.release.resolution, importedAtMs);
+  for (const video of download.release.videos) {
+    storeVideoFile(video, download.release.resolution, importedAtMs);
+  }
   state.queue = state.queue.filter((candidate) => candidate !== download);
   recordHistory(state, 'downloadFolderImported', download, importedAtMs);
   completeFulfilledRequests(state, importedAtMs);
@@ -87,7 +93,9 @@ export function importDownload(state: StackState, download: QueuedDownload, impo
 function completeFulfilledRequests(state: StackState, completedAtMs: number): void {
   for (const request of state.requests.filter(({ status }) => status === 'approved')) {
     const isFulfilled = request.videos.every((video) => isVideoAvailable(video, request.is4k));
-    if (isFulfilled) setRequestStatus(request, 'completed', completedAtMs);
+    if (isFulfilled) {
+      setRequestStatus(request, 'completed', completedAtMs);
+    }
   }
 }
 

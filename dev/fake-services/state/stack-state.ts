@@ -128,6 +128,8 @@ export function allocateId(state: StackState, sequence: IdSequence): number {
 
 export function getTitleBySlug(state: StackState, slug: string): Title {
   const title = state.titles.find((candidate) => candidate.slug === slug);
-  if (!title) throw new RangeError(`No title has slug "${slug}"`);
+  if (!title) {
+    throw new RangeError(`No title has slug "${slug}"`);
+  }
   return title;
 }
