@@ -75,9 +75,7 @@ export function createAuthenticatedSender(context: AdapterContext): SendRequest 
   if (apiKey) {
     return (request) => sendWithApiKey(http, request, apiKey);
   }
-  if (!username && !password) {
-    return (request) => sendWithCookie(context, request, sessionStore.readSession());
-  }
-  const runWithSession = createSessionRunner(sessionStore, () => logIn(context));
+  // Without a credential, dropping the expired cookie is all that a new session takes.
+  const runWithSession = createSessionRunner(sessionStore, async () => (username || password ? logIn(context) : ''));
   return (request) => runWithSession((cookie) => sendWithCookie(context, request, cookie));
 }

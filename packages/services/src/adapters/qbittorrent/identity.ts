@@ -20,14 +20,19 @@ function isSessionRequired({ status, text }: HttpResponse): boolean {
   return status === 403 && text.trim() === 'Forbidden';
 }
 
-/** Without a credential, qBittorrent answers 401 only to a Host header whose name or port it does not accept. */
-function refineProbeError(error: ServiceError, { path, status, text }: HttpResponse): ServiceError {
+/**
+ * qBittorrent answers a probe with 401 when it does not accept the name or port in the Host header.
+ * From version 5.2 it also does when a proxy forwards its own Basic credential, which counts as a failed login.
+ */
+function refineProbeError(http: HttpClient, error: ServiceError, { path, status, text }: HttpResponse): ServiceError {
   if (error.kind !== 'unauthorised') {
     return error;
   }
-  return status === 401 && text.trim() === 'Unauthorized'
-    ? new ServiceError('forbidden', `${path} refused the Host header`, { status, reason: 'hostNotAllowed' })
-    : new ServiceError('invalidResponse', `${path} answered ${status} with another product's body`, { status });
+  if (status !== 401 || text.trim() !== 'Unauthorized') {
+    return new ServiceError('invalidResponse', `${path} answered ${status} with another product's body`, { status });
+  }
+  const reason = http.isAuthorizationHeaderInUse ? 'authorizationHeaderInUse' : 'hostNotAllowed';
+  return new ServiceError('forbidden', `${path} refused a request header`, { status, reason });
 }
 
 /** No API route is public, so the evidence is qBittorrent's own refusal, or a version where it waives the login. */
@@ -35,7 +40,7 @@ export async function probeIdentity(http: HttpClient): Promise<ServiceIdentity> 
   const response = await http.sendRequest({
     path: API_VERSION_PATH,
     isExpectedResponse: isSessionRequired,
-    refineError: refineProbeError,
+    refineError: (error, refusal) => refineProbeError(http, error, refusal),
   });
   if (!isSessionRequired(response)) {
     parseVersion(response);

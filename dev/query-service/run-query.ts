@@ -1,0 +1,38 @@
+import { toServiceError } from '@media-control/services/http/service-error';
+
+import { getAdapterMethods } from './adapter-methods';
+import { parseQuery, type Query } from './parse-query';
+import { UsageError } from './usage-error';
+import { createNodeAdapter } from '../node/node-adapter';
+
+export interface QueryOutcome {
+  /** One JSON document. */
+  output: string;
+  exitCode: number;
+}
+
+function callMethod({ definition, connection, methodName, methodOptions }: Query): unknown {
+  const methods = getAdapterMethods(createNodeAdapter(definition, connection), definition.capabilities);
+  const method = methods.get(methodName);
+  if (!method) {
+    throw new UsageError(`METHOD must be one of ${[...methods.keys()].join(', ')}; got "${methodName}"`);
+  }
+  return method(methodOptions);
+}
+
+function serialiseError(error: unknown): object {
+  if (error instanceof UsageError) {
+    return { kind: 'usage', message: error.message };
+  }
+  const { kind, message, details } = toServiceError(error);
+  return { kind, message, ...details };
+}
+
+export async function runQuery(commandArguments: string[], secretsJson = ''): Promise<QueryOutcome> {
+  try {
+    const result = await callMethod(parseQuery(commandArguments, secretsJson));
+    return { output: JSON.stringify(result ?? null, undefined, 2), exitCode: 0 };
+  } catch (error) {
+    return { output: JSON.stringify({ error: serialiseError(error) }), exitCode: 1 };
+  }
+}
