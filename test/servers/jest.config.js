@@ -1,0 +1,14 @@
+const { projects } = require('../../jest.config');
+
+const { transform, moduleNameMapper } = projects.find(({ displayName }) => displayName === 'logic');
+
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/test/servers'],
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  testTimeout: 90_000,
+  transform,
+  transformIgnorePatterns: ['/node_modules/(?!(get-port|set-cookie-parser)/)'],
+  moduleNameMapper,
+};
