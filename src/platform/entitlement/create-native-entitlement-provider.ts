@@ -9,22 +9,30 @@ import type { Store } from './store';
 const APPLE_ROOT_CA_G3_FINGERPRINT = '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179';
 
 export function createNativeEntitlementProvider(appConfig: AppConfig): EntitlementProvider {
-  // The stores are imported on first use, so that the ASN.1 and cryptography libraries do not delay the first paint.
-  return createEntitlementProvider(iapClient, () =>
-    Platform.OS === 'ios' ? loadAppStore(appConfig.ios.bundleIdentifier) : loadPlayStore(appConfig.android.package),
-  );
+  return createEntitlementProvider(iapClient, () => loadStore(appConfig));
 }
 
-async function loadAppStore(bundleId: string): Promise<Store> {
-  const { createAppStore } = await import('./app-store/create-app-store');
-  return createAppStore({ iapClient, bundleId, rootFingerprint: APPLE_ROOT_CA_G3_FINGERPRINT, getNowMs: Date.now });
+// The imports are dynamic, so that the ASN.1 and cryptography libraries do not delay the first paint, and so that
+// Metro drops the other platform's branch with its libraries.
+async function loadStore({ ios, android }: AppConfig): Promise<Store> {
+  if (Platform.OS === 'ios') {
+    const { createAppStore } = await import('./app-store/create-app-store');
+    return createAppStore({
+      iapClient,
+      bundleId: ios.bundleIdentifier,
+      rootFingerprint: APPLE_ROOT_CA_G3_FINGERPRINT,
+      getNowMs: Date.now,
+    });
+  } else {
+    const { createPlayStore } = await import('./play-store/create-play-store');
+    return createPlayStore({ iapClient, packageName: android.package, licenceKey: getPlayLicenceKey() });
+  }
 }
 
-async function loadPlayStore(packageName: string): Promise<Store> {
+function getPlayLicenceKey(): string {
   const licenceKey = process.env.EXPO_PUBLIC_PLAY_LICENCE_KEY;
   if (!licenceKey) {
     throw new Error('EXPO_PUBLIC_PLAY_LICENCE_KEY must be set at build time to verify Play Store purchases');
   }
-  const { createPlayStore } = await import('./play-store/create-play-store');
-  return createPlayStore({ iapClient, packageName, licenceKey });
+  return licenceKey;
 }
