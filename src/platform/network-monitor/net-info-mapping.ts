@@ -10,8 +10,12 @@ export function mapNetwork(state: NetInfoState): Network {
   if (state.type === NetInfoStateType.cellular) {
     return { type: 'cellular' };
   }
-  // Ethernet, a VPN over an unreported link and an unknown type become an unnamed LAN: online, but never a home network.
-  return { type: 'lan', name: state.type === NetInfoStateType.wifi ? (state.details.ssid ?? null) : null };
+  // An unreadable SSID is null on iOS and undefined on Android.
+  if (state.type === NetInfoStateType.wifi && state.details.ssid) {
+    return { type: 'lan', name: state.details.ssid };
+  }
+  // A VPN over an unreported link and an unknown type count as an unnamed LAN too: online, but never a home network.
+  return { type: 'lan', name: null };
 }
 
 /**

@@ -3,7 +3,7 @@ import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http
 import { createServer, type Server as HttpsServer } from 'node:https';
 import type { AddressInfo, Server, Socket } from 'node:net';
 import { text } from 'node:stream/consumers';
-import type { TLSSocket } from 'node:tls';
+import { TLSSocket } from 'node:tls';
 
 import type { TestCertificate } from '../certificate';
 
@@ -34,9 +34,10 @@ export async function startHttpsServer(options: HttpsServerOptions): Promise<Sta
   const requests: RecordedRequest[] = [];
 
   function recordRequest(request: IncomingMessage, response: ServerResponse): void {
-    const { servername, remotePort } = request.socket as TLSSocket;
+    const { headers, socket } = request;
+    const serverName = socket instanceof TLSSocket ? socket.servername : null;
     void text(request).then((body) => {
-      requests.push({ host: request.headers.host, serverName: servername, clientPort: remotePort, body });
+      requests.push({ host: headers.host, serverName, clientPort: socket.remotePort, body });
       response.end('ok');
     });
   }
