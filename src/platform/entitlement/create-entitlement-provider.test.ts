@@ -1,5 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
+import type { Purchase } from 'expo-iap';
+
 import {
   createFakeIapClient,
   createProduct,
@@ -7,7 +9,6 @@ import {
   createSubscriptionOffer,
   type FakeIapClient,
 } from '@test/store/fake-iap-client';
-import type { Purchase } from 'expo-iap';
 
 import { createEntitlementProvider } from './create-entitlement-provider';
 import type { Entitlement, EntitlementProvider } from './entitlement-provider';

@@ -1,7 +1,8 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
 
-import { createFakeIapClient, createPurchase } from '@test/store/fake-iap-client';
 import type { Purchase } from 'expo-iap';
+
+import { createFakeIapClient, createPurchase } from '@test/store/fake-iap-client';
 
 import type { Store } from '../store';
 import { createPlayStore } from './create-play-store';
