@@ -18,6 +18,7 @@ function createQueryable(executeSql: ExecuteSql): SqliteRemoteDatabase {
       const rows = await executeSql(sql, parameters);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -55,7 +55,11 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     },
     httpTransport: refuseConnection,
     pinnedTls: { probeCertificate: refuseConnection, startProxy: refuseConnection, stopProxy: refuseConnection },
-    networkMonitor: { getNetwork: async () => networkStore.getState(), subscribeToNetwork: networkStore.subscribe },
+    networkMonitor: {
+      getNetwork: async () => networkStore.getState(),
+      subscribeToNetwork: networkStore.subscribe,
+      requestNetworkNamePermission: async () => true,
+    },
     foregroundMonitor: { isInForeground: foregroundStore.getState, subscribeToForeground: foregroundStore.subscribe },
     entitlementProvider: createFakeEntitlementProvider(),
     generateUuid: randomUUID,

@@ -1,0 +1,40 @@
+import { createConnectedPlatform } from '@test/connected-platform';
+import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => jest.useRealTimers());
+
+async function startConnectedRuntime() {
+  const { platform, requests } = await createConnectedPlatform(['radarr']);
+  await waitForConnection(await startTestRuntime(platform));
+  requests.length = 0;
+  return { platform, listRequestPaths: () => requests.map(({ url }) => new URL(url).pathname) };
+}
+
+test('makes one probe and one authenticated call a minute', async () => {
+  const { listRequestPaths } = await startConnectedRuntime();
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(listRequestPaths()).toEqual(['/ping', '/api/v3/system/status']);
+});
+
+test('makes no request in the background, even when the network changes', async () => {
+  const { platform, listRequestPaths } = await startConnectedRuntime();
+
+  platform.setForeground(false);
+  platform.setNetwork({ type: 'cellular' });
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  expect(listRequestPaths()).toEqual([]);
+});
+
+test('probes when the app returns to the foreground', async () => {
+  const { platform, listRequestPaths } = await startConnectedRuntime();
+  platform.setForeground(false);
+
+  platform.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listRequestPaths()).toContain('/ping');
+});

@@ -1,0 +1,29 @@
+import type { CapabilityName } from '@media-control/services/model/capabilities';
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage, type StateMessageProps } from '@/ui/components/feedback/state-message';
+
+interface NoServiceMessageProps extends Pick<StateMessageProps, 'icon' | 'title' | 'message' | 'layout'> {
+  /** The service picker lists the services that have it first. */
+  capability: CapabilityName;
+}
+
+/** The state of a screen for which no suitable service is connected. */
+export function NoServiceMessage({ capability, ...messageProps }: NoServiceMessageProps): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+
+  return (
+    <StateMessage
+      {...messageProps}
+      action={{
+        label: formatMessage('serviceState.addService'),
+        icon: Plus,
+        onPress: () => router.push({ pathname: '/services', params: { capability } }),
+      }}
+    />
+  );
+}
