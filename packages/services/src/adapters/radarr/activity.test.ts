@@ -1,17 +1,17 @@
 import { invariant } from 'es-toolkit';
 
-import { connectFakeManager } from '@test/servarr/connect-manager';
+import { connectManager } from '@test/adapters/servarr';
 
 const FILM_PART = { kind: 'title', itemId: '1' } as const;
 
 describe('listQueueItems', () => {
   test('maps a download and its film', async () => {
-    const { manager, state } = connectFakeManager('radarr');
+    const { manager, state } = connectManager('radarr');
     const releaseName = 'Redline.Midnight.1986.1080p.WEB-DL.DDP5.1.H.264-LUMEN';
 
     expect(await manager.listQueueItems()).toContainEqual({
       id: expect.any(String),
-      serviceId: 'radarr',
+      serviceId: 'service-1',
       downloadId: state.torrents.find(({ name }) => name === releaseName)?.hash,
       downloadClientName: 'qBittorrent',
       releaseName,
@@ -28,7 +28,7 @@ describe('listQueueItems', () => {
   });
 
   test('reports a blocked import with its reason', async () => {
-    const items = await connectFakeManager('radarr').manager.listQueueItems();
+    const items = await connectManager('radarr').manager.listQueueItems();
 
     expect(items.find(({ title }) => title?.name === 'The Skerry Light')).toMatchObject({
       state: 'importBlocked',
@@ -38,7 +38,7 @@ describe('listQueueItems', () => {
 });
 
 test('listHistory returns the events of one film, newest first', async () => {
-  const events = await connectFakeManager('radarr').manager.listHistory({ itemId: '1' });
+  const events = await connectManager('radarr').manager.listHistory({ itemId: '1' });
 
   expect(events).toMatchObject([
     { kind: 'imported', occurredAtMs: Date.parse('2027-01-08T12:21:00Z') },
@@ -55,7 +55,7 @@ test('listHistory returns the events of one film, newest first', async () => {
 });
 
 test('startAutomaticSearch searches for the film', async () => {
-  const { manager, state } = connectFakeManager('radarr');
+  const { manager, state } = connectManager('radarr');
   await manager.setQualityProfile({ itemId: '1', qualityProfileId: 5 });
 
   await manager.startAutomaticSearch(FILM_PART);
@@ -64,7 +64,7 @@ test('startAutomaticSearch searches for the film', async () => {
 });
 
 test('listReleases maps a release with its rejections', async () => {
-  const [release] = await connectFakeManager('radarr').manager.listReleases(FILM_PART);
+  const [release] = await connectManager('radarr').manager.listReleases(FILM_PART);
 
   expect(release).toEqual({
     guid: expect.any(String),
@@ -83,7 +83,7 @@ test('listReleases maps a release with its rejections', async () => {
 });
 
 test('grabRelease puts a listed release in the queue', async () => {
-  const { manager } = connectFakeManager('radarr');
+  const { manager } = connectManager('radarr');
   const [release] = await manager.listReleases(FILM_PART);
   invariant(release, 'The search returned no release');
 

@@ -1,9 +1,9 @@
-import { connectFakeManager, connectStubManager } from '@test/servarr/connect-manager';
+import { connectManager, connectStubManager } from '@test/adapters/servarr';
 import { restoreTimeZone, setTimeZone } from '@test/time-zone';
 
 /** Rootcellar reaches cinemas on 12 January, digital on 2 February and disc on 16 February. */
 async function listRootcellarEntries(startDate: string, endDate: string) {
-  const entries = await connectFakeManager('radarr').manager.listCalendarEntries({ startDate, endDate });
+  const entries = await connectManager('radarr').manager.listCalendarEntries({ startDate, endDate });
   return entries.filter(({ title }) => title.name === 'Rootcellar');
 }
 
@@ -11,9 +11,9 @@ afterEach(restoreTimeZone);
 
 test('lists one entry for each release date of a film', async () => {
   expect(await listRootcellarEntries('2027-01-01', '2027-02-28')).toMatchObject([
-    { id: 'radarr:cinema:13', kind: 'cinema', date: '2027-01-12', hasFile: false },
-    { id: 'radarr:digital:13', kind: 'digital', date: '2027-02-02', hasFile: false },
-    { id: 'radarr:disc:13', kind: 'disc', date: '2027-02-16', hasFile: false },
+    { id: 'service-1:cinema:13', kind: 'cinema', date: '2027-01-12', hasFile: false },
+    { id: 'service-1:digital:13', kind: 'digital', date: '2027-02-02', hasFile: false },
+    { id: 'service-1:disc:13', kind: 'disc', date: '2027-02-16', hasFile: false },
   ]);
 });
 

@@ -58,7 +58,7 @@ test('does not merge events that belong to no download', () => {
   expect(events).toHaveLength(2);
 });
 
-test('keeps every episode with its own kind and download when it merges', () => {
+test('keeps every episode with its own kind and download when it merges', async () => {
   const recordArbitrary = fc.record({
     eventType: fc.constantFrom('grabbed', 'downloadFailed'),
     downloadId: fc.constantFrom('A1', 'B2'),
@@ -66,7 +66,7 @@ test('keeps every episode with its own kind and download when it merges', () => 
   });
   const kindByEventType = { grabbed: 'grabbed', downloadFailed: 'failed' };
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(recordArbitrary, { maxLength: 30 }), (records) => {
       const expectedKeys = records.map(
         ({ eventType, downloadId, episode }) => `${kindByEventType[eventType]} ${downloadId} ${episode.episodeNumber}`,

@@ -1,34 +1,25 @@
 import { z } from 'zod';
 
+import type { HttpRequest } from '../../http/http-client';
+import { readAllPages } from '../../http/paging';
 import { makeRowList } from '../../parsing/tolerant-schemas';
+import type { ServarrApi } from './api';
 
-export const PAGE_SIZE = 200;
+const PAGE_SIZE = 200;
 
-export interface Page<Row> {
-  records: Row[];
-  totalRecords: number;
-}
-
-export function makePageSchema<Row>(recordSchema: z.ZodType<Row>): z.ZodType<Page<Row>> {
-  return z.object({ records: makeRowList(recordSchema), totalRecords: z.number() });
-}
-
-/**
- * Reads pages, from page 1, until it has `totalRecords` distinct records. That count is out of reach when a record is
- * malformed, and a page past the end repeats an earlier one, so it also stops at a page without a new record.
- */
-export async function listAllRecords<Row extends { id: number }>(
-  fetchPage: (pageNumber: number) => Promise<Page<Row>>,
+export function listPagedRecords<Row extends { id: number }>(
+  api: ServarrApi,
+  recordSchema: z.ZodType<Row>,
+  { path, query }: Pick<HttpRequest, 'path' | 'query'>,
 ): Promise<Row[]> {
-  const recordsById = new Map<number, Row>();
-  for (let pageNumber = 1; ; pageNumber += 1) {
-    const previousCount = recordsById.size;
-    const { records, totalRecords } = await fetchPage(pageNumber);
-    for (const record of records) {
-      recordsById.set(record.id, record);
-    }
-    if (recordsById.size >= totalRecords || recordsById.size === previousCount) {
-      return [...recordsById.values()];
-    }
-  }
+  const pageSchema = z
+    .object({ records: makeRowList(recordSchema), totalRecords: z.number() })
+    .transform(({ records, totalRecords }) => ({ rows: records, totalRowCount: totalRecords }));
+
+  return readAllPages({
+    pageSize: PAGE_SIZE,
+    readPage: ({ pageNumber }) =>
+      api.requestJson(pageSchema, { path, query: { ...query, page: pageNumber, pageSize: PAGE_SIZE } }),
+    getRowId: ({ id }) => id,
+  });
 }

@@ -52,8 +52,8 @@ describe('getProgress', () => {
     expect(getProgress(createRecord(fields))).toBe(expectedProgress);
   });
 
-  test('stays between 0 and 1 for any sizes', () => {
-    fc.assert(
+  test('stays between 0 and 1 for any sizes', async () => {
+    await fc.assert(
       fc.property(fc.double(), fc.double(), (size, sizeleft) => {
         const progress = getProgress(createRecord({ size, sizeleft }));
 

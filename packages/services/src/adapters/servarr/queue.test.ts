@@ -1,13 +1,14 @@
-import { range, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { chunk, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import * as fc from 'fast-check';
+import { Hono } from 'hono';
 
 import { grabRelease } from '@dev/fake-services/state/pipeline';
 import { createVideoRelease } from '@dev/fake-services/state/releases';
 import type { StackState } from '@dev/fake-services/state/stack-state';
-import { connectFakeManager, connectStubManager, NOW_MS } from '@test/servarr/connect-manager';
+import { connectManager, NOW_MS } from '@test/adapters/servarr';
 
 function listStubQueue(records: unknown[]) {
-  return connectStubManager('sonarr', '/queue', { records, totalRecords: records.length }).manager.listQueueItems();
+  return connectManager('sonarr', { overrides: overrideWithPagedQueue(records) }).manager.listQueueItems();
 }
 
 function replaceQueue(state: StackState, downloadCount: number) {
@@ -15,9 +16,33 @@ function replaceQueue(state: StackState, downloadCount: number) {
   state.queue = videos.map((video) => grabRelease(state, createVideoRelease(video, 1080), NOW_MS));
 }
 
+function overrideWithPagedQueue(records: unknown[]) {
+  const overrides = new Hono();
+  overrides.get('/api/v3/queue', (context) => {
+    const pages = chunk(records, Number(context.req.query('pageSize')));
+    // A page past the end repeats an earlier page.
+    const page = pages[Number(context.req.query('page')) - 1] ?? pages[0] ?? [];
+    return context.json({ records: page, totalRecords: records.length });
+  });
+  return overrides;
+}
+
 describe('listQueueItems', () => {
+  test('returns each record once for a queue of any length', async () => {
+    await fc.assert(
+      fc.property(fc.nat(650), async (recordCount) => {
+        const overrides = overrideWithPagedQueue(range(recordCount).map((id) => ({ id })));
+
+        const items = await connectManager('sonarr', { overrides }).manager.listQueueItems();
+
+        expect(items.map(({ id }) => Number(id))).toEqual(range(recordCount));
+      }),
+      { numRuns: 20, examples: [[0], [200], [201], [400]] },
+    );
+  });
+
   test('reads a queue of several pages without duplicates', async () => {
-    const { manager, state } = connectFakeManager('radarr', { extraMovieCount: 450 });
+    const { manager, state } = connectManager('radarr', { extraMovieCount: 450 });
     replaceQueue(state, 450);
 
     const items = await manager.listQueueItems();
@@ -29,7 +54,7 @@ describe('listQueueItems', () => {
     ['radarr', 'includeUnknownMovieItems=true'],
     ['sonarr', 'includeUnknownSeriesItems=true'],
   ] as const)('asks %s for unmatched downloads', async (type, expectedParameter) => {
-    const { manager, requests } = connectFakeManager(type);
+    const { manager, requests } = connectManager(type);
 
     await manager.listQueueItems();
 
@@ -92,7 +117,7 @@ describe('season packs', () => {
 
   test('the size of each download is counted once', async () => {
     await fc.assert(
-      fc.asyncProperty(recordsArbitrary, async (records) => {
+      fc.property(recordsArbitrary, async (records) => {
         const downloads = uniqBy(records, ({ downloadId }) => downloadId);
 
         const items = await listStubQueue(records);
@@ -104,7 +129,7 @@ describe('season packs', () => {
 
   test('each episode is in exactly one item', async () => {
     await fc.assert(
-      fc.asyncProperty(recordsArbitrary, async (records) => {
+      fc.property(recordsArbitrary, async (records) => {
         const items = await listStubQueue(records);
 
         const listedEpisodes = items.flatMap((item) => item.episodes);
@@ -115,7 +140,7 @@ describe('season packs', () => {
 
   test('the items do not depend on the order of the records', async () => {
     await fc.assert(
-      fc.asyncProperty(recordsArbitrary, async (records) => {
+      fc.property(recordsArbitrary, async (records) => {
         expect(await listStubQueue(records.toReversed())).toEqual(await listStubQueue(records));
       }),
     );

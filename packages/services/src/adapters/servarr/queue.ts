@@ -6,13 +6,13 @@ import type { QueueItem } from '../../model/library-manager';
 import type { EpisodeNumber, StoredTitle } from '../../model/title';
 import type { ServarrApi } from './api';
 import { getClientDownloadId, normaliseEpisodes } from './mapping';
-import { listAllRecords, makePageSchema, PAGE_SIZE } from './paging';
+import { listPagedRecords } from './paging';
 import { getDownloadState, getProgress, listProblemMessages } from './queue-state';
 import type { QueueRecord } from './schemas';
 import { parseTimeSpanSec } from './time-span';
 
 // The default order is by time left, which moves records between pages while they are read.
-const PAGING_QUERY = { pageSize: PAGE_SIZE, sortKey: 'title', sortDirection: 'ascending' };
+const SORT_QUERY = { sortKey: 'title', sortDirection: 'ascending' };
 
 export interface QueueOptions<Row> {
   recordSchema: z.ZodType<Row>;
@@ -42,10 +42,7 @@ export async function listQueueItems<Row extends QueueRecord>(
   api: ServarrApi,
   { recordSchema, query, getTitle }: QueueOptions<Row>,
 ): Promise<QueueItem[]> {
-  const pageSchema = makePageSchema(recordSchema);
-  const records = await listAllRecords((page) =>
-    api.requestJson(pageSchema, { path: '/queue', query: { page, ...PAGING_QUERY, ...query } }),
-  );
+  const records = await listPagedRecords(api, recordSchema, { path: '/queue', query: { ...SORT_QUERY, ...query } });
 
   return groupByDownload(records).map(({ record, episodes }) => {
     const title = getTitle(record);

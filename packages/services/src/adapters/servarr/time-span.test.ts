@@ -17,8 +17,8 @@ test.each([undefined, '', '12:30', '-00:00:05', 'soon'])('returns undefined for 
   expect(parseTimeSpanSec(text)).toBeUndefined();
 });
 
-test('parses any formatted duration back to its value', () => {
-  fc.assert(
+test('parses any formatted duration back to its value', async () => {
+  await fc.assert(
     fc.property(fc.nat(100_000_000), (durationSec) => {
       expect(parseTimeSpanSec(formatTimeSpan(durationSec * 1000))).toBe(durationSec);
     }),

@@ -5,7 +5,7 @@ import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { DateRange, LookupTitle, NewManagedTitle } from '../../model/library-manager';
 import { makeRowList } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from '../servarr/api';
-import { listAllRecords, makePageSchema, PAGE_SIZE } from '../servarr/paging';
+import { listPagedRecords } from '../servarr/paging';
 import { type HistoryRecord, historyRecordSchema } from '../servarr/schemas';
 import { SPECIALS_SEASON_NUMBER } from './mapping';
 import {
@@ -28,9 +28,8 @@ export function lookUpSeries(api: ServarrApi, term: string): Promise<LookupSerie
 
 /** The unpaged `/history/series` embeds episodes only when it is limited to one season. */
 export function listSeriesHistory(api: ServarrApi, itemId: string): Promise<HistoryRecord[]> {
-  const pageSchema = makePageSchema(historyRecordSchema);
-  const query = { seriesIds: itemId, includeEpisode: true, pageSize: PAGE_SIZE };
-  return listAllRecords((page) => api.requestJson(pageSchema, { path: '/history', query: { ...query, page } }));
+  const query = { seriesIds: itemId, includeEpisode: true };
+  return listPagedRecords(api, historyRecordSchema, { path: '/history', query });
 }
 
 export function listCalendarEpisodes(api: ServarrApi, { startDate, endDate }: DateRange): Promise<CalendarEpisode[]> {

@@ -1,11 +1,11 @@
-import { connectFakeManager, connectStubManager } from '@test/servarr/connect-manager';
+import { connectManager, connectStubManager } from '@test/adapters/servarr';
 import { restoreTimeZone, setTimeZone } from '@test/time-zone';
 
 const SUNDAY_EVENING_IN_NEW_YORK_MS = Date.parse('2027-01-10T21:00:00-05:00');
 
 /** Episode 7 of The Quiet Band airs at `SUNDAY_EVENING_IN_NEW_YORK_MS`. */
 async function listQuietBandEntries(date: string) {
-  const entries = await connectFakeManager('sonarr').manager.listCalendarEntries({ startDate: date, endDate: date });
+  const entries = await connectManager('sonarr').manager.listCalendarEntries({ startDate: date, endDate: date });
   return entries.filter(({ title }) => title.name === 'The Quiet Band');
 }
 
@@ -16,9 +16,9 @@ test('maps an episode and its series', async () => {
 
   expect(await listQuietBandEntries('2027-01-10')).toEqual([
     {
-      id: expect.stringMatching(/^sonarr:episode:\d+$/),
+      id: expect.stringMatching(/^service-1:episode:\d+$/),
       kind: 'episode',
-      title: expect.objectContaining({ serviceId: 'sonarr', mediaType: 'tv', tvdbId: 400_033 }),
+      title: expect.objectContaining({ serviceId: 'service-1', mediaType: 'tv', tvdbId: 400_033 }),
       episode: { seasonNumber: 1, episodeNumber: 7, name: expect.stringMatching(/\w/) },
       airsAtMs: SUNDAY_EVENING_IN_NEW_YORK_MS,
       hasFile: false,
@@ -50,7 +50,7 @@ test.each([
   ['Pacific/Auckland', '2027-04-04', { start: '2027-04-03T11:00:00.000Z', end: '2027-04-04T11:59:59.999Z' }],
 ])('requests the whole day of a daylight-saving change in %s', async (timeZone, date, expectedBounds) => {
   setTimeZone(timeZone);
-  const { manager, requests } = connectFakeManager('sonarr');
+  const { manager, requests } = connectManager('sonarr');
 
   await manager.listCalendarEntries({ startDate: date, endDate: date });
 
@@ -66,5 +66,5 @@ test('leaves out an episode without an air time', async () => {
 
   const entries = await manager.listCalendarEntries({ startDate: '2027-01-01', endDate: '2027-01-31' });
 
-  expect(entries).toMatchObject([{ id: 'sonarr:episode:2' }]);
+  expect(entries).toMatchObject([{ id: 'service-1:episode:2' }]);
 });

@@ -1,4 +1,4 @@
-import { connectFakeManager, connectStubManager } from '@test/servarr/connect-manager';
+import { connectManager, connectStubManager } from '@test/adapters/servarr';
 
 const STORED_SERIES = { mediaType: 'tv', tvdbId: 400_031 } as const;
 const NEW_SERIES = { mediaType: 'tv', tvdbId: 400_030 } as const;
@@ -6,11 +6,11 @@ const ADD_OPTIONS = { rootFolderPath: '/data/media/tv-4k', qualityProfileId: 5, 
 
 describe('listTitles', () => {
   test('maps a series without its overview', async () => {
-    const { manager, getTitle } = connectFakeManager('sonarr');
+    const { manager, getTitle } = connectManager('sonarr');
     const { genres, rating, certification } = getTitle('wild-meridian');
 
     expect(await manager.listTitles()).toContainEqual({
-      serviceId: 'sonarr',
+      serviceId: 'service-1',
       itemId: '5',
       mediaType: 'tv',
       tmdbId: 900_029,
@@ -22,8 +22,8 @@ describe('listTitles', () => {
       runtimeMinutes: 50,
       rating,
       certification,
-      poster: { kind: 'service', serviceId: 'sonarr', path: '/api/v3/mediacover/5/poster-500.jpg' },
-      backdrop: { kind: 'service', serviceId: 'sonarr', path: '/api/v3/mediacover/5/fanart.jpg' },
+      poster: { kind: 'service', serviceId: 'service-1', path: '/api/v3/mediacover/5/poster-500.jpg' },
+      backdrop: { kind: 'service', serviceId: 'service-1', path: '/api/v3/mediacover/5/fanart.jpg' },
       addedAtMs: Date.parse('2027-01-04T12:00:00Z'),
       isMonitored: true,
       fileStatus: 'complete',
@@ -46,7 +46,7 @@ describe('listTitles', () => {
 
 describe('findTitle', () => {
   test('returns the seasons of a series', async () => {
-    const title = await connectFakeManager('sonarr').manager.findTitle(STORED_SERIES);
+    const title = await connectManager('sonarr').manager.findTitle(STORED_SERIES);
 
     expect(title?.seasons).toEqual([
       { seasonNumber: 1, isMonitored: true, episodeCount: 7, fileCount: 7, sizeBytes: 24_304_000_000 },
@@ -59,13 +59,13 @@ describe('findTitle', () => {
     ['a series without a TVDB id', { mediaType: 'tv', tmdbId: 900_031 }],
     ['a film with the TVDB id of a series', { ...STORED_SERIES, mediaType: 'movie' }],
   ] as const)('returns null for %s', async (_, identity) => {
-    expect(await connectFakeManager('sonarr').manager.findTitle(identity)).toBeNull();
+    expect(await connectManager('sonarr').manager.findTitle(identity)).toBeNull();
   });
 });
 
 describe('listEpisodes', () => {
   test('maps an episode with its file', async () => {
-    const { manager, getItemId, getTitle } = connectFakeManager('sonarr');
+    const { manager, getItemId, getTitle } = connectManager('sonarr');
     const [video] = getTitle('the-gilt').videos;
 
     const [episode] = await manager.listEpisodes({ itemId: getItemId('the-gilt') });
@@ -99,7 +99,7 @@ describe('searchTitles', () => {
     ['The Gilt', true],
     ['Nine Tenths Below', false],
   ])('finds %s with isAdded %p', async (name, isAdded) => {
-    expect(await connectFakeManager('sonarr').manager.searchTitles({ query: name })).toMatchObject([{ name, isAdded }]);
+    expect(await connectManager('sonarr').manager.searchTitles({ query: name })).toMatchObject([{ name, isAdded }]);
   });
 
   test('lists season numbers without specials', async () => {
@@ -122,7 +122,7 @@ describe('lookUpTitle', () => {
   test.each([{ tvdbId: 400_030 }, { tmdbId: 900_030 }, { imdbId: 'tt90900030' }])(
     'finds a series by %j',
     async (ids) => {
-      const title = await connectFakeManager('sonarr').manager.lookUpTitle({ mediaType: 'tv', ...ids });
+      const title = await connectManager('sonarr').manager.lookUpTitle({ mediaType: 'tv', ...ids });
 
       expect(title?.name).toBe('Nine Tenths Below');
     },
@@ -132,13 +132,13 @@ describe('lookUpTitle', () => {
     ['an unknown id', { mediaType: 'tv', tvdbId: 1 }],
     ['a film with the TMDB id of a series', { mediaType: 'movie', tmdbId: 900_030 }],
   ] as const)('returns null for %s', async (_, identity) => {
-    expect(await connectFakeManager('sonarr').manager.lookUpTitle(identity)).toBeNull();
+    expect(await connectManager('sonarr').manager.lookUpTitle(identity)).toBeNull();
   });
 });
 
 describe('addTitle', () => {
   test('adds a monitored series with the chosen root folder and profile', async () => {
-    expect(await connectFakeManager('sonarr').manager.addTitle({ ...NEW_SERIES, ...ADD_OPTIONS })).toMatchObject({
+    expect(await connectManager('sonarr').manager.addTitle({ ...NEW_SERIES, ...ADD_OPTIONS })).toMatchObject({
       isMonitored: true,
       qualityProfileId: 5,
       path: '/data/media/tv-4k/Nine Tenths Below (2024)',
@@ -146,7 +146,7 @@ describe('addTitle', () => {
   });
 
   test('adds a series that is known only by its TMDB id', async () => {
-    const { manager } = connectFakeManager('sonarr');
+    const { manager } = connectManager('sonarr');
 
     expect(await manager.addTitle({ mediaType: 'tv', tmdbId: 900_030, ...ADD_OPTIONS })).toMatchObject(NEW_SERIES);
   });
@@ -155,7 +155,7 @@ describe('addTitle', () => {
     ['only the chosen seasons', [2], [false, true]],
     ['every season by default', undefined, [true, true]],
   ])('monitors %s', async (_, seasons, expectedFlags) => {
-    const { manager, getItemId } = connectFakeManager('sonarr');
+    const { manager, getItemId } = connectManager('sonarr');
     await manager.deleteTitle({ itemId: getItemId('the-gilt') });
 
     const title = await manager.addTitle({ ...STORED_SERIES, ...ADD_OPTIONS, seasons });
@@ -167,7 +167,7 @@ describe('addTitle', () => {
     { shouldSearch: true, expectedCount: 1 },
     { shouldSearch: false, expectedCount: 0 },
   ])('starts $expectedCount searches when shouldSearch is $shouldSearch', async ({ shouldSearch, expectedCount }) => {
-    const { manager, state } = connectFakeManager('sonarr');
+    const { manager, state } = connectManager('sonarr');
 
     await manager.addTitle({ ...NEW_SERIES, ...ADD_OPTIONS, shouldSearch });
 
@@ -175,14 +175,14 @@ describe('addTitle', () => {
   });
 
   test('reports a series that is already in the library', async () => {
-    const addition = connectFakeManager('sonarr').manager.addTitle({ ...STORED_SERIES, ...ADD_OPTIONS });
+    const addition = connectManager('sonarr').manager.addTitle({ ...STORED_SERIES, ...ADD_OPTIONS });
 
     await expect(addition).rejects.toMatchObject({ kind: 'rejected', details: { reason: 'alreadyAdded' } });
   });
 });
 
 test('setQualityProfile changes no other field', async () => {
-  const { manager, getItemId } = connectFakeManager('sonarr');
+  const { manager, getItemId } = connectManager('sonarr');
   const originalTitle = await manager.findTitle(STORED_SERIES);
 
   await manager.setQualityProfile({ itemId: getItemId('the-gilt'), qualityProfileId: 5 });
@@ -192,7 +192,7 @@ test('setQualityProfile changes no other field', async () => {
 
 describe('deleteTitle', () => {
   test('removes the series from the library', async () => {
-    const { manager, getItemId } = connectFakeManager('sonarr');
+    const { manager, getItemId } = connectManager('sonarr');
 
     await manager.deleteTitle({ itemId: getItemId('the-gilt') });
 
@@ -203,7 +203,7 @@ describe('deleteTitle', () => {
     ['keeps the files by default', undefined, 7],
     ['deletes the files on request', true, 0],
   ])('%s', async (_, shouldDeleteFiles, expectedFileCount) => {
-    const { manager, getItemId, getTitle } = connectFakeManager('sonarr');
+    const { manager, getItemId, getTitle } = connectManager('sonarr');
 
     await manager.deleteTitle({ itemId: getItemId('the-gilt'), shouldDeleteFiles });
 

@@ -1,7 +1,4 @@
-import { Hono } from 'hono';
-
-import { createFakeStack } from '@dev/fake-services/fake-stack';
-import { connectFakeManager, connectManager } from '@test/servarr/connect-manager';
+import { connectManager, connectStubManager } from '@test/adapters/servarr';
 
 import type { LibraryManager } from '../../model/library-manager';
 
@@ -15,7 +12,7 @@ async function listUnmonitoredEpisodes(manager: LibraryManager) {
 }
 
 test('unmonitoring a series changes no other field', async () => {
-  const { manager } = connectFakeManager('sonarr');
+  const { manager } = connectManager('sonarr');
   const originalTitle = await manager.findTitle(WHORL);
 
   await manager.setMonitored({ part: { kind: 'title', itemId: WHORL.itemId }, isMonitored: false });
@@ -24,7 +21,7 @@ test('unmonitoring a series changes no other field', async () => {
 });
 
 test('unmonitoring a season leaves the series and its other seasons monitored', async () => {
-  const { manager } = connectFakeManager('sonarr');
+  const { manager } = connectManager('sonarr');
 
   await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
 
@@ -35,7 +32,7 @@ test('unmonitoring a season leaves the series and its other seasons monitored', 
 });
 
 test("unmonitoring a season sends only that season's flag to /seasonpass", async () => {
-  const { manager, requests } = connectFakeManager('sonarr');
+  const { manager, requests } = connectManager('sonarr');
 
   await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
 
@@ -44,10 +41,7 @@ test("unmonitoring a season sends only that season's flag to /seasonpass", async
 });
 
 test('unmonitoring a season unmonitors its episodes, which /seasonpass does not', async () => {
-  const app = new Hono()
-    .post('/api/v3/seasonpass', (context) => context.json({}, 202))
-    .route('/', createFakeStack().services.sonarr.app);
-  const { manager } = connectManager('sonarr', { app });
+  const { manager } = connectStubManager('sonarr', '/seasonpass', {}, 202);
 
   await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
 
@@ -56,7 +50,7 @@ test('unmonitoring a season unmonitors its episodes, which /seasonpass does not'
 });
 
 test('unmonitoring an episode changes only that episode', async () => {
-  const { manager, getTitle } = connectFakeManager('sonarr');
+  const { manager, getTitle } = connectManager('sonarr');
   const episodeId = String(getTitle('whorl').videos[0]?.id);
 
   await manager.setMonitored({ part: { kind: 'episode', itemId: WHORL.itemId, episodeId }, isMonitored: false });

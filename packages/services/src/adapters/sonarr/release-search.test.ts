@@ -1,7 +1,7 @@
 import { invariant } from 'es-toolkit';
 
 import { deleteVideoFiles } from '@dev/fake-services/state/library';
-import { connectFakeManager } from '@test/servarr/connect-manager';
+import { connectManager } from '@test/adapters/servarr';
 
 /** Parts of Mildly Urgent, which has three seasons. */
 const SERIES_PART = { kind: 'title', itemId: '7' } as const;
@@ -15,7 +15,7 @@ test.each([
   { part: SEASON_PART, expectedLabels: ['S02'] },
   { part: EPISODE_PART, expectedLabels: ['S01E03'] },
 ])('startAutomaticSearch searches for one $part.kind', async ({ part, expectedLabels }) => {
-  const { manager, state, getTitle } = connectFakeManager('sonarr');
+  const { manager, state, getTitle } = connectManager('sonarr');
   deleteVideoFiles(getTitle('mildly-urgent').videos);
 
   await manager.startAutomaticSearch(part);
@@ -27,17 +27,17 @@ test.each([
   { part: SEASON_PART, expectedLabel: 'S02' },
   { part: EPISODE_PART, expectedLabel: 'S01E03' },
 ])('listReleases lists the releases of one $part.kind', async ({ part, expectedLabel }) => {
-  const releases = await connectFakeManager('sonarr').manager.listReleases(part);
+  const releases = await connectManager('sonarr').manager.listReleases(part);
 
   expect(new Set(releases.map(({ name }) => getEpisodeLabel(name)))).toEqual(new Set([expectedLabel]));
 });
 
 test('listReleases refuses a whole series', async () => {
-  await expect(connectFakeManager('sonarr').manager.listReleases(SERIES_PART)).rejects.toThrow(RangeError);
+  await expect(connectManager('sonarr').manager.listReleases(SERIES_PART)).rejects.toThrow(RangeError);
 });
 
 test('grabRelease puts a listed season pack in the queue', async () => {
-  const { manager } = connectFakeManager('sonarr');
+  const { manager } = connectManager('sonarr');
   const [release] = await manager.listReleases(SEASON_PART);
   invariant(release, 'The search returned no release');
 
