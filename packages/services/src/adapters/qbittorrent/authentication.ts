@@ -63,7 +63,7 @@ async function sendWithCookie(
 async function sendWithApiKey(http: HttpClient, request: HttpRequest, apiKey: string): Promise<HttpResponse> {
   if (http.isAuthorizationHeaderInUse) {
     const message = 'apiKey needs the Authorization header, which the proxy uses';
-    throw new ServiceError('unauthorised', message, { reason: 'authorizationHeaderInUse' });
+    throw new ServiceError('rejected', message, { reason: 'authorizationHeaderInUse' });
   }
   return sendCredential(http, { ...request, headers: { ...request.headers, authorization: `Bearer ${apiKey}` } });
 }
