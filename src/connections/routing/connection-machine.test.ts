@@ -110,7 +110,7 @@ test('does not probe an unconfirmed address every minute', () => {
   expect(applyEvents(LOCAL_UNCONFIRMED, createFailure('remote'), CHECK_REQUESTED).effects).toEqual(['probe remote']);
 });
 
-test('no sequence of events contacts an address that refused the credential', () => {
+test('no sequence of events contacts an address that refused the credential', async () => {
   const results = ROUTES.flatMap((route) => [
     createProbeSuccess(route),
     createVerification(route),
@@ -118,7 +118,7 @@ test('no sequence of events contacts an address that refused the credential', ()
   ]);
   const eventLists = fc.array(fc.constantFrom(CHECK_REQUESTED, NETWORK_CHANGED, ...results));
 
-  fc.assert(
+  await fc.assert(
     fc.property(eventLists, (events) => {
       const { effects, activeRoute } = applyEvents(LOCAL_REFUSED, ...events);
 

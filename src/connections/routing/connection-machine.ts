@@ -36,12 +36,20 @@ function startEffects(state: ConnectionState, type: ConnectionEffect['type'], ro
   return { state: nextState, effects: routes.map((route) => ({ type, route, networkEpoch: state.networkEpoch })) };
 }
 
-// An address that gets no credential is not probed again: Transmission 3 locks after 100 requests in a row without one.
+/**
+ * Repeated probes can lock a client out: Transmission 3 counts requests without a credential, and qBittorrent 5.2
+ * counts a proxy's forwarded Authorization header as a failed login.
+ */
+function isSafeToProbe(address: AddressState): boolean {
+  const { health } = address;
+  const countsAsFailedLogin = health.kind === 'failed' && health.error.details.reason === 'authorizationHeaderInUse';
+  return !countsAsFailedLogin && !hasHealth(address, 'absent', 'refused', 'unconfirmed');
+}
+
 function startProbes(state: ConnectionState): Transition {
   const routes = ROUTES.filter((route) => {
-    const address = state[route];
-    const isCheckRunning = address.checkPhase === 'probing' || address.checkPhase === 'verifying';
-    return !isCheckRunning && !hasHealth(address, 'absent', 'refused', 'unconfirmed');
+    const { checkPhase } = state[route];
+    return checkPhase !== 'probing' && checkPhase !== 'verifying' && isSafeToProbe(state[route]);
   });
   return startEffects(state, 'probe', routes);
 }

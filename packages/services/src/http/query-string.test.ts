@@ -14,8 +14,8 @@ test('appends nothing when every parameter is undefined', () => {
   expect(appendQuery('/items', { limit: undefined })).toBe('/items');
 });
 
-test('any text is decoded as the same single value', () => {
-  fc.assert(
+test('any text is decoded as the same single value', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (query) => {
       expect([...new URLSearchParams(encodeParameters({ query }))]).toEqual([['query', query]]);
     }),

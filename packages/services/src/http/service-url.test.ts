@@ -46,16 +46,16 @@ describe('parseServiceUrl', () => {
     expect(parseServiceUrl('a'.repeat(2049), definition)).toEqual({ isValid: false, problem: 'tooLong' });
   });
 
-  test('never throws', () => {
-    fc.assert(
+  test('never throws', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (input) => {
         expect(() => parseServiceUrl(input, definition)).not.toThrow();
       }),
     );
   });
 
-  test('gives the same result with surrounding white space and a trailing slash', () => {
-    fc.assert(
+  test('gives the same result with surrounding white space and a trailing slash', async () => {
+    await fc.assert(
       fc.property(fc.webUrl(), (url) => {
         expect(parseServiceUrl(` ${url}/\n`, definition)).toEqual(parseServiceUrl(url, definition));
       }),
