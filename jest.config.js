@@ -9,7 +9,7 @@ const logicProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/servers/'],
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [
     '/node_modules/(?!(@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh|fast-check|pure-rand|hono|@hono|set-cookie-parser|@formatjs|intl-messageformat|react-intl)/)',
   ],
