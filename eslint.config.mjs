@@ -111,7 +111,7 @@ export default defineConfig(
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, 'src/ui/theme/**'],
+    ignores: [...TEST_FILES, 'src/ui/theme/**', 'src/features/services/service-brands.ts'],
     rules: { 'no-restricted-syntax': ['error', ...previewSyntax, ...designSyntax] },
   },
   {
