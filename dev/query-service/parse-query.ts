@@ -5,8 +5,8 @@ import { getServiceDefinition, isServiceType, SERVICE_DEFINITIONS } from '@media
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-import { UsageError } from './usage-error';
 import type { NodeConnection } from '../node/node-adapter';
+import { UsageError } from './usage-error';
 
 const jsonObjectSchema = z.record(z.string(), z.unknown());
 

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { runQuery } from './run-query';
 import { type RunningFakeServices, startFakeServices } from '../fake-services/start-fake-services';
+import { runQuery } from './run-query';
 
 let fakeServices: RunningFakeServices;
 

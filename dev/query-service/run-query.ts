@@ -1,9 +1,9 @@
 import { toServiceError } from '@media-control/services/http/service-error';
 
+import { createNodeAdapter } from '../node/node-adapter';
 import { getAdapterMethods } from './adapter-methods';
 import { parseQuery, type Query } from './parse-query';
 import { UsageError } from './usage-error';
-import { createNodeAdapter } from '../node/node-adapter';
 
 export interface QueryOutcome {
   /** One JSON document. */

@@ -18,13 +18,13 @@ export async function measurePollingBytes(
   service: { app: Hono; credentials: Credentials },
 ): Promise<number> {
   let transferredBytes = 0;
-  const app = new Hono()
-    .use(async (context, next) => {
-      transferredBytes += await measureMessage(context.req.raw);
-      await next();
-      transferredBytes += await measureMessage(context.res);
-    })
-    .route('/', service.app);
+  const app = new Hono();
+  app.use(async (context, next) => {
+    transferredBytes += await measureMessage(context.req.raw);
+    await next();
+    transferredBytes += await measureMessage(context.res);
+  });
+  app.route('/', service.app);
   const client = getDownloadClient(connectFakeServer(definition, { app, credentials: service.credentials }).adapter);
   await client.listDownloads();
 

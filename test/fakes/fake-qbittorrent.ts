@@ -80,5 +80,7 @@ export function createFakeQbittorrent(options: FakeQbittorrentOptions = {}): Fak
     return context.json({ rid: previousResponseId + 1, full_update: isDelta ? undefined : true });
   });
 
-  return { app: new Hono().route('/api/v2', api), sessions };
+  const app = new Hono();
+  app.route('/api/v2', api);
+  return { app, sessions };
 }

@@ -14,7 +14,6 @@ const DEFAULT_FIELDS = {
   percentDone: 0.4123,
   rateDownload: 12_582_912,
   eta: 401,
-  addedDate: 1_799_000_000,
   doneDate: 0,
   activityDate: 1_799_000_600,
 };
@@ -101,7 +100,8 @@ export function createFakeTransmission(options: FakeTransmissionOptions = {}): F
         Object.assign(torrent, { fields: { ...torrent.fields, ...fields }, changedAtMs: Date.now() });
       } else {
         lastTorrentId += 1;
-        torrents.push({ id: lastTorrentId, name, fields, changedAtMs: Date.now() });
+        const addedDate = Math.floor(Date.now() / 1000);
+        torrents.push({ id: lastTorrentId, name, fields: { addedDate, ...fields }, changedAtMs: Date.now() });
       }
     },
     removeTorrent: (name) => {

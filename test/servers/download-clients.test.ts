@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { BasicCredentials } from '@media-control/services/http/basic-auth';
-import type { DownloadClient } from '@media-control/services/model/download-client';
+import type { DownloadClient, DownloadState } from '@media-control/services/model/download-client';
 
 import { createNodeAdapter, createNodeHttpClient, type NodeConnection } from '@dev/node/node-adapter';
 import { getDownloadClient } from '@test/get-download-client';
@@ -55,10 +55,17 @@ describe.each(TORRENT_CLIENTS)('$definition.displayName', ({ definition, startSe
       return (await client.listDownloads()).find(({ id }) => id === infoHash);
     }
 
-    function waitForState(infoHash: string, expectedState: string) {
+    function waitForState(infoHash: string, expectedState: DownloadState) {
       return waitUntil(
         () => findDownload(infoHash),
         (download) => download?.state === expectedState,
+      );
+    }
+
+    function waitForTransfer(infoHash: string, minimumProgress: number) {
+      return waitUntil(
+        () => findDownload(infoHash),
+        (download) => download !== undefined && download.progress > minimumProgress && download.speedBps > 0,
       );
     }
 
@@ -112,10 +119,7 @@ describe.each(TORRENT_CLIENTS)('$definition.displayName', ({ definition, startSe
       const webSeed = await addServer(startWebSeed({ progress: 0.4 }));
       const { infoHash } = await addTorrent(webSeed.torrent);
 
-      const download = await waitUntil(
-        () => findDownload(infoHash),
-        (item) => item !== undefined && item.progress > 0.405 && item.speedBps > 0,
-      );
+      const download = await waitForTransfer(infoHash, 0.405);
 
       expect(download?.state).toBe('downloading');
       expect((await server.findTorrent(infoHash))?.progress).toBeGreaterThan(0.405);

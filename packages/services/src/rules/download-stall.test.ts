@@ -1,5 +1,5 @@
-import { isDownloadStalled } from './download-stall';
 import type { DownloadItem, DownloadState } from '../model/download-client';
+import { isDownloadStalled } from './download-stall';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { Hono } from 'hono';
-import { setCookie } from 'hono/cookie';
 
+import { overrideAllResponses } from '@test/adapters/override-all-responses';
 import { connectQbittorrent } from '@test/adapters/qbittorrent';
 
 import { createMemorySessionStore } from '../../http/session';
@@ -70,8 +70,9 @@ describe('password login', () => {
   });
 
   test('keeps the session when a proxy sets a cookie of its own', async () => {
-    const overrides = new Hono().use('/api/v2/app/version', (context, next) => {
-      setCookie(context, 'proxy', '1');
+    const overrides = new Hono();
+    overrides.use('/api/v2/app/version', (context, next) => {
+      context.header('Set-Cookie', 'proxy=1');
       return next();
     });
     const { adapter, countLogins } = connectQbittorrent({ overrides });
@@ -86,7 +87,7 @@ describe('password login', () => {
     { reason: 'addressBanned', status: 403, body: 'Your IP address has been banned' },
     { reason: 'hostNotAllowed', status: 401, body: 'Unauthorized' },
   ])('reports $reason instead of a wrong password', async ({ reason, status, body }) => {
-    const { adapter } = connectQbittorrent({ overrides: new Hono().all('*', () => new Response(body, { status })) });
+    const { adapter } = connectQbittorrent({ overrides: overrideAllResponses(body, { status }) });
 
     await expect(adapter.testConnection()).rejects.toMatchObject({ kind: 'forbidden', details: { reason } });
   });

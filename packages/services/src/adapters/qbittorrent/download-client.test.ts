@@ -40,7 +40,9 @@ describe('listDownloads', () => {
       .fn(() => Response.json({ rid: 8 }))
       .mockReturnValueOnce(Response.json({ rid: 7, full_update: true }))
       .mockReturnValueOnce(new Response(null, { status: 502 }));
-    const { client, requests } = connectQbittorrent({ overrides: new Hono().get(MAIN_DATA_PATH, respond) });
+    const overrides = new Hono();
+    overrides.get(MAIN_DATA_PATH, respond);
+    const { client, requests } = connectQbittorrent({ overrides });
 
     await Promise.allSettled([client.listDownloads(), client.listDownloads(), client.listDownloads()]);
 

@@ -1,14 +1,9 @@
-import { Hono } from 'hono';
-
+import { overrideAllResponses } from '@test/adapters/override-all-responses';
 import { connectQbittorrent } from '@test/adapters/qbittorrent';
 
 import { probeIdentity } from './identity';
 
 const HTML_HEADERS = { 'content-type': 'text/html' };
-
-function respondWith(body: string, init: ResponseInit): Hono {
-  return new Hono().all('*', () => new Response(body, init));
-}
 
 test.each([false, true])('recognises qBittorrent when isLoginWaived is %s', async (isLoginWaived) => {
   const { http } = connectQbittorrent({ isLoginWaived });
@@ -34,7 +29,7 @@ test.each<[string, string, string, ResponseInit]>([
   ['an HTML 403', 'proxyLogin', '<html>Forbidden</html>', { status: 403, headers: HTML_HEADERS }],
   ['a Basic challenge', 'proxyLogin', 'Unauthorized', { status: 401, headers: { 'www-authenticate': 'Basic' } }],
 ])('reports %s as %s', async (_description, kind, body, init) => {
-  const { http } = connectQbittorrent({ overrides: respondWith(body, init) });
+  const { http } = connectQbittorrent({ overrides: overrideAllResponses(body, init) });
 
   await expect(probeIdentity(http)).rejects.toMatchObject({ kind });
 });
@@ -43,7 +38,10 @@ test.each([
   { reason: 'hostNotAllowed', proxyHeaders: undefined },
   { reason: 'authorizationHeaderInUse', proxyHeaders: { authorization: 'Basic cHJveHk6c2VjcmV0' } },
 ])("attributes qBittorrent's own 401 to $reason", async ({ reason, proxyHeaders }) => {
-  const { http } = connectQbittorrent({ proxyHeaders, overrides: respondWith('Unauthorized', { status: 401 }) });
+  const { http } = connectQbittorrent({
+    proxyHeaders,
+    overrides: overrideAllResponses('Unauthorized', { status: 401 }),
+  });
 
   await expect(probeIdentity(http)).rejects.toMatchObject({ kind: 'forbidden', details: { reason } });
 });

@@ -31,21 +31,35 @@ function applyDifference(snapshot: Snapshot, previousState: ServerState, state: 
   return applyMainData(snapshot, mainDataSchema.parse(delta), 'service-1');
 }
 
-test('any sequence of deltas gives the same snapshot as a full update', () => {
-  fc.assert(
-    fc.property(fc.array(serverStateArbitrary), (states) => {
-      const snapshot = states.reduce<Snapshot>(
-        (previous, state, index) => applyDifference(previous, states[index - 1] ?? {}, state),
-        new Map(),
-      );
+function applyHistory(states: ServerState[]): Snapshot {
+  let snapshot: Snapshot = new Map();
+  let previousState: ServerState = {};
+  for (const state of states) {
+    snapshot = applyDifference(snapshot, previousState, state);
+    previousState = state;
+  }
+  return snapshot;
+}
 
-      expect(snapshot).toEqual(applyFullUpdate(new Map(), states.at(-1) ?? {}));
+/** Returns the info hashes whose download is a new object with the same contents. */
+function findRedundantCopies(previousSnapshot: Snapshot, snapshot: Snapshot): string[] {
+  return [...snapshot.keys()].filter((infoHash) => {
+    const previousDownload = previousSnapshot.get(infoHash)?.download;
+    const download = snapshot.get(infoHash)?.download;
+    return previousDownload !== download && isEqual(previousDownload, download);
+  });
+}
+
+test('any sequence of deltas gives the same snapshot as a full update', async () => {
+  await fc.assert(
+    fc.property(fc.array(serverStateArbitrary), serverStateArbitrary, (earlierStates, state) => {
+      expect(applyHistory([...earlierStates, state])).toEqual(applyFullUpdate(new Map(), state));
     }),
   );
 });
 
-test('a full update does not depend on the previous snapshot', () => {
-  fc.assert(
+test('a full update does not depend on the previous snapshot', async () => {
+  await fc.assert(
     fc.property(serverStateArbitrary, serverStateArbitrary, (previousState, state) => {
       const previousSnapshot = applyFullUpdate(new Map(), previousState);
 
@@ -54,24 +68,26 @@ test('a full update does not depend on the previous snapshot', () => {
   );
 });
 
-test.each([
-  { update: 'delta', applyUpdate: applyDifference },
-  {
-    update: 'full update',
-    applyUpdate: (snapshot: Snapshot, _: ServerState, state: ServerState) => applyFullUpdate(snapshot, state),
-  },
-])('a $update creates a new object only for a download that changed', ({ applyUpdate }) => {
-  fc.assert(
+test('a delta keeps the object of every unchanged download', async () => {
+  await fc.assert(
     fc.property(serverStateArbitrary, serverStateArbitrary, (previousState, changes) => {
       const previousSnapshot = applyFullUpdate(new Map(), previousState);
 
-      const snapshot = applyUpdate(previousSnapshot, previousState, { ...previousState, ...changes });
+      const snapshot = applyDifference(previousSnapshot, previousState, { ...previousState, ...changes });
 
-      const pairs = Array.from(snapshot, ([infoHash, { download }]) => [
-        previousSnapshot.get(infoHash)?.download,
-        download,
-      ]);
-      expect(pairs.filter(([previous, next]) => previous !== next && isEqual(previous, next))).toEqual([]);
+      expect(findRedundantCopies(previousSnapshot, snapshot)).toEqual([]);
+    }),
+  );
+});
+
+test('a full update keeps the object of every unchanged download', async () => {
+  await fc.assert(
+    fc.property(serverStateArbitrary, serverStateArbitrary, (previousState, changes) => {
+      const previousSnapshot = applyFullUpdate(new Map(), previousState);
+
+      const snapshot = applyFullUpdate(previousSnapshot, { ...previousState, ...changes });
+
+      expect(findRedundantCopies(previousSnapshot, snapshot)).toEqual([]);
     }),
   );
 });

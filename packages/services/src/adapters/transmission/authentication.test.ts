@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
-import { Hono } from 'hono';
 
+import { overrideAllResponses } from '@test/adapters/override-all-responses';
 import { connectTransmission } from '@test/adapters/transmission';
 
 const WRONG_CREDENTIALS = { username: 'admin', password: 'wrong' };
@@ -51,7 +51,7 @@ test('executes a write once when it has to be sent again with a session id', asy
 });
 
 test('stops after the second 409 when a proxy drops the session id', async () => {
-  const overrides = new Hono().all('*', (context) => context.text('', 409, { 'X-Transmission-Session-Id': 'id' }));
+  const overrides = overrideAllResponses('', { status: 409, headers: { 'X-Transmission-Session-Id': 'id' } });
   const { adapter, requests } = connectTransmission({ overrides });
 
   await expect(adapter.testConnection()).rejects.toMatchObject({ kind: 'rejected' });

@@ -1,7 +1,7 @@
 import { connectTransmission } from '@test/adapters/transmission';
 
-import { transmissionDefinition } from './definition';
 import { parseServiceUrl } from '../../http/service-url';
+import { transmissionDefinition } from './definition';
 
 test.each([
   ['http://nas:9091', 'http://nas:9091'],

@@ -31,7 +31,8 @@ describe('listDownloads', () => {
   });
 
   test('follows a delta with a full read when the window passed during the request', async () => {
-    const overrides = new Hono().use((_context, next) => {
+    const overrides = new Hono();
+    overrides.use((_context, next) => {
       jest.setSystemTime(Date.now() + 20_000);
       return next();
     });

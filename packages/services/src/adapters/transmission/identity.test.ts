@@ -1,5 +1,4 @@
-import { Hono } from 'hono';
-
+import { overrideAllResponses } from '@test/adapters/override-all-responses';
 import { connectTransmission } from '@test/adapters/transmission';
 
 import { probeIdentity } from './identity';
@@ -7,7 +6,7 @@ import { probeIdentity } from './identity';
 const HTML_HEADERS = { 'content-type': 'text/html' };
 
 function probeResponse(body: string, init: ResponseInit) {
-  return probeIdentity(connectTransmission({ overrides: new Hono().all('*', () => new Response(body, init)) }).http);
+  return probeIdentity(connectTransmission({ overrides: overrideAllResponses(body, init) }).http);
 }
 
 function createChallenge(realm: string): ResponseInit {

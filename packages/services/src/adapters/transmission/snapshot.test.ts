@@ -40,7 +40,7 @@ afterEach(() => jest.useRealTimers());
 
 test('any history of changes, removals, restarts and gaps gives the same list as a first read', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(intervalArbitrary), async (intervals) => {
+    fc.property(fc.array(intervalArbitrary), async (intervals) => {
       const connection = connectTransmission();
       const { client: newClient } = connectTransmission({ overrides: connection.daemon.app });
 
@@ -51,7 +51,7 @@ test('any history of changes, removals, restarts and gaps gives the same list as
 
 test('a poll creates a new object only for a download that changed', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(intervalArbitrary), intervalArbitrary, async (intervals, lastInterval) => {
+    fc.property(fc.array(intervalArbitrary), intervalArbitrary, async (intervals, lastInterval) => {
       const connection = connectTransmission();
       const previousById = keyBy(await pollAfterEach(intervals, connection), ({ id }) => id);
 
