@@ -2,6 +2,7 @@ import type { HttpClient } from '../http/http-client';
 import type { HttpHeaders } from '../http/http-transport';
 import type { SessionStore } from '../http/session';
 import type { Capabilities, CapabilityName } from './capabilities';
+import type { DownloadFeature } from './download-client';
 import type { MediaType } from './title';
 
 export type ServiceCategory = 'mediaServer' | 'requestManager' | 'libraryManager' | 'downloadClient';
@@ -53,6 +54,8 @@ export interface ServiceDefinition<Type extends string = string> {
   capabilities: readonly CapabilityName[];
   /** The kind of title that a library manager holds. */
   mediaType?: MediaType;
+  /** The optional features that a download client has. */
+  downloadFeatures?: readonly DownloadFeature[];
   /** The first path segments of the service's own web pages and API. A pasted URL is cut before the first of them. */
   pathSegments: readonly string[];
   /** Sends no credential. Fails with `invalidResponse` or `rejected` when another product answers. */
