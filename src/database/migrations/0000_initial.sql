@@ -14,6 +14,21 @@ CREATE TABLE `device_values` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `index_entries` (
+	`service_id` text NOT NULL,
+	`viewer_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`entry` text NOT NULL,
+	`tmdb_id` integer GENERATED ALWAYS AS (entry ->> 'tmdbId') VIRTUAL,
+	`tvdb_id` integer GENERATED ALWAYS AS (entry ->> 'tvdbId') VIRTUAL,
+	`imdb_id` text GENERATED ALWAYS AS (entry ->> 'imdbId') VIRTUAL,
+	PRIMARY KEY(`service_id`, `viewer_id`, `item_id`),
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `index_entries_tmdb_id` ON `index_entries` (`tmdb_id`);--> statement-breakpoint
+CREATE INDEX `index_entries_tvdb_id` ON `index_entries` (`tvdb_id`);--> statement-breakpoint
+CREATE INDEX `index_entries_imdb_id` ON `index_entries` (`imdb_id`);--> statement-breakpoint
 CREATE TABLE `home_networks` (
 	`profile_id` text NOT NULL,
 	`name` text NOT NULL,
