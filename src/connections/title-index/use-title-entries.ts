@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { pick } from 'es-toolkit';
+
+import type { IndexEntry } from '@/database/schema/index-entries';
+
+import { type QueryOptions, type ServiceResult, useServiceQueries } from '../queries/use-service-query';
+import { useRuntime } from '../runtime-context';
+import { findTitleEntries, type TitleReference } from './find-title-entries';
+import { getIndexQueryKey } from './index-cache';
+import { type IndexRefresh, mediaServerRefreshQuery, newTitlesRefreshQuery } from './refresh-queries';
+import { useIndexedServices } from './use-indexed-services';
+
+export interface TitleEntries {
+  /** Media servers first. Undefined until the stored index has been read. */
+  entries: IndexEntry[] | undefined;
+  /** One for each media server. While one `isLoading`, the absence of its entry proves nothing. */
+  refreshResults: ServiceResult<IndexRefresh>[];
+}
+
+/**
+ * Finds a title on every service, and refreshes a media server's entries when they are missing or stale.
+ * `pollIntervalMs` repeats only the small request for the newest titles, which suits waiting for an import.
+ */
+export function useTitleEntries(title: TitleReference, options?: QueryOptions): TitleEntries {
+  const { database } = useRuntime();
+  const services = useIndexedServices();
+  const refreshResults = useServiceQueries(mediaServerRefreshQuery, {});
+  useServiceQueries(newTitlesRefreshQuery, {}, options);
+
+  const reference = pick(title, ['mediaType', 'tmdbId', 'tvdbId', 'imdbId', 'serviceId', 'itemId']);
+  const { data: entries } = useQuery({
+    queryKey: getIndexQueryKey(services, 'titleEntries', reference),
+    queryFn: () => findTitleEntries(database, services, reference),
+    staleTime: Infinity,
+    throwOnError: true,
+  });
+  return { entries, refreshResults };
+}

@@ -1,0 +1,117 @@
+import { and, eq, gt, inArray, max, or, type SQL, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+
+import type { Queryable } from '../database';
+import { type IndexedState, indexEntries, type IndexEntry } from '../schema/index-entries';
+import type { Service } from '../schema/services';
+
+/** The number of entries in one statement. Encoding or parsing that many takes a few milliseconds. */
+export const ENTRY_BATCH_SIZE = 500;
+
+/** One service's entries, as its selected viewer sees them. */
+export type IndexScope = Pick<Service, 'id' | 'viewerId'>;
+
+/** The external ids of a title, a service's own id for it, or both. */
+export type EntryReference = Partial<Pick<IndexEntry, 'tmdbId' | 'tvdbId' | 'imdbId' | 'serviceId' | 'itemId'>>;
+
+function matchScope({ id, viewerId }: IndexScope): SQL | undefined {
+  return and(eq(indexEntries.serviceId, id), eq(indexEntries.viewerId, viewerId ?? ''));
+}
+
+async function insertEntries(
+  database: Queryable,
+  { id, viewerId }: IndexScope,
+  entries: IndexEntry[],
+  conflictAction: SQL,
+): Promise<number> {
+  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+  const writtenRows = await database.values(sql`
+    insert into ${indexEntries} (service_id, viewer_id, item_id, entry)
+    select ${id}, ${viewerId ?? ''}, value ->> 'itemId', value from json_each(${JSON.stringify(entries)}) where true
+    on conflict ${conflictAction}
+    returning 1`);
+  return writtenRows.length;
+}
+
+/** Writes the entries that are new or differ from the stored ones, and returns their number. */
+export function upsertEntries(database: Queryable, scope: IndexScope, entries: IndexEntry[]): Promise<number> {
+  const updateIfChanged = sql`do update set entry = excluded.entry where entry <> excluded.entry`;
+  return insertEntries(database, scope, entries, updateIfChanged);
+}
+
+/** Writes the entries that are new, and returns their number. */
+export function insertNewEntries(database: Queryable, scope: IndexScope, entries: IndexEntry[]): Promise<number> {
+  return insertEntries(database, scope, entries, sql`do nothing`);
+}
+
+export async function updateEntryState(
+  database: Queryable,
+  scope: IndexScope,
+  itemId: string,
+  state: IndexedState,
+): Promise<void> {
+  await database
+    .update(indexEntries)
+    .set({ entry: sql`json_patch(${indexEntries.entry}, ${JSON.stringify(state)})` })
+    .where(and(matchScope(scope), eq(indexEntries.itemId, itemId)));
+}
+
+export async function deleteEntry(database: Queryable, scope: IndexScope, itemId: string): Promise<void> {
+  await database.delete(indexEntries).where(and(matchScope(scope), eq(indexEntries.itemId, itemId)));
+}
+
+/** Deletes every entry whose id is not in `keptItemIds`, and returns their number. */
+export async function deleteOtherEntries(
+  database: Queryable,
+  scope: IndexScope,
+  keptItemIds: string[],
+): Promise<number> {
+  const isOtherItem = sql`${indexEntries.itemId} not in (select value from json_each(${JSON.stringify(keptItemIds)}))`;
+  const deletedRows = await database
+    .delete(indexEntries)
+    .where(and(matchScope(scope), isOtherItem))
+    .returning({ itemId: indexEntries.itemId });
+  return deletedRows.length;
+}
+
+/** Returns the next `ENTRY_BATCH_SIZE` entries. `lastItemId` is the next call's `afterItemId`, or null at the end. */
+export async function readEntryBatch(
+  database: Queryable,
+  scope: IndexScope,
+  afterItemId: string,
+): Promise<{ entries: IndexEntry[]; lastItemId: string | null }> {
+  const rows = database
+    .select({ itemId: indexEntries.itemId, entry: indexEntries.entry })
+    .from(indexEntries)
+    .where(and(matchScope(scope), gt(indexEntries.itemId, afterItemId)))
+    .orderBy(indexEntries.itemId)
+    .limit(ENTRY_BATCH_SIZE)
+    .as('batch');
+  const [batch] = await database
+    .select({ joinedEntries: sql<string | null>`group_concat(${rows.entry})`, lastItemId: max(rows.itemId) })
+    .from(rows);
+  return {
+    entries: JSON.parse(`[${batch?.joinedEntries ?? ''}]`) as IndexEntry[],
+    lastItemId: batch?.lastItemId ?? null,
+  };
+}
+
+/** Returns the entries, of either media type, that share an id with one of `references`. */
+export async function listMatchingEntries(
+  database: Queryable,
+  scope: IndexScope,
+  references: EntryReference[],
+): Promise<IndexEntry[]> {
+  const ownReferences = references.filter(({ serviceId }) => serviceId === scope.id);
+  const hasSharedId = or(
+    inArray(indexEntries.itemId, compact(ownReferences.map(({ itemId }) => itemId))),
+    inArray(indexEntries.tmdbId, compact(references.map(({ tmdbId }) => tmdbId))),
+    inArray(indexEntries.tvdbId, compact(references.map(({ tvdbId }) => tvdbId))),
+    inArray(indexEntries.imdbId, compact(references.map(({ imdbId }) => imdbId))),
+  );
+  const rows = await database
+    .select({ entry: indexEntries.entry })
+    .from(indexEntries)
+    .where(and(matchScope(scope), hasSharedId));
+  return rows.map(({ entry }) => entry);
+}
