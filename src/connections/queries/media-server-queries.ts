@@ -34,6 +34,7 @@ export const nextUpQuery = defineServiceQuery({
 export const recentlyAddedQuery = defineServiceQuery({
   ...persistedQuery,
   name: 'recentlyAdded',
+  staleTimeMs: STALE_TIME_MS.live,
   read: (server, options: RowOptions) => server.listRecentlyAdded(options),
 });
 

@@ -6,8 +6,16 @@ import { useRuntime } from '../runtime-context';
 /** A service that hangs keeps loading, but does not hold the refresh indicator longer than this. */
 const MAX_INDICATOR_DURATION_MS = 3_000;
 
+interface Refresh {
+  isRefreshing: boolean;
+  /** For a button. */
+  startRefresh: () => void;
+  /** For a screen's `onRefresh`. */
+  refreshQueries: () => Promise<void>;
+}
+
 /** For pull to refresh and Retry: probes every service again and refetches what the focused screen shows. */
-export function useRefresh(): { isRefreshing: boolean; startRefresh: () => void } {
+export function useRefresh(): Refresh {
   const { connections, queryClient } = useRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -21,5 +29,5 @@ export function useRefresh(): { isRefreshing: boolean; startRefresh: () => void 
     setIsRefreshing(false);
   }
 
-  return { isRefreshing, startRefresh: () => void refreshQueries() };
+  return { isRefreshing, refreshQueries, startRefresh: () => void refreshQueries() };
 }

@@ -6,7 +6,10 @@ import type { ReactNode } from 'react';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage, type StateMessageProps } from '@/ui/components/feedback/state-message';
 
-interface NoServiceMessageProps extends Pick<StateMessageProps, 'icon' | 'title' | 'message' | 'layout'> {
+interface NoServiceMessageProps extends Pick<
+  StateMessageProps,
+  'icon' | 'title' | 'message' | 'layout' | 'secondaryAction'
+> {
   /** The service picker lists the services that have it first. */
   capability: CapabilityName;
 }

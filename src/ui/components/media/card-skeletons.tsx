@@ -24,18 +24,43 @@ export function ShelfSkeleton({ shape }: { shape: CardShape }): ReactNode {
   );
 }
 
-export function PosterGridSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactNode {
+export function PosterGridSkeleton({
+  shape = 'poster',
+  rowCount = 3,
+}: {
+  shape?: CardShape;
+  rowCount?: number;
+}): ReactNode {
   const inset = useScreenInset();
   const { containerWidth, onLayout } = useContainerWidth();
-  const { columnCount, cardWidth } = usePosterGrid(containerWidth);
+  const { columnCount, cardWidth } = usePosterGrid(containerWidth, shape);
 
   return (
     <View onLayout={onLayout} style={styles.fullBleed(inset)}>
       <Skeleton style={styles.grid}>
         {range(rowCount).map((rowIndex) => (
-          <CardRow key={rowIndex} shape="poster" cardWidth={cardWidth} cardCount={columnCount} />
+          <CardRow key={rowIndex} shape={shape} cardWidth={cardWidth} cardCount={columnCount} />
         ))}
       </Skeleton>
+    </View>
+  );
+}
+
+/** One card among loaded ones. It takes the width of its parent. */
+export function CardSkeleton({ shape }: { shape: CardShape }): ReactNode {
+  return (
+    <Skeleton>
+      <CardBlocks shape={shape} />
+    </Skeleton>
+  );
+}
+
+function CardBlocks({ shape }: { shape: CardShape }): ReactNode {
+  return (
+    <View style={styles.card}>
+      <SkeletonBlock width="100%" aspectRatio={ASPECT_RATIOS[shape]} radius={shape} />
+      <SkeletonBlock width="75%" height={12} />
+      <SkeletonBlock width="40%" height={10} />
     </View>
   );
 }
@@ -50,10 +75,8 @@ function CardRow({ shape, cardWidth, cardCount }: CardRowProps): ReactNode {
   return (
     <View style={styles.row}>
       {range(cardCount).map((cardIndex) => (
-        <View key={cardIndex} style={styles.card(cardWidth)}>
-          <SkeletonBlock width={cardWidth} aspectRatio={ASPECT_RATIOS[shape]} radius={shape} />
-          <SkeletonBlock width="75%" height={12} />
-          <SkeletonBlock width="40%" height={10} />
+        <View key={cardIndex} style={{ width: cardWidth }}>
+          <CardBlocks shape={shape} />
         </View>
       ))}
     </View>
@@ -64,5 +87,5 @@ const styles = StyleSheet.create((theme) => ({
   fullBleed: (inset: number) => ({ overflow: 'hidden', marginHorizontal: -inset, paddingHorizontal: inset }),
   grid: { gap: CARD_GAP },
   row: { flexDirection: 'row', gap: CARD_GAP },
-  card: (width: number) => ({ width, gap: theme.spacing.sm, paddingBottom: theme.spacing.xs }),
+  card: { gap: theme.spacing.sm, paddingBottom: theme.spacing.xs },
 }));

@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useContainerWidth } from '../layout/use-container-width';
-import { CARD_GAP } from './card-layout';
+import { CARD_GAP, type CardShape } from './card-layout';
 import { usePosterGrid } from './use-poster-grid';
 
 type ManagedProp = 'data' | 'keyExtractor' | 'renderItem' | 'numColumns';
 
 interface PosterGridProps<Item> extends Omit<FlashListProps<Item>, ManagedProp> {
   ref?: Ref<FlashListRef<Item>>;
+  /** Defaults to `poster`. */
+  shape?: CardShape;
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** The grid sets the card's width. */
@@ -18,9 +20,9 @@ interface PosterGridProps<Item> extends Omit<FlashListProps<Item>, ManagedProp> 
 }
 
 /** A recycling grid that fills a screen. Spread `useScreenScrollProps({ width: 'full' })` on it. */
-export function PosterGrid<Item>({ items, getKey, renderCard, ...listProps }: PosterGridProps<Item>): ReactNode {
+export function PosterGrid<Item>({ shape, items, getKey, renderCard, ...listProps }: PosterGridProps<Item>): ReactNode {
   const { containerWidth, onLayout } = useContainerWidth();
-  const { columnCount } = usePosterGrid(containerWidth);
+  const { columnCount } = usePosterGrid(containerWidth, shape);
 
   return (
     <View onLayout={onLayout} style={styles.container}>
