@@ -14,6 +14,15 @@ CREATE TABLE `device_values` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `download_progress` (
+	`service_id` text NOT NULL,
+	`download_id` text NOT NULL,
+	`progress` real NOT NULL,
+	`last_progress_at_ms` integer,
+	PRIMARY KEY(`service_id`, `download_id`),
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `index_entries` (
 	`service_id` text NOT NULL,
 	`viewer_id` text NOT NULL,

@@ -14,7 +14,10 @@ export type IndexedState = Partial<
 >;
 
 /** What the title index keeps of one title on one service. */
-export interface IndexEntry extends TitleIdentity, Pick<StoredTitle, IndexedField>, IndexedState {}
+export interface IndexEntry extends TitleIdentity, Pick<StoredTitle, IndexedField>, IndexedState {
+  /** `name` without case, accents and punctuation. */
+  searchText: string;
+}
 
 /** An entry is one JSON value, so that a batch crosses the native bridge as one string and needs no row mapping. */
 export const indexEntries = sqliteTable(
