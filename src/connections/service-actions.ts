@@ -59,6 +59,11 @@ export async function removeService(runtime: Runtime, service: Service): Promise
   await reloadActiveProfile(runtime);
 }
 
+export async function renameService(runtime: Runtime, serviceId: string, name: string): Promise<void> {
+  await updateService(runtime.database, serviceId, { name });
+  await reloadActiveProfile(runtime);
+}
+
 export async function selectViewer(runtime: Runtime, serviceId: string, viewerId: string | null): Promise<void> {
   await updateService(runtime.database, serviceId, { viewerId });
   await reloadActiveProfile(runtime);

@@ -1,16 +1,36 @@
 import { commonMessages } from './messages/common';
+import { homeMessages } from './messages/home';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
 import { serviceErrorReasonMessages } from './messages/service-error-reasons';
+import { serviceTypeMessages } from './messages/service-types';
+import { servicePickerMessages } from './messages/service-picker';
+import { serviceFormMessages } from './messages/service-form';
+import { serviceValidationMessages } from './messages/service-validation';
+import { serviceTestMessages } from './messages/service-test';
+import { serviceDialogMessages } from './messages/service-dialogs';
 import { serviceStateMessages } from './messages/service-state';
 import { shellMessages } from './messages/shell';
+import { titleDetailMessages } from './messages/title-detail';
+import { titleManagementMessages } from './messages/title-management';
+import { titleTimelineMessages } from './messages/title-timeline';
 import { unitMessages } from './messages/units';
 
 export const catalog = {
   ...commonMessages,
+  ...homeMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
+  ...serviceTypeMessages,
+  ...servicePickerMessages,
+  ...serviceFormMessages,
+  ...serviceValidationMessages,
+  ...serviceTestMessages,
+  ...serviceDialogMessages,
   ...serviceStateMessages,
   ...shellMessages,
+  ...titleDetailMessages,
+  ...titleManagementMessages,
+  ...titleTimelineMessages,
   ...unitMessages,
 };
 

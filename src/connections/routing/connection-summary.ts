@@ -13,8 +13,15 @@ export interface ConnectionSummary {
   lastOkAtMs: number | null;
   /** Why no route can be used. Absent while one is in use or may still answer. */
   error?: ServiceError;
+  /** Why each address failed its last check, even while the other is in use. */
+  errorsByRoute?: Partial<Record<Route, ServiceError>>;
   /** The local address answered on a network that the user has not confirmed. The remote one may be in use. */
   needsNetworkConfirmation: boolean;
+}
+
+function getRouteError(state: ConnectionState, route: Route): ServiceError | undefined {
+  const { health } = state[route];
+  return health.kind === 'failed' ? health.error : undefined;
 }
 
 function selectError(state: ConnectionState): ServiceError {
@@ -25,16 +32,18 @@ function selectError(state: ConnectionState): ServiceError {
     return new ServiceError('unreachable', 'The network is not a known home network', { reason: 'unconfirmedNetwork' });
   }
 
-  const errors = ROUTES.map((route) => state[route].health).flatMap((health) =>
-    health.kind === 'failed' ? [health.error] : [],
-  );
+  const errors = ROUTES.flatMap((route) => getRouteError(state, route) ?? []);
   // One of the two addresses is normally out of reach, so any other failure says more.
   const specificError = errors.find((error) => !hasErrorKind(error, 'unreachable', 'timeout'));
   return specificError ?? errors[0] ?? new ServiceError('unreachable', 'The service has no address');
 }
 
 export function summariseConnection(state: ConnectionState): ConnectionSummary {
-  const common = { lastOkAtMs: state.lastOkAtMs, needsNetworkConfirmation: hasHealth(state.local, 'unconfirmed') };
+  const common = {
+    lastOkAtMs: state.lastOkAtMs,
+    needsNetworkConfirmation: hasHealth(state.local, 'unconfirmed'),
+    errorsByRoute: { local: getRouteError(state, 'local'), remote: getRouteError(state, 'remote') },
+  };
   const activeRoute = getActiveRoute(state);
 
   if (activeRoute) {

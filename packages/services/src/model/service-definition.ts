@@ -51,6 +51,8 @@ export interface ServiceDefinition<Type extends string = string> {
   defaultPort: number;
   /** The form offers the first by default. */
   authKinds: readonly [AuthKind, ...AuthKind[]];
+  isUsernameEmail?: boolean;
+  allowsEmptyPassword?: boolean;
   capabilities: readonly CapabilityName[];
   /** The kind of title that a library manager holds. */
   mediaType?: MediaType;

@@ -9,6 +9,7 @@ export const jellyfinDefinition = defineService({
   category: 'mediaServer',
   defaultPort: 8096,
   authKinds: ['password', 'apiKey'],
+  allowsEmptyPassword: true,
   capabilities: ['mediaServer'],
   pathSegments: ['web', 'system', 'api-docs'],
 

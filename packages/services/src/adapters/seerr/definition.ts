@@ -14,6 +14,7 @@ function defineSeerrService<Type extends string>(
     category: 'requestManager',
     defaultPort: 5055,
     authKinds: ['apiKey', 'password'],
+    isUsernameEmail: true,
     capabilities: ['requestManager'],
     pathSegments: [
       'api',

@@ -1,0 +1,1 @@
+export { StackNavigator as default } from '@/ui/navigation/stack-navigator';

@@ -1,0 +1,1 @@
+export { AddServiceScreen as default } from '@/features/services/add-service-screen';

@@ -1,0 +1,1 @@
+export { EditServiceScreen as default } from '@/features/services/edit-service-screen';

@@ -1,0 +1,1 @@
+export { ServicePickerScreen as default } from '@/features/services/picker/service-picker-screen';

@@ -1,0 +1,21 @@
+import { isPlainHttpUrl, isPrivateUrl } from '@media-control/services/http/service-url';
+import { uniq } from 'es-toolkit';
+
+import type { ServiceDraft } from '@/connections/service-actions';
+import type { Route, ServiceAddress } from '@/database/schema/services';
+
+export interface CandidateAddress extends ServiceAddress {
+  /** Tried when the service is not found at `url`. */
+  fallbackUrl?: string;
+}
+
+/** Everything in the form that the result of a test depends on. */
+export interface ConnectionSettings extends Pick<ServiceDraft, 'type' | 'authKind' | 'secrets'> {
+  addresses: Partial<Record<Route, CandidateAddress>>;
+}
+
+/** The origins to which requests would cross the internet unencrypted. */
+export function listInsecureOrigins({ addresses }: Pick<ConnectionSettings, 'addresses'>): string[] {
+  const insecureAddresses = Object.values(addresses).filter(({ url }) => isPlainHttpUrl(url) && !isPrivateUrl(url));
+  return uniq(insecureAddresses.map(({ url }) => new URL(url).origin));
+}

@@ -1,0 +1,34 @@
+import { chunk } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from '@/ui/components/text';
+
+const BYTES_PER_LINE = 8;
+
+/** Colon-separated bytes, as `openssl x509 -fingerprint` prints them. */
+function formatFingerprint(fingerprint: string): string {
+  const bytes = fingerprint.toUpperCase().match(/../g) ?? [];
+  return chunk(bytes, BYTES_PER_LINE)
+    .map((line) => line.join(':'))
+    .join('\n');
+}
+
+export function Fingerprint({ label, fingerprint }: { label: string; fingerprint: string }): ReactNode {
+  return (
+    <View accessible style={styles.fingerprint}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text selectable style={styles.digits}>
+        {formatFingerprint(fingerprint)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  fingerprint: { gap: theme.spacing.xs },
+  digits: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+}));

@@ -1,0 +1,138 @@
+import { hasErrorKind, ServiceError, toServiceError } from '@media-control/services/http/service-error';
+import { createMemorySessionStore, type SessionStore } from '@media-control/services/http/session';
+import type { AdapterContext } from '@media-control/services/model/service-definition';
+import { getServiceDefinition } from '@media-control/services/registry';
+import { compact } from 'es-toolkit';
+
+import { ROUTES } from '@/connections/routing/connection-state';
+import { probeAddress } from '@/connections/routing/probe-address';
+import { createServiceHttpClient } from '@/connections/service-http-client';
+import type { NetworkPlatform } from '@/connections/tls-transport';
+import type { Route, ServiceAddress } from '@/database/schema/services';
+
+import type { CandidateAddress, ConnectionSettings } from './connection-settings';
+import {
+  type AddressProbe,
+  type AddressResult,
+  isCredentialRefused,
+  type TestReport,
+  type TestStage,
+} from './test-report';
+
+interface TestEnvironment {
+  platform: NetworkPlatform;
+  device: AdapterContext['device'];
+}
+
+interface TestOptions {
+  /** Set when an earlier test saw the credential refused. The addresses are then only probed. */
+  wasCredentialRefused?: boolean;
+  onProgress?: (report: TestReport) => void;
+}
+
+interface TestContext extends TestEnvironment {
+  settings: ConnectionSettings;
+  sessionStore: SessionStore;
+}
+
+/** A probe carries no credential and names no item, so its 401 comes from a proxy and its 404 from another product. */
+function refineProbeError(error: ServiceError): ServiceError {
+  if (error.kind === 'unauthorised') {
+    return new ServiceError('proxyLogin', error.message);
+  }
+  return error.details.reason === 'notFound' ? new ServiceError('invalidResponse', error.message) : error;
+}
+
+/** When the fallback fails too, rejects with the error of `address.url`, which is the URL that the form shows. */
+async function findService(
+  { platform, settings }: TestContext,
+  route: Route,
+  address: CandidateAddress,
+): Promise<AddressProbe> {
+  const { type, secrets } = settings;
+  const errors: unknown[] = [];
+  for (const url of compact([address.url, address.fallbackUrl])) {
+    try {
+      return { url, ...(await probeAddress(platform, { type, route, address: { ...address, url }, secrets })) };
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  throw refineProbeError(toServiceError(errors[0]));
+}
+
+function assertSameInstance({ instanceId }: AddressProbe, localResult: AddressResult | undefined): void {
+  const expectedId = localResult?.status === 'passed' ? localResult.probe?.instanceId : undefined;
+  if (expectedId !== undefined && instanceId !== undefined && instanceId !== expectedId) {
+    throw new ServiceError('invalidResponse', `Expected instance ${expectedId}; got ${instanceId}`, {
+      reason: 'otherInstance',
+    });
+  }
+}
+
+async function verifyCredential(
+  { platform, device, settings, sessionStore }: TestContext,
+  address: ServiceAddress,
+): Promise<void> {
+  const { type, secrets } = settings;
+  const adapter = getServiceDefinition(type).createAdapter({
+    serviceId: 'connection-test',
+    http: createServiceHttpClient({ platform, address, secrets }),
+    credentials: secrets.credentials,
+    sessionStore,
+    device,
+  });
+  await adapter.testConnection();
+}
+
+function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {
+  if (hasProbePassed) {
+    // Radarr and Sonarr name their product only in an authenticated response.
+    return hasErrorKind(error, 'invalidResponse') ? 'identity' : 'credential';
+  }
+  return hasErrorKind(error, 'unreachable', 'timeout', 'certificate') ? 'reachability' : 'identity';
+}
+
+/**
+ * Tests that each address is reachable, is the right product and accepts the credential. Never rejects.
+ * The addresses are tested in sequence, so that a wrong credential costs one failed login: servers ban and lock accounts.
+ */
+export async function runConnectionTest(
+  { platform, device }: TestEnvironment,
+  settings: ConnectionSettings,
+  { wasCredentialRefused = false, onProgress }: TestOptions = {},
+): Promise<TestReport> {
+  const context = { platform, device, settings, sessionStore: createMemorySessionStore() };
+  let report: TestReport = { settings, results: {} };
+
+  function recordResult(route: Route, result: AddressResult): void {
+    report = { settings, results: { ...report.results, [route]: result }, session: context.sessionStore.readSession() };
+    onProgress?.(report);
+  }
+
+  async function testAddress(route: Route, address: CandidateAddress): Promise<void> {
+    let probe: AddressProbe | undefined;
+    try {
+      recordResult(route, { stage: 'reachability', status: 'running' });
+      probe = await findService(context, route, address);
+      assertSameInstance(probe, report.results.local);
+      if (wasCredentialRefused || isCredentialRefused(report)) {
+        throw new ServiceError('unauthorised', 'The credential was refused by an earlier request');
+      }
+      recordResult(route, { stage: 'credential', status: 'running', probe });
+      await verifyCredential(context, { ...address, url: probe.url });
+      recordResult(route, { stage: 'credential', status: 'passed', probe });
+    } catch (error) {
+      const stage = getFailedStage(error, probe !== undefined);
+      recordResult(route, { stage, status: 'failed', probe, error: toServiceError(error) });
+    }
+  }
+
+  for (const route of ROUTES) {
+    const address = settings.addresses[route];
+    if (address) {
+      await testAddress(route, address);
+    }
+  }
+  return report;
+}

@@ -1,0 +1,74 @@
+import type { ServiceError } from '@media-control/services/http/service-error';
+
+import { ROUTES } from '@/connections/routing/connection-state';
+import type { ProbeResult } from '@/connections/routing/probe-address';
+import type { ServiceDraft } from '@/connections/service-actions';
+import type { Route } from '@/database/schema/services';
+
+import type { ConnectionSettings } from './connection-settings';
+
+export const TEST_STAGES = ['reachability', 'identity', 'credential'] as const;
+
+export type TestStage = (typeof TEST_STAGES)[number];
+
+export type StageStatus = 'pending' | 'running' | 'passed' | 'failed';
+
+export interface AddressProbe extends ProbeResult {
+  /** Where the service answered: the address's `url` or its `fallbackUrl`. */
+  url: string;
+}
+
+export interface AddressResult {
+  /** The last stage that started. Every earlier one has passed. */
+  stage: TestStage;
+  status: Exclude<StageStatus, 'pending'>;
+  probe?: AddressProbe;
+  error?: ServiceError;
+}
+
+export interface TestReport {
+  settings: ConnectionSettings;
+  results: Partial<Record<Route, AddressResult>>;
+  /** The cookie or token of the test's login. */
+  session?: string;
+}
+
+export function getStageStatus(result: AddressResult, stage: TestStage): StageStatus {
+  if (stage === result.stage) {
+    return result.status;
+  }
+  return TEST_STAGES.indexOf(stage) < TEST_STAGES.indexOf(result.stage) ? 'passed' : 'pending';
+}
+
+function findPassedResult({ results }: TestReport): AddressResult | undefined {
+  return Object.values(results).find(({ status }) => status === 'passed');
+}
+
+export function hasPassedAddress(report: TestReport): boolean {
+  return findPassedResult(report) !== undefined;
+}
+
+/** A refusal at one address is that address's fault when the other accepts the credential. */
+export function isCredentialRefused(report: TestReport): boolean {
+  return !hasPassedAddress(report) && Object.values(report.results).some(({ error }) => error?.kind === 'unauthorised');
+}
+
+/** Keeps an address that failed, because one of the two is normally out of reach. */
+export function createDraftFromReport(name: string, report: TestReport): ServiceDraft {
+  const { settings, results, session } = report;
+  const addresses: ServiceDraft['addresses'] = {};
+  for (const route of ROUTES) {
+    const address = settings.addresses[route];
+    if (address) {
+      addresses[route] = { url: results[route]?.probe?.url ?? address.url, fingerprint: address.fingerprint };
+    }
+  }
+  return {
+    ...settings,
+    name,
+    addresses,
+    secrets: { ...settings.secrets, session },
+    instanceId: findPassedResult(report)?.probe?.instanceId ?? null,
+    isLocalAddressVerified: results.local?.status === 'passed',
+  };
+}

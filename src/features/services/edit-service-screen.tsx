@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import ServerOff from 'lucide-react-native/icons/server-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ReactNode, useState } from 'react';
+
+import { useRuntime } from '@/connections/runtime-context';
+import { isSampleService } from '@/connections/sample-profile';
+import { readServiceSecrets } from '@/connections/service-secrets';
+import { useConnectionSummary, useService } from '@/connections/use-services';
+import type { Service } from '@/database/schema/services';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { createSavedFormValues } from './form/form-values';
+import { ServiceForm } from './form/service-form';
+
+function NotEditableMessage({ cause }: { cause: 'missing' | 'sample' }): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+
+  return (
+    <ScrollScreen>
+      <StateMessage
+        icon={cause === 'sample' ? Sparkles : ServerOff}
+        title={formatMessage(`serviceForm.${cause}.title`)}
+        message={formatMessage(`serviceForm.${cause}.message`)}
+        action={{
+          label: formatMessage('serviceState.addService'),
+          icon: Plus,
+          onPress: () => router.replace('/services'),
+        }}
+      />
+    </ScrollScreen>
+  );
+}
+
+function SavedServiceForm({ service }: { service: Service }): ReactNode {
+  const { secretStore } = useRuntime().platform;
+  const summary = useConnectionSummary(service.id);
+  const secretsQuery = useQuery({
+    queryKey: ['serviceSecrets', service.secretRef],
+    queryFn: async () => (await readServiceSecrets(secretStore, service.secretRef)) ?? null,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+  if (secretsQuery.isPending) {
+    return (
+      <ScrollScreen>
+        <ListSkeleton rowCount={1} leading="tile" />
+        <ListSkeleton leading="none" />
+      </ScrollScreen>
+    );
+  }
+  // Secrets that are gone or unreadable leave their fields empty, to be entered again.
+  const initialValues = createSavedFormValues(service, secretsQuery.data ?? { credentials: {} });
+  return <ServiceForm type={service.type} initialValues={initialValues} editedService={service} summary={summary} />;
+}
+
+function ServiceEditor({ serviceId }: { serviceId: string }): ReactNode {
+  // The service as it was on opening, so that saving or removing it does not redraw the form while the modal closes.
+  const [service] = useState(useService(serviceId));
+
+  if (!service) {
+    return <NotEditableMessage cause="missing" />;
+  }
+  return isSampleService(service) ? <NotEditableMessage cause="sample" /> : <SavedServiceForm service={service} />;
+}
+
+export function EditServiceScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+  const { serviceId } = useLocalSearchParams<{ serviceId: string }>();
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('serviceForm.editTitle')} />
+      <ServiceEditor key={serviceId} serviceId={serviceId} />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { getServiceDefinition } from '@media-control/services/registry';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
+
+import { ROUTES } from '@/connections/routing/connection-state';
+import { useI18n } from '@/i18n/use-i18n';
+import { Section } from '@/ui/components/layout/section';
+import { ListGroup } from '@/ui/components/lists/list-group';
+
+import type { ConnectionSettings } from '../connection-test/connection-settings';
+import type { TestReport } from '../connection-test/test-report';
+import type { RemedyProps } from './address-failure';
+import { AddressField } from './address-field';
+import { MAX_NAME_LENGTH, type ServiceFormValues } from './form-schema';
+import { FormTextField, type TextFieldName } from './form-text-field';
+import { ProxyFields } from './proxy-fields';
+import { ProxyRow } from './proxy-row';
+import { SelfSignedRow } from './self-signed-row';
+import { getCredentialFieldName, SignInSection } from './sign-in-section';
+
+interface ServiceFieldsProps extends Omit<RemedyProps, 'onOpenProxySettings'> {
+  settings: ConnectionSettings;
+  results: TestReport['results'];
+  isCredentialRefused: boolean;
+}
+
+interface ProxyDisclosure {
+  isExpanded: boolean;
+  /** The field to focus once it has mounted, which also scrolls it into view. */
+  focusedName?: TextFieldName;
+}
+
+export function ServiceFields({
+  settings,
+  results,
+  isCredentialRefused,
+  ...remedyProps
+}: ServiceFieldsProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { control, setFocus } = useFormContext<ServiceFormValues>();
+  const { errors } = useFormState({ control });
+  const [proxyDisclosure, setProxyDisclosure] = useState<ProxyDisclosure>({ isExpanded: false });
+  const { isExpanded } = proxyDisclosure;
+  const definition = getServiceDefinition(settings.type);
+  const pinCount = ROUTES.filter((route) => settings.addresses[route]?.fingerprint !== undefined).length;
+
+  if (errors.proxy && !isExpanded) {
+    setProxyDisclosure({ isExpanded: true });
+  }
+
+  useEffect(() => {
+    if (proxyDisclosure.focusedName) {
+      setFocus(proxyDisclosure.focusedName);
+    }
+  }, [proxyDisclosure, setFocus]);
+
+  return (
+    <>
+      <FormTextField
+        name="name"
+        nextName="local.input"
+        label={formatMessage('serviceForm.name')}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <Section title={formatMessage('serviceForm.addresses')} detail={formatMessage('serviceForm.addresses.hint')}>
+        <ListGroup>
+          {ROUTES.map((route) => (
+            <AddressField
+              key={route}
+              definition={definition}
+              route={route}
+              address={settings.addresses[route]}
+              result={results[route]}
+              isCredentialRefused={isCredentialRefused}
+              nextName={route === 'local' ? 'remote.input' : getCredentialFieldName(settings.authKind, 0)}
+              onOpenProxySettings={() => setProxyDisclosure({ isExpanded: true, focusedName: 'proxy.username' })}
+              {...remedyProps}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+      <SignInSection definition={definition} isCredentialRefused={isCredentialRefused} />
+      <ListGroup>
+        <SelfSignedRow pinCount={pinCount} />
+        <ProxyRow
+          secrets={settings.secrets}
+          isExpanded={isExpanded}
+          onPress={() => setProxyDisclosure({ isExpanded: !isExpanded })}
+        />
+      </ListGroup>
+      {isExpanded && <ProxyFields />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
+import { type Href, useRouter } from 'expo-router';
+
+import { leaveSampleMode } from '@/connections/profile-actions';
+import { useRuntime } from '@/connections/runtime-context';
+import { saveService, type ServiceDraft } from '@/connections/service-actions';
+import type { Service } from '@/database/schema/services';
+import { useI18n } from '@/i18n/use-i18n';
+import { showToast } from '@/ui/components/feedback/show-toast';
+import { useConfirm } from '@/ui/components/feedback/use-confirm';
+
+import type { CloseForm } from './use-close-form';
+import { useNetworkNamePrompt } from './use-network-name-prompt';
+
+function getFirstDestination(type: ServiceType): Href {
+  return getServiceDefinition(type).capabilities.includes('downloadClient') ? '/downloads' : '/';
+}
+
+/** Returns a function that stores a tested service, asks the questions that this raises, and leaves the form. */
+export function useSaveDraft(
+  editedService: Service | undefined,
+  closeForm: CloseForm,
+): (draft: ServiceDraft, warning?: string) => Promise<void> {
+  const runtime = useRuntime();
+  const router = useRouter();
+  const confirm = useConfirm();
+  const { formatMessage } = useI18n();
+  const promptForNetworkName = useNetworkNamePrompt();
+
+  async function offerToLeaveSampleMode(serviceName: string): Promise<boolean> {
+    const isAccepted = await confirm({
+      title: formatMessage('serviceDialog.leaveSample.title'),
+      message: formatMessage('serviceDialog.leaveSample.message', { service: serviceName }),
+      confirmLabel: formatMessage('serviceDialog.leaveSample.confirm'),
+      cancelLabel: formatMessage('serviceDialog.notNow'),
+    });
+    if (isAccepted) {
+      await leaveSampleMode(runtime);
+    }
+    return isAccepted;
+  }
+
+  return async (draft, warning) => {
+    const { activeProfile, services } = runtime.store.getState();
+    await promptForNetworkName(draft.addresses.local);
+    if ((await saveService(runtime, draft, editedService)) === 'limitReached') {
+      router.push('/paywall?feature=services');
+      return;
+    }
+
+    const hasLeftSampleMode = activeProfile?.isSample === true && (await offerToLeaveSampleMode(draft.name));
+    closeForm(services.length === 0 || hasLeftSampleMode ? getFirstDestination(draft.type) : undefined);
+    showToast({
+      kind: warning === undefined ? 'success' : 'warning',
+      title: formatMessage('serviceForm.saved', { service: draft.name }),
+      message: warning,
+    });
+  };
+}

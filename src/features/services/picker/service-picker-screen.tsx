@@ -1,0 +1,64 @@
+import type { ServiceType } from '@media-control/services/registry';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+
+import { canAddService } from '@/connections/entitlement';
+import { useRuntimeState } from '@/connections/runtime-context';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { SearchField } from '@/ui/components/fields/search-field';
+import { Section } from '@/ui/components/layout/section';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { ServiceLogo } from '../service-logo';
+import { listServiceGroups } from './service-groups';
+
+export function ServicePickerScreen(): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const { capability } = useLocalSearchParams<{ capability?: string }>();
+  const isWithinLimit = useRuntimeState(canAddService);
+  const [query, setQuery] = useState('');
+  const groups = listServiceGroups({ query, capability }, formatMessage);
+
+  function selectType(type: ServiceType): void {
+    router.push(isWithinLimit ? `/services/add/${type}` : '/paywall?feature=services');
+  }
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('serviceState.addService')} />
+      <ScrollScreen>
+        <SearchField placeholder={formatMessage('servicePicker.search')} value={query} onChangeText={setQuery} />
+        {groups.map(({ category, definitions }) => (
+          <Section key={category} title={formatMessage(`servicePicker.category.${category}`)}>
+            <ListGroup>
+              {definitions.map(({ type, displayName }) => (
+                <ListRow
+                  key={type}
+                  leading={<ServiceLogo type={type} />}
+                  title={displayName}
+                  subtitle={formatMessage(`service.${type}.description`)}
+                  onPress={() => selectType(type)}
+                />
+              ))}
+            </ListGroup>
+          </Section>
+        ))}
+        {groups.length === 0 && (
+          <StateMessage
+            layout="card"
+            icon={SearchX}
+            title={formatMessage('servicePicker.noMatch.title')}
+            message={formatMessage('servicePicker.noMatch.message')}
+            action={{ label: formatMessage('servicePicker.showAll'), onPress: () => setQuery('') }}
+          />
+        )}
+      </ScrollScreen>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useSettings } from '@/connections/use-settings';
+import { StackNavigator } from './stack-navigator';
+import { useScreenOptions } from './use-screen-options';
+
+import { SidebarLayout } from './sidebar-layout';
+
+/** Lists every top-level route. One that is missing here is pushed, and opens even before a profile exists. */
+export function RootNavigator(): ReactNode {
+  const hasProfile = useSettings().activeProfileId !== null;
+  const options = useScreenOptions();
+
+  return (
+    <StackNavigator layout={({ children }) => <SidebarLayout isEnabled={hasProfile}>{children}</SidebarLayout>}>
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      <Stack.Protected guard={hasProfile}>
+        <Stack.Screen name="requests" options={options.sidebarScreen} />
+        <Stack.Screen name="calendar" options={options.sidebarScreen} />
+        <Stack.Screen name="stats" options={options.sidebarScreen} />
+        <Stack.Screen name="settings/index" options={options.sidebarScreen} />
+      </Stack.Protected>
+      <Stack.Screen name="services" options={options.modalStack} />
+      <Stack.Screen name="+not-found" />
+    </StackNavigator>
+  );
+}

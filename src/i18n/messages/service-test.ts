@@ -1,0 +1,90 @@
+import { defineMessages } from '../define-messages';
+
+export const serviceTestMessages = defineMessages({
+  'serviceTest.stage.reachability': { en: 'Connection', fr: 'Connexion', es: 'Conexión', de: 'Verbindung' },
+  'serviceTest.stage.identity': { en: '{service}', fr: '{service}', es: '{service}', de: '{service}' },
+  'serviceTest.stage.credential': { en: 'Sign-in', fr: 'Identifiants', es: 'Credenciales', de: 'Anmeldung' },
+  'serviceTest.status.pending': { en: 'Not tested', fr: 'Non testé', es: 'Sin probar', de: 'Nicht getestet' },
+  'serviceTest.status.running': { en: 'Testing', fr: 'Test en cours', es: 'Probando', de: 'Wird getestet' },
+  'serviceTest.status.passed': { en: 'Passed', fr: 'Réussi', es: 'Correcto', de: 'Bestanden' },
+  'serviceTest.status.failed': { en: 'Failed', fr: 'Échec', es: 'Error', de: 'Fehler' },
+  'serviceTest.found': { en: 'Found', fr: 'Trouvé', es: 'Encontrado', de: 'Gefunden' },
+  'serviceTest.latency': {
+    en: '{latencyMs, number} ms',
+    fr: '{latencyMs, number} ms',
+    es: '{latencyMs, number} ms',
+    de: '{latencyMs, number} ms',
+  },
+  'serviceTest.unauthorised.title': {
+    en: 'Unauthorised.',
+    fr: 'Non autorisé.',
+    es: 'No autorizado.',
+    de: 'Nicht autorisiert.',
+  },
+  'serviceTest.unauthorised.message': {
+    en: '{service} {authKind, select, apiKey {didn’t accept this key} none {asks for a sign-in} other {didn’t accept these details}}.',
+    fr: '{service} {authKind, select, apiKey {a refusé cette clé} none {demande une identification} other {a refusé ces identifiants}}.',
+    es: '{service} {authKind, select, apiKey {no ha aceptado esta clave} none {pide iniciar sesión} other {no ha aceptado estas credenciales}}.',
+    de: '{service} {authKind, select, apiKey {hat diesen Schlüssel abgelehnt} none {verlangt eine Anmeldung} other {hat diese Zugangsdaten abgelehnt}}.',
+  },
+  'serviceTest.redirect.message': {
+    en: 'The server redirects to {url}',
+    fr: 'Le serveur redirige vers {url}',
+    es: 'El servidor redirige a {url}',
+    de: 'Der Server leitet weiter zu {url}',
+  },
+  'serviceTest.redirect.accept': {
+    en: 'Use that address',
+    fr: 'Utiliser cette adresse',
+    es: 'Usar esa dirección',
+    de: 'Diese Adresse verwenden',
+  },
+  'serviceTest.openProxySettings': {
+    en: 'Open proxy settings',
+    fr: 'Ouvrir les réglages du proxy',
+    es: 'Abrir los ajustes del proxy',
+    de: 'Proxy einrichten',
+  },
+  'serviceTest.certificate.trusted': {
+    en: 'SHA-256 fingerprint you trusted',
+    fr: 'Empreinte SHA-256 approuvée',
+    es: 'Huella SHA-256 de confianza',
+    de: 'Bestätigter SHA-256-Fingerabdruck',
+  },
+  'serviceTest.certificate.presented': {
+    en: 'SHA-256 fingerprint the server sent',
+    fr: 'Empreinte SHA-256 envoyée par le serveur',
+    es: 'Huella SHA-256 enviada por el servidor',
+    de: 'SHA-256-Fingerabdruck des Servers',
+  },
+  'serviceTest.certificate.advice': {
+    en: 'Trust it only if it matches the certificate on your server.',
+    fr: 'Ne l’approuvez que si elle correspond au certificat de votre serveur.',
+    es: 'Confía solo si coincide con el certificado de tu servidor.',
+    de: 'Vertraue ihm nur, wenn er zum Zertifikat auf deinem Server passt.',
+  },
+  'serviceTest.certificate.trust': {
+    en: 'Trust this certificate',
+    fr: 'Approuver ce certificat',
+    es: 'Confiar en este certificado',
+    de: 'Zertifikat vertrauen',
+  },
+  'serviceTest.insecure.title': {
+    en: 'Connect without encryption?',
+    fr: 'Se connecter sans chiffrement ?',
+    es: '¿Conectar sin cifrado?',
+    de: 'Unverschlüsselt verbinden?',
+  },
+  'serviceTest.insecure.message': {
+    en: '{host} looks like a public address without HTTPS, so others could read your sign-in on the way.',
+    fr: '{host} semble être une adresse publique sans HTTPS : des tiers pourraient lire vos identifiants.',
+    es: '{host} parece una dirección pública sin HTTPS, así que otros podrían leer tus credenciales.',
+    de: '{host} scheint eine öffentliche Adresse ohne HTTPS zu sein. Andere könnten deine Zugangsdaten mitlesen.',
+  },
+  'serviceTest.insecure.confirm': {
+    en: 'Connect anyway',
+    fr: 'Se connecter quand même',
+    es: 'Conectar igualmente',
+    de: 'Trotzdem verbinden',
+  },
+});

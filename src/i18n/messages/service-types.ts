@@ -1,0 +1,90 @@
+import { defineMessages } from '../define-messages';
+
+const SEERR_HELP = {
+  en: '{authKind, select, apiKey {Find it in {service} under Settings › General.} other {Use the email address and password of a local {service} account.}}',
+  fr: '{authKind, select, apiKey {Elle se trouve dans {service}, sous Paramètres › Général.} other {Utilisez l’adresse e-mail et le mot de passe d’un compte local {service}.}}',
+  es: '{authKind, select, apiKey {La encontrarás en {service}, en Ajustes › General.} other {Usa el correo y la contraseña de una cuenta local de {service}.}}',
+  de: '{authKind, select, apiKey {Du findest ihn in {service} unter Einstellungen › Allgemein.} other {Verwende E-Mail-Adresse und Passwort eines lokalen {service}-Kontos.}}',
+};
+
+const SERVARR_HELP = {
+  en: 'Find it in {service} under Settings › General.',
+  fr: 'Elle se trouve dans {service}, sous Paramètres › Général.',
+  es: 'La encontrarás en {service}, en Ajustes › General.',
+  de: 'Du findest ihn in {service} unter Einstellungen › Allgemein.',
+};
+
+/** Each service type has a `description` for the picker, and `help` that says where to find its credential. */
+export const serviceTypeMessages = defineMessages({
+  'service.jellyfin.description': {
+    en: 'Your library and what’s playing',
+    fr: 'Votre bibliothèque et les lectures en cours',
+    es: 'Tu biblioteca y lo que se está viendo',
+    de: 'Deine Mediathek und was gerade läuft',
+  },
+  'service.jellyfin.help': {
+    en: '{authKind, select, apiKey {Create one in Jellyfin under Dashboard › API Keys.} other {Use your Jellyfin account. Leave the password empty if it has none.}}',
+    fr: '{authKind, select, apiKey {Créez-en une dans Jellyfin, sous Tableau de bord › Clés API.} other {Utilisez votre compte Jellyfin. Laissez le mot de passe vide s’il n’en a pas.}}',
+    es: '{authKind, select, apiKey {Crea una en Jellyfin, en Panel de control › Claves API.} other {Usa tu cuenta de Jellyfin. Deja la contraseña vacía si no tiene.}}',
+    de: '{authKind, select, apiKey {Erstelle einen in Jellyfin unter Dashboard › API-Schlüssel.} other {Verwende dein Jellyfin-Konto. Lass das Passwort leer, wenn es keins hat.}}',
+  },
+  'service.seerr.description': {
+    en: 'Discover and request titles',
+    fr: 'Découvrez et demandez des titres',
+    es: 'Descubre y solicita títulos',
+    de: 'Titel entdecken und anfragen',
+  },
+  'service.seerr.help': SEERR_HELP,
+  'service.overseerr.description': {
+    en: 'Requests for a Plex library',
+    fr: 'Les demandes pour Plex',
+    es: 'Solicitudes para Plex',
+    de: 'Anfragen für Plex',
+  },
+  'service.overseerr.help': SEERR_HELP,
+  'service.jellyseerr.description': {
+    en: 'Requests for Jellyfin or Emby',
+    fr: 'Les demandes pour Jellyfin ou Emby',
+    es: 'Solicitudes para Jellyfin o Emby',
+    de: 'Anfragen für Jellyfin oder Emby',
+  },
+  'service.jellyseerr.help': SEERR_HELP,
+  'service.radarr.description': {
+    en: 'Finds and organises films',
+    fr: 'Trouve et classe les films',
+    es: 'Busca y organiza películas',
+    de: 'Findet und ordnet Filme',
+  },
+  'service.radarr.help': SERVARR_HELP,
+  'service.sonarr.description': {
+    en: 'Finds and organises series',
+    fr: 'Trouve et classe les séries',
+    es: 'Busca y organiza series',
+    de: 'Findet und ordnet Serien',
+  },
+  'service.sonarr.help': SERVARR_HELP,
+  'service.qbittorrent.description': {
+    en: 'Full-featured torrent client',
+    fr: 'Client torrent complet',
+    es: 'Cliente de torrents completo',
+    de: 'Umfangreicher Torrent-Client',
+  },
+  'service.qbittorrent.help': {
+    en: '{authKind, select, apiKey {From qBittorrent 5.2, create one under Options › WebUI.} none {This works only if qBittorrent bypasses authentication for this network.} other {They’re set in qBittorrent under Options › WebUI.}}',
+    fr: '{authKind, select, apiKey {À partir de qBittorrent 5.2, créez-en une sous Options › Interface Web.} none {Cela ne fonctionne que si qBittorrent ignore l’authentification pour ce réseau.} other {Ils se définissent dans qBittorrent, sous Options › Interface Web.}}',
+    es: '{authKind, select, apiKey {Desde qBittorrent 5.2, crea una en Opciones › Interfaz web.} none {Solo funciona si qBittorrent omite la autenticación en esta red.} other {Se definen en qBittorrent, en Opciones › Interfaz web.}}',
+    de: '{authKind, select, apiKey {Ab qBittorrent 5.2 erstellst du einen unter Optionen › WebUI.} none {Das geht nur, wenn qBittorrent in diesem Netzwerk keine Anmeldung verlangt.} other {Du legst sie in qBittorrent unter Optionen › WebUI fest.}}',
+  },
+  'service.transmission.description': {
+    en: 'Lightweight torrent client',
+    fr: 'Client torrent léger',
+    es: 'Cliente de torrents ligero',
+    de: 'Schlanker Torrent-Client',
+  },
+  'service.transmission.help': {
+    en: '{authKind, select, none {This works only if remote access in Transmission has no password.} other {They’re set in Transmission under Preferences › Remote.}}',
+    fr: '{authKind, select, none {Cela ne fonctionne que si l’accès à distance de Transmission n’a pas de mot de passe.} other {Ils se définissent dans Transmission, sous Préférences › À distance.}}',
+    es: '{authKind, select, none {Solo funciona si el acceso remoto de Transmission no tiene contraseña.} other {Se definen en Transmission, en Preferencias › Remoto.}}',
+    de: '{authKind, select, none {Das geht nur, wenn der Fernzugriff in Transmission kein Passwort hat.} other {Du legst sie in Transmission unter Einstellungen › Fernzugriff fest.}}',
+  },
+});
