@@ -1,5 +1,6 @@
 import { commonMessages } from './messages/common';
 import { homeMessages } from './messages/home';
+import { libraryMessages } from './messages/library';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
 import { serviceErrorReasonMessages } from './messages/service-error-reasons';
 import { serviceTypeMessages } from './messages/service-types';
@@ -18,6 +19,7 @@ import { unitMessages } from './messages/units';
 export const catalog = {
   ...commonMessages,
   ...homeMessages,
+  ...libraryMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
   ...serviceTypeMessages,

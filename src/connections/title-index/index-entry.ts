@@ -2,6 +2,8 @@ import type { StoredTitle } from '@media-control/services/model/title';
 
 import type { IndexedState, IndexEntry } from '@/database/schema/index-entries';
 
+import { normaliseSearchText } from './search-text';
+
 /** A media server's or a library manager's title. */
 export type IndexableTitle = StoredTitle & IndexedState;
 
@@ -15,6 +17,7 @@ export function createIndexEntry(title: IndexableTitle): IndexEntry {
     tvdbId: title.tvdbId,
     imdbId: title.imdbId,
     name: title.name,
+    searchText: normaliseSearchText(title.name),
     year: title.year,
     genres: title.genres,
     rating: title.rating,

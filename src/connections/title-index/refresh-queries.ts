@@ -3,8 +3,10 @@ import type { ViewerScope } from '@media-control/services/model/media-server';
 import { clamp } from 'es-toolkit';
 
 import { insertNewEntries } from '@/database/repositories/index-entry-repository';
+import type { Service } from '@/database/schema/services';
 
 import { defineServiceQuery, type ServiceQuery, STALE_TIME_MS } from '../queries/service-query';
+import type { Runtime } from '../runtime';
 import { invalidateIndexQueries } from './index-cache';
 import { createIndexEntry, type IndexableTitle } from './index-entry';
 import { replaceEntries } from './replace-entries';
@@ -53,6 +55,13 @@ export const mediaServerRefreshQuery = defineRefreshQuery('mediaServer', (server
 
 export const managerRefreshQuery = defineRefreshQuery('libraryManager', (manager) => manager.listTitles());
 
+/** Adds the titles that the index lacks. It keeps the other entries, which a full refresh describes better. */
+export async function indexNewTitles(runtime: Runtime, service: Service, titles: IndexableTitle[]): Promise<void> {
+  if ((await insertNewEntries(runtime.database, service, titles.map(createIndexEntry))) > 0) {
+    await invalidateIndexQueries(runtime);
+  }
+}
+
 /** Indexes a media server's newest titles between two refreshes, with one small request. */
 export const newTitlesRefreshQuery: ServiceQuery<object, IndexRefresh> = {
   capability: 'mediaServer',
@@ -64,9 +73,7 @@ export const newTitlesRefreshQuery: ServiceQuery<object, IndexRefresh> = {
       isKeptAfterWrite: true,
       async read(server, scope) {
         const titles = await server.listRecentlyAdded(scope);
-        if ((await insertNewEntries(runtime.database, target.service, titles.map(createIndexEntry))) > 0) {
-          await invalidateIndexQueries(runtime);
-        }
+        await indexNewTitles(runtime, target.service, titles);
         return { titleCount: titles.length };
       },
     }).getOptions(runtime, target),

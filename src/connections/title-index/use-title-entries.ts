@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { pick } from 'es-toolkit';
 
 import type { IndexEntry } from '@/database/schema/index-entries';
@@ -31,6 +31,8 @@ export function useTitleEntries(title: TitleReference, options?: QueryOptions): 
   const { data: entries } = useQuery({
     queryKey: getIndexQueryKey(services, 'titleEntries', reference),
     queryFn: () => findTitleEntries(database, services, reference),
+    // A reference gains ids as services answer.
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
     throwOnError: true,
   });

@@ -74,8 +74,8 @@ export async function deleteOtherEntries(
   return deletedRows.length;
 }
 
-/** Returns the next `ENTRY_BATCH_SIZE` entries. `lastItemId` is the next call's `afterItemId`, or null at the end. */
-export async function readEntryBatch(
+/** `lastItemId` is the next call's `afterItemId`, or null at the end. */
+async function readEntryBatch(
   database: Queryable,
   scope: IndexScope,
   afterItemId: string,
@@ -94,6 +94,25 @@ export async function readEntryBatch(
     entries: JSON.parse(`[${batch?.joinedEntries ?? ''}]`) as IndexEntry[],
     lastItemId: batch?.lastItemId ?? null,
   };
+}
+
+/** `JSON.parse` allocates each occurrence of the service's id separately: 1 MB for 10,000 entries. */
+function internServiceId(entry: IndexEntry, serviceId: string): void {
+  entry.serviceId = serviceId;
+  if (entry.poster?.kind === 'service') {
+    entry.poster.serviceId = serviceId;
+  }
+}
+
+export async function listEntries(database: Queryable, scope: IndexScope): Promise<IndexEntry[]> {
+  const entries: IndexEntry[] = [];
+  let batch = await readEntryBatch(database, scope, '');
+  while (batch.lastItemId !== null) {
+    batch.entries.forEach((entry) => internServiceId(entry, scope.id));
+    entries.push(...batch.entries);
+    batch = await readEntryBatch(database, scope, batch.lastItemId);
+  }
+  return entries;
 }
 
 /** Returns the entries, of either media type, that share an id with one of `references`. */

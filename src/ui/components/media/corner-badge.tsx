@@ -9,8 +9,8 @@ import { Text } from '../text';
 export interface CardBadge {
   icon: IconComponent;
   tone: Tone;
-  /** Added to the card's accessible name. */
-  label: string;
+  /** Added to the card's accessible name. Omit it when the card's subtitle already says the same. */
+  label?: string;
   /** Also draws `label`, for which only a backdrop has room. */
   isLabelVisible?: boolean;
 }

@@ -1,0 +1,53 @@
+import type { DownloadState } from '@media-control/services/model/download-client';
+import type { QueueItem } from '@media-control/services/model/library-manager';
+import { isSameTitle } from '@media-control/services/model/title';
+import { sumBy } from 'es-toolkit';
+
+import type { IndexedTitle } from '@/connections/title-index/indexed-title';
+
+/** When a title has several downloads, the first of these that applies describes it. */
+const QUEUE_STATUSES = ['downloading', 'importing', 'blocked', 'paused', 'queued'] as const;
+
+type QueueStatus = (typeof QUEUE_STATUSES)[number];
+
+const QUEUE_STATUS_BY_STATE: Record<DownloadState, QueueStatus> = {
+  downloading: 'downloading',
+  checking: 'downloading',
+  seeding: 'importing',
+  completed: 'importing',
+  importing: 'importing',
+  stalled: 'blocked',
+  importBlocked: 'blocked',
+  failed: 'blocked',
+  paused: 'paused',
+  queued: 'queued',
+};
+
+export type CardStatus = QueueStatus | 'missing' | 'partial' | 'unreleased' | 'watched';
+
+export interface CardState {
+  status?: CardStatus;
+  /** From 0 to 1, over all of the title's downloads. Absent before they start and after they end. */
+  progress?: number;
+}
+
+function calculateProgress(queueItems: QueueItem[]): number | undefined {
+  const totalBytes = sumBy(queueItems, ({ sizeBytes }) => sizeBytes);
+  const completedBytes = sumBy(queueItems, ({ sizeBytes, progress }) => sizeBytes * progress);
+  return completedBytes > 0 && completedBytes < totalBytes ? completedBytes / totalBytes : undefined;
+}
+
+/** A card has room for one status: a download, else a lack of files, else the watch state. */
+export function getCardState(title: IndexedTitle, queueItems: QueueItem[]): CardState {
+  const ownItems = queueItems.filter((item) => item.title && isSameTitle(item.title, title));
+  const queueStatus = QUEUE_STATUSES.find((status) =>
+    ownItems.some(({ state }) => QUEUE_STATUS_BY_STATE[state] === status),
+  );
+  if (queueStatus) {
+    return { status: queueStatus, progress: calculateProgress(ownItems) };
+  }
+  if (title.fileStatus !== 'complete') {
+    return { status: title.fileStatus };
+  }
+  return title.isPlayed ? { status: 'watched' } : {};
+}

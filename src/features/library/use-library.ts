@@ -1,0 +1,32 @@
+import type { QueueItem } from '@media-control/services/model/library-manager';
+
+import { queueItemsQuery } from '@/connections/queries/library-manager-queries';
+import { type ServiceResult, useServiceQueries } from '@/connections/queries/use-service-query';
+import type { IndexedTitle } from '@/connections/title-index/indexed-title';
+import type { IndexRefresh } from '@/connections/title-index/refresh-queries';
+import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
+import { useIndexedTitles } from '@/connections/title-index/use-indexed-titles';
+
+const QUEUE_POLL_INTERVAL_MS = 5_000;
+
+export interface Library {
+  titles: IndexedTitle[];
+  /** Whether more titles may still arrive, from the database or from a service's first refresh. */
+  isLoading: boolean;
+  queueItems: QueueItem[];
+  refreshResults: ServiceResult<IndexRefresh>[];
+}
+
+export function useLibrary(): Library {
+  const { titles, isReading } = useIndexedTitles();
+  const queueResults = useServiceQueries(queueItemsQuery, {}, { pollIntervalMs: QUEUE_POLL_INTERVAL_MS });
+  const refreshResults = useIndexRefresh(queueResults);
+
+  return {
+    titles,
+    isLoading: isReading || refreshResults.some(({ isLoading }) => isLoading),
+    // The last progress of a manager that has stopped answering would be wrong.
+    queueItems: queueResults.flatMap(({ data = [], error }) => (error ? [] : data)),
+    refreshResults,
+  };
+}
