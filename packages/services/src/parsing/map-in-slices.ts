@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
 
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 8;
 
 /** Maps a long array without blocking the JavaScript thread. A row that maps to undefined is left out. */
 export async function mapInSlices<Row, Result>(
