@@ -1,1 +1,1 @@
-export { StackNavigator as default } from '@/ui/navigation/stack-navigator';
+export { StackNavigator as default } from '@/features/shell/stack-navigator';
