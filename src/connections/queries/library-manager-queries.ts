@@ -16,7 +16,15 @@ export const queueItemsQuery = defineServiceQuery({
 export const managedTitleQuery = defineServiceQuery({
   ...liveQuery,
   name: 'managedTitle',
+  isPersisted: true,
   read: (manager, identity: TitleIdentity) => manager.findTitle(identity),
+});
+
+export const lookupTitleQuery = defineServiceQuery({
+  name: 'lookupTitle',
+  capability,
+  staleTimeMs: STALE_TIME_MS.long,
+  read: (manager, identity: TitleIdentity) => manager.lookUpTitle(identity),
 });
 
 export const managedEpisodesQuery = defineServiceQuery({

@@ -45,9 +45,8 @@ export const unwatchedQuery = defineServiceQuery({
 });
 
 export const libraryTitleQuery = defineServiceQuery({
+  ...persistedQuery,
   name: 'libraryTitle',
-  capability,
-  staleTimeMs: STALE_TIME_MS.short,
   read: (server, scope: ItemScope) => server.getTitle(scope),
 });
 

@@ -16,9 +16,13 @@ const titleLinkSchema = z.object({
 export type TitleLink = z.output<typeof titleLinkSchema>;
 
 /** Returns the route of Title Detail, or of the sheet at `pathname`. Any `Title` is a valid `link`. */
-export function getTitleHref(link: TitleLink, pathname: '/title' | `/title/${string}` = '/title'): Href {
+export function getTitleHref(
+  link: TitleLink,
+  pathname: '/title' | `/title/${string}` = '/title',
+  otherParameters?: Record<string, string>,
+): Href {
   const { mediaType, tmdbId, tvdbId, imdbId, serviceId, itemId } = link;
-  return { pathname, params: { mediaType, tmdbId, tvdbId, imdbId, serviceId, itemId } };
+  return { pathname, params: { mediaType, tmdbId, tvdbId, imdbId, serviceId, itemId, ...otherParameters } };
 }
 
 /** Undefined for a malformed deep link. */

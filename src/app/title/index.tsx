@@ -1,0 +1,1 @@
+export { TitleDetailScreen as default } from '@/features/title-detail/title-detail-screen';

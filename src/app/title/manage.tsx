@@ -1,0 +1,1 @@
+export { ManageSheet as default } from '@/features/title-management/manage-sheet';

@@ -1,0 +1,1 @@
+export { ReleaseSearchScreen as default } from '@/features/title-management/releases/release-search-screen';

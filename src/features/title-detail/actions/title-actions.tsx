@@ -1,0 +1,53 @@
+import type { Title } from '@media-control/services/model/title';
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useRuntimeState } from '@/connections/runtime-context';
+import { selectWriteBlock } from '@/connections/write-gate';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
+import { getTitleHref } from '@/features/titles/title-link';
+import { useI18n } from '@/i18n/use-i18n';
+import { Button } from '@/ui/components/controls/button';
+import { ButtonRow } from '@/ui/components/controls/button-row';
+
+import type { TitleRecords } from '../records/title-records';
+import { listRequestActions, type RequestAction } from './request-actions';
+import { WatchedButton } from './watched-button';
+
+const SECONDARY_KINDS: RequestAction['kind'][] = ['request4k', 'addCopy'];
+
+export function TitleActions({ title, records }: { title: Title; records: TitleRecords }): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const blockedServices = useRuntimeState((state) => state.services.filter(({ id }) => selectWriteBlock(state, id)));
+  const requestActions = listRequestActions(title, records);
+  const [libraryRecord] = records.libraryRecords;
+
+  const isBlocked = ({ services }: RequestAction) => services.every((service) => blockedServices.includes(service));
+  const noteService = requestActions.find(isBlocked)?.services[0] ?? libraryRecord?.service;
+
+  if (requestActions.length === 0 && !libraryRecord) {
+    return null;
+  }
+  return (
+    <>
+      <ButtonRow>
+        {requestActions.map((action) => (
+          <Button
+            key={action.kind}
+            variant={SECONDARY_KINDS.includes(action.kind) ? 'secondary' : 'primary'}
+            icon={Plus}
+            label={formatMessage(`title.action.${action.kind}`)}
+            isDisabled={isBlocked(action)}
+            onPress={() =>
+              router.push(getTitleHref(title, '/title/request', action.kind === 'request4k' ? { is4k: 'true' } : {}))
+            }
+          />
+        ))}
+        {libraryRecord && <WatchedButton record={libraryRecord} />}
+      </ButtonRow>
+      {noteService && <WriteBlockNote service={noteService} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ManagedTitleDetail } from '@media-control/services/model/library-manager';
+import type { TitleIdentity } from '@media-control/services/model/title';
+import { getServiceDefinition } from '@media-control/services/registry';
+
+import { downloadsQuery } from '@/connections/queries/download-client-queries';
+import { historyQuery, managedTitleQuery, queueItemsQuery } from '@/connections/queries/library-manager-queries';
+import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
+import { useServices } from '@/connections/use-services';
+import type { IndexEntry } from '@/database/schema/index-entries';
+import { getManagerIdentity } from '@/features/title-management/managed-title-link';
+import { useSearchStartTimesMs } from '@/features/title-management/use-automatic-search';
+import { useNowMs } from '@/ui/use-now-ms';
+
+import type { PollIntervalsMs } from '../timeline/poll-intervals';
+import { joinClientDownload } from './title-downloads';
+import type { ManagerRecord, TitleRecords } from './title-records';
+
+type HeldTitle = Pick<ManagerRecord, 'service' | 'title'>;
+
+interface ManagerState extends Pick<TitleRecords, 'managers' | 'managerRecords'> {
+  results: ServiceResult<unknown>[];
+}
+
+function mapIndexEntry(entry: IndexEntry): ManagedTitleDetail {
+  return { isMonitored: false, fileStatus: 'missing', sizeBytes: 0, ...entry, seasons: [] };
+}
+
+/** Download clients are read only while a manager has the title in its queue. */
+function useTitleDownloads(heldTitles: HeldTitle[], pollIntervalsMs: PollIntervalsMs) {
+  const nowMs = useNowMs();
+  const downloadClients = useServices('downloadClient');
+  const queueResults = useTargetQueries(
+    queueItemsQuery,
+    heldTitles.map(({ service }) => ({ service, parameters: {} })),
+    { pollIntervalMs: pollIntervalsMs.libraryManager },
+  );
+  const queues = heldTitles.map(
+    ({ title }, index) => queueResults[index]?.data?.filter((item) => item.title?.itemId === title.itemId) ?? [],
+  );
+  const clientResults = useTargetQueries(
+    downloadsQuery,
+    queues.flat().length > 0 ? downloadClients.map((service) => ({ service, parameters: {} })) : [],
+    { pollIntervalMs: pollIntervalsMs.downloadClient },
+  );
+  const clients = clientResults.flatMap(({ service, data, error }) =>
+    data && !error ? [{ clientName: service.name, downloads: data }] : [],
+  );
+  return queues.map((queue) => queue.map((queueItem) => joinClientDownload(queueItem, clients, nowMs)));
+}
+
+/** A manager's entry in `indexEntries` is used until that manager has answered. */
+export function useManagerRecords(
+  identity: TitleIdentity,
+  indexEntries: IndexEntry[],
+  pollIntervalsMs: PollIntervalsMs,
+): ManagerState {
+  const queryOptions = { pollIntervalMs: pollIntervalsMs.libraryManager };
+  const managers = useServices('libraryManager').filter(
+    ({ type }) => getServiceDefinition(type).mediaType === identity.mediaType,
+  );
+  const parameters = getManagerIdentity(identity);
+  const results = useTargetQueries(
+    managedTitleQuery,
+    parameters ? managers.map((service) => ({ service, parameters })) : [],
+    queryOptions,
+  );
+  const heldTitles = results.flatMap(({ service, data }) => {
+    const indexEntry = indexEntries.find(({ serviceId }) => serviceId === service.id);
+    const title = data === undefined && indexEntry ? mapIndexEntry(indexEntry) : data;
+    return title ? [{ service, title }] : [];
+  });
+
+  const historyResults = useTargetQueries(
+    historyQuery,
+    heldTitles.map(({ service, title }) => ({ service, parameters: { itemId: title.itemId } })),
+    queryOptions,
+  );
+  const downloads = useTitleDownloads(heldTitles, pollIntervalsMs);
+  const searchStartTimesMs = useSearchStartTimesMs(heldTitles.map(({ title }) => title));
+
+  const managerRecords = heldTitles.map((heldTitle, index) => ({
+    ...heldTitle,
+    downloads: downloads[index] ?? [],
+    history: historyResults[index]?.data ?? [],
+    searchStartedAtMs: searchStartTimesMs[index],
+  }));
+  return { managers, managerRecords, results };
+}

@@ -1,0 +1,73 @@
+import { compact } from 'es-toolkit';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { FormatMessage } from '@/i18n/catalog';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { TextButton } from '@/ui/components/controls/text-button';
+import { Text } from '@/ui/components/text';
+
+import { describeStatus } from '../describe-status';
+import { DownloadDetails } from './download-details';
+import type { Stage } from './timeline-steps';
+import type { ProgressStatus, TitleProgress } from './title-progress';
+
+/** The Downloads screen has the actions that resolve these. */
+const INTERRUPTED_STATUSES: ProgressStatus[] = ['paused', 'stalled', 'downloadFailed', 'importBlocked'];
+
+interface CurrentStepDetailsProps {
+  stage: Stage;
+  progress: TitleProgress;
+  /** The title's downloads on every manager. */
+  downloadCount: number;
+}
+
+function listNotes({ stage, progress, downloadCount }: CurrentStepDetailsProps, formatMessage: FormatMessage) {
+  const { status, request, download, managerRecord } = progress;
+  if (stage === 'request' && request) {
+    const seasonNames = request.seasons.map((seasonNumber) => formatMessage('title.season', { seasonNumber }));
+    return [
+      joinDetails([formatMessage('timeline.completed.request', { name: request.requestedBy }), seasonNames.join(', ')]),
+    ];
+  }
+
+  const message = status === 'importBlocked' || status === 'downloadFailed' ? download?.problemMessages[0] : undefined;
+  return compact([
+    status === 'stalled' && formatMessage('timeline.stalledHint'),
+    message &&
+      managerRecord &&
+      formatMessage('timeline.managerReport', { service: managerRecord.service.name, message }),
+    downloadCount > 1 && formatMessage('timeline.otherDownloads', { count: downloadCount - 1 }),
+  ]);
+}
+
+export function CurrentStepDetails(props: CurrentStepDetailsProps): ReactNode {
+  const { status, download } = props.progress;
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+
+  return (
+    <>
+      {props.stage === 'download' && download && (
+        <DownloadDetails download={download} tone={describeStatus(status, formatMessage).tone} />
+      )}
+      {listNotes(props, formatMessage).map((note) => (
+        <Text key={note} variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      ))}
+      {INTERRUPTED_STATUSES.includes(status) && (
+        <View style={styles.link}>
+          <TextButton label={formatMessage('timeline.openDownloads')} onPress={() => router.dismissTo('/downloads')} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  link: { alignSelf: 'flex-start', paddingVertical: theme.spacing.xs },
+}));

@@ -1,0 +1,87 @@
+import type { Title } from '@media-control/services/model/title';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ServiceBanner } from '@/features/service-state/service-banner';
+
+import { TitleActions } from './actions/title-actions';
+import { SeasonsSection } from './seasons/seasons-section';
+import { CastSection } from './sections/cast-section';
+import { HistorySection } from './sections/history-section';
+import { Overview } from './sections/overview';
+import { ServersSection } from './sections/servers-section';
+import { TimelineCard } from './timeline/timeline-card';
+import { OverviewSkeleton } from './title-skeleton';
+import type { TitleDetail } from './use-title-detail';
+import { useTitleLayout } from './use-title-layout';
+
+const MIN_SIDE_COLUMN_WIDTH = 340;
+
+/** Everything below the hero. */
+export function TitleContent({
+  title,
+  records,
+  progress,
+  results,
+  isLoading,
+}: TitleDetail & { title: Title }): ReactNode {
+  const { hasTwoColumns } = useTitleLayout();
+  const creditLists = compact([records.catalogRecord, ...records.libraryRecords]).map((record) => record.title.credits);
+  const credits = creditLists.find((creditList) => creditList.length > 0) ?? [];
+
+  const status = (
+    <>
+      <ServiceBanner results={results} />
+      {progress && <TimelineCard progress={progress} records={records} />}
+      <TitleActions title={title} records={records} />
+    </>
+  );
+  const description = (
+    <>
+      {title.overview === undefined && isLoading ? <OverviewSkeleton /> : <Overview title={title} credits={credits} />}
+      {title.mediaType === 'tv' && <SeasonsSection records={records} status={progress?.status} />}
+    </>
+  );
+  const servers = <ServersSection records={records} />;
+  const cast = <CastSection credits={credits} />;
+  const history = <HistorySection records={records.managerRecords} />;
+
+  if (!hasTwoColumns) {
+    return (
+      <View style={styles.singleColumn}>
+        {status}
+        {description}
+        {servers}
+        {cast}
+        {history}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <View style={styles.mainColumn}>
+        {description}
+        {cast}
+        {history}
+      </View>
+      <View style={styles.sideColumn}>
+        {status}
+        {servers}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  singleColumn: { gap: theme.spacing.md, paddingHorizontal: theme.screenInset },
+  columns: {
+    flexDirection: 'row',
+    gap: theme.spacing.xxl,
+    paddingTop: theme.spacing.sm,
+    paddingHorizontal: theme.screenInset,
+  },
+  mainColumn: { flex: 3, gap: theme.spacing.md },
+  sideColumn: { flex: 2, gap: theme.spacing.md, minWidth: MIN_SIDE_COLUMN_WIDTH },
+}));

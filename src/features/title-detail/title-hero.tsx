@@ -1,0 +1,75 @@
+import type { Title } from '@media-control/services/model/title';
+import { secondsInMinute } from 'date-fns/constants';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { TitleArtwork } from '@/features/titles/title-artwork';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { Scrim } from '@/ui/components/media/scrim';
+import { Badge } from '@/ui/components/status/badge';
+import { Text } from '@/ui/components/text';
+
+import { describeStatus } from './describe-status';
+import type { TitleStatus } from './title-status';
+import { useTitleLayout } from './use-title-layout';
+
+const MAX_GENRE_COUNT = 2;
+const HEADER_CLEARANCE = 120;
+
+export function TitleHero({ title, status }: { title: Title; status: TitleStatus | undefined }): ReactNode {
+  const { formatMessage, formatDuration } = useI18n();
+  const { hasTwoColumns, minHeroHeight, posterWidth } = useTitleLayout();
+  const facts = joinDetails([
+    title.year,
+    title.runtimeMinutes ? formatDuration(title.runtimeMinutes * secondsInMinute) : undefined,
+    title.certification,
+    title.genres.slice(0, MAX_GENRE_COUNT).join(', '),
+  ]);
+
+  return (
+    <View style={styles.hero(minHeroHeight)}>
+      <TitleArtwork shape="fill" image={title.backdrop ?? title.poster} />
+      <Scrim edge="top" extent={HEADER_CLEARANCE} opacity={0.5} />
+      <Scrim color="background" extent="60%" />
+      <TitleArtwork shape="poster" width={posterWidth} image={title.poster} />
+      <View style={styles.text}>
+        <Text role="heading" variant={hasTwoColumns ? 'display' : 'title'}>
+          {title.name}
+        </Text>
+        <Text variant={hasTwoColumns ? 'body' : 'caption'}>{facts}</Text>
+        <View style={styles.badges}>
+          {title.rating !== undefined && <RatingBadge rating={title.rating} />}
+          {status && <Badge {...describeStatus(status, formatMessage)} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function RatingBadge({ rating }: { rating: number }): ReactNode {
+  const { formatMessage, formatNumber } = useI18n();
+  const label = formatNumber(rating, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
+  return (
+    <View accessible role="img" aria-label={formatMessage('title.rating', { rating: label })}>
+      <Badge icon={Star} label={label} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  hero: (minHeight: number) => ({
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: { compact: 14, wide: theme.spacing.xl },
+    minHeight,
+    paddingTop: HEADER_CLEARANCE,
+    paddingBottom: theme.spacing.xs,
+    paddingHorizontal: theme.screenInset,
+  }),
+  text: { flex: 1, gap: theme.spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: theme.spacing.xs },
+}));
