@@ -1,7 +1,11 @@
 import type { Platform } from '@/platform/platform';
 import type { NativeViews } from '@/ui/native-views/native-views';
+import type { NavigationViews } from '@/ui/navigation/navigation-views';
 
 /** Everything that an entry point hands to `registerApp`. */
 export interface Dependencies extends Platform {
   nativeViews: NativeViews;
+  navigationViews: NavigationViews;
 }
+
+export type CreateDependencies = () => Promise<Dependencies>;

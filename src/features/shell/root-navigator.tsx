@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useSettings } from '@/connections/use-settings';
-import { StackNavigator } from './stack-navigator';
-import { useScreenOptions } from './use-screen-options';
 
 import { SidebarLayout } from './sidebar-layout';
+import { StackNavigator } from './stack-navigator';
+import { useScreenOptions } from './use-screen-options';
 
 /** Lists every top-level route. One that is missing here is pushed, and opens even before a profile exists. */
 export function RootNavigator(): ReactNode {
@@ -20,6 +20,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="calendar" options={options.sidebarScreen} />
         <Stack.Screen name="stats" options={options.sidebarScreen} />
         <Stack.Screen name="settings/index" options={options.sidebarScreen} />
+        <Stack.Screen name="title/index" />
+        <Stack.Screen name="title/manage" options={options.sheet} />
+        <Stack.Screen name="title/releases" />
       </Stack.Protected>
       <Stack.Screen name="services" options={options.modalStack} />
       <Stack.Screen name="+not-found" />

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+const BRIDGE_PORT_OFFSET = 100;
+
+export function getBridgePort(previewPort: number): number {
+  return previewPort + BRIDGE_PORT_OFFSET;
+}
+
+/**
+ * Carries the service's status and headers as JSON. Sent as the bridge's own, a browser would follow the redirect
+ * and hide Set-Cookie.
+ */
+export const RESPONSE_HEAD_HEADER = 'X-Response-Head';
+
+export const responseHeadSchema = z.object({ status: z.number(), headers: z.record(z.string(), z.string()) });
+
+export const httpRequestSchema = z.object({
+  url: z.url({ protocol: /^https?$/ }),
+  method: z.enum(['GET', 'POST', 'PUT', 'PATCH', 'DELETE']),
+  headers: z.record(z.string(), z.string()),
+  body: z.string().optional(),
+});
+
+export const probeCertificateSchema = z.object({ host: z.string(), port: z.number() });
+export const startProxySchema = probeCertificateSchema.extend({ fingerprint: z.string() });
+export const stopProxySchema = z.object({ localPort: z.number() });
+
+export type ResponseHead = z.infer<typeof responseHeadSchema>;
+
+/** The JSON body that each endpoint accepts in a POST. */
+export interface BridgeRequests {
+  '/fake-services': Record<string, never>;
+  '/http': z.infer<typeof httpRequestSchema>;
+  '/tls/probe-certificate': z.infer<typeof probeCertificateSchema>;
+  '/tls/start-proxy': z.infer<typeof startProxySchema>;
+  '/tls/stop-proxy': z.infer<typeof stopProxySchema>;
+}

@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+import '@/ui/theme/unistyles';
+
+import type { Dependencies } from '@/dependencies';
+import { registerApp } from '@/register-app';
+
+import { createDevEntitlementProvider } from './create-dev-entitlement-provider';
+import { createPreviewDependencies } from './preview/create-preview-dependencies';
+
+async function createDevDependencies(): Promise<Dependencies> {
+  if (process.env.EXPO_OS !== 'web') {
+    // Imported on demand, because native modules throw when a browser evaluates them.
+    const { createNativeDependencies } = await import('@/create-native-dependencies');
+    return { ...(await createNativeDependencies()), entitlementProvider: createDevEntitlementProvider('pro') };
+  }
+  return createPreviewDependencies();
+}
+
+registerApp(createDevDependencies);

@@ -1,0 +1,26 @@
+import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
+import { nativeForegroundMonitor } from '@/platform/foreground-monitor/native-foreground-monitor';
+import type { Platform } from '@/platform/platform';
+
+import appConfig from '../../../app.json';
+import { createDevEntitlementProvider } from '../../create-dev-entitlement-provider';
+import { bridgeHttpTransport } from './bridge-http-transport';
+import { bridgePinnedTls } from './bridge-pinned-tls';
+import { browserNetworkMonitor } from './browser-network-monitor';
+import { browserSecretStore } from './browser-secret-store';
+import { openBrowserDatabase } from './open-browser-database';
+
+export async function createPreviewPlatform(initialTier: Entitlement['tier']): Promise<Platform> {
+  return {
+    executeSql: await openBrowserDatabase(),
+    secretStore: browserSecretStore,
+    httpTransport: bridgeHttpTransport,
+    pinnedTls: bridgePinnedTls,
+    networkMonitor: browserNetworkMonitor,
+    foregroundMonitor: nativeForegroundMonitor,
+    entitlementProvider: createDevEntitlementProvider(initialTier),
+    generateUuid: () => crypto.randomUUID(),
+    deviceName: 'Browser preview',
+    appVersion: appConfig.expo.version,
+  };
+}

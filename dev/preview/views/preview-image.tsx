@@ -1,0 +1,23 @@
+import { Image, type ImageProps } from 'expo-image';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { loadRemoteImage, type RemoteImage, remoteImageSchema } from './load-remote-image';
+
+function BridgedImage({ image, ...props }: ImageProps & { image: RemoteImage }): ReactNode {
+  const [objectUrl, setObjectUrl] = useState<string>();
+  const loadImage = useEffectEvent(() => {
+    loadRemoteImage(image).then(setObjectUrl, (error: unknown) => props.onError?.({ error: String(error) }));
+  });
+
+  useEffect(() => {
+    loadImage();
+  }, []);
+
+  return <Image {...props} source={objectUrl} />;
+}
+
+/** An `<img>` cannot send headers, so a service's image is downloaded through the bridge. */
+export function PreviewImage(props: ImageProps): ReactNode {
+  const image = remoteImageSchema.safeParse(props.source).data;
+  return image === undefined ? <Image {...props} /> : <BridgedImage key={image.uri} {...props} image={image} />;
+}

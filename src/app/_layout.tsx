@@ -1,0 +1,7 @@
+import { ErrorScreen } from '@/features/shell/error-screen';
+
+export { RootLayout as default } from '@/features/shell/root-layout';
+
+export const ErrorBoundary = ErrorScreen;
+
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: ErrorScreen };

@@ -1,0 +1,53 @@
+import type { NavigationState } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Settings from 'lucide-react-native/icons/settings';
+
+import type { MessageId } from '@/i18n/catalog';
+
+export interface Destination {
+  /** The name of the route in the tab navigator if `isTab`, else in the root navigator. */
+  routeName: string;
+  href: string;
+  labelId: MessageId;
+  icon: LucideIcon;
+  isTab: boolean;
+}
+
+/** In the order of the sidebar and of the tab bar. */
+export const ENTERTAINMENT_DESTINATIONS: readonly Destination[] = [
+  { routeName: '(home)', href: '/', labelId: 'shell.home', icon: House, isTab: true },
+  { routeName: 'discover', href: '/discover', labelId: 'shell.discover', icon: Compass, isTab: true },
+  { routeName: 'library', href: '/library', labelId: 'shell.library', icon: LibraryBig, isTab: true },
+  { routeName: 'requests', href: '/requests', labelId: 'shell.requests', icon: Inbox, isTab: false },
+  { routeName: 'downloads', href: '/downloads', labelId: 'shell.downloads', icon: CircleArrowDown, isTab: true },
+  { routeName: 'calendar', href: '/calendar', labelId: 'shell.calendar', icon: Calendar, isTab: false },
+  { routeName: 'stats', href: '/stats', labelId: 'shell.stats', icon: ChartColumn, isTab: false },
+];
+
+export const SETTINGS_DESTINATION: Destination = {
+  routeName: 'settings/index',
+  href: '/settings',
+  labelId: 'shell.settings',
+  icon: Settings,
+  isTab: false,
+};
+
+export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, SETTINGS_DESTINATION];
+
+export function findDestination(routeName: string | undefined): Destination | undefined {
+  return DESTINATIONS.find((destination) => destination.routeName === routeName);
+}
+
+/** Returns the topmost destination in the root stack, so that it stays selected under the screens pushed from it. */
+export function findSelectedDestination(rootRoutes: NavigationState['routes']): Destination | undefined {
+  return rootRoutes
+    .map(({ name, state }) => findDestination(state === undefined ? name : state.routes[state.index ?? 0]?.name))
+    .findLast((destination) => destination !== undefined);
+}

@@ -1,0 +1,22 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+
+import { FailureView } from './failure-view';
+
+/** Replaces a screen that threw while rendering. */
+export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { formatMessage } = useI18n();
+
+  return (
+    <FailureView
+      icon={TriangleAlert}
+      tone="warning"
+      title={formatMessage('shell.screenError.title')}
+      message={formatMessage('shell.screenError.message')}
+      action={{ label: formatMessage('common.retry'), onPress: () => void retry() }}
+    />
+  );
+}

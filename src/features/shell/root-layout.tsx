@@ -1,0 +1,25 @@
+import { ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { Toaster } from '@/ui/components/feedback/toaster';
+import { useNavigationViews } from '@/ui/navigation/navigation-views';
+
+import { createNavigationTheme } from './navigation-theme';
+import { RootNavigator } from './root-navigator';
+
+export function RootLayout(): ReactNode {
+  const { theme } = useUnistyles();
+  const { WindowFrame } = useNavigationViews();
+
+  return (
+    <ThemeProvider value={createNavigationTheme(theme)}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <WindowFrame>
+        <RootNavigator />
+        <Toaster />
+      </WindowFrame>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,146 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
+import { Text } from 'react-native';
+
+import { enterSampleMode } from '@/connections/profile-actions';
+import { useRuntime } from '@/connections/runtime-context';
+import { Button } from '@/ui/components/controls/button';
+import { createSamplePlatform } from '@test/connected-platform';
+import { createFakePlatform } from '@test/fakes/create-fake-platform';
+import { renderApp } from '@test/render-app';
+import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
+
+async function renderSampleApp(options: Parameters<typeof renderApp>[0] = {}) {
+  return renderApp({ platform: await createSamplePlatform(), ...options });
+}
+
+function pressTab(name: string) {
+  return userEvent.press(screen.getByRole('tab', { name }));
+}
+
+function pressButton(name: string) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('on a phone', () => {
+  test.each([
+    ['Discover', '/discover'],
+    ['Library', '/library'],
+    ['Downloads', '/downloads'],
+  ])('the %s tab opens %s', async (name, expectedPathname) => {
+    const app = await renderSampleApp();
+
+    await pressTab(name);
+
+    expect(app.getPathname()).toBe(expectedPathname);
+    expect(screen.getByRole('tab', { name })).toBeSelected();
+  });
+
+  test('a link to a pushed screen has Home beneath it', async () => {
+    const app = await renderSampleApp({ initialUrl: '/calendar' });
+
+    await pressButton('Back');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('an unknown link offers the way to Home', async () => {
+    const app = await renderSampleApp({ initialUrl: '/unknown' });
+
+    await pressButton('Go to Home');
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('without a profile', () => {
+  function ProfileSetup() {
+    const runtime = useRuntime();
+    return <Button label="Create profile" onPress={() => void enterSampleMode(runtime)} />;
+  }
+
+  test.each(['/', '/downloads', '/settings'])('%s opens Onboarding', async (initialUrl) => {
+    const app = await renderApp({ initialUrl });
+
+    expect(app.getPathname()).toBe('/onboarding');
+    expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+  });
+
+  test('Home replaces Onboarding beneath the screen that creates the profile', async () => {
+    const app = await renderApp({ initialUrl: '/setup', routeOverrides: { setup: ProfileSetup } });
+
+    await pressButton('Create profile');
+    await pressButton('Back');
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('on a wide window', () => {
+  beforeEach(() => setWindowSize(WIDE_WINDOW));
+
+  test('the sidebar leads from a pushed screen to a tab', async () => {
+    const app = await renderSampleApp({ initialUrl: '/settings' });
+
+    await pressTab('Downloads');
+
+    expect(app.getPathname()).toBe('/downloads');
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  test('a destination stays selected under a screen pushed from it', async () => {
+    await renderSampleApp({ initialUrl: '/calendar', routeOverrides: { details: () => null } });
+
+    await act(() => router.push('/details'));
+
+    expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+  });
+});
+
+describe('after a failure', () => {
+  const Library = jest.fn();
+  const routeOverrides = { '(tabs)/library/index': Library };
+  let consoleError: jest.SpyInstance;
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(noop);
+    Library.mockImplementation(() => {
+      throw new Error('Rendering failed');
+    });
+  });
+
+  afterEach(() => consoleError.mockRestore());
+
+  test('a screen that throws shows a message and keeps the tab bar', async () => {
+    await renderSampleApp({ initialUrl: '/library', routeOverrides });
+
+    expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('Retry renders the screen again', async () => {
+    await renderSampleApp({ initialUrl: '/library', routeOverrides });
+    Library.mockImplementation(() => <Text>Recovered</Text>);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+
+  test('a database that does not open shows a message', async () => {
+    await renderApp({ platform: createFakePlatform({ executeSql: () => Promise.reject(new Error('SQLITE_FULL')) }) });
+
+    expect(screen.getByText('Your saved data couldn’t be opened')).toBeOnTheScreen();
+  });
+
+  test('Retry starts the app once the database opens', async () => {
+    const platform = await createSamplePlatform();
+    jest.spyOn(platform, 'executeSql').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await renderApp({ platform });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});

@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useActiveProfile } from '@/connections/use-active-profile';
+import { useI18n } from '@/i18n/use-i18n';
+import { Text } from '@/ui/components/text';
+import { SIDEBAR_WIDTH } from '@/ui/navigation/navigation-metrics';
+
+import {
+  type Destination,
+  ENTERTAINMENT_DESTINATIONS,
+  findSelectedDestination,
+  SETTINGS_DESTINATION,
+} from './destinations';
+import { SidebarItem } from './sidebar-item';
+
+export function Sidebar(): ReactNode {
+  const { formatMessage } = useI18n();
+  const profile = useActiveProfile();
+  const router = useRouter();
+  const { top, left, bottom } = useSafeAreaInsets();
+  const selectedDestination = useNavigationState((state) => findSelectedDestination(state.routes));
+  const hasPushedScreens = useNavigationState((state) => state.index > 0);
+
+  function openDestination({ href }: Destination): void {
+    if (hasPushedScreens) {
+      router.dismissAll();
+    }
+    router.navigate(href);
+  }
+
+  function renderItem(destination: Destination): ReactNode {
+    return (
+      <SidebarItem
+        key={destination.routeName}
+        destination={destination}
+        isSelected={destination === selectedDestination}
+        onPress={() => openDestination(destination)}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.sidebar, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.content}>
+        <Text variant="heading" numberOfLines={1} style={styles.title}>
+          {profile?.name ?? formatMessage(profile?.isSample ? 'shell.sampleProfile' : 'shell.appName')}
+        </Text>
+        <ScrollView alwaysBounceVertical={false}>
+          <Text variant="footnote" color="textSecondary" style={styles.sectionTitle}>
+            {formatMessage('shell.entertainment')}
+          </Text>
+          {ENTERTAINMENT_DESTINATIONS.map(renderItem)}
+        </ScrollView>
+        {renderItem(SETTINGS_DESTINATION)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  sidebar: { backgroundColor: theme.colors.surface },
+  content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md },
+  title: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.lg },
+  sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },
+}));

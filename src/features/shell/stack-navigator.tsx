@@ -1,0 +1,44 @@
+import { Stack, useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { type ComponentProps, type ReactNode, use } from 'react';
+
+import { DismissalContext } from '@/ui/navigation/dismissal-context';
+import { type ScreenFrameProps, useNavigationViews } from '@/ui/navigation/navigation-views';
+
+function StackScreenLayout({ options, children }: ScreenFrameProps): ReactNode {
+  const { ScreenFrame } = useNavigationViews();
+  const route = useRoute();
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const parentDismissal = use(DismissalContext);
+  const ownDismissal = options.presentation === undefined ? 'back' : 'close';
+
+  return (
+    <DismissalContext value={isFirstRoute ? parentDismissal : ownDismissal}>
+      <ScreenFrame options={options}>{children}</ScreenFrame>
+    </DismissalContext>
+  );
+}
+
+/** The native stack of the root, of a tab or of a modal flow. Each screen configures its header with `ScreenHeader`. */
+export function StackNavigator({
+  layout,
+  children,
+}: Pick<ComponentProps<typeof Stack>, 'layout' | 'children'>): ReactNode {
+  const { renderHeader } = useNavigationViews();
+
+  return (
+    <Stack
+      layout={layout}
+      screenOptions={{
+        title: '',
+        header: renderHeader,
+        headerShadowVisible: false,
+        headerLargeTitleShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+      }}
+      screenLayout={(screen) => <StackScreenLayout options={screen.options}>{screen.children}</StackScreenLayout>}
+    >
+      {children}
+    </Stack>
+  );
+}

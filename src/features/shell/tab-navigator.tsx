@@ -1,0 +1,51 @@
+import { BlurTargetView } from 'expo-blur';
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useRef } from 'react';
+
+import { useSettings } from '@/connections/use-settings';
+import { IsInTabContext } from '@/ui/navigation/navigation-metrics';
+import { useIsWide } from '@/ui/theme/use-is-wide';
+
+import { DESTINATIONS } from './destinations';
+import { type BlurTargetRef, TabBar } from './tab-bar';
+
+/** Android blurs only a marked view that does not contain the blur itself: here, the focused tab. */
+function TabScene({ blurTargetRef, children }: { blurTargetRef: BlurTargetRef; children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+
+  return (
+    <BlurTargetView ref={isFocused ? blurTargetRef : undefined} style={{ flex: 1 }}>
+      {children}
+    </BlurTargetView>
+  );
+}
+
+/**
+ * Onboarding replaces the tabs inside this navigator, not in the root stack. A guard there would remove the screen
+ * beneath the modal in which the first service is being saved.
+ */
+export function TabNavigator(): ReactNode {
+  const hasProfile = useSettings().activeProfileId !== null;
+  const isWide = useIsWide();
+  const blurTargetRef: BlurTargetRef = useRef(null);
+
+  return (
+    <IsInTabContext value={hasProfile}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabScene blurTargetRef={blurTargetRef}>{children}</TabScene>}
+        tabBar={(props) => hasProfile && !isWide && <TabBar {...props} blurTargetRef={blurTargetRef} />}
+      >
+        <Tabs.Protected guard={hasProfile} redirectTo="onboarding">
+          {DESTINATIONS.filter(({ isTab }) => isTab).map(({ routeName }) => (
+            <Tabs.Screen key={routeName} name={routeName} />
+          ))}
+        </Tabs.Protected>
+        <Tabs.Protected guard={!hasProfile} redirectTo="(home)">
+          <Tabs.Screen name="onboarding" />
+        </Tabs.Protected>
+      </Tabs>
+    </IsInTabContext>
+  );
+}

@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../theme/tokens';
+import { useIsWide } from '../theme/use-is-wide';
+
+export const SIDEBAR_WIDTH = 250;
+export const TAB_BAR_HEIGHT = 62;
+
+// The home indicator takes only the lower part of its inset, whereas Android's navigation buttons fill theirs.
+const TAB_BAR_INSET_ADJUSTMENT = Platform.select({ android: spacing.sm, default: -14 });
+
+export const IsInTabContext = createContext(false);
+
+/** The distance from the bottom of the window to the floating tab bar. */
+export function useTabBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom + TAB_BAR_INSET_ADJUSTMENT, spacing.md);
+}
+
+/** The height that the tab bar, or else the home indicator, covers at the bottom of the current screen. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  const tabBarOffset = useTabBarOffset();
+  const isInTab = use(IsInTabContext);
+  const isWide = useIsWide();
+  return isInTab && !isWide ? tabBarOffset + TAB_BAR_HEIGHT : insets.bottom;
+}
+
+/** The width of a tab or a pushed screen, which excludes the sidebar. */
+export function useScreenWidth(): number {
+  const insets = useSafeAreaInsets();
+  const sidebarWidth = useIsWide() ? SIDEBAR_WIDTH : 0;
+  return useWindowDimensions().width - insets.left - insets.right - sidebarWidth;
+}

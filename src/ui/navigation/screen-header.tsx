@@ -1,0 +1,113 @@
+import { type NativeStackHeaderItem, type NativeStackNavigationOptions, Stack, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { Platform, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import type { Theme } from '../theme/themes';
+import { useIsWide } from '../theme/use-is-wide';
+import { CloseButton } from './close-button';
+import { DismissalContext } from './dismissal-context';
+import { HeaderTitle } from './header-title';
+import { IsInTabContext } from './navigation-metrics';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Not shown under a large title, for which the native bar has no subtitle. */
+  subtitle?: string;
+  /**
+   * `topLevel` has a large title and no back button while the tab bar or the sidebar leads to the screen.
+   * `overlay` floats over content that starts at the top of the window.
+   */
+  variant?: 'standard' | 'topLevel' | 'overlay';
+  /** Gives an `overlay` header its background and title, once the artwork has scrolled away. */
+  isOpaque?: boolean;
+  /** Replaces the back or close button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function createTitleOptions(title: string, subtitle: string | undefined, theme: Theme): NativeStackNavigationOptions {
+  return {
+    title,
+    headerLargeTitleEnabled: false,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { ...theme.typography.headline, color: theme.colors.text },
+    headerTitle: subtitle === undefined ? title : () => <HeaderTitle title={title} subtitle={subtitle} />,
+  };
+}
+
+function createLargeTitleOptions(title: string, { typography, colors }: Theme): NativeStackNavigationOptions {
+  // Android's bar has no collapsing title, so its only title is the large one.
+  const barTypography = Platform.OS === 'android' ? typography.title : typography.headline;
+  return {
+    title,
+    headerLargeTitleEnabled: true,
+    headerLargeTitleStyle: { ...typography.largeTitle, color: colors.text },
+    headerTitleAlign: 'left',
+    headerTitleStyle: { ...barTypography, color: colors.text },
+    headerTitle: title,
+  };
+}
+
+function renderButtons(buttons: ReactNode): ReactElement | undefined {
+  return buttons ? <View style={styles.buttons}>{buttons}</View> : undefined;
+}
+
+// From iOS 26 the bar draws glass behind headerLeft and headerRight, around our buttons' own background.
+function createHeaderItems(element: ReactElement | undefined): NativeStackHeaderItem[] {
+  return element === undefined ? [] : [{ type: 'custom', element, hidesSharedBackground: true }];
+}
+
+function createButtonOptions(leading: ReactNode, trailing: ReactNode): NativeStackNavigationOptions {
+  return {
+    headerLeft: () => renderButtons(leading),
+    headerRight: () => renderButtons(trailing),
+    unstable_headerLeftItems: () => createHeaderItems(renderButtons(leading)),
+    unstable_headerRightItems: () => createHeaderItems(renderButtons(trailing)),
+  };
+}
+
+/** Configures the native header of the current screen. The first screen of a modal gets a close button. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  variant = 'standard',
+  isOpaque = false,
+  leading,
+  trailing,
+}: ScreenHeaderProps): ReactNode {
+  const { theme } = useUnistyles();
+  const dismissal = use(DismissalContext);
+  const isFocused = useIsFocused();
+  const isInTab = use(IsInTabContext);
+  const isWide = useIsWide();
+
+  const hasLargeTitle = variant === 'topLevel' && (isInTab || isWide);
+  const isOverlay = variant === 'overlay';
+  const isOverArtwork = isOverlay && !isOpaque;
+  const closeButton = dismissal === 'close' && <CloseButton isOverArtwork={isOverArtwork} />;
+
+  // Options are merged into the previous ones, so `undefined` is what restores a platform default.
+  const options: NativeStackNavigationOptions = {
+    ...(hasLargeTitle ? createLargeTitleOptions(title, theme) : createTitleOptions(title, subtitle, theme)),
+    ...(isOverArtwork && { headerTitle: '' }),
+    ...createButtonOptions(leading ?? closeButton, trailing),
+    headerBackVisible: hasLargeTitle ? false : undefined,
+    headerTintColor: isOverArtwork ? theme.colors.onArtwork : theme.colors.text,
+    headerUserInterfaceStyle: isOverArtwork ? 'dark' : undefined,
+    headerTransparent: isOverlay ? true : undefined,
+    headerStyle: isOverlay && isOpaque ? { backgroundColor: theme.colors.background } : undefined,
+  };
+
+  return (
+    <>
+      <Stack.Screen options={options} />
+      {isOverArtwork && isFocused && !isWide && <StatusBar style="light" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+}));
