@@ -111,6 +111,8 @@ export function createInitialState(nowMs: number): SampleState {
     files: [],
     searches: [],
     downloads: [],
+    linkedTransfers: [],
+    speedLimitsBps: {},
     requests: [],
     watchRecords: [],
     sessions: SCENE_SESSIONS.map((session) => ({ ...session })),

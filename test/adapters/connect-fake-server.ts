@@ -4,8 +4,7 @@ import { createMemorySessionStore, type SessionStore } from '@media-control/serv
 import type { Adapter, Credentials, ServiceDefinition } from '@media-control/services/model/service-definition';
 import { Hono } from 'hono';
 
-import type { FakeService } from '@dev/fake-services/fake-stack';
-import { createFakeStackTransport } from '@test/fakes/fake-stack-transport';
+import { createFakeStackTransport, type FakeServer } from '@test/fakes/fake-stack-transport';
 
 const ORIGIN = 'http://service.test';
 
@@ -28,7 +27,7 @@ export interface FakeServerConnection {
 /** Creates an adapter that talks to `service`. Only an unmodified service is recorded in the traffic log. */
 export function connectFakeServer(
   definition: ServiceDefinition,
-  service: FakeService,
+  service: FakeServer & { credentials: Credentials },
   { credentials = service.credentials, overrides, basePath = '', proxyHeaders, sessionStore }: ConnectionOptions = {},
 ): FakeServerConnection {
   const app = new Hono()

@@ -5,7 +5,7 @@ import { getDownloadClient } from '@test/get-download-client';
 
 import { connectFakeServer } from './connect-fake-server';
 
-const POLL_INTERVAL_MS = 2_000;
+const POLL_INTERVAL_MS = 3_000;
 
 async function measureMessage(message: Request | Response): Promise<number> {
   const headerLines = Array.from(message.headers, ([name, value]) => `${name}: ${value}\r\n`);

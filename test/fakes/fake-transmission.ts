@@ -16,6 +16,17 @@ const DEFAULT_FIELDS = {
   eta: 401,
   doneDate: 0,
   activityDate: 1_799_000_600,
+  startDate: 1_799_000_000,
+  errorString: '',
+  labels: ['radarr'],
+  downloadDir: '/data/torrents/radarr',
+  metadataPercentComplete: 1,
+  peersConnected: 24,
+  peersSendingToUs: 17,
+  desiredAvailable: 5_048_304_560,
+  uploadRatio: 0.1234,
+  rateUpload: 245_760,
+  isPrivate: false,
 };
 
 const rpcRequestSchema = z.object({

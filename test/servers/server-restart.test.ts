@@ -48,6 +48,6 @@ describe.each(TORRENT_CLIENTS)('$definition.displayName after a restart', ({ def
 
     await restartServer(torrent.infoHash);
 
-    expect(await client.listDownloads()).toMatchObject([{ state: 'failed' }]);
+    expect(await client.listDownloads()).toMatchObject([{ state: 'failed', failure: { cause: 'missingFiles' } }]);
   });
 });

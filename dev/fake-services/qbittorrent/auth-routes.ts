@@ -5,7 +5,6 @@ import { Hono, type Context } from 'hono';
 import { getCookie, setCookie } from 'hono/cookie';
 
 import type { StackState } from '../state/stack-state';
-import { createSyncCursor } from './main-data';
 
 export const QBITTORRENT_CREDENTIALS = { username: 'admin', password: 'qbittorrent-password' };
 
@@ -54,7 +53,7 @@ export function createAuthRoutes(state: StackState): Hono {
 
     const sessionId = randomUUID();
     failedLoginCount = 0;
-    state.qbittorrentSessions.set(sessionId, createSyncCursor(0, []));
+    state.qbittorrentSessions.set(sessionId, { rid: 0, torrentsByHash: {}, serverState: {} });
     setCookie(context, 'SID', sessionId, { httpOnly: true, sameSite: 'Strict', path: '/' });
     return context.text('Ok.');
   });

@@ -1,16 +1,22 @@
 import { pickBy } from 'es-toolkit';
 
 import type { Resource } from '../http/responses';
-import type { SyncCursor, SyncRecord, Torrent } from '../state/stack-state';
+import type { StackState, SyncCursor, SyncRecord } from '../state/stack-state';
 import { getSavePath, TORRENT_CATEGORIES } from '../state/torrents';
 import { serialiseServerState, serialiseTorrent } from './torrent-resource';
 
-export function createSyncCursor(rid: number, torrents: Torrent[]): SyncCursor {
+export function createSyncCursor(rid: number, state: StackState): SyncCursor {
   return {
     rid,
-    torrentsByHash: Object.fromEntries(torrents.map((torrent) => [torrent.hash, serialiseTorrent(torrent)])),
-    serverState: serialiseServerState(torrents),
+    torrentsByHash: Object.fromEntries(state.torrents.map((torrent) => [torrent.hash, serialiseTorrent(torrent)])),
+    serverState: serialiseServerState(state),
   };
+}
+
+export function serialiseCategories(): Resource {
+  return Object.fromEntries(
+    Object.values(TORRENT_CATEGORIES).map((name) => [name, { name, savePath: getSavePath(name) }]),
+  );
 }
 
 export function serialiseFullUpdate(cursor: SyncCursor): Resource {
@@ -18,9 +24,7 @@ export function serialiseFullUpdate(cursor: SyncCursor): Resource {
     rid: cursor.rid,
     full_update: true,
     torrents: omitIfEmpty(cursor.torrentsByHash),
-    categories: Object.fromEntries(
-      Object.values(TORRENT_CATEGORIES).map((name) => [name, { name, savePath: getSavePath(name) }]),
-    ),
+    categories: serialiseCategories(),
     server_state: cursor.serverState,
   };
 }

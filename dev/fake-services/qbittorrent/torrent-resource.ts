@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
 import { FREE_SPACE_BYTES } from '../state/library';
-import type { SyncRecord, Torrent } from '../state/stack-state';
+import type { StackState, SyncRecord, Torrent } from '../state/stack-state';
 import {
   getContentPath,
   getRemainingBytes,
   getRemainingMs,
   getSavePath,
+  getSpeedBps,
   isComplete,
   isTransferring,
 } from '../state/torrents';
@@ -62,7 +63,7 @@ export function serialiseTorrent(torrent: Torrent): SyncRecord {
     completed: downloadedBytes,
     completion_on: completedAtSec,
     content_path: getContentPath(torrent),
-    dlspeed: isActive ? torrent.speedBps : 0,
+    dlspeed: isActive ? getSpeedBps(torrent) : 0,
     downloaded: downloadedBytes,
     downloaded_session: downloadedBytes,
     eta: isActive ? Math.ceil(getRemainingMs(torrent) / 1000) : UNKNOWN_ETA_SEC,
@@ -83,13 +84,13 @@ export function serialiseTorrent(torrent: Torrent): SyncRecord {
   };
 }
 
-export function serialiseServerState(torrents: Torrent[]): SyncRecord {
+export function serialiseServerState({ torrents, speedLimitBps = 0 }: StackState): SyncRecord {
   return {
     connection_status: 'connected',
     dht_nodes: 362,
     dl_info_data: sumBy(torrents, (torrent) => torrent.downloadedBytes),
-    dl_info_speed: sumBy(torrents.filter(isTransferring), (torrent) => torrent.speedBps),
-    dl_rate_limit: 0,
+    dl_info_speed: sumBy(torrents.filter(isTransferring), getSpeedBps),
+    dl_rate_limit: speedLimitBps,
     free_space_on_disk: FREE_SPACE_BYTES,
     queueing: false,
     refresh_interval: 1500,

@@ -11,7 +11,7 @@ import {
   type StackState,
 } from './stack-state';
 import type { LibraryTitle, Resolution, Video } from './title';
-import { addTorrent, advanceTorrent, isTransferring, TORRENT_CATEGORIES } from './torrents';
+import { addTorrent, advanceTorrent, distributeSpeedLimit, isTransferring, TORRENT_CATEGORIES } from './torrents';
 
 /** The fraction of `pipelineDurationMs` that each stage takes. */
 const STAGE_FRACTIONS = { search: 0.12, download: 0.72, import: 0.16 };
@@ -29,6 +29,7 @@ export function advancePipeline(state: StackState, nowMs: number): void {
   for (const search of remove(state.searches, ({ endsAtMs }) => endsAtMs <= nowMs)) {
     grabRelease(state, search.release, search.endsAtMs);
   }
+  distributeSpeedLimit(state);
   for (const torrent of state.torrents.filter(isTransferring)) {
     advanceTorrent(torrent, Math.max(state.nowMs, torrent.addedAtMs), nowMs);
   }

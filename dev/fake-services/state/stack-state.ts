@@ -16,6 +16,8 @@ export interface StackState {
   torrents: Torrent[];
   /** Keyed by the `SID` cookie. Clearing it expires every login. */
   qbittorrentSessions: Map<string, SyncCursor>;
+  /** qBittorrent's download limit, which its running torrents share. */
+  speedLimitBps?: number;
   users: Record<Username, User>;
   playbackSessions: PlaybackSession[];
 }
@@ -106,6 +108,8 @@ export interface Torrent {
   downloadedBytes: number;
   /** The transfer rate while running. Zero means that there are no seeds. */
   speedBps: number;
+  /** The torrent's share of `StackState.speedLimitBps`. */
+  speedLimitBps?: number;
   isStopped: boolean;
   addedAtMs: number;
   lastActivityAtMs: number;

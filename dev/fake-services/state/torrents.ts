@@ -38,7 +38,7 @@ export function advanceTorrent(torrent: Torrent, startMs: number, endMs: number)
     completeTorrent(torrent, completesAtMs);
     return;
   }
-  torrent.downloadedBytes += Math.floor((torrent.speedBps * (endMs - startMs)) / 1000);
+  torrent.downloadedBytes += Math.floor((getSpeedBps(torrent) * (endMs - startMs)) / 1000);
   torrent.lastActivityAtMs = endMs;
 }
 
@@ -50,12 +50,23 @@ export function isTransferring(torrent: Torrent): boolean {
   return !isComplete(torrent) && !torrent.isStopped && torrent.speedBps > 0;
 }
 
+export function getSpeedBps({ speedBps, speedLimitBps = Infinity }: Torrent): number {
+  return Math.min(speedBps, speedLimitBps);
+}
+
+export function distributeSpeedLimit({ torrents, speedLimitBps }: StackState): void {
+  const runningTorrents = torrents.filter(isTransferring);
+  for (const torrent of runningTorrents) {
+    torrent.speedLimitBps = speedLimitBps && Math.ceil(speedLimitBps / runningTorrents.length);
+  }
+}
+
 export function getRemainingBytes(torrent: Torrent): number {
   return torrent.sizeBytes - torrent.downloadedBytes;
 }
 
 export function getRemainingMs(torrent: Torrent): number {
-  return Math.round((getRemainingBytes(torrent) / torrent.speedBps) * 1000);
+  return Math.round((getRemainingBytes(torrent) / getSpeedBps(torrent)) * 1000);
 }
 
 export function getSavePath(category: string): string {

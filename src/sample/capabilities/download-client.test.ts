@@ -1,4 +1,5 @@
 import { isDownloadStalled } from '@media-control/services/rules/download-stall';
+import { sumBy } from 'es-toolkit';
 
 import {
   createSampleStack,
@@ -115,4 +116,30 @@ test("rejects the id of another client's download", async () => {
   await expect(transmission.pauseDownload({ downloadId: id })).rejects.toMatchObject({
     details: { reason: 'notFound' },
   });
+});
+
+test('completes a download that was added by a link', async () => {
+  const { qbittorrent, advanceClock } = createSampleStack();
+  await qbittorrent.addDownload({ link: 'https://example.org/files/debian.iso.torrent', category: 'films' });
+
+  advanceClock({ minutes: 1 });
+
+  expect(await getDownload(qbittorrent, 'debian.iso')).toMatchObject({ state: 'seeding', category: 'films' });
+});
+
+test('keeps the total speed within the limit', async () => {
+  const { qbittorrent } = createSampleStack();
+
+  await qbittorrent.setSpeedLimit({ speedLimitBps: 1e6 });
+
+  expect(sumBy(await qbittorrent.listDownloads(), ({ speedBps }) => speedBps)).toBeLessThanOrEqual(1e6);
+});
+
+test('pauses every unfinished download and no seed', async () => {
+  const { qbittorrent } = createSampleStack();
+
+  await qbittorrent.pauseAllDownloads();
+
+  const states = (await qbittorrent.listDownloads()).map(({ state }) => state);
+  expect(new Set(states)).toEqual(new Set(['paused', 'seeding']));
 });

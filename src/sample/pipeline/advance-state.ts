@@ -1,7 +1,13 @@
 import { minBy } from 'es-toolkit';
 
-import { getClientId, getRemainingTransferMs, isTransferring, listClientDownloads } from '../state/selectors';
-import type { DownloadRecord, SampleState } from '../state/state';
+import {
+  getAverageSpeedBps,
+  getRemainingTransferMs,
+  isTransferring,
+  listClientTransfers,
+  listTransfers,
+} from '../state/selectors';
+import type { DownloadRecord, SampleState, TransferRecord } from '../state/state';
 import { activateDownload, completeTransfer, importDownload } from './downloads';
 import { completeRequests } from './requests';
 import { completeSearch } from './searches';
@@ -14,17 +20,30 @@ interface Transition {
   apply: () => void;
 }
 
-function findDownloadTransition(state: SampleState, download: DownloadRecord): Transition | undefined {
-  if (isTransferring(download)) {
-    return { dueAtMs: state.nowMs + getRemainingTransferMs(download), apply: () => completeTransfer(state, download) };
+function findTransferTransition(state: SampleState, transfer: TransferRecord): Transition | undefined {
+  if (isTransferring(transfer)) {
+    return { dueAtMs: state.nowMs + getRemainingTransferMs(transfer), apply: () => completeTransfer(state, transfer) };
   }
+  if (transfer.status === 'queued' && !listClientTransfers(state, transfer.clientId).some(isTransferring)) {
+    return { dueAtMs: state.nowMs, apply: () => activateDownload(transfer) };
+  }
+  return undefined;
+}
+
+function findImportTransition(state: SampleState, download: DownloadRecord): Transition | undefined {
   if (download.completedAtMs !== undefined && download.isTracked && !download.fault) {
     return { dueAtMs: download.completedAtMs + IMPORT_DURATION_MS, apply: () => importDownload(state, download) };
   }
-  if (download.status === 'queued' && !listClientDownloads(state, getClientId(download)).some(isTransferring)) {
-    return { dueAtMs: state.nowMs, apply: () => activateDownload(download) };
-  }
   return undefined;
+}
+
+function distributeSpeedLimits(state: SampleState): void {
+  for (const [clientId, speedLimitBps] of Object.entries(state.speedLimitsBps)) {
+    const transfers = listClientTransfers(state, clientId).filter(isTransferring);
+    for (const transfer of transfers) {
+      transfer.speedLimitBps = speedLimitBps && speedLimitBps / transfers.length;
+    }
+  }
 }
 
 function findNextTransition(state: SampleState): Transition | undefined {
@@ -32,16 +51,20 @@ function findNextTransition(state: SampleState): Transition | undefined {
     dueAtMs: search.startedAtMs + SEARCH_DURATION_MS,
     apply: () => completeSearch(state, search),
   }));
-  const downloadTransitions = state.downloads.flatMap((download) => findDownloadTransition(state, download) ?? []);
-  return minBy([...searchTransitions, ...downloadTransitions], (transition) => transition.dueAtMs);
+  const transferTransitions = listTransfers(state).flatMap((transfer) => findTransferTransition(state, transfer) ?? []);
+  const importTransitions = state.downloads.flatMap((download) => findImportTransition(state, download) ?? []);
+  return minBy(
+    [...searchTransitions, ...transferTransitions, ...importTransitions],
+    (transition) => transition.dueAtMs,
+  );
 }
 
 function advanceProgress(state: SampleState, untilMs: number): void {
   const elapsedMs = Math.max(0, untilMs - state.nowMs);
   const elapsedSec = elapsedMs / 1000;
   state.nowMs += elapsedMs;
-  for (const download of state.downloads.filter(isTransferring)) {
-    const receivedBytes = download.averageSpeedBps * elapsedSec;
+  for (const download of listTransfers(state).filter(isTransferring)) {
+    const receivedBytes = getAverageSpeedBps(download) * elapsedSec;
     download.progress = Math.min(1, download.progress + receivedBytes / download.release.sizeBytes);
     download.lastProgressAtMs = state.nowMs;
   }
@@ -55,10 +78,12 @@ function advanceProgress(state: SampleState, untilMs: number): void {
  * state is read. A `nowMs` in the state's past reverses nothing.
  */
 export function advanceState(state: SampleState, nowMs: number): void {
+  distributeSpeedLimits(state);
   let transition = findNextTransition(state);
   while (transition && transition.dueAtMs <= nowMs) {
     advanceProgress(state, transition.dueAtMs);
     transition.apply();
+    distributeSpeedLimits(state);
     transition = findNextTransition(state);
   }
   advanceProgress(state, nowMs);

@@ -1,19 +1,24 @@
+import type { NewDownload } from '@media-control/services/model/download-client';
 import type { HistoryEvent } from '@media-control/services/model/library-manager';
 import { without } from 'es-toolkit';
 
 import { listEpisodeNumbers } from '../catalog/catalog-queries';
+import { DOWNLOAD_CATEGORIES } from '../scene/downloads';
 import {
   allocateId,
   type DownloadRecord,
   type ReleaseRecord,
   type SampleState,
   type TitleRecord,
+  type TransferRecord,
 } from '../state/state';
 import { formatReleaseName } from './releases';
 
 /** A new download takes this long whatever its size, so that a request can be followed to its end. */
 const TRANSFER_DURATION_SEC = 34;
 const INFO_HASH_LENGTH = 40;
+/** No link is fetched, so every linked release has this size and swarm. */
+const LINKED_RELEASE = { sizeBytes: 7e8, seederCount: 60 };
 
 function recordEvent(
   state: SampleState,
@@ -36,6 +41,8 @@ function recordEvent(
 export function addDownload(state: SampleState, titleRecord: TitleRecord, release: ReleaseRecord): DownloadRecord {
   const download: DownloadRecord = {
     id: allocateId(state).padStart(INFO_HASH_LENGTH, '0'),
+    clientId: titleRecord.manager.downloadClient.id,
+    category: DOWNLOAD_CATEGORIES[titleRecord.title.metadata.mediaType],
     titleRecord,
     release,
     isTracked: true,
@@ -51,11 +58,27 @@ export function addDownload(state: SampleState, titleRecord: TitleRecord, releas
   return download;
 }
 
-export function activateDownload(download: DownloadRecord): void {
+export function addLinkedTransfer(state: SampleState, clientId: string, { link, category }: NewDownload): void {
+  const { searchParams, pathname } = new URL(link);
+  const name = searchParams.get('dn') ?? pathname.replace(/^.*\/|\.torrent$/g, '');
+  state.linkedTransfers.push({
+    id: allocateId(state).padStart(INFO_HASH_LENGTH, '0'),
+    clientId,
+    category,
+    release: { ...LINKED_RELEASE, name: name === '' ? link : name },
+    status: 'active',
+    progress: 0,
+    averageSpeedBps: LINKED_RELEASE.sizeBytes / TRANSFER_DURATION_SEC,
+    addedAtMs: state.nowMs,
+    lastProgressAtMs: state.nowMs,
+  });
+}
+
+export function activateDownload(download: TransferRecord): void {
   download.status = 'active';
 }
 
-export function completeTransfer(state: SampleState, download: DownloadRecord): void {
+export function completeTransfer(state: SampleState, download: TransferRecord): void {
   download.progress = 1;
   download.lastProgressAtMs = state.nowMs;
   download.completedAtMs = state.nowMs;
@@ -91,4 +114,13 @@ export function untrackDownload(state: SampleState, download: DownloadRecord): v
 export function deleteDownload(state: SampleState, download: DownloadRecord): void {
   untrackDownload(state, download);
   state.downloads = without(state.downloads, download);
+}
+
+export function deleteTransfer(state: SampleState, transfer: TransferRecord): void {
+  const download = state.downloads.find((candidate) => candidate === transfer);
+  if (download) {
+    deleteDownload(state, download);
+  } else {
+    state.linkedTransfers = without(state.linkedTransfers, transfer);
+  }
 }

@@ -3,6 +3,9 @@ import type { SceneEntry } from './library';
 import { MOVIE_4K_MANAGER } from './managers';
 import { BLURAY_1080P, REMUX_2160P, WEB_1080P, WEB_2160P, type Quality } from './releases';
 
+export const DOWNLOAD_CATEGORIES = { movie: 'films', tv: 'series' };
+export const DOWNLOAD_FREE_BYTES = 1.8e12;
+
 /** A release that was grabbed `ageHours` ago and has not been imported. */
 export interface SceneDownload extends SceneEntry {
   quality: Quality;

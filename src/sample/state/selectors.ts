@@ -1,7 +1,7 @@
 import type { SampleTitle, Video } from '../catalog/catalog';
 import { requireValue } from '../errors';
 import type { Manager, Profile } from '../scene/managers';
-import type { DownloadRecord, FileRecord, SampleState, TitleRecord } from './state';
+import type { DownloadRecord, FileRecord, SampleState, TitleRecord, TransferRecord } from './state';
 
 export function getProfile(manager: Manager, profileId: number): Profile {
   const profile = manager.profiles.find(({ id }) => id === profileId);
@@ -29,22 +29,26 @@ export function listTrackedDownloads(state: SampleState, manager: Manager): Down
   return state.downloads.filter((download) => download.isTracked && download.titleRecord.manager === manager);
 }
 
-export function getClientId(download: DownloadRecord): string {
-  return download.titleRecord.manager.downloadClient.id;
+export function listTransfers(state: SampleState): TransferRecord[] {
+  return [...state.downloads, ...state.linkedTransfers];
 }
 
-export function listClientDownloads(state: SampleState, clientId: string): DownloadRecord[] {
-  return state.downloads.filter((download) => getClientId(download) === clientId);
+export function listClientTransfers(state: SampleState, clientId: string): TransferRecord[] {
+  return listTransfers(state).filter((transfer) => transfer.clientId === clientId);
 }
 
-export function isTransferring({ status, fault, completedAtMs }: DownloadRecord): boolean {
+export function isTransferring({ status, fault, completedAtMs }: TransferRecord): boolean {
   return status === 'active' && fault !== 'noSeeders' && completedAtMs === undefined;
 }
 
-export function getRemainingTransferMs({ release, progress, averageSpeedBps }: DownloadRecord): number {
-  return Math.round((1000 * release.sizeBytes * (1 - progress)) / averageSpeedBps);
+export function getAverageSpeedBps({ averageSpeedBps, speedLimitBps = Infinity }: TransferRecord): number {
+  return Math.min(averageSpeedBps, speedLimitBps);
 }
 
-export function getEtaSec(download: DownloadRecord): number | undefined {
+export function getRemainingTransferMs(transfer: TransferRecord): number {
+  return Math.round((1000 * transfer.release.sizeBytes * (1 - transfer.progress)) / getAverageSpeedBps(transfer));
+}
+
+export function getEtaSec(download: TransferRecord): number | undefined {
   return isTransferring(download) ? Math.ceil(getRemainingTransferMs(download) / 1000) : undefined;
 }

@@ -51,20 +51,30 @@ export type DownloadStatus = 'queued' | 'active' | 'paused';
 
 export type DownloadFault = 'noSeeders' | 'importPathMissing';
 
-export interface DownloadRecord {
+/** A torrent as its client holds it. */
+export interface TransferRecord {
   id: string;
-  titleRecord: TitleRecord;
-  release: ReleaseRecord;
-  /** Whether the download is in its manager's queue, and so will be imported. */
-  isTracked: boolean;
+  clientId: string;
+  release: Pick<ReleaseRecord, 'name' | 'sizeBytes' | 'seederCount'>;
+  category?: string;
   status: DownloadStatus;
   fault?: DownloadFault;
   /** From 0 to 1. */
   progress: number;
   averageSpeedBps: number;
+  /** The transfer's share of its client's limit. */
+  speedLimitBps?: number;
   addedAtMs: number;
   lastProgressAtMs: number;
   completedAtMs?: number;
+}
+
+/** A transfer that a manager started. */
+export interface DownloadRecord extends TransferRecord {
+  titleRecord: TitleRecord;
+  release: ReleaseRecord;
+  /** Whether the download is in its manager's queue, and so will be imported. */
+  isTracked: boolean;
 }
 
 export interface RequestRecord {
@@ -104,6 +114,10 @@ export interface SampleState {
   files: FileRecord[];
   searches: SearchRecord[];
   downloads: DownloadRecord[];
+  /** The transfers that the user added by a link. */
+  linkedTransfers: TransferRecord[];
+  /** By client id. */
+  speedLimitsBps: Record<string, number | undefined>;
   requests: RequestRecord[];
   watchRecords: WatchRecord[];
   sessions: SessionRecord[];

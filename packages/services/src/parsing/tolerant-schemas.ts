@@ -21,5 +21,8 @@ export const optionalTextSchema = makeOptional(z.string().min(1));
 /** A number, where servers send 0 for "unknown". */
 export const optionalPositiveSchema = makeOptional(z.number().positive());
 
+/** A number, where servers send a negative value for "unknown". */
+export const optionalNonNegativeSchema = makeOptional(z.number().nonnegative());
+
 /** An ISO 8601 timestamp, as epoch milliseconds. */
 export const timestampMsSchema = z.string().transform(Date.parse).pipe(z.number());

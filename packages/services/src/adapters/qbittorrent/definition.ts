@@ -10,6 +10,7 @@ export const qbittorrentDefinition = defineService({
   defaultPort: 8080,
   authKinds: ['password', 'apiKey', 'none'],
   capabilities: ['downloadClient'],
+  downloadFeatures: ['magnetLinks', 'deleteFiles', 'categories', 'reannounce', 'recheck', 'retry'],
   pathSegments: ['api', 'index.html'],
   probeIdentity,
   createAdapter: (context) => {

@@ -23,6 +23,8 @@ test('maps a running torrent', () => {
     etaSec: 12,
     addedAtMs: 100_000,
     lastProgressAtMs: 200_000,
+    protocol: 'torrent',
+    torrent: { uploadSpeedBps: 0 },
   });
 });
 

@@ -10,6 +10,7 @@ export const transmissionDefinition = defineService({
   defaultPort: 9091,
   authKinds: ['password', 'none'],
   capabilities: ['downloadClient'],
+  downloadFeatures: ['magnetLinks', 'deleteFiles', 'categories', 'reannounce', 'recheck', 'retry'],
   pathSegments: ['transmission', 'web', 'rpc'],
   probeIdentity,
   createAdapter: (context) => {

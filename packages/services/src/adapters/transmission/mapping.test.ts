@@ -28,6 +28,8 @@ test('maps a running torrent', () => {
     etaSec: 12,
     addedAtMs: 100_000,
     lastProgressAtMs: 200_000,
+    protocol: 'torrent',
+    torrent: { seedCount: 0, peerCount: 0, availability: 0.4, uploadSpeedBps: 0 },
   });
 });
 

@@ -5,6 +5,7 @@ import {
   makeOptional,
   makeOptionalList,
   makeRowList,
+  optionalNonNegativeSchema,
   optionalPositiveSchema,
   optionalTextSchema,
 } from '../../parsing/tolerant-schemas';
@@ -12,7 +13,17 @@ import {
 /** A failed method has HTTP status 200 and its error text in `result`. */
 export const rpcResultSchema = z.object({ result: z.string() });
 
-export const sessionSchema = z.object({ version: optionalTextSchema });
+/** Speeds are in kB/s. */
+export const sessionSchema = z.object({
+  version: optionalTextSchema,
+  'speed-limit-down': optionalNonNegativeSchema,
+  'speed-limit-down-enabled': makeOptional(z.boolean()),
+  'alt-speed-down': optionalNonNegativeSchema,
+  'alt-speed-enabled': makeOptional(z.boolean()),
+  'download-dir-free-space': optionalNonNegativeSchema,
+});
+
+export type Session = z.infer<typeof sessionSchema>;
 
 /** Times are epoch seconds, and 0 when unset. An unknown `eta` is negative. */
 const torrentSchema = z.object({
@@ -29,6 +40,18 @@ const torrentSchema = z.object({
   addedDate: optionalPositiveSchema,
   doneDate: optionalPositiveSchema,
   activityDate: optionalPositiveSchema,
+  startDate: optionalPositiveSchema,
+  errorString: optionalTextSchema,
+  labels: makeOptional(z.array(z.string())),
+  downloadDir: optionalTextSchema,
+  metadataPercentComplete: optionalNonNegativeSchema,
+  peersConnected: optionalNonNegativeSchema,
+  peersSendingToUs: optionalNonNegativeSchema,
+  /** The missing bytes that connected peers have. */
+  desiredAvailable: optionalNonNegativeSchema,
+  uploadRatio: optionalNonNegativeSchema,
+  rateUpload: optionalPositiveSchema,
+  isPrivate: makeOptional(z.boolean()),
 });
 
 export type Torrent = z.infer<typeof torrentSchema>;
