@@ -14,6 +14,10 @@ import { getServiceQueryKey } from './query-cache';
 /** How long a result is used without asking the service again. */
 export const STALE_TIME_MS = { live: 1_000, short: 30_000, long: 10 * 60_000 };
 
+interface ReadContext extends Pick<Runtime, 'database'> {
+  serviceId: string;
+}
+
 export interface ServiceQueryDefinition<Name extends CapabilityName, Parameters, Data> {
   /** Unique among all queries. */
   name: string;
@@ -23,7 +27,7 @@ export interface ServiceQueryDefinition<Name extends CapabilityName, Parameters,
   isPersisted?: boolean;
   /** For a result that is slow to read or that no write changes. Any other is read again after a write. */
   isKeptAfterWrite?: boolean;
-  read: (capability: Capabilities[Name], parameters: Parameters & ViewerScope) => Promise<Data>;
+  read: (capability: Capabilities[Name], parameters: Parameters & ViewerScope, context: ReadContext) => Promise<Data>;
 }
 
 export interface QueryTarget<Parameters> {
@@ -49,7 +53,7 @@ export function defineServiceQuery<Name extends CapabilityName, Data, Parameters
       queryKey: [...getServiceQueryKey(serviceId), name, parameters],
       queryFn: async () => {
         const data = await readFromService(runtime, { serviceId, capability }, (implementation) =>
-          read(implementation, parameters),
+          read(implementation, parameters, { database: runtime.database, serviceId }),
         );
         if (isPersisted) {
           // A failed write, as for a service that was just removed, only costs the offline copy.
