@@ -24,6 +24,7 @@ const untranspiledScreenPackages = [
   '@?hono',
   '@formatjs',
   '@shopify/flash-list',
+  'd3-',
   'intl-messageformat',
   'react-intl',
   'set-cookie-parser',

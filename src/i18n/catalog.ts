@@ -1,4 +1,6 @@
 import { commonMessages } from './messages/common';
+import { downloadActionMessages } from './messages/download-actions';
+import { downloadMessages } from './messages/downloads';
 import { homeMessages } from './messages/home';
 import { libraryMessages } from './messages/library';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
@@ -18,6 +20,8 @@ import { unitMessages } from './messages/units';
 
 export const catalog = {
   ...commonMessages,
+  ...downloadActionMessages,
+  ...downloadMessages,
   ...homeMessages,
   ...libraryMessages,
   ...serviceErrorKindMessages,

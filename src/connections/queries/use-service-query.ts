@@ -1,5 +1,5 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { invariant, zip } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 
@@ -22,9 +22,11 @@ export interface ServiceResult<Data> {
   isLoading: boolean;
 }
 
-export interface QueryOptions {
+export interface QueryOptions<Data = unknown> {
   /** Applies only while the screen has focus and the app is in the foreground. */
-  pollIntervalMs?: number;
+  pollIntervalMs?: number | ((data: Data | undefined) => number);
+  /** Replaces the query's own stale time. */
+  staleTimeMs?: number;
 }
 
 function createServiceResult<Data>(
@@ -44,7 +46,7 @@ function createServiceResult<Data>(
 export function useTargetQueries<Parameters, Data>(
   query: ServiceQuery<Parameters, Data>,
   targets: QueryTarget<NoInfer<Parameters>>[],
-  { pollIntervalMs }: QueryOptions = {},
+  { pollIntervalMs, staleTimeMs }: QueryOptions<NoInfer<Data>> = {},
 ): ServiceResult<Data>[] {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
@@ -54,10 +56,12 @@ export function useTargetQueries<Parameters, Data>(
   );
 
   return useQueries({
-    queries: targets.map((target) => ({
+    queries: targets.map((target): UseQueryOptions<Data, ServiceError> => ({
       ...query.getOptions(runtime, target),
       enabled: isFocused,
-      refetchInterval: pollIntervalMs,
+      refetchInterval:
+        typeof pollIntervalMs === 'function' ? ({ state }) => pollIntervalMs(state.data) : pollIntervalMs,
+      ...(staleTimeMs !== undefined && { staleTime: staleTimeMs }),
     })),
     combine: (queryResults) =>
       zip(targets, queryResults, connectionErrors).map(([{ service }, queryResult, connectionError]) =>
@@ -73,7 +77,7 @@ export function useTargetQueries<Parameters, Data>(
 export function useServiceQueries<Parameters, Data>(
   query: ServiceQuery<Parameters, Data>,
   parameters: NoInfer<Parameters>,
-  options?: QueryOptions,
+  options?: QueryOptions<NoInfer<Data>>,
 ): ServiceResult<Data>[] {
   const targets = useServices(query.capability).map((service) => ({ service, parameters }));
   return useTargetQueries(query, targets, options);
@@ -82,7 +86,7 @@ export function useServiceQueries<Parameters, Data>(
 export function useServiceQuery<Parameters, Data>(
   query: ServiceQuery<Parameters, Data>,
   target: QueryTarget<NoInfer<Parameters>>,
-  options?: QueryOptions,
+  options?: QueryOptions<NoInfer<Data>>,
 ): ServiceResult<Data> {
   const [result] = useTargetQueries(query, [target], options);
   invariant(result, 'Expected one result for one target');

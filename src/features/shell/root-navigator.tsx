@@ -16,6 +16,9 @@ export function RootNavigator(): ReactNode {
     <StackNavigator layout={({ children }) => <SidebarLayout isEnabled={hasProfile}>{children}</SidebarLayout>}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       <Stack.Protected guard={hasProfile}>
+        <Stack.Screen name="downloads/add" options={options.sheet} />
+        <Stack.Screen name="downloads/details" options={options.sheet} />
+        <Stack.Screen name="downloads/speed-limit" options={options.sheet} />
         <Stack.Screen name="requests" options={options.sidebarScreen} />
         <Stack.Screen name="calendar" options={options.sidebarScreen} />
         <Stack.Screen name="stats" options={options.sidebarScreen} />

@@ -1,0 +1,1 @@
+export { AddDownloadSheet as default } from '@/features/downloads/add/add-download-sheet';

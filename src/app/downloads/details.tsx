@@ -1,0 +1,1 @@
+export { DownloadSheet as default } from '@/features/downloads/detail/download-sheet';

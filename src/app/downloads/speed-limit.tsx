@@ -1,0 +1,1 @@
+export { SpeedLimitSheet as default } from '@/features/downloads/speed/speed-limit-sheet';

@@ -1,0 +1,35 @@
+import { compact, uniq } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { downloadCategoriesQuery } from '@/connections/queries/download-client-queries';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { useWriteBlock } from '@/connections/use-service-mutation';
+import type { Service } from '@/database/schema/services';
+import { useI18n } from '@/i18n/use-i18n';
+import { PickerRow } from '@/ui/components/lists/picker-row';
+
+interface CategoryPickerProps {
+  /** A client that has the feature `categories`. */
+  service: Service;
+  value: string | undefined;
+  onChange: (category: string | undefined) => void;
+}
+
+export function CategoryPicker({ service, value, onChange }: CategoryPickerProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { data: categories = [] } = useServiceQuery(downloadCategoriesQuery, { service, parameters: {} });
+  const writeBlock = useWriteBlock(service.id);
+
+  return (
+    <PickerRow
+      title={formatMessage('downloads.category')}
+      options={[
+        { value: undefined, label: formatMessage('downloads.category.none') },
+        ...uniq(compact([...categories, value])).map((category) => ({ value: category, label: category })),
+      ]}
+      value={value}
+      isDisabled={writeBlock !== undefined}
+      onChange={onChange}
+    />
+  );
+}

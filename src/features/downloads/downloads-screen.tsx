@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { HeaderButtons } from './actions/header-buttons';
+import { DownloadPane } from './detail/download-pane';
+import { useHasDetailPane } from './detail/use-open-details';
+import type { DownloadEntry } from './entries/download-entry';
+import { useDownloadEntries } from './entries/use-download-entries';
+import { DownloadList } from './list/download-list';
+import { DownloadListHeader } from './list/download-list-header';
+import { createListItems, type DownloadFilter, type DownloadListItem } from './list/list-items';
+import { NoClientMessage } from './no-client-message';
+
+/** The row that the route names, or else the row that was first. The pane stays on it when the rows reorder. */
+function usePaneEntry(items: DownloadListItem[]): DownloadEntry | undefined {
+  const { entryKey } = useLocalSearchParams<{ entryKey?: string }>();
+  const hasDetailPane = useHasDetailPane();
+  const [shownKey, setShownKey] = useState<string>();
+  const entries = items.flatMap((item) => (item.kind === 'entry' ? item.entry : []));
+  const entry =
+    entries.find(({ key }) => key === entryKey) ?? entries.find(({ key }) => key === shownKey) ?? entries[0];
+
+  if (entry?.key !== shownKey) {
+    setShownKey(entry?.key);
+  }
+  return hasDetailPane ? entry : undefined;
+}
+
+export function DownloadsScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+  const downloads = useDownloadEntries();
+  const [filter, setFilter] = useState<DownloadFilter>('active');
+  const hasClient = downloads.clientResults.length > 0;
+  const items = createListItems(downloads, hasClient ? filter : 'active');
+  const paneEntry = usePaneEntry(items);
+
+  return (
+    <>
+      <ScreenHeader
+        variant="topLevel"
+        title={formatMessage('shell.downloads')}
+        trailing={hasClient && <HeaderButtons entries={downloads.entries} />}
+      />
+      {items.length === 0 ? (
+        <ScrollScreen>
+          <NoClientMessage />
+        </ScrollScreen>
+      ) : (
+        <View style={styles.columns}>
+          <DownloadList
+            header={<DownloadListHeader downloads={downloads} filter={filter} onFilterChange={setFilter} />}
+            items={items}
+            selectedKey={paneEntry?.key}
+          />
+          {paneEntry && <DownloadPane key={paneEntry.key} entry={paneEntry} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+});

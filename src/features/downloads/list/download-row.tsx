@@ -1,0 +1,99 @@
+import type { DownloadState } from '@media-control/services/model/download-client';
+import { isEqual } from 'es-toolkit';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { MenuButton } from '@/ui/components/controls/menu-button';
+import { Pressable } from '@/ui/components/controls/pressable';
+import { SwipeableRow } from '@/ui/components/lists/swipeable-row';
+import { Badge } from '@/ui/components/status/badge';
+import { Text } from '@/ui/components/text';
+
+import { useEntryActions } from '../actions/use-entry-actions';
+import { useOpenDetails } from '../detail/use-open-details';
+import { DownloadPoster } from '../download-poster';
+import { DownloadProgress } from '../download-progress';
+import { describeContent, STATE_TONES } from '../entries/describe-entry';
+import type { DownloadEntry } from '../entries/download-entry';
+
+const PROBLEM_STATES: DownloadState[] = ['stalled', 'importBlocked', 'failed'];
+
+interface DownloadRowProps {
+  entry: DownloadEntry;
+  /** Whether the pane beside the list shows this entry. */
+  isSelected: boolean;
+}
+
+/** Every poll creates new entries, so they are compared by value. */
+export const DownloadRow = memo(function DownloadRow({ entry, isSelected }: DownloadRowProps): ReactNode {
+  const i18n = useI18n();
+  const actions = useEntryActions(entry);
+  const openDetails = useOpenDetails();
+  const { name, details } = describeContent(entry, i18n);
+  const { key, state } = entry;
+
+  return (
+    <SwipeableRow actions={actions} recyclingKey={key}>
+      {(accessibilityProps) => (
+        <>
+          <Pressable
+            {...accessibilityProps}
+            aria-selected={isSelected}
+            feedback="highlight"
+            onPress={() => openDetails(key)}
+            style={[styles.row, isSelected && styles.selected]}
+          >
+            <DownloadPoster entry={entry} />
+            <View style={styles.body}>
+              <View>
+                <Text variant="headline" numberOfLines={2} style={styles.name}>
+                  {name}
+                </Text>
+                <View style={styles.details}>
+                  <Text variant="caption" color="textSecondary">
+                    {details}
+                  </Text>
+                  {PROBLEM_STATES.includes(state) && (
+                    <Badge
+                      icon={TriangleAlert}
+                      tone={STATE_TONES[state]}
+                      label={i18n.formatMessage(`downloads.state.${state}`)}
+                    />
+                  )}
+                </View>
+              </View>
+              <DownloadProgress entry={entry} />
+            </View>
+          </Pressable>
+          <View style={styles.menu}>
+            <MenuButton variant="plain" label={i18n.formatMessage('downloads.action.menu', { name })} items={actions} />
+          </View>
+        </>
+      )}
+    </SwipeableRow>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  selected: { backgroundColor: theme.tints.accent },
+  body: { flex: 1, justifyContent: 'space-between', gap: 5 },
+  name: { marginRight: theme.spacing.xxl },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: theme.spacing.sm,
+    rowGap: theme.spacing.xxs,
+  },
+  menu: { position: 'absolute', top: 0, right: theme.spacing.xs },
+}));

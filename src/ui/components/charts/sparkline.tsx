@@ -1,0 +1,52 @@
+import { area, curveMonotoneX, line } from 'd3-shape';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+const STROKE_WIDTH = 2;
+
+interface SparklineProps {
+  /** Oldest first, and evenly spaced. The vertical axis runs from 0 to the largest value. */
+  values: readonly number[];
+  height: number;
+}
+
+function getPoints(values: readonly number[], width: number, height: number): [number, number][] {
+  // A line needs two points, so a single value spans the width.
+  const plottedValues = values.length === 1 ? [...values, ...values] : values;
+  const maxValue = Math.max(...plottedValues, Number.EPSILON);
+  const baseline = height - STROKE_WIDTH / 2;
+  return plottedValues.map((value, index) => [
+    (width * index) / (plottedValues.length - 1),
+    baseline - ((height - STROKE_WIDTH) * value) / maxValue,
+  ]);
+}
+
+/** A trend without axes, as wide as its parent. It is hidden from screen readers: the adjacent text has the figure. */
+export function Sparkline({ values, height }: SparklineProps): ReactNode {
+  const { colors, tints } = useUnistyles().theme;
+  const [width, setWidth] = useState(0);
+  const points = getPoints(values, width, height);
+
+  return (
+    <View aria-hidden style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.canvas}>
+        <Svg width={width} height={height}>
+          <Path d={area().y0(height).curve(curveMonotoneX)(points) ?? ''} fill={tints.accent} />
+          <Path
+            d={line().curve(curveMonotoneX)(points) ?? ''}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={STROKE_WIDTH}
+          />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Out of the layout flow, so that the measured width can shrink.
+  canvas: { position: 'absolute' },
+});
