@@ -17,7 +17,7 @@ const logicProject = {
   setupFilesAfterEnv: ['<rootDir>/test/setup/logic.ts'],
 };
 
-/** Name prefixes of the packages that ship JSX, Flow or only ES modules. */
+/** Name prefixes of the packages that ship JSX, Flow, image assets or only ES modules. */
 const untranspiledScreenPackages = [
   '@?react-native',
   '@?expo',
@@ -28,6 +28,7 @@ const untranspiledScreenPackages = [
   'intl-messageformat',
   'react-intl',
   'set-cookie-parser',
+  'simple-icons',
   'sonner-native',
   'standard-navigation',
 ];
