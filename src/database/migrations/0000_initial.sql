@@ -31,6 +31,7 @@ CREATE TABLE `index_entries` (
 	`tmdb_id` integer GENERATED ALWAYS AS (entry ->> 'tmdbId') VIRTUAL,
 	`tvdb_id` integer GENERATED ALWAYS AS (entry ->> 'tvdbId') VIRTUAL,
 	`imdb_id` text GENERATED ALWAYS AS (entry ->> 'imdbId') VIRTUAL,
+	`search_text` text GENERATED ALWAYS AS (entry ->> 'searchText') VIRTUAL,
 	PRIMARY KEY(`service_id`, `viewer_id`, `item_id`),
 	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -38,6 +39,7 @@ CREATE TABLE `index_entries` (
 CREATE INDEX `index_entries_tmdb_id` ON `index_entries` (`tmdb_id`);--> statement-breakpoint
 CREATE INDEX `index_entries_tvdb_id` ON `index_entries` (`tvdb_id`);--> statement-breakpoint
 CREATE INDEX `index_entries_imdb_id` ON `index_entries` (`imdb_id`);--> statement-breakpoint
+CREATE INDEX `index_entries_search_text` ON `index_entries` (`service_id`,`viewer_id`,`search_text`);--> statement-breakpoint
 CREATE TABLE `home_networks` (
 	`profile_id` text NOT NULL,
 	`name` text NOT NULL,

@@ -33,11 +33,13 @@ export const indexEntries = sqliteTable(
     tmdbId: integer().generatedAlwaysAs(sql`entry ->> 'tmdbId'`),
     tvdbId: integer().generatedAlwaysAs(sql`entry ->> 'tvdbId'`),
     imdbId: text().generatedAlwaysAs(sql`entry ->> 'imdbId'`),
+    searchText: text().generatedAlwaysAs(sql`entry ->> 'searchText'`),
   },
   (table) => [
     primaryKey({ columns: [table.serviceId, table.viewerId, table.itemId] }),
     index('index_entries_tmdb_id').on(table.tmdbId),
     index('index_entries_tvdb_id').on(table.tvdbId),
     index('index_entries_imdb_id').on(table.imdbId),
+    index('index_entries_search_text').on(table.serviceId, table.viewerId, table.searchText),
   ],
 );
