@@ -3,6 +3,7 @@ import { downloadActionMessages } from './messages/download-actions';
 import { downloadMessages } from './messages/downloads';
 import { homeMessages } from './messages/home';
 import { libraryMessages } from './messages/library';
+import { requestMessages } from './messages/requests';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
 import { serviceErrorReasonMessages } from './messages/service-error-reasons';
 import { serviceTypeMessages } from './messages/service-types';
@@ -24,6 +25,7 @@ export const catalog = {
   ...downloadMessages,
   ...homeMessages,
   ...libraryMessages,
+  ...requestMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
   ...serviceTypeMessages,

@@ -10,6 +10,7 @@ import { Pressable, type PressableProps } from './pressable';
 const LABEL_COLORS = {
   primary: 'onAccent',
   secondary: 'text',
+  tinted: 'accent',
   plain: 'accent',
   destructive: 'danger',
   artworkPrimary: 'artworkScrim',
@@ -56,7 +57,11 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[size], styles[variant], style]}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} isFilled={isIconFilled} />}
+      {isLoading ? (
+        <Spinner color={color} />
+      ) : (
+        icon && <Icon icon={icon} size={18} color={color} isFilled={isIconFilled} />
+      )}
       <Text variant="headline" color={color} align="center" style={styles.label}>
         {label}
       </Text>
@@ -78,6 +83,7 @@ const styles = StyleSheet.create((theme) => ({
   medium: { minHeight: theme.sizes.touchTarget, paddingHorizontal: theme.spacing.lg },
   primary: { backgroundColor: theme.colors.accent },
   secondary: { backgroundColor: theme.colors.surfaceRaised },
+  tinted: { backgroundColor: theme.tints.accent },
   plain: {},
   destructive: { backgroundColor: theme.tints.danger },
   artworkPrimary: { backgroundColor: theme.colors.onArtwork },
