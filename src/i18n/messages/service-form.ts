@@ -18,6 +18,12 @@ export const serviceFormMessages = defineMessages({
   'serviceForm.addresses.hint': { en: 'One is enough', fr: 'Une seule suffit', es: 'Basta con una', de: 'Eine genügt' },
   'serviceForm.address.local': { en: 'At home', fr: 'À la maison', es: 'En casa', de: 'Zu Hause' },
   'serviceForm.address.remote': { en: 'Away', fr: 'À l’extérieur', es: 'Fuera de casa', de: 'Unterwegs' },
+  'serviceForm.address.example': {
+    en: 'e.g. {address}',
+    fr: 'ex. {address}',
+    es: 'p. ej., {address}',
+    de: 'z. B. {address}',
+  },
   'serviceForm.address.resolved': {
     en: 'Connects to {url}',
     fr: 'Se connecte à {url}',
@@ -121,6 +127,18 @@ export const serviceFormMessages = defineMessages({
     fr: 'Enregistrement impossible',
     es: 'No se ha podido guardar',
     de: 'Speichern fehlgeschlagen',
+  },
+  'serviceForm.checkAddresses': {
+    en: 'No address passed the test.',
+    fr: 'Aucune adresse n’a réussi le test.',
+    es: 'Ninguna dirección ha superado la prueba.',
+    de: 'Keine Adresse hat den Test bestanden.',
+  },
+  'serviceForm.checkSignIn': {
+    en: 'Check your sign-in, then test again.',
+    fr: 'Vérifiez vos identifiants, puis refaites le test.',
+    es: 'Revisa tus credenciales y prueba de nuevo.',
+    de: 'Prüfe deine Zugangsdaten und teste erneut.',
   },
   'serviceForm.storageAdvice': {
     en: 'Check that this device has free space, then try again.',

@@ -69,6 +69,7 @@ export const serviceTestMessages = defineMessages({
     es: 'Confiar en este certificado',
     de: 'Zertifikat vertrauen',
   },
+  'serviceTest.denyNetwork': { en: 'No, it isn’t', fr: 'Non', es: 'No', de: 'Nein' },
   'serviceTest.insecure.title': {
     en: 'Connect without encryption?',
     fr: 'Se connecter sans chiffrement ?',

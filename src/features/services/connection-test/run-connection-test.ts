@@ -25,6 +25,8 @@ interface TestEnvironment {
 }
 
 interface TestOptions {
+  /** When false, the local address fails without a request. */
+  isLocalAddressTrusted?: boolean;
   /** Set when an earlier test saw the credential refused. The addresses are then only probed. */
   wasCredentialRefused?: boolean;
   onProgress?: (report: TestReport) => void;
@@ -100,7 +102,7 @@ function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {
 export async function runConnectionTest(
   { platform, device }: TestEnvironment,
   settings: ConnectionSettings,
-  { wasCredentialRefused = false, onProgress }: TestOptions = {},
+  { isLocalAddressTrusted = true, wasCredentialRefused = false, onProgress }: TestOptions = {},
 ): Promise<TestReport> {
   const context = { platform, device, settings, sessionStore: createMemorySessionStore() };
   let report: TestReport = { settings, results: {} };
@@ -113,6 +115,9 @@ export async function runConnectionTest(
   async function testAddress(route: Route, address: CandidateAddress): Promise<void> {
     let probe: AddressProbe | undefined;
     try {
+      if (route === 'local' && !isLocalAddressTrusted) {
+        throw new ServiceError('unreachable', 'The network is not a home network', { reason: 'unconfirmedNetwork' });
+      }
       recordResult(route, { stage: 'reachability', status: 'running' });
       probe = await findService(context, route, address);
       assertSameInstance(probe, report.results.local);

@@ -1,71 +1,67 @@
 import type { Credentials } from '@media-control/services/model/service-definition';
-import { difference, isEqual } from 'es-toolkit';
+import { getServiceDefinition } from '@media-control/services/registry';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import type { ConnectionSummary } from '@/connections/routing/connection-summary';
 import { useRuntime } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
-import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 
-import { type ConnectionSettings, listInsecureOrigins } from './connection-settings';
+import type { ConnectionSettings } from './connection-settings';
 import { runConnectionTest } from './run-connection-test';
-import { hasPassedAddress, isCredentialRefused, type TestReport } from './test-report';
+import { isCredentialRefused, type TestReport } from './test-report';
+import { useInsecureOriginPrompt } from './use-insecure-origin-prompt';
 
-export interface ConnectionTest {
+export interface RunTestOptions {
+  /** True only for the Test button: nothing else sends a refused credential again. */
+  canRepeatRefusedLogin?: boolean;
+}
+
+interface ConnectionTest {
   /** The latest report, which grows while the test runs. */
   report?: TestReport;
   isRunning: boolean;
   /** The credentials that the service refused last. */
   refusedCredentials?: Credentials;
   /** Resolves to undefined, with nothing sent, when the user declines an unencrypted address. */
-  runTest: (
-    settings: ConnectionSettings,
-    options?: { canRepeatRefusedLogin: boolean },
-  ) => Promise<TestReport | undefined>;
+  runTest: (settings: ConnectionSettings, options?: RunTestOptions) => Promise<TestReport | undefined>;
 }
 
-/** The unencrypted addresses in `initialSettings` were confirmed when they were saved. */
-export function useConnectionTest(initialSettings: ConnectionSettings, isInitiallyRefused: boolean): ConnectionTest {
+/** `summary` is the live connection of a service that is saved with `initialSettings`. */
+export function useConnectionTest(initialSettings: ConnectionSettings, summary?: ConnectionSummary): ConnectionTest {
   const runtime = useRuntime();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
+  const confirmInsecureOrigins = useInsecureOriginPrompt(initialSettings);
   const [report, setReport] = useState<TestReport>();
   const [isRunning, setIsRunning] = useState(false);
   const [refusedCredentials, setRefusedCredentials] = useState(
-    isInitiallyRefused ? initialSettings.secrets.credentials : undefined,
+    summary?.status === 'unauthorised' ? initialSettings.secrets.credentials : undefined,
   );
-  const [confirmedOrigins, setConfirmedOrigins] = useState(listInsecureOrigins(initialSettings));
 
-  async function confirmInsecureOrigins(settings: ConnectionSettings): Promise<boolean> {
-    for (const origin of difference(listInsecureOrigins(settings), confirmedOrigins)) {
-      const isConfirmed = await confirm({
-        title: formatMessage('serviceTest.insecure.title'),
-        message: formatMessage('serviceTest.insecure.message', { host: new URL(origin).host }),
-        confirmLabel: formatMessage('serviceTest.insecure.confirm'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) {
-        return false;
-      }
-      setConfirmedOrigins((origins) => [...origins, origin]);
+  /** On someone else's network, the saved local address may be a stranger's machine. */
+  async function confirmLocalAddress({ type, addresses }: ConnectionSettings): Promise<boolean> {
+    const isOtherInstance = summary?.errorsByRoute?.local?.details.reason === 'otherInstance';
+    const isInDoubt = isOtherInstance || summary?.needsNetworkConfirmation;
+    if (!isInDoubt || addresses.local?.url !== initialSettings.addresses.local?.url) {
+      return true;
     }
-    return true;
+    return confirm({
+      title: formatMessage('serviceError.unconfirmedNetwork.title'),
+      message: formatMessage('serviceError.unconfirmedNetwork.message', {
+        service: getServiceDefinition(type).displayName,
+      }),
+      confirmLabel: formatMessage('remedy.confirmNetwork'),
+      cancelLabel: formatMessage('serviceTest.denyNetwork'),
+    });
   }
 
-  function announceOutcome(hasPassed: boolean): void {
-    AccessibilityInfo.announceForAccessibility(formatMessage(`serviceTest.status.${hasPassed ? 'passed' : 'failed'}`));
-    if (hasPassed) {
-      playSuccessHaptic();
-    } else {
-      playErrorHaptic();
-    }
-  }
-
-  const runTest: ConnectionTest['runTest'] = async (settings, options) => {
+  async function runTest(settings: ConnectionSettings, options?: RunTestOptions): Promise<TestReport | undefined> {
     if (!(await confirmInsecureOrigins(settings))) {
       return undefined;
     }
+    const isLocalAddressTrusted = await confirmLocalAddress(settings);
     const { credentials } = settings.secrets;
     const wasCredentialRefused = !options?.canRepeatRefusedLogin && isEqual(credentials, refusedCredentials);
     if (!wasCredentialRefused) {
@@ -73,15 +69,18 @@ export function useConnectionTest(initialSettings: ConnectionSettings, isInitial
     }
 
     setIsRunning(true);
-    const finalReport = await runConnectionTest(runtime, settings, { wasCredentialRefused, onProgress: setReport });
+    const finalReport = await runConnectionTest(runtime, settings, {
+      isLocalAddressTrusted,
+      wasCredentialRefused,
+      onProgress: setReport,
+    });
     setIsRunning(false);
 
     if (isCredentialRefused(finalReport)) {
       setRefusedCredentials(credentials);
     }
-    announceOutcome(hasPassedAddress(finalReport));
     return finalReport;
-  };
+  }
 
   return { report, isRunning, refusedCredentials, runTest };
 }

@@ -30,8 +30,8 @@ interface AddressFieldProps extends RemedyProps {
   nextName?: TextFieldName;
 }
 
-function getExampleUrl({ type, defaultPort }: ServiceDefinition, route: Route): string {
-  return route === 'local' ? `http://192.168.1.20:${defaultPort}` : `https://${type}.example.com`;
+function getExampleAddress({ type, defaultPort }: ServiceDefinition, route: Route): string {
+  return route === 'local' ? `192.168.1.20:${defaultPort}` : `${type}.example.com`;
 }
 
 function ResultBadge({ result: { stage, status, probe } }: { result: AddressResult }): ReactNode {
@@ -83,7 +83,7 @@ export function AddressField({
         nextName={nextName}
         dependentName={route === 'remote' ? 'local.input' : undefined}
         label={formatMessage(`serviceForm.address.${route}`)}
-        placeholder={getExampleUrl(definition, route)}
+        placeholder={formatMessage('serviceForm.address.example', { address: getExampleAddress(definition, route) })}
         inputMode="url"
         trailing={result && <ResultBadge result={result} />}
         onBlur={moveProxyCredentials}

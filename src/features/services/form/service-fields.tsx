@@ -1,6 +1,5 @@
 import { getServiceDefinition } from '@media-control/services/registry';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import type { ReactNode } from 'react';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import { useI18n } from '@/i18n/use-i18n';
@@ -11,48 +10,32 @@ import type { ConnectionSettings } from '../connection-test/connection-settings'
 import type { TestReport } from '../connection-test/test-report';
 import type { RemedyProps } from './address-failure';
 import { AddressField } from './address-field';
-import { MAX_NAME_LENGTH, type ServiceFormValues } from './form-schema';
-import { FormTextField, type TextFieldName } from './form-text-field';
+import { MAX_NAME_LENGTH } from './form-schema';
+import { FormTextField } from './form-text-field';
 import { ProxyFields } from './proxy-fields';
 import { ProxyRow } from './proxy-row';
 import { SelfSignedRow } from './self-signed-row';
 import { getCredentialFieldName, SignInSection } from './sign-in-section';
+import type { ProxyDisclosure } from './use-proxy-disclosure';
 
 interface ServiceFieldsProps extends Omit<RemedyProps, 'onOpenProxySettings'> {
   settings: ConnectionSettings;
   results: TestReport['results'];
   isCredentialRefused: boolean;
-}
-
-interface ProxyDisclosure {
-  isExpanded: boolean;
-  /** The field to focus once it has mounted, which also scrolls it into view. */
-  focusedName?: TextFieldName;
+  proxyDisclosure: ProxyDisclosure;
 }
 
 export function ServiceFields({
   settings,
   results,
   isCredentialRefused,
+  proxyDisclosure,
   ...remedyProps
 }: ServiceFieldsProps): ReactNode {
   const { formatMessage } = useI18n();
-  const { control, setFocus } = useFormContext<ServiceFormValues>();
-  const { errors } = useFormState({ control });
-  const [proxyDisclosure, setProxyDisclosure] = useState<ProxyDisclosure>({ isExpanded: false });
-  const { isExpanded } = proxyDisclosure;
+  const { isExpanded, setExpanded, expandAndFocus } = proxyDisclosure;
   const definition = getServiceDefinition(settings.type);
   const pinCount = ROUTES.filter((route) => settings.addresses[route]?.fingerprint !== undefined).length;
-
-  if (errors.proxy && !isExpanded) {
-    setProxyDisclosure({ isExpanded: true });
-  }
-
-  useEffect(() => {
-    if (proxyDisclosure.focusedName) {
-      setFocus(proxyDisclosure.focusedName);
-    }
-  }, [proxyDisclosure, setFocus]);
 
   return (
     <>
@@ -74,7 +57,7 @@ export function ServiceFields({
               result={results[route]}
               isCredentialRefused={isCredentialRefused}
               nextName={route === 'local' ? 'remote.input' : getCredentialFieldName(settings.authKind, 0)}
-              onOpenProxySettings={() => setProxyDisclosure({ isExpanded: true, focusedName: 'proxy.username' })}
+              onOpenProxySettings={expandAndFocus}
               {...remedyProps}
             />
           ))}
@@ -83,11 +66,7 @@ export function ServiceFields({
       <SignInSection definition={definition} isCredentialRefused={isCredentialRefused} />
       <ListGroup>
         <SelfSignedRow pinCount={pinCount} />
-        <ProxyRow
-          secrets={settings.secrets}
-          isExpanded={isExpanded}
-          onPress={() => setProxyDisclosure({ isExpanded: !isExpanded })}
-        />
+        <ProxyRow secrets={settings.secrets} isExpanded={isExpanded} onPress={() => setExpanded(!isExpanded)} />
       </ListGroup>
       {isExpanded && <ProxyFields />}
     </>

@@ -15,18 +15,7 @@ import { type ServiceFormOptions, useServiceForm } from './use-service-form';
 export function ServiceForm(options: ServiceFormOptions): ReactNode {
   const { editedService, summary } = options;
   const { formatMessage } = useI18n();
-  const {
-    form,
-    settings,
-    results,
-    isCredentialRefused,
-    hasTested,
-    isTesting,
-    isSaving,
-    startTest,
-    startSave,
-    closeForm,
-  } = useServiceForm(options);
+  const { form, fieldProps, hasTested, isTesting, isSaving, startTest, startSave, closeForm } = useServiceForm(options);
 
   const footer = (
     <ButtonRow>
@@ -50,13 +39,7 @@ export function ServiceForm(options: ServiceFormOptions): ReactNode {
     <FormProvider {...form}>
       <FormScreen footer={footer}>
         {editedService && summary && <ServiceStatusCard service={editedService} summary={summary} />}
-        <ServiceFields
-          settings={settings}
-          results={results}
-          isCredentialRefused={isCredentialRefused}
-          isTesting={isTesting}
-          onRemedyApplied={() => startTest({ canRepeatRefusedLogin: false })}
-        />
+        <ServiceFields {...fieldProps} isTesting={isTesting} onRemedyApplied={startTest} />
         {editedService && <RemoveServiceButton service={editedService} isDisabled={isSaving} onConfirm={closeForm} />}
       </FormScreen>
     </FormProvider>

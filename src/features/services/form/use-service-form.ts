@@ -4,24 +4,25 @@ import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useNavigation } from 'expo-router';
 import { useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { ROUTES } from '@/connections/routing/connection-state';
 import type { ConnectionSummary } from '@/connections/routing/connection-summary';
 import { useRuntime } from '@/connections/runtime-context';
 import { renameService } from '@/connections/service-actions';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
+import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 
 import type { ConnectionSettings } from '../connection-test/connection-settings';
-import { createDraftFromReport, hasPassedAddress, type TestReport } from '../connection-test/test-report';
-import { useConnectionTest } from '../connection-test/use-connection-test';
+import { hasPassedAddress, type TestReport } from '../connection-test/test-report';
+import { type RunTestOptions, useConnectionTest } from '../connection-test/use-connection-test';
 import { createServiceFormSchema, type ServiceFormValues } from './form-schema';
 import { readConnectionSettings } from './form-values';
 import { selectResults } from './select-results';
 import { type CloseForm, useCloseForm } from './use-close-form';
-import { useSaveDraft } from './use-save-draft';
+import { type ProxyDisclosure, useProxyDisclosure } from './use-proxy-disclosure';
+import { useSaveTestedService } from './use-save-tested-service';
 
 export interface ServiceFormOptions {
   type: ServiceType;
@@ -33,13 +34,16 @@ export interface ServiceFormOptions {
 
 interface ServiceFormModel {
   form: UseFormReturn<ServiceFormValues>;
-  settings: ConnectionSettings;
-  results: TestReport['results'];
-  isCredentialRefused: boolean;
+  fieldProps: {
+    settings: ConnectionSettings;
+    results: TestReport['results'];
+    isCredentialRefused: boolean;
+    proxyDisclosure: ProxyDisclosure;
+  };
   hasTested: boolean;
   isTesting: boolean;
   isSaving: boolean;
-  startTest: (options: { canRepeatRefusedLogin: boolean }) => void;
+  startTest: (options?: RunTestOptions) => void;
   startSave: () => void;
   closeForm: CloseForm;
 }
@@ -55,12 +59,20 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
   const { control } = form;
   const settings = useWatch({ control, compute: (values) => readConnectionSettings(type, values) });
   const initialSettings = readConnectionSettings(type, initialValues);
-  const { report, isRunning, refusedCredentials, runTest } = useConnectionTest(
-    initialSettings,
-    summary?.status === 'unauthorised',
-  );
+  const { report, isRunning, refusedCredentials, runTest } = useConnectionTest(initialSettings, summary);
   const closeForm = useCloseForm(useFormState({ control }).isDirty);
-  const saveDraft = useSaveDraft(editedService, closeForm);
+  const saveTestedService = useSaveTestedService(editedService, closeForm);
+  const proxyDisclosure = useProxyDisclosure(form.setFocus);
+
+  async function testValues(values: ServiceFormValues, options?: RunTestOptions): Promise<void> {
+    const finalReport = await runTest(readConnectionSettings(type, values), options);
+    if (finalReport) {
+      const status = hasPassedAddress(finalReport) ? 'passed' : 'failed';
+      const playHaptic = status === 'passed' ? playSuccessHaptic : playErrorHaptic;
+      AccessibilityInfo.announceForAccessibility(formatMessage(`serviceTest.status.${status}`));
+      playHaptic();
+    }
+  }
 
   async function saveValues(values: ServiceFormValues): Promise<void> {
     const submittedSettings = readConnectionSettings(type, values);
@@ -76,15 +88,8 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
 
     const finalReport = hasPassed ? report : await runTest(submittedSettings);
     // The user may have discarded the form while the test ran.
-    if (finalReport && hasPassedAddress(finalReport) && navigation.isFocused()) {
-      const failedRoute = ROUTES.find((route) => finalReport.results[route]?.status === 'failed');
-      await saveDraft(
-        createDraftFromReport(values.name, finalReport),
-        failedRoute &&
-          formatMessage('serviceForm.savedWithFailure', {
-            address: formatMessage(`serviceForm.address.${failedRoute}`),
-          }),
-      );
+    if (finalReport && navigation.isFocused()) {
+      await saveTestedService(values.name, finalReport);
     }
   }
 
@@ -100,18 +105,28 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
 
   function submitForm(handleValues: (values: ServiceFormValues) => unknown): void {
     Keyboard.dismiss();
-    void form.handleSubmit((values) => void handleValues(values))();
+    void form.handleSubmit(
+      (values) => {
+        // With the proxy fields hidden, the results are in view.
+        proxyDisclosure.setExpanded(false);
+        handleValues(values);
+      },
+      (errors) => proxyDisclosure.setExpanded(errors.proxy !== undefined),
+    )();
   }
 
   return {
     form,
-    settings,
-    results: selectResults({ settings, initialSettings, report, summary }),
-    isCredentialRefused: isEqual(settings.secrets.credentials, refusedCredentials),
+    fieldProps: {
+      settings,
+      proxyDisclosure,
+      results: selectResults({ settings, initialSettings, report, summary }),
+      isCredentialRefused: isEqual(settings.secrets.credentials, refusedCredentials),
+    },
     hasTested: report !== undefined && !isRunning,
     isTesting: isRunning,
     isSaving: saveMutation.isPending,
-    startTest: (options) => submitForm((values) => runTest(readConnectionSettings(type, values), options)),
+    startTest: (options) => submitForm((values) => testValues(values, options)),
     startSave: () => submitForm(saveMutation.mutate),
     closeForm,
   };

@@ -2,13 +2,20 @@ import { getServiceDefinition, type ServiceType } from '@media-control/services/
 import { type Href, useRouter } from 'expo-router';
 
 import { leaveSampleMode } from '@/connections/profile-actions';
+import { ROUTES } from '@/connections/routing/connection-state';
 import { useRuntime } from '@/connections/runtime-context';
-import { saveService, type ServiceDraft } from '@/connections/service-actions';
+import { saveService } from '@/connections/service-actions';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
 
+import {
+  createDraftFromReport,
+  hasPassedAddress,
+  isCredentialRefused,
+  type TestReport,
+} from '../connection-test/test-report';
 import type { CloseForm } from './use-close-form';
 import { useNetworkNamePrompt } from './use-network-name-prompt';
 
@@ -16,11 +23,11 @@ function getFirstDestination(type: ServiceType): Href {
   return getServiceDefinition(type).capabilities.includes('downloadClient') ? '/downloads' : '/';
 }
 
-/** Returns a function that stores a tested service, asks the questions that this raises, and leaves the form. */
-export function useSaveDraft(
+/** Returns a function that stores a service if its test passed, asks the questions that this raises, and leaves the form. */
+export function useSaveTestedService(
   editedService: Service | undefined,
   closeForm: CloseForm,
-): (draft: ServiceDraft, warning?: string) => Promise<void> {
+): (name: string, report: TestReport) => Promise<void> {
   const runtime = useRuntime();
   const router = useRouter();
   const confirm = useConfirm();
@@ -40,7 +47,24 @@ export function useSaveDraft(
     return isAccepted;
   }
 
-  return async (draft, warning) => {
+  function showSavedToast(serviceName: string, { results }: TestReport): void {
+    const failedRoute = ROUTES.find((route) => results[route]?.status === 'failed');
+    const address = failedRoute && formatMessage(`serviceForm.address.${failedRoute}`);
+    showToast({
+      kind: failedRoute ? 'warning' : 'success',
+      title: formatMessage('serviceForm.saved', { service: serviceName }),
+      message: address && formatMessage('serviceForm.savedWithFailure', { address }),
+    });
+  }
+
+  return async (name, report) => {
+    if (!hasPassedAddress(report)) {
+      const messageId = isCredentialRefused(report) ? 'serviceForm.checkSignIn' : 'serviceForm.checkAddresses';
+      showToast({ kind: 'error', title: formatMessage('serviceForm.saveFailed'), message: formatMessage(messageId) });
+      return;
+    }
+
+    const draft = createDraftFromReport(name, report);
     const { activeProfile, services } = runtime.store.getState();
     await promptForNetworkName(draft.addresses.local);
     if ((await saveService(runtime, draft, editedService)) === 'limitReached') {
@@ -50,10 +74,6 @@ export function useSaveDraft(
 
     const hasLeftSampleMode = activeProfile?.isSample === true && (await offerToLeaveSampleMode(draft.name));
     closeForm(services.length === 0 || hasLeftSampleMode ? getFirstDestination(draft.type) : undefined);
-    showToast({
-      kind: warning === undefined ? 'success' : 'warning',
-      title: formatMessage('serviceForm.saved', { service: draft.name }),
-      message: warning,
-    });
+    showSavedToast(name, report);
   };
 }

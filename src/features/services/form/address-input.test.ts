@@ -1,0 +1,32 @@
+import { getServiceDefinition } from '@media-control/services/registry';
+
+import { parseAddressInput, removeUserInfo } from './address-input';
+
+const jellyfin = getServiceDefinition('jellyfin');
+
+test.each([
+  [' HTTPS://Media.example.com/ ', 'https://media.example.com'],
+  ['media.example.com', 'https://media.example.com'],
+  ['media.example.com:8920', 'https://media.example.com:8920'],
+  ['192.168.1.20:7878', 'http://192.168.1.20:7878'],
+  ['192.168.1.20:80', 'http://192.168.1.20'],
+  ['http://100.101.102.103', 'http://100.101.102.103'],
+  ['https://example.com/jellyfin/web/#/home', 'https://example.com/jellyfin'],
+])('reads "%s" as %s alone', (input, url) => {
+  expect(parseAddressInput(input, jellyfin)).toEqual({ isValid: true, url });
+});
+
+test.each([
+  ['192.168.1.20', 'http://192.168.1.20:8096', 'http://192.168.1.20'],
+  ['nas.local/jellyfin', 'http://nas.local:8096/jellyfin', 'http://nas.local/jellyfin'],
+  ['[fd00::20]', 'http://[fd00::20]:8096', 'http://[fd00::20]'],
+])('tries the private host "%s" on the default port, then on port 80', (input, url, fallbackUrl) => {
+  expect(parseAddressInput(input, jellyfin)).toEqual({ isValid: true, url, fallbackUrl });
+});
+
+test.each([
+  ['https://user:p@ss@example.com/a', 'https://example.com/a'],
+  ['user:pass@nas', 'nas'],
+])('removes the credentials from "%s"', (input, expectedInput) => {
+  expect(removeUserInfo(input)).toBe(expectedInput);
+});
