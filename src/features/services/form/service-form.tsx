@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { ButtonRow } from '@/ui/components/controls/button-row';
 import { FormScreen } from '@/ui/navigation/form-screen';
 
 import { RemoveServiceButton } from './remove-service-button';
@@ -18,21 +19,23 @@ export function ServiceForm(options: ServiceFormOptions): ReactNode {
   const { form, fieldProps, hasTested, isTesting, isSaving, startTest, startSave, closeForm } = useServiceForm(options);
 
   const footer = (
-    <ButtonRow>
+    <View style={styles.buttons}>
       <Button
         variant="secondary"
         label={formatMessage(hasTested ? 'serviceForm.testAgain' : 'serviceForm.test')}
         isLoading={isTesting && !isSaving}
         isDisabled={isSaving}
         onPress={() => startTest({ canRepeatRefusedLogin: true })}
+        style={styles.button}
       />
       <Button
         label={formatMessage('common.save')}
         isLoading={isSaving}
         isDisabled={isTesting && !isSaving}
         onPress={startSave}
+        style={styles.button}
       />
-    </ButtonRow>
+    </View>
   );
 
   return (
@@ -45,3 +48,11 @@ export function ServiceForm(options: ServiceFormOptions): ReactNode {
     </FormProvider>
   );
 }
+
+// Narrower than in ButtonRow: stacked above the keyboard, the buttons would leave a small phone no room for a field.
+const MIN_BUTTON_WIDTH = 110;
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.md },
+  button: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * runtime.fontScale, paddingHorizontal: theme.spacing.sm },
+}));
