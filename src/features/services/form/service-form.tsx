@@ -5,16 +5,17 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
+import { ListGroup } from '@/ui/components/lists/list-group';
 import { FormScreen } from '@/ui/navigation/form-screen';
 
+import { ServiceRow } from '../service-row';
 import { RemoveServiceButton } from './remove-service-button';
 import { ServiceFields } from './service-fields';
-import { ServiceStatusCard } from './service-status-card';
 import { type ServiceFormOptions, useServiceForm } from './use-service-form';
 
 /** The form of Add Service and Edit Service, generated from the service's definition. */
 export function ServiceForm(options: ServiceFormOptions): ReactNode {
-  const { editedService, summary } = options;
+  const { editedService } = options;
   const { formatMessage } = useI18n();
   const { form, fieldProps, hasTested, isTesting, isSaving, startTest, startSave, closeForm } = useServiceForm(options);
 
@@ -41,7 +42,11 @@ export function ServiceForm(options: ServiceFormOptions): ReactNode {
   return (
     <FormProvider {...form}>
       <FormScreen footer={footer}>
-        {editedService && summary && <ServiceStatusCard service={editedService} summary={summary} />}
+        {editedService && (
+          <ListGroup>
+            <ServiceRow service={editedService} />
+          </ListGroup>
+        )}
         <ServiceFields {...fieldProps} isTesting={isTesting} onRemedyApplied={startTest} />
         {editedService && <RemoveServiceButton service={editedService} isDisabled={isSaving} onConfirm={closeForm} />}
       </FormScreen>

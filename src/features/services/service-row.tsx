@@ -2,17 +2,17 @@ import { getServiceDefinition } from '@media-control/services/registry';
 import type { ReactNode } from 'react';
 
 import type { ConnectionStatus, ConnectionSummary } from '@/connections/routing/connection-summary';
+import { useConnectionSummary } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
 import { describeServiceError } from '@/features/service-state/describe-service-error';
 import type { FormatMessage } from '@/i18n/catalog';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
-import { Card } from '@/ui/components/layout/card';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge } from '@/ui/components/status/badge';
 import type { Tone } from '@/ui/theme/themes';
 
-import { ServiceLogo } from '../service-logo';
+import { ServiceLogo } from './service-logo';
 
 const STATUS_TONES: Record<ConnectionStatus, Tone> = {
   unknown: 'neutral',
@@ -38,20 +38,19 @@ function describeRoute(
   ]);
 }
 
-/** The live status of the service as it is saved, whatever the form's values are. */
-export function ServiceStatusCard({ service, summary }: { service: Service; summary: ConnectionSummary }): ReactNode {
+/** A saved service with its live status, route and latency. */
+export function ServiceRow({ service, onPress }: { service: Service; onPress?: () => void }): ReactNode {
   const { formatMessage } = useI18n();
+  const summary = useConnectionSummary(service.id);
+  const status = summary?.status ?? 'unknown';
 
   return (
-    <Card role="status" isPadded={false}>
-      <ListRow
-        leading={<ServiceLogo type={service.type} />}
-        title={service.name}
-        subtitle={describeRoute(service, summary, formatMessage)}
-        trailing={
-          <Badge tone={STATUS_TONES[summary.status]} label={formatMessage(`serviceForm.status.${summary.status}`)} />
-        }
-      />
-    </Card>
+    <ListRow
+      leading={<ServiceLogo type={service.type} />}
+      title={service.name}
+      subtitle={summary && describeRoute(service, summary, formatMessage)}
+      trailing={<Badge tone={STATUS_TONES[status]} label={formatMessage(`serviceForm.status.${status}`)} />}
+      onPress={onPress}
+    />
   );
 }
