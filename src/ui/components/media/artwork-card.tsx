@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Pressable } from '../controls/pressable';
 import { joinLabels } from '../join-labels';
 import { Text } from '../text';
 import { Artwork } from './artwork';
-import type { CardShape } from './card-layout';
+import { CARD_GAP, type CardShape } from './card-layout';
 import { type CardBadge, CornerBadge } from './corner-badge';
 import type { ArtworkSource } from './cover-image';
 
@@ -35,9 +36,16 @@ export function ArtworkCard({ shape, source, title, subtitle, badge, onPress, ch
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text variant={shape === 'poster' ? 'footnote' : 'caption'} color="textSecondary" numberOfLines={1}>
-          {subtitle}
-        </Text>
+        <View style={styles.subtitle}>
+          <Text
+            variant={shape === 'poster' ? 'footnote' : 'caption'}
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode={shape === 'poster' ? 'middle' : 'tail'}
+          >
+            {subtitle}
+          </Text>
+        </View>
       )}
     </Pressable>
   );
@@ -46,4 +54,6 @@ export function ArtworkCard({ shape, source, title, subtitle, badge, onPress, ch
 const styles = StyleSheet.create((theme) => ({
   card: { gap: 1, borderRadius: theme.radii.poster },
   artwork: { marginBottom: 6 },
+  // A status with a percentage is slightly wider than a poster, and may use most of the gap.
+  subtitle: { marginRight: theme.spacing.xxs - CARD_GAP },
 }));

@@ -7,7 +7,7 @@ import { useContainerWidth } from '../layout/use-container-width';
 import { CARD_GAP, type CardShape } from './card-layout';
 import { usePosterGrid } from './use-poster-grid';
 
-type ManagedProp = 'data' | 'keyExtractor' | 'renderItem' | 'numColumns';
+type ManagedProp = 'data' | 'extraData' | 'keyExtractor' | 'renderItem' | 'numColumns';
 
 interface PosterGridProps<Item> extends Omit<FlashListProps<Item>, ManagedProp> {
   ref?: Ref<FlashListRef<Item>>;
@@ -31,6 +31,8 @@ export function PosterGrid<Item>({ shape, items, getKey, renderCard, ...listProp
         maintainVisibleContentPosition={{ disabled: true }}
         {...listProps}
         data={items}
+        // FlashList does not render an item again when only its index changes, but a cell's padding depends on it.
+        extraData={items}
         keyExtractor={getKey}
         numColumns={columnCount}
         renderItem={({ item, index }) => (
