@@ -6,7 +6,7 @@ import type { Service } from '@/database/schema/services';
 export function refreshServiceIndex(runtime: Runtime, service: Service) {
   const query = hasCapability(service, 'mediaServer') ? mediaServerRefreshQuery : managerRefreshQuery;
   const options = query.getOptions(runtime, { service, parameters: {} });
-  return runtime.queryClient.fetchQuery({ ...options, staleTime: 0, retry: false });
+  return runtime.queryClient.query({ ...options, staleTime: 0, retry: false });
 }
 
 /** Refreshes the entries of every service, each of which must be a media server or a library manager. */

@@ -19,9 +19,8 @@ export async function findTitleEntries(
   reference: TitleReference,
 ): Promise<IndexEntry[]> {
   async function expandEntries(knownEntries: IndexEntry[]): Promise<IndexEntry[]> {
-    const references = [reference, ...knownEntries];
-    const matches = await Promise.all(scopes.map((scope) => listMatchingEntries(database, scope, references)));
-    const entries = matches.flat().filter(({ mediaType }) => mediaType === reference.mediaType);
+    const matches = await listMatchingEntries(database, scopes, [reference, ...knownEntries]);
+    const entries = matches.filter(({ mediaType }) => mediaType === reference.mediaType);
     return entries.length > knownEntries.length ? expandEntries(entries) : entries;
   }
 

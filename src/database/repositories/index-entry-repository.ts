@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, max, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, max, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 
 import type { Queryable } from '../database';
@@ -14,20 +14,30 @@ export type IndexScope = Pick<Service, 'id' | 'viewerId'>;
 /** The external ids of a title, a service's own id for it, or both. */
 export type EntryReference = Partial<Pick<IndexEntry, 'tmdbId' | 'tvdbId' | 'imdbId' | 'serviceId' | 'itemId'>>;
 
-function matchScope({ id, viewerId }: IndexScope): SQL | undefined {
-  return and(eq(indexEntries.serviceId, id), eq(indexEntries.viewerId, viewerId ?? ''));
+function getStoredViewerId({ viewerId }: IndexScope): string {
+  return viewerId ?? '';
+}
+
+function matchScope(scope: IndexScope): SQL | undefined {
+  return and(eq(indexEntries.serviceId, scope.id), eq(indexEntries.viewerId, getStoredViewerId(scope)));
+}
+
+/** A subquery that passes any number of values as one parameter. */
+function selectValues(values: (string | number)[]): SQL {
+  return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
 async function insertEntries(
   database: Queryable,
-  { id, viewerId }: IndexScope,
+  scope: IndexScope,
   entries: IndexEntry[],
   conflictAction: SQL,
 ): Promise<number> {
   // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
   const writtenRows = await database.values(sql`
     insert into ${indexEntries} (service_id, viewer_id, item_id, entry)
-    select ${id}, ${viewerId ?? ''}, value ->> 'itemId', value from json_each(${JSON.stringify(entries)}) where true
+    select ${scope.id}, ${getStoredViewerId(scope)}, value ->> 'itemId', value
+    from json_each(${JSON.stringify(entries)}) where true
     on conflict ${conflictAction}
     returning 1`);
   return writtenRows.length;
@@ -66,10 +76,9 @@ export async function deleteOtherEntries(
   scope: IndexScope,
   keptItemIds: string[],
 ): Promise<number> {
-  const isOtherItem = sql`${indexEntries.itemId} not in (select value from json_each(${JSON.stringify(keptItemIds)}))`;
   const deletedRows = await database
     .delete(indexEntries)
-    .where(and(matchScope(scope), isOtherItem))
+    .where(and(matchScope(scope), notInArray(indexEntries.itemId, selectValues(keptItemIds))))
     .returning({ itemId: indexEntries.itemId });
   return deletedRows.length;
 }
@@ -115,22 +124,25 @@ export async function listEntries(database: Queryable, scope: IndexScope): Promi
   return entries;
 }
 
-/** Returns the entries, of either media type, that share an id with one of `references`. */
+/** Returns the entries, of either media type, that share an id with one of `references`, in the order of `scopes`. */
 export async function listMatchingEntries(
   database: Queryable,
-  scope: IndexScope,
+  scopes: IndexScope[],
   references: EntryReference[],
 ): Promise<IndexEntry[]> {
-  const ownReferences = references.filter(({ serviceId }) => serviceId === scope.id);
-  const hasSharedId = or(
-    inArray(indexEntries.itemId, compact(ownReferences.map(({ itemId }) => itemId))),
-    inArray(indexEntries.tmdbId, compact(references.map(({ tmdbId }) => tmdbId))),
-    inArray(indexEntries.tvdbId, compact(references.map(({ tvdbId }) => tvdbId))),
-    inArray(indexEntries.imdbId, compact(references.map(({ imdbId }) => imdbId))),
-  );
+  const matchId = (idName: Exclude<keyof EntryReference, 'serviceId'>, candidates = references): SQL =>
+    inArray(indexEntries[idName], selectValues(compact(candidates.map((reference) => reference[idName]))));
+  const matchOwnItem = (scope: IndexScope): SQL | undefined => {
+    const ownReferences = references.filter(({ serviceId }) => serviceId === scope.id);
+    return and(matchScope(scope), matchId('itemId', ownReferences));
+  };
+
+  // With a scope around the whole condition, SQLite would scan that scope instead of using the ids' indexes.
   const rows = await database
-    .select({ entry: indexEntries.entry })
+    .select({ serviceId: indexEntries.serviceId, viewerId: indexEntries.viewerId, entry: indexEntries.entry })
     .from(indexEntries)
-    .where(and(matchScope(scope), hasSharedId));
-  return rows.map(({ entry }) => entry);
+    .where(or(matchId('tmdbId'), matchId('tvdbId'), matchId('imdbId'), ...scopes.map(matchOwnItem)));
+  return scopes
+    .flatMap((scope) => rows.filter((row) => row.serviceId === scope.id && row.viewerId === getStoredViewerId(scope)))
+    .map(({ entry }) => entry);
 }

@@ -5,25 +5,19 @@ import { sumBy } from 'es-toolkit';
 
 import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 
-/** When a title has several downloads, the first of these that applies describes it. */
-const QUEUE_STATUSES = ['downloading', 'importing', 'blocked', 'paused', 'queued'] as const;
+/** When a title has several downloads, the first of these states that one of them has describes it. */
+const QUEUE_STATES = [
+  'downloading',
+  'importing',
+  'importBlocked',
+  'failed',
+  'stalled',
+  'checking',
+  'paused',
+  'queued',
+] as const satisfies DownloadState[];
 
-type QueueStatus = (typeof QUEUE_STATUSES)[number];
-
-const QUEUE_STATUS_BY_STATE: Record<DownloadState, QueueStatus> = {
-  downloading: 'downloading',
-  checking: 'downloading',
-  seeding: 'importing',
-  completed: 'importing',
-  importing: 'importing',
-  stalled: 'blocked',
-  importBlocked: 'blocked',
-  failed: 'blocked',
-  paused: 'paused',
-  queued: 'queued',
-};
-
-export type CardStatus = QueueStatus | 'missing' | 'partial' | 'unreleased' | 'watched';
+export type CardStatus = (typeof QUEUE_STATES)[number] | 'missing' | 'partial' | 'unreleased' | 'watched';
 
 export interface CardState {
   status?: CardStatus;
@@ -40,11 +34,9 @@ function calculateProgress(queueItems: QueueItem[]): number | undefined {
 /** A card has room for one status: a download, else a lack of files, else the watch state. */
 export function getCardState(title: IndexedTitle, queueItems: QueueItem[]): CardState {
   const ownItems = queueItems.filter((item) => item.title && isSameTitle(item.title, title));
-  const queueStatus = QUEUE_STATUSES.find((status) =>
-    ownItems.some(({ state }) => QUEUE_STATUS_BY_STATE[state] === status),
-  );
-  if (queueStatus) {
-    return { status: queueStatus, progress: calculateProgress(ownItems) };
+  const queueState = QUEUE_STATES.find((state) => ownItems.some((item) => item.state === state));
+  if (queueState) {
+    return { status: queueState, progress: calculateProgress(ownItems) };
   }
   if (title.fileStatus !== 'complete') {
     return { status: title.fileStatus };

@@ -1,14 +1,15 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
-import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { expandIndexedTitle, type IndexedTitle } from '@/connections/title-index/indexed-title';
 import type { LibrarySortOrder } from '@/database/settings';
 import { TitlePosterCard } from '@/features/titles/title-poster-card';
+import type { MessageId } from '@/i18n/catalog';
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
@@ -16,16 +17,19 @@ import type { CardBadge } from '@/ui/components/media/corner-badge';
 
 import type { CardState, CardStatus } from './card-state';
 
-const BADGES: Record<CardStatus, CardBadge> = {
-  downloading: { icon: ArrowDown, tone: 'accent' },
-  importing: { icon: ArrowDown, tone: 'accent' },
-  blocked: { icon: TriangleAlert, tone: 'warning' },
-  paused: { icon: Pause, tone: 'neutral' },
-  queued: { icon: ArrowDown, tone: 'neutral' },
-  missing: { icon: CircleDashed, tone: 'warning' },
-  partial: { icon: CircleDashed, tone: 'warning' },
-  unreleased: { icon: Clock, tone: 'neutral' },
-  watched: { icon: Check, tone: 'success' },
+const STATUS_STYLES: Record<CardStatus, Pick<CardBadge, 'icon' | 'tone'> & { labelId: MessageId }> = {
+  downloading: { icon: ArrowDown, tone: 'accent', labelId: 'library.status.downloading' },
+  importing: { icon: ArrowDown, tone: 'accent', labelId: 'downloads.state.importing' },
+  checking: { icon: ArrowDown, tone: 'accent', labelId: 'downloads.state.checking' },
+  importBlocked: { icon: TriangleAlert, tone: 'warning', labelId: 'downloads.state.importBlocked' },
+  stalled: { icon: TriangleAlert, tone: 'warning', labelId: 'downloads.state.stalled' },
+  failed: { icon: TriangleAlert, tone: 'danger', labelId: 'downloads.state.failed' },
+  paused: { icon: CirclePause, tone: 'neutral', labelId: 'downloads.state.paused' },
+  queued: { icon: ArrowDown, tone: 'neutral', labelId: 'downloads.state.queued' },
+  missing: { icon: CircleDashed, tone: 'warning', labelId: 'library.status.missing' },
+  partial: { icon: CircleDashed, tone: 'warning', labelId: 'library.status.partial' },
+  unreleased: { icon: Clock, tone: 'neutral', labelId: 'library.status.unreleased' },
+  watched: { icon: Check, tone: 'success', labelId: 'library.status.watched' },
 };
 
 /** Shows the value by which the grid is sorted, or else the year. */
@@ -47,15 +51,17 @@ interface LibraryCardProps extends CardState {
 export function LibraryCard({ title, status, progress, sortOrder }: LibraryCardProps): ReactNode {
   const i18n = useI18n();
   const expandedTitle = expandIndexedTitle(title);
-
-  if (status === undefined || status === 'watched') {
-    const badge = status && { ...BADGES.watched, label: i18n.formatMessage('library.status.watched') };
-    return <TitlePosterCard title={expandedTitle} subtitle={formatDetail(title, sortOrder, i18n)} badge={badge} />;
+  const detail = formatDetail(title, sortOrder, i18n);
+  if (status === undefined) {
+    return <TitlePosterCard title={expandedTitle} subtitle={detail} />;
   }
 
-  const subtitle = joinDetails([
-    i18n.formatMessage(`library.status.${status}`),
-    progress === undefined ? title.year : i18n.formatPercent(progress),
-  ]);
-  return <TitlePosterCard title={expandedTitle} subtitle={subtitle} badge={BADGES[status]} />;
+  const { labelId, ...badge } = STATUS_STYLES[status];
+  const label = i18n.formatMessage(labelId);
+  if (status === 'watched') {
+    return <TitlePosterCard title={expandedTitle} subtitle={detail} badge={{ ...badge, label }} />;
+  }
+
+  const subtitle = joinDetails([label, progress === undefined ? title.year : i18n.formatPercent(progress)]);
+  return <TitlePosterCard title={expandedTitle} subtitle={subtitle} badge={badge} />;
 }

@@ -56,7 +56,8 @@ export function LibraryGrid({ titles, isLoading, queueItems, refreshResults }: L
           <ServiceBanner results={refreshResults} />
         </View>
       }
-      ListEmptyComponent={isLoading ? <PosterGridSkeleton /> : <NoMatchMessage selection={selection} />}
+      ListEmptyComponent={isLoading ? null : <NoMatchMessage selection={selection} />}
+      ListFooterComponent={isLoading ? <PosterGridSkeleton /> : null}
     />
   );
 }

@@ -43,10 +43,6 @@ export const libraryMessages = defineMessages({
   'library.status.partial': { en: 'Incomplete', fr: 'Incomplet', es: 'Incompleto', de: 'Teilweise' },
   'library.status.unreleased': { en: 'Upcoming', fr: 'À venir', es: 'Próximamente', de: 'Demnächst' },
   'library.status.downloading': { en: 'Downloading', fr: 'En cours', es: 'Descargando', de: 'Lädt' },
-  'library.status.queued': { en: 'Queued', fr: 'En attente', es: 'En cola', de: 'Wartet' },
-  'library.status.paused': { en: 'Paused', fr: 'En pause', es: 'En pausa', de: 'Pausiert' },
-  'library.status.importing': { en: 'Importing', fr: 'Importation', es: 'Importando', de: 'Wird importiert' },
-  'library.status.blocked': { en: 'Stuck', fr: 'Bloqué', es: 'Atascado', de: 'Hängt' },
   'library.noService.title': {
     en: 'All your titles in one place',
     fr: 'Tous vos titres au même endroit',
