@@ -1,5 +1,4 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -15,7 +14,9 @@ import type { FormatMessage } from '@/i18n/catalog';
 import type { IconComponent } from '@/ui/components/icon';
 import type { Tone } from '@/ui/theme/themes';
 
-import type { TitleStatus } from './title-status';
+import type { ProgressStatus } from './timeline/title-progress';
+
+type TitleStatus = ProgressStatus | 'missing';
 
 export interface StatusDescription {
   label: string;
@@ -40,10 +41,7 @@ const STATUS_STYLES: Record<TitleStatus, Omit<StatusDescription, 'label'>> = {
   importBlocked: { icon: TriangleAlert, tone: 'warning' },
   scanning: { icon: RefreshCw, tone: 'accent' },
   ready: { icon: Check, tone: 'success' },
-  available: { icon: Check, tone: 'success' },
-  partlyAvailable: { icon: CircleDashed, tone: 'success' },
   missing: { icon: CircleDashed, tone: 'warning' },
-  blocklisted: { icon: Ban, tone: 'neutral' },
 };
 
 export function describeStatus(status: TitleStatus, formatMessage: FormatMessage): StatusDescription {

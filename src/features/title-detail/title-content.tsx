@@ -12,12 +12,12 @@ import { CastSection } from './sections/cast-section';
 import { HistorySection } from './sections/history-section';
 import { Overview } from './sections/overview';
 import { ServersSection } from './sections/servers-section';
-import { TimelineCard } from './timeline/timeline-card';
+import { TitleTimeline } from './timeline/title-timeline';
 import { OverviewSkeleton } from './title-skeleton';
 import type { TitleDetail } from './use-title-detail';
 import { useTitleLayout } from './use-title-layout';
 
-const MIN_SIDE_COLUMN_WIDTH = 340;
+const MIN_SIDE_COLUMN_WIDTH = 348;
 
 /** Everything below the hero. */
 export function TitleContent({
@@ -34,7 +34,7 @@ export function TitleContent({
   const status = (
     <>
       <ServiceBanner results={results} />
-      {progress && <TimelineCard progress={progress} records={records} />}
+      {progress && <TitleTimeline progress={progress} records={records} />}
       <TitleActions title={title} records={records} />
     </>
   );

@@ -9,18 +9,16 @@ import { TitleArtwork } from '@/features/titles/title-artwork';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Scrim } from '@/ui/components/media/scrim';
-import { Badge } from '@/ui/components/status/badge';
+import { Badge, type BadgeProps } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
 
-import { describeStatus } from './describe-status';
-import type { TitleStatus } from './title-status';
 import { useTitleLayout } from './use-title-layout';
 
 const MAX_GENRE_COUNT = 2;
-const HEADER_CLEARANCE = 120;
+const HEADER_CLEARANCE = 110;
 
-export function TitleHero({ title, status }: { title: Title; status: TitleStatus | undefined }): ReactNode {
-  const { formatMessage, formatDuration } = useI18n();
+export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: BadgeProps | undefined }): ReactNode {
+  const { formatDuration } = useI18n();
   const { hasTwoColumns, minHeroHeight, posterWidth } = useTitleLayout();
   const facts = joinDetails([
     title.year,
@@ -31,18 +29,20 @@ export function TitleHero({ title, status }: { title: Title; status: TitleStatus
 
   return (
     <View style={styles.hero(minHeroHeight)}>
-      <TitleArtwork shape="fill" image={title.backdrop ?? title.poster} />
+      <TitleArtwork shape="fill" image={title.backdrop ?? title.poster} style={styles.backdrop} />
       <Scrim edge="top" extent={HEADER_CLEARANCE} opacity={0.5} />
-      <Scrim color="background" extent="60%" />
-      <TitleArtwork shape="poster" width={posterWidth} image={title.poster} />
-      <View style={styles.text}>
-        <Text role="heading" variant={hasTwoColumns ? 'display' : 'title'}>
-          {title.name}
-        </Text>
-        <Text variant={hasTwoColumns ? 'body' : 'caption'}>{facts}</Text>
-        <View style={styles.badges}>
-          {title.rating !== undefined && <RatingBadge rating={title.rating} />}
-          {status && <Badge {...describeStatus(status, formatMessage)} />}
+      <View style={styles.summary}>
+        <Scrim color="background" />
+        <TitleArtwork shape="poster" width={posterWidth} image={title.poster} />
+        <View style={styles.text}>
+          <Text role="heading" variant={hasTwoColumns ? 'display' : 'title'}>
+            {title.name}
+          </Text>
+          <Text variant={hasTwoColumns ? 'body' : 'caption'}>{facts}</Text>
+          <View style={styles.badges}>
+            {title.rating !== undefined && <RatingBadge rating={title.rating} />}
+            {statusBadge && <Badge {...statusBadge} />}
+          </View>
         </View>
       </View>
     </View>
@@ -61,15 +61,17 @@ function RatingBadge({ rating }: { rating: number }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  hero: (minHeight: number) => ({
+  hero: (minHeight: number) => ({ minHeight, justifyContent: 'flex-end' }),
+  summary: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: { compact: 14, wide: theme.spacing.xl },
-    minHeight,
     paddingTop: HEADER_CLEARANCE,
     paddingBottom: theme.spacing.xs,
     paddingHorizontal: theme.screenInset,
-  }),
+  },
+  // Pixel rounding would otherwise leave the image's last row uncovered by the scrim.
+  backdrop: { marginBottom: 1 },
   text: { flex: 1, gap: theme.spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: theme.spacing.xs },
 }));

@@ -32,7 +32,7 @@ export const titleTimelineMessages = defineMessages({
     es: 'Buscando una versión',
     de: 'Release wird gesucht',
   },
-  'titleStatus.queued': { en: 'Queued', fr: 'En file d’attente', es: 'En cola', de: 'In der Warteschlange' },
+  'titleStatus.queued': { en: 'Queued', fr: 'En attente', es: 'En cola', de: 'Wartet' },
   'titleStatus.downloading': { en: 'Downloading', fr: 'Téléchargement', es: 'Descargando', de: 'Wird geladen' },
   'titleStatus.checking': {
     en: 'Checking files',
@@ -41,7 +41,7 @@ export const titleTimelineMessages = defineMessages({
     de: 'Dateien werden geprüft',
   },
   'titleStatus.paused': { en: 'Paused', fr: 'En pause', es: 'En pausa', de: 'Pausiert' },
-  'titleStatus.stalled': { en: 'Stalled', fr: 'Bloqué', es: 'Atascado', de: 'Stockt' },
+  'titleStatus.stalled': { en: 'Stalled', fr: 'À l’arrêt', es: 'Descarga atascada', de: 'Stockt' },
   'titleStatus.downloadFailed': {
     en: 'Download failed',
     fr: 'Échec du téléchargement',
@@ -62,20 +62,7 @@ export const titleTimelineMessages = defineMessages({
     de: 'Wird eingelesen',
   },
   'titleStatus.ready': { en: 'Ready to watch', fr: 'Prêt à regarder', es: 'Listo para ver', de: 'Bereit zum Ansehen' },
-  'titleStatus.available': {
-    en: 'In library',
-    fr: 'Dans la bibliothèque',
-    es: 'En la biblioteca',
-    de: 'In der Mediathek',
-  },
-  'titleStatus.partlyAvailable': {
-    en: 'Partly in library',
-    fr: 'En partie disponible',
-    es: 'Disponible en parte',
-    de: 'Teilweise vorhanden',
-  },
   'titleStatus.missing': { en: 'Missing', fr: 'Manquant', es: 'Falta', de: 'Fehlt' },
-  'titleStatus.blocklisted': { en: 'Blocked', fr: 'Bloqué', es: 'Bloqueado', de: 'Gesperrt' },
   'timeline.label': { en: 'Progress', fr: 'Avancement', es: 'Progreso', de: 'Fortschritt' },
   'timeline.completed.request': {
     en: 'Requested by {name}',
@@ -126,10 +113,10 @@ export const titleTimelineMessages = defineMessages({
     es: '{count, plural, one {# descarga más} other {# descargas más}}',
     de: '{count, plural, one {# weiterer Download} other {# weitere Downloads}}',
   },
-  'timeline.openDownloads': {
-    en: 'Open Downloads',
-    fr: 'Ouvrir les téléchargements',
-    es: 'Abrir Descargas',
-    de: 'Downloads öffnen',
+  'timeline.showDownload': {
+    en: 'Show download',
+    fr: 'Voir le téléchargement',
+    es: 'Ver la descarga',
+    de: 'Download anzeigen',
   },
 });

@@ -7,12 +7,12 @@ import { historyQuery, managedTitleQuery, queueItemsQuery } from '@/connections/
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
 import { useServices } from '@/connections/use-services';
 import type { IndexEntry } from '@/database/schema/index-entries';
+import { joinDownloads } from '@/features/downloads/entries/join-downloads';
 import { getManagerIdentity } from '@/features/title-management/managed-title-link';
 import { useSearchStartTimesMs } from '@/features/title-management/use-automatic-search';
-import { useNowMs } from '@/ui/use-now-ms';
 
 import type { PollIntervalsMs } from '../timeline/poll-intervals';
-import { joinClientDownload } from './title-downloads';
+import { selectTitleDownloads } from './title-downloads';
 import type { ManagerRecord, TitleRecords } from './title-records';
 
 type HeldTitle = Pick<ManagerRecord, 'service' | 'title'>;
@@ -27,25 +27,26 @@ function mapIndexEntry(entry: IndexEntry): ManagedTitleDetail {
 
 /** Download clients are read only while a manager has the title in its queue. */
 function useTitleDownloads(heldTitles: HeldTitle[], pollIntervalsMs: PollIntervalsMs) {
-  const nowMs = useNowMs();
   const downloadClients = useServices('downloadClient');
   const queueResults = useTargetQueries(
     queueItemsQuery,
     heldTitles.map(({ service }) => ({ service, parameters: {} })),
     { pollIntervalMs: pollIntervalsMs.libraryManager },
   );
-  const queues = heldTitles.map(
-    ({ title }, index) => queueResults[index]?.data?.filter((item) => item.title?.itemId === title.itemId) ?? [],
+  const isQueued = heldTitles.some(({ title }, index) =>
+    queueResults[index]?.data?.some((item) => item.title?.itemId === title.itemId),
   );
   const clientResults = useTargetQueries(
     downloadsQuery,
-    queues.flat().length > 0 ? downloadClients.map((service) => ({ service, parameters: {} })) : [],
+    isQueued ? downloadClients.map((service) => ({ service, parameters: {} })) : [],
     { pollIntervalMs: pollIntervalsMs.downloadClient },
   );
-  const clients = clientResults.flatMap(({ service, data, error }) =>
-    data && !error ? [{ clientName: service.name, downloads: data }] : [],
-  );
-  return queues.map((queue) => queue.map((queueItem) => joinClientDownload(queueItem, clients, nowMs)));
+  // The manager's own figures are shown while a client is loading or failing.
+  const entries = joinDownloads({
+    queueResults,
+    clientResults: clientResults.filter(({ data, error }) => data && !error),
+  });
+  return heldTitles.map(({ title }) => selectTitleDownloads(entries, title));
 }
 
 /** A manager's entry in `indexEntries` is used until that manager has answered. */

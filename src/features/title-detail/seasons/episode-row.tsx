@@ -53,7 +53,7 @@ export function EpisodeRow({ episode, nowMs, controls }: EpisodeRowProps): React
 
   const summary = (
     <>
-      <EpisodeThumbnail episode={episode} />
+      <EpisodeThumbnail item={playableItem} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="footnote" color="textSecondary">

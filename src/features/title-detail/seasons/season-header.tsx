@@ -1,27 +1,16 @@
-import type { Availability } from '@media-control/services/model/request-manager';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { describeAvailability } from '@/features/requests/availability';
 import { TitlePartMenu } from '@/features/title-management/title-part-menu';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Badge } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
 
-import { describeStatus } from '../describe-status';
 import type { ManagerRecord } from '../records/title-records';
-import type { TitleStatus } from '../title-status';
 import { hasEpisodeFile, type Season } from './merge-seasons';
-
-const STATUS_BY_AVAILABILITY: Record<Availability, TitleStatus | undefined> = {
-  notRequested: undefined,
-  pending: 'awaitingApproval',
-  processing: 'approved',
-  partlyAvailable: 'partlyAvailable',
-  available: 'available',
-  blocklisted: 'blocklisted',
-};
 
 interface SeasonHeaderProps {
   season: Season;
@@ -35,8 +24,8 @@ export function SeasonHeader({ season, managerRecord }: SeasonHeaderProps): Reac
   const name = formatMessage('title.season', { seasonNumber });
   const count = Math.max(episodes.length, (managedSeason ?? catalogSeason)?.episodeCount ?? 0);
   const fileCount = Math.max(episodes.filter(hasEpisodeFile).length, managedSeason?.fileCount ?? 0);
-  const status =
-    catalogSeason && !managedSeason && fileCount === 0 ? STATUS_BY_AVAILABILITY[catalogSeason.availability] : undefined;
+  const isOnlyInCatalog = catalogSeason !== undefined && !managedSeason && fileCount === 0;
+  const badge = isOnlyInCatalog && describeAvailability(catalogSeason.availability, formatMessage);
 
   return (
     <View style={styles.header}>
@@ -53,7 +42,7 @@ export function SeasonHeader({ season, managerRecord }: SeasonHeaderProps): Reac
             ])}
           </Text>
         </View>
-        {status && <Badge {...describeStatus(status, formatMessage)} />}
+        {badge && <Badge {...badge} />}
       </View>
       {managerRecord && managedSeason && (
         <TitlePartMenu

@@ -11,6 +11,8 @@ import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge, type BadgeProps } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
 
+import { listFileFacts } from './file-facts';
+
 interface ServerRowProps {
   service: Service;
   summary: string;
@@ -20,17 +22,9 @@ interface ServerRowProps {
   onPress?: () => void;
 }
 
-function listFileFacts(file: MediaFile) {
-  return [
-    { name: 'video', value: joinDetails([file.quality, file.videoCodec]) },
-    { name: 'audio', value: joinDetails([file.audioCodec, file.audioLanguages.join(', ')]) },
-    { name: 'subtitles', value: file.subtitleLanguages.join(', ') },
-  ] as const;
-}
-
-export function ServerRow({ service, summary, badge, files = [], path = '', onPress }: ServerRowProps): ReactNode {
-  const { formatMessage } = useI18n();
-  const facts = [...files.flatMap(listFileFacts), { name: 'path', value: path } as const].filter(({ value }) => value);
+export function ServerRow({ service, summary, badge, files = [], path, onPress }: ServerRowProps): ReactNode {
+  const { formatMessage, locale } = useI18n();
+  const facts = listFileFacts(files, path, locale);
 
   return (
     <View>
@@ -43,8 +37,8 @@ export function ServerRow({ service, summary, badge, files = [], path = '', onPr
       />
       {facts.length > 0 && (
         <View accessible style={styles.facts}>
-          {facts.map(({ name, value }, index) => (
-            <View key={index} style={styles.fact}>
+          {facts.map(({ name, value }) => (
+            <View key={name} style={styles.fact}>
               <Text variant="caption" color="textSecondary" style={styles.factName}>
                 {formatMessage(`title.servers.${name}`)}
               </Text>

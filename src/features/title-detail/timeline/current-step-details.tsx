@@ -15,7 +15,7 @@ import { DownloadDetails } from './download-details';
 import type { Stage } from './timeline-steps';
 import type { ProgressStatus, TitleProgress } from './title-progress';
 
-/** The Downloads screen has the actions that resolve these. */
+/** The download's own sheet has the actions that resolve these. */
 const INTERRUPTED_STATUSES: ProgressStatus[] = ['paused', 'stalled', 'downloadFailed', 'importBlocked'];
 
 interface CurrentStepDetailsProps {
@@ -30,7 +30,11 @@ function listNotes({ stage, progress, downloadCount }: CurrentStepDetailsProps, 
   if (stage === 'request' && request) {
     const seasonNames = request.seasons.map((seasonNumber) => formatMessage('title.season', { seasonNumber }));
     return [
-      joinDetails([formatMessage('timeline.completed.request', { name: request.requestedBy }), seasonNames.join(', ')]),
+      joinDetails([
+        formatMessage('timeline.completed.request', { name: request.requestedBy }),
+        seasonNames.join(', '),
+        request.is4k ? '4K' : undefined,
+      ]),
     ];
   }
 
@@ -59,9 +63,12 @@ export function CurrentStepDetails(props: CurrentStepDetailsProps): ReactNode {
           {note}
         </Text>
       ))}
-      {INTERRUPTED_STATUSES.includes(status) && (
+      {download && INTERRUPTED_STATUSES.includes(status) && (
         <View style={styles.link}>
-          <TextButton label={formatMessage('timeline.openDownloads')} onPress={() => router.dismissTo('/downloads')} />
+          <TextButton
+            label={formatMessage('timeline.showDownload')}
+            onPress={() => router.push({ pathname: '/downloads/details', params: { entryKey: download.entryKey } })}
+          />
         </View>
       )}
     </>

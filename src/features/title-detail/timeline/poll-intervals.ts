@@ -3,8 +3,8 @@ import type { CapabilityName } from '@media-control/services/model/capabilities'
 import type { ProgressStatus } from './title-progress';
 
 const ACTIVE_INTERVAL_MS = 3_000;
-/** For a status that usually lasts until a person acts. */
-const IDLE_INTERVAL_MS = 15_000;
+/** For a service whose answer is unlikely to change soon. */
+const IDLE_INTERVAL_MS = 10_000;
 
 export type PollIntervalsMs = Partial<Record<CapabilityName, number>>;
 
@@ -19,9 +19,10 @@ export function getPollIntervalsMs(status: ProgressStatus | undefined): PollInte
     case 'importing':
       return { libraryManager: ACTIVE_INTERVAL_MS };
     case 'queued':
+      return { libraryManager: ACTIVE_INTERVAL_MS, downloadClient: ACTIVE_INTERVAL_MS };
     case 'downloading':
     case 'checking':
-      return { libraryManager: ACTIVE_INTERVAL_MS, downloadClient: ACTIVE_INTERVAL_MS };
+      return { libraryManager: IDLE_INTERVAL_MS, downloadClient: ACTIVE_INTERVAL_MS };
     case 'paused':
     case 'stalled':
     case 'downloadFailed':

@@ -2,10 +2,12 @@ import type { DownloadState } from '@media-control/services/model/download-clien
 import type { HistoryEvent } from '@media-control/services/model/library-manager';
 import type { MediaRequest } from '@media-control/services/model/request-manager';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { maxBy, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
 import type { TitleDownload } from '../records/title-downloads';
 import { hasAnyFile, type LibraryRecord, type ManagerRecord, type TitleRecords } from '../records/title-records';
+import { findGrabEvent, findLastImport } from './history-selectors';
+import { findApprovedRequest, findFulfilledRequest, findUnfulfilledRequest, listRequests } from './request-selectors';
 
 /** How long a finished or refused request stays on the screen of a title that has files. */
 const RECENT_DURATION_MS = millisecondsInDay;
@@ -61,54 +63,29 @@ export function getDownloadStatus({ state }: TitleDownload): ProgressStatus {
   return DOWNLOAD_STATUSES[state].status;
 }
 
-function listRequests({ catalogRecord }: TitleRecords): MediaRequest[] {
-  return catalogRecord?.title.requests ?? [];
-}
-
-function findGrabEvent({ history }: ManagerRecord, downloadId: string | undefined): HistoryEvent | undefined {
-  return history.find((event) => event.kind === 'grabbed' && event.downloadId === downloadId);
-}
-
-function findLastImport({ managerRecords }: TitleRecords) {
-  const imports = managerRecords.flatMap((managerRecord) =>
-    managerRecord.history.filter(({ kind }) => kind === 'imported').map((event) => ({ managerRecord, event })),
-  );
-  return maxBy(imports, ({ event }) => event.occurredAtMs);
-}
-
-/** The request manager keeps a request approved until its next library scan, or until a season has aired in full. */
-function hasFilesForRequest(records: TitleRecords, request: MediaRequest): boolean {
-  const arrivalTimesMs = [
-    findLastImport(records)?.event.occurredAtMs,
-    ...records.libraryRecords.map(({ title }) => title.addedAtMs),
-  ];
-  if (arrivalTimesMs.some((arrivedAtMs = 0) => arrivedAtMs >= request.createdAtMs)) {
-    return true;
-  }
-  if (request.is4k) {
-    return false;
-  }
-  const seasons = records.managerRecords.flatMap(({ title }) => title.seasons);
-  return request.mediaType === 'movie'
-    ? hasAnyFile(records)
-    : seasons.some(({ seasonNumber, fileCount }) => request.seasons.includes(seasonNumber) && fileCount > 0);
-}
-
 function findDownloadProgress(records: TitleRecords, nowMs: number): TitleProgress | undefined {
-  const request = listRequests(records).find(({ status }) => status === 'approved');
   const candidates = records.managerRecords.flatMap((managerRecord) =>
     managerRecord.downloads.map((download) => ({ managerRecord, download })),
   );
   const followed = minBy(candidates, ({ download }) => DOWNLOAD_STATUSES[download.state].rank);
   if (followed) {
     const grabEvent = findGrabEvent(followed.managerRecord, followed.download.downloadId);
+    const request = findApprovedRequest(records, followed.download.episodes);
     return { ...followed, status: getDownloadStatus(followed.download), request, grabEvent };
   }
 
   const managerRecord = records.managerRecords.find(
     ({ history: [lastEvent] }) => lastEvent?.kind === 'grabbed' && nowMs - lastEvent.occurredAtMs < QUEUE_DELAY_MS,
   );
-  return managerRecord && { status: 'queued', request, managerRecord, grabEvent: managerRecord.history[0] };
+  const grabEvent = managerRecord?.history[0];
+  return (
+    grabEvent && {
+      status: 'queued',
+      request: findApprovedRequest(records, grabEvent.episodes),
+      managerRecord,
+      grabEvent,
+    }
+  );
 }
 
 function findApprovalProgress(records: TitleRecords): TitleProgress | undefined {
@@ -121,9 +98,7 @@ function isSearchRunning({ searchStartedAtMs = 0, history: [lastEvent] }: Manage
 }
 
 function findSearchProgress(records: TitleRecords, nowMs: number): TitleProgress | undefined {
-  const request = listRequests(records).find(
-    (candidate) => candidate.status === 'approved' && !hasFilesForRequest(records, candidate),
-  );
+  const request = findUnfulfilledRequest(records);
   const monitoredRecords = records.managerRecords.filter(({ title }) => title.isMonitored);
 
   const searchingRecord =
@@ -152,27 +127,18 @@ function containsImport({ episodes }: LibraryRecord, { episodes: [importedEpisod
   );
 }
 
-/** The newest accepted request, unless an import before `grabEvent` had already answered it. */
-function findAnsweredRequest(records: TitleRecords, history: HistoryEvent[], grabEvent?: HistoryEvent) {
-  const request = listRequests(records).find(({ status }) => status === 'approved' || status === 'available');
-  const earlierImport = history.find(
-    ({ kind, occurredAtMs }) => kind === 'imported' && occurredAtMs < (grabEvent?.occurredAtMs ?? 0),
-  );
-  return request && request.createdAtMs > (earlierImport?.occurredAtMs ?? 0) ? request : undefined;
-}
-
 function findArrivalProgress(records: TitleRecords, nowMs: number): TitleProgress | undefined {
   const lastImport = findLastImport(records);
   if (lastImport && nowMs - lastImport.event.occurredAtMs < RECENT_DURATION_MS) {
     const { managerRecord, event: importEvent } = lastImport;
     const grabEvent = findGrabEvent(managerRecord, importEvent.downloadId);
-    const request = findAnsweredRequest(records, managerRecord.history, grabEvent);
+    const request = findFulfilledRequest(records, managerRecord.history, grabEvent);
     const libraryRecord = records.libraryRecords.find((record) => containsImport(record, importEvent));
     const status = !libraryRecord && records.mediaServers.length > 0 ? 'scanning' : 'ready';
     return { status, request, managerRecord, grabEvent, importEvent, libraryRecord };
   }
 
-  const request = findAnsweredRequest(records, []);
+  const request = findFulfilledRequest(records);
   const libraryRecord = records.libraryRecords.find(({ title }) => nowMs - (title.addedAtMs ?? 0) < RECENT_DURATION_MS);
   return request && libraryRecord && { status: 'ready', request, libraryRecord };
 }

@@ -9,7 +9,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Icon } from '@/ui/components/icon';
 import { Badge } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
-import type { Tone } from '@/ui/theme/themes';
+import type { ColorName } from '@/ui/theme/themes';
 
 const MIN_RELIABLE_SEEDER_COUNT = 5;
 
@@ -19,7 +19,7 @@ interface ReleaseRowProps {
   control: ReactNode;
 }
 
-function getSeederTone(seederCount: number): Tone {
+function getSeederColor(seederCount: number): ColorName {
   if (seederCount === 0) {
     return 'danger';
   }
@@ -33,28 +33,35 @@ export function ReleaseRow({ release, nowMs, control }: ReleaseRowProps): ReactN
     release.indexerName,
     publishedAtMs === undefined ? undefined : formatAge(publishedAtMs, nowMs),
     release.languages.join(', '),
-    customFormatScore === 0 ? undefined : formatMessage('releases.score', { score: customFormatScore }),
   ]);
 
   return (
     <View style={styles.row}>
       <View accessible style={styles.body}>
-        <Text variant="headline">{joinDetails([release.quality, formatBytes(release.sizeBytes)])}</Text>
-        <Text variant="caption" color="textSecondary">
+        <View style={styles.heading}>
+          <Text variant="headline">{release.quality ?? release.indexerName}</Text>
+          <Badge label={formatBytes(release.sizeBytes)} />
+          {customFormatScore !== 0 && (
+            <Text
+              variant="footnoteStrong"
+              color="textSecondary"
+              aria-label={formatMessage('releases.score', { score: customFormatScore })}
+            >
+              {customFormatScore > 0 ? `+${customFormatScore}` : customFormatScore}
+            </Text>
+          )}
+        </View>
+        <Text variant="footnote" color="textSecondary">
           {release.name}
         </Text>
-        <View style={styles.details}>
-          {release.protocol === 'usenet' && <Badge label={formatMessage('releases.usenet')} />}
-          {seederCount !== undefined && (
-            <Badge
-              label={formatMessage('releases.seederCount', { count: seederCount })}
-              tone={getSeederTone(seederCount)}
-            />
-          )}
-          <Text variant="footnote" color="textSecondary" style={styles.wrappedText}>
-            {details}
+        <Text variant="footnote" color="textSecondary">
+          <Text variant="footnoteStrong" color={seederCount === undefined ? 'text' : getSeederColor(seederCount)}>
+            {release.protocol === 'usenet'
+              ? formatMessage('releases.usenet')
+              : formatMessage('releases.seederCount', { count: seederCount ?? 0 })}
           </Text>
-        </View>
+          {` · ${details}`}
+        </Text>
         {release.rejections.map((rejection, index) => (
           <View key={index} style={styles.rejection}>
             <Icon icon={TriangleAlert} size={16} color="warning" />
@@ -77,15 +84,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
   },
-  body: { flex: 1, gap: theme.spacing.xxs },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: theme.spacing.sm,
-    rowGap: theme.spacing.xs,
-    paddingTop: theme.spacing.xs,
-  },
-  rejection: { flexDirection: 'row', gap: 6, paddingTop: theme.spacing.xs },
+  body: { flex: 1, gap: theme.spacing.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.sm },
+  rejection: { flexDirection: 'row', gap: 6 },
   wrappedText: { flexShrink: 1 },
 }));
