@@ -103,6 +103,7 @@ export interface RequestManager {
   listRequestTargets(options: { mediaType: MediaType }): Promise<RequestTarget[]>;
   /** Newest first. Without `limit`, every request. */
   listRequests(options?: { limit?: number }): Promise<MediaRequest[]>;
+  /** The requests that await this user's approval, so 0 without `canManageRequests`. */
   countPendingRequests(): Promise<number>;
   createRequest(request: NewRequest): Promise<MediaRequest>;
   approveRequest(options: { requestId: string }): Promise<void>;

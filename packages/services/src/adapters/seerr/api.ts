@@ -24,14 +24,12 @@ type SeerrHttpRequest = Omit<HttpRequest, 'headers'>;
 export interface SeerrApi {
   requestJson<Output>(schema: z.ZodType<Output>, request: SeerrHttpRequest): Promise<Output>;
   sendWrite(request: SeerrHttpRequest): Promise<HttpResponse>;
+  /** Concurrent calls share one request. */
+  fetchCurrentUser(): Promise<CurrentUser>;
 }
 
 export function fetchPublicSettings(client: HttpClient | SeerrApi): Promise<PublicSettings> {
   return client.requestJson(publicSettingsSchema, { path: '/api/v1/settings/public' });
-}
-
-export function fetchCurrentUser(api: SeerrApi): Promise<CurrentUser> {
-  return api.requestJson(currentUserSchema, { path: CURRENT_USER_PATH });
 }
 
 /** Returns undefined on failure: the route asks GitHub for updates first, so it can hang on a LAN without internet. */
@@ -45,6 +43,7 @@ export function fetchVersion(http: HttpClient): Promise<string | undefined> {
 export function createSeerrApi({ http, credentials, sessionStore }: AdapterContext): SeerrApi {
   const sendWithCsrfToken = createCsrfSender(http);
   const runWithSession = createSessionRunner(sessionStore, logIn);
+  let pendingUser: Promise<CurrentUser> | undefined;
 
   async function logIn(): Promise<string> {
     const json = { email: credentials.username, password: credentials.password };
@@ -75,7 +74,17 @@ export function createSeerrApi({ http, credentials, sessionStore }: AdapterConte
     }
   }
 
+  function fetchCurrentUser(): Promise<CurrentUser> {
+    pendingUser ??= runAuthenticated((headers) =>
+      http.requestJson(currentUserSchema, { path: CURRENT_USER_PATH, headers }),
+    ).finally(() => {
+      pendingUser = undefined;
+    });
+    return pendingUser;
+  }
+
   return {
+    fetchCurrentUser,
     requestJson: (schema, request) => runAuthenticated((headers) => http.requestJson(schema, { ...request, headers })),
     sendWrite: (request) => runAuthenticated((headers) => sendWrite(request, headers)),
   };

@@ -95,8 +95,8 @@ describe('base path', () => {
   test('appears once in API URLs', async () => {
     const { requestManager, requests } = connectSeerr({ basePath: '/seerr' });
 
-    await requestManager.countPendingRequests();
+    await requestManager.approveRequest({ requestId: '6' });
 
-    expect(requests).toMatchObject([{ url: 'http://service.test/seerr/api/v1/request/count' }]);
+    expect(requests).toMatchObject([{ url: 'http://service.test/seerr/api/v1/request/6/approve' }]);
   });
 });

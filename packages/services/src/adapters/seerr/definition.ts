@@ -1,5 +1,5 @@
 import { defineService, type ServiceDefinition } from '../../model/service-definition';
-import { createSeerrApi, fetchCurrentUser, fetchPublicSettings, fetchVersion } from './api';
+import { createSeerrApi, fetchPublicSettings, fetchVersion } from './api';
 import { createRequestManager } from './request-manager';
 import { type AvailabilityTable, OVERSEERR_AVAILABILITIES, SEERR_AVAILABILITIES } from './statuses';
 
@@ -41,7 +41,7 @@ function defineSeerrService<Type extends string>(
       const api = createSeerrApi(context);
       return {
         async testConnection() {
-          const [version] = await Promise.all([fetchVersion(context.http), fetchCurrentUser(api)]);
+          const [version] = await Promise.all([fetchVersion(context.http), api.fetchCurrentUser()]);
           return { version };
         },
         requestManager: createRequestManager({ serviceId: context.serviceId, availabilities }, api),

@@ -22,6 +22,10 @@ function hasAnyPermission(user: CurrentUser, ...permissions: Permission[]): bool
   );
 }
 
+export function canManageRequests(user: CurrentUser): boolean {
+  return hasAnyPermission(user, 'manageRequests');
+}
+
 export function mapPermissions(user: CurrentUser, settings: PublicSettings): RequestPermissions {
   return {
     userId: String(user.id),
@@ -34,6 +38,6 @@ export function mapPermissions(user: CurrentUser, settings: PublicSettings): Req
       tv: settings.series4kEnabled && hasAnyPermission(user, 'request4k', 'request4kSeries'),
     },
     canChooseTarget: hasAnyPermission(user, 'requestAdvanced', 'manageRequests'),
-    canManageRequests: hasAnyPermission(user, 'manageRequests'),
+    canManageRequests: canManageRequests(user),
   };
 }

@@ -52,6 +52,10 @@ test('countPendingRequests counts the requests that await approval', async () =>
   expect(await connectSeerr().requestManager.countPendingRequests()).toBe(3);
 });
 
+test('countPendingRequests is 0 for a user who may not approve requests', async () => {
+  expect(await connectSeerr({ credentials: MEMBER_CREDENTIALS }).requestManager.countPendingRequests()).toBe(0);
+});
+
 describe('createRequest', () => {
   test('stores the chosen server and profile', async () => {
     const { requestManager, state } = connectSeerr();

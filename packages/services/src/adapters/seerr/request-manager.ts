@@ -2,11 +2,11 @@ import { readAllPages, type RowPage } from '../../http/paging';
 import { ServiceError } from '../../http/service-error';
 import type { MediaRequest, RequestManager } from '../../model/request-manager';
 import { parseJson } from '../../parsing/parse-json';
-import { fetchCurrentUser, fetchPublicSettings, type SeerrApi } from './api';
+import { fetchPublicSettings, type SeerrApi } from './api';
 import { createCatalogMethods } from './catalog';
 import { createErrorRefiner } from './errors';
 import { type MappingContext, mapRequest } from './mapping';
-import { mapPermissions } from './permissions';
+import { canManageRequests, mapPermissions } from './permissions';
 import { listRequestTargets } from './request-targets';
 import { requestCountSchema, requestPageSchema, requestWithMediaSchema } from './schemas';
 
@@ -46,7 +46,7 @@ export function createRequestManager(context: MappingContext, api: SeerrApi): Re
     ...createCatalogMethods(context, api),
 
     async getPermissions() {
-      const [user, settings] = await Promise.all([fetchCurrentUser(api), fetchPublicSettings(api)]);
+      const [user, settings] = await Promise.all([api.fetchCurrentUser(), fetchPublicSettings(api)]);
       return mapPermissions(user, settings);
     },
 
@@ -65,8 +65,12 @@ export function createRequestManager(context: MappingContext, api: SeerrApi): Re
     },
 
     async countPendingRequests() {
-      const counts = await api.requestJson(requestCountSchema, { path: `${REQUESTS_PATH}/count` });
-      return counts.pending;
+      const [user, counts] = await Promise.all([
+        api.fetchCurrentUser(),
+        api.requestJson(requestCountSchema, { path: `${REQUESTS_PATH}/count` }),
+      ]);
+      // The server counts every user's requests, whoever asks.
+      return canManageRequests(user) ? counts.pending : 0;
     },
 
     async createRequest({ mediaType, tmdbId, seasons, is4k = false, serverId, profileId }) {
