@@ -54,6 +54,21 @@ CREATE TABLE `profiles` (
 	`created_at_ms` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `routing_rules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`name` text NOT NULL,
+	`media_type` text NOT NULL,
+	`genre_id` text,
+	`language` text,
+	`min_year` integer,
+	`service_id` text NOT NULL,
+	`server_id` integer NOT NULL,
+	`quality_profile_id` integer,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `services` (
 	`id` text PRIMARY KEY NOT NULL,
 	`profile_id` text NOT NULL,
