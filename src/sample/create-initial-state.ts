@@ -16,6 +16,8 @@ import { SCENE_WATCH_STATES, type SceneWatchState } from './scene/viewers';
 import { allocateId, type DownloadRecord, type SampleState, type TitleRecord } from './state/state';
 
 const PAST_TRANSFER_DURATION_MS = minutesToMilliseconds(18);
+/** How long a client keeps an imported download that no longer seeds. */
+const CLIENT_HISTORY_HOURS = 48;
 
 function getPastTimeMs(state: SampleState, ageHours: number): number {
   return state.startedAtMs - hoursToMilliseconds(ageHours);
@@ -57,7 +59,8 @@ function seedImport(state: SampleState, entry: SceneImport): void {
   for (const download of downloads) {
     completeTransfer(state, download);
     importDownload(state, download);
-    if (!entry.isSeeding) {
+    download.status = entry.isSeeding ? 'active' : 'paused';
+    if (!entry.isSeeding && entry.ageHours > CLIENT_HISTORY_HOURS) {
       deleteDownload(state, download);
     }
   }

@@ -1,16 +1,12 @@
 import type { Credentials, ServiceDefinition } from '@media-control/services/model/service-definition';
 import { Hono } from 'hono';
 
+import { measureMessage } from '@test/fakes/traffic-meter';
 import { getDownloadClient } from '@test/get-download-client';
 
 import { connectFakeServer } from './connect-fake-server';
 
 const POLL_INTERVAL_MS = 3_000;
-
-async function measureMessage(message: Request | Response): Promise<number> {
-  const headerLines = Array.from(message.headers, ([name, value]) => `${name}: ${value}\r\n`);
-  return Buffer.byteLength(headerLines.join('') + (await message.clone().text()));
-}
 
 /** Returns the header and body bytes, in both directions, of one minute of polls after the first. Needs fake timers. */
 export async function measurePollingBytes(

@@ -33,4 +33,4 @@ function FakeMenu({ label, items, children }: MenuProps): ReactNode {
 }
 
 /** The phone's views, except that menus and dialogs are part of the rendered tree, where a test can press them. */
-export const fakeNativeViews: NativeViews = { ...phoneViews, Menu: FakeMenu, showDialog: showPreviewDialog };
+export const fakeNativeViews = { ...phoneViews, Menu: FakeMenu, showDialog: showPreviewDialog } satisfies NativeViews;

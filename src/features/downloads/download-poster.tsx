@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { TitleArtwork } from '@/features/titles/title-artwork';
 
 import type { DownloadEntry } from './entries/download-entry';
+import { useEntryTitle } from './entries/use-entry-title';
 
 const POSTER_WIDTH = 46;
 
 export function DownloadPoster({ entry }: { entry: DownloadEntry }): ReactNode {
-  return <TitleArtwork image={entry.queueItem?.title?.poster} shape="poster" width={POSTER_WIDTH} />;
+  const title = useEntryTitle(entry);
+  return <TitleArtwork image={title?.poster} shape="poster" width={POSTER_WIDTH} />;
 }

@@ -3,6 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useTargetQueries } from '@/connections/queries/use-service-query';
+import { mediaServerRefreshQuery } from '@/connections/title-index/refresh-queries';
+import { useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
@@ -32,6 +35,12 @@ function usePaneEntry(items: DownloadListItem[]): DownloadEntry | undefined {
   return hasDetailPane ? entry : undefined;
 }
 
+/** Finished downloads take their posters from the title index. */
+function useTitleIndexRefresh(filter: DownloadFilter): void {
+  const targets = useServices('mediaServer').map((service) => ({ service, parameters: {} }));
+  useTargetQueries(mediaServerRefreshQuery, filter === 'active' ? [] : targets);
+}
+
 export function DownloadsScreen(): ReactNode {
   const { formatMessage } = useI18n();
   const downloads = useDownloadEntries();
@@ -39,6 +48,7 @@ export function DownloadsScreen(): ReactNode {
   const hasClient = downloads.clientResults.length > 0;
   const items = createListItems(downloads, hasClient ? filter : 'active');
   const paneEntry = usePaneEntry(items);
+  useTitleIndexRefresh(filter);
 
   return (
     <>

@@ -8,18 +8,6 @@ export const downloadMessages = defineMessages({
     de: '{count, plural, one {# Download} other {# Downloads}}',
   },
   'downloads.idle': { en: 'Idle', fr: 'Inactif', es: 'Inactivo', de: 'Inaktiv' },
-  'downloads.season': {
-    en: 'Season {seasonNumber}',
-    fr: 'Saison {seasonNumber}',
-    es: 'Temporada {seasonNumber}',
-    de: 'Staffel {seasonNumber}',
-  },
-  'downloads.episodeCount': {
-    en: '{count, plural, one {# episode} other {# episodes}}',
-    fr: '{count, plural, one {# épisode} other {# épisodes}}',
-    es: '{count, plural, one {# episodio} other {# episodios}}',
-    de: '{count, plural, one {# Folge} other {# Folgen}}',
-  },
   'downloads.filter.label': {
     en: 'Downloads to show',
     fr: 'Téléchargements à afficher',

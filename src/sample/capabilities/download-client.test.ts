@@ -141,5 +141,5 @@ test('pauses every unfinished download and no seed', async () => {
   await qbittorrent.pauseAllDownloads();
 
   const states = (await qbittorrent.listDownloads()).map(({ state }) => state);
-  expect(new Set(states)).toEqual(new Set(['paused', 'seeding']));
+  expect(new Set(states)).toEqual(new Set(['paused', 'seeding', 'completed']));
 });

@@ -11,7 +11,7 @@ import { useWriteBlock } from '@/connections/use-service-mutation';
 import { useI18n } from '@/i18n/use-i18n';
 import type { SwipeAction } from '@/ui/components/lists/swipeable-row';
 
-import type { DownloadEntry } from '../entries/download-entry';
+import { type DownloadEntry, getEntryKey } from '../entries/download-entry';
 import { removeEntry } from './remove-entry';
 import { selectTransferAction, TRANSFER_ACTIONS, type TransferActionName } from './transfer-action';
 import { useConfirmRemoval } from './use-confirm-removal';
@@ -21,7 +21,7 @@ const TRANSFER_ICONS = { pause: Pause, resume: Play, stopSeeding: Square, startS
 
 /** The actions of a row's swipe and menu, and of the buttons under a download's details. */
 export function useEntryActions(entry: DownloadEntry, onRemove?: () => void): SwipeAction[] {
-  const { key, service, download } = entry;
+  const { key, service, download, queueItem } = entry;
   const runtime = useRuntime();
   const { formatMessage } = useI18n();
   const runCommand = useDownloadCommand();
@@ -47,7 +47,9 @@ export function useEntryActions(entry: DownloadEntry, onRemove?: () => void): Sw
     const choice = await confirmRemoval(entry);
     if (choice) {
       const write = (): Promise<void> => removeEntry(runtime, entry, choice);
-      runCommand({ service, write, expectedChange: { entryKeys: [key], state: 'removed' } });
+      // The queue item would appear under its manager between the two writes.
+      const entryKeys = queueItem ? [key, getEntryKey(queueItem.serviceId, queueItem.id)] : [key];
+      runCommand({ service, write, expectedChange: { entryKeys, state: 'removed' } });
       onRemove?.();
     }
   }

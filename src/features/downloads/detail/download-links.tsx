@@ -9,6 +9,7 @@ import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
 
 import { type DownloadEntry, hasDownloadFeature } from '../entries/download-entry';
+import { useEntryTitle } from '../entries/use-entry-title';
 
 const TORRENT_TASKS = ['reannounce', 'recheck'] as const;
 
@@ -18,9 +19,10 @@ interface DownloadLinksProps {
 }
 
 /** The link to the entry's title, and the maintenance tasks that its client has. */
-export function DownloadLinks({ entry: { service, download, queueItem }, onOpenTitle }: DownloadLinksProps): ReactNode {
+export function DownloadLinks({ entry, onOpenTitle }: DownloadLinksProps): ReactNode {
   const { formatMessage } = useI18n();
-  const title = queueItem?.title;
+  const title = useEntryTitle(entry);
+  const { service, download } = entry;
   const tasks = download?.torrent ? TORRENT_TASKS.filter((task) => hasDownloadFeature(service, task)) : [];
 
   if (!title && tasks.length === 0) {

@@ -33,8 +33,8 @@ function formatEpisodes(episodes: EpisodeNumber[], i18n: I18n): string | undefin
   }
   const isOneSeason = episodes.every((episode) => episode.seasonNumber === seasonNumber);
   return joinDetails([
-    isOneSeason ? i18n.formatMessage('downloads.season', { seasonNumber }) : undefined,
-    i18n.formatMessage('downloads.episodeCount', { count: episodes.length }),
+    isOneSeason ? i18n.formatMessage('title.season', { seasonNumber }) : undefined,
+    i18n.formatMessage('title.episodeCount', { count: episodes.length }),
   ]);
 }
 
@@ -43,7 +43,7 @@ function formatReleasePart({ year, seasonNumber, episodeNumber }: ParsedReleaseN
     return year?.toString();
   }
   return episodeNumber === undefined
-    ? i18n.formatMessage('downloads.season', { seasonNumber })
+    ? i18n.formatMessage('title.season', { seasonNumber })
     : i18n.formatEpisodeNumber(seasonNumber, episodeNumber);
 }
 

@@ -16,8 +16,9 @@ function connectFakeStack() {
 }
 
 function connectWithTorrents(torrents: object, otherRoutes = new Hono()) {
-  const mainData = { rid: 1, full_update: true, torrents };
-  return connectQbittorrent({ overrides: overrideResponse('/api/v2/sync/maindata', mainData).route('/', otherRoutes) });
+  const overrides = overrideResponse('/api/v2/sync/maindata', { rid: 1, full_update: true, torrents });
+  overrides.route('/', otherRoutes);
+  return connectQbittorrent({ overrides });
 }
 
 describe('details', () => {

@@ -1,0 +1,13 @@
+import type { Title } from '@media-control/services/model/title';
+import { uniqBy } from 'es-toolkit';
+
+import type { ParsedReleaseName } from './release-name';
+
+/** Chooses among `titles`, which all have the release's name. Undefined when the release could be either of two. */
+export function matchTitle({ year, seasonNumber }: ParsedReleaseName, titles: Title[]): Title | undefined {
+  const mediaType = seasonNumber === undefined ? 'movie' : 'tv';
+  const candidates = titles.filter(
+    (title) => title.mediaType === mediaType && (year === undefined || title.year === year),
+  );
+  return uniqBy(candidates, (title) => title.year).length === 1 ? candidates[0] : undefined;
+}
