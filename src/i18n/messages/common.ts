@@ -33,6 +33,8 @@ export const commonMessages = defineMessages({
   },
   'common.loading': { en: 'Loading', fr: 'Chargement', es: 'Cargando', de: 'Wird geladen' },
   'common.moreActions': { en: 'More actions', fr: 'Plus d’actions', es: 'Más acciones', de: 'Weitere Aktionen' },
+  'common.moveDown': { en: 'Move down', fr: 'Descendre', es: 'Bajar', de: 'Nach unten' },
+  'common.moveUp': { en: 'Move up', fr: 'Monter', es: 'Subir', de: 'Nach oben' },
   'common.none': { en: 'None', fr: 'Aucun', es: 'Ninguno', de: 'Keine' },
   'common.notSet': { en: 'Not set', fr: 'Non défini', es: 'Sin definir', de: 'Nicht festgelegt' },
   'common.ok': { en: 'OK', fr: 'OK', es: 'Aceptar', de: 'OK' },

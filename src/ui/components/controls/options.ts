@@ -1,8 +1,12 @@
+import { joinDetails } from '@/i18n/join-details';
+
 import type { MenuItem } from '../../native-views/native-views';
 
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shown after `label`, only in a menu. */
+  detail?: string;
 }
 
 /** The props of a control that selects one of several options. Values are compared with `===`. */
@@ -14,7 +18,7 @@ export interface SingleChoiceProps<Value> {
 
 export function createChoiceMenuItems<Value>({ options, value, onChange }: SingleChoiceProps<Value>): MenuItem[] {
   return options.map((option) => ({
-    label: option.label,
+    label: joinDetails([option.label, option.detail]),
     isSelected: option.value === value,
     onSelect: () => onChange(option.value),
   }));

@@ -14,6 +14,8 @@ import { StateIllustration } from './state-illustration';
 interface StateContent {
   icon: IconComponent;
   tone?: Tone;
+  /** Replaces the standard picture of the `screen` layout. */
+  illustration?: ReactNode;
   title: string;
   message: string;
   action?: ButtonAction;
@@ -33,10 +35,18 @@ export function StateMessage({ layout = 'screen', ...content }: StateMessageProp
   return <Layout {...content} />;
 }
 
-function ScreenLayout({ icon, tone = 'accent', title, message, action, secondaryAction }: StateContent): ReactNode {
+function ScreenLayout({
+  icon,
+  tone = 'accent',
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: StateContent): ReactNode {
   return (
     <View style={styles.screen}>
-      <StateIllustration icon={icon} tone={tone} />
+      {illustration ?? <StateIllustration icon={icon} tone={tone} />}
       <View style={styles.screenText}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -103,7 +113,7 @@ const styles = StyleSheet.create((theme) => ({
   screenText: { maxWidth: 340, gap: theme.spacing.sm, paddingTop: theme.spacing.xs },
   screenActions: { minWidth: 220, maxWidth: '100%', gap: theme.spacing.xs },
   card: { alignItems: 'center', gap: 10, paddingTop: 22, paddingBottom: 20 },
-  cardAction: { marginBottom: -theme.spacing.sm },
+  cardAction: { marginVertical: -theme.spacing.sm },
   notice: { gap: 14 },
   noticeHeader: { flexDirection: 'row', gap: theme.spacing.md },
   noticeText: { flex: 1, gap: theme.spacing.xxs },

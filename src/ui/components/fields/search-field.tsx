@@ -7,24 +7,31 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { IconButton } from '../controls/icon-button';
+import { Spinner } from '../feedback/spinner';
 import { Icon } from '../icon';
 import { TextInput } from './text-input';
+
+const ICON_SIZE = 18;
 
 interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   /** Also the accessible name. */
   placeholder: string;
   value: string;
+  /** Replaces the search icon with a spinner. */
+  isLoading?: boolean;
   onChangeText: (value: string) => void;
 }
 
-export function SearchField(inputProps: SearchFieldProps): ReactNode {
+export function SearchField({ isLoading = false, ...inputProps }: SearchFieldProps): ReactNode {
   const { placeholder, value, onChangeText } = inputProps;
   const { formatMessage } = useI18n();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
-      <Icon icon={Search} size={18} color="textSecondary" />
+      <View style={styles.icon}>
+        {isLoading ? <Spinner /> : <Icon icon={Search} size={ICON_SIZE} color="textSecondary" />}
+      </View>
       <TextInput
         role="searchbox"
         aria-label={placeholder}
@@ -56,5 +63,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   },
   focused: { outlineColor: theme.colors.accent, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
+  icon: { width: ICON_SIZE, alignItems: 'center' },
   input: { flex: 1, minHeight: theme.sizes.touchTarget },
 }));
