@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { useI18n } from '@/i18n/use-i18n';
-import { ScreenHeader } from '@/ui/navigation/screen-header';
-
-export default function RequestsScreen(): ReactNode {
-  return <ScreenHeader variant="topLevel" title={useI18n().formatMessage('shell.requests')} />;
-}
+export { RequestsScreen as default } from '@/features/requests/requests-screen';

@@ -4,6 +4,10 @@ import { downloadMessages } from './messages/downloads';
 import { homeMessages } from './messages/home';
 import { libraryMessages } from './messages/library';
 import { requestMessages } from './messages/requests';
+import { discoverMessages } from './messages/discover';
+import { routingRuleMessages } from './messages/routing-rules';
+import { genreMessages } from './messages/genres';
+import { requestSheetMessages } from './messages/request-sheet';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
 import { serviceErrorReasonMessages } from './messages/service-error-reasons';
 import { serviceTypeMessages } from './messages/service-types';
@@ -26,6 +30,10 @@ export const catalog = {
   ...homeMessages,
   ...libraryMessages,
   ...requestMessages,
+  ...discoverMessages,
+  ...routingRuleMessages,
+  ...genreMessages,
+  ...requestSheetMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
   ...serviceTypeMessages,

@@ -24,7 +24,7 @@ export interface ServiceQueryDefinition<Name extends CapabilityName, Parameters,
   capability: Name;
   staleTimeMs: number;
   /** Keeps the result in SQLite, for the first paint and for offline use. */
-  isPersisted?: boolean;
+  isPersisted?: boolean | ((parameters: NoInfer<Parameters>) => boolean);
   /** For a result that is slow to read or that no write changes. Any other is read again after a write. */
   isKeptAfterWrite?: boolean;
   read: (capability: Capabilities[Name], parameters: Parameters & ViewerScope, context: ReadContext) => Promise<Data>;
@@ -49,13 +49,14 @@ export function defineServiceQuery<Name extends CapabilityName, Data, Parameters
   function getOptions(runtime: Runtime, target: QueryTarget<Parameters>): UseQueryOptions<Data, ServiceError> {
     const { id: serviceId, viewerId } = target.service;
     const parameters = { ...target.parameters, viewerId: viewerId ?? undefined };
+    const shouldPersist = typeof isPersisted === 'function' ? isPersisted(target.parameters) : isPersisted;
     return {
       queryKey: [...getServiceQueryKey(serviceId), name, parameters],
       queryFn: async () => {
         const data = await readFromService(runtime, { serviceId, capability }, (implementation) =>
           read(implementation, parameters, { database: runtime.database, serviceId }),
         );
-        if (isPersisted) {
+        if (shouldPersist) {
           // A failed write, as for a service that was just removed, only costs the offline copy.
           upsertCachedQuery(runtime.database, { serviceId, name, parameters, data, fetchedAtMs: Date.now() }).catch(
             noop,
@@ -65,7 +66,7 @@ export function defineServiceQuery<Name extends CapabilityName, Data, Parameters
       },
       staleTime: staleTimeMs,
       meta: { isKeptAfterWrite },
-      ...(isPersisted && { gcTime: Infinity }),
+      ...(shouldPersist && { gcTime: Infinity }),
     };
   }
 

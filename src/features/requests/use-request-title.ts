@@ -7,7 +7,7 @@ import { useTargetQueries } from '@/connections/queries/use-service-query';
 import { useService } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 
-interface RequestTitle {
+export interface RequestTitle {
   /** Has a generic name and no artwork while it loads, and when it cannot be read. */
   title: Title;
   isLoading: boolean;

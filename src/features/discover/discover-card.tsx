@@ -1,0 +1,17 @@
+import { omit } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { describeAvailability } from '@/features/requests/availability';
+import { TitlePosterCard } from '@/features/titles/title-poster-card';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+
+import type { DiscoverTitle } from './discover-title';
+
+export function DiscoverCard({ title }: { title: DiscoverTitle }): ReactNode {
+  const { formatMessage } = useI18n();
+  const badge = describeAvailability(title.availability, formatMessage);
+  const subtitle = joinDetails([title.year, badge?.label ?? formatMessage(`requests.mediaType.${title.mediaType}`)]);
+
+  return <TitlePosterCard title={title} subtitle={subtitle} badge={badge && omit(badge, ['label'])} />;
+}

@@ -1,0 +1,46 @@
+import type { CatalogOptions, CatalogTitle, Page } from '@media-control/services/model/request-manager';
+import { compact, isEqual, range } from 'es-toolkit';
+import { useState } from 'react';
+
+import type { ServiceQuery } from '@/connections/queries/service-query';
+import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
+import { useServices } from '@/connections/use-services';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { type DiscoverTitle, mergePages } from './discover-title';
+
+export interface TitleList {
+  titles: DiscoverTitle[];
+  results: ServiceResult<unknown>[];
+  /** A page after the first that is loading or has failed. */
+  pendingPage?: ServiceResult<unknown>;
+  /** Absent after the last page, and until the latest page has loaded. */
+  loadNextPage?: () => void;
+}
+
+/** Reads a paged list from the request manager. It reads nothing while `parameters` is undefined. */
+export function useTitlePages<Parameters extends CatalogOptions>(
+  pageQuery: ServiceQuery<Parameters, Page<CatalogTitle>>,
+  parameters: NoInfer<Parameters> | undefined,
+): TitleList {
+  const { locale } = useI18n();
+  const [service] = useServices('requestManager');
+  const [paging, setPaging] = useState({ parameters, pageCount: 1 });
+  const pageCount = isEqual(paging.parameters, parameters) ? paging.pageCount : 1;
+
+  const pageNumbers = range(1, pageCount + 1);
+  const results = useTargetQueries(
+    pageQuery,
+    service && parameters
+      ? pageNumbers.map((pageNumber) => ({ service, parameters: { ...parameters, pageNumber, language: locale } }))
+      : [],
+  );
+  const nextPageNumber = results.at(-1)?.data?.nextPageNumber;
+
+  return {
+    titles: mergePages(compact(results.map(({ data }) => data))),
+    results,
+    pendingPage: results.slice(1).find(({ data }) => data === undefined),
+    loadNextPage: nextPageNumber === undefined ? undefined : () => setPaging({ parameters, pageCount: nextPageNumber }),
+  };
+}
