@@ -1,7 +1,9 @@
 import type { Database } from '@/database/database';
 import { deleteProfile, insertProfile } from '@/database/repositories/profile-repository';
+import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
 import { upsertService } from '@/database/repositories/service-repository';
 import type { Service } from '@/database/schema/services';
+import { SAMPLE_ROUTING_RULE } from '@/sample/sample-routing-rule';
 import { SAMPLE_SERVICES } from '@/sample/sample-services';
 
 export const SAMPLE_PROFILE_ID = 'sample';
@@ -28,5 +30,6 @@ export function resetSampleProfile(database: Database): Promise<void> {
         createdAtMs,
       });
     }
+    await upsertRoutingRule(transaction, { ...SAMPLE_ROUTING_RULE, profileId: SAMPLE_PROFILE_ID });
   });
 }

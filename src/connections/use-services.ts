@@ -1,4 +1,5 @@
 import type { CapabilityName } from '@media-control/services/model/capabilities';
+import type { MediaType } from '@media-control/services/model/title';
 import { getServiceDefinition } from '@media-control/services/registry';
 
 import type { Service } from '@/database/schema/services';
@@ -15,6 +16,11 @@ export function useServices(capability?: CapabilityName): Service[] {
   return useRuntimeState(({ services }) =>
     services.filter((service) => !capability || hasCapability(service, capability)),
   );
+}
+
+/** The library managers that can hold a title of `mediaType`, oldest first. */
+export function useLibraryManagers(mediaType: MediaType): Service[] {
+  return useServices('libraryManager').filter(({ type }) => getServiceDefinition(type).mediaType === mediaType);
 }
 
 /** Undefined when the active profile has no such service, as after its removal or from an old deep link. */

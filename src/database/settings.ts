@@ -1,11 +1,18 @@
 export type LibrarySortOrder = 'recentlyAdded' | 'name' | 'year' | 'rating' | 'size';
 
+export interface AddOptions {
+  rootFolderPath: string;
+  qualityProfileId: number;
+}
+
 export interface Settings {
   /** Null until the user adds a service or opens the sample data. */
   activeProfileId: string | null;
   theme: 'system' | 'light' | 'dark' | 'black';
   locale: 'system' | 'en' | 'fr' | 'es' | 'de';
   librarySortOrder: LibrarySortOrder;
+  /** By service id, the options with which a title was last added to that library manager. */
+  lastAddOptions: Record<string, AddOptions>;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -13,4 +20,5 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   locale: 'system',
   librarySortOrder: 'recentlyAdded',
+  lastAddOptions: {},
 };

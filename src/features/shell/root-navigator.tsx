@@ -26,6 +26,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="title/index" />
         <Stack.Screen name="title/manage" options={options.sheet} />
         <Stack.Screen name="title/releases" />
+        <Stack.Screen name="title/request" options={options.sheet} />
+        <Stack.Screen name="routing-rules/index" />
+        <Stack.Screen name="routing-rules/edit" options={options.modal} />
       </Stack.Protected>
       <Stack.Screen name="services" options={options.modalStack} />
       <Stack.Screen name="+not-found" />

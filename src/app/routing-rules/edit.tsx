@@ -1,0 +1,1 @@
+export { RuleEditorScreen as default } from '@/features/routing-rules/editor/rule-editor-screen';

@@ -1,0 +1,1 @@
+export { RoutingRulesScreen as default } from '@/features/routing-rules/routing-rules-screen';

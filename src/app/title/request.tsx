@@ -1,0 +1,1 @@
+export { RequestSheet as default } from '@/features/request-sheet/request-sheet';

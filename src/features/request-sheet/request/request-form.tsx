@@ -1,0 +1,64 @@
+import Split from 'lucide-react-native/icons/split';
+import { type ReactNode, useState } from 'react';
+
+import type { Service } from '@/database/schema/services';
+import { TargetPickers } from '@/features/routing-rules/target-pickers';
+import { useI18n } from '@/i18n/use-i18n';
+import { Footnote } from '@/ui/components/lists/footnote';
+
+import { SeasonPicker } from '../season-picker';
+import { SubmitFooter } from '../submit-footer';
+import { TitleSheet } from '../title-sheet';
+import { createInitialInput, listPermittedTargets, planRequest, type RequestContext } from './request-plan';
+import { useCreateRequest } from './use-create-request';
+
+interface RequestFormProps {
+  heading: string;
+  service: Service;
+  context: RequestContext;
+}
+
+export function RequestForm({ heading, service, context }: RequestFormProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const [input, setInput] = useState(() => createInitialInput(context));
+  const mutation = useCreateRequest(service, context);
+
+  const { title } = context;
+  const targets = listPermittedTargets(context);
+  const { is4k, seasons, request, submitBlock } = planRequest(context, input);
+  const label = formatMessage(`requestSheet.${is4k ? 'request4k' : 'request'}.${title.mediaType}`, {
+    count: request?.seasons?.length ?? 0,
+  });
+
+  return (
+    <TitleSheet
+      heading={heading}
+      title={title}
+      footer={
+        <SubmitFooter
+          service={service}
+          label={label}
+          mutation={mutation}
+          variables={request}
+          submitBlock={submitBlock}
+        />
+      }
+    >
+      {targets.length > 0 && (
+        <TargetPickers
+          targets={targets}
+          choice={input.choice}
+          onChange={(choice) => setInput({ ...input, choice, ruleName: undefined })}
+        />
+      )}
+      {input.ruleName !== undefined && (
+        <Footnote icon={Split}>{formatMessage('requestSheet.chosenByRule', { name: input.ruleName })}</Footnote>
+      )}
+      <SeasonPicker
+        seasons={seasons}
+        excludedSeasonNumbers={input.excludedSeasonNumbers}
+        onChange={(excludedSeasonNumbers) => setInput({ ...input, excludedSeasonNumbers })}
+      />
+    </TitleSheet>
+  );
+}

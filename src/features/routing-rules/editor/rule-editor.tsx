@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { useRuntime } from '@/connections/runtime-context';
+import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
+import type { Service } from '@/database/schema/services';
+import { useI18n } from '@/i18n/use-i18n';
+import { Button } from '@/ui/components/controls/button';
+import { FieldError } from '@/ui/components/fields/field-error';
+import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
+import { FormScreen } from '@/ui/navigation/form-screen';
+import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
+
+import { useRuleMutation } from '../use-routing-rules';
+import { ConditionFields } from './condition-fields';
+import { MAX_NAME_LENGTH, type RuleFormInput, type RuleFormOutput, ruleFormSchema } from './rule-form';
+import { RuleTextField } from './rule-text-field';
+import { TargetFields } from './target-fields';
+
+interface RuleEditorProps {
+  service: Service;
+  /** Undefined for a new rule. */
+  ruleId?: string;
+  initialInput: RuleFormInput;
+}
+
+export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): ReactNode {
+  const router = useRouter();
+  const { platform } = useRuntime();
+  const { formatMessage } = useI18n();
+  const { control, setValue, handleSubmit } = useForm({
+    defaultValues: initialInput,
+    resolver: zodResolver(ruleFormSchema),
+  });
+  const { isDirty, errors } = useFormState({ control });
+  const disableGuard = useUnsavedChangesGuard(isDirty);
+  const upsert = useRuleMutation(upsertRoutingRule);
+
+  function closeEditor(): void {
+    playSuccessHaptic();
+    disableGuard();
+    router.back();
+  }
+
+  function saveRule({ target, ...fields }: RuleFormOutput): void {
+    const id = ruleId ?? platform.generateUuid();
+    upsert.mutate(
+      { ...fields, ...target, id, profileId: service.profileId, serviceId: service.id },
+      { onSuccess: closeEditor },
+    );
+  }
+
+  return (
+    <FormScreen
+      footer={
+        <>
+          {/* The Server row cannot take the focus, and may be scrolled out of view. */}
+          {errors.target && <FieldError message={formatMessage('routing.target.error')} />}
+          <Button
+            label={formatMessage('common.save')}
+            isLoading={upsert.isPending || upsert.isSuccess}
+            onPress={() => void handleSubmit(saveRule, playErrorHaptic)()}
+          />
+        </>
+      }
+    >
+      <RuleTextField
+        control={control}
+        name="name"
+        label={formatMessage('routing.name')}
+        placeholder={formatMessage('routing.name.placeholder')}
+        errorMessage={formatMessage('routing.name.error')}
+        autoCapitalize="sentences"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <ConditionFields control={control} setValue={setValue} />
+      <TargetFields service={service} control={control} />
+    </FormScreen>
+  );
+}

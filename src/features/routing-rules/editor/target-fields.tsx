@@ -1,0 +1,42 @@
+import ServerOff from 'lucide-react-native/icons/server-off';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { requestTargetsQuery } from '@/connections/queries/request-manager-queries';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import type { Service } from '@/database/schema/services';
+import { QueryView } from '@/features/service-state/query-view';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Section } from '@/ui/components/layout/section';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+
+import { TargetPickers } from '../target-pickers';
+import type { RuleForm } from './rule-form';
+
+export function TargetFields({ service, control }: { service: Service; control: RuleForm['control'] }): ReactNode {
+  const { formatMessage } = useI18n();
+  const mediaType = useWatch({ control, name: 'mediaType' });
+  const { value, onChange } = useController({ control, name: 'target' }).field;
+  const result = useServiceQuery(requestTargetsQuery, { service, parameters: { mediaType } });
+
+  return (
+    <Section title={formatMessage('routing.target')}>
+      <QueryView
+        result={result}
+        skeleton={<ListSkeleton rowCount={2} leading="none" />}
+        errorLayout="notice"
+        empty={
+          <StateMessage
+            layout="card"
+            icon={ServerOff}
+            title={formatMessage('routing.noServer.title', { mediaType })}
+            message={formatMessage('routing.noServer.message', { mediaType, service: service.name })}
+          />
+        }
+      >
+        {(targets) => <TargetPickers targets={targets} choice={value ?? undefined} onChange={onChange} />}
+      </QueryView>
+    </Section>
+  );
+}

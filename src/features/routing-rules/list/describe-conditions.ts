@@ -1,0 +1,24 @@
+import { compact, upperFirst } from 'es-toolkit';
+
+import type { RoutingRule } from '@/database/schema/routing-rules';
+import type { I18n } from '@/i18n/create-i18n';
+import { formatLanguage } from '@/i18n/formatters/format-language';
+import { joinDetails } from '@/i18n/join-details';
+
+import { findGenre } from '../genres';
+
+/** "Series · Drama · Korean · From 2020" */
+export function describeConditions(
+  { mediaType, genreId, language, minYear }: RoutingRule,
+  { formatMessage, locale }: I18n,
+): string {
+  const genre = findGenre(genreId);
+  return joinDetails(
+    compact([
+      formatMessage(`routing.mediaType.${mediaType}`),
+      genre && formatMessage(genre.messageId),
+      language !== null && upperFirst(formatLanguage(language, locale)),
+      minYear !== null && formatMessage('routing.fromYear', { year: minYear }),
+    ]),
+  );
+}
