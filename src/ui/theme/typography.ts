@@ -11,10 +11,10 @@ export const fontFamilies = {
 const { regular, medium, semibold, bold } = fontFamilies;
 
 export const typography = {
-  display: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.4 },
-  largeTitle: { fontFamily: bold, fontSize: 34, lineHeight: 41, letterSpacing: -1.3 },
-  title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -1 },
-  heading: { fontFamily: bold, fontSize: 20, lineHeight: 25, letterSpacing: -0.5 },
+  display: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.7 },
+  largeTitle: { fontFamily: bold, fontSize: 34, lineHeight: 41, letterSpacing: -1.6 },
+  title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
+  heading: { fontFamily: bold, fontSize: 20, lineHeight: 25, letterSpacing: -0.35 },
   headline: { fontFamily: semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
   bodyLarge: { fontFamily: regular, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },

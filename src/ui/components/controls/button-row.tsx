@@ -2,9 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-const MIN_BUTTON_WIDTH = 150;
-
-/** Gives its buttons equal widths, and stacks them on a narrow screen or with large text. */
+/** Places two buttons side by side, or stacks them when a label needs more than half of the width. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.row}>
@@ -13,7 +11,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * runtime.fontScale },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
 }));

@@ -26,5 +26,6 @@ export function Chip({ onPress, ...pillProps }: ChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  chip: { borderRadius: theme.radii.pill },
+  // ChipRow would clip a focus ring outside the touch target.
+  chip: { borderRadius: theme.radii.pill, outlineOffset: -2 },
 }));

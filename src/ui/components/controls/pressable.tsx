@@ -43,10 +43,10 @@ export function Pressable({
       onPressOut={() => setIsFocusRingVisible(false)}
       style={({ pressed }) => [
         !isDisabled && styles.enabled,
+        isFocusRingVisible && styles.focusRing(feedback === 'opacity' ? 2 : -2),
         style,
         isHovered && (feedback === 'opacity' ? styles.hoveredOpacity : styles.highlighted),
         pressed && (feedback === 'opacity' ? styles.pressedOpacity : styles.highlighted),
-        isFocusRingVisible && (feedback === 'opacity' ? styles.focusRing(2) : styles.focusRing(-2)),
         isDisabled && styles.disabled,
       ]}
     />

@@ -72,7 +72,7 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.surfaceSelected,
-    boxShadow: [{ offsetX: 0, offsetY: 1, blurRadius: 3, color: theme.colors.shadow }],
+    boxShadow: `0 1px 3px ${theme.colors.shadow}`,
   },
   segment: {
     flex: 1,

@@ -37,6 +37,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     borderRadius: 16,
     backgroundColor: theme.tints[tone],
-    boxShadow: [{ offsetX: 0, offsetY: 8, blurRadius: 24, color: theme.colors.shadow }],
+    boxShadow: `0 8px 24px ${theme.colors.shadow}`,
   }),
 }));

@@ -18,6 +18,6 @@ export function Section({ children, ...headerProps }: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  large: { gap: 10, paddingTop: theme.spacing.sm },
+  large: { gap: 10, paddingTop: 10 },
   small: { gap: theme.spacing.sm, paddingTop: 6 },
 }));

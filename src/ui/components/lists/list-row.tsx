@@ -87,13 +87,15 @@ export function ListRow({
   );
 }
 
-// value and trailing wrap below the titles when less than this width would remain.
+// value, trailing and control wrap below the titles when less than this width would remain.
 const MIN_TITLE_WIDTH = 104;
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TITLE_WIDTH * runtime.fontScale,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.md,

@@ -53,6 +53,7 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: 96,
     maxWidth: { compact: 160, wide: 300 },
     minHeight: theme.sizes.row,
+    paddingVertical: theme.spacing.sm,
   },
   value: { flexShrink: 1 },
 }));

@@ -10,8 +10,8 @@ describe('calculateShelfCardWidth', () => {
     expect(calculateShelfCardWidth(374, 220)).toBe(220);
   });
 
-  test('leaves the last card partly visible at every width', () => {
-    fc.assert(
+  test('leaves the last card partly visible at every width', async () => {
+    await fc.assert(
       fc.property(containerWidths, preferredWidths, (visibleWidth, preferredWidth) => {
         const cardWidth = calculateShelfCardWidth(visibleWidth, preferredWidth);
         const partialWidth = visibleWidth % (cardWidth + CARD_GAP);
@@ -28,8 +28,8 @@ describe('calculateGridLayout', () => {
     expect(calculateGridLayout(contentWidth, 108).columnCount).toBe(3);
   });
 
-  test('fills the content width exactly', () => {
-    fc.assert(
+  test('fills the content width exactly', async () => {
+    await fc.assert(
       fc.property(containerWidths, preferredWidths, (contentWidth, preferredWidth) => {
         const { columnCount, cardWidth } = calculateGridLayout(contentWidth, preferredWidth);
 

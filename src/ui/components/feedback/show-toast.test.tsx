@@ -1,0 +1,40 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderComponent } from '@test/render-component';
+
+import { showToast } from './show-toast';
+import type { ToastProps } from './toast';
+import { Toaster } from './toaster';
+
+jest.useFakeTimers();
+
+async function renderToast(overrides: Partial<ToastProps>): Promise<void> {
+  await renderComponent(<Toaster />);
+  await act(() => showToast({ kind: 'error', title: 'Not paused', ...overrides }));
+}
+
+test('announces the title and the message to a screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  await renderToast({ message: 'No answer' });
+
+  expect(announce).toHaveBeenCalledWith('Not paused, No answer');
+});
+
+test('runs the action when it is pressed', async () => {
+  const onPress = jest.fn();
+  await renderToast({ action: { label: 'Retry', onPress } });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('dismisses the toast when its action is pressed', async () => {
+  await renderToast({ action: { label: 'Retry', onPress: jest.fn() } });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(screen.queryByText('Not paused')).not.toBeOnTheScreen();
+});
