@@ -85,7 +85,7 @@ const styles = StyleSheet.create((theme) => ({
     width: MENU_WIDTH,
     paddingVertical: theme.spacing.xs,
     borderRadius: theme.radii.card,
-    backgroundColor: theme.isDark ? theme.colors.surfaceRaised : theme.colors.surface,
+    backgroundColor: theme.colors.surfaceFloating,
     boxShadow: `0 12px 40px ${theme.colors.shadow}`,
   },
   item: {

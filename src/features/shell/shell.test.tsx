@@ -11,8 +11,18 @@ import { createFakePlatform } from '@test/fakes/create-fake-platform';
 import { renderApp } from '@test/render-app';
 import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
 
+const EMPTY_SCREENS = {
+  '(tabs)/(home)/index': () => null,
+  '(tabs)/discover/index': () => null,
+  '(tabs)/library/index': () => null,
+  '(tabs)/downloads/index': () => null,
+  calendar: () => null,
+  'settings/index': () => null,
+};
+
 async function renderSampleApp(options: Parameters<typeof renderApp>[0] = {}) {
-  return renderApp({ platform: await createSamplePlatform(), ...options });
+  const routeOverrides = { ...EMPTY_SCREENS, ...options.routeOverrides };
+  return renderApp({ platform: await createSamplePlatform(), ...options, routeOverrides });
 }
 
 function pressTab(name: string) {
@@ -68,7 +78,7 @@ describe('without a profile', () => {
   });
 
   test('Home replaces Onboarding beneath the screen that creates the profile', async () => {
-    const app = await renderApp({ initialUrl: '/setup', routeOverrides: { setup: ProfileSetup } });
+    const app = await renderApp({ initialUrl: '/setup', routeOverrides: { ...EMPTY_SCREENS, setup: ProfileSetup } });
 
     await pressButton('Create profile');
     await pressButton('Back');
@@ -137,7 +147,7 @@ describe('after a failure', () => {
   test('Retry starts the app once the database opens', async () => {
     const platform = await createSamplePlatform();
     jest.spyOn(platform, 'executeSql').mockRejectedValueOnce(new Error('SQLITE_FULL'));
-    await renderApp({ platform });
+    await renderApp({ platform, routeOverrides: EMPTY_SCREENS });
 
     await pressButton('Retry');
 

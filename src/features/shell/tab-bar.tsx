@@ -75,8 +75,8 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     borderRadius: theme.radii.pill,
     borderWidth: 1,
-    borderColor: theme.isDark ? theme.colors.surfaceSelected : theme.colors.separator,
-    backgroundColor: theme.isDark ? theme.colors.surfaceRaised : theme.colors.surface,
+    borderColor: theme.colors.surfaceSelected,
+    backgroundColor: theme.colors.surfaceFloating,
     opacity: 0.8,
   },
 }));

@@ -6,6 +6,8 @@ export const darkPalette = {
   surfaceRaised: '#262932',
   /** The selected segment of a control whose track is `surfaceRaised`. */
   surfaceSelected: '#3A3E4A',
+  /** A bar or menu that floats over the content. */
+  surfaceFloating: '#262932',
   separator: '#292C34',
   text: '#F5F6F8',
   textSecondary: '#A3A8B4',
@@ -31,6 +33,7 @@ export const blackPalette: Palette = {
   surface: '#121317',
   surfaceRaised: '#202228',
   surfaceSelected: '#34373F',
+  surfaceFloating: '#202228',
   separator: '#23252B',
 };
 
@@ -39,6 +42,7 @@ export const lightPalette: Palette = {
   surface: '#FFFFFF',
   surfaceRaised: '#E6E8EE',
   surfaceSelected: '#FFFFFF',
+  surfaceFloating: '#FFFFFF',
   separator: '#E9EBF0',
   text: '#12141A',
   textSecondary: '#5C6270',
