@@ -146,3 +146,15 @@ export async function listMatchingEntries(
     .flatMap((scope) => rows.filter((row) => row.serviceId === scope.id && row.viewerId === getStoredViewerId(scope)))
     .map(({ entry }) => entry);
 }
+
+export async function listEntriesByName(
+  database: Queryable,
+  scope: IndexScope,
+  searchText: string,
+): Promise<IndexEntry[]> {
+  const rows = await database
+    .select({ entry: indexEntries.entry })
+    .from(indexEntries)
+    .where(and(matchScope(scope), eq(indexEntries.searchText, searchText)));
+  return rows.map(({ entry }) => entry);
+}
