@@ -24,8 +24,9 @@ type SeerrHttpRequest = Omit<HttpRequest, 'headers'>;
 export interface SeerrApi {
   requestJson<Output>(schema: z.ZodType<Output>, request: SeerrHttpRequest): Promise<Output>;
   sendWrite(request: SeerrHttpRequest): Promise<HttpResponse>;
-  /** Concurrent calls share one request. */
   fetchCurrentUser(): Promise<CurrentUser>;
+  /** Reuses the latest `fetchCurrentUser`, which every connection check calls. */
+  getCurrentUser(): Promise<CurrentUser>;
 }
 
 export function fetchPublicSettings(client: HttpClient | SeerrApi): Promise<PublicSettings> {
@@ -43,7 +44,7 @@ export function fetchVersion(http: HttpClient): Promise<string | undefined> {
 export function createSeerrApi({ http, credentials, sessionStore }: AdapterContext): SeerrApi {
   const sendWithCsrfToken = createCsrfSender(http);
   const runWithSession = createSessionRunner(sessionStore, logIn);
-  let pendingUser: Promise<CurrentUser> | undefined;
+  let latestUser: Promise<CurrentUser> | undefined;
 
   async function logIn(): Promise<string> {
     const json = { email: credentials.username, password: credentials.password };
@@ -74,17 +75,21 @@ export function createSeerrApi({ http, credentials, sessionStore }: AdapterConte
     }
   }
 
-  function fetchCurrentUser(): Promise<CurrentUser> {
-    pendingUser ??= runAuthenticated((headers) =>
+  async function fetchCurrentUser(): Promise<CurrentUser> {
+    latestUser = runAuthenticated((headers) =>
       http.requestJson(currentUserSchema, { path: CURRENT_USER_PATH, headers }),
-    ).finally(() => {
-      pendingUser = undefined;
-    });
-    return pendingUser;
+    );
+    try {
+      return await latestUser;
+    } catch (error) {
+      latestUser = undefined;
+      throw error;
+    }
   }
 
   return {
     fetchCurrentUser,
+    getCurrentUser: () => latestUser ?? fetchCurrentUser(),
     requestJson: (schema, request) => runAuthenticated((headers) => http.requestJson(schema, { ...request, headers })),
     sendWrite: (request) => runAuthenticated((headers) => sendWrite(request, headers)),
   };

@@ -56,6 +56,15 @@ test('countPendingRequests is 0 for a user who may not approve requests', async 
   expect(await connectSeerr({ credentials: MEMBER_CREDENTIALS }).requestManager.countPendingRequests()).toBe(0);
 });
 
+test('countPendingRequests reuses the user that testConnection read', async () => {
+  const { adapter, requestManager, requests } = connectSeerr();
+
+  await adapter.testConnection();
+  await requestManager.countPendingRequests();
+
+  expect(requests.filter(({ url }) => url.endsWith('/auth/me'))).toHaveLength(1);
+});
+
 describe('createRequest', () => {
   test('stores the chosen server and profile', async () => {
     const { requestManager, state } = connectSeerr();

@@ -66,7 +66,7 @@ export function createRequestManager(context: MappingContext, api: SeerrApi): Re
 
     async countPendingRequests() {
       const [user, counts] = await Promise.all([
-        api.fetchCurrentUser(),
+        api.getCurrentUser(),
         api.requestJson(requestCountSchema, { path: `${REQUESTS_PATH}/count` }),
       ]);
       // The server counts every user's requests, whoever asks.
