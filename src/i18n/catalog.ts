@@ -1,22 +1,19 @@
 import { commonMessages } from './messages/common';
+import { discoverMessages } from './messages/discover';
 import { downloadActionMessages } from './messages/download-actions';
 import { downloadMessages } from './messages/downloads';
 import { homeMessages } from './messages/home';
 import { libraryMessages } from './messages/library';
 import { requestMessages } from './messages/requests';
-import { discoverMessages } from './messages/discover';
-import { routingRuleMessages } from './messages/routing-rules';
-import { genreMessages } from './messages/genres';
-import { requestSheetMessages } from './messages/request-sheet';
+import { serviceDialogMessages } from './messages/service-dialogs';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
 import { serviceErrorReasonMessages } from './messages/service-error-reasons';
-import { serviceTypeMessages } from './messages/service-types';
-import { servicePickerMessages } from './messages/service-picker';
 import { serviceFormMessages } from './messages/service-form';
-import { serviceValidationMessages } from './messages/service-validation';
-import { serviceTestMessages } from './messages/service-test';
-import { serviceDialogMessages } from './messages/service-dialogs';
+import { servicePickerMessages } from './messages/service-picker';
 import { serviceStateMessages } from './messages/service-state';
+import { serviceTestMessages } from './messages/service-test';
+import { serviceTypeMessages } from './messages/service-types';
+import { serviceValidationMessages } from './messages/service-validation';
 import { shellMessages } from './messages/shell';
 import { titleDetailMessages } from './messages/title-detail';
 import { titleManagementMessages } from './messages/title-management';
@@ -31,9 +28,6 @@ export const catalog = {
   ...libraryMessages,
   ...requestMessages,
   ...discoverMessages,
-  ...routingRuleMessages,
-  ...genreMessages,
-  ...requestSheetMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
   ...serviceTypeMessages,

@@ -27,6 +27,7 @@ export const homeMessages = defineMessages({
     es: '{count, plural, =0 {Solicitudes} one {# solicitud} other {# solicitudes}}',
     de: '{count, plural, =0 {Anfragen} one {# Anfrage} other {# Anfragen}}',
   },
+  'home.shortcut.stats': { en: 'Stats', fr: 'Stats', es: 'Datos', de: 'Statistik' },
   'home.timeLeft': { en: '{duration} left', fr: 'Encore {duration}', es: 'Quedan {duration}', de: 'Noch {duration}' },
   'home.session.paused': { en: 'Paused', fr: 'En pause', es: 'En pausa', de: 'Pausiert' },
   'home.session.directPlay': {
@@ -42,6 +43,11 @@ export const homeMessages = defineMessages({
     de: 'Direkt-Stream',
   },
   'home.session.transcode': { en: 'Transcoding', fr: 'Transcodage', es: 'Transcodificando', de: 'Transkodierung' },
+  'home.upcoming.today': { en: 'Today', fr: 'Aujourd’hui', es: 'Hoy', de: 'Heute' },
+  'home.upcoming.tomorrow': { en: 'Tomorrow', fr: 'Demain', es: 'Mañana', de: 'Morgen' },
+  'home.upcoming.cinema': { en: 'Cinema', fr: 'Cinéma', es: 'Cine', de: 'Kino' },
+  'home.upcoming.digital': { en: 'Digital', fr: 'VOD', es: 'Digital', de: 'Digital' },
+  'home.upcoming.disc': { en: 'Disc', fr: 'Disque', es: 'Disco', de: 'Disc' },
   'home.sample.title': {
     en: 'This is sample data',
     fr: 'Données d’exemple',

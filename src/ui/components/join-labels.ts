@@ -1,6 +1,6 @@
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
-/** Builds one accessible name. A screen reader pauses at each comma. */
+/** Builds one accessible name, without repetition. A screen reader pauses at each comma. */
 export function joinLabels(labels: readonly (string | undefined)[]): string {
-  return compact(labels).join(', ');
+  return uniq(compact(labels)).join(', ');
 }

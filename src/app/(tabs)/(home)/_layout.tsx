@@ -1,1 +1,3 @@
 export { StackNavigator as default } from '@/features/shell/stack-navigator';
+
+export const unstable_settings = { anchor: 'index' };

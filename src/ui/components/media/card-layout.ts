@@ -10,6 +10,12 @@ export const PREFERRED_CARD_WIDTHS = {
   wide: { poster: 124, backdrop: 248 },
 } as const;
 
+/** A grid may shrink its cards, and a backdrop's caption needs about as much width as it has on a shelf. */
+export const PREFERRED_GRID_CARD_WIDTHS = {
+  compact: { ...PREFERRED_CARD_WIDTHS.compact, backdrop: 380 },
+  wide: { ...PREFERRED_CARD_WIDTHS.wide, backdrop: 280 },
+} as const;
+
 /** The least width of a shelf's last card that is visible, and the least that is hidden. */
 export const MIN_PARTIAL_CARD_WIDTH = 14;
 const MAX_GRID_CARD_SCALE = 1.2;

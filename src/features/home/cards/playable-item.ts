@@ -1,0 +1,46 @@
+import type { PlayableItem } from '@media-control/services/model/media-server';
+import type { MediaType } from '@media-control/services/model/title';
+import type { Href } from 'expo-router';
+
+import { getTitleHref } from '@/features/titles/title-link';
+import type { I18n } from '@/i18n/create-i18n';
+import { joinDetails } from '@/i18n/join-details';
+
+/** A longer episode name would push the remaining time off the card. */
+const MAX_EPISODE_NAME_LENGTH = 12;
+
+export function getMediaType({ episode }: PlayableItem): MediaType {
+  return episode ? 'tv' : 'movie';
+}
+
+export function getPlayableItemHref(item: PlayableItem): Href {
+  return getTitleHref({ mediaType: getMediaType(item), serviceId: item.serviceId, itemId: item.titleItemId });
+}
+
+/** From 0 to 1. Undefined when the item has not been started or its duration is unknown. */
+export function getWatchProgress({ positionSec, durationSec }: PlayableItem): number | undefined {
+  return positionSec > 0 && durationSec ? Math.min(positionSec / durationSec, 1) : undefined;
+}
+
+/** "S2 E3". Undefined for a film, and for an episode that lacks a number. */
+export function formatItemNumber({ episode }: PlayableItem, i18n: I18n): string | undefined {
+  return episode?.seasonNumber === undefined || episode.episodeNumber === undefined
+    ? undefined
+    : i18n.formatEpisodeNumber(episode.seasonNumber, episode.episodeNumber);
+}
+
+function formatRemainingTime({ positionSec, durationSec }: PlayableItem, i18n: I18n): string | undefined {
+  if (!durationSec) {
+    return undefined;
+  }
+  const duration = i18n.formatDuration(durationSec - positionSec);
+  return positionSec > 0 ? i18n.formatMessage('home.timeLeft', { duration }) : duration;
+}
+
+/** "S2 E3 · Nightside · 21 min left" */
+export function formatPlayableDetails(item: PlayableItem, i18n: I18n): string {
+  const itemNumber = formatItemNumber(item, i18n);
+  const episodeName = item.episode?.name ?? '';
+  const isNameShown = itemNumber === undefined || episodeName.length <= MAX_EPISODE_NAME_LENGTH;
+  return joinDetails([itemNumber, isNameShown ? episodeName : undefined, formatRemainingTime(item, i18n)]);
+}

@@ -1,0 +1,15 @@
+import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ReactNode } from 'react';
+
+import { TitlePosterCard } from '@/features/titles/title-poster-card';
+import { useI18n } from '@/i18n/use-i18n';
+import { useNowMs } from '@/ui/use-now-ms';
+
+import { formatUpcomingDetails } from './upcoming-entry';
+
+export function UpcomingCard({ entry }: { entry: CalendarEntry }): ReactNode {
+  const i18n = useI18n();
+  const nowMs = useNowMs();
+
+  return <TitlePosterCard title={entry.title} subtitle={formatUpcomingDetails(entry, nowMs, i18n)} />;
+}

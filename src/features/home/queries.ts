@@ -1,0 +1,20 @@
+import { addDays, formatISO } from 'date-fns';
+
+import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
+
+const UPCOMING_DAY_COUNT = 30;
+
+/** The date range is not a parameter, so the cache key is the same on every day. */
+export const upcomingEntriesQuery = defineServiceQuery({
+  name: 'upcomingEntries',
+  capability: 'libraryManager',
+  staleTimeMs: STALE_TIME_MS.long,
+  isPersisted: true,
+  read: (manager) => {
+    const now = new Date();
+    return manager.listCalendarEntries({
+      startDate: formatISO(now, { representation: 'date' }),
+      endDate: formatISO(addDays(now, UPCOMING_DAY_COUNT), { representation: 'date' }),
+    });
+  },
+});

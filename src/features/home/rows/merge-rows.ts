@@ -1,0 +1,55 @@
+import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { LibraryTitle, PlayableItem } from '@media-control/services/model/media-server';
+import type { MediaRequest } from '@media-control/services/model/request-manager';
+import { isSameTitle, type StoredTitle } from '@media-control/services/model/title';
+import { formatISO } from 'date-fns';
+import { compact, orderBy, sortBy, uniqWith, zip } from 'es-toolkit';
+
+import { getMediaType } from '../cards/playable-item';
+import { getEntryDate } from '../cards/upcoming-entry';
+
+function isSameStoredTitle(first: StoredTitle, second: StoredTitle): boolean {
+  return isSameTitle(first, second) || (first.serviceId === second.serviceId && first.itemId === second.itemId);
+}
+
+// A playable item has no external ids, so items from different servers are compared by name.
+function isSamePlayableTitle(first: PlayableItem, second: PlayableItem): boolean {
+  return first.serviceId === second.serviceId
+    ? first.titleItemId === second.titleItemId
+    : first.titleName === second.titleName && getMediaType(first) === getMediaType(second);
+}
+
+/** Takes one item from each of `lists` in turn, which keeps each server's own ranking. */
+function interleaveLists<Item extends object>(lists: Item[][]): Item[] {
+  return lists.length === 0 ? [] : compact(zip(...lists).flat());
+}
+
+export function mergeResumeItems(lists: PlayableItem[][]): PlayableItem[] {
+  const items = orderBy(lists.flat(), [({ lastPlayedAtMs = 0 }) => lastPlayedAtMs], ['desc']);
+  return uniqWith(items, isSamePlayableTitle);
+}
+
+export function mergeNextUp(lists: PlayableItem[][]): PlayableItem[] {
+  return uniqWith(interleaveLists(lists), isSamePlayableTitle);
+}
+
+export function mergeRecentlyAdded(lists: LibraryTitle[][]): LibraryTitle[] {
+  const titles = orderBy(lists.flat(), [({ addedAtMs = 0 }) => addedAtMs], ['desc']);
+  return uniqWith(titles, isSameStoredTitle);
+}
+
+export function mergeUnwatched(lists: LibraryTitle[][]): LibraryTitle[] {
+  return uniqWith(interleaveLists(lists), isSameStoredTitle);
+}
+
+/** Returns the newest request for each title, newest first. */
+export function mergeRequests(lists: MediaRequest[][]): MediaRequest[] {
+  return uniqWith(orderBy(lists.flat(), ['createdAtMs'], ['desc']), isSameTitle);
+}
+
+/** Returns each title's next release that has no file yet, from the day of `nowMs` on, soonest first. */
+export function mergeComingSoon(lists: CalendarEntry[][], nowMs: number): CalendarEntry[] {
+  const today = formatISO(nowMs, { representation: 'date' });
+  const entries = lists.flat().filter((entry) => !entry.hasFile && getEntryDate(entry) >= today);
+  return uniqWith(sortBy(entries, [getEntryDate]), (first, second) => isSameStoredTitle(first.title, second.title));
+}

@@ -1,0 +1,43 @@
+import { sumBy } from 'es-toolkit';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { pendingRequestCountQuery } from '@/connections/queries/request-manager-queries';
+import { useServiceQueries } from '@/connections/queries/use-service-query';
+import { hasCapability, useServices } from '@/connections/use-services';
+import { useI18n } from '@/i18n/use-i18n';
+import { Chip } from '@/ui/components/controls/chip';
+import { ChipRow } from '@/ui/components/controls/chip-row';
+
+import { type ShortcutId, SHORTCUTS } from './shortcuts';
+
+export function ShortcutRow(): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const services = useServices();
+  const pendingRequestCount = sumBy(useServiceQueries(pendingRequestCountQuery, {}), ({ data }) => data ?? 0);
+  const counts: Partial<Record<ShortcutId, number>> = { requests: pendingRequestCount };
+
+  const shortcuts = SHORTCUTS.filter(({ capabilities }) =>
+    capabilities.some((capability) => services.some((service) => hasCapability(service, capability))),
+  );
+  if (shortcuts.length === 0) {
+    return null;
+  }
+  return (
+    <ChipRow>
+      {shortcuts.map(({ id, href, icon, labelId }) => {
+        const count = counts[id] ?? 0;
+        return (
+          <Chip
+            key={id}
+            icon={icon}
+            iconTone={count > 0 ? 'accent' : 'neutral'}
+            label={formatMessage(labelId, { count })}
+            onPress={() => router.push(href)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}
