@@ -2,9 +2,12 @@ import { commonMessages } from './messages/common';
 import { discoverMessages } from './messages/discover';
 import { downloadActionMessages } from './messages/download-actions';
 import { downloadMessages } from './messages/downloads';
+import { genreMessages } from './messages/genres';
 import { homeMessages } from './messages/home';
 import { libraryMessages } from './messages/library';
+import { requestSheetMessages } from './messages/request-sheet';
 import { requestMessages } from './messages/requests';
+import { routingRuleMessages } from './messages/routing-rules';
 import { serviceDialogMessages } from './messages/service-dialogs';
 import { serviceErrorKindMessages } from './messages/service-error-kinds';
 import { serviceErrorReasonMessages } from './messages/service-error-reasons';
@@ -24,9 +27,12 @@ export const catalog = {
   ...commonMessages,
   ...downloadActionMessages,
   ...downloadMessages,
+  ...genreMessages,
   ...homeMessages,
   ...libraryMessages,
   ...requestMessages,
+  ...requestSheetMessages,
+  ...routingRuleMessages,
   ...discoverMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
