@@ -1,9 +1,9 @@
 import type { Entitlement, EntitlementProvider, Offering } from '@/platform/entitlement/entitlement-provider';
 
 const OFFERINGS: Offering[] = [
-  { kind: 'lifetime', displayPrice: '€39.99' },
-  { kind: 'annual', displayPrice: '€14.99' },
-  { kind: 'monthly', displayPrice: '€1.99' },
+  { kind: 'lifetime', displayPrice: '€39.99', price: 39.99 },
+  { kind: 'annual', displayPrice: '€14.99', price: 14.99 },
+  { kind: 'monthly', displayPrice: '€1.99', price: 1.99 },
 ];
 
 /** Stands in for the app store. Every purchase succeeds and lasts until the app reloads. */
@@ -15,6 +15,7 @@ export function createDevEntitlementProvider(initialTier: Entitlement['tier']): 
     getOfferings: () => Promise.resolve(OFFERINGS),
     getEntitlement: () => Promise.resolve(entitlement),
     restore: () => Promise.resolve(entitlement),
+    openSubscriptionManagement: () => Promise.reject(new Error('The development store has no subscription page')),
     purchase(kind) {
       entitlement = { tier: 'pro', source: kind, expiresAtMs: null };
       return Promise.resolve({ status: 'purchased', entitlement });

@@ -17,6 +17,9 @@ import { serviceStateMessages } from './messages/service-state';
 import { serviceTestMessages } from './messages/service-test';
 import { serviceTypeMessages } from './messages/service-types';
 import { serviceValidationMessages } from './messages/service-validation';
+import { onboardingMessages } from './messages/onboarding';
+import { settingsMessages } from './messages/settings';
+import { paywallMessages } from './messages/paywall';
 import { shellMessages } from './messages/shell';
 import { titleDetailMessages } from './messages/title-detail';
 import { titleManagementMessages } from './messages/title-management';
@@ -43,6 +46,9 @@ export const catalog = {
   ...serviceTestMessages,
   ...serviceDialogMessages,
   ...serviceStateMessages,
+  ...onboardingMessages,
+  ...settingsMessages,
+  ...paywallMessages,
   ...shellMessages,
   ...titleDetailMessages,
   ...titleManagementMessages,

@@ -23,9 +23,9 @@ export function createFakeEntitlementProvider(initialEntitlement: Entitlement = 
   let entitlement = initialEntitlement;
   return {
     getOfferings: async () => [
-      { kind: 'lifetime', displayPrice: '£39.99' },
-      { kind: 'annual', displayPrice: '£14.99' },
-      { kind: 'monthly', displayPrice: '£1.99' },
+      { kind: 'lifetime', displayPrice: '£39.99', price: 39.99 },
+      { kind: 'annual', displayPrice: '£14.99', price: 14.99 },
+      { kind: 'monthly', displayPrice: '£1.99', price: 1.99 },
     ],
     purchase: async (kind) => {
       entitlement = { tier: 'pro', source: kind, expiresAtMs: null };
@@ -33,6 +33,7 @@ export function createFakeEntitlementProvider(initialEntitlement: Entitlement = 
     },
     restore: async () => entitlement,
     getEntitlement: async () => entitlement,
+    openSubscriptionManagement: () => Promise.resolve(),
   };
 }
 
@@ -54,6 +55,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
       deleteSecret: async (key) => void secrets.delete(key),
     },
     httpTransport: refuseConnection,
+    socketTransport: refuseConnection,
     pinnedTls: { probeCertificate: refuseConnection, startProxy: refuseConnection, stopProxy: refuseConnection },
     networkMonitor: {
       getNetwork: async () => networkStore.getState(),

@@ -22,6 +22,7 @@ export function createFakeIapClient(): FakeIapClient {
     getPendingTransactionsIOS: jest.fn().mockResolvedValue([]),
     finishTransaction: jest.fn().mockResolvedValue(undefined),
     restorePurchases: jest.fn().mockResolvedValue(undefined),
+    deepLinkToSubscriptions: jest.fn().mockResolvedValue(undefined),
     purchaseUpdatedListener: jest.fn((listener) => addListener(purchaseListeners, listener)),
     purchaseErrorListener: jest.fn((listener) => addListener(errorListeners, listener)),
     emitPurchase: (purchase) => {

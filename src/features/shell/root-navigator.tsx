@@ -31,6 +31,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="routing-rules/edit" options={options.modal} />
       </Stack.Protected>
       <Stack.Screen name="services" options={options.modalStack} />
+      <Stack.Screen name="paywall" options={options.modal} />
       <Stack.Screen name="+not-found" />
     </StackNavigator>
   );

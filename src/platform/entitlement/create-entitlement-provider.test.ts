@@ -25,7 +25,11 @@ let provider: EntitlementProvider;
 
 beforeEach(() => {
   iapClient = createFakeIapClient();
-  store = { verifyPurchase: jest.fn(grantProduct), listUnfinishedPurchases: jest.fn().mockResolvedValue([]) };
+  store = {
+    verifyPurchase: jest.fn(grantProduct),
+    listUnfinishedPurchases: jest.fn().mockResolvedValue([]),
+    openSubscriptionManagement: jest.fn(),
+  };
   provider = createEntitlementProvider(iapClient, () => Promise.resolve(store));
 });
 

@@ -44,8 +44,10 @@ export function createEntitlementProvider(iapClient: IapClient, loadStore: () =>
       await connectToStore();
       const products = (await iapClient.fetchProducts({ skus: Object.values(PRODUCT_IDS), type: 'all' })) ?? [];
       return PRODUCT_KINDS.flatMap((kind) => {
-        const displayPrice = products.find((product) => product.id === PRODUCT_IDS[kind])?.displayPrice;
-        return displayPrice ? [{ kind, displayPrice }] : [];
+        const product = products.find(({ id }) => id === PRODUCT_IDS[kind]);
+        return product?.displayPrice
+          ? [{ kind, displayPrice: product.displayPrice, price: product.price ?? undefined }]
+          : [];
       });
     },
 
@@ -66,6 +68,11 @@ export function createEntitlementProvider(iapClient: IapClient, loadStore: () =>
       await connectToStore();
       await iapClient.restorePurchases();
       return getEntitlement();
+    },
+
+    async openSubscriptionManagement(kind) {
+      const store = await connectToStore();
+      await store.openSubscriptionManagement(PRODUCT_IDS[kind]);
     },
   };
 }

@@ -9,11 +9,12 @@ export interface Offering {
   kind: ProductKind;
   /** The store's localised price, such as "24,99 €". */
   displayPrice: string;
+  /** In the currency of `displayPrice`. Only for comparing offerings. */
+  price?: number;
 }
 
 export type PurchaseResult =
-  | { status: 'purchased'; entitlement: Entitlement }
-  | { status: 'cancelled' | 'pending' | 'refused' };
+  { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' | 'refused' };
 
 /** The app store. Every method rejects when the store cannot be reached. */
 export interface EntitlementProvider {
@@ -21,4 +22,6 @@ export interface EntitlementProvider {
   purchase(kind: ProductKind): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Opens the store's page on which the user changes or cancels the subscription of `kind`. */
+  openSubscriptionManagement(kind: ProductKind): Promise<void>;
 }

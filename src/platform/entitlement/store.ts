@@ -14,6 +14,7 @@ export type IapClient = Pick<
   | 'getPendingTransactionsIOS'
   | 'finishTransaction'
   | 'restorePurchases'
+  | 'deepLinkToSubscriptions'
 >;
 
 /** The behaviour that differs between the App Store and the Play Store. */
@@ -22,4 +23,5 @@ export interface Store {
   verifyPurchase(purchase: ExpoIap.Purchase): Entitlement;
   /** Lists the purchases that must be passed to `finishTransaction`. */
   listUnfinishedPurchases(): Promise<ExpoIap.Purchase[]>;
+  openSubscriptionManagement(productId: string): Promise<void>;
 }

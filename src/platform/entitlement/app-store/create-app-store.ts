@@ -27,6 +27,8 @@ export function createAppStore({ iapClient, bundleId, rootFingerprint, getNowMs 
     // This includes expired renewals, which StoreKit redelivers until they are finished. No product is consumable,
     // so a finished transaction stays restorable.
     listUnfinishedPurchases: () => iapClient.getPendingTransactionsIOS(),
+
+    openSubscriptionManagement: () => iapClient.deepLinkToSubscriptions({}),
   };
 }
 

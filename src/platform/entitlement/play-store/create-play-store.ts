@@ -28,6 +28,9 @@ export function createPlayStore({ iapClient, packageName, licenceKey }: PlayStor
   return {
     verifyPurchase,
 
+    openSubscriptionManagement: (productId) =>
+      iapClient.deepLinkToSubscriptions({ skuAndroid: productId, packageNameAndroid: packageName }),
+
     // Google refunds a purchase that is not acknowledged within three days, which is correct for one that grants nothing.
     async listUnfinishedPurchases() {
       const purchases = await iapClient.getAvailablePurchases();

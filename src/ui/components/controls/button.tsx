@@ -13,6 +13,7 @@ const LABEL_COLORS = {
   tinted: 'accent',
   plain: 'accent',
   destructive: 'danger',
+  artworkAccent: 'artworkScrim',
   artworkPrimary: 'artworkScrim',
   artworkSecondary: 'onArtwork',
 } as const satisfies Record<string, ColorName>;
@@ -86,6 +87,7 @@ const styles = StyleSheet.create((theme) => ({
   tinted: { backgroundColor: theme.tints.accent },
   plain: {},
   destructive: { backgroundColor: theme.tints.danger },
+  artworkAccent: { backgroundColor: theme.colors.artworkAccent },
   artworkPrimary: { backgroundColor: theme.colors.onArtwork },
   artworkSecondary: {
     backgroundColor: theme.colors.artworkControl,

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useRuntimeState } from '@/connections/runtime-context';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { CurrentPlan } from './current-plan';
+import { PAID_FEATURES } from './paid-features';
+import { PaywallLayout } from './paywall-layout';
+import { PurchaseOptions } from './purchase-options';
+import { useCheckout } from './use-checkout';
+
+export function PaywallScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+  const routeParameters = useLocalSearchParams<{ feature?: string }>();
+  const entitlement = useRuntimeState((state) => state.entitlement);
+  // A purchase unmounts PurchaseOptions before the checkout has closed the screen, so its state is held here.
+  const checkout = useCheckout();
+  const feature = PAID_FEATURES.find(({ id }) => id === routeParameters.feature);
+
+  if (entitlement.tier === 'pro') {
+    return (
+      <PaywallLayout headline={formatMessage('paywall.pro.headline')}>
+        <CurrentPlan entitlement={entitlement} />
+      </PaywallLayout>
+    );
+  }
+  return (
+    <PaywallLayout headline={formatMessage(feature ? `paywall.${feature.id}.headline` : 'paywall.headline')}>
+      <PurchaseOptions checkout={checkout} />
+    </PaywallLayout>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { useI18n } from '@/i18n/use-i18n';
+import { Columns } from '@/ui/components/layout/columns';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { NetworkConfirmationBanner } from './network-confirmation-banner';
+import { AppearanceSection } from './sections/appearance-section';
+import { PlanSection } from './sections/plan-section';
+import { RequestsSection } from './sections/requests-section';
+import { SampleSection } from './sections/sample-section';
+import { ServicesSection } from './sections/services-section';
+import { VersionNote } from './sections/version-note';
+
+export function SettingsScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+  const { refreshQueries } = useRefresh();
+
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={formatMessage('shell.settings')} />
+      <ScrollScreen width="full" onRefresh={refreshQueries}>
+        <NetworkConfirmationBanner />
+        <Columns
+          primary={
+            <>
+              <ServicesSection />
+              <RequestsSection />
+            </>
+          }
+          secondary={
+            <>
+              <AppearanceSection />
+              <PlanSection />
+              <SampleSection />
+              <VersionNote />
+            </>
+          }
+        />
+      </ScrollScreen>
+    </>
+  );
+}
