@@ -35,3 +35,11 @@ export interface BridgeRequests {
   '/tls/start-proxy': z.infer<typeof startProxySchema>;
   '/tls/stop-proxy': z.infer<typeof stopProxySchema>;
 }
+
+/** The JSON in the `target` parameter of a WebSocket to the bridge. A browser cannot set a handshake's headers. */
+export const socketTargetSchema = z.object({
+  url: z.url({ protocol: /^wss?$/ }),
+  headers: z.record(z.string(), z.string()),
+});
+
+export type SocketTarget = z.infer<typeof socketTargetSchema>;

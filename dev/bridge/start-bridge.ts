@@ -6,6 +6,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { RunningFakeService } from '../fake-services/start-fake-services';
 import { getBridgePort } from './bridge-protocol';
 import { createBridgeApp } from './create-bridge-app';
+import { relayWebSocket } from './relay-websocket';
 
 interface BridgeOptions {
   previewPort: number;
@@ -17,12 +18,21 @@ interface BridgeOptions {
 
 /** Starts the bridge of the preview that is served on `previewPort`. It listens on loopback only. */
 export async function startBridge({ previewPort, port, fakeServices = [] }: BridgeOptions): Promise<Server> {
-  const app = createBridgeApp([`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`], fakeServices);
+  const previewOrigins = [`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`];
+  const app = createBridgeApp(previewOrigins, fakeServices);
   const handleRequest = getRequestListener(app.fetch, { overrideGlobalObjects: false });
   const server = createServer((request, response) => {
     // The preview never reuses a connection: see callBridge.
     response.setHeader('Connection', 'close');
     void handleRequest(request, response);
+  });
+  server.on('upgrade', (request, socket, head) => {
+    socket.on('error', () => socket.destroy());
+    if (previewOrigins.includes(request.headers.origin ?? '')) {
+      relayWebSocket(request, socket, head).catch(() => socket.destroy());
+    } else {
+      socket.destroy();
+    }
   });
   await once(server.listen(port ?? getBridgePort(previewPort), '127.0.0.1'), 'listening');
   return server;

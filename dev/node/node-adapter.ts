@@ -7,11 +7,16 @@ import type { ProxySecrets } from '@/connections/service-secrets';
 
 import { nodeHttpTransport } from './node-http-transport';
 import { createNodePinnedTls } from './node-pinned-tls';
+import { nodeSocketTransport } from './node-socket-transport';
 
 // A fixed id makes a media server list one device, however many times this runs.
 const DEVICE = { id: 'media-control-node', name: 'Node.js', appVersion: '0.0.0' };
 
-const platform = { httpTransport: nodeHttpTransport, pinnedTls: createNodePinnedTls() };
+const platform = {
+  httpTransport: nodeHttpTransport,
+  socketTransport: nodeSocketTransport,
+  pinnedTls: createNodePinnedTls(),
+};
 
 export interface NodeConnection extends ProxySecrets {
   url: string;

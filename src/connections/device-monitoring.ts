@@ -31,6 +31,7 @@ export function startDeviceMonitoring(runtime: Runtime): () => void {
       store.setState({ openedAtMs: Date.now() });
       void refreshEntitlement(runtime);
     }
+    store.setState({ isInForeground });
     focusManager.setFocused(isInForeground);
   });
   focusManager.setFocused(foregroundMonitor.isInForeground());

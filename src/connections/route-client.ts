@@ -1,4 +1,4 @@
-import { mergeHeaders } from '@media-control/services/http/http-client';
+import { mergeHeaders } from '@media-control/services/http/http-request';
 import type { SessionStore } from '@media-control/services/http/session';
 import type { Adapter, AdapterContext } from '@media-control/services/model/service-definition';
 import { getServiceDefinition } from '@media-control/services/registry';

@@ -23,6 +23,7 @@ export interface RuntimeState {
   ownServiceIds: string[];
   connectionSnapshots: Record<string, ConnectionSnapshot>;
   entitlement: Entitlement;
+  isInForeground: boolean;
   /** When the app last started or came to the foreground. */
   openedAtMs: number;
 }

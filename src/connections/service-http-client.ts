@@ -13,8 +13,13 @@ interface ServiceHttpClientOptions {
 }
 
 export function createServiceHttpClient({ platform, address, secrets }: ServiceHttpClientOptions): HttpClient {
+  const { httpTransport, socketTransport, pinnedTls } = platform;
+  const isPlainHttp = isPlainHttpUrl(address.url);
   return createHttpClient({
-    transport: isPlainHttpUrl(address.url) ? platform.httpTransport : createTlsTransport(platform, address.fingerprint),
+    transport: isPlainHttp ? httpTransport : createTlsTransport(httpTransport, pinnedTls, address.fingerprint),
+    socketTransport: isPlainHttp
+      ? socketTransport
+      : createTlsTransport(socketTransport, pinnedTls, address.fingerprint),
     baseUrl: address.url,
     proxyHeaders: getProxyHeaders(secrets),
   });

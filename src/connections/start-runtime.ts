@@ -65,6 +65,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
       ownServiceIds: [],
       connectionSnapshots: {},
       entitlement: { tier: 'free' },
+      isInForeground: platform.foregroundMonitor.isInForeground(),
       openedAtMs: Date.now(),
     })),
     connections: createConnectionPool({ platform, device, database, networkTrust }, (serviceId) =>

@@ -1,4 +1,3 @@
-import type { HttpTransport } from '@media-control/services/http/http-transport';
 import { ServiceError } from '@media-control/services/http/service-error';
 import { getHostName } from '@media-control/services/http/service-url';
 import { attemptAsync, withTimeout } from 'es-toolkit';
@@ -8,7 +7,7 @@ import type { Platform } from '@/platform/platform';
 
 const CERTIFICATE_PROBE_TIMEOUT_MS = 2_000;
 
-export type NetworkPlatform = Pick<Platform, 'httpTransport' | 'pinnedTls'>;
+export type NetworkPlatform = Pick<Platform, 'httpTransport' | 'socketTransport' | 'pinnedTls'>;
 
 function getTlsPort(url: string): number {
   return Number(new URL(url).port || 443);
@@ -45,12 +44,18 @@ async function findCertificateError(
   return undefined;
 }
 
-/** A transport for HTTPS URLs. With `fingerprint` it accepts that one certificate; without, the system's trust decides. */
-export function createTlsTransport({ httpTransport, pinnedTls }: NetworkPlatform, fingerprint?: string): HttpTransport {
+type Transport<Request, Response> = (request: Request) => Promise<Response>;
+
+/** For HTTPS URLs. With `fingerprint` the result accepts that one certificate; without, the system's trust decides. */
+export function createTlsTransport<Request extends { url: string; signal: AbortSignal }, Response>(
+  transport: Transport<Request, Response>,
+  pinnedTls: PinnedTls,
+  fingerprint?: string,
+): Transport<Request, Response> {
   return async (request) => {
     try {
       const url = fingerprint === undefined ? request.url : await getPinnedUrl(pinnedTls, request.url, fingerprint);
-      return await httpTransport({ ...request, url });
+      return await transport({ ...request, url });
     } catch (error) {
       if (request.signal.aborted) {
         throw error;

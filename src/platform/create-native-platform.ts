@@ -9,6 +9,7 @@ import { createNativeNetworkMonitor } from './network-monitor/create-native-netw
 import { nativePinnedTls } from './pinned-tls/native-pinned-tls';
 import type { Platform } from './platform';
 import { nativeSecretStore } from './secret-store/native-secret-store';
+import { nativeSocketTransport } from './socket-transport/native-socket-transport';
 import { openNativeDatabase } from './sqlite/open-native-database';
 
 export function createNativePlatform(): Platform {
@@ -18,6 +19,7 @@ export function createNativePlatform(): Platform {
     executeSql: openNativeDatabase(),
     secretStore: nativeSecretStore,
     httpTransport: nativeHttpTransport,
+    socketTransport: nativeSocketTransport,
     pinnedTls: nativePinnedTls,
     networkMonitor: createNativeNetworkMonitor(),
     foregroundMonitor: nativeForegroundMonitor,

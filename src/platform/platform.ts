@@ -1,4 +1,5 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
+import type { SocketTransport } from '@media-control/services/http/socket-transport';
 
 import type { EntitlementProvider } from './entitlement/entitlement-provider';
 import type { ForegroundMonitor } from './foreground-monitor/foreground-monitor';
@@ -12,6 +13,7 @@ export interface Platform {
   executeSql: ExecuteSql;
   secretStore: SecretStore;
   httpTransport: HttpTransport;
+  socketTransport: SocketTransport;
   pinnedTls: PinnedTls;
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;

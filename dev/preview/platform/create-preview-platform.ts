@@ -6,6 +6,7 @@ import appConfig from '../../../app.json';
 import { createDevEntitlementProvider } from '../../create-dev-entitlement-provider';
 import { bridgeHttpTransport } from './bridge-http-transport';
 import { bridgePinnedTls } from './bridge-pinned-tls';
+import { bridgeSocketTransport } from './bridge-socket-transport';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserSecretStore } from './browser-secret-store';
 import { openBrowserDatabase } from './open-browser-database';
@@ -15,6 +16,7 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
     executeSql: await openBrowserDatabase(),
     secretStore: browserSecretStore,
     httpTransport: bridgeHttpTransport,
+    socketTransport: bridgeSocketTransport,
     pinnedTls: bridgePinnedTls,
     networkMonitor: browserNetworkMonitor,
     foregroundMonitor: nativeForegroundMonitor,

@@ -25,6 +25,18 @@ export const serviceErrorReasonMessages = defineMessages({
     es: 'Puede que se haya eliminado o que la ruta de la dirección sea incorrecta.',
     de: 'Es wurde vielleicht entfernt, oder der Pfad in der Adresse stimmt nicht.',
   },
+  'serviceError.lineTooLong.title': {
+    en: 'A line is too long',
+    fr: 'Une ligne est trop longue',
+    es: 'Una línea es demasiado larga',
+    de: 'Eine Zeile ist zu lang',
+  },
+  'serviceError.lineTooLong.message': {
+    en: '{service} sent a line of more than 1 MB, which the app can’t read.',
+    fr: '{service} a envoyé une ligne de plus de 1 Mo, que l’app ne peut pas lire.',
+    es: '{service} ha enviado una línea de más de 1 MB, que la app no puede leer.',
+    de: '{service} hat eine Zeile mit mehr als 1 MB gesendet, die die App nicht lesen kann.',
+  },
   'serviceError.otherInstance.title': {
     en: 'Another server answered',
     fr: 'Un autre serveur a répondu',

@@ -1,114 +1,53 @@
-import { mapKeys } from 'es-toolkit';
+import { invariant } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { parseJson } from '../parsing/parse-json';
-import type { HttpHeaders, HttpMethod, HttpTransport } from './http-transport';
-import { appendQuery, encodeParameters, type QueryParameters } from './query-string';
-import { readResponseText } from './response-body';
-import { classifyResponse, type HttpResponse } from './response-failure';
-import { ServiceError } from './service-error';
-
-const DEFAULT_TIMEOUT_MS = 15_000;
+import { type Endpoint, runExchange } from './exchange';
+import { applyDefaults, type HttpRequest, mergeHeaders, type RequestDefaults } from './http-request';
+import type { HttpTransport, TransportResponse } from './http-transport';
+import { readBodyChunks, readResponseText } from './response-body';
+import { classifyResponse, type HttpResponse, isStreamAccepted } from './response-failure';
+import type { Socket, SocketHandlers, SocketTransport } from './socket-transport';
 
 /** For calls that list a whole library or wait for indexers. */
 export const LONG_TIMEOUT_MS = 120_000;
 
-export interface RequestDefaults {
-  headers?: HttpHeaders;
-  query?: QueryParameters;
-  /** Covers the whole exchange, including the body. */
-  timeoutMs?: number;
-  /** Returns true for a response that the caller handles itself, whatever its status. */
-  isExpectedResponse?: (response: HttpResponse) => boolean;
-  /** Returns a more exact error than `error` where the service gives a status its own meaning. */
-  refineError?: (error: ServiceError, response: HttpResponse) => ServiceError;
-}
-
-export interface HttpRequest extends RequestDefaults {
-  method?: HttpMethod;
-  /** Starts with "/" and is relative to the service's base URL. */
-  path: string;
-  json?: unknown;
-  form?: QueryParameters;
+export interface StreamHandlers {
+  /** Aborting closes the connection. */
+  signal: AbortSignal;
+  /** Called when the server has accepted the request. */
+  onOpen?: () => void;
+  onChunk: (chunk: Uint8Array) => void;
 }
 
 /** Follows no redirect and retries nothing. Every failure is a `ServiceError`. */
 export interface HttpClient {
+  baseUrl: string;
   /** Whether a reverse proxy needs the Authorization header, so that the service's own value is not sent. */
   isAuthorizationHeaderInUse: boolean;
   sendRequest(request: HttpRequest): Promise<HttpResponse>;
   requestJson<Output>(schema: z.ZodType<Output>, request: HttpRequest): Promise<Output>;
+  /** Resolves when the server ends the body or `signal` aborts. */
+  streamBody(request: HttpRequest & StreamHandlers): Promise<void>;
+  openSocket(request: HttpRequest & SocketHandlers): Promise<Socket>;
   /** Returns a client that applies `defaults` to every request. */
   withDefaults(defaults: RequestDefaults): HttpClient;
 }
 
-export interface HttpClientOptions {
+export interface HttpClientOptions extends Endpoint {
   transport: HttpTransport;
-  /** Has no trailing slash. */
-  baseUrl: string;
-  /** What a reverse proxy requires. These replace the service's headers of the same name. */
-  proxyHeaders?: HttpHeaders;
+  /** Required by `openSocket`. */
+  socketTransport?: SocketTransport;
   defaults?: RequestDefaults;
 }
 
-/** Merges header sets case-insensitively; `overrides` wins. The result has lower-case names. */
-export function mergeHeaders(headers: HttpHeaders = {}, overrides: HttpHeaders = {}): HttpHeaders {
-  const normaliseNames = (headerSet: HttpHeaders): HttpHeaders => mapKeys(headerSet, (_, name) => name.toLowerCase());
-  return { ...normaliseNames(headers), ...normaliseNames(overrides) };
-}
-
-function applyDefaults<Request extends RequestDefaults>(defaults: RequestDefaults, request: Request): Request {
-  return {
-    ...defaults,
-    ...request,
-    headers: mergeHeaders(defaults.headers, request.headers),
-    query: { ...defaults.query, ...request.query },
-  };
-}
-
-function encodeBody({ json, form }: HttpRequest): { body?: string; headers?: HttpHeaders } {
-  if (json !== undefined) {
-    return { body: JSON.stringify(json), headers: { 'content-type': 'application/json' } };
-  }
-  if (form !== undefined) {
-    return { body: encodeParameters(form), headers: { 'content-type': 'application/x-www-form-urlencoded' } };
-  }
-  return {};
-}
-
-async function fetchResponse(options: HttpClientOptions, request: HttpRequest): Promise<HttpResponse> {
-  const { method = 'GET', path, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
-  const { body, headers: bodyHeaders } = encodeBody(request);
-  const headers = mergeHeaders({ ...bodyHeaders, ...request.headers }, options.proxyHeaders);
-  const url = options.baseUrl + path;
-  const abortController = new AbortController();
-  const { signal } = abortController;
-  const timer = setTimeout(() => abortController.abort(), timeoutMs);
-
-  try {
-    const response = await options.transport({ url: appendQuery(url, request.query), method, headers, body, signal });
-    return { url, path, status: response.status, headers: response.headers, text: await readResponseText(response) };
-  } catch (error) {
-    const hasTimedOut = signal.aborted;
-    // Closes the connection when the body was abandoned.
-    abortController.abort();
-    if (error instanceof ServiceError) {
-      throw error;
-    }
-    throw hasTimedOut
-      ? new ServiceError('timeout', `${method} ${path} did not finish within ${timeoutMs} ms`)
-      : new ServiceError('unreachable', `The connection for ${method} ${path} failed`);
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
 export function createHttpClient(options: HttpClientOptions): HttpClient {
-  const { defaults = {} } = options;
+  const { baseUrl, transport, socketTransport, defaults = {} } = options;
 
-  async function sendRequest(partialRequest: HttpRequest): Promise<HttpResponse> {
-    const request = applyDefaults(defaults, partialRequest);
-    const response = await fetchResponse(options, request);
+  async function readResponse(request: HttpRequest, transportResponse: TransportResponse): Promise<HttpResponse> {
+    const { path } = request;
+    const { status, headers } = transportResponse;
+    const response = { url: baseUrl + path, path, status, headers, text: await readResponseText(transportResponse) };
     const error = request.isExpectedResponse?.(response) ? undefined : classifyResponse(response);
     if (error) {
       throw request.refineError?.(error, response) ?? error;
@@ -116,13 +55,52 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     return response;
   }
 
+  function sendRequest(partialRequest: HttpRequest): Promise<HttpResponse> {
+    const request = applyDefaults(defaults, partialRequest);
+    return runExchange(options, request, async (transportRequest) =>
+      readResponse(request, await transport(transportRequest)),
+    );
+  }
+
+  async function streamBody(partialRequest: HttpRequest & StreamHandlers): Promise<void> {
+    const request = applyDefaults(defaults, partialRequest);
+    try {
+      await runExchange(options, request, async (transportRequest, cancelTimeout) => {
+        const response = await transport(transportRequest);
+        if (!isStreamAccepted(response)) {
+          await readResponse(request, response);
+          return;
+        }
+        cancelTimeout();
+        request.onOpen?.();
+        await readBodyChunks(response, request.onChunk);
+      });
+    } catch (error) {
+      if (!request.signal.aborted) {
+        throw error;
+      }
+    }
+  }
+
+  function openSocket(partialRequest: HttpRequest & SocketHandlers): Promise<Socket> {
+    invariant(socketTransport, 'openSocket requires the socketTransport option');
+    const request = applyDefaults(defaults, partialRequest);
+    const { onMessage, onClose } = request;
+    return runExchange(options, request, ({ url, headers, signal }) =>
+      socketTransport({ url, headers, signal, onMessage, onClose }),
+    );
+  }
+
   return {
+    baseUrl,
     isAuthorizationHeaderInUse: 'authorization' in mergeHeaders(options.proxyHeaders),
     sendRequest,
     requestJson: async (schema, request) => {
       const jsonRequest = applyDefaults({ headers: { accept: 'application/json' } }, request);
       return parseJson(schema, await sendRequest(jsonRequest));
     },
+    streamBody,
+    openSocket,
     withDefaults: (addedDefaults) => createHttpClient({ ...options, defaults: applyDefaults(defaults, addedDefaults) }),
   };
 }

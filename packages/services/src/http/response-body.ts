@@ -9,21 +9,27 @@ function checkResponseSize(sizeBytes: number): void {
   }
 }
 
-/** Reads a UTF-8 body and stops as soon as it exceeds `MAX_RESPONSE_BYTES`. */
-export async function readResponseText({ headers, body }: TransportResponse): Promise<string> {
-  checkResponseSize(Number(headers.get('content-length')));
+export async function readBodyChunks({ body }: TransportResponse, onChunk: (chunk: Uint8Array) => void): Promise<void> {
   if (body === null) {
-    return '';
+    return;
   }
-
   const reader = body.getReader();
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    onChunk(result.value);
+  }
+}
+
+/** Reads a UTF-8 body and stops as soon as it exceeds `MAX_RESPONSE_BYTES`. */
+export async function readResponseText(response: TransportResponse): Promise<string> {
+  checkResponseSize(Number(response.headers.get('content-length')));
+
   const decoder = new TextDecoder();
   let sizeBytes = 0;
   let text = '';
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    sizeBytes += chunk.value.byteLength;
+  await readBodyChunks(response, (chunk) => {
+    sizeBytes += chunk.byteLength;
     checkResponseSize(sizeBytes);
-    text += decoder.decode(chunk.value, { stream: true });
-  }
+    text += decoder.decode(chunk, { stream: true });
+  });
   return text + decoder.decode();
 }

@@ -26,9 +26,16 @@ export function isSuccessStatus(status: number): boolean {
   return status >= 200 && status < 300;
 }
 
+function hasHtmlType({ headers }: Pick<TransportResponse, 'headers'>): boolean {
+  return headers.get('content-type')?.toLowerCase().includes('text/html') ?? false;
+}
+
+export function isStreamAccepted(response: TransportResponse): boolean {
+  return isSuccessStatus(response.status) && !hasHtmlType(response);
+}
+
 function isHtmlDocument(response: HttpResponse): boolean {
-  const hasHtmlType = response.headers.get('content-type')?.toLowerCase().includes('text/html') ?? false;
-  return hasHtmlType && /^\s*</.test(response.text);
+  return hasHtmlType(response) && /^\s*</.test(response.text);
 }
 
 function isProxyChallenge(response: HttpResponse): boolean {

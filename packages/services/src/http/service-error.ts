@@ -14,6 +14,7 @@ export type ServiceErrorKind =
 export type ServiceErrorReason =
   | 'redirected'
   | 'notFound'
+  | 'lineTooLong'
   | 'otherInstance'
   | 'unconfirmedNetwork'
   | 'certificateChanged'

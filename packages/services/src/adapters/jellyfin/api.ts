@@ -1,7 +1,8 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { HttpClient, HttpRequest } from '../../http/http-client';
+import type { HttpClient } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import type { HttpResponse } from '../../http/response-failure';
 import { ServiceError } from '../../http/service-error';
 import { createSessionRunner } from '../../http/session';

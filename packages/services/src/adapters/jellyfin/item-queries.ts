@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
-import { type HttpRequest, LONG_TIMEOUT_MS } from '../../http/http-client';
+import { LONG_TIMEOUT_MS } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import { readAllPages, type RowPage } from '../../http/paging';
 import type { QueryParameters } from '../../http/query-string';
 import { mapInSlices } from '../../parsing/map-in-slices';

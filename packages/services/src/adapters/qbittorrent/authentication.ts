@@ -1,7 +1,8 @@
 import { attemptAsync } from 'es-toolkit';
 
 import { readCookieHeader } from '../../http/cookies';
-import type { HttpClient, HttpRequest } from '../../http/http-client';
+import type { HttpClient } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import type { HttpResponse } from '../../http/response-failure';
 import { hasErrorKind, ServiceError } from '../../http/service-error';
 import { createSessionRunner } from '../../http/session';

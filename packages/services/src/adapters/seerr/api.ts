@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
 import { readCookieHeader } from '../../http/cookies';
-import type { HttpClient, HttpRequest } from '../../http/http-client';
+import type { HttpClient } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import type { HttpHeaders } from '../../http/http-transport';
 import type { HttpResponse } from '../../http/response-failure';
 import { hasErrorKind, ServiceError } from '../../http/service-error';

@@ -1,4 +1,5 @@
-import type { HttpClient, HttpRequest } from '../../http/http-client';
+import type { HttpClient } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import type { HttpHeaders } from '../../http/http-transport';
 import type { AdapterContext } from '../../model/service-definition';
 import { refineServarrError } from './errors';

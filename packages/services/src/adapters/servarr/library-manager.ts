@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type HttpRequest, LONG_TIMEOUT_MS } from '../../http/http-client';
+import { LONG_TIMEOUT_MS } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import type { QueryParameters } from '../../http/query-string';
 import type { LibraryManager, Release } from '../../model/library-manager';
 import { mapInSlices } from '../../parsing/map-in-slices';

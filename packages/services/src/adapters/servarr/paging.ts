@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { HttpRequest } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import { readAllPages } from '../../http/paging';
 import { makeRowList } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from './api';

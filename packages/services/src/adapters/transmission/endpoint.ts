@@ -1,4 +1,5 @@
-import type { HttpClient, HttpRequest } from '../../http/http-client';
+import type { HttpClient } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
 import type { HttpResponse } from '../../http/response-failure';
 import { ServiceError } from '../../http/service-error';
 
