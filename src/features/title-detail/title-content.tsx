@@ -26,6 +26,7 @@ export function TitleContent({
   progress,
   results,
   isLoading,
+  isRequestStateLoading,
 }: TitleDetail & { title: Title }): ReactNode {
   const { hasTwoColumns } = useTitleLayout();
   const creditLists = compact([records.catalogRecord, ...records.libraryRecords]).map((record) => record.title.credits);
@@ -35,7 +36,7 @@ export function TitleContent({
     <>
       <ServiceBanner results={results} />
       {progress && <TitleTimeline progress={progress} records={records} />}
-      <TitleActions title={title} records={records} />
+      <TitleActions title={title} records={records} isRequestStateLoading={isRequestStateLoading} />
     </>
   );
   const description = (

@@ -14,10 +14,10 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { useScrollThreshold } from '@/ui/navigation/use-scroll-threshold';
 
 import { describeStatus } from './describe-status';
+import { getAvailability } from './title-availability';
 import { TitleContent } from './title-content';
 import { TitleHero } from './title-hero';
 import { TitlePlaceholder } from './title-placeholder';
-import { getAvailability } from './title-availability';
 import { type TitleDetail, useTitleDetail } from './use-title-detail';
 import { useTitleLayout } from './use-title-layout';
 

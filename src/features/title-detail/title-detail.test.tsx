@@ -3,7 +3,12 @@ import { router } from 'expo-router';
 
 import { createFakeStack, type FakeServiceType } from '@dev/fake-services/fake-stack';
 import { getTitleBySlug } from '@dev/fake-services/state/stack-state';
-import { createConnectedPlatform, createServiceDraft, storeServices } from '@test/connected-platform';
+import {
+  createConnectedPlatform,
+  createSamplePlatform,
+  createServiceDraft,
+  storeServices,
+} from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
 
 const EVERY_SERVICE: FakeServiceType[] = ['jellyfin', 'seerr', 'radarr', 'sonarr', 'qbittorrent'];
@@ -89,6 +94,14 @@ describe('requesting', () => {
 });
 
 describe('resolving', () => {
+  test('finds the manager from only the item id of a media server', async () => {
+    const initialUrl = '/title?mediaType=tv&serviceId=sample-jellyfin&itemId=the-gilt';
+
+    await renderApp({ platform: await createSamplePlatform(), initialUrl });
+
+    expect(await screen.findByRole('button', { name: /^Sonarr/ })).toBeVisible();
+  });
+
   test('shows the title from the other services while one is offline', async () => {
     const device = await createConnectedPlatform(EVERY_SERVICE);
     device.setReachable('http://seerr.test', false);

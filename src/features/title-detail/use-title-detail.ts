@@ -25,6 +25,12 @@ export interface TitleDetail {
   results: ServiceResult<unknown>[];
   /** Whether a service that may know the title has yet to answer. */
   isLoading: boolean;
+  /** Whether the services that would receive a request have yet to say if they hold the title. */
+  isRequestStateLoading: boolean;
+}
+
+function isAnyLoading(results: ServiceResult<unknown>[]): boolean {
+  return results.some(({ isLoading }) => isLoading);
 }
 
 /** Resolves `link` on every connected service, and keeps the result current while the title is in progress. */
@@ -47,8 +53,7 @@ export function useTitleDetail(link: TitleLink): TitleDetail {
     (record) => record.title,
   );
 
-  const shouldLookUp =
-    recordTitles.length === 0 && ![...catalogResults, ...managerResults].some((result) => result.isLoading);
+  const shouldLookUp = recordTitles.length === 0 && !isAnyLoading([...catalogResults, ...managerResults]);
   const lookupResults = useTargetQueries(
     lookupTitleQuery,
     shouldLookUp ? records.managers.map((service) => ({ service, parameters: completeIdentity(link, []) })) : [],
@@ -66,6 +71,12 @@ export function useTitleDetail(link: TitleLink): TitleDetail {
   }
 
   const results = [...recordResults, ...lookupResults].filter(({ error }) => !isTitleAbsent(error));
-  const isLoading = index.entries === undefined || results.some((result) => result.isLoading);
-  return { title: title && { ...title, ...identity }, records, progress, results, isLoading };
+  return {
+    title: title && { ...title, ...identity },
+    records,
+    progress,
+    results,
+    isLoading: index.entries === undefined || isAnyLoading(results),
+    isRequestStateLoading: isAnyLoading(records.requestManager ? catalogResults : managerResults),
+  };
 }

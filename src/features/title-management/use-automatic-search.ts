@@ -8,13 +8,16 @@ import { useServiceAction } from '@/features/service-state/use-service-action';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 
-function getStartTimeOptions({ serviceId, itemId }: Pick<StoredTitle, 'serviceId' | 'itemId'>) {
-  return queryOptions<number>({ queryKey: ['searchStartedAtMs', serviceId, itemId], queryFn: skipToken });
+function getStartTimeKey(serviceId: string, itemId: string): string[] {
+  return ['searchStartedAtMs', serviceId, itemId];
 }
 
 /** For each of `titles`, when `useAutomaticSearch` last started a search for it. */
 export function useSearchStartTimesMs(titles: StoredTitle[]): (number | undefined)[] {
-  return useQueries({ queries: titles.map(getStartTimeOptions) }).map(({ data }) => data);
+  const queries = titles.map(({ serviceId, itemId }) =>
+    queryOptions<number>({ queryKey: getStartTimeKey(serviceId, itemId), queryFn: skipToken }),
+  );
+  return useQueries({ queries }).map(({ data }) => data);
 }
 
 export function useAutomaticSearch(service: Service): ServiceMutation<TitlePart, void> {
@@ -26,7 +29,7 @@ export function useAutomaticSearch(service: Service): ServiceMutation<TitlePart,
     capability: 'libraryManager',
     write: (manager, part: TitlePart) => manager.startAutomaticSearch(part),
     onSuccess: (_result, { itemId }) => {
-      queryClient.setQueryData(getStartTimeOptions({ serviceId: service.id, itemId }).queryKey, Date.now());
+      queryClient.setQueryData(getStartTimeKey(service.id, itemId), Date.now());
       showToast({
         kind: 'success',
         title: formatMessage('manage.automaticSearch.started', { service: service.name }),

@@ -11,20 +11,25 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ButtonRow } from '@/ui/components/controls/button-row';
 
-import type { TitleRecords } from '../records/title-records';
+import type { TitleDetail } from '../use-title-detail';
 import { listRequestActions, type RequestAction } from './request-actions';
 import { WatchedButton } from './watched-button';
 
 const SECONDARY_KINDS: RequestAction['kind'][] = ['request4k', 'addCopy'];
 
-export function TitleActions({ title, records }: { title: Title; records: TitleRecords }): ReactNode {
+interface TitleActionsProps extends Pick<TitleDetail, 'records' | 'isRequestStateLoading'> {
+  title: Title;
+}
+
+export function TitleActions({ title, records, isRequestStateLoading }: TitleActionsProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const blockedServices = useRuntimeState((state) => state.services.filter(({ id }) => selectWriteBlock(state, id)));
-  const requestActions = listRequestActions(title, records);
+  const requestActions = isRequestStateLoading ? [] : listRequestActions(title, records);
   const [libraryRecord] = records.libraryRecords;
 
-  const isBlocked = ({ services }: RequestAction) => services.every((service) => blockedServices.includes(service));
+  const isBlocked = ({ services }: RequestAction): boolean =>
+    services.every((service) => blockedServices.includes(service));
   const noteService = requestActions.find(isBlocked)?.services[0] ?? libraryRecord?.service;
 
   if (requestActions.length === 0 && !libraryRecord) {

@@ -1,9 +1,10 @@
+import type { LibraryTitleDetail } from '@media-control/services/model/media-server';
+
 import { useRuntime } from '@/connections/runtime-context';
 import { updateTitleIndex } from '@/connections/title-index/update-title-index';
 import type { ServiceMutation } from '@/connections/use-service-mutation';
 import { useServiceAction } from '@/features/service-state/use-service-action';
 import { playSuccessHaptic } from '@/ui/haptics';
-import type { LibraryTitleDetail } from '@media-control/services/model/media-server';
 
 import type { LibraryRecord } from '../records/title-records';
 

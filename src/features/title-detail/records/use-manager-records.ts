@@ -1,18 +1,17 @@
 import type { ManagedTitleDetail } from '@media-control/services/model/library-manager';
 import type { TitleIdentity } from '@media-control/services/model/title';
-import { getServiceDefinition } from '@media-control/services/registry';
 
 import { downloadsQuery } from '@/connections/queries/download-client-queries';
 import { historyQuery, managedTitleQuery, queueItemsQuery } from '@/connections/queries/library-manager-queries';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
-import { useServices } from '@/connections/use-services';
+import { useLibraryManagers, useServices } from '@/connections/use-services';
 import type { IndexEntry } from '@/database/schema/index-entries';
 import { joinDownloads } from '@/features/downloads/entries/join-downloads';
 import { getManagerIdentity } from '@/features/title-management/managed-title-link';
 import { useSearchStartTimesMs } from '@/features/title-management/use-automatic-search';
 
 import type { PollIntervalsMs } from '../timeline/poll-intervals';
-import { selectTitleDownloads } from './title-downloads';
+import { selectTitleDownloads, type TitleDownload } from './title-downloads';
 import type { ManagerRecord, TitleRecords } from './title-records';
 
 type HeldTitle = Pick<ManagerRecord, 'service' | 'title'>;
@@ -25,8 +24,8 @@ function mapIndexEntry(entry: IndexEntry): ManagedTitleDetail {
   return { isMonitored: false, fileStatus: 'missing', sizeBytes: 0, ...entry, seasons: [] };
 }
 
-/** Download clients are read only while a manager has the title in its queue. */
-function useTitleDownloads(heldTitles: HeldTitle[], pollIntervalsMs: PollIntervalsMs) {
+/** The downloads of each of `heldTitles`. Clients are read only while a manager has the title in its queue. */
+function useTitleDownloads(heldTitles: HeldTitle[], pollIntervalsMs: PollIntervalsMs): TitleDownload[][] {
   const downloadClients = useServices('downloadClient');
   const queueResults = useTargetQueries(
     queueItemsQuery,
@@ -56,9 +55,7 @@ export function useManagerRecords(
   pollIntervalsMs: PollIntervalsMs,
 ): ManagerState {
   const queryOptions = { pollIntervalMs: pollIntervalsMs.libraryManager };
-  const managers = useServices('libraryManager').filter(
-    ({ type }) => getServiceDefinition(type).mediaType === identity.mediaType,
-  );
+  const managers = useLibraryManagers(identity.mediaType);
   const parameters = getManagerIdentity(identity);
   const results = useTargetQueries(
     managedTitleQuery,

@@ -12,8 +12,10 @@ export interface FileFact {
 
 /** Each fact has one line for each of `files` in which it differs. */
 export function listFileFacts(files: MediaFile[], path: string | undefined, locale: Locale): FileFact[] {
-  const formatLanguages = (codes: string[]) => uniq(codes.map((code) => formatLanguage(code, locale))).join(', ');
-  const formatLines = (formatFile: (file: MediaFile) => string) => uniq(compact(files.map(formatFile))).join('\n');
+  const formatLanguages = (codes: string[]): string =>
+    uniq(codes.map((code) => formatLanguage(code, locale))).join(', ');
+  const formatLines = (formatFile: (file: MediaFile) => string): string =>
+    uniq(compact(files.map(formatFile))).join('\n');
 
   const facts: FileFact[] = [
     { name: 'video', value: formatLines((file) => joinDetails([file.quality, file.videoCodec?.toUpperCase()])) },

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Service } from '@/database/schema/services';
 import { ServiceLogo } from '@/features/services/service-logo';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge, type BadgeProps } from '@/ui/components/status/badge';

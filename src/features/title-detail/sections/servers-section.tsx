@@ -53,7 +53,7 @@ function MediaServerRow({ service, title, episodes }: LibraryRecord): ReactNode 
       summary={joinDetails([
         episodes
           ? formatMessage('title.episodeCount', { count: episodes.length })
-          : formatMessage('titleStatus.available'),
+          : formatMessage('availability.available'),
         sizeBytes > 0 ? formatBytes(sizeBytes) : undefined,
       ])}
       badge={title.isPlayed ? { label: formatMessage('title.watched'), tone: 'success' } : { label: unplayedLabel }}

@@ -25,7 +25,10 @@ interface CurrentStepDetailsProps {
   downloadCount: number;
 }
 
-function listNotes({ stage, progress, downloadCount }: CurrentStepDetailsProps, formatMessage: FormatMessage) {
+function listNotes(
+  { stage, progress, downloadCount }: CurrentStepDetailsProps,
+  formatMessage: FormatMessage,
+): string[] {
   const { status, request, download, managerRecord } = progress;
   if (stage === 'request' && request) {
     const seasonNames = request.seasons.map((seasonNumber) => formatMessage('title.season', { seasonNumber }));

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useServices } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
@@ -46,7 +46,7 @@ function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearc
   const releases = sortReleases(result.data ?? [], order);
   const searchAction = { label: formatMessage('releases.searchAgain'), icon: RefreshCw, onPress: repeatSearch };
 
-  function renderRelease({ item: release, index }: { item: Release; index: number }) {
+  function renderRelease({ item: release, index }: { item: Release; index: number }): ReactElement {
     const releaseKey = getReleaseKey(release);
     // The key keeps a recycled cell from showing another release's pending write.
     const grabButton = (
