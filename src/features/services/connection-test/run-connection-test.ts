@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import { probeAddress } from '@/connections/routing/probe-address';
-import { createServiceHttpClient } from '@/connections/service-http-client';
+import { createPublicHttpClient, createServiceHttpClient } from '@/connections/service-http-client';
 import type { NetworkPlatform } from '@/connections/tls-transport';
 import type { Route, ServiceAddress } from '@/database/schema/services';
 
@@ -80,6 +80,7 @@ async function verifyCredential(
   const adapter = getServiceDefinition(type).createAdapter({
     serviceId: 'connection-test',
     http: createServiceHttpClient({ platform, address, secrets }),
+    createPublicHttpClient: (origin) => createPublicHttpClient(platform, origin),
     credentials: secrets.credentials,
     sessionStore,
     device,

@@ -1,0 +1,341 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { ServiceDraft } from '@/connections/service-actions';
+import { createDatabase } from '@/database/database';
+import { listServices } from '@/database/repositories/service-repository';
+import type { Platform } from '@/platform/platform';
+import { createFakeStack } from '@dev/fake-services/fake-stack';
+import { createServiceDraft, storeServices } from '@test/connected-platform';
+import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
+import { createFakeStackTransport, type FakeServer } from '@test/fakes/fake-stack-transport';
+import { renderApp } from '@test/render-app';
+
+const LOCAL_URL = 'http://192.168.1.20:7878';
+const REMOTE_URL = 'https://radarr.example.com';
+const SELF_SIGNED_URL = 'https://nas.local';
+const QBITTORRENT_URL = 'http://192.168.1.20:8080';
+const FINGERPRINT = 'ab'.repeat(32);
+const PINNED_PROXY_PORT = 50_000;
+const CLOSED_PORT = 50_001;
+
+/** A new device on the free tier, from which Radarr answers at a local, a remote and a self-signed address. */
+function createDevice(createExtraServers?: (radarr: FakeServer) => Record<string, FakeServer>) {
+  const { radarr, qbittorrent } = createFakeStack().services;
+  const { transport, ...network } = createFakeStackTransport({
+    [LOCAL_URL]: radarr,
+    [REMOTE_URL]: radarr,
+    [QBITTORRENT_URL]: qbittorrent,
+    [`http://127.0.0.1:${PINNED_PROXY_PORT}`]: radarr,
+    ...createExtraServers?.(radarr),
+  });
+  const platform = createFakePlatform({ httpTransport: transport });
+  platform.pinnedTls.probeCertificate = async () => ({ fingerprint: FINGERPRINT, isTrustedBySystem: false });
+  platform.pinnedTls.startProxy = async (_host, _port, pin) => (pin === FINGERPRINT ? PINNED_PROXY_PORT : CLOSED_PORT);
+  return { platform, ...network };
+}
+
+function createProxy(upstream: FakeServer, headerName: string, expectedValue: string): FakeServer {
+  return {
+    app: {
+      fetch: (request, bindings) =>
+        request.headers.get(headerName) === expectedValue
+          ? upstream.app.fetch(request, bindings)
+          : new Response('<html>Sign in</html>', { headers: { 'content-type': 'text/html' } }),
+    },
+  };
+}
+
+function listSavedServices({ executeSql }: Platform) {
+  return listServices(createDatabase(executeSql));
+}
+
+async function createDeviceWithRadarr(addresses: ServiceDraft['addresses'] = { local: { url: LOCAL_URL } }) {
+  const device = createDevice();
+  const secrets = { credentials: { apiKey: 'radarr-api-key' } };
+  await storeServices(device.platform, [createServiceDraft('radarr', { name: 'Radarr', addresses, secrets })]);
+  return device;
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function fillField(label: string, value: string) {
+  await userEvent.paste(await screen.findByLabelText(label), value);
+}
+
+async function fillRadarrForm(address = LOCAL_URL) {
+  await fillField('At home', address);
+  await fillField('API key', 'radarr-api-key');
+}
+
+async function openFilledForm(platform: Platform, address?: string) {
+  const app = await renderApp({ platform, initialUrl: '/services/add/radarr' });
+  await fillRadarrForm(address);
+  return app;
+}
+
+async function openEditForm(platform: Platform) {
+  const [service] = await listSavedServices(platform);
+  return renderApp({ platform, initialUrl: `/services/edit/${String(service?.id)}` });
+}
+
+async function addQbittorrentFromPicker() {
+  await pressButton(/^qBittorrent/);
+  await fillField('At home', '192.168.1.20');
+  await fillField('Username', 'admin');
+  await fillField('Password', 'qbittorrent-password');
+  await pressButton('Save');
+}
+
+test('acceptance 1: a second service on the free tier opens the Paywall and is not saved', async () => {
+  const { platform } = await createDeviceWithRadarr();
+  const app = await renderApp({ platform, initialUrl: '/services' });
+
+  await pressButton(/^Sonarr/);
+
+  expect(app.getPathname()).toBe('/paywall');
+  expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  expect(await listSavedServices(platform)).toHaveLength(1);
+});
+
+test('acceptance 2: adding a real service offers to leave sample mode, after which no sample title remains', async () => {
+  const { platform } = createDevice();
+  await renderApp({ platform });
+  await pressButton('Explore sample data');
+  expect(await screen.findAllByText(/The Goldfish Job/)).not.toHaveLength(0);
+
+  await pressButton(/This is sample data/);
+  await addQbittorrentFromPicker();
+  await pressButton('Leave');
+  await userEvent.press(await screen.findByRole('tab', { name: 'Home' }));
+
+  expect(screen.queryAllByText(/The Goldfish Job/, { includeHiddenElements: true })).toHaveLength(0);
+  expect(await listSavedServices(platform)).toMatchObject([{ type: 'qbittorrent' }]);
+});
+
+test('acceptance 3: the route becomes remote within 60 s of losing the LAN', async () => {
+  const { platform, setReachable } = await createDeviceWithRadarr({
+    local: { url: LOCAL_URL },
+    remote: { url: REMOTE_URL },
+  });
+  await renderApp({ platform, initialUrl: '/settings' });
+  await screen.findByRole('button', { name: /At home/ });
+
+  setReachable(LOCAL_URL, false);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByRole('button', { name: /Away/ })).toBeOnTheScreen();
+});
+
+test('acceptance 4: Test with a wrong key shows Unauthorised and highlights the key field', async () => {
+  await openEditForm((await createDeviceWithRadarr()).platform);
+
+  await fillField('API key', 'wrong');
+  await pressButton('Test');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Unauthorised.*Settings › General/);
+  expect(screen.getByLabelText('API key')).toHaveProp('aria-invalid', true);
+});
+
+describe('Save', () => {
+  test('opens Downloads when the first service is a download client', async () => {
+    const app = await renderApp({ platform: createDevice().platform, initialUrl: '/services' });
+
+    await addQbittorrentFromPicker();
+
+    await screen.findByText('qBittorrent saved');
+    expect(app.getPathname()).toBe('/downloads');
+  });
+
+  test('returns to the screen that opened the picker when there is a service already', async () => {
+    const { platform } = await createDeviceWithRadarr();
+    platform.entitlementProvider = createFakeEntitlementProvider(PRO_ENTITLEMENT);
+    const app = await renderApp({ platform, initialUrl: '/settings' });
+    await act(() => router.push('/services'));
+
+    await addQbittorrentFromPicker();
+
+    await screen.findByText('qBittorrent saved');
+    expect(app.getPathname()).toBe('/settings');
+  });
+
+  test('keeps the input behind the Paywall at the free limit', async () => {
+    const { platform } = await createDeviceWithRadarr();
+    const app = await openFilledForm(platform);
+
+    await pressButton('Save');
+
+    expect(app.getPathname()).toBe('/paywall');
+    expect(screen.getByLabelText('At home', { includeHiddenElements: true })).toHaveDisplayValue(LOCAL_URL);
+    expect(await listSavedServices(platform)).toHaveLength(1);
+  });
+
+  test('does not send a refused key again', async () => {
+    const { platform, requests } = createDevice();
+    await openFilledForm(platform);
+    await fillField('API key', 'wrong');
+    await pressButton('Test');
+
+    await pressButton('Save');
+
+    await screen.findByText('Couldn’t save');
+    expect(requests.filter(({ headers }) => Object.values(headers).includes('wrong'))).toHaveLength(1);
+  });
+
+  test('stores a new name while the server is down', async () => {
+    const { platform, setReachable } = await createDeviceWithRadarr();
+    setReachable(LOCAL_URL, false);
+    await openEditForm(platform);
+
+    await fillField('Name', 'Films');
+    await pressButton('Save');
+
+    expect(await listSavedServices(platform)).toMatchObject([{ name: 'Films' }]);
+  });
+
+  test('asks for the Wi-Fi name only once when the permission is refused', async () => {
+    const { platform } = createDevice();
+    platform.entitlementProvider = createFakeEntitlementProvider(PRO_ENTITLEMENT);
+    platform.setNetwork({ type: 'lan', name: null });
+    const requestPermission = jest
+      .spyOn(platform.networkMonitor, 'requestNetworkNamePermission')
+      .mockResolvedValue(false);
+    await openFilledForm(platform);
+    await pressButton('Save');
+    await pressButton('Continue');
+
+    await act(() => router.push('/services'));
+    await addQbittorrentFromPicker();
+
+    await screen.findByText('qBittorrent saved');
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('Test', () => {
+  test('sends nothing to a public plain-HTTP address that the user declines', async () => {
+    const { platform, requests } = createDevice();
+    await openFilledForm(platform, 'http://radarr.example.com');
+
+    await pressButton('Test');
+    await pressButton('Cancel');
+
+    expect(requests).toEqual([]);
+  });
+
+  test('asks before it sends a saved key to the local address on an unknown network', async () => {
+    const { platform } = await createDeviceWithRadarr();
+    platform.setNetwork({ type: 'lan', name: 'Café' });
+    await openEditForm(platform);
+
+    await pressButton('Test');
+    await pressButton('No, it isn’t');
+
+    expect(await screen.findByLabelText('Sign-in, Not tested')).toBeOnTheScreen();
+  });
+
+  test('offers the final URL of a redirect', async () => {
+    const redirect = {
+      app: { fetch: () => new Response(null, { status: 301, headers: { location: `${REMOTE_URL}/ping` } }) },
+    };
+    await openFilledForm(createDevice(() => ({ [LOCAL_URL]: redirect })).platform);
+
+    await pressButton('Test');
+    await pressButton('Use that address');
+
+    await screen.findByLabelText('Sign-in, Passed');
+    expect(screen.getByLabelText('At home')).toHaveDisplayValue(REMOTE_URL);
+  });
+
+  test('offers the proxy settings after a sign-in page, and passes with a header', async () => {
+    await openFilledForm(
+      createDevice((radarr) => ({ [LOCAL_URL]: createProxy(radarr, 'x-token', 'secret') })).platform,
+    );
+    await pressButton('Test');
+
+    await pressButton('Open proxy settings');
+    await pressButton('Add a header');
+    await fillField('Header name', 'X-Token');
+    await fillField('Header value', 'secret');
+    await pressButton('Test again');
+
+    expect(await screen.findByLabelText('Sign-in, Passed')).toBeOnTheScreen();
+  });
+
+  test('uses the credentials that were moved out of a pasted address', async () => {
+    const { platform } = createDevice((radarr) => ({
+      [REMOTE_URL]: createProxy(radarr, 'authorization', `Basic ${btoa('user:pass')}`),
+    }));
+    await openFilledForm(platform, 'https://user:pass@radarr.example.com');
+
+    await pressButton('Test');
+
+    await screen.findByLabelText('Sign-in, Passed');
+    expect(screen.getByLabelText('At home')).toHaveDisplayValue(REMOTE_URL);
+  });
+});
+
+describe('a self-signed certificate', () => {
+  test('is pinned for its own address after approval', async () => {
+    const { platform } = createDevice();
+    await openFilledForm(platform, SELF_SIGNED_URL);
+    await fillField('Away', REMOTE_URL);
+    await pressButton('Test');
+
+    await pressButton('Review certificate');
+    await pressButton('Trust this certificate');
+    await pressButton('Save');
+
+    const [service] = await listSavedServices(platform);
+    expect(service?.addresses).toEqual({
+      local: { url: SELF_SIGNED_URL, fingerprint: FINGERPRINT },
+      remote: { url: REMOTE_URL },
+    });
+  });
+
+  test('that has changed is shown beside the pinned one as soon as Edit opens', async () => {
+    const { platform } = await createDeviceWithRadarr({
+      local: { url: SELF_SIGNED_URL, fingerprint: 'cd'.repeat(32) },
+    });
+
+    await openEditForm(platform);
+
+    expect(await screen.findByText(/^CD:CD/)).toBeOnTheScreen();
+    expect(screen.getByText(/^AB:AB/)).toBeOnTheScreen();
+  });
+
+  test('is no longer trusted once the switch is turned off', async () => {
+    const { platform } = await createDeviceWithRadarr({ local: { url: SELF_SIGNED_URL, fingerprint: FINGERPRINT } });
+    await openEditForm(platform);
+
+    await fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    await pressButton('Test');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/The certificate isn’t trusted/);
+  });
+});
+
+test.each([
+  ['Keep editing', '/services/add/radarr'],
+  ['Discard', '/onboarding'],
+])('closing with unsaved input and choosing %s shows %s', async (choice, expectedPathname) => {
+  const app = await openFilledForm(createDevice().platform);
+
+  await pressButton('Close');
+  await pressButton(choice);
+
+  expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test('Remove deletes the service after a confirmation that names it', async () => {
+  const { platform } = await createDeviceWithRadarr();
+  await openEditForm(platform);
+
+  await pressButton('Remove service');
+  await screen.findByText('Remove Radarr?');
+  await pressButton('Remove');
+
+  expect(await listSavedServices(platform)).toEqual([]);
+});
