@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { TitleArtwork } from '@/features/titles/title-artwork';
 
@@ -9,5 +10,9 @@ const POSTER_WIDTH = 46;
 
 export function DownloadPoster({ entry }: { entry: DownloadEntry }): ReactNode {
   const title = useEntryTitle(entry);
-  return <TitleArtwork image={title?.poster} shape="poster" width={POSTER_WIDTH} />;
+  return <TitleArtwork image={title?.poster} shape="poster" width={POSTER_WIDTH} style={styles.poster} />;
 }
+
+const styles = StyleSheet.create({
+  poster: { alignSelf: 'flex-start' },
+});

@@ -150,10 +150,10 @@ export const downloadMessages = defineMessages({
     de: 'Noch kein Verlauf',
   },
   'downloads.empty.history.message': {
-    en: 'Downloads appear here once they’ve finished and stopped.',
-    fr: 'Les téléchargements s’affichent ici une fois terminés et arrêtés.',
-    es: 'Las descargas aparecen aquí cuando terminan y se detienen.',
-    de: 'Downloads erscheinen hier, sobald sie fertig und gestoppt sind.',
+    en: 'Finished downloads appear here.',
+    fr: 'Les téléchargements terminés s’affichent ici.',
+    es: 'Las descargas completadas aparecen aquí.',
+    de: 'Fertige Downloads erscheinen hier.',
   },
   'downloads.empty.lastFinished': {
     en: 'Last finished: {name}, {age}',

@@ -7,6 +7,7 @@ import * as fc from 'fast-check';
 import { createResult } from '@test/factories/download-entries';
 import { createDownload, createQueueItem } from '@test/factories/downloads';
 
+import type { DownloadEntry } from './download-entry';
 import { joinDownloads } from './join-downloads';
 
 const TITLE: StoredTitle = { mediaType: 'movie', name: 'Ringfall', genres: [], serviceId: 'radarr', itemId: '1' };
@@ -16,6 +17,10 @@ function joinLists(downloads: DownloadItem[], radarrItems: QueueItem[], sonarrIt
     clientResults: [createResult('qbittorrent', { data: downloads })],
     queueResults: [createResult('radarr', { data: radarrItems }), createResult('sonarr', { data: sonarrItems })],
   });
+}
+
+function getDownloadId({ download, queueItem }: DownloadEntry) {
+  return download?.id ?? queueItem?.downloadId;
 }
 
 describe('for any downloads and queues', () => {
@@ -36,7 +41,7 @@ describe('for any downloads and queues', () => {
     await fc.assert(
       fc.property(joinArbitrary, ({ downloads, queueItems, entries }) => {
         const expectedIds = uniq([...downloads.map(({ id }) => id), ...queueItems.map(({ downloadId }) => downloadId)]);
-        const entryIds = entries.map(({ download, queueItem }) => download?.id ?? queueItem?.downloadId);
+        const entryIds = entries.map(getDownloadId);
 
         expect(compact(entryIds).sort()).toEqual(compact(expectedIds).sort());
       }),
