@@ -71,7 +71,7 @@ export const routingRuleMessages = defineMessages({
     de: 'Radarr Kinder',
   },
   'routing.orderHint': {
-    en: 'Rules are checked from the top, and the first match wins.',
+    en: 'The first rule that matches a title is used.',
     fr: 'Les règles sont examinées de haut en bas : la première qui correspond s’applique.',
     es: 'Las reglas se revisan de arriba abajo y se aplica la primera que coincide.',
     de: 'Die Regeln werden von oben geprüft. Die erste passende gilt.',

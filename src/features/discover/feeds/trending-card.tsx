@@ -14,14 +14,16 @@ import { joinLabels } from '@/ui/components/join-labels';
 import { CornerBadge } from '@/ui/components/media/corner-badge';
 import { Scrim } from '@/ui/components/media/scrim';
 import { Text } from '@/ui/components/text';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import type { DiscoverTitle } from '../discover-title';
 import { RequestShortcut } from './request-shortcut';
 
-export const TRENDING_CARD_HEIGHT = 330;
+export const TRENDING_CARD_HEIGHT = 300;
 
 export function TrendingCard({ title, rank }: { title: DiscoverTitle; rank: number }): ReactNode {
   const { formatMessage } = useI18n();
+  const isWide = useIsWide();
   const openTitle = useOpenTitle();
   const { name, year, mediaType, rating, overview } = title;
   const badge = describeAvailability(title.availability, formatMessage);
@@ -36,7 +38,6 @@ export function TrendingCard({ title, rank }: { title: DiscoverTitle; rank: numb
         style={styles.card}
       >
         <TitleArtwork shape="fill" image={title.backdrop ?? title.poster} />
-        <Scrim extent="72%" />
         <View style={styles.badges}>
           <View style={styles.rank}>
             <Icon icon={TrendingUp} size={14} strokeWidth={2.75} color="artworkAccent" />
@@ -47,7 +48,8 @@ export function TrendingCard({ title, rank }: { title: DiscoverTitle; rank: numb
           {badge && <CornerBadge badge={{ ...badge, isLabelVisible: true }} />}
         </View>
         <View style={styles.caption}>
-          <Text variant="title" color="onArtwork" numberOfLines={2}>
+          <Scrim extent="200%" />
+          <Text variant={isWide ? 'title' : 'heading'} color="onArtwork" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="captionStrong" color="onArtwork">
@@ -81,7 +83,7 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     borderColor: theme.colors.separator,
   },
-  badges: { alignItems: 'flex-start', margin: 6, padding: 6 },
+  badges: { zIndex: 1, alignItems: 'flex-start', margin: 6, padding: 6 },
   rank: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -91,6 +93,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.artworkBadge,
   },
-  caption: { gap: theme.spacing.xs, padding: theme.spacing.lg },
+  caption: { gap: theme.spacing.xs, padding: theme.spacing.lg, paddingTop: 0 },
   shortcut: { position: 'absolute', top: 10, right: 10 },
 }));

@@ -36,6 +36,11 @@ export function AddForm({ heading, title, managers, holderIds, initialService }:
   }));
   const seasonNumbers = seasons.length > 0 ? listSelectedSeasons(seasons, excludedSeasonNumbers) : undefined;
 
+  function changeService(newServiceId: string): void {
+    mutation.reset();
+    setServiceId(newServiceId);
+  }
+
   function createNewTitle(): NewManagedTitle | undefined {
     if (!options || seasonNumbers?.length === 0) {
       return undefined;
@@ -70,7 +75,7 @@ export function AddForm({ heading, title, managers, holderIds, initialService }:
         serviceId={service.id}
         optionsState={optionsState}
         isServerLocked={mutation.isPending}
-        onServiceChange={setServiceId}
+        onServiceChange={changeService}
       />
       {!isLoaded && <FieldsPlaceholder results={results} />}
       <SeasonPicker

@@ -1,7 +1,9 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
+import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { PickerRow } from '@/ui/components/lists/picker-row';
 
@@ -30,33 +32,36 @@ export function AddPickers({
     detail:
       freeBytes === undefined ? undefined : formatMessage('requestSheet.freeSpace', { size: formatBytes(freeBytes) }),
   }));
+  const freeSpace = rootFolderOptions.find(({ value }) => value === options?.rootFolderPath)?.detail;
 
   return (
-    <ListGroup>
-      <PickerRow
-        title={formatMessage('requestSheet.server')}
-        options={managers.map(({ id, name }) => ({ value: id, label: name }))}
-        value={serviceId}
-        isDisabled={isServerLocked || managers.length === 1}
-        onChange={onServiceChange}
-      />
-      {options && (
+    <>
+      <ListGroup>
         <PickerRow
-          title={formatMessage('requestSheet.folder')}
-          subtitle={rootFolderOptions.find(({ value }) => value === options.rootFolderPath)?.detail}
-          options={rootFolderOptions}
-          value={options.rootFolderPath}
-          onChange={(rootFolderPath) => setOptions({ ...options, rootFolderPath })}
+          title={formatMessage('requestSheet.server')}
+          options={managers.map(({ id, name }) => ({ value: id, label: name }))}
+          value={serviceId}
+          isDisabled={isServerLocked || managers.length === 1}
+          onChange={onServiceChange}
         />
-      )}
-      {options && (
-        <PickerRow
-          title={formatMessage('requestSheet.quality')}
-          options={profiles.map(({ id, name }) => ({ value: id, label: name }))}
-          value={options.qualityProfileId}
-          onChange={(qualityProfileId) => setOptions({ ...options, qualityProfileId })}
-        />
-      )}
-    </ListGroup>
+        {options && (
+          <PickerRow
+            title={formatMessage('requestSheet.folder')}
+            options={rootFolderOptions}
+            value={options.rootFolderPath}
+            onChange={(rootFolderPath) => setOptions({ ...options, rootFolderPath })}
+          />
+        )}
+        {options && (
+          <PickerRow
+            title={formatMessage('requestSheet.quality')}
+            options={profiles.map(({ id, name }) => ({ value: id, label: name }))}
+            value={options.qualityProfileId}
+            onChange={(qualityProfileId) => setOptions({ ...options, qualityProfileId })}
+          />
+        )}
+      </ListGroup>
+      {freeSpace !== undefined && <Footnote icon={HardDrive}>{freeSpace}</Footnote>}
+    </>
   );
 }

@@ -9,7 +9,13 @@ import { Footnote } from '@/ui/components/lists/footnote';
 import { SeasonPicker } from '../season-picker';
 import { SubmitFooter } from '../submit-footer';
 import { TitleSheet } from '../title-sheet';
-import { createInitialInput, listPermittedTargets, planRequest, type RequestContext } from './request-plan';
+import {
+  createInitialInput,
+  listPermittedTargets,
+  planRequest,
+  type RequestContext,
+  type RequestInput,
+} from './request-plan';
 import { useCreateRequest } from './use-create-request';
 
 interface RequestFormProps {
@@ -30,6 +36,13 @@ export function RequestForm({ heading, service, context }: RequestFormProps): Re
     count: request?.seasons?.length ?? 0,
   });
 
+  function changeInput(changes: Partial<RequestInput>): void {
+    if (mutation.isError) {
+      mutation.reset();
+    }
+    setInput({ ...input, ...changes });
+  }
+
   return (
     <TitleSheet
       heading={heading}
@@ -48,7 +61,7 @@ export function RequestForm({ heading, service, context }: RequestFormProps): Re
         <TargetPickers
           targets={targets}
           choice={input.choice}
-          onChange={(choice) => setInput({ ...input, choice, ruleName: undefined })}
+          onChange={(choice) => changeInput({ choice, ruleName: undefined })}
         />
       )}
       {input.ruleName !== undefined && (
@@ -57,7 +70,7 @@ export function RequestForm({ heading, service, context }: RequestFormProps): Re
       <SeasonPicker
         seasons={seasons}
         excludedSeasonNumbers={input.excludedSeasonNumbers}
-        onChange={(excludedSeasonNumbers) => setInput({ ...input, excludedSeasonNumbers })}
+        onChange={(excludedSeasonNumbers) => changeInput({ excludedSeasonNumbers })}
       />
     </TitleSheet>
   );

@@ -1,0 +1,144 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
+import type { RoutingRule } from '@/database/schema/routing-rules';
+import { createConnectedPlatform, createSamplePlatform, runEarlierLaunch } from '@test/connected-platform';
+import { createRoutingRule } from '@test/factories/requests';
+import { createFakeEntitlementProvider } from '@test/fakes/create-fake-platform';
+import { renderApp } from '@test/render-app';
+import { pressButton, selectMenuItem } from '@test/screen-actions';
+import { getServiceAt } from '@test/start-test-runtime';
+
+const RULES_URL = '/routing-rules';
+const JAPANESE_ANIMATION_SHEET_URL = '/title/request?mediaType=movie&tmdbId=900005';
+const ENGLISH_ANIMATION_SHEET_URL = '/title/request?mediaType=movie&tmdbId=900023';
+const ANIME_SERVER_ID = 1;
+
+async function createPlatformWithRules(rules: Partial<RoutingRule>[]) {
+  const { platform } = await createConnectedPlatform(['seerr']);
+  await runEarlierLaunch(platform, async (runtime) => {
+    const { id: serviceId, profileId } = getServiceAt(runtime);
+    for (const rule of rules) {
+      await upsertRoutingRule(runtime.database, createRoutingRule({ serviceId, profileId, ...rule }));
+    }
+  });
+  return platform;
+}
+
+async function addAnimeServerRule(name: string, genreName: string) {
+  await pressButton('Add a rule');
+  await userEvent.paste(await screen.findByLabelText('Name'), name);
+  await selectMenuItem(/^Genre/, genreName);
+  await selectMenuItem(/^Server/, 'Anime');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: `Actions for ${name}` });
+}
+
+test.each([
+  ['Japanese', JAPANESE_ANIMATION_SHEET_URL],
+  ['English-language', ENGLISH_ANIMATION_SHEET_URL],
+])('acceptance 6: a rule on the Animation genre pre-selects its server for %s animation', async (_, sheetUrl) => {
+  await renderApp({ platform: await createPlatformWithRules([]), initialUrl: RULES_URL });
+  await addAnimeServerRule('Cartoons', 'Animation');
+
+  await act(() => router.push(sheetUrl));
+
+  expect(await screen.findByRole('button', { name: 'Server, Anime' })).toBeVisible();
+  expect(screen.getByText('Chosen by your rule “Cartoons”')).toBeVisible();
+});
+
+test('acceptance 6: a rule on Anime pre-selects its server for Japanese animation', async () => {
+  await renderApp({ platform: await createPlatformWithRules([]), initialUrl: RULES_URL });
+  await addAnimeServerRule('Anime films', 'Anime');
+
+  await act(() => router.push(JAPANESE_ANIMATION_SHEET_URL));
+
+  expect(await screen.findByRole('button', { name: 'Server, Anime' })).toBeVisible();
+  expect(screen.getByText('Chosen by your rule “Anime films”')).toBeVisible();
+});
+
+test('acceptance 6: a rule on Anime leaves English-language animation on the default server', async () => {
+  const platform = await createPlatformWithRules([{ genreId: 'anime', serverId: ANIME_SERVER_ID }]);
+
+  await renderApp({ platform, initialUrl: ENGLISH_ANIMATION_SHEET_URL });
+
+  expect(await screen.findByRole('button', { name: 'Server, Radarr' })).toBeVisible();
+  expect(screen.queryByText(/^Chosen by your rule/)).toBeNull();
+});
+
+test('sample mode starts with a rule for anime', async () => {
+  await renderApp({ platform: await createSamplePlatform(), initialUrl: RULES_URL });
+
+  expect(await screen.findByRole('button', { name: /Series · Anime.*Sonarr Anime · HD-1080p/ })).toBeVisible();
+});
+
+test('a rule that is moved up takes precedence', async () => {
+  const platform = await createPlatformWithRules([{ name: 'First' }, { name: 'Second' }]);
+  await renderApp({ platform, initialUrl: RULES_URL });
+
+  await selectMenuItem('Actions for Second', 'Move up');
+  await act(() => router.push(ENGLISH_ANIMATION_SHEET_URL));
+
+  expect(await screen.findByText('Chosen by your rule “Second”')).toBeVisible();
+});
+
+test('flags a rule whose server is gone until it gets another', async () => {
+  await renderApp({ platform: await createPlatformWithRules([{ serverId: 9 }]), initialUrl: RULES_URL });
+
+  await pressButton(/Skipped: its server is gone/);
+  await selectMenuItem('Server, Not set', 'Radarr 4K');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Radarr 4K · Ultra-HD')).toBeVisible();
+  expect(screen.queryByText(/^Skipped/)).toBeNull();
+});
+
+test('clears the server when the media type changes', async () => {
+  await renderApp({ platform: await createPlatformWithRules([]), initialUrl: `${RULES_URL}/edit` });
+  await selectMenuItem(/^Server/, 'Radarr 4K');
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Series' }));
+
+  expect(await screen.findByRole('button', { name: 'Server, Not set' })).toBeVisible();
+});
+
+test('asks for a name and a server before it saves', async () => {
+  await renderApp({ platform: await createPlatformWithRules([]), initialUrl: `${RULES_URL}/edit` });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Give the rule a name.')).toBeVisible();
+  expect(screen.getByText('Choose a server to send these requests to.')).toBeVisible();
+});
+
+describe('on the free tier', () => {
+  async function renderFreeApp(initialUrl: string, rules: Partial<RoutingRule>[]) {
+    const platform = await createPlatformWithRules(rules);
+    return renderApp({ platform: { ...platform, entitlementProvider: createFakeEntitlementProvider() }, initialUrl });
+  }
+
+  test.each([RULES_URL, `${RULES_URL}/edit`])('%s leads to the paywall', async (url) => {
+    const app = await renderFreeApp(url, []);
+
+    await pressButton('Unlock with Pro');
+
+    expect(app.getPathnameWithParams()).toBe('/paywall?feature=routingRules');
+  });
+
+  test('does not apply a stored rule', async () => {
+    await renderFreeApp(JAPANESE_ANIMATION_SHEET_URL, [{ serverId: ANIME_SERVER_ID }]);
+
+    expect(await screen.findByRole('button', { name: 'Server, Radarr' })).toBeVisible();
+  });
+
+  test('deletes a stored rule after confirmation', async () => {
+    await renderFreeApp(RULES_URL, [{ name: 'Cartoons' }]);
+
+    await selectMenuItem('Actions for Cartoons', 'Delete');
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Unlock with Pro' })).toBeVisible();
+    expect(screen.queryByText('Cartoons')).toBeNull();
+  });
+});

@@ -1,0 +1,14 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function selectMenuItem(menuName: string | RegExp, itemName: string | RegExp) {
+  await pressButton(menuName);
+  await userEvent.press(screen.getByRole('menuitem', { name: itemName }));
+}
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
