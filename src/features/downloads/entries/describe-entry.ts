@@ -1,7 +1,7 @@
 import type { DownloadState } from '@media-control/services/model/download-client';
-import type { EpisodeNumber } from '@media-control/services/model/title';
 import { secondsInHour } from 'date-fns/constants';
 
+import { formatEpisodes } from '@/features/titles/format-episodes';
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
 import type { Tone } from '@/ui/theme/themes';
@@ -22,22 +22,6 @@ export const STATE_TONES: Record<DownloadState, Tone> = {
   failed: 'danger',
 };
 
-function formatEpisodes(episodes: EpisodeNumber[], i18n: I18n): string | undefined {
-  const [firstEpisode] = episodes;
-  if (!firstEpisode) {
-    return undefined;
-  }
-  const { seasonNumber, episodeNumber } = firstEpisode;
-  if (episodes.length === 1) {
-    return i18n.formatEpisodeNumber(seasonNumber, episodeNumber);
-  }
-  const isOneSeason = episodes.every((episode) => episode.seasonNumber === seasonNumber);
-  return joinDetails([
-    isOneSeason ? i18n.formatMessage('title.season', { seasonNumber }) : undefined,
-    i18n.formatMessage('title.episodeCount', { count: episodes.length }),
-  ]);
-}
-
 function formatReleasePart({ year, seasonNumber, episodeNumber }: ParsedReleaseName, i18n: I18n): string | undefined {
   if (seasonNumber === undefined) {
     return year?.toString();
@@ -54,7 +38,9 @@ export function describeContent(
 ): { name: string; details: string } {
   if (queueItem?.title) {
     const { title, episodes, quality } = queueItem;
-    return { name: title.name, details: joinDetails([formatEpisodes(episodes, i18n), quality]) };
+    const episodeCount =
+      episodes.length > 1 ? i18n.formatMessage('title.episodeCount', { count: episodes.length }) : undefined;
+    return { name: title.name, details: joinDetails([formatEpisodes(episodes, i18n), episodeCount, quality]) };
   }
   const release = parseReleaseName(releaseName);
   return {

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
 
+import { formatEpisodes } from '@/features/titles/format-episodes';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
@@ -15,7 +16,6 @@ import { ListRow } from '@/ui/components/lists/list-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
 import { useNowMs } from '@/ui/use-now-ms';
 
-import { formatEpisodes } from '../format-episodes';
 import { PagedListGroup } from '../paged-list-group';
 import type { ManagerRecord } from '../records/title-records';
 

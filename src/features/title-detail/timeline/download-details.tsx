@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { formatEpisodes } from '@/features/titles/format-episodes';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 import { Text } from '@/ui/components/text';
 import type { Tone } from '@/ui/theme/themes';
 
-import { formatEpisodes } from '../format-episodes';
 import type { TitleDownload } from '../records/title-downloads';
 
 export function DownloadDetails({ download, tone }: { download: TitleDownload; tone: Tone }): ReactNode {

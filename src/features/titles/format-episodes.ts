@@ -2,10 +2,10 @@ import type { EpisodeNumber } from '@media-control/services/model/title';
 
 import type { I18n } from '@/i18n/create-i18n';
 
-/** "S2 E3" for one episode, "Season 2" for several, and undefined for a film. */
+/** "S2 E3" for one episode, "Season 2" for several, and undefined for a film or for several seasons. */
 export function formatEpisodes(episodes: EpisodeNumber[], i18n: I18n): string | undefined {
   const [first, second] = episodes;
-  if (!first) {
+  if (!first || episodes.some(({ seasonNumber }) => seasonNumber !== first.seasonNumber)) {
     return undefined;
   }
   return second
