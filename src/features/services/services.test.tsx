@@ -1,65 +1,20 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import type { ServiceDraft } from '@/connections/service-actions';
-import { createDatabase } from '@/database/database';
-import { listServices } from '@/database/repositories/service-repository';
 import type { Platform } from '@/platform/platform';
-import { createFakeStack } from '@dev/fake-services/fake-stack';
-import { createServiceDraft, storeServices } from '@test/connected-platform';
-import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
-import { createFakeStackTransport, type FakeServer } from '@test/fakes/fake-stack-transport';
+import { createFakeEntitlementProvider, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
 import { renderApp } from '@test/render-app';
-
-const LOCAL_URL = 'http://192.168.1.20:7878';
-const REMOTE_URL = 'https://radarr.example.com';
-const SELF_SIGNED_URL = 'https://nas.local';
-const QBITTORRENT_URL = 'http://192.168.1.20:8080';
-const FINGERPRINT = 'ab'.repeat(32);
-const PINNED_PROXY_PORT = 50_000;
-const CLOSED_PORT = 50_001;
-
-/** A new device on the free tier, from which Radarr answers at a local, a remote and a self-signed address. */
-function createDevice(createExtraServers?: (radarr: FakeServer) => Record<string, FakeServer>) {
-  const { radarr, qbittorrent } = createFakeStack().services;
-  const { transport, ...network } = createFakeStackTransport({
-    [LOCAL_URL]: radarr,
-    [REMOTE_URL]: radarr,
-    [QBITTORRENT_URL]: qbittorrent,
-    [`http://127.0.0.1:${PINNED_PROXY_PORT}`]: radarr,
-    ...createExtraServers?.(radarr),
-  });
-  const platform = createFakePlatform({ httpTransport: transport });
-  platform.pinnedTls.probeCertificate = async () => ({ fingerprint: FINGERPRINT, isTrustedBySystem: false });
-  platform.pinnedTls.startProxy = async (_host, _port, pin) => (pin === FINGERPRINT ? PINNED_PROXY_PORT : CLOSED_PORT);
-  return { platform, ...network };
-}
-
-function createProxy(upstream: FakeServer, headerName: string, expectedValue: string): FakeServer {
-  return {
-    app: {
-      fetch: (request, bindings) =>
-        request.headers.get(headerName) === expectedValue
-          ? upstream.app.fetch(request, bindings)
-          : new Response('<html>Sign in</html>', { headers: { 'content-type': 'text/html' } }),
-    },
-  };
-}
-
-function listSavedServices({ executeSql }: Platform) {
-  return listServices(createDatabase(executeSql));
-}
-
-async function createDeviceWithRadarr(addresses: ServiceDraft['addresses'] = { local: { url: LOCAL_URL } }) {
-  const device = createDevice();
-  const secrets = { credentials: { apiKey: 'radarr-api-key' } };
-  await storeServices(device.platform, [createServiceDraft('radarr', { name: 'Radarr', addresses, secrets })]);
-  return device;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '@test/screen-actions';
+import {
+  createDevice,
+  createDeviceWithRadarr,
+  createProxy,
+  FINGERPRINT,
+  listSavedServices,
+  LOCAL_URL,
+  REMOTE_URL,
+  SELF_SIGNED_URL,
+} from '@test/service-device';
 
 async function fillField(label: string, value: string) {
   await userEvent.paste(await screen.findByLabelText(label), value);
@@ -310,7 +265,7 @@ describe('a self-signed certificate', () => {
     const { platform } = await createDeviceWithRadarr({ local: { url: SELF_SIGNED_URL, fingerprint: FINGERPRINT } });
     await openEditForm(platform);
 
-    await fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText('Trust a self-signed certificate'), 'valueChange', false);
     await pressButton('Test');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/The certificate isn’t trusted/);
