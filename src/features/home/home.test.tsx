@@ -124,7 +124,7 @@ describe('viewer', () => {
     expect(await screen.findByRole('button', { name: /^The Gilt, .* left$/ })).toBeOnTheScreen();
   });
 
-  test('a viewer who was deleted on the server gives way to the default one', async () => {
+  test('a viewer who was deleted on the server is replaced by the default viewer', async () => {
     const { platform } = await createConnectedPlatform(['jellyfin']);
     await runEarlierLaunch(platform, (runtime) =>
       Promise.all(runtime.store.getState().services.map(({ id }) => selectViewer(runtime, id, 'deleted'))),
@@ -164,7 +164,7 @@ describe('request budget', () => {
     expect(screen.queryAllByRole('progressbar', { name: 'Loading' })).toHaveLength(0);
   });
 
-  test('a dead service delays no other row', async () => {
+  test('an unresponsive service delays no other row', async () => {
     const extraServers = { 'http://jellyfin.test': { app: { fetch: createPendingResponse } } };
     const { platform } = await createConnectedPlatform(['jellyfin', 'seerr'], { extraServers });
 

@@ -15,6 +15,11 @@ export interface ViewerChoice {
   selectedViewer?: Viewer;
 }
 
+/** The name that stands for all of `choices`: the viewer of the first server on which there is a choice to make. */
+export function getViewerName(choices: ViewerChoice[]): string | undefined {
+  return (choices.find(({ viewers }) => viewers.length > 1) ?? choices[0])?.selectedViewer?.name;
+}
+
 /** The viewers of each reachable media server. A stored viewer whom the server no longer lists is reset. */
 export function useViewerChoices(): ViewerChoice[] {
   const runtime = useRuntime();

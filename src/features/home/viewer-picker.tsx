@@ -13,7 +13,7 @@ import { Text } from '@/ui/components/text';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { useNativeViews } from '@/ui/native-views/native-views';
 
-import type { ViewerChoice } from './use-viewer-choices';
+import { getViewerName, type ViewerChoice } from './use-viewer-choices';
 
 // The height of the native bar does not grow with the text.
 const MAX_FONT_SCALE = 1.3;
@@ -22,21 +22,23 @@ const MAX_NAME_WIDTH = 88;
 interface ViewerPickerProps {
   choices: ViewerChoice[];
   variant: 'artwork' | 'surface';
+  /** Shows only the avatar. */
+  isCompact?: boolean;
 }
 
 /** Names the viewer whose progress Home shows. It opens a menu when any server has more than one. */
-export function ViewerPicker({ choices, variant }: ViewerPickerProps): ReactNode {
+export function ViewerPicker({ choices, variant, isCompact = false }: ViewerPickerProps): ReactNode {
   const runtime = useRuntime();
   const { Menu } = useNativeViews();
   const { formatMessage } = useI18n();
 
-  const openChoices = choices.filter(({ viewers }) => viewers.length > 1);
-  const name = (openChoices[0] ?? choices[0])?.selectedViewer?.name;
+  const switchableChoices = choices.filter(({ viewers }) => viewers.length > 1);
+  const name = getViewerName(choices);
   if (name === undefined) {
     return null;
   }
 
-  const items = openChoices.flatMap(({ service, viewers, selectedViewer }) =>
+  const items = switchableChoices.flatMap(({ service, viewers, selectedViewer }) =>
     viewers.map((viewer) => ({
       label: choices.length > 1 ? joinDetails([viewer.name, service.name]) : viewer.name,
       isSelected: viewer === selectedViewer,
@@ -49,7 +51,11 @@ export function ViewerPicker({ choices, variant }: ViewerPickerProps): ReactNode
   const hasMenu = items.length > 0;
   const label = formatMessage('home.viewer', { name });
   const color = variant === 'artwork' ? 'onArtwork' : 'text';
-  const pill = (
+  const pill = isCompact ? (
+    <View style={[styles.pill, styles[variant], styles.compact]}>
+      <Avatar name={name} />
+    </View>
+  ) : (
     <View style={[styles.pill, styles[variant]]}>
       <Avatar name={name} />
       <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
@@ -83,5 +89,6 @@ const styles = StyleSheet.create((theme) => ({
   },
   artwork: { backgroundColor: theme.colors.artworkControl, borderColor: theme.colors.artworkBorder },
   surface: { backgroundColor: theme.colors.surface, borderColor: theme.colors.surface },
+  compact: { paddingRight: 6 },
   name: { maxWidth: MAX_NAME_WIDTH },
 }));

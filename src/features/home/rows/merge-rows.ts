@@ -2,11 +2,12 @@ import type { CalendarEntry } from '@media-control/services/model/library-manage
 import type { LibraryTitle, PlayableItem } from '@media-control/services/model/media-server';
 import type { MediaRequest } from '@media-control/services/model/request-manager';
 import { isSameTitle, type StoredTitle } from '@media-control/services/model/title';
-import { formatISO } from 'date-fns';
-import { compact, orderBy, sortBy, uniqWith, zip } from 'es-toolkit';
+import { compact, orderBy, uniqWith, zip } from 'es-toolkit';
+
+import { toCalendarDate } from '@/features/calendar/dates';
+import { getEntryDate, mergeCalendarEntries } from '@/features/calendar/entries/merge-entries';
 
 import { getMediaType } from '../cards/playable-item';
-import { getEntryDate } from '../cards/upcoming-entry';
 
 function isSameStoredTitle(first: StoredTitle, second: StoredTitle): boolean {
   return isSameTitle(first, second) || (first.serviceId === second.serviceId && first.itemId === second.itemId);
@@ -49,7 +50,7 @@ export function mergeRequests(lists: MediaRequest[][]): MediaRequest[] {
 
 /** Returns each title's next release that has no file yet, from the day of `nowMs` on, soonest first. */
 export function mergeComingSoon(lists: CalendarEntry[][], nowMs: number): CalendarEntry[] {
-  const today = formatISO(nowMs, { representation: 'date' });
-  const entries = lists.flat().filter((entry) => !entry.hasFile && getEntryDate(entry) >= today);
-  return uniqWith(sortBy(entries, [getEntryDate]), (first, second) => isSameStoredTitle(first.title, second.title));
+  const today = toCalendarDate(nowMs);
+  const entries = mergeCalendarEntries(lists).filter((entry) => !entry.hasFile && getEntryDate(entry) >= today);
+  return uniqWith(entries, (first, second) => isSameStoredTitle(first.title, second.title));
 }

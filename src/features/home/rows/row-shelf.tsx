@@ -10,7 +10,7 @@ import { HOME_ROWS } from './row-definitions';
 import type { HomeRowId } from './row-ids';
 import type { RowContent } from './use-home-rows';
 
-/** One row of Home. It draws nothing when it has no card and none is on its way. */
+/** One row of Home. It draws nothing when it has no card and is not loading. */
 export function RowShelf({ rowId, content }: { rowId: HomeRowId; content: RowContent }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();

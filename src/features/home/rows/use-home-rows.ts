@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import type { QueryTarget } from '@/connections/queries/service-query';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
 import { useServices } from '@/connections/use-services';
 import { useNowMs } from '@/ui/use-now-ms';
@@ -28,7 +29,8 @@ function useRowContent<Item>(row: RowDefinition<Item>, { layout, isEnabled, nowM
   const { query, limits, pollIntervalMs } = row;
   const capableServices = useServices(query.capability);
   const services = isEnabled ? capableServices : [];
-  const createTargets = (limit?: number) => services.map((service) => ({ service, parameters: { limit } }));
+  const createTargets = (limit?: number): QueryTarget<{ limit?: number }>[] =>
+    services.map((service) => ({ service, parameters: { limit } }));
 
   const ownResults = useTargetQueries(query, createTargets(limits?.[layout]), { pollIntervalMs });
   // A grid shows the shelf's shorter list until its own has loaded, and when it cannot load.

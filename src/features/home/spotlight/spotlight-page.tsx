@@ -54,7 +54,7 @@ function Backdrop({ title }: { title: LibraryTitle }): ReactNode {
   const color = useUnistyles().theme.isDark ? 'background' : 'artworkScrim';
 
   return (
-    <TitleArtwork shape="fill" image={title.backdrop}>
+    <TitleArtwork shape="fill" image={title.backdrop} style={styles.backdrop}>
       {isWide ? <Scrim edge="left" extent="75%" opacity={0.8} /> : <Scrim edge="top" extent="28%" opacity={0.7} />}
       <Scrim color={color} extent={isWide ? '70%' : '58%'} />
     </TitleArtwork>
@@ -62,6 +62,7 @@ function Backdrop({ title }: { title: LibraryTitle }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  backdrop: { backgroundColor: theme.colors.artworkScrim },
   tagline: { marginTop: theme.spacing.xs },
   button: { minWidth: SPOTLIGHT_BUTTON_WIDTH, marginTop: { compact: 10, wide: 14 } },
 }));
