@@ -2,9 +2,10 @@ import type { HttpClient } from '@media-control/services/http/http-client';
 import { createMemorySessionStore } from '@media-control/services/http/session';
 import type { Adapter, Credentials, ServiceDefinition } from '@media-control/services/model/service-definition';
 
-import { createServiceHttpClient } from '@/connections/service-http-client';
+import { createPublicHttpClient, createServiceHttpClient } from '@/connections/service-http-client';
 import type { ProxySecrets } from '@/connections/service-secrets';
 
+import { blockVendorHosts } from '../block-vendor-hosts';
 import { nodeHttpTransport } from './node-http-transport';
 import { createNodePinnedTls } from './node-pinned-tls';
 import { nodeSocketTransport } from './node-socket-transport';
@@ -13,7 +14,7 @@ import { nodeSocketTransport } from './node-socket-transport';
 const DEVICE = { id: 'media-control-node', name: 'Node.js', appVersion: '0.0.0' };
 
 const platform = {
-  httpTransport: nodeHttpTransport,
+  httpTransport: blockVendorHosts(nodeHttpTransport),
   socketTransport: nodeSocketTransport,
   pinnedTls: createNodePinnedTls(),
 };
@@ -42,6 +43,7 @@ export function createNodeAdapter(definition: ServiceDefinition, connection: Nod
   return definition.createAdapter({
     serviceId: definition.type,
     http: createNodeHttpClient(connection),
+    createPublicHttpClient: (origin) => createPublicHttpClient(platform, origin),
     credentials: connection.credentials ?? {},
     sessionStore: createMemorySessionStore(),
     device: DEVICE,

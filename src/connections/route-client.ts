@@ -6,7 +6,7 @@ import { getServiceDefinition } from '@media-control/services/registry';
 import type { MediaEndpoint } from './connection';
 import type { CheckResult } from './routing/connection-machine';
 import { type ProbeContext, probeRoute, type RouteTarget } from './routing/probe-route';
-import { createServiceHttpClient } from './service-http-client';
+import { createPublicHttpClient, createServiceHttpClient } from './service-http-client';
 import { getProxyHeaders, type ServiceSecrets } from './service-secrets';
 import { getPinnedUrl } from './tls-transport';
 
@@ -30,6 +30,7 @@ export function createRouteClient(
   const adapter = getServiceDefinition(service.type).createAdapter({
     serviceId: service.id,
     http: createServiceHttpClient({ platform, address, secrets }),
+    createPublicHttpClient: (origin) => createPublicHttpClient(platform, origin),
     credentials: secrets.credentials,
     sessionStore,
     device,

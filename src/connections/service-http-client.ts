@@ -24,3 +24,8 @@ export function createServiceHttpClient({ platform, address, secrets }: ServiceH
     proxyHeaders: getProxyHeaders(secrets),
   });
 }
+
+/** The system's trust decides on the certificate of `origin`, and no secret of a proxy is sent to it. */
+export function createPublicHttpClient({ httpTransport }: NetworkPlatform, origin: string): HttpClient {
+  return createHttpClient({ transport: httpTransport, baseUrl: origin });
+}

@@ -16,6 +16,8 @@ export interface ConnectionOptions {
   basePath?: string;
   proxyHeaders?: HttpHeaders;
   sessionStore?: SessionStore;
+  /** The fakes of public hosts, by origin. Any other origin is unreachable. */
+  publicServers?: Record<string, FakeServer>;
 }
 
 export interface FakeServerConnection {
@@ -28,17 +30,28 @@ export interface FakeServerConnection {
 export function connectFakeServer(
   definition: ServiceDefinition,
   service: FakeServer & { credentials: Credentials },
-  { credentials = service.credentials, overrides, basePath = '', proxyHeaders, sessionStore }: ConnectionOptions = {},
+  {
+    credentials = service.credentials,
+    overrides,
+    basePath = '',
+    proxyHeaders,
+    sessionStore,
+    publicServers,
+  }: ConnectionOptions = {},
 ): FakeServerConnection {
   const app = new Hono()
     .basePath(basePath)
     .route('/', overrides ?? new Hono())
     .route('/', service.app);
-  const { transport, requests } = createFakeStackTransport({ [ORIGIN]: overrides || basePath ? { app } : service });
+  const { transport, requests } = createFakeStackTransport({
+    ...publicServers,
+    [ORIGIN]: overrides || basePath ? { app } : service,
+  });
   const http = createHttpClient({ transport, baseUrl: ORIGIN + basePath, proxyHeaders });
   const adapter = definition.createAdapter({
     serviceId: 'service-1',
     http,
+    createPublicHttpClient: (origin) => createHttpClient({ transport, baseUrl: origin }),
     credentials,
     sessionStore: sessionStore ?? createMemorySessionStore(),
     device: { id: 'device-1', name: 'Zoë’s "phone", blue', appVersion: '1.2.3' },

@@ -4,7 +4,7 @@ import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 
 import { readQuery } from '../http/query-reader';
-import { createHttpError, requireFound } from '../http/responses';
+import { createHttpError, requireFound, type Resource } from '../http/responses';
 import type { StackState, User } from '../state/stack-state';
 import { formatId, SERVER_ID } from './ids';
 import { serialiseUser } from './session-resources';
@@ -16,12 +16,6 @@ export interface JellyfinEnv {
   Variables: { caller?: User };
 }
 
-interface Login {
-  token: string;
-  deviceId: string;
-  user: User;
-}
-
 const ERROR_TEXT = 'Error processing request.';
 
 const loginSchema = z.object({ Username: z.string(), Pw: z.string() });
@@ -29,7 +23,6 @@ const loginSchema = z.object({ Username: z.string(), Pw: z.string() });
 /** Serves the login, and guards every route that is registered after these. */
 export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
   const routes = new Hono<JellyfinEnv>();
-  let logins: Login[] = [];
 
   routes.post('/Users/AuthenticateByName', async (context) => {
     const { Client, Device, DeviceId, Version } = readAuthorization(context);
@@ -42,17 +35,12 @@ export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
     if (user?.password !== body.Pw) {
       return context.text(ERROR_TEXT, 401);
     }
-
-    // A login revokes the user's earlier token for the same device.
-    const token = randomUUID().replaceAll('-', '');
-    logins = logins.filter((login) => login.user !== user || login.deviceId !== DeviceId);
-    logins.push({ token, deviceId: DeviceId, user });
-    return context.json({ AccessToken: token, ServerId: SERVER_ID, User: serialiseUser(user) });
+    return context.json(logInUser(state, user, DeviceId));
   });
 
   routes.use(async (context, next) => {
-    const token = readAuthorization(context).Token ?? readQuery(context).getString('ApiKey');
-    const caller = logins.find((login) => login.token === token)?.user;
+    const token = readToken(context);
+    const caller = state.jellyfinLogins.find((login) => login.token === token)?.user;
     if (!caller && token !== JELLYFIN_API_KEY) {
       return context.body(null, 401);
     }
@@ -63,6 +51,18 @@ export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
   routes.get('/Users/Me', (context) => context.json(serialiseUser(requireViewer(state, context))));
 
   return routes;
+}
+
+/** Returns the authentication result. A login revokes the user's earlier token for the same device. */
+export function logInUser(state: StackState, user: User, deviceId: string): Resource {
+  const token = randomUUID().replaceAll('-', '');
+  const otherLogins = state.jellyfinLogins.filter((login) => login.user !== user || login.deviceId !== deviceId);
+  state.jellyfinLogins = [...otherLogins, { token, deviceId, user }];
+  return { AccessToken: token, ServerId: SERVER_ID, User: serialiseUser(user) };
+}
+
+export function readToken(context: Context): string | undefined {
+  return readAuthorization(context).Token ?? readQuery(context).getString('ApiKey');
 }
 
 /** Returns the user that the `userId` parameter names, or else the caller. Only administrators may name others. */
@@ -93,7 +93,7 @@ export function canAccessUser(caller: User | undefined, user: User): boolean {
 }
 
 /** Jellyfin 12 reads only the `MediaBrowser` scheme, and none of the `X-Emby-*` headers. */
-function readAuthorization(context: Context): Record<string, string> {
+export function readAuthorization(context: Context): Record<string, string> {
   const header = context.req.header('Authorization');
   if (!header?.startsWith('MediaBrowser ')) {
     return {};

@@ -6,6 +6,8 @@ import { canAccessUser, createAuthRoutes, type JellyfinEnv } from './auth-routes
 import { SERVER_ID } from './ids';
 import { createItemRoutes } from './item-routes';
 import { getItem } from './items';
+import { createPlaybackRoutes } from './playback-routes';
+import { createQuickConnectApprovalRoutes, createQuickConnectRoutes } from './quick-connect-routes';
 import { serialiseSession, serialiseUser } from './session-resources';
 
 const PUBLIC_SYSTEM_INFO = {
@@ -31,7 +33,10 @@ export function createJellyfinApp(state: StackState): Hono {
     return createImageResponse(title, imageType === 'Primary' && type !== 'Episode' ? 'posters' : 'backdrops');
   });
 
+  app.route('/', createQuickConnectRoutes(state));
   app.route('/', createAuthRoutes(state));
+  app.route('/', createQuickConnectApprovalRoutes(state));
+  app.route('/', createPlaybackRoutes(state));
   app.route('/', createServerRoutes(state));
   app.route('/', createItemRoutes(state));
 

@@ -1,5 +1,7 @@
 import type { Resource } from '../http/responses';
 import { getFilePath } from '../state/library';
+import { describeTrack, FIRST_AUDIO_INDEX, isTextSubtitle } from '../state/media-format';
+import { getBitrateBps, getMediaFormat } from '../state/playback';
 import { getFrameWidth, type StoredVideo, type Title } from '../state/title';
 import { formatId } from './ids';
 
@@ -17,29 +19,30 @@ export function serialiseMediaSource(video: StoredVideo): Resource {
     Protocol: 'File',
     Type: 'Default',
     Path: getFilePath(video),
-    Container: 'mkv',
+    Container: getMediaFormat(video).container,
     Size: file.sizeBytes,
-    Bitrate: Math.round((file.sizeBytes * 8) / (title.runtimeMinutes * 60)),
+    Bitrate: getBitrateBps(video),
     RunTimeTicks: getRuntimeTicks(title),
     SupportsDirectPlay: true,
     SupportsDirectStream: true,
     SupportsTranscoding: true,
-    DefaultAudioStreamIndex: 1,
+    DefaultAudioStreamIndex: FIRST_AUDIO_INDEX,
     MediaStreams: serialiseMediaStreams(video),
   };
 }
 
-export function serialiseMediaStreams({ file: { resolution } }: StoredVideo): Resource[] {
-  const streams = [
-    { Type: 'Video', Codec: 'h264', Width: getFrameWidth(resolution), Height: resolution, VideoRange: 'SDR' },
-    { Type: 'Audio', Codec: 'eac3', Language: 'eng', Channels: 6, DisplayTitle: 'English - Dolby Digital+ - 5.1' },
-    { Type: 'Subtitle', Codec: 'subrip', Language: 'eng', DisplayTitle: 'English - SUBRIP' },
-    { Type: 'Subtitle', Codec: 'subrip', Language: 'fra', DisplayTitle: 'French - SUBRIP' },
-  ];
-  return streams.map((stream, index) => ({
-    ...stream,
+export function serialiseMediaStreams(video: StoredVideo): Resource[] {
+  const { resolution } = video.file;
+  return getMediaFormat(video).tracks.map((track, index) => ({
     Index: index,
-    IsDefault: stream.Type !== 'Subtitle',
-    IsExternal: false,
+    Type: track.type,
+    Codec: track.codec,
+    Language: track.language,
+    Channels: track.channelCount,
+    DisplayTitle: describeTrack(track),
+    IsDefault: index <= FIRST_AUDIO_INDEX,
+    IsExternal: track.isExternal ?? false,
+    IsTextSubtitleStream: isTextSubtitle(track),
+    ...(track.type === 'Video' && { Width: getFrameWidth(resolution), Height: resolution, VideoRange: 'SDR' }),
   }));
 }

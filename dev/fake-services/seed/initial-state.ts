@@ -23,6 +23,10 @@ export function createInitialState(nowMs: number, pipelineDurationMs: number): S
       theo: { ...createUser(3, 'Theo'), requestLimit: 2 },
     },
     playbackSessions: [],
+    playbackReports: [],
+    transcodeSessionIds: new Set(),
+    jellyfinLogins: [],
+    quickConnectRequests: [],
   };
   seedLibrary(state);
   seedRequests(state);

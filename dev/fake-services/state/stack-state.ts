@@ -20,6 +20,12 @@ export interface StackState {
   speedLimitBps?: number;
   users: Record<Username, User>;
   playbackSessions: PlaybackSession[];
+  /** Every report that a player has sent, oldest first. */
+  playbackReports: PlaybackReport[];
+  /** The play session ids whose transcode has been offered and not ended. */
+  transcodeSessionIds: Set<string>;
+  jellyfinLogins: { token: string; deviceId: string; user: User }[];
+  quickConnectRequests: QuickConnectRequest[];
 }
 
 type IdSequence = 'movie' | 'tv' | 'request' | 'history' | 'torrent';
@@ -53,6 +59,21 @@ export interface PlaybackSession {
   isTranscoding: boolean;
   /** The position at `StackState.startedAtMs`, from 0 to 1. */
   initialProgress: number;
+}
+
+export interface PlaybackReport {
+  event: 'start' | 'progress' | 'pause' | 'stop';
+  videoId: number;
+  positionSec: number;
+}
+
+export interface QuickConnectRequest {
+  code: string;
+  secret: string;
+  deviceId: string;
+  expiresAtMs: number;
+  /** Set by the approval. */
+  user?: User;
 }
 
 export interface MediaRequest {

@@ -1,6 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { uniq } from 'es-toolkit';
 
+import type { MediaFormat } from './media-format';
+
 export const STUDIO_NAME = 'Northlight';
 
 export type MediaType = 'movie' | 'tv';
@@ -65,6 +67,8 @@ export interface VideoFile {
   resolution: Resolution;
   sizeBytes: number;
   addedAtMs: number;
+  /** Defaults to `DEFAULT_MEDIA_FORMAT`. */
+  format?: MediaFormat;
 }
 
 export type StoredVideo = Video & { file: VideoFile };

@@ -4,6 +4,7 @@ import type { Platform } from '@/platform/platform';
 
 import appConfig from '../../../app.json';
 import { createDevEntitlementProvider } from '../../create-dev-entitlement-provider';
+import { blockVendorHosts } from '../../block-vendor-hosts';
 import { bridgeHttpTransport } from './bridge-http-transport';
 import { bridgePinnedTls } from './bridge-pinned-tls';
 import { bridgeSocketTransport } from './bridge-socket-transport';
@@ -15,7 +16,7 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
   return {
     executeSql: await openBrowserDatabase(),
     secretStore: browserSecretStore,
-    httpTransport: bridgeHttpTransport,
+    httpTransport: blockVendorHosts(bridgeHttpTransport),
     socketTransport: bridgeSocketTransport,
     pinnedTls: bridgePinnedTls,
     networkMonitor: browserNetworkMonitor,

@@ -1,6 +1,8 @@
 import { keyBy } from 'es-toolkit';
 
+import { embyDefinition } from './adapters/emby/definition';
 import { jellyfinDefinition } from './adapters/jellyfin/definition';
+import { plexDefinition } from './adapters/plex/definition';
 import { qbittorrentDefinition } from './adapters/qbittorrent/definition';
 import { radarrDefinition } from './adapters/radarr/definition';
 import { jellyseerrDefinition, overseerrDefinition, seerrDefinition } from './adapters/seerr/definition';
@@ -11,6 +13,8 @@ import type { ServiceDefinition } from './model/service-definition';
 /** Every supported service, in the order of the service picker. */
 export const SERVICE_DEFINITIONS = [
   jellyfinDefinition,
+  plexDefinition,
+  embyDefinition,
   seerrDefinition,
   overseerrDefinition,
   jellyseerrDefinition,

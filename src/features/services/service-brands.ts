@@ -1,5 +1,7 @@
 import type { ServiceType } from '@media-control/services/registry';
+import embyGlyph from 'simple-icons/icons/emby.svg';
 import jellyfinGlyph from 'simple-icons/icons/jellyfin.svg';
+import plexGlyph from 'simple-icons/icons/plex.svg';
 import qbittorrentGlyph from 'simple-icons/icons/qbittorrent.svg';
 import radarrGlyph from 'simple-icons/icons/radarr.svg';
 import sonarrGlyph from 'simple-icons/icons/sonarr.svg';
@@ -12,6 +14,8 @@ const WHITE = '#FFFFFF';
 
 export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   jellyfin: { background: '#8A56C8', foreground: WHITE, glyph: jellyfinGlyph },
+  plex: { background: '#EBAF00', foreground: '#1F1F1F', glyph: plexGlyph },
+  emby: { background: '#3E9E38', foreground: WHITE, glyph: embyGlyph },
   seerr: { background: '#5652E6', foreground: WHITE, monogram: 'S' },
   overseerr: { background: '#2B2F6B', foreground: '#C4B5FD', monogram: 'O' },
   jellyseerr: { background: '#A23DD4', foreground: WHITE, monogram: 'J' },

@@ -23,10 +23,34 @@ export const serviceTypeMessages = defineMessages({
     de: 'Deine Mediathek und was gerade läuft',
   },
   'service.jellyfin.help': {
-    en: '{authKind, select, apiKey {Create one in Jellyfin under Dashboard › API Keys.} other {Use your Jellyfin account. Leave the password empty if it has none.}}',
-    fr: '{authKind, select, apiKey {Créez-en une dans Jellyfin, sous Tableau de bord › Clés API.} other {Utilisez votre compte Jellyfin. Laissez le mot de passe vide s’il n’en a pas.}}',
-    es: '{authKind, select, apiKey {Crea una en Jellyfin, en Panel de control › Claves API.} other {Usa tu cuenta de Jellyfin. Deja la contraseña vacía si no tiene.}}',
-    de: '{authKind, select, apiKey {Erstelle einen in Jellyfin unter Dashboard › API-Schlüssel.} other {Verwende dein Jellyfin-Konto. Lass das Passwort leer, wenn es keins hat.}}',
+    en: '{authKind, select, apiKey {Create one in Jellyfin under Dashboard › API Keys.} code {Enter the code under Settings › Quick Connect in a Jellyfin app where you’re signed in.} other {Use your Jellyfin account. Leave the password empty if it has none.}}',
+    fr: '{authKind, select, apiKey {Créez-en une dans Jellyfin, sous Tableau de bord › Clés API.} code {Saisissez le code sous Paramètres › Connexion rapide, dans une app Jellyfin déjà connectée.} other {Utilisez votre compte Jellyfin. Laissez le mot de passe vide s’il n’en a pas.}}',
+    es: '{authKind, select, apiKey {Crea una en Jellyfin, en Panel de control › Claves API.} code {Introduce el código en Ajustes › Conexión rápida, en una app de Jellyfin con la sesión iniciada.} other {Usa tu cuenta de Jellyfin. Deja la contraseña vacía si no tiene.}}',
+    de: '{authKind, select, apiKey {Erstelle einen in Jellyfin unter Dashboard › API-Schlüssel.} code {Gib den Code in einer angemeldeten Jellyfin-App unter Einstellungen › Quick Connect ein.} other {Verwende dein Jellyfin-Konto. Lass das Passwort leer, wenn es keins hat.}}',
+  },
+  'service.plex.description': {
+    en: 'Your Plex library and Home users',
+    fr: 'Votre bibliothèque Plex et ses profils',
+    es: 'Tu biblioteca de Plex y sus perfiles',
+    de: 'Deine Plex-Mediathek und ihre Profile',
+  },
+  'service.plex.help': {
+    en: '{authKind, select, code {You approve this app on plex.tv, so it never sees your password.} other {In Plex Web, choose Get Info › View XML on any film, and copy X-Plex-Token from the address.}}',
+    fr: '{authKind, select, code {Vous autorisez cette app sur plex.tv : elle ne voit jamais votre mot de passe.} other {Dans Plex Web, choisissez Voir informations › Voir le XML sur un film, puis copiez X-Plex-Token depuis l’adresse.}}',
+    es: '{authKind, select, code {Autorizas esta app en plex.tv, así que nunca ve tu contraseña.} other {En Plex Web, elige Obtener información › Ver XML en una película y copia X-Plex-Token de la dirección.}}',
+    de: '{authKind, select, code {Du bestätigst diese App auf plex.tv. Dein Passwort sieht sie nie.} other {Wähle in Plex Web bei einem Film Medieninfo › XML anzeigen und kopiere X-Plex-Token aus der Adresse.}}',
+  },
+  'service.emby.description': {
+    en: 'Your Emby library and viewers',
+    fr: 'Votre bibliothèque Emby et ses profils',
+    es: 'Tu biblioteca de Emby y sus perfiles',
+    de: 'Deine Emby-Mediathek und ihre Profile',
+  },
+  'service.emby.help': {
+    en: '{authKind, select, apiKey {Create one in Emby under Manage Emby Server › API Keys.} other {Use your account on this server, not Emby Connect. Leave the password empty if it has none.}}',
+    fr: '{authKind, select, apiKey {Créez-en une dans Emby, sous Gérer le serveur Emby › Clés API.} other {Utilisez votre compte sur ce serveur, pas Emby Connect. Laissez le mot de passe vide s’il n’en a pas.}}',
+    es: '{authKind, select, apiKey {Crea una en Emby, en Administrar el servidor Emby › Claves API.} other {Usa tu cuenta de este servidor, no la de Emby Connect. Deja la contraseña vacía si no tiene.}}',
+    de: '{authKind, select, apiKey {Erstelle einen in Emby unter Emby Server verwalten › API-Schlüssel.} other {Verwende dein Konto auf diesem Server, nicht Emby Connect. Lass das Passwort leer, wenn es keins hat.}}',
   },
   'service.seerr.description': {
     en: 'Discover and request titles',

@@ -1,9 +1,10 @@
-import type {
-  LibraryTitle,
-  MediaServer,
-  PlayableItem,
-  RowOptions,
-  ViewerScope,
+import {
+  DEFAULT_ROW_LIMIT,
+  type LibraryTitle,
+  type MediaServer,
+  type PlayableItem,
+  type RowOptions,
+  type ViewerScope,
 } from '@media-control/services/model/media-server';
 import { omit, orderBy, uniq } from 'es-toolkit';
 
@@ -20,8 +21,7 @@ import {
   toWatchedTitle,
   type ViewerContext,
 } from './media-server-mapping';
-
-const DEFAULT_ROW_LIMIT = 20;
+import { createPlayback } from './playback';
 
 function limitRow<Item>(items: Item[], options?: RowOptions): Item[] {
   return items.slice(0, options?.limit ?? DEFAULT_ROW_LIMIT);
@@ -63,6 +63,8 @@ export function createMediaServer(getState: GetState): MediaServer {
   }
 
   return {
+    ...createPlayback(getContext),
+
     async listViewers() {
       return VIEWERS;
     },

@@ -32,6 +32,8 @@ export interface HttpClient {
   openSocket(request: HttpRequest & SocketHandlers): Promise<Socket>;
   /** Returns a client that applies `defaults` to every request. */
   withDefaults(defaults: RequestDefaults): HttpClient;
+  /** Returns a client whose base URL ends with `pathPrefix`. */
+  withPathPrefix(pathPrefix: string): HttpClient;
 }
 
 export interface HttpClientOptions extends Endpoint {
@@ -102,5 +104,6 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     streamBody,
     openSocket,
     withDefaults: (addedDefaults) => createHttpClient({ ...options, defaults: applyDefaults(defaults, addedDefaults) }),
+    withPathPrefix: (pathPrefix) => createHttpClient({ ...options, baseUrl: baseUrl + pathPrefix }),
   };
 }

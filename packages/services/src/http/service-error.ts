@@ -21,6 +21,9 @@ export type ServiceErrorReason =
   | 'addressBanned'
   | 'hostNotAllowed'
   | 'authorizationHeaderInUse'
+  | 'codeExpired'
+  | 'codeSignInDisabled'
+  | 'playbackRefused'
   | 'duplicateRequest'
   | 'nothingToRequest'
   | 'quotaExceeded'
@@ -28,6 +31,7 @@ export type ServiceErrorReason =
   | 'requestNotPending'
   | 'alreadyAdded'
   | 'releaseExpired'
+  | 'commandFailed'
   | 'indexerFailed';
 
 export interface ServiceErrorDetails {

@@ -1,4 +1,5 @@
 import type { ImageReference } from './image';
+import type { PlaybackMarker, PlaybackOptions, PlaybackPosition, PlaybackSource, ProgressReport } from './playback';
 import type { Credit, EpisodeNumber, MediaFile, StoredTitle } from './title';
 
 export interface Viewer {
@@ -12,8 +13,10 @@ export interface ViewerScope {
   viewerId?: string;
 }
 
+export const DEFAULT_ROW_LIMIT = 20;
+
 export interface RowOptions extends ViewerScope {
-  /** Defaults to 20. */
+  /** Defaults to `DEFAULT_ROW_LIMIT`. */
   limit?: number;
 }
 
@@ -66,7 +69,20 @@ export interface WatchedTitle extends StoredTitle {
   credits: Credit[];
 }
 
-export interface MediaServer {
+export interface MediaPlayback {
+  /** A film or an episode itself. For a series: the episode to continue with, else its first one. */
+  getPlayableItem(scope: ItemScope): Promise<PlayableItem>;
+  /** The episode after `itemId` in the series `titleItemId`. Null after the last one. */
+  getNextEpisode(scope: ItemScope & { titleItemId: string }): Promise<PlayableItem | null>;
+  /** `itemId` names a film or an episode. */
+  getPlaybackSource(options: ItemScope & PlaybackOptions): Promise<PlaybackSource>;
+  listMarkers(scope: ItemScope): Promise<PlaybackMarker[]>;
+  reportProgress(report: ViewerScope & ProgressReport): Promise<void>;
+  /** Saves a position outside playback, such as one that could not be reported in time. */
+  savePosition(change: ItemScope & PlaybackPosition): Promise<void>;
+}
+
+export interface MediaServer extends MediaPlayback {
   /** The viewers whose watch state the credential may read. */
   listViewers(): Promise<Viewer[]>;
   listSessions(): Promise<PlaybackSession[]>;

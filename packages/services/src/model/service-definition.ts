@@ -2,6 +2,8 @@ import type { HttpClient } from '../http/http-client';
 import type { HttpHeaders } from '../http/http-transport';
 import type { SessionStore } from '../http/session';
 import type { Capabilities, CapabilityName } from './capabilities';
+import type { CodeSignIn } from './code-sign-in';
+import type { Device } from './device';
 import type { DownloadFeature } from './download-client';
 import type { MediaType } from './title';
 
@@ -11,6 +13,9 @@ export type ServiceCategory = 'mediaServer' | 'requestManager' | 'libraryManager
 export const CREDENTIAL_FIELDS = {
   apiKey: ['apiKey'],
   password: ['username', 'password'],
+  token: ['token'],
+  /** The token comes from `ServiceDefinition.codeSignIn`. */
+  code: ['token'],
   none: [],
 } as const;
 
@@ -25,9 +30,11 @@ export interface AdapterContext {
   serviceId: string;
   /** Bound to one address of the service. */
   http: HttpClient;
+  /** Returns a client for a vendor's host, without the service's proxy headers and certificate pin. */
+  createPublicHttpClient: (origin: string) => HttpClient;
   credentials: Credentials;
   sessionStore: SessionStore;
-  device: { id: string; name: string; appVersion: string };
+  device: Device;
 }
 
 interface AdapterCore {
@@ -51,6 +58,8 @@ export interface ServiceDefinition<Type extends string = string> {
   defaultPort: number;
   /** The form offers the first by default. */
   authKinds: readonly [AuthKind, ...AuthKind[]];
+  /** Implements the `code` kind. */
+  codeSignIn?: CodeSignIn;
   isUsernameEmail?: boolean;
   allowsEmptyPassword?: boolean;
   capabilities: readonly CapabilityName[];

@@ -1,14 +1,17 @@
 import { defineService } from '../../model/service-definition';
-import { createJellyfinApi } from './api';
+import { createMediaBrowserApi } from '../media-browser/api';
+import { jellyfinDialect } from './dialect';
 import { createMediaServer } from './media-server';
-import { publicSystemInfoSchema, systemInfoSchema } from './schemas';
+import { quickConnect } from './quick-connect';
+import { publicSystemInfoSchema } from './schemas';
 
 export const jellyfinDefinition = defineService({
   type: 'jellyfin',
   displayName: 'Jellyfin',
   category: 'mediaServer',
   defaultPort: 8096,
-  authKinds: ['password', 'apiKey'],
+  authKinds: ['password', 'code', 'apiKey'],
+  codeSignIn: quickConnect,
   allowsEmptyPassword: true,
   capabilities: ['mediaServer'],
   pathSegments: ['web', 'system', 'api-docs'],
@@ -19,13 +22,7 @@ export const jellyfinDefinition = defineService({
   },
 
   createAdapter(context) {
-    const api = createJellyfinApi(context);
-    return {
-      async testConnection() {
-        const systemInfo = await api.requestJson(systemInfoSchema, { path: '/System/Info' });
-        return { version: systemInfo.Version };
-      },
-      mediaServer: createMediaServer(context, api),
-    };
+    const api = createMediaBrowserApi(jellyfinDialect, context);
+    return { testConnection: () => api.testConnection(), mediaServer: createMediaServer(context, api) };
   },
 });

@@ -1,145 +1,17 @@
 import { mapKeys, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
-import {
-  makeOptional,
-  makeOptionalList,
-  makeRowList,
-  optionalPositiveSchema,
-  optionalTextSchema,
-  timestampMsSchema,
-} from '../../parsing/tolerant-schemas';
-
-const idSchema = z.string().min(1);
-const optionalFlagSchema = makeOptional(z.boolean());
-const optionalTimestampSchema = makeOptional(timestampMsSchema);
-const numericProviderIdSchema = makeOptional(z.coerce.number().int().positive());
+import { makeRowList } from '../../parsing/tolerant-schemas';
 
 // During start-up the keys are in camelCase. Emby has the same route, without ProductName.
 export const publicSystemInfoSchema = z
   .record(z.string(), z.unknown())
   .transform((info): unknown => mapKeys(info, (_, key) => upperFirst(key)))
-  .pipe(z.object({ Id: idSchema, ProductName: z.string().includes('Jellyfin') }));
+  .pipe(z.object({ Id: z.string().min(1), ProductName: z.string().includes('Jellyfin') }));
 
-export const systemInfoSchema = z.object({ Version: z.string() });
-
-const userSchema = z.object({
-  Id: idSchema,
-  Name: z.string(),
-  LastActivityDate: optionalTimestampSchema,
-  Policy: makeOptional(z.object({ IsAdministrator: optionalFlagSchema, IsDisabled: optionalFlagSchema })),
+/** Leaves out recaps, previews and commercials. */
+export const mediaSegmentPageSchema = z.object({
+  Items: makeRowList(z.object({ Type: z.enum(['Intro', 'Outro']), StartTicks: z.number(), EndTicks: z.number() })),
 });
 
-export const userListSchema = makeRowList(userSchema);
-
-export const authenticationResultSchema = z.object({ AccessToken: idSchema, User: z.object({ Id: idSchema }) });
-
-/** The rows stay unparsed, so that the caller can parse them in slices. */
-export const itemPageSchema = z.object({ Items: z.array(z.unknown()), TotalRecordCount: makeOptional(z.number()) });
-
-const userDataSchema = z.object({
-  Played: optionalFlagSchema,
-  PlaybackPositionTicks: makeOptional(z.number()),
-  UnplayedItemCount: makeOptional(z.number()),
-  LastPlayedDate: optionalTimestampSchema,
-});
-
-const itemSchema = z.object({
-  Id: idSchema,
-  DateCreated: optionalTimestampSchema,
-  RunTimeTicks: optionalPositiveSchema,
-  UserData: makeOptional(userDataSchema),
-});
-
-const describedItemSchema = itemSchema.extend({
-  Name: z.string(),
-  Overview: optionalTextSchema,
-  ImageTags: makeOptional(z.object({ Primary: optionalTextSchema, Thumb: optionalTextSchema })),
-  BackdropImageTags: makeOptional(z.array(z.string())),
-});
-
-export const episodeSummarySchema = itemSchema.extend({ SeriesId: idSchema });
-
-export const titleItemSchema = describedItemSchema.extend({
-  Type: z.enum(['Movie', 'Series']),
-  ProductionYear: optionalPositiveSchema,
-  Taglines: makeOptional(z.array(z.string())),
-  Genres: makeOptionalList(z.string()),
-  CommunityRating: optionalPositiveSchema,
-  OfficialRating: optionalTextSchema,
-  ProviderIds: makeOptional(
-    z.object({ Tmdb: numericProviderIdSchema, Tvdb: numericProviderIdSchema, Imdb: optionalTextSchema }),
-  ),
-});
-
-const personSchema = z.object({
-  Id: optionalTextSchema,
-  Name: z.string(),
-  Type: z.string(),
-  Role: optionalTextSchema,
-  PrimaryImageTag: optionalTextSchema,
-});
-
-export const creditedTitleItemSchema = titleItemSchema.extend({ People: makeOptionalList(personSchema) });
-
-const mediaStreamSchema = z.object({
-  Type: z.string(),
-  Codec: optionalTextSchema,
-  Language: optionalTextSchema,
-  IsDefault: optionalFlagSchema,
-  Width: optionalPositiveSchema,
-  Height: optionalPositiveSchema,
-});
-
-const mediaSourceSchema = z.object({
-  Path: optionalTextSchema,
-  Size: optionalPositiveSchema,
-  MediaStreams: makeOptionalList(mediaStreamSchema),
-});
-
-export const titleDetailItemSchema = creditedTitleItemSchema.extend({
-  MediaSources: makeOptionalList(mediaSourceSchema),
-});
-
-const episodeItemSchema = describedItemSchema.extend({
-  Type: z.literal('Episode'),
-  SeriesId: idSchema,
-  SeriesName: optionalTextSchema,
-  ParentIndexNumber: makeOptional(z.number()),
-  IndexNumber: makeOptional(z.number()),
-  SeriesPrimaryImageTag: optionalTextSchema,
-  ParentThumbItemId: optionalTextSchema,
-  ParentThumbImageTag: optionalTextSchema,
-  ParentBackdropItemId: optionalTextSchema,
-  ParentBackdropImageTags: makeOptional(z.array(z.string())),
-});
-
-export const videoItemSchema = z.discriminatedUnion('Type', [
-  describedItemSchema.extend({ Type: z.literal('Movie') }),
-  episodeItemSchema,
-]);
-
-const playingSessionSchema = z.object({
-  Id: idSchema,
-  UserName: optionalTextSchema,
-  DeviceName: optionalTextSchema,
-  NowPlayingItem: videoItemSchema,
-  PlayState: makeOptional(
-    z.object({ PositionTicks: makeOptional(z.number()), IsPaused: optionalFlagSchema, PlayMethod: optionalTextSchema }),
-  ),
-  TranscodingInfo: makeOptional(z.object({ IsVideoDirect: optionalFlagSchema })),
-});
-
-/** Leaves out the sessions that are idle or play something other than a film or an episode. */
-export const playingSessionListSchema = makeRowList(playingSessionSchema);
-
-export type User = z.infer<typeof userSchema>;
-export type Item = z.infer<typeof itemSchema>;
-export type TitleItem = z.infer<typeof titleItemSchema>;
-export type Person = z.infer<typeof personSchema>;
-export type CreditedTitleItem = z.infer<typeof creditedTitleItemSchema>;
-export type MediaStream = z.infer<typeof mediaStreamSchema>;
-export type MediaSource = z.infer<typeof mediaSourceSchema>;
-export type TitleDetailItem = z.infer<typeof titleDetailItemSchema>;
-export type VideoItem = z.infer<typeof videoItemSchema>;
-export type PlayingSession = z.infer<typeof playingSessionSchema>;
+export const quickConnectResultSchema = z.object({ Code: z.string(), Secret: z.string(), Authenticated: z.boolean() });

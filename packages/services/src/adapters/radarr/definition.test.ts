@@ -17,6 +17,7 @@ function connectTwoServers() {
     radarrDefinition.createAdapter({
       serviceId,
       http: createHttpClient({ transport, baseUrl: `http://${serviceId}.test` }),
+      createPublicHttpClient: (origin) => createHttpClient({ transport, baseUrl: origin }),
       credentials: { apiKey: 'radarr-api-key' },
       sessionStore: createMemorySessionStore(),
       device: { id: 'device-1', name: 'Phone', appVersion: '1.0.0' },

@@ -5,7 +5,7 @@ import { storeVideoFile } from '@dev/fake-services/state/pipeline';
 import { getTitleBySlug, type StackState } from '@dev/fake-services/state/stack-state';
 import { connectJellyfin } from '@test/adapters/jellyfin';
 
-import { selectNewestAdditions } from './recently-added';
+import { selectNewestAdditions } from '../media-server/additions';
 
 /** Imports the last two videos of a title, which for a film is the film itself. */
 function importVideos(state: StackState, slug: string, addedAtMs: number): void {

@@ -1,19 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
 
 import type { MediaFile } from '../../model/title';
+import { getResolutionName } from '../media-server/resolution';
 import type { MediaSource, MediaStream } from './schemas';
-
-// Either dimension qualifies: a 2.39:1 film in 1080p is 1920×804, and a 4:3 film is 1440×1080.
-const RESOLUTIONS = [
-  { name: '2160p', minWidthPx: 3600, minHeightPx: 2000 },
-  { name: '1080p', minWidthPx: 1800, minHeightPx: 1000 },
-  { name: '720p', minWidthPx: 1200, minHeightPx: 700 },
-  { name: 'SD', minWidthPx: 1, minHeightPx: 1 },
-];
-
-function getResolutionName({ Width = 0, Height = 0 }: MediaStream): string | undefined {
-  return RESOLUTIONS.find(({ minWidthPx, minHeightPx }) => Width >= minWidthPx || Height >= minHeightPx)?.name;
-}
 
 function listLanguages(streams: MediaStream[]): string[] {
   return uniq(compact(streams.map((stream) => stream.Language)));
@@ -26,7 +15,7 @@ export function mapMediaFile({ Path, Size, MediaStreams }: MediaSource): MediaFi
   return {
     path: Path,
     sizeBytes: Size,
-    quality: videoStream && getResolutionName(videoStream),
+    quality: videoStream && getResolutionName(videoStream.Width, videoStream.Height),
     videoCodec: videoStream?.Codec,
     audioCodec: defaultAudioStream?.Codec,
     audioLanguages: listLanguages(audioStreams),

@@ -1,7 +1,7 @@
 import type { ImageReference } from '../../model/image';
+import { MAX_WIDTHS_PX } from '../media-server/limits';
 import type { Person, TitleItem, VideoItem } from './schemas';
 
-const MAX_WIDTHS_PX = { portrait: 240, poster: 400, thumbnail: 720, backdrop: 1280 };
 const JPEG_QUALITY = 90;
 
 interface ImageCandidate {

@@ -6,22 +6,11 @@ import type {
   WatchedTitle,
 } from '../../model/media-server';
 import type { Credit, StoredTitle } from '../../model/title';
+import { DETAIL_ACTOR_LIMIT, WATCHED_ACTOR_LIMIT } from '../media-server/limits';
 import { getBackdrop, getPortrait, getPoster, getThumbnail } from './images';
 import { mapMediaFile } from './media-files';
 import type { CreditedTitleItem, Person, PlayingSession, TitleDetailItem, TitleItem, VideoItem } from './schemas';
-
-const TICKS_PER_SECOND = 10_000_000;
-const TICKS_PER_MINUTE = 60 * TICKS_PER_SECOND;
-const DETAIL_ACTOR_LIMIT = 20;
-const WATCHED_ACTOR_LIMIT = 5;
-
-function convertTicksToSeconds(ticks = 0): number {
-  return Math.floor(ticks / TICKS_PER_SECOND);
-}
-
-function convertTicksToMinutes(ticks: number): number {
-  return Math.round(ticks / TICKS_PER_MINUTE);
-}
+import { convertTicksToMinutes, convertTicksToSeconds } from './ticks';
 
 function mapStoredTitle(serviceId: string, item: TitleItem): StoredTitle {
   return {
@@ -30,7 +19,7 @@ function mapStoredTitle(serviceId: string, item: TitleItem): StoredTitle {
     mediaType: item.Type === 'Movie' ? 'movie' : 'tv',
     tmdbId: item.ProviderIds?.Tmdb,
     tvdbId: item.ProviderIds?.Tvdb,
-    imdbId: item.ProviderIds?.Imdb,
+    imdbId: item.ProviderIds?.Imdb ?? item.ProviderIds?.IMDB,
     name: item.Name,
     year: item.ProductionYear,
     genres: item.Genres,

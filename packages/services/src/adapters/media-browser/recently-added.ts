@@ -1,27 +1,13 @@
-import { compact, keyBy, orderBy, uniqBy } from 'es-toolkit';
+import { compact, keyBy } from 'es-toolkit';
 
 import type { LibraryTitle } from '../../model/media-server';
+import { EPISODES_PER_TITLE, selectNewestAdditions } from '../media-server/additions';
 import type { ViewerClient } from './api';
 import { createLibraryRequest, listItems, TITLE_FIELDS } from './item-queries';
 import { mapTitle } from './mapping';
 import { episodeSummarySchema, type TitleItem, titleItemSchema } from './schemas';
 
-/** Episodes arrive a season at a time, so one title in the row takes this many episodes on average. */
-const EPISODES_PER_TITLE = 10;
-
 const NEWEST_FIRST_QUERY = { sortBy: 'DateCreated', sortOrder: 'Descending', enableTotalRecordCount: false };
-
-/** The import of a film, or of one episode of a series. */
-interface Addition {
-  titleItemId: string;
-  addedAtMs?: number;
-}
-
-/** Returns the newest addition of each title, newest first. */
-export function selectNewestAdditions(additions: Addition[], limit: number): Addition[] {
-  const sortedAdditions = orderBy(additions, [({ addedAtMs = 0 }) => addedAtMs], ['desc']);
-  return uniqBy(sortedAdditions, (addition) => addition.titleItemId).slice(0, limit);
-}
 
 async function listTitleItems(client: ViewerClient, itemIds: string[]): Promise<TitleItem[]> {
   // An empty `ids` parameter would filter nothing.

@@ -17,7 +17,7 @@ function getWatchedTicks({ RunTimeTicks, UserData }: Item): number {
   return (UserData?.Played ? RunTimeTicks : UserData?.PlaybackPositionTicks) ?? 0;
 }
 
-/** Jellyfin combines filters with AND, so the played and the unfinished items take one query each. */
+/** The server combines filters with AND, so the played and the unfinished items take one query each. */
 async function listWatchedItems<Row extends { itemId: string }>(
   client: ViewerClient,
   rowSchema: z.ZodType<Row>,

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import type { HttpClient } from '../../http/http-client';
+import { ServiceError } from '../../http/service-error';
+import type { Viewer } from '../../model/media-server';
+import type { AdapterContext } from '../../model/service-definition';
+import { makeOptional, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import { addToken, getClientParameters } from './client-identity';
+
+export const PLEX_TV_ORIGIN = 'https://plex.tv';
+
+/** The viewer id of the credential's own user, which is known without a request to plex.tv. */
+export const OWN_VIEWER_ID = 'own';
+
+// A server on a LAN without internet access must not wait long for plex.tv.
+const ACCOUNT_TIMEOUT_MS = 5_000;
+
+const userSchema = z.object({ uuid: z.string(), title: z.string(), friendlyName: optionalTextSchema });
+const ownUserSchema = userSchema.extend({ home: makeOptional(z.boolean()) });
+const homeSchema = z.object({ users: makeRowList(userSchema.extend({ protected: makeOptional(z.boolean()) })) });
+const switchedUserSchema = z.object({ authToken: z.string() });
+const resourceListSchema = makeRowList(z.object({ clientIdentifier: z.string(), accessToken: z.string() }));
+
+/** The credential's account on plex.tv. */
+export interface PlexAccount {
+  /** Leaves out the other Home users who have a PIN. */
+  listViewers(): Promise<Viewer[]>;
+  /** Resolves to undefined when the viewer has no access to the server `machineId`. */
+  findServerToken(viewerId: string, machineId: string): Promise<string | undefined>;
+}
+
+/** plex.tv refuses a token that is valid for one server only, which does not make it a wrong credential. */
+function refineError(error: ServiceError): ServiceError {
+  return error.kind === 'unauthorised' ? new ServiceError('forbidden', error.message, error.details) : error;
+}
+
+export function createPlexAccount({ createPublicHttpClient, device }: AdapterContext, token: string): PlexAccount {
+  const http = createPublicHttpClient(PLEX_TV_ORIGIN)
+    .withPathPrefix('/api/v2')
+    .withDefaults({
+      headers: getClientParameters(device),
+      timeoutMs: ACCOUNT_TIMEOUT_MS,
+      refineError,
+    });
+  const ownClient = addToken(http, token);
+
+  async function createViewerClient(viewerId: string): Promise<HttpClient> {
+    if (viewerId === OWN_VIEWER_ID) {
+      return ownClient;
+    }
+    const path = `/home/users/${encodeURIComponent(viewerId)}/switch`;
+    const { authToken } = await ownClient.requestJson(switchedUserSchema, { method: 'POST', path });
+    return addToken(http, authToken);
+  }
+
+  return {
+    async listViewers() {
+      const ownUser = await ownClient.requestJson(ownUserSchema, { path: '/user' });
+      const { users } = ownUser.home ? await ownClient.requestJson(homeSchema, { path: '/home/users' }) : { users: [] };
+      const otherUsers = users.filter((user) => user.uuid !== ownUser.uuid && !user.protected);
+      return [ownUser, ...otherUsers].map((user) => ({
+        id: user === ownUser ? OWN_VIEWER_ID : user.uuid,
+        name: user.friendlyName ?? user.title,
+        isDefault: user === ownUser,
+      }));
+    },
+
+    async findServerToken(viewerId, machineId) {
+      const client = await createViewerClient(viewerId);
+      const resources = await client.requestJson(resourceListSchema, {
+        path: '/resources',
+        query: { includeHttps: 1 },
+      });
+      return resources.find((resource) => resource.clientIdentifier === machineId)?.accessToken;
+    },
+  };
+}
