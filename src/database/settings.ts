@@ -1,3 +1,5 @@
+import type { CalendarEntry } from '@media-control/services/model/library-manager';
+
 export type LibrarySortOrder = 'recentlyAdded' | 'name' | 'year' | 'rating' | 'size';
 
 export interface AddOptions {
@@ -11,6 +13,7 @@ export interface Settings {
   theme: 'system' | 'light' | 'dark' | 'black';
   locale: 'system' | 'en' | 'fr' | 'es' | 'de';
   librarySortOrder: LibrarySortOrder;
+  hiddenCalendarKinds: CalendarEntry['kind'][];
   /** By service id, the options with which a title was last added to that library manager. */
   lastAddOptions: Record<string, AddOptions>;
 }
@@ -20,5 +23,6 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   locale: 'system',
   librarySortOrder: 'recentlyAdded',
+  hiddenCalendarKinds: [],
   lastAddOptions: {},
 };

@@ -1,3 +1,4 @@
+import { codeSignInMessages } from './messages/code-sign-in';
 import { commonMessages } from './messages/common';
 import { discoverMessages } from './messages/discover';
 import { downloadActionMessages } from './messages/download-actions';
@@ -20,6 +21,8 @@ import { serviceValidationMessages } from './messages/service-validation';
 import { onboardingMessages } from './messages/onboarding';
 import { settingsMessages } from './messages/settings';
 import { paywallMessages } from './messages/paywall';
+import { calendarMessages } from './messages/calendar';
+import { statsMessages } from './messages/stats';
 import { shellMessages } from './messages/shell';
 import { titleDetailMessages } from './messages/title-detail';
 import { titleManagementMessages } from './messages/title-management';
@@ -27,6 +30,7 @@ import { titleTimelineMessages } from './messages/title-timeline';
 import { unitMessages } from './messages/units';
 
 export const catalog = {
+  ...codeSignInMessages,
   ...commonMessages,
   ...downloadActionMessages,
   ...downloadMessages,
@@ -49,6 +53,8 @@ export const catalog = {
   ...onboardingMessages,
   ...settingsMessages,
   ...paywallMessages,
+  ...calendarMessages,
+  ...statsMessages,
   ...shellMessages,
   ...titleDetailMessages,
   ...titleManagementMessages,

@@ -43,11 +43,6 @@ export const homeMessages = defineMessages({
     de: 'Direkt-Stream',
   },
   'home.session.transcode': { en: 'Transcoding', fr: 'Transcodage', es: 'Transcodificando', de: 'Transkodierung' },
-  'home.upcoming.today': { en: 'Today', fr: 'Aujourd’hui', es: 'Hoy', de: 'Heute' },
-  'home.upcoming.tomorrow': { en: 'Tomorrow', fr: 'Demain', es: 'Mañana', de: 'Morgen' },
-  'home.upcoming.cinema': { en: 'Cinema', fr: 'Cinéma', es: 'Cine', de: 'Kino' },
-  'home.upcoming.digital': { en: 'Digital', fr: 'VOD', es: 'Digital', de: 'Digital' },
-  'home.upcoming.disc': { en: 'Disc', fr: 'Disque', es: 'Disco', de: 'Disc' },
   'home.sample.title': {
     en: 'This is sample data',
     fr: 'Données d’exemple',

@@ -56,6 +56,20 @@ export interface MediaFile {
   subtitleLanguages: string[];
 }
 
+/** In order of how reliably services store them. */
+const KEY_ID_NAMES = { movie: ['tmdbId', 'imdbId'], tv: ['tvdbId', 'tmdbId', 'imdbId'] } as const;
+
+/** A key that the copies of a title share across services, for lists that are too long to compare in pairs. */
+export function getTitleKey(title: StoredTitle): string {
+  for (const idName of KEY_ID_NAMES[title.mediaType]) {
+    const id = title[idName];
+    if (id !== undefined) {
+      return `${title.mediaType}:${idName}:${id}`;
+    }
+  }
+  return `${title.serviceId}:${title.itemId}`;
+}
+
 /** Whether two records describe the same title. The first kind of id that both records have decides. */
 export function isSameTitle(first: TitleIdentity, second: TitleIdentity): boolean {
   const sharedIdName = (['tmdbId', 'tvdbId', 'imdbId'] as const).find(

@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '../../theme/themes';
 import { Pressable } from '../controls/pressable';
-import { Icon } from '../icon';
+import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  subtitleIcon?: IconComponent;
   /** Secondary text at the trailing edge. */
   value?: string;
   leading?: ReactNode;
@@ -29,6 +30,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleIcon,
   value,
   leading,
   trailing,
@@ -49,9 +51,12 @@ export function ListRow({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
+            <View style={styles.subtitleLine}>
+              {subtitleIcon && <Icon icon={subtitleIcon} size={14} color="textSecondary" />}
+              <Text variant="caption" color="textSecondary" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            </View>
           )}
         </View>
         {value !== undefined && (
@@ -114,6 +119,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
     rowGap: theme.spacing.xs,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * runtime.fontScale },
+  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitle: { flex: 1 },
   value: { flexShrink: 1 },
   control: { paddingRight: theme.spacing.lg },
 }));

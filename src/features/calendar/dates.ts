@@ -1,0 +1,38 @@
+import type { DateRange } from '@media-control/services/model/library-manager';
+import {
+  addMonths,
+  type Day,
+  eachDayOfInterval,
+  endOfMonth,
+  endOfWeek,
+  formatISO,
+  parseISO,
+  startOfMonth,
+  startOfWeek,
+} from 'date-fns';
+import { chunk } from 'es-toolkit';
+
+// Every date in this directory is `YYYY-MM-DD` in the device's time zone, so dates compare as strings.
+
+export function toCalendarDate(instant: Date | number): string {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** The month that is `monthOffset` months after the month of `date`. */
+export function getMonthRange(date: string, monthOffset = 0): DateRange {
+  const firstDay = addMonths(startOfMonth(parseISO(date)), monthOffset);
+  return { startDate: toCalendarDate(firstDay), endDate: toCalendarDate(endOfMonth(firstDay)) };
+}
+
+export function isInRange(date: string, { startDate, endDate }: DateRange): boolean {
+  return date >= startDate && date <= endDate;
+}
+
+/** The whole weeks that cover `range`. `weekStartsOn` is 0 for Sunday. */
+export function listWeeks({ startDate, endDate }: DateRange, weekStartsOn: Day): string[][] {
+  const days = eachDayOfInterval({
+    start: startOfWeek(parseISO(startDate), { weekStartsOn }),
+    end: endOfWeek(parseISO(endDate), { weekStartsOn }),
+  });
+  return chunk(days.map(toCalendarDate), 7);
+}

@@ -1,0 +1,53 @@
+import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import { xor } from 'es-toolkit';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import type { ReactNode } from 'react';
+
+import { useSettings, useUpdateSettings } from '@/connections/use-settings';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { MenuButton } from '@/ui/components/controls/menu-button';
+import { Banner } from '@/ui/components/feedback/banner';
+
+const KINDS: CalendarEntry['kind'][] = ['episode', 'cinema', 'digital', 'disc'];
+
+export function KindFilterMenu(): ReactNode {
+  const { formatMessage } = useI18n();
+  const { hiddenCalendarKinds } = useSettings();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <MenuButton
+      icon={ListFilter}
+      color={hiddenCalendarKinds.length > 0 ? 'accent' : undefined}
+      label={formatMessage('calendar.filter')}
+      items={KINDS.map((kind) => ({
+        label: formatMessage(`calendar.kind.${kind}`),
+        isSelected: !hiddenCalendarKinds.includes(kind),
+        onSelect: () => void updateSettings({ hiddenCalendarKinds: xor(hiddenCalendarKinds, [kind]) }),
+      }))}
+    />
+  );
+}
+
+/** Names the hidden kinds, because the filter outlasts the launch in which it was set. */
+export function KindFilterBanner(): ReactNode {
+  const { formatMessage } = useI18n();
+  const { hiddenCalendarKinds } = useSettings();
+  const updateSettings = useUpdateSettings();
+
+  if (hiddenCalendarKinds.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={ListFilter}
+      title={formatMessage('calendar.filter.title')}
+      message={joinDetails(hiddenCalendarKinds.map((kind) => formatMessage(`calendar.kind.${kind}`)))}
+      action={{
+        label: formatMessage('calendar.filter.reset'),
+        onPress: () => void updateSettings({ hiddenCalendarKinds: [] }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export interface DateSelection {
+  today: string;
+  selectedDate: string;
+  onSelectDate: (date: string) => void;
+}

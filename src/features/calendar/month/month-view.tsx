@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { selectFeedState } from '@/features/home/feed-state';
+import { ServiceBanner } from '@/features/service-state/service-banner';
+import { Columns } from '@/ui/components/layout/columns';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { spacing } from '@/ui/theme/tokens';
+
+import { getMonthRange } from '../dates';
+import { DayHeader } from '../entries/day-header';
+import { getEntryDate } from '../entries/merge-entries';
+import { useCalendarEntries } from '../entries/use-calendar-entries';
+import { KindFilterBanner } from '../kind-filter';
+import { DayEntries } from './day-entries';
+import { MonthGrid } from './month-grid';
+
+export function MonthView({ today, viewPicker }: { today: string; viewPicker: ReactNode }): ReactNode {
+  const { refreshQueries } = useRefresh();
+  const [selectedDate, setSelectedDate] = useState(today);
+  const { results, entries } = useCalendarEntries([getMonthRange(selectedDate)]);
+  const nextMonth = useCalendarEntries([getMonthRange(selectedDate, 1)]);
+
+  const dayEntries = entries.filter((entry) => getEntryDate(entry) === selectedDate);
+  const nextReleaseDate = [...entries, ...nextMonth.entries].map(getEntryDate).find((date) => date > selectedDate);
+  const state = selectFeedState(results, dayEntries.length);
+
+  function selectDate(date: string): void {
+    playSelectionHaptic();
+    setSelectedDate(date);
+  }
+
+  return (
+    <ScrollScreen width="full" gap={spacing.sm} onRefresh={refreshQueries}>
+      {viewPicker}
+      {state.kind !== 'failed' && <ServiceBanner results={results} fallback={<KindFilterBanner />} />}
+      <Columns
+        widthRatio={1.4}
+        primary={<MonthGrid entries={entries} today={today} selectedDate={selectedDate} onSelectDate={selectDate} />}
+        secondary={
+          <View>
+            <DayHeader date={selectedDate} today={today} entryCount={dayEntries.length} />
+            <DayEntries
+              state={state}
+              entries={dayEntries}
+              nextReleaseDate={nextReleaseDate}
+              today={today}
+              onSelectDate={selectDate}
+            />
+          </View>
+        }
+      />
+    </ScrollScreen>
+  );
+}
