@@ -18,7 +18,7 @@ function getStoredViewerId({ viewerId }: IndexScope): string {
   return viewerId ?? '';
 }
 
-function matchScope(scope: IndexScope): SQL | undefined {
+export function matchScope(scope: IndexScope): SQL | undefined {
   return and(eq(indexEntries.serviceId, scope.id), eq(indexEntries.viewerId, getStoredViewerId(scope)));
 }
 

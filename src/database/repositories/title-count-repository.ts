@@ -1,0 +1,49 @@
+import { or, type SQL, sql } from 'drizzle-orm';
+
+import type { Queryable } from '../database';
+import { indexEntries } from '../schema/index-entries';
+import { type IndexScope, matchScope } from './index-entry-repository';
+
+export interface TitleCounts {
+  movieCount: number;
+  seriesCount: number;
+  countsByGenre: Map<string, number>;
+  countsByYear: Map<number, number>;
+}
+
+type Dimension = 'mediaType' | 'year' | 'genre';
+
+/** The entries that have a file. `title_key` matches the copies of a title by the same ids as `getTitleKey`. */
+function selectCopies(scopes: IndexScope[]): SQL {
+  return sql`
+    select entry ->> 'mediaType' as media_type, entry ->> 'year' as year, entry -> 'genres' as genres,
+      entry ->> 'fileStatus' is null as is_on_media_server,
+      coalesce(
+        iif(entry ->> 'mediaType' = 'tv', 'tvdb:' || tvdb_id, null), tmdb_id, imdb_id, service_id || ':' || item_id
+      ) as title_key
+    from ${indexEntries}
+    where ${or(...scopes.map(matchScope)) ?? sql`false`}
+      and coalesce(entry ->> 'fileStatus', 'complete') in ('complete', 'partial')`;
+}
+
+/** Counts inside SQLite, which is faster than loading the entries and runs off the JavaScript thread. */
+export async function countStoredTitles(database: Queryable, scopes: IndexScope[]): Promise<TitleCounts> {
+  // Unless `copies` is materialised, SQLite sorts whole entries and parses each one twice.
+  // It takes a group's bare columns from the row that supplies max(), so a media server's details win.
+  const rows = await database.values<[dimension: Dimension, value: string, count: number]>(sql`
+    with copies as materialized (${selectCopies(scopes)}),
+      titles as (select media_type, year, genres, max(is_on_media_server) from copies group by title_key, media_type)
+    select 'mediaType', media_type, count(*) from titles group by media_type
+    union all select 'year', cast(year as text), count(*) from titles where year > 0 group by year
+    union all select 'genre', value, count(*) from titles, json_each(genres) group by value`);
+
+  const listCounts = (expectedDimension: Dimension): [string, number][] =>
+    rows.filter(([dimension]) => dimension === expectedDimension).map(([, value, count]) => [value, count]);
+  const countsByMediaType = new Map(listCounts('mediaType'));
+  return {
+    movieCount: countsByMediaType.get('movie') ?? 0,
+    seriesCount: countsByMediaType.get('tv') ?? 0,
+    countsByGenre: new Map(listCounts('genre')),
+    countsByYear: new Map(listCounts('year').map(([year, count]) => [Number(year), count])),
+  };
+}

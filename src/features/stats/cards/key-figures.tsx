@@ -1,0 +1,41 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { StatGroup } from '@/ui/components/layout/stat-group';
+
+import type { TitleCounts } from '@/database/repositories/title-count-repository';
+import type { TasteProfile } from '../figures/taste-profile';
+import type { StatsPart } from '../use-stats';
+import { formatWatchTime } from './format-watch-time';
+
+interface KeyFiguresProps {
+  library: StatsPart<TitleCounts>;
+  taste: StatsPart<TasteProfile>;
+}
+
+/** Leaves out a figure that is unknown, which a zero would misstate. */
+export function KeyFigures({ library, taste }: KeyFiguresProps): ReactNode {
+  const { formatMessage, formatNumber } = useI18n();
+  const { movieCount, seriesCount } = library.figures;
+  const hasLibrary = library.state.kind === 'loaded';
+  const watchTime = formatWatchTime(taste.figures.totalMinutes, formatMessage);
+
+  const stats = compact([
+    hasLibrary && { label: formatMessage('stats.movieCount', { count: movieCount }), value: formatNumber(movieCount) },
+    hasLibrary && {
+      label: formatMessage('stats.seriesCount', { count: seriesCount }),
+      value: formatNumber(seriesCount),
+    },
+    taste.state.kind === 'loaded' && { label: formatMessage('stats.watched'), value: watchTime },
+  ]);
+
+  return stats.length > 0 ? (
+    <StatGroup stats={stats} />
+  ) : (
+    <Skeleton>
+      <SkeletonBlock height={67} radius="card" />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import type { FeedState } from '@/features/home/feed-state';
+import { BarChart } from '@/ui/components/charts/bar-chart';
+import { ChartCard } from '@/ui/components/charts/chart-card';
+import { ColumnChart } from '@/ui/components/charts/column-chart';
+import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+
+import type { ChartContent } from './chart-contents';
+
+/** Renders nothing for a chart that has no data. */
+export function StatsChart({ content, state }: { content: ChartContent; state: FeedState }): ReactNode {
+  const { kind, bars, ...cardProps } = content;
+
+  if (state.kind === 'loading') {
+    return (
+      <ChartCard {...cardProps}>
+        <Skeleton>
+          <SkeletonBlock height={140} radius="poster" />
+        </Skeleton>
+      </ChartCard>
+    );
+  }
+  if (bars.length === 0) {
+    return null;
+  }
+  return (
+    <ChartCard {...cardProps}>{kind === 'ranking' ? <BarChart bars={bars} /> : <ColumnChart bars={bars} />}</ChartCard>
+  );
+}
