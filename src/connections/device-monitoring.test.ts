@@ -38,3 +38,15 @@ test('probes when the app returns to the foreground', async () => {
 
   expect(listRequestPaths()).toContain('/ping');
 });
+
+test('checks a service again three seconds after it became unreachable', async () => {
+  const { platform, setReachable } = await createConnectedPlatform(['radarr']);
+  setReachable('http://radarr.test', false);
+  const runtime = await startTestRuntime(platform);
+  await waitForConnection(runtime);
+
+  setReachable('http://radarr.test', true);
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(await waitForConnection(runtime)).toMatchObject({ status: 'ok' });
+});

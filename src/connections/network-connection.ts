@@ -8,6 +8,9 @@ import { applyConnectionEvent, type ConnectionEffect, type ConnectionEvent } fro
 import { type ConnectionState, getActiveRoute, hasHealth } from './routing/connection-state';
 import { summariseConnection } from './routing/connection-summary';
 
+/** A probe can fail only because the device is busy launching, or its radio is still waking up. */
+const RECHECK_DELAY_MS = 3_000;
+
 interface NetworkConnectionOptions {
   initialState: ConnectionState;
   getRouteClient: (route: Route) => RouteClient;
@@ -32,6 +35,10 @@ async function runEffect(
   }
 }
 
+function isUnreachable(state: ConnectionState): boolean {
+  return summariseConnection(state).status === 'unreachable';
+}
+
 /** Drives the address-switching state machine with real requests. */
 export function createNetworkConnection({
   initialState,
@@ -40,6 +47,7 @@ export function createNetworkConnection({
 }: NetworkConnectionOptions): Connection {
   let state = initialState;
   let isStopped = false;
+  let recheckTimer: ReturnType<typeof setTimeout> | undefined;
   const stateChangeWaiters: (() => void)[] = [];
 
   function releaseWaiters(): void {
@@ -55,6 +63,9 @@ export function createNetworkConnection({
     state = transition.state;
     for (const effect of transition.effects) {
       void runEffect(getRouteClient(effect.route), effect).then(dispatchEvent);
+    }
+    if (isUnreachable(state) && !isUnreachable(previousState)) {
+      recheckTimer = setTimeout(() => dispatchEvent({ type: 'checkRequested' }), RECHECK_DELAY_MS);
     }
     onStateChange(state, previousState);
     releaseWaiters();
@@ -102,6 +113,7 @@ export function createNetworkConnection({
     handleNetworkChange: () => dispatchEvent({ type: 'networkChanged' }),
     stop() {
       isStopped = true;
+      clearTimeout(recheckTimer);
       releaseWaiters();
     },
   };
