@@ -20,7 +20,13 @@ export function createFormValues(type: ServiceType, input: FormInput = {}): Serv
     ...otherValues,
     local: { input: local, pin: localPin },
     remote: { input: remote, pin: null },
-    credentials: { apiKey: `${type}-api-key`, username: 'alex', password: 'alex-password', ...credentials },
+    credentials: {
+      apiKey: `${type}-api-key`,
+      token: `${type}-token`,
+      username: 'alex',
+      password: 'alex-password',
+      ...credentials,
+    },
     proxy: { ...emptyValues.proxy, ...proxy },
   };
 }

@@ -40,6 +40,9 @@ export const serviceFormMessages = defineMessages({
     de: 'E-Mail-Adresse',
   },
   'serviceForm.credential.password': { en: 'Password', fr: 'Mot de passe', es: 'Contraseña', de: 'Passwort' },
+  'serviceForm.credential.token': { en: 'Token', fr: 'Jeton', es: 'Token', de: 'Token' },
+  'serviceForm.credential.code': { en: 'Code', fr: 'Code', es: 'Código', de: 'Code' },
+  'serviceForm.credential.account': { en: 'Account', fr: 'Compte', es: 'Cuenta', de: 'Konto' },
   'serviceForm.credential.none': { en: 'None', fr: 'Aucune', es: 'Ninguno', de: 'Keine' },
   'serviceForm.selfSigned': {
     en: 'Trust a self-signed certificate',

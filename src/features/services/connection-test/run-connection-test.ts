@@ -29,6 +29,8 @@ interface TestOptions {
   isLocalAddressTrusted?: boolean;
   /** Set when an earlier test saw the credential refused. The addresses are then only probed. */
   wasCredentialRefused?: boolean;
+  /** Ends the test of each address after its identity stage. */
+  isProbeOnly?: boolean;
   onProgress?: (report: TestReport) => void;
 }
 
@@ -103,7 +105,7 @@ function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {
 export async function runConnectionTest(
   { platform, device }: TestEnvironment,
   settings: ConnectionSettings,
-  { isLocalAddressTrusted = true, wasCredentialRefused = false, onProgress }: TestOptions = {},
+  { isLocalAddressTrusted = true, wasCredentialRefused = false, isProbeOnly = false, onProgress }: TestOptions = {},
 ): Promise<TestReport> {
   const context = { platform, device, settings, sessionStore: createMemorySessionStore() };
   let report: TestReport = { settings, results: {} };
@@ -122,6 +124,10 @@ export async function runConnectionTest(
       recordResult(route, { stage: 'reachability', status: 'running' });
       probe = await findService(context, route, address);
       assertSameInstance(probe, report.results.local);
+      if (isProbeOnly) {
+        recordResult(route, { stage: 'identity', status: 'passed', probe });
+        return;
+      }
       if (wasCredentialRefused || isCredentialRefused(report)) {
         throw new ServiceError('unauthorised', 'The credential was refused by an earlier request');
       }

@@ -3,7 +3,7 @@ import type { ServiceError } from '@media-control/services/http/service-error';
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { ProbeResult } from '@/connections/routing/probe-address';
 import type { ServiceDraft } from '@/connections/service-actions';
-import type { Route } from '@/database/schema/services';
+import type { Route, ServiceAddress } from '@/database/schema/services';
 
 import type { ConnectionSettings } from './connection-settings';
 
@@ -41,7 +41,14 @@ export function getStageStatus(result: AddressResult, stage: TestStage): StageSt
 }
 
 function findPassedResult({ results }: TestReport): AddressResult | undefined {
-  return Object.values(results).find(({ status }) => status === 'passed');
+  return Object.values(results).find(({ stage, status }) => stage === 'credential' && status === 'passed');
+}
+
+/** The first address at which the right product answered. */
+export function findProbedAddress({ settings, results }: TestReport): ServiceAddress | undefined {
+  const route = ROUTES.find((candidate) => results[candidate]?.status === 'passed');
+  const probe = route && results[route]?.probe;
+  return route && probe && { url: probe.url, fingerprint: settings.addresses[route]?.fingerprint };
 }
 
 export function hasPassedAddress(report: TestReport): boolean {

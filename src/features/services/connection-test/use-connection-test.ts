@@ -16,6 +16,8 @@ import { useInsecureOriginPrompt } from './use-insecure-origin-prompt';
 export interface RunTestOptions {
   /** True only for the Test button: nothing else sends a refused credential again. */
   canRepeatRefusedLogin?: boolean;
+  /** Finds the service without a credential, for a sign-in by code. */
+  isProbeOnly?: boolean;
 }
 
 interface ConnectionTest {
@@ -72,6 +74,7 @@ export function useConnectionTest(initialSettings: ConnectionSettings, summary?:
     const finalReport = await runConnectionTest(runtime, settings, {
       isLocalAddressTrusted,
       wasCredentialRefused,
+      isProbeOnly: options?.isProbeOnly,
       onProgress: setReport,
     });
     setIsRunning(false);

@@ -40,7 +40,7 @@ function ResultBadge({ result: { stage, status, probe } }: { result: AddressResu
   if (status === 'running') {
     return <Spinner />;
   }
-  if (!probe || stage !== 'credential') {
+  if (!probe || (status === 'failed' && stage !== 'credential')) {
     return <Badge tone="danger" label={formatMessage('serviceTest.status.failed')} />;
   }
   const latency = formatMessage('serviceTest.latency', { latencyMs: probe.latencyMs });

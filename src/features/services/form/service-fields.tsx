@@ -16,6 +16,7 @@ import { ProxyFields } from './proxy-fields';
 import { ProxyRow } from './proxy-row';
 import { SelfSignedRow } from './self-signed-row';
 import { getCredentialFieldName, SignInSection } from './sign-in-section';
+import type { ConnectToService } from './use-code-sign-in';
 import type { ProxyDisclosure } from './use-proxy-disclosure';
 
 interface ServiceFieldsProps extends Omit<RemedyProps, 'onOpenProxySettings'> {
@@ -23,6 +24,7 @@ interface ServiceFieldsProps extends Omit<RemedyProps, 'onOpenProxySettings'> {
   results: TestReport['results'];
   isCredentialRefused: boolean;
   proxyDisclosure: ProxyDisclosure;
+  connectToService: ConnectToService;
 }
 
 export function ServiceFields({
@@ -30,6 +32,7 @@ export function ServiceFields({
   results,
   isCredentialRefused,
   proxyDisclosure,
+  connectToService,
   ...remedyProps
 }: ServiceFieldsProps): ReactNode {
   const { formatMessage } = useI18n();
@@ -63,7 +66,11 @@ export function ServiceFields({
           ))}
         </ListGroup>
       </Section>
-      <SignInSection definition={definition} isCredentialRefused={isCredentialRefused} />
+      <SignInSection
+        definition={definition}
+        isCredentialRefused={isCredentialRefused}
+        connectToService={connectToService}
+      />
       <ListGroup>
         <SelfSignedRow pinCount={pinCount} />
         <ProxyRow secrets={settings.secrets} isExpanded={isExpanded} onPress={() => setExpanded(!isExpanded)} />

@@ -1,6 +1,7 @@
 import {
   type AuthKind,
   CREDENTIAL_FIELDS,
+  type CredentialField,
   type ServiceDefinition,
 } from '@media-control/services/model/service-definition';
 import type { ServiceType } from '@media-control/services/registry';
@@ -14,30 +15,38 @@ import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
+import { CodeSignInField } from './code-sign-in-field';
 import type { ServiceFormValues } from './form-schema';
 import { FormTextField, type TextFieldName } from './form-text-field';
+import type { ConnectToService } from './use-code-sign-in';
 
 interface SignInSectionProps {
   definition: ServiceDefinition<ServiceType>;
   isCredentialRefused: boolean;
+  connectToService: ConnectToService;
+}
+
+function listTextFields(authKind: AuthKind): readonly CredentialField[] {
+  return authKind === 'code' ? [] : CREDENTIAL_FIELDS[authKind];
 }
 
 export function getCredentialFieldName(authKind: AuthKind, index: number): TextFieldName | undefined {
-  const field = CREDENTIAL_FIELDS[authKind].at(index);
+  const field = listTextFields(authKind).at(index);
   return field && `credentials.${field}`;
 }
 
 /** The ways to sign in that the service offers, the fields of the chosen one, and where to find their values. */
-export function SignInSection({ definition, isCredentialRefused }: SignInSectionProps): ReactNode {
+export function SignInSection({ definition, isCredentialRefused, connectToService }: SignInSectionProps): ReactNode {
   const { formatMessage } = useI18n();
   const { value: authKind, onChange } = useController<ServiceFormValues, 'authKind'>({ name: 'authKind' }).field;
+  const hasVendorAccount = definition.codeSignIn?.origin !== undefined;
   const title = formatMessage('serviceForm.signIn');
   const messageValues = { service: definition.displayName, authKind };
   const help = formatMessage(`service.${definition.type}.help`, messageValues);
   const refusalTitle = formatMessage('serviceTest.unauthorised.title');
   const refusalMessage = `${formatMessage('serviceTest.unauthorised.message', messageValues)} ${help}`;
 
-  const fields = CREDENTIAL_FIELDS[authKind].map((field, index) => {
+  const fields = listTextFields(authKind).map((field, index) => {
     const nextName = getCredentialFieldName(authKind, index + 1);
     const isEmail = field === 'username' && definition.isUsernameEmail;
     return (
@@ -61,15 +70,24 @@ export function SignInSection({ definition, isCredentialRefused }: SignInSection
           label={title}
           options={definition.authKinds.map((value) => ({
             value,
-            label: formatMessage(`serviceForm.credential.${value}`),
+            label: formatMessage(`serviceForm.credential.${value === 'code' && hasVendorAccount ? 'account' : value}`),
           }))}
           value={authKind}
           onChange={onChange}
         />
       )}
       {fields.length > 1 ? <ListGroup>{fields}</ListGroup> : fields}
-      {isCredentialRefused && fields.length === 0 && <FieldError title={refusalTitle} message={refusalMessage} />}
-      {!isCredentialRefused && <Footnote>{help}</Footnote>}
+      {authKind === 'code' && definition.codeSignIn && (
+        <CodeSignInField
+          help={help}
+          productName={definition.displayName}
+          codeSignIn={definition.codeSignIn}
+          isCredentialRefused={isCredentialRefused}
+          connectToService={connectToService}
+        />
+      )}
+      {isCredentialRefused && authKind === 'none' && <FieldError title={refusalTitle} message={refusalMessage} />}
+      {!isCredentialRefused && authKind !== 'code' && <Footnote>{help}</Footnote>}
     </Section>
   );
 }

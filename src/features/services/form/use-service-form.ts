@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { HttpClient } from '@media-control/services/http/http-client';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
 import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
@@ -9,18 +10,20 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { ConnectionSummary } from '@/connections/routing/connection-summary';
 import { useRuntime } from '@/connections/runtime-context';
 import { renameService } from '@/connections/service-actions';
+import { createServiceHttpClient } from '@/connections/service-http-client';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 
 import type { ConnectionSettings } from '../connection-test/connection-settings';
-import { hasPassedAddress, type TestReport } from '../connection-test/test-report';
+import { findProbedAddress, hasPassedAddress, type TestReport } from '../connection-test/test-report';
 import { type RunTestOptions, useConnectionTest } from '../connection-test/use-connection-test';
 import { createServiceFormSchema, type ServiceFormValues } from './form-schema';
 import { readConnectionSettings } from './form-values';
 import { selectResults } from './select-results';
 import { type CloseForm, useCloseForm } from './use-close-form';
+import type { ConnectToService } from './use-code-sign-in';
 import { type ProxyDisclosure, useProxyDisclosure } from './use-proxy-disclosure';
 import { useSaveTestedService } from './use-save-tested-service';
 
@@ -39,6 +42,7 @@ interface ServiceFormModel {
     results: TestReport['results'];
     isCredentialRefused: boolean;
     proxyDisclosure: ProxyDisclosure;
+    connectToService: ConnectToService;
   };
   hasTested: boolean;
   isTesting: boolean;
@@ -72,6 +76,17 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
       AccessibilityInfo.announceForAccessibility(formatMessage(`serviceTest.status.${status}`));
       playHaptic();
     }
+  }
+
+  async function connectToService(): Promise<HttpClient | undefined> {
+    Keyboard.dismiss();
+    if (!(await form.trigger(['local.input', 'remote.input', 'proxy']))) {
+      proxyDisclosure.setExpanded(form.getFieldState('proxy').invalid);
+      return undefined;
+    }
+    const probeReport = await runTest(settings, { isProbeOnly: true });
+    const address = probeReport && findProbedAddress(probeReport);
+    return address && createServiceHttpClient({ platform: runtime.platform, address, secrets: settings.secrets });
   }
 
   async function saveValues(values: ServiceFormValues): Promise<void> {
@@ -120,6 +135,7 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
     fieldProps: {
       settings,
       proxyDisclosure,
+      connectToService,
       results: selectResults({ settings, initialSettings, report, summary }),
       isCredentialRefused: isEqual(settings.secrets.credentials, refusedCredentials),
     },
