@@ -84,3 +84,13 @@ CREATE TABLE `services` (
 	`created_at_ms` integer NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `watch_states` (
+	`service_id` text NOT NULL,
+	`viewer_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`position_sec` real NOT NULL,
+	`duration_sec` real,
+	PRIMARY KEY(`service_id`, `viewer_id`, `item_id`),
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
