@@ -23,6 +23,19 @@ CREATE TABLE `download_progress` (
 	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `findings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`service_id` text NOT NULL,
+	`manager_id` text,
+	`diagnosis` text NOT NULL,
+	`status` text NOT NULL,
+	`status_changed_at_ms` integer NOT NULL,
+	`is_reviewed` integer NOT NULL,
+	`failure` text,
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`manager_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `index_entries` (
 	`service_id` text NOT NULL,
 	`viewer_id` text NOT NULL,
