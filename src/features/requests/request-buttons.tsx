@@ -21,14 +21,13 @@ export function RequestButtons({ actions, titleName }: RequestButtonsProps): Rea
   }
   return (
     <ButtonRow>
-      {actions.slice(0, MAX_BUTTON_COUNT).map(({ command, label, icon, isRunning, isDisabled, onSelect }) => (
+      {actions.slice(0, MAX_BUTTON_COUNT).map(({ command, label, isRunning, isDisabled, onSelect }) => (
         <Button
           key={command}
           aria-label={joinLabels([label, titleName])}
           variant={command === 'approve' ? 'tinted' : 'secondary'}
           size="medium"
           label={label}
-          icon={icon}
           isLoading={isRunning}
           isDisabled={isDisabled && !isRunning}
           onPress={onSelect}

@@ -9,7 +9,7 @@ export const requestMessages = defineMessages({
   'availability.pending': { en: 'Pending', fr: 'En attente', es: 'Pendiente', de: 'Offen' },
   'availability.processing': { en: 'Requested', fr: 'Demandé', es: 'Solicitada', de: 'Angefragt' },
   'availability.added': { en: 'Added', fr: 'Ajouté', es: 'Añadida', de: 'Erfasst' },
-  'availability.partlyAvailable': { en: 'Partly here', fr: 'En partie', es: 'En parte', de: 'Teilweise' },
+  'availability.partlyAvailable': { en: 'Incomplete', fr: 'Incomplet', es: 'Incompleta', de: 'Teilweise' },
   'availability.available': { en: 'In library', fr: 'Disponible', es: 'Disponible', de: 'Verfügbar' },
   'availability.blocklisted': { en: 'Blocked', fr: 'Bloqué', es: 'Bloqueada', de: 'Gesperrt' },
   'requests.actions': {

@@ -13,5 +13,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '47.5%' },
 }));
