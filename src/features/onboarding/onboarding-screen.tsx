@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SHOWCASE_POSTERS } from '@/sample/showcase-posters';
+import { SHOWCASE_POSTERS } from '@/connections/showcase-posters';
 import { PosterWall } from '@/ui/components/media/poster-wall';
 import { Scrim } from '@/ui/components/media/scrim';
 import { useIsWide } from '@/ui/theme/use-is-wide';
@@ -41,5 +41,5 @@ const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.artworkScrim },
   panes: { flexGrow: 1, flexDirection: { compact: 'column', wide: 'row-reverse' } },
   artwork: { flexGrow: 1, minHeight: 200 },
-  welcome: { justifyContent: 'center', width: { compact: '100%', wide: 480 } },
+  welcome: { justifyContent: 'center', width: { compact: '100%', wide: '58%' }, maxWidth: { wide: 540 } },
 }));

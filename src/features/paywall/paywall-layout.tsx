@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { SHOWCASE_POSTERS } from '@/connections/showcase-posters';
 import { useI18n } from '@/i18n/use-i18n';
-import { SHOWCASE_POSTERS } from '@/sample/showcase-posters';
 import { PosterWall } from '@/ui/components/media/poster-wall';
 import { Scrim } from '@/ui/components/media/scrim';
 import { Text } from '@/ui/components/text';
@@ -28,7 +28,7 @@ export function PaywallLayout({ headline, children }: { headline: string; childr
       <ScrollScreen width="edgeToEdge" gap={0} isUnderHeader onScroll={onScroll}>
         <View style={styles.artwork}>
           <PosterWall sources={SHOWCASE_POSTERS} posterWidth={84} />
-          <Scrim color="background" extent="60%" />
+          <Scrim edge="top" extent={120} opacity={0.8} />
         </View>
         <View style={[styles.content, widthStyle]}>
           <View style={styles.introduction}>
@@ -48,7 +48,14 @@ export function PaywallLayout({ headline, children }: { headline: string; childr
 }
 
 const styles = StyleSheet.create((theme) => ({
-  artwork: { flexGrow: 1, minHeight: 140 },
-  content: { gap: theme.spacing.sm },
+  artwork: { flexGrow: 1, minHeight: 150, backgroundColor: theme.colors.artworkScrim },
+  content: {
+    gap: theme.spacing.sm,
+    marginTop: -theme.radii.sheet,
+    paddingTop: theme.spacing.xl,
+    borderTopLeftRadius: theme.radii.sheet,
+    borderTopRightRadius: theme.radii.sheet,
+    backgroundColor: theme.colors.background,
+  },
   introduction: { gap: theme.spacing.xxs, paddingHorizontal: theme.spacing.xs },
 }));

@@ -207,3 +207,9 @@ describe('finishing transactions', () => {
     expect(await provider.getEntitlement()).toEqual(LIFETIME_ENTITLEMENT);
   });
 });
+
+test('openSubscriptionManagement passes the product id to the store', async () => {
+  await provider.openSubscriptionManagement('annual');
+
+  expect(store.openSubscriptionManagement.mock.calls).toEqual([[PRODUCT_IDS.annual]]);
+});

@@ -1,4 +1,4 @@
-import { getSampleImage } from './sample-images';
+import { getSampleImage } from '@/sample/sample-images';
 
 // Ordered so that neighbours differ in colour.
 const SLUGS = [

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
+import { renderApp } from '@test/render-app';
+import { pressButton, selectMenuItem } from '@test/screen-actions';
+
+const RADARR_ROW = /^Radarr.*At home · \d+ ms/;
+
+async function openSettings() {
+  const { platform } = await createConnectedPlatform(['radarr']);
+  return { platform, app: await renderApp({ platform, initialUrl: '/settings' }) };
+}
+
+async function openSampleSettings() {
+  return renderApp({ platform: await createSamplePlatform(), initialUrl: '/settings' });
+}
+
+test('a service’s row opens its form', async () => {
+  const { app } = await openSettings();
+
+  await pressButton(RADARR_ROW);
+
+  expect(app.getPathname()).toMatch(/^\/services\/edit\//);
+});
+
+test('a sample service cannot be edited', async () => {
+  await openSampleSettings();
+
+  await screen.findAllByText('Jellyfin');
+
+  expect(screen.queryByRole('button', { name: /Jellyfin/ })).not.toBeOnTheScreen();
+});
+
+test('one tap confirms an unknown network', async () => {
+  const { platform } = await createConnectedPlatform(['radarr']);
+  platform.setNetwork({ type: 'lan', name: 'New router' });
+  await renderApp({ platform, initialUrl: '/settings' });
+
+  await pressButton('Yes, it is');
+
+  expect(await screen.findByRole('button', { name: RADARR_ROW })).toBeOnTheScreen();
+});
+
+test('a language applies at once', async () => {
+  await openSettings();
+
+  await selectMenuItem('Language, System', 'Deutsch');
+
+  expect(await screen.findByRole('heading', { name: 'Darstellung' })).toBeOnTheScreen();
+});
+
+test('the theme is kept after a restart', async () => {
+  const { app, platform } = await openSettings();
+  await selectMenuItem('Theme, System', 'True black');
+  await app.unmount();
+
+  await renderApp({ platform, initialUrl: '/settings' });
+
+  expect(await screen.findByRole('button', { name: 'Theme, True black' })).toBeOnTheScreen();
+});
+
+test('opens the routing rules', async () => {
+  const app = await openSampleSettings();
+
+  await pressButton(/^Routing rules.*1 rule/);
+
+  expect(app.getPathname()).toBe('/routing-rules');
+});
+
+test('exploring the sample data opens its Home', async () => {
+  await openSettings();
+
+  await pressButton(/^Explore sample data/);
+
+  expect(await screen.findByText('This is sample data')).toBeOnTheScreen();
+});
+
+test('leaving the sample data without a service returns to Onboarding', async () => {
+  await openSampleSettings();
+
+  await pressButton(/^Leave sample data/);
+
+  expect(await screen.findByRole('heading', { name: 'Your media and servers, in one place' })).toBeOnTheScreen();
+});
