@@ -21,6 +21,8 @@ export function StatsContent({ viewerName }: { viewerName?: string }): ReactNode
   const library = useLibraryFigures();
   const tasteCharts = createTasteCharts(taste.figures, i18n);
   const libraryCharts = createLibraryCharts(library.figures, i18n);
+  // Whether a message about the taste is a card or fills the screen is known only once the library has loaded.
+  const summaryState = library.state.kind === 'loading' && !hasCharts(taste) ? library.state : taste.state;
 
   return (
     <>
@@ -29,7 +31,7 @@ export function StatsContent({ viewerName }: { viewerName?: string }): ReactNode
         <Columns
           primary={
             <>
-              <TasteSummary layout="card" taste={taste} viewerName={viewerName} />
+              <TasteSummary layout="card" state={summaryState} profile={taste.figures} viewerName={viewerName} />
               <KeyFigures library={library} taste={taste} />
               <StatsChart content={tasteCharts.genres} state={taste.state} />
               <StatsChart content={libraryCharts.decades} state={library.state} />
@@ -45,7 +47,7 @@ export function StatsContent({ viewerName }: { viewerName?: string }): ReactNode
           }
         />
       ) : (
-        <TasteSummary layout="screen" taste={taste} />
+        <TasteSummary layout="screen" state={summaryState} profile={taste.figures} />
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import { type ServiceResult, useServiceQueries } from '@/connections/queries/use-service-query';
 import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import { useTitleCounts } from '@/connections/title-index/use-title-counts';
+import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import { type FeedState, selectFeedState } from '@/features/home/feed-state';
 
-import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import { calculateTasteProfile, type TasteProfile } from './figures/taste-profile';
 import { watchHistoryQuery } from './queries';
 

@@ -1,9 +1,9 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import type { I18n } from '@/i18n/create-i18n';
 import type { ChartBar } from '@/ui/components/charts/chart-bar';
 
-import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import { type DecadeTotal, listDecades, listLatestYears } from '../figures/periods';
 import type { TasteProfile } from '../figures/taste-profile';
 import { listTopTotals } from '../figures/totals';

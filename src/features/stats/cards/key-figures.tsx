@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import { useI18n } from '@/i18n/use-i18n';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { StatGroup } from '@/ui/components/layout/stat-group';
 
-import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import type { TasteProfile } from '../figures/taste-profile';
 import type { StatsPart } from '../use-stats';
 import { formatWatchTime } from './format-watch-time';

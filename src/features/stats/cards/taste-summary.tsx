@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Popcorn from 'lucide-react-native/icons/popcorn';
 import type { ReactNode } from 'react';
 
+import type { FeedState } from '@/features/home/feed-state';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
@@ -10,23 +11,23 @@ import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 
 import type { TasteProfile } from '../figures/taste-profile';
-import type { StatsPart } from '../use-stats';
 import { TasteCard } from './taste-card';
 
 interface TasteSummaryProps {
-  taste: StatsPart<TasteProfile>;
+  state: FeedState;
+  profile: TasteProfile;
   viewerName?: string;
   layout: 'screen' | 'card';
 }
 
 /** The taste sentence, or why there is none. */
-export function TasteSummary({ taste: { state, figures }, viewerName, layout }: TasteSummaryProps): ReactNode {
+export function TasteSummary({ state, profile, viewerName, layout }: TasteSummaryProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
 
   switch (state.kind) {
     case 'loaded':
-      return <TasteCard profile={figures} viewerName={viewerName} />;
+      return <TasteCard profile={profile} viewerName={viewerName} />;
     case 'loading':
       return (
         <Skeleton>
