@@ -1,7 +1,13 @@
 import { codeSignInMessages } from './messages/code-sign-in';
+import { commandCentreMessages } from './messages/command-centre';
 import { commonMessages } from './messages/common';
 import { discoverMessages } from './messages/discover';
+import { doctorMessages } from './messages/doctor';
+import { doctorFixMessages } from './messages/doctor-fixes';
+import { doctorTransferCauseMessages } from './messages/doctor-transfer-causes';
+import { doctorImportCauseMessages } from './messages/doctor-import-causes';
 import { downloadActionMessages } from './messages/download-actions';
+import { downloadClientTypeMessages } from './messages/download-client-types';
 import { downloadMessages } from './messages/downloads';
 import { genreMessages } from './messages/genres';
 import { homeMessages } from './messages/home';
@@ -21,6 +27,7 @@ import { serviceValidationMessages } from './messages/service-validation';
 import { onboardingMessages } from './messages/onboarding';
 import { settingsMessages } from './messages/settings';
 import { paywallMessages } from './messages/paywall';
+import { playerMessages } from './messages/player';
 import { calendarMessages } from './messages/calendar';
 import { statsMessages } from './messages/stats';
 import { shellMessages } from './messages/shell';
@@ -31,8 +38,14 @@ import { unitMessages } from './messages/units';
 
 export const catalog = {
   ...codeSignInMessages,
+  ...commandCentreMessages,
   ...commonMessages,
+  ...doctorMessages,
+  ...doctorFixMessages,
+  ...doctorTransferCauseMessages,
+  ...doctorImportCauseMessages,
   ...downloadActionMessages,
+  ...downloadClientTypeMessages,
   ...downloadMessages,
   ...genreMessages,
   ...homeMessages,
@@ -53,6 +66,7 @@ export const catalog = {
   ...onboardingMessages,
   ...settingsMessages,
   ...paywallMessages,
+  ...playerMessages,
   ...calendarMessages,
   ...statsMessages,
   ...shellMessages,

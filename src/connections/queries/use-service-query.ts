@@ -44,7 +44,7 @@ function createServiceResult<Data>(
 
 /** Runs `query` once for each target. Each loads and fails independently. */
 export function useTargetQueries<Parameters, Data>(
-  query: ServiceQuery<Parameters, Data>,
+  query: Pick<ServiceQuery<Parameters, Data>, 'getOptions'>,
   targets: QueryTarget<NoInfer<Parameters>>[],
   { pollIntervalMs, staleTimeMs }: QueryOptions<NoInfer<Data>> = {},
 ): ServiceResult<Data>[] {

@@ -1,3 +1,4 @@
+import type { CapabilityName } from '@media-control/services/model/capabilities';
 import type { NavigationState } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -7,8 +8,10 @@ import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 
+import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
 import type { MessageId } from '@/i18n/catalog';
 
 export interface Destination {
@@ -16,8 +19,12 @@ export interface Destination {
   routeName: string;
   href: string;
   labelId: MessageId;
+  /** Replaces `labelId` in the tab bar. */
+  tabLabelId?: MessageId;
   icon: LucideIcon;
   isTab: boolean;
+  /** The sidebar lists the destination only while a service has it. */
+  capability?: CapabilityName;
 }
 
 /** In the order of the sidebar and of the tab bar. */
@@ -31,6 +38,25 @@ export const ENTERTAINMENT_DESTINATIONS: readonly Destination[] = [
   { routeName: 'stats', href: '/stats', labelId: 'shell.stats', icon: ChartColumn, isTab: false },
 ];
 
+export const COMMAND_DESTINATIONS: readonly Destination[] = [
+  {
+    routeName: 'command',
+    href: '/command',
+    labelId: 'command.overview',
+    tabLabelId: 'command.tab',
+    icon: Server,
+    isTab: true,
+  },
+  ...COMMAND_SECTIONS.map(({ path, titleId, icon, capability }) => ({
+    routeName: `${path}/index`,
+    href: `/${path}`,
+    labelId: titleId,
+    icon,
+    isTab: false,
+    capability,
+  })),
+];
+
 export const SETTINGS_DESTINATION: Destination = {
   routeName: 'settings/index',
   href: '/settings',
@@ -39,7 +65,7 @@ export const SETTINGS_DESTINATION: Destination = {
   isTab: false,
 };
 
-export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, SETTINGS_DESTINATION];
+export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, ...COMMAND_DESTINATIONS, SETTINGS_DESTINATION];
 
 export function findDestination(routeName: string | undefined): Destination | undefined {
   return DESTINATIONS.find((destination) => destination.routeName === routeName);

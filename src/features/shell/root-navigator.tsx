@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useSettings } from '@/connections/use-settings';
+import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
 
 import { SidebarLayout } from './sidebar-layout';
 import { StackNavigator } from './stack-navigator';
@@ -19,10 +20,17 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="downloads/add" options={options.sheet} />
         <Stack.Screen name="downloads/details" options={options.sheet} />
         <Stack.Screen name="downloads/speed-limit" options={options.sheet} />
+        <Stack.Screen name="doctor/index" />
+        <Stack.Screen name="doctor/review" options={options.sheet} />
+        <Stack.Screen name="doctor/import" options={options.modal} />
         <Stack.Screen name="requests" options={options.sidebarScreen} />
         <Stack.Screen name="calendar" options={options.sidebarScreen} />
         <Stack.Screen name="stats" options={options.sidebarScreen} />
+        {COMMAND_SECTIONS.map(({ path }) => (
+          <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
+        ))}
         <Stack.Screen name="settings/index" options={options.sidebarScreen} />
+        <Stack.Screen name="player" options={options.player} />
         <Stack.Screen name="title/index" />
         <Stack.Screen name="title/manage" options={options.sheet} />
         <Stack.Screen name="title/releases" />

@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useActiveProfile } from '@/connections/use-active-profile';
+import { hasCapability, useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Text } from '@/ui/components/text';
 import { SIDEBAR_WIDTH } from '@/ui/navigation/navigation-metrics';
 
 import {
+  COMMAND_DESTINATIONS,
   type Destination,
   ENTERTAINMENT_DESTINATIONS,
   findSelectedDestination,
@@ -21,6 +23,7 @@ import { SidebarItem } from './sidebar-item';
 export function Sidebar(): ReactNode {
   const { formatMessage } = useI18n();
   const profile = useActiveProfile();
+  const services = useServices();
   const router = useRouter();
   const { top, left, bottom } = useSafeAreaInsets();
   const selectedDestination = useNavigationState((state) => findSelectedDestination(state.routes));
@@ -31,6 +34,10 @@ export function Sidebar(): ReactNode {
       router.dismissAll();
     }
     router.navigate(href);
+  }
+
+  function isAvailable({ capability }: Destination): boolean {
+    return capability === undefined || services.some((service) => hasCapability(service, capability));
   }
 
   function renderItem(destination: Destination): ReactNode {
@@ -54,7 +61,11 @@ export function Sidebar(): ReactNode {
           <Text variant="footnote" color="textSecondary" style={styles.sectionTitle}>
             {formatMessage('shell.entertainment')}
           </Text>
-          {ENTERTAINMENT_DESTINATIONS.map(renderItem)}
+          {ENTERTAINMENT_DESTINATIONS.filter(isAvailable).map(renderItem)}
+          <Text variant="footnote" color="textSecondary" style={[styles.sectionTitle, styles.laterSectionTitle]}>
+            {formatMessage('command.title')}
+          </Text>
+          {COMMAND_DESTINATIONS.filter(isAvailable).map(renderItem)}
         </ScrollView>
         {renderItem(SETTINGS_DESTINATION)}
       </View>
@@ -67,4 +78,5 @@ const styles = StyleSheet.create((theme) => ({
   content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md },
   title: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.lg },
   sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },
+  laterSectionTitle: { marginTop: theme.spacing.lg },
 }));

@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
 import { Icon } from '@/ui/components/icon';
+import { CountBadge } from '@/ui/components/status/count-badge';
 import { Text } from '@/ui/components/text';
 
 import type { Destination } from './destinations';
+import { useDestinationBadge } from './use-destination-badge';
 
 // The bar has a fixed height. With larger text, iOS shows the label in the large content viewer on a long press.
 const MAX_FONT_SCALE = 1.3;
@@ -19,12 +21,14 @@ interface TabBarItemProps {
 }
 
 export function TabBarItem({ destination, isSelected, onPress }: TabBarItemProps): ReactNode {
-  const label = useI18n().formatMessage(destination.labelId);
+  const label = useI18n().formatMessage(destination.tabLabelId ?? destination.labelId);
   const color = isSelected ? 'accent' : 'text';
+  const { count, accessibleName } = useDestinationBadge(destination);
 
   return (
     <Pressable
       role="tab"
+      aria-label={accessibleName}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
@@ -43,6 +47,9 @@ export function TabBarItem({ destination, isSelected, onPress }: TabBarItemProps
       >
         {label}
       </Text>
+      <View style={styles.badge}>
+        <CountBadge count={count} />
+      </View>
     </Pressable>
   );
 }
@@ -64,6 +71,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.text,
     opacity: 0.08,
   },
+  badge: { position: 'absolute', top: theme.spacing.xxs, left: '50%', marginLeft: 5 },
   // Items with short labels get equal widths, and one with a long label gets what it needs.
   label: { minWidth: 56 },
 }));

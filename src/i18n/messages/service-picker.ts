@@ -31,6 +31,27 @@ export const servicePickerMessages = defineMessages({
     es: 'Clientes de descarga',
     de: 'Download-Clients',
   },
+  'servicePicker.category.containerHost': { en: 'Containers', fr: 'Conteneurs', es: 'Contenedores', de: 'Container' },
+  'servicePicker.category.server': {
+    en: 'Servers and storage',
+    fr: 'Serveurs et stockage',
+    es: 'Servidores y almacenamiento',
+    de: 'Server und Speicher',
+  },
+  'servicePicker.category.dnsBlocker': {
+    en: 'DNS blockers',
+    fr: 'Bloqueurs DNS',
+    es: 'Bloqueadores DNS',
+    de: 'DNS-Blocker',
+  },
+  'servicePicker.category.network': { en: 'Network', fr: 'Réseau', es: 'Red', de: 'Netzwerk' },
+  'servicePicker.category.smartHome': {
+    en: 'Smart home',
+    fr: 'Maison connectée',
+    es: 'Hogar inteligente',
+    de: 'Smart Home',
+  },
+  'servicePicker.category.monitoring': { en: 'Monitoring', fr: 'Supervision', es: 'Monitorización', de: 'Überwachung' },
   'servicePicker.noMatch.title': {
     en: 'No matching service',
     fr: 'Aucun service trouvé',

@@ -1,4 +1,6 @@
+import type { ContainerHost } from './container-host';
 import type { DownloadClient } from './download-client';
+import type { HostMonitor } from './host-monitor';
 import type { LibraryManager } from './library-manager';
 import type { MediaServer } from './media-server';
 import type { RequestManager } from './request-manager';
@@ -8,6 +10,8 @@ export interface Capabilities {
   requestManager: RequestManager;
   libraryManager: LibraryManager;
   downloadClient: DownloadClient;
+  hostMonitor: HostMonitor;
+  containerHost: ContainerHost;
 }
 
 export type CapabilityName = keyof Capabilities;

@@ -7,12 +7,23 @@ import type { Device } from './device';
 import type { DownloadFeature } from './download-client';
 import type { MediaType } from './title';
 
-export type ServiceCategory = 'mediaServer' | 'requestManager' | 'libraryManager' | 'downloadClient';
+export type ServiceCategory =
+  | 'mediaServer'
+  | 'requestManager'
+  | 'libraryManager'
+  | 'downloadClient'
+  | 'containerHost'
+  | 'server'
+  | 'dnsBlocker'
+  | 'network'
+  | 'smartHome'
+  | 'monitoring';
 
 /** The credential fields of each way to sign in. */
 export const CREDENTIAL_FIELDS = {
   apiKey: ['apiKey'],
   password: ['username', 'password'],
+  passwordOnly: ['password'],
   token: ['token'],
   /** The token comes from `ServiceDefinition.codeSignIn`. */
   code: ['token'],

@@ -1,0 +1,63 @@
+import type { CapabilityName } from '@media-control/services/model/capabilities';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+
+import { useServices } from '@/connections/use-services';
+import type { Service } from '@/database/schema/services';
+import { NoServiceMessage } from '@/features/service-state/no-service-message';
+import { useI18n } from '@/i18n/use-i18n';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { getCommandSection } from './sections';
+import { ServiceSwitcher } from './service-switcher';
+
+export interface CapabilityContentProps {
+  service: Service;
+  /** For the content's `ScreenHeader`. */
+  title: string;
+  /** Belongs first in the content's scroll view. It renders nothing while only one service has the capability. */
+  switcher: ReactNode;
+}
+
+interface CapabilityScreenProps {
+  capability: CapabilityName;
+  /** Mounted afresh for each service. */
+  Content: ComponentType<CapabilityContentProps>;
+}
+
+/** Shows `Content` for the service that the `serviceId` parameter names, or else for the first that has `capability`. */
+export function CapabilityScreen({ capability, Content }: CapabilityScreenProps): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const { serviceId } = useLocalSearchParams<{ serviceId?: string }>();
+  const services = useServices(capability);
+  const service = services.find(({ id }) => id === serviceId) ?? services[0];
+  const { icon, titleId, noServiceId } = getCommandSection(capability);
+  const title = formatMessage(titleId);
+
+  if (!service) {
+    return (
+      <>
+        <ScreenHeader variant="topLevel" title={title} />
+        <ScrollScreen>
+          <NoServiceMessage
+            capability={capability}
+            icon={icon}
+            title={formatMessage('command.noService')}
+            message={formatMessage(noServiceId)}
+          />
+        </ScrollScreen>
+      </>
+    );
+  }
+
+  const switcher = services.length > 1 && (
+    <ServiceSwitcher
+      services={services}
+      selectedId={service.id}
+      onSelect={(id) => router.setParams({ serviceId: id })}
+    />
+  );
+  return <Content key={service.id} service={service} title={title} switcher={switcher} />;
+}

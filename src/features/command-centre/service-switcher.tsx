@@ -1,0 +1,22 @@
+import Server from 'lucide-react-native/icons/server';
+import type { ReactNode } from 'react';
+
+import type { Service } from '@/database/schema/services';
+import { Chip } from '@/ui/components/controls/chip';
+import { ChipRow } from '@/ui/components/controls/chip-row';
+
+interface ServiceSwitcherProps {
+  services: Service[];
+  selectedId: string;
+  onSelect: (serviceId: string) => void;
+}
+
+export function ServiceSwitcher({ services, selectedId, onSelect }: ServiceSwitcherProps): ReactNode {
+  return (
+    <ChipRow>
+      {services.map(({ id, name }) => (
+        <Chip key={id} icon={Server} label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+      ))}
+    </ChipRow>
+  );
+}
