@@ -29,7 +29,7 @@ export interface FakeServerConnection {
 /** Creates an adapter that talks to `service`. Only an unmodified service is recorded in the traffic log. */
 export function connectFakeServer(
   definition: ServiceDefinition,
-  service: FakeServer & { credentials: Credentials },
+  service: FakeServer & { app: Hono; credentials: Credentials },
   {
     credentials = service.credentials,
     overrides,

@@ -28,7 +28,7 @@ function readToken(context: Context) {
 function serialiseChapters(video: Video) {
   return listMarkers(video).flatMap(({ kind, startSec, endSec }) =>
     Object.entries(kind === 'intro' ? { IntroStart: startSec, IntroEnd: endSec } : { CreditsStart: startSec }).map(
-      ([MarkerType, positionSec]: [string, number]) => ({
+      ([MarkerType, positionSec]) => ({
         MarkerType,
         StartPositionTicks: positionSec * TICKS_PER_SECOND,
       }),

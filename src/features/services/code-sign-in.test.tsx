@@ -45,10 +45,10 @@ describe('Quick Connect', () => {
     expect(screen.getByLabelText(/^Code \d/)).toHaveTextContent(requireFound(state.quickConnectRequests[0]).code);
   });
 
-  test('shows the address as found while it waits', async () => {
+  test('shows the latency of the address while it waits', async () => {
     await requestQuickConnectCode();
 
-    expect(await screen.findByText(/^Found/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^\d+\sms$/)).toBeOnTheScreen();
   });
 
   test('saves the token after the approval', async () => {

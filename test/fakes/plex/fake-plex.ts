@@ -197,7 +197,6 @@ export function createFakePlex(state: StackState) {
     context.set('user', user);
     return next();
   });
-  routes.get('/', (context) => context.json(IDENTITY));
   routes.route('/', createLibraryRoutes(state));
   routes.route('/', createPlaybackRoutes(state));
 

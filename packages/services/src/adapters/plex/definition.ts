@@ -1,5 +1,6 @@
 import { defineService } from '../../model/service-definition';
 import { createPlexApi } from './api';
+import { listSections } from './item-queries';
 import { createMediaServer } from './media-server';
 import { pinSignIn } from './pin-sign-in';
 import { identitySchema } from './schemas';
@@ -22,10 +23,9 @@ export const plexDefinition = defineService({
   createAdapter(context) {
     const api = createPlexApi(context);
     return {
-      // Unlike /identity, the root needs a token.
       async testConnection() {
-        const { version } = await api.runAsViewer({}, (http) => http.requestJson(identitySchema, { path: '/' }));
-        return { version };
+        await api.runAsViewer({}, listSections);
+        return {};
       },
       imageHeaders: { 'X-Plex-Token': api.getOwnToken() },
       mediaServer: createMediaServer(context, api),

@@ -73,13 +73,18 @@ export async function listItemsById<Row>(
   return rows;
 }
 
-/** Joins the rows of every film and TV library. */
+/** The film and TV libraries. */
+export async function listSections(http: HttpClient): Promise<Section[]> {
+  const { Directory } = await http.requestJson(sectionListSchema, { path: '/library/sections/all' });
+  return Directory;
+}
+
 export async function listAcrossSections<Row>(
   http: HttpClient,
   listRows: (section: Section) => Promise<Row[]>,
 ): Promise<Row[]> {
-  const { Directory } = await http.requestJson(sectionListSchema, { path: '/library/sections/all' });
-  const rowsBySection = await Promise.all(Directory.map(listRows));
+  const sections = await listSections(http);
+  const rowsBySection = await Promise.all(sections.map(listRows));
   return rowsBySection.flat();
 }
 
