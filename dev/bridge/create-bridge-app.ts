@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
 import type { RunningFakeService } from '../fake-services/start-fake-services';
-import { nodeHttpTransport } from '../node/node-http-transport';
+import { type NodeHttpTransport, nodeHttpTransport } from '../node/node-http-transport';
 import { createNodePinnedTls } from '../node/node-pinned-tls';
 import {
   httpRequestSchema,
@@ -13,6 +13,7 @@ import {
   stopProxySchema,
 } from './bridge-protocol';
 import { readSampleArtwork } from './sample-artwork';
+import { readSampleClip } from './sample-clip';
 
 function createResponseHead({ status, headers }: Pick<Response, 'status' | 'headers'>): ResponseHead {
   // Unlike iteration, get() joins several Set-Cookie headers, as the phone's HTTP stack does.
@@ -20,8 +21,17 @@ function createResponseHead({ status, headers }: Pick<Response, 'status' | 'head
   return { status, headers: Object.fromEntries(entries) };
 }
 
+export interface BridgeAppOptions {
+  /** What the preview's `seed` parameter can add. */
+  fakeServices?: RunningFakeService[];
+  httpTransport?: NodeHttpTransport;
+}
+
 /** Makes the network calls that a browser may not, for pages of `previewOrigins` only. */
-export function createBridgeApp(previewOrigins: string[], fakeServices: RunningFakeService[]): Hono {
+export function createBridgeApp(
+  previewOrigins: string[],
+  { fakeServices = [], httpTransport = nodeHttpTransport }: BridgeAppOptions,
+): Hono {
   const app = new Hono();
   const pinnedTls = createNodePinnedTls();
 
@@ -38,7 +48,8 @@ export function createBridgeApp(previewOrigins: string[], fakeServices: RunningF
     const request = httpRequestSchema.parse(await context.req.json());
     const response =
       (await readSampleArtwork(request.url)) ??
-      (await nodeHttpTransport({ ...request, signal: context.req.raw.signal }));
+      (await readSampleClip(request.url)) ??
+      (await httpTransport({ ...request, signal: context.req.raw.signal }));
     return new Response(response.body, {
       headers: {
         'Content-Type': 'application/octet-stream',

@@ -3,23 +3,20 @@ import { createServer, type Server } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
 
-import type { RunningFakeService } from '../fake-services/start-fake-services';
 import { getBridgePort } from './bridge-protocol';
-import { createBridgeApp } from './create-bridge-app';
+import { type BridgeAppOptions, createBridgeApp } from './create-bridge-app';
 import { relayWebSocket } from './relay-websocket';
 
-interface BridgeOptions {
+interface BridgeOptions extends BridgeAppOptions {
   previewPort: number;
   /** Defaults to the port that the preview calls. */
   port?: number;
-  /** What the preview's `seed` parameter can add. */
-  fakeServices?: RunningFakeService[];
 }
 
 /** Starts the bridge of the preview that is served on `previewPort`. It listens on loopback only. */
-export async function startBridge({ previewPort, port, fakeServices = [] }: BridgeOptions): Promise<Server> {
+export async function startBridge({ previewPort, port, ...appOptions }: BridgeOptions): Promise<Server> {
   const previewOrigins = [`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`];
-  const app = createBridgeApp(previewOrigins, fakeServices);
+  const app = createBridgeApp(previewOrigins, appOptions);
   const handleRequest = getRequestListener(app.fetch, { overrideGlobalObjects: false });
   const server = createServer((request, response) => {
     // The preview never reuses a connection: see callBridge.

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from '../browser/base-config';
+import { PHONE_VIEWPORT } from '../browser/chromium';
+
+export default defineConfig(baseConfig, {
+  outputDir: '../../test-results/e2e',
+  use: {
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-GB',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
+});
