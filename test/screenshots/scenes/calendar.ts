@@ -1,0 +1,15 @@
+import { defineScenes } from '../define-scenes';
+import { pressControl, reopenOffline, setAvailability } from '../steps';
+
+const url = '/calendar';
+
+defineScenes('calendar', {
+  month: { url },
+  agenda: { url, steps: [pressControl('calendar.view.agenda')] },
+  filtered: { url, steps: [pressControl('calendar.filter'), pressControl('calendar.kind.episode')] },
+  loading: { url, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
+  error: { url, seed: ['sonarr'], setup: [setAvailability('refusing')] },
+  oneServiceFailing: { url, seed: 'all', setup: [setAvailability('refusing', ['radarr'])] },
+  offline: { url, seed: 'all', steps: reopenOffline() },
+  noService: { url, seed: ['jellyfin'] },
+});

@@ -1,0 +1,39 @@
+import { defineScenes } from '../define-scenes';
+import {
+  advanceTime,
+  pressControl,
+  revealText,
+  setAvailability,
+  swipeRow,
+  updateFakeState,
+  waitForContent,
+} from '../steps';
+
+const url = '/downloads';
+const openRowMenu = pressControl(['downloads.action.menu', { name: 'The Long Burn' }]);
+
+defineScenes('downloads', {
+  active: { url, steps: [waitForContent, advanceTime(30_000)] },
+  seeding: { url, steps: [pressControl('downloads.filter.seeding')] },
+  history: { url, steps: [pressControl('downloads.filter.history')] },
+  swipeActions: { url, steps: [swipeRow(/^The Long Burn/)] },
+  rowMenu: { url, steps: [openRowMenu] },
+  removeDialog: { url, steps: [openRowMenu, pressControl('common.remove')] },
+  details: { url, steps: [pressControl(/^The Long Burn/)] },
+  speedLimit: { url: '/downloads/speed-limit' },
+  add: { url, steps: [pressControl('downloads.add.title')] },
+  addError: {
+    url,
+    steps: [pressControl('downloads.add.title'), revealText('downloads.add.link'), pressControl('common.add')],
+  },
+  idle: { url, seed: ['qbittorrent'], setup: [updateFakeState((state) => state.torrents.splice(0))] },
+  managerOnly: { url, seed: ['radarr'] },
+  loading: { url, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
+  clientFailing: { url, seed: 'all', setup: [setAvailability('refusing', ['qbittorrent'])] },
+  offline: {
+    url,
+    seed: ['qbittorrent'],
+    steps: [waitForContent, setAvailability('refusing'), revealText('serviceState.offline')],
+  },
+  noService: { url, seed: ['jellyfin'] },
+});

@@ -1,0 +1,15 @@
+import { defineScenes } from '../define-scenes';
+import { pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
+
+defineScenes('home', {
+  sample: {},
+  connected: { seed: 'all' },
+  lowerRows: { steps: [waitForContent, revealText('home.row.unwatched')] },
+  viewerMenu: { seed: 'all', steps: [pressControl(['home.viewer', { name: 'Alex' }])] },
+  rowGrid: { url: '/row/recentlyAdded' },
+  loading: { seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
+  error: { seed: ['jellyfin'], setup: [setAvailability('refusing')] },
+  oneServiceFailing: { seed: 'all', setup: [setAvailability('refusing', ['seerr'])] },
+  offline: { seed: 'all', steps: reopenOffline() },
+  noMediaServer: { seed: ['qbittorrent'] },
+});

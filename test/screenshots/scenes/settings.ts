@@ -1,0 +1,16 @@
+import { defineScenes } from '../define-scenes';
+import { pressControl, revealText, setAvailability } from '../steps';
+
+const url = '/settings';
+
+defineScenes('settings', {
+  sample: { url },
+  connected: {
+    url,
+    seed: 'all',
+    setup: [setAvailability('refusing', ['sonarr'])],
+    steps: [revealText('serviceForm.status.unreachable')],
+  },
+  freeTier: { url, seed: ['jellyfin'], tier: 'free', steps: [revealText('serviceForm.status.ok')] },
+  themeMenu: { url, seed: ['jellyfin'], steps: [pressControl('settings.theme')] },
+});
