@@ -13,7 +13,7 @@ const logicProject = {
   transformIgnorePatterns: [
     '/node_modules/(?!(@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh|fast-check|pure-rand|hono|@hono|set-cookie-parser|@formatjs|intl-messageformat|react-intl)/)',
   ],
-  moduleNameMapper: { '\\.webp$': '<rootDir>/test/fakes/bundled-asset.ts', ...pathAliases },
+  moduleNameMapper: { '\\.(webp|mp4)$': '<rootDir>/test/fakes/bundled-asset.ts', ...pathAliases },
   setupFilesAfterEnv: ['<rootDir>/test/setup/logic.ts'],
 };
 

@@ -15,6 +15,8 @@ const EXPECTED_IOS_USAGE_KEYS = ['NSLocalNetworkUsageDescription', 'NSLocationWh
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'android.permission.INTERNET',
   'android.permission.VIBRATE',
   'com.android.vending.BILLING',
@@ -81,6 +83,16 @@ async function checkAndroidProject(): Promise<void> {
   assert.deepEqual(permissions?.sort(), EXPECTED_ANDROID_PERMISSIONS);
 }
 
+function checkPlaybackSettings(): void {
+  const info = readPlist('Info.plist');
+  assert.partialDeepStrictEqual(info.UIBackgroundModes, ['audio']);
+  assert.partialDeepStrictEqual(info.NSBonjourServices, ['_googlecast._tcp']);
+  assert.match(readOutputFile('ios/MediaControl/AppDelegate.swift'), /GCKCastContext\.setSharedInstanceWith/);
+  assert.match(readOutputFile('ios/Podfile.properties.json'), /google-cast-sdk/);
+  assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /supportsPictureInPicture="true"/);
+  assert.match(readOutputFile('android/app/build.gradle'), /'castFrameworkVersion', '\d/);
+}
+
 function checkAutolinking(platform: 'apple' | 'android'): void {
   const modules = runCommand('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']);
   assert.ok(modules.includes('PinnedTlsModule'), `Autolinking did not resolve PinnedTlsModule for ${platform}`);
@@ -91,6 +103,7 @@ async function checkPrebuild(): Promise<void> {
     generateProjects();
     checkIosProject();
     await checkAndroidProject();
+    checkPlaybackSettings();
     checkAutolinking('apple');
     checkAutolinking('android');
     console.log('The iOS and Android projects have the expected settings.');

@@ -12,6 +12,9 @@ export function getBridgePort(previewPort: number): number {
  */
 export const RESPONSE_HEAD_HEADER = 'X-Response-Head';
 
+/** The bridge answers requests to this origin itself, with the sample clip as HLS. */
+export const SAMPLE_STREAM_ORIGIN = 'http://sample-stream.localhost';
+
 export const responseHeadSchema = z.object({ status: z.number(), headers: z.record(z.string(), z.string()) });
 
 export const httpRequestSchema = z.object({

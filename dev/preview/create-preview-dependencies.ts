@@ -21,6 +21,8 @@ const nativeViews: NativeViews = {
   setAppearance: (preference) => {
     document.documentElement.style.colorScheme = COLOR_SCHEMES[preference];
   },
+  // A browser cannot detect a screen reader.
+  isScreenReaderEnabled: async () => false,
 };
 
 // In a browser, only a transparent modal leaves the screen below it visible. PreviewScreenFrame draws the rest.
@@ -32,6 +34,7 @@ const navigationViews: NavigationViews = {
   renderHeader: () => null,
   modalOptions: transparentOptions,
   sheetOptions: transparentOptions,
+  canSetOrientation: false,
 };
 
 export async function createPreviewDependencies(): Promise<Dependencies> {

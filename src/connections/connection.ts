@@ -7,6 +7,8 @@ import type { ConnectionSummary } from './routing/connection-summary';
 export interface MediaEndpoint {
   baseUrl: string;
   headers: HttpHeaders;
+  /** Whether a proxy in front of the service depends on `headers`. */
+  hasProxyHeaders?: boolean;
 }
 
 export interface ConnectionSnapshot {

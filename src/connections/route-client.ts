@@ -35,7 +35,12 @@ export function createRouteClient(
     sessionStore,
     device,
   });
-  let mediaEndpoint = { baseUrl: address.url, headers: mergeHeaders(adapter.imageHeaders, getProxyHeaders(secrets)) };
+  const proxyHeaders = getProxyHeaders(secrets);
+  let mediaEndpoint = {
+    baseUrl: address.url,
+    headers: mergeHeaders(adapter.imageHeaders, proxyHeaders),
+    hasProxyHeaders: Object.keys(proxyHeaders).length > 0,
+  };
 
   // iOS reclaims the listeners of a suspended app, so the proxy of a pinned address can have a new port at any probe.
   async function updatePinnedBaseUrl(fingerprint: string): Promise<void> {

@@ -14,6 +14,7 @@ import { createQueryClient, refetchFailedQueries } from './queries/query-cache';
 import { createNetworkTrust } from './routing/network-trust';
 import type { Runtime, RuntimeState } from './runtime';
 import { SAMPLE_PROFILE_ID } from './sample-profile';
+import { sendStoredPositions } from './watch-progress';
 
 const DEVICE_ID_KEY = 'device-id';
 
@@ -35,9 +36,12 @@ function publishConnectionChange(runtime: Runtime, serviceId: string): void {
   const snapshot = connections.getConnection(serviceId).getSnapshot();
   store.setState({ connectionSnapshots: { ...connectionSnapshots, [serviceId]: snapshot } });
 
-  const { activeRoute } = snapshot.summary;
+  const { activeRoute, lastOkAtMs } = snapshot.summary;
   if (activeRoute !== 'none' && activeRoute !== previousSummary?.activeRoute) {
     void refetchFailedQueries(runtime, serviceId);
+  }
+  if (previousSummary && lastOkAtMs !== previousSummary.lastOkAtMs) {
+    void sendStoredPositions(runtime, serviceId);
   }
 }
 

@@ -24,6 +24,8 @@ export function createNativePlatform(): Platform {
     networkMonitor: createNativeNetworkMonitor(),
     foregroundMonitor: nativeForegroundMonitor,
     entitlementProvider: createNativeEntitlementProvider(appConfig),
+    // Imported on demand, so that launching the app evaluates neither the video nor the Cast library.
+    openMediaPlayers: async () => (await import('./media-players/open-native-media-players')).openNativeMediaPlayers(),
     generateUuid: randomUUID,
     deviceName: Constants.deviceName ?? appConfig.name,
     appVersion: appConfig.version,

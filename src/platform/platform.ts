@@ -3,6 +3,7 @@ import type { SocketTransport } from '@media-control/services/http/socket-transp
 
 import type { EntitlementProvider } from './entitlement/entitlement-provider';
 import type { ForegroundMonitor } from './foreground-monitor/foreground-monitor';
+import type { MediaPlayers } from './media-players/media-players';
 import type { NetworkMonitor } from './network-monitor/network-monitor';
 import type { PinnedTls } from './pinned-tls/pinned-tls';
 import type { SecretStore } from './secret-store/secret-store';
@@ -18,6 +19,8 @@ export interface Platform {
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;
   entitlementProvider: EntitlementProvider;
+  /** Creates the players for one playback session. */
+  openMediaPlayers: () => Promise<MediaPlayers>;
   generateUuid: () => string;
   /** The name under which servers list this device's sessions. */
   deviceName: string;

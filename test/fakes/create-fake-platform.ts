@@ -6,6 +6,7 @@ import type { Entitlement, EntitlementProvider } from '@/platform/entitlement/en
 import type { Network } from '@/platform/network-monitor/network-monitor';
 import type { Platform } from '@/platform/platform';
 
+import { createFakeMediaPlayers } from './fake-media-players';
 import { openMemorySqlite } from './memory-sqlite';
 
 export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
@@ -64,6 +65,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     },
     foregroundMonitor: { isInForeground: foregroundStore.getState, subscribeToForeground: foregroundStore.subscribe },
     entitlementProvider: createFakeEntitlementProvider(),
+    openMediaPlayers: async () => createFakeMediaPlayers(),
     generateUuid: randomUUID,
     deviceName: 'Test phone',
     appVersion: '1.0.0',

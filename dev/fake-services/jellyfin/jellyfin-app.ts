@@ -9,6 +9,7 @@ import { getItem } from './items';
 import { createPlaybackRoutes } from './playback-routes';
 import { createQuickConnectApprovalRoutes, createQuickConnectRoutes } from './quick-connect-routes';
 import { serialiseSession, serialiseUser } from './session-resources';
+import { createStreamRoutes } from './stream-routes';
 
 const PUBLIC_SYSTEM_INFO = {
   Id: SERVER_ID,
@@ -37,6 +38,7 @@ export function createJellyfinApp(state: StackState): Hono {
   app.route('/', createAuthRoutes(state));
   app.route('/', createQuickConnectApprovalRoutes(state));
   app.route('/', createPlaybackRoutes(state));
+  app.route('/', createStreamRoutes(state));
   app.route('/', createServerRoutes(state));
   app.route('/', createItemRoutes(state));
 

@@ -30,7 +30,7 @@ export function PreviewScreenFrame({ options, children }: ScreenFrameProps): Rea
     </>
   );
 
-  if (options.presentation === undefined) {
+  if (options.presentation === undefined || options.presentation === 'fullScreenModal') {
     return screen;
   }
   const sheetStyle = isWide ? styles.dialog : styles.bottomSheet;

@@ -10,6 +10,8 @@ import { bridgePinnedTls } from './bridge-pinned-tls';
 import { bridgeSocketTransport } from './bridge-socket-transport';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserSecretStore } from './browser-secret-store';
+import { createBrowserVideoPlayer } from './media-players/create-browser-video-player';
+import { createSimulatedCastSender } from './media-players/create-simulated-cast-sender';
 import { openBrowserDatabase } from './open-browser-database';
 
 export async function createPreviewPlatform(initialTier: Entitlement['tier']): Promise<Platform> {
@@ -22,6 +24,10 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
     networkMonitor: browserNetworkMonitor,
     foregroundMonitor: nativeForegroundMonitor,
     entitlementProvider: createDevEntitlementProvider(initialTier),
+    openMediaPlayers: async () => ({
+      videoPlayer: createBrowserVideoPlayer(),
+      castSender: createSimulatedCastSender(),
+    }),
     generateUuid: () => crypto.randomUUID(),
     deviceName: 'Browser preview',
     appVersion: appConfig.expo.version,

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +11,17 @@ import { Sidebar } from './sidebar';
 /** Shows the sidebar on a wide window. `children` keep their position in the tree, so a resize does not remount them. */
 export function SidebarLayout({ isEnabled, children }: { isEnabled: boolean; children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const hasSidebar = useIsWide() && isEnabled;
+  // On Android a full-screen modal covers only its own stack.
+  const isFullScreen = usePathname() === '/player';
+  const hasSidebar = useIsWide() && isEnabled && !isFullScreen;
 
   return (
-    <View style={[styles.window, { paddingLeft: hasSidebar ? 0 : insets.left, paddingRight: insets.right }]}>
+    <View
+      style={[
+        styles.window,
+        !isFullScreen && { paddingLeft: hasSidebar ? 0 : insets.left, paddingRight: insets.right },
+      ]}
+    >
       {hasSidebar && <Sidebar />}
       <View style={styles.screens}>{children}</View>
     </View>

@@ -13,6 +13,8 @@ interface ScreenOptions {
   modalStack: NativeStackNavigationOptions;
   /** A form sheet as tall as its content. The screen renders `Sheet`. */
   sheet: NativeStackNavigationOptions;
+  /** Covers the whole window, and hides the system's bars. */
+  player: NativeStackNavigationOptions;
 }
 
 /** The `options` of a `Stack.Screen` for each way of presenting it. A pushed screen needs none. */
@@ -32,6 +34,13 @@ export function useScreenOptions(): ScreenOptions {
       // Without a colour, the sheet is translucent from iOS 26.
       contentStyle: { backgroundColor: theme.colors.background },
       ...sheetOptions,
+    },
+    player: {
+      presentation: 'fullScreenModal',
+      animation: 'fade',
+      headerShown: false,
+      autoHideHomeIndicator: true,
+      navigationBarHidden: true,
     },
   };
 }

@@ -1,5 +1,10 @@
 import type { ItemScope, MediaPlayback, ViewerScope } from '@media-control/services/model/media-server';
-import type { MediaTrack, PlaybackPosition, SubtitleTrack } from '@media-control/services/model/playback';
+import type {
+  MediaTrack,
+  PlaybackMarker,
+  PlaybackPosition,
+  SubtitleTrack,
+} from '@media-control/services/model/playback';
 import { findNextEpisode, selectEpisodeToPlay } from '@media-control/services/rules/episode-order';
 import { getWatchProgress } from '@media-control/services/rules/watch-progress';
 
@@ -9,8 +14,12 @@ import { requireValue } from '../errors';
 import { listPlayableItems, type ViewerContext } from './media-server-mapping';
 
 const CLIP_NAME = 'sample-clip';
-const INTRO_DURATION_SEC = 45;
-const CREDITS_DURATION_SEC = 60;
+const CLIP_DURATION_SEC = 60;
+
+const EPISODE_MARKERS: PlaybackMarker[] = [
+  { kind: 'intro', startSec: 2, endSec: 10 },
+  { kind: 'credits', startSec: 50, endSec: CLIP_DURATION_SEC },
+];
 
 const AUDIO_TRACKS: MediaTrack[] = [
   { id: 'audio-eng', language: 'eng' },
@@ -33,9 +42,12 @@ export function createPlayback(getContext: (scope: ViewerScope) => ViewerContext
     const context = getContext(change);
     const { state, viewer } = context;
     const video = getVideo(context, change.itemId);
+    // The clip stands for the whole video, so the watched fraction is what carries over.
+    const { durationSec } = video;
+    const positionSec = (change.positionSec * durationSec) / (change.durationSec ?? durationSec);
     state.watchRecords = [
       ...state.watchRecords.filter((record) => record.viewer !== viewer || record.video !== video),
-      { viewer, video, ...getWatchProgress(change), lastPlayedAtMs: state.nowMs },
+      { viewer, video, ...getWatchProgress({ positionSec, durationSec }), lastPlayedAtMs: state.nowMs },
     ];
   }
 
@@ -51,13 +63,13 @@ export function createPlayback(getContext: (scope: ViewerScope) => ViewerContext
     },
 
     async getPlaybackSource(options) {
-      const { id, durationSec } = getVideo(getContext(options), options.itemId);
+      const { id } = getVideo(getContext(options), options.itemId);
       return {
         itemId: id,
         playSessionId: id,
         stream: { kind: 'bundled', name: CLIP_NAME },
         method: 'directPlay',
-        durationSec,
+        durationSec: CLIP_DURATION_SEC,
         audioTracks: AUDIO_TRACKS,
         subtitleTracks: SUBTITLE_TRACKS,
         selection: options.selection ?? { mediaSourceId: id, audioTrackId: AUDIO_TRACKS[0]?.id },
@@ -65,14 +77,7 @@ export function createPlayback(getContext: (scope: ViewerScope) => ViewerContext
     },
 
     async listMarkers(scope) {
-      const { episode, durationSec } = getVideo(getContext(scope), scope.itemId);
-      if (!episode) {
-        return [];
-      }
-      return [
-        { kind: 'intro', startSec: 0, endSec: INTRO_DURATION_SEC },
-        { kind: 'credits', startSec: durationSec - CREDITS_DURATION_SEC, endSec: durationSec },
-      ];
+      return getVideo(getContext(scope), scope.itemId).episode ? EPISODE_MARKERS : [];
     },
 
     reportProgress: ({ viewerId, source: { itemId, durationSec }, positionSec }) =>

@@ -53,6 +53,7 @@ export interface NativeViews {
   showDialog: <Id extends string>(options: DialogOptions<Id>) => Promise<Id | undefined>;
   /** Makes system menus, dialogs and the keyboard light or dark to match `preference`. */
   setAppearance: (preference: ThemePreference) => void;
+  isScreenReaderEnabled: () => Promise<boolean>;
 }
 
 export const NativeViewsContext = createContext<NativeViews | undefined>(undefined);

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { NativeViews } from './native-views';
 import { PhoneMenu } from './phone-menu';
@@ -14,4 +14,5 @@ export const phoneViews: NativeViews = {
   Image,
   showDialog: showPhoneDialog,
   setAppearance: (preference) => Appearance.setColorScheme(COLOR_SCHEMES[preference]),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
 };

@@ -16,6 +16,8 @@ export interface NavigationViews {
   renderHeader?: NativeStackNavigationOptions['header'];
   modalOptions: NativeStackNavigationOptions;
   sheetOptions: NativeStackNavigationOptions;
+  /** Whether a screen's `orientation` option rotates the window. */
+  canSetOrientation: boolean;
 }
 
 export const NavigationViewsContext = createContext<NavigationViews | undefined>(undefined);

@@ -6,4 +6,5 @@ export const phoneNavigationViews: NavigationViews = {
   ScreenFrame: ({ children }) => children,
   modalOptions: { presentation: 'modal' },
   sheetOptions: { presentation: 'formSheet' },
+  canSetOrientation: true,
 };

@@ -71,6 +71,8 @@ export const artworkPalette = {
   artworkScrim: darkPalette.background,
   artworkControl: addAlpha(darkPalette.background, MIN_SCRIM_ALPHA),
   artworkBadge: addAlpha(darkPalette.background, 0.85),
+  artworkPanel: addAlpha(darkPalette.surface, 0.96),
   artworkBorder: '#FFFFFF29',
   artworkTrack: '#FFFFFF4D',
+  videoBackground: '#000000',
 };

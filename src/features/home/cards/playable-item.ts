@@ -2,6 +2,7 @@ import type { PlayableItem } from '@media-control/services/model/media-server';
 import type { MediaType } from '@media-control/services/model/title';
 import type { Href } from 'expo-router';
 
+import { formatItemNumber } from '@/features/titles/format-item-number';
 import { getTitleHref } from '@/features/titles/title-link';
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
@@ -20,13 +21,6 @@ export function getPlayableItemHref(item: PlayableItem): Href {
 /** From 0 to 1. Undefined when the item has not been started or its duration is unknown. */
 export function getWatchProgress({ positionSec, durationSec }: PlayableItem): number | undefined {
   return positionSec > 0 && durationSec ? Math.min(positionSec / durationSec, 1) : undefined;
-}
-
-/** "S2 E3". Undefined for a film, and for an episode that lacks a number. */
-export function formatItemNumber({ episode }: PlayableItem, i18n: I18n): string | undefined {
-  return episode?.seasonNumber === undefined || episode.episodeNumber === undefined
-    ? undefined
-    : i18n.formatEpisodeNumber(episode.seasonNumber, episode.episodeNumber);
 }
 
 function formatRemainingTime({ positionSec, durationSec }: PlayableItem, i18n: I18n): string | undefined {

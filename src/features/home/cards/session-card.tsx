@@ -5,12 +5,13 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 
 import { useImageSource } from '@/connections/image-source';
+import { formatItemNumber } from '@/features/titles/format-item-number';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { BackdropCard } from '@/ui/components/media/backdrop-card';
 import type { CardBadge } from '@/ui/components/media/corner-badge';
 
-import { formatItemNumber, getPlayableItemHref, getWatchProgress } from './playable-item';
+import { getPlayableItemHref, getWatchProgress } from './playable-item';
 
 const PLAY_METHOD_BADGES: Record<PlaybackSession['playMethod'], Pick<CardBadge, 'icon' | 'tone'>> = {
   directPlay: { icon: Zap, tone: 'success' },

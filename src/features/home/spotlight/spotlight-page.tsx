@@ -1,28 +1,23 @@
 import type { LibraryTitle } from '@media-control/services/model/media-server';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { TitleArtwork } from '@/features/titles/title-artwork';
-import { useOpenTitle } from '@/features/titles/use-open-title';
 import { useI18n } from '@/i18n/use-i18n';
-import { Button } from '@/ui/components/controls/button';
-import { joinLabels } from '@/ui/components/join-labels';
 import { Scrim } from '@/ui/components/media/scrim';
 import { Text } from '@/ui/components/text';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 import { useNowMs } from '@/ui/use-now-ms';
 
-import { SPOTLIGHT_BUTTON_WIDTH, SpotlightLayout } from './spotlight-layout';
+import { SpotlightButtons } from './spotlight-buttons';
+import { SpotlightLayout } from './spotlight-layout';
 import { formatSpotlightDetails } from './spotlight-titles';
 
 export function SpotlightPage({ title }: { title: LibraryTitle }): ReactNode {
   const i18n = useI18n();
   const isWide = useIsWide();
   const nowMs = useNowMs();
-  const openTitle = useOpenTitle();
   const align = isWide ? undefined : 'center';
-  const actionLabel = i18n.formatMessage('home.spotlight.details');
 
   return (
     <SpotlightLayout background={<Backdrop title={title} />}>
@@ -37,14 +32,7 @@ export function SpotlightPage({ title }: { title: LibraryTitle }): ReactNode {
           {title.tagline}
         </Text>
       )}
-      <Button
-        variant="artworkPrimary"
-        icon={Info}
-        label={actionLabel}
-        aria-label={joinLabels([actionLabel, title.name])}
-        onPress={() => openTitle(title)}
-        style={styles.button}
-      />
+      <SpotlightButtons title={title} />
     </SpotlightLayout>
   );
 }
@@ -64,5 +52,4 @@ function Backdrop({ title }: { title: LibraryTitle }): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   backdrop: { backgroundColor: theme.colors.artworkScrim },
   tagline: { marginTop: theme.spacing.xs },
-  button: { minWidth: SPOTLIGHT_BUTTON_WIDTH, marginTop: { compact: 10, wide: 14 } },
 }));

@@ -12,6 +12,7 @@ import { Button } from '@/ui/components/controls/button';
 import { ButtonRow } from '@/ui/components/controls/button-row';
 
 import type { TitleDetail } from '../use-title-detail';
+import { PlayButton } from './play-button';
 import { listRequestActions, type RequestAction } from './request-actions';
 import { WatchedButton } from './watched-button';
 
@@ -38,10 +39,11 @@ export function TitleActions({ title, records, isRequestStateLoading }: TitleAct
   return (
     <>
       <ButtonRow>
+        {libraryRecord && <PlayButton record={libraryRecord} />}
         {requestActions.map((action) => (
           <Button
             key={action.kind}
-            variant={SECONDARY_KINDS.includes(action.kind) ? 'secondary' : 'primary'}
+            variant={libraryRecord || SECONDARY_KINDS.includes(action.kind) ? 'secondary' : 'primary'}
             icon={Plus}
             label={formatMessage(`title.action.${action.kind}`)}
             isDisabled={isBlocked(action)}

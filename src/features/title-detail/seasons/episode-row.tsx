@@ -53,20 +53,18 @@ export function EpisodeRow({ episode, nowMs, controls }: EpisodeRowProps): React
 
   const summary = (
     <>
-      <EpisodeThumbnail item={playableItem} />
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{name}</Text>
-        <Text variant="footnote" color="textSecondary">
-          {details}
-        </Text>
-        {badge && <Badge {...badge} />}
-      </View>
+      <Text variant="bodyStrong">{name}</Text>
+      <Text variant="footnote" color="textSecondary">
+        {details}
+      </Text>
+      {badge && <Badge {...badge} />}
     </>
   );
 
   return (
     <View style={styles.row}>
       <View style={styles.header}>
+        <EpisodeThumbnail item={playableItem} name={name} />
         {overview === undefined ? (
           <View accessible {...summaryProps}>
             {summary}
@@ -90,7 +88,13 @@ export function EpisodeRow({ episode, nowMs, controls }: EpisodeRowProps): React
 const styles = StyleSheet.create((theme) => ({
   row: { gap: theme.spacing.sm, paddingVertical: 10, paddingLeft: theme.spacing.lg, paddingRight: theme.spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: 3 },
+  summary: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: 3,
+    paddingLeft: theme.spacing.md,
+  },
   overview: { paddingRight: theme.spacing.md },
 }));

@@ -1,34 +1,53 @@
 import type { PlayableItem } from '@media-control/services/model/media-server';
+import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { getPlayerHref } from '@/features/titles/player-link';
 import { TitleArtwork } from '@/features/titles/title-artwork';
 import { useI18n } from '@/i18n/use-i18n';
+import { Pressable } from '@/ui/components/controls/pressable';
 import { CornerBadge } from '@/ui/components/media/corner-badge';
+import { PlayBadge } from '@/ui/components/media/play-badge';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 
-/** Hidden from screen readers: the row's accessible name says whether the episode is watched. */
-export function EpisodeThumbnail({ item }: { item: PlayableItem | undefined }): ReactNode {
-  const label = useI18n().formatMessage('title.watched');
-  const progress = item?.durationSec ? item.positionSec / item.durationSec : 0;
+/** The episode's play button, if a media server has the episode. */
+export function EpisodeThumbnail({ item, name }: { item: PlayableItem | undefined; name: string }): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+
+  if (!item) {
+    return (
+      <View style={styles.thumbnail}>
+        <TitleArtwork shape="backdrop" image={undefined} />
+      </View>
+    );
+  }
+  const label = formatMessage('title.watched');
+  const progress = item.durationSec ? item.positionSec / item.durationSec : 0;
 
   return (
-    <View aria-hidden style={styles.thumbnail}>
-      <TitleArtwork shape="backdrop" image={item?.thumbnail}>
-        {item?.isPlayed && <CornerBadge badge={{ icon: Check, tone: 'success', label }} />}
+    <Pressable
+      aria-label={formatMessage('player.playItem', { name })}
+      onPress={() => router.push(getPlayerHref(item))}
+      style={styles.thumbnail}
+    >
+      <TitleArtwork shape="backdrop" image={item.thumbnail}>
+        <PlayBadge />
+        {item.isPlayed && <CornerBadge badge={{ icon: Check, tone: 'success', label }} />}
         {progress > 0 && (
-          <View style={styles.progress}>
+          <View aria-hidden style={styles.progress}>
             <ProgressBar label={label} progress={progress} isOverArtwork />
           </View>
         )}
       </TitleArtwork>
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  thumbnail: { width: '34%', maxWidth: 140 },
+  thumbnail: { width: '34%', maxWidth: 140, borderRadius: theme.radii.backdrop },
   progress: { position: 'absolute', left: theme.spacing.sm, right: theme.spacing.sm, bottom: 6 },
 }));

@@ -11,12 +11,13 @@ interface CoverImageProps {
   source: ArtworkSource | undefined;
   /** Shown when `source` is undefined or fails to load. */
   fallback: ReactNode;
+  blurRadius?: number;
 }
 
 const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 /** An image that covers its parent. */
-export function CoverImage({ source, fallback }: CoverImageProps): ReactNode {
+export function CoverImage({ source, fallback, blurRadius }: CoverImageProps): ReactNode {
   const { Image } = useNativeViews();
   // A flag would carry the failure over to the next item of a recycled cell, and to another URI of the same image.
   const [failedUri, setFailedUri] = useState<string>();
@@ -30,6 +31,7 @@ export function CoverImage({ source, fallback }: CoverImageProps): ReactNode {
       source={source}
       recyclingKey={cacheKey ?? uri}
       contentFit="cover"
+      blurRadius={blurRadius}
       cachePolicy="memory-disk"
       transition={durationsMs.short}
       onError={() => setFailedUri(uri)}

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Spinner } from '@/ui/components/feedback/spinner';
+import { Scrim } from '@/ui/components/media/scrim';
+
+import { FadeLayer } from '../fade-layer';
+import type { PickerName } from '../pickers/picker-options';
+import { PickerPanel } from '../pickers/picker-panel';
+import { usePlaybackState } from '../session-context';
+import { usePlayerLayout } from '../use-player-layout';
+import { BottomBar } from './bottom-bar';
+import { ReceiverStatus } from './receiver-status';
+import { TapSurface } from './tap-surface';
+import { TimelinePrompt } from './timeline-prompt';
+import { TopBar } from './top-bar';
+import { TransportButtons } from './transport-buttons';
+import { useControlsVisibility } from './use-controls-visibility';
+
+/** Everything over the video. While a receiver plays, the same controls are its remote control. */
+export function PlayerControls(): ReactNode {
+  const { margins } = usePlayerLayout();
+  const [pickerName, setPickerName] = useState<PickerName>();
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  const isBuffering = usePlaybackState((state) => state.isBuffering);
+  const { isVisible, showControls, hideControls } = useControlsVisibility({
+    isHeld: isScrubbing || pickerName !== undefined,
+  });
+  const { top, bottom, left, right } = margins;
+
+  if (pickerName) {
+    return <PickerPanel name={pickerName} onClose={() => setPickerName(undefined)} />;
+  }
+  return (
+    <>
+      <TapSurface areControlsVisible={isVisible} onTap={isVisible ? hideControls : showControls} />
+      {isVisible && (
+        <FadeLayer>
+          <Scrim edge="top" extent={top + 80} opacity={0.6} />
+          <Scrim extent={bottom + bottomBarHeight + 90} opacity={0.8} />
+          <View onTouchStart={showControls} style={[styles.bar, { top, left, right }]}>
+            <TopBar />
+          </View>
+          <View onTouchStart={showControls} style={styles.centre}>
+            <ReceiverStatus />
+            <TransportButtons />
+          </View>
+          <View
+            onTouchStart={showControls}
+            onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
+            style={[styles.bar, { bottom, left, right }]}
+          >
+            <BottomBar onOpenPicker={setPickerName} onScrubbingChange={setIsScrubbing} />
+          </View>
+        </FadeLayer>
+      )}
+      {!isVisible && isBuffering && (
+        <View style={[styles.centre, styles.spinner]}>
+          <Spinner color="onArtwork" />
+        </View>
+      )}
+      <View style={[styles.prompt, { right, bottom: bottom + (isVisible ? bottomBarHeight : 0) }]}>
+        <TimelinePrompt />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: { position: 'absolute' },
+  centre: { alignItems: 'center', margin: 'auto' },
+  spinner: { padding: theme.spacing.lg, borderRadius: theme.radii.pill, backgroundColor: theme.colors.artworkControl },
+  prompt: { position: 'absolute', marginBottom: theme.spacing.md },
+}));

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+/** Covers its parent and fades when it mounts or unmounts. Touches beside its children reach the layer below. */
+export function FadeLayer({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.layer}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,122 @@
+import { compact } from 'es-toolkit';
+
+import type { RuntimeState } from '@/connections/runtime';
+import type { PlayerEvent } from '@/platform/media-players/media-players';
+
+import { selectCastBlock } from './cast-block';
+import type { PlaybackState, SessionContext } from './playback-state';
+import type { ProgressReporter } from './progress-reporter';
+import type { StreamLoader } from './stream-loader';
+import { getCountdownEndSec } from './timeline';
+
+/** Ignores the remote route while it is active only because the local probe has not answered yet. */
+function selectVerifiedBaseUrl({ connectionSnapshots }: RuntimeState, serviceId: string): string | undefined {
+  const snapshot = connectionSnapshots[serviceId];
+  return snapshot?.summary.status === 'ok' ? snapshot.mediaEndpoint?.baseUrl : undefined;
+}
+
+/** Applies the events of the players and of the connection to the session. Returns the function that unsubscribes. */
+export function subscribeToSessionEvents(
+  { runtime, service, players, store }: SessionContext,
+  loader: StreamLoader,
+  reporter: ProgressReporter,
+): () => void {
+  function handlePosition(position: Pick<PlaybackState, 'positionSec' | 'bufferedPositionSec'>): void {
+    const countdownEndSec = getCountdownEndSec({ ...store.getState(), ...position });
+    store.setState({ ...position, countdownEndSec });
+    if (countdownEndSec !== undefined && position.positionSec >= countdownEndSec) {
+      loader.loadNextItem();
+    } else {
+      reporter.reportPositionIfDue();
+    }
+  }
+
+  function handleEnd(): void {
+    const { durationSec, nextItem, isCountdownCancelled } = store.getState();
+    store.setState({ phase: 'ended', positionSec: durationSec, isPaused: true });
+    loader.endStream();
+    if (nextItem && !isCountdownCancelled) {
+      loader.loadNextItem();
+    }
+  }
+
+  function handleFailure(): void {
+    if (store.getState().isTranscodeForced) {
+      loader.failStream();
+    } else {
+      loader.loadStream({ isTranscodeForced: true });
+    }
+  }
+
+  function handleStreamEvent(event: PlayerEvent): void {
+    const state = store.getState();
+    // Until the stream has loaded, a player may still describe the previous one, or position zero.
+    const isReady = state.phase === 'ready';
+
+    if (event.type === 'loaded' && !isReady) {
+      store.setState({ phase: 'ready', durationSec: state.durationSec || event.durationSec });
+      reporter.reportStart();
+    } else if (event.type === 'failed') {
+      handleFailure();
+    } else if (event.type === 'bufferingChanged') {
+      store.setState({ isBuffering: event.isBuffering });
+    } else if (event.type === 'positionChanged' && isReady) {
+      handlePosition({ positionSec: event.positionSec, bufferedPositionSec: event.bufferedPositionSec });
+    } else if (event.type === 'pauseChanged' && isReady && event.isPaused !== state.isPaused) {
+      store.setState({ isPaused: event.isPaused });
+      reporter.reportPosition();
+    } else if (event.type === 'ended' && isReady) {
+      handleEnd();
+    }
+  }
+
+  function handleAirPlayChange(isActive: boolean): void {
+    store.setState({ output: { kind: isActive ? 'airPlay' : 'device' } });
+    // This device can play whatever a receiver can, so the end of AirPlay needs no new stream.
+    if (isActive && loader.hasEndpointChanged()) {
+      loader.loadStream();
+    }
+  }
+
+  function handlePlayerEvent(event: PlayerEvent): void {
+    if (event.type === 'airPlayChanged') {
+      handleAirPlayChange(event.isActive);
+    } else if (loader.hasStream()) {
+      handleStreamEvent(event);
+    }
+  }
+
+  function handleReceiverChange(receiverName: string | undefined): void {
+    const isCasting = store.getState().output.kind === 'chromecast';
+    if (receiverName === undefined && isCasting) {
+      loader.loadStream({ output: { kind: 'device' }, isTranscodeForced: false, isPaused: true });
+    } else if (receiverName !== undefined && !isCasting && !selectCastBlock(runtime.store.getState(), service.id)) {
+      loader.loadStream({ output: { kind: 'chromecast', receiverName }, isTranscodeForced: false, isPaused: false });
+    }
+  }
+
+  function handleRuntimeChange(runtimeState: RuntimeState, previousState: RuntimeState): void {
+    const baseUrl = selectVerifiedBaseUrl(runtimeState, service.id);
+    if (baseUrl === undefined || baseUrl === selectVerifiedBaseUrl(previousState, service.id)) {
+      return;
+    }
+    // A Cast receiver stays on its own network when the phone leaves it.
+    const { error, output } = store.getState();
+    if (error || (output.kind !== 'chromecast' && loader.hasEndpointChanged())) {
+      loader.loadStream({ isTranscodeForced: false });
+    }
+  }
+
+  const unsubscribers = compact([
+    ...compact([players.videoPlayer, players.castSender]).map((player) =>
+      player.subscribeToEvents((event) => {
+        if (player === loader.getPlayer()) {
+          handlePlayerEvent(event);
+        }
+      }),
+    ),
+    players.castSender?.subscribeToReceiver(handleReceiverChange),
+    runtime.store.subscribe(handleRuntimeChange),
+  ]);
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

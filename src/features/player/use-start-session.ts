@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import { useRuntime } from '@/connections/runtime-context';
+import type { Service } from '@/database/schema/services';
+import type { PlayerLink } from '@/features/titles/player-link';
+
+import { type PlaybackSession, startPlaybackSession } from './session/playback-session';
+
+/** Plays `link` for as long as the component is mounted. Undefined while the device's players open. */
+export function useStartSession(
+  service: Service,
+  { serviceId, itemId, mediaType }: PlayerLink,
+): PlaybackSession | undefined {
+  const runtime = useRuntime();
+  const [session, setSession] = useState<PlaybackSession>();
+
+  useEffect(() => {
+    const sessionPromise = runtime.platform
+      .openMediaPlayers()
+      .then((players) => startPlaybackSession({ runtime, service, players }, { serviceId, itemId, mediaType }));
+    void sessionPromise.then(setSession);
+    return () => void sessionPromise.then(({ close }) => close());
+  }, [runtime, service, serviceId, itemId, mediaType]);
+
+  return session;
+}
