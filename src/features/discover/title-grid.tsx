@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
-import { selectFeedState } from '@/features/home/feed-state';
+import { selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { PosterGridSkeleton } from '@/ui/components/media/card-skeletons';

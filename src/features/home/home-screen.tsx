@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
+import { selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
@@ -13,7 +14,6 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { useScrollThreshold } from '@/ui/navigation/use-scroll-threshold';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
-import { selectFeedState } from './feed-state';
 import { HomeHeader } from './home-header';
 import { NoFeedServiceMessage } from './no-feed-service-message';
 import { HOME_ROW_IDS } from './rows/row-ids';

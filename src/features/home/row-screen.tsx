@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { selectBannerContent } from '@/features/service-state/banner-content';
+import { type FeedState, selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
@@ -18,7 +19,6 @@ import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
-import { type FeedState, selectFeedState } from './feed-state';
 import { NoFeedServiceMessage } from './no-feed-service-message';
 import { HOME_ROWS } from './rows/row-definitions';
 import { type HomeRowId, parseHomeRowId } from './rows/row-ids';

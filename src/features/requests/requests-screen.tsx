@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { requestsQuery } from '@/connections/queries/request-manager-queries';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useServiceQueries } from '@/connections/queries/use-service-query';
-import { type FeedState, selectFeedState } from '@/features/home/feed-state';
+import { type FeedState, selectFeedState } from '@/features/service-state/feed-state';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';

@@ -2,7 +2,7 @@ import { type ServiceResult, useServiceQueries } from '@/connections/queries/use
 import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import { useTitleCounts } from '@/connections/title-index/use-title-counts';
 import type { TitleCounts } from '@/database/repositories/title-count-repository';
-import { type FeedState, selectFeedState } from '@/features/home/feed-state';
+import { type FeedState, selectFeedState } from '@/features/service-state/feed-state';
 
 import { calculateTasteProfile, type TasteProfile } from './figures/taste-profile';
 import { watchHistoryQuery } from './queries';

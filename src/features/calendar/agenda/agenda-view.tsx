@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
-import { type FeedState, selectFeedState } from '@/features/home/feed-state';
+import { type FeedState, selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';

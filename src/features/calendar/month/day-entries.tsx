@@ -2,7 +2,7 @@ import type { CalendarEntry } from '@media-control/services/model/library-manage
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
-import type { FeedState } from '@/features/home/feed-state';
+import type { FeedState } from '@/features/service-state/feed-state';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';

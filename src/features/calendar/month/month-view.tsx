@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
-import { selectFeedState } from '@/features/home/feed-state';
+import { selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { Columns } from '@/ui/components/layout/columns';
 import { playSelectionHaptic } from '@/ui/haptics';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { selectFeedState } from '@/features/home/feed-state';
+import { selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { FeedState } from '@/features/home/feed-state';
+import type { FeedState } from '@/features/service-state/feed-state';
 import { BarChart } from '@/ui/components/charts/bar-chart';
 import { ChartCard } from '@/ui/components/charts/chart-card';
 import { ColumnChart } from '@/ui/components/charts/column-chart';

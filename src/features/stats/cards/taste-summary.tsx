@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Popcorn from 'lucide-react-native/icons/popcorn';
 import type { ReactNode } from 'react';
 
-import type { FeedState } from '@/features/home/feed-state';
+import type { FeedState } from '@/features/service-state/feed-state';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
