@@ -9,12 +9,16 @@ import { confirmHomeNetwork, type ServiceDraft } from '../service-actions';
 
 const CAFE_NETWORK: Network = { type: 'lan', name: 'Cafe' };
 const UNNAMED_NETWORK: Network = { type: 'lan', name: null };
+const HANGING_URL = 'http://nas:8920';
 const { radarr, jellyfin } = createFakeStack().services;
 
 const radarrDraft = createServiceDraft('radarr', {
   addresses: { local: { url: 'http://nas:7878' } },
   secrets: { credentials: radarr.credentials, customHeaders: { 'x-proxy-token': 'proxy-secret' } },
 });
+
+const hangingResponse = Promise.withResolvers<Response>();
+const hangingDraft = createServiceDraft('jellyfin', { addresses: { local: { url: HANGING_URL } }, instanceId: 'id' });
 
 async function createJellyfinDraft(instanceId?: string) {
   const publicInfo = (await (await jellyfin.app.request('/System/Info/Public')).json()) as { Id: string };
@@ -27,12 +31,16 @@ async function createJellyfinDraft(instanceId?: string) {
 
 async function startOnNetwork(network: Network, drafts: ServiceDraft[]) {
   const { transport, requests } = createFakeStackTransport({ 'http://nas:7878': radarr, 'http://nas:8096': jellyfin });
-  const platform = createFakePlatform({ httpTransport: transport });
+  const platform = createFakePlatform({
+    httpTransport: (request) => (request.url.startsWith(HANGING_URL) ? hangingResponse.promise : transport(request)),
+  });
   await storeServices(platform, drafts);
   platform.setNetwork(network);
   const runtime = await startTestRuntime(platform);
   return { platform, runtime, summary: await waitForConnection(runtime), traffic: JSON.stringify(requests) };
 }
+
+afterAll(() => hangingResponse.resolve(new Response(null, { status: 504 })));
 
 test.each<Network>([HOME_NETWORK, { type: 'cellular' }])(
   'a service without an instance id connects on %j',
@@ -61,6 +69,18 @@ test('a matching instance id is trusted on any network', async () => {
 
 test("another service's matching instance id vouches for its host", async () => {
   const { summary } = await startOnNetwork(CAFE_NETWORK, [radarrDraft, await createJellyfinDraft()]);
+
+  expect(summary.status).toBe('ok');
+});
+
+test('a hanging service on the same host does not delay a service whose instance id matches', async () => {
+  const { summary } = await startOnNetwork(CAFE_NETWORK, [await createJellyfinDraft(), hangingDraft]);
+
+  expect(summary.status).toBe('ok');
+});
+
+test('a hanging service on the same host does not delay a service that another one vouches for', async () => {
+  const { summary } = await startOnNetwork(CAFE_NETWORK, [radarrDraft, hangingDraft, await createJellyfinDraft()]);
 
   expect(summary.status).toBe('ok');
 });

@@ -1,6 +1,6 @@
 import { hasErrorKind, ServiceError } from '@media-control/services/http/service-error';
 import { getHostName, isLoopbackUrl, isPlainHttpUrl } from '@media-control/services/http/service-url';
-import { attemptAsync, isEmptyObject } from 'es-toolkit';
+import { attemptAsync, isEmptyObject, once } from 'es-toolkit';
 
 import type { Route, Service, ServiceAddress } from '@/database/schema/services';
 
@@ -24,6 +24,18 @@ export interface RouteTarget {
   secrets: ProxySecrets;
 }
 
+/** Resolves at the first `true`, without waiting for the other promises. */
+function isAnyTrue(promises: Promise<boolean>[]): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const checks = promises.map(async (promise) => {
+      if (await promise) {
+        resolve(true);
+      }
+    });
+    Promise.all(checks).then(() => resolve(false), reject);
+  });
+}
+
 /** Whether another service on the same host still reports the instance id that was stored for it. */
 async function hasMatchingServiceOnHost(context: ProbeContext, { service, address }: RouteTarget): Promise<boolean> {
   const matches = context.listServices().map(async ({ id, type, addresses: { local }, instanceId }) => {
@@ -35,7 +47,7 @@ async function hasMatchingServiceOnHost(context: ProbeContext, { service, addres
     );
     return probe?.instanceId === instanceId;
   });
-  return (await Promise.all(matches)).includes(true);
+  return isAnyTrue(matches);
 }
 
 /** Only a plain-HTTP local address is in doubt: on someone else's network it may be a stranger's machine. */
@@ -53,9 +65,11 @@ async function isAddressTrusted(context: ProbeContext, target: RouteTarget): Pro
 /** Probes one address of a saved service and decides whether it may receive the credential. */
 export async function probeRoute(context: ProbeContext, target: RouteTarget): Promise<CheckResult> {
   const { service, route, address } = target;
-  const isTrusted = await isAddressTrusted(context, target);
+  // It may wait for other services, so it is called only when the result depends on it.
+  const isTrusted = once(() => isAddressTrusted(context, target));
   // A proxy's headers are secrets too, so an address in doubt is probed without them.
-  const secrets = isTrusted ? target.secrets : {};
+  const areHeadersWithheld = !isEmptyObject(getProxyHeaders(target.secrets)) && !(await isTrusted());
+  const secrets = areHeadersWithheld ? {} : target.secrets;
 
   try {
     const { instanceId, latencyMs } = await probeAddress(context.platform, {
@@ -69,12 +83,11 @@ export async function probeRoute(context: ProbeContext, target: RouteTarget): Pr
         reason: 'otherInstance',
       });
     }
-    return isTrusted || instanceId === service.instanceId
+    return instanceId === service.instanceId || (await isTrusted())
       ? { type: 'probeSucceeded', latencyMs }
       : { type: 'probeUnconfirmed' };
   } catch (error) {
-    const wereHeadersWithheld = !isTrusted && !isEmptyObject(getProxyHeaders(target.secrets));
-    if (wereHeadersWithheld && hasErrorKind(error, 'proxyLogin', 'unauthorised')) {
+    if (areHeadersWithheld && hasErrorKind(error, 'proxyLogin', 'unauthorised')) {
       return { type: 'probeUnconfirmed' };
     }
     throw error;
