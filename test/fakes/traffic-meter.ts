@@ -1,6 +1,8 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import { invariant } from 'es-toolkit';
 
+import type { NodeHttpTransport } from '@dev/node/node-http-transport';
+
 /** Returns the size of the headers and the uncompressed body, in bytes. */
 export async function measureMessage(message: Request | Response): Promise<number> {
   const headerLines = Array.from(message.headers, ([name, value]) => `${name}: ${value}\r\n`);
@@ -11,7 +13,7 @@ export async function measureMessage(message: Request | Response): Promise<numbe
 export function measureTraffic(innerTransport: HttpTransport) {
   let transferredBytes = 0;
 
-  const transport: HttpTransport = async (request) => {
+  const transport: NodeHttpTransport = async (request) => {
     const { url, method, headers, body } = request;
     const response = await innerTransport(request);
     invariant(response instanceof Response, 'innerTransport must return a Response');
