@@ -5,6 +5,7 @@ import type { Runtime } from '@/connections/runtime';
 import { saveService, type ServiceDraft } from '@/connections/service-actions';
 import { startRuntime } from '@/connections/start-runtime';
 import type { Platform } from '@/platform/platform';
+import { getAuthKind } from '@dev/fake-services/auth-kind';
 import { createFakeStack, type FakeServiceType, type FakeStackOptions } from '@dev/fake-services/fake-stack';
 
 import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } from './fakes/create-fake-platform';
@@ -68,7 +69,7 @@ export async function createConnectedPlatform(types: FakeServiceType[], options:
     const { name, credentials } = stack.services[type];
     return createServiceDraft(type, {
       name,
-      authKind: 'password' in credentials ? 'password' : 'apiKey',
+      authKind: getAuthKind(credentials),
       secrets: { credentials },
     });
   });

@@ -1,5 +1,8 @@
 import { Hono } from 'hono';
 
+import { createDockerApp } from './docker/docker-app';
+import { createEngineState, type EngineState } from './docker/engine-state';
+import { seedContainers, seedExtraContainers } from './docker/seed-containers';
 import { JELLYFIN_API_KEY } from './jellyfin/auth-routes';
 import { createJellyfinApp } from './jellyfin/jellyfin-app';
 import { QBITTORRENT_CREDENTIALS } from './qbittorrent/auth-routes';
@@ -15,7 +18,7 @@ import { SONARR } from './sonarr/sonarr-product';
 import { advancePipeline } from './state/pipeline';
 import type { StackState } from './state/stack-state';
 
-export type FakeServiceType = 'seerr' | 'radarr' | 'sonarr' | 'qbittorrent' | 'jellyfin';
+export type FakeServiceType = 'seerr' | 'radarr' | 'sonarr' | 'qbittorrent' | 'jellyfin' | 'docker';
 
 export interface FakeService {
   type: FakeServiceType;
@@ -32,12 +35,15 @@ export interface FakeStackOptions {
   extraMovieCount?: number;
   /** The number of idle torrents, in addition to the five active ones, the stalled one and the import-blocked one. */
   extraTorrentCount?: number;
+  /** The number of generated containers, in addition to the seven that the Engine starts with. */
+  extraContainerCount?: number;
 }
 
 export interface FakeStack {
   services: Record<FakeServiceType, FakeService>;
   /** The state as of the latest request to any service. */
   state: StackState;
+  dockerEngine: EngineState;
 }
 
 /** Creates the services over one state. There are no timers: each request first advances the state to `getNowMs()`. */
@@ -46,10 +52,14 @@ export function createFakeStack({
   pipelineDurationMs = 25_000,
   extraMovieCount = 0,
   extraTorrentCount = 0,
+  extraContainerCount = 0,
 }: FakeStackOptions = {}): FakeStack {
   const state = createInitialState(getNowMs(), pipelineDurationMs);
   seedExtraMovies(state, extraMovieCount);
   seedExtraTorrents(state, extraTorrentCount);
+  const dockerEngine = createEngineState(getNowMs);
+  seedContainers(dockerEngine);
+  seedExtraContainers(dockerEngine, extraContainerCount);
 
   function createService(
     type: FakeServiceType,
@@ -68,12 +78,14 @@ export function createFakeStack({
 
   return {
     state,
+    dockerEngine,
     services: {
       seerr: createService('seerr', 'Seerr', createSeerrApp(state), { apiKey: SEERR_API_KEY }),
       radarr: createService('radarr', 'Radarr', createRadarrApp(state), { apiKey: RADARR.apiKey }),
       sonarr: createService('sonarr', 'Sonarr', createSonarrApp(state), { apiKey: SONARR.apiKey }),
       qbittorrent: createService('qbittorrent', 'qBittorrent', createQbittorrentApp(state), QBITTORRENT_CREDENTIALS),
       jellyfin: createService('jellyfin', 'Jellyfin', createJellyfinApp(state), { apiKey: JELLYFIN_API_KEY }),
+      docker: createService('docker', 'Docker', createDockerApp(dockerEngine), {}),
     },
   };
 }

@@ -20,7 +20,7 @@ export interface RequestLogEntry {
   startedAtMs: number;
   /** The size of the request body. */
   requestBytes: number;
-  /** The uncompressed size of the response body; 0 until the response is sent. */
+  /** The uncompressed size of the response body; 0 until the response is sent, and for a stream. */
   responseBytes: number;
 }
 
@@ -41,7 +41,9 @@ export function createServiceServer(
   async function createResponse(request: Request, logEntry: RequestLogEntry): Promise<Response> {
     const response = await app.fetch(request, { rawUrl: logEntry.url });
     await delay(latencyMs);
-    logEntry.responseBytes = (await response.clone().arrayBuffer()).byteLength;
+    if (!response.headers.has('transfer-encoding')) {
+      logEntry.responseBytes = (await response.clone().arrayBuffer()).byteLength;
+    }
     return response;
   }
 

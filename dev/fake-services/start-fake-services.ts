@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 
+import type { EngineState } from './docker/engine-state';
 import { createFakeStack, type FakeService, type FakeServiceType, type FakeStackOptions } from './fake-stack';
 import { createServiceServer, type Availability, type RequestLogEntry } from './service-server';
 import type { StackState } from './state/stack-state';
@@ -10,6 +11,7 @@ export const DEV_PORTS: Record<FakeServiceType, number> = {
   sonarr: 18989,
   qbittorrent: 18080,
   jellyfin: 18096,
+  docker: 12375,
 };
 
 export interface FakeServicesOptions extends FakeStackOptions {
@@ -24,6 +26,7 @@ export type RunningFakeService = Omit<FakeService, 'app'> & { url: string };
 export interface RunningFakeServices {
   services: Record<FakeServiceType, RunningFakeService>;
   state: StackState;
+  dockerEngine: EngineState;
   /** Every request in order of arrival. */
   requestLog: RequestLogEntry[];
   setAvailability: (type: FakeServiceType, availability: Availability) => void;
@@ -36,7 +39,7 @@ export async function startFakeServices({
   latencyMs = 0,
   ...stackOptions
 }: FakeServicesOptions = {}): Promise<RunningFakeServices> {
-  const { services, state } = createFakeStack(stackOptions);
+  const { services, state, dockerEngine } = createFakeStack(stackOptions);
   const requestLog: RequestLogEntry[] = [];
   const servers = mapValues(services, (service) => createServiceServer(service, latencyMs, requestLog));
 
@@ -61,6 +64,7 @@ export async function startFakeServices({
       url: servers[type].getUrl(),
     })),
     state,
+    dockerEngine,
     requestLog,
     setAvailability: (type, availability) => {
       servers[type].setAvailability(availability);

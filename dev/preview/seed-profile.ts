@@ -7,6 +7,7 @@ import { saveService } from '@/connections/service-actions';
 import { startRuntime } from '@/connections/start-runtime';
 import type { Platform } from '@/platform/platform';
 
+import { getAuthKind } from '../fake-services/auth-kind';
 import { callBridge } from './platform/call-bridge';
 
 const fakeServiceSchema = z.object({
@@ -26,7 +27,7 @@ async function saveFakeServices(runtime: Runtime, seed: string): Promise<void> {
       type,
       name,
       addresses: { local: { url } },
-      authKind: 'password' in credentials ? 'password' : 'apiKey',
+      authKind: getAuthKind(credentials),
       instanceId: null,
       secrets: { credentials },
       isLocalAddressVerified: true,

@@ -1,6 +1,7 @@
 import { codeSignInMessages } from './messages/code-sign-in';
 import { commandCentreMessages } from './messages/command-centre';
 import { commonMessages } from './messages/common';
+import { containerHostTypeMessages } from './messages/container-host-types';
 import { discoverMessages } from './messages/discover';
 import { doctorMessages } from './messages/doctor';
 import { doctorFixMessages } from './messages/doctor-fixes';
@@ -40,6 +41,7 @@ export const catalog = {
   ...codeSignInMessages,
   ...commandCentreMessages,
   ...commonMessages,
+  ...containerHostTypeMessages,
   ...doctorMessages,
   ...doctorFixMessages,
   ...doctorTransferCauseMessages,

@@ -5,7 +5,9 @@ import type { TransportRequest } from '@media-control/services/http/http-transpo
 /** Appends the exchange as one JSON line to the file that `TRAFFIC_LOG` names. Does nothing if it is unset. */
 export async function logExchange(serviceType: string, request: TransportRequest, response: Response): Promise<void> {
   const logPath = process.env.TRAFFIC_LOG;
-  if (!logPath) return;
+  if (!logPath) {
+    return;
+  }
 
   const { pathname, search } = new URL(request.url);
   const exchange = {
@@ -14,7 +16,8 @@ export async function logExchange(serviceType: string, request: TransportRequest
     url: pathname + search,
     requestBody: parseJsonOrNull(request.body ?? ''),
     status: response.status,
-    responseBody: parseJsonOrNull(await response.clone().text()),
+    // A streamed body may never end.
+    responseBody: response.headers.has('transfer-encoding') ? null : parseJsonOrNull(await response.clone().text()),
   };
   appendFileSync(logPath, `${JSON.stringify(exchange)}\n`);
 }

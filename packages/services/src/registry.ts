@@ -1,10 +1,17 @@
 import { keyBy } from 'es-toolkit';
 
+import { aria2Definition } from './adapters/aria2/definition';
+import { delugeDefinition } from './adapters/deluge/definition';
+import { dockerDefinition, podmanDefinition } from './adapters/docker/definition';
 import { embyDefinition } from './adapters/emby/definition';
 import { jellyfinDefinition } from './adapters/jellyfin/definition';
+import { komodoDefinition } from './adapters/komodo/definition';
+import { nzbgetDefinition } from './adapters/nzbget/definition';
 import { plexDefinition } from './adapters/plex/definition';
+import { portainerDefinition } from './adapters/portainer/definition';
 import { qbittorrentDefinition } from './adapters/qbittorrent/definition';
 import { radarrDefinition } from './adapters/radarr/definition';
+import { sabnzbdDefinition } from './adapters/sabnzbd/definition';
 import { jellyseerrDefinition, overseerrDefinition, seerrDefinition } from './adapters/seerr/definition';
 import { sonarrDefinition } from './adapters/sonarr/definition';
 import { transmissionDefinition } from './adapters/transmission/definition';
@@ -22,6 +29,14 @@ export const SERVICE_DEFINITIONS = [
   sonarrDefinition,
   qbittorrentDefinition,
   transmissionDefinition,
+  delugeDefinition,
+  sabnzbdDefinition,
+  nzbgetDefinition,
+  aria2Definition,
+  dockerDefinition,
+  podmanDefinition,
+  portainerDefinition,
+  komodoDefinition,
 ];
 
 export type ServiceType = (typeof SERVICE_DEFINITIONS)[number]['type'];

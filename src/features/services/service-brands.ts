@@ -1,7 +1,11 @@
 import type { ServiceType } from '@media-control/services/registry';
+import delugeGlyph from 'simple-icons/icons/deluge.svg';
+import dockerGlyph from 'simple-icons/icons/docker.svg';
 import embyGlyph from 'simple-icons/icons/emby.svg';
 import jellyfinGlyph from 'simple-icons/icons/jellyfin.svg';
 import plexGlyph from 'simple-icons/icons/plex.svg';
+import podmanGlyph from 'simple-icons/icons/podman.svg';
+import portainerGlyph from 'simple-icons/icons/portainer.svg';
 import qbittorrentGlyph from 'simple-icons/icons/qbittorrent.svg';
 import radarrGlyph from 'simple-icons/icons/radarr.svg';
 import sonarrGlyph from 'simple-icons/icons/sonarr.svg';
@@ -23,4 +27,12 @@ export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   sonarr: { background: '#2596BE', foreground: WHITE, glyph: sonarrGlyph },
   qbittorrent: { background: '#2F67BA', foreground: WHITE, glyph: qbittorrentGlyph },
   transmission: { background: '#D70008', foreground: WHITE, glyph: transmissionGlyph },
+  deluge: { background: '#094491', foreground: WHITE, glyph: delugeGlyph },
+  sabnzbd: { background: '#FFB300', foreground: '#1F1F1F', monogram: 'S' },
+  nzbget: { background: '#2E8B22', foreground: WHITE, monogram: 'N' },
+  aria2: { background: '#3A4654', foreground: WHITE, monogram: 'A' },
+  docker: { background: '#1D63ED', foreground: WHITE, glyph: dockerGlyph },
+  podman: { background: '#892CA0', foreground: WHITE, glyph: podmanGlyph },
+  portainer: { background: '#0B8BC4', foreground: WHITE, glyph: portainerGlyph },
+  komodo: { background: '#1F5B45', foreground: WHITE, monogram: 'K' },
 };

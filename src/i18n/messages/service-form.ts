@@ -32,6 +32,8 @@ export const serviceFormMessages = defineMessages({
   },
   'serviceForm.signIn': { en: 'Sign in', fr: 'Identification', es: 'Inicio de sesión', de: 'Anmeldung' },
   'serviceForm.credential.apiKey': { en: 'API key', fr: 'Clé API', es: 'Clave API', de: 'API-Schlüssel' },
+  'serviceForm.credential.apiSecret': { en: 'API secret', fr: 'Secret API', es: 'Secreto API', de: 'API-Secret' },
+  'serviceForm.credential.keyAndSecret': { en: 'API key', fr: 'Clé API', es: 'Clave API', de: 'API-Schlüssel' },
   'serviceForm.credential.username': { en: 'Username', fr: 'Nom d’utilisateur', es: 'Usuario', de: 'Benutzername' },
   'serviceForm.credential.email': {
     en: 'Email address',
@@ -40,6 +42,7 @@ export const serviceFormMessages = defineMessages({
     de: 'E-Mail-Adresse',
   },
   'serviceForm.credential.password': { en: 'Password', fr: 'Mot de passe', es: 'Contraseña', de: 'Passwort' },
+  'serviceForm.credential.passwordOnly': { en: 'Password', fr: 'Mot de passe', es: 'Contraseña', de: 'Passwort' },
   'serviceForm.credential.token': { en: 'Token', fr: 'Jeton', es: 'Token', de: 'Token' },
   'serviceForm.credential.code': { en: 'Code', fr: 'Code', es: 'Código', de: 'Code' },
   'serviceForm.credential.account': { en: 'Account', fr: 'Compte', es: 'Cuenta', de: 'Konto' },

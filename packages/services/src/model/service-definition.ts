@@ -22,6 +22,7 @@ export type ServiceCategory =
 /** The credential fields of each way to sign in. */
 export const CREDENTIAL_FIELDS = {
   apiKey: ['apiKey'],
+  keyAndSecret: ['apiKey', 'apiSecret'],
   password: ['username', 'password'],
   passwordOnly: ['password'],
   token: ['token'],

@@ -103,7 +103,13 @@ export function createServiceFormSchema(
       local: address,
       remote: address,
       authKind: z.enum(definition.authKinds),
-      credentials: z.object({ apiKey: z.string(), token: z.string(), username: z.string(), password: z.string() }),
+      credentials: z.object({
+        apiKey: z.string(),
+        apiSecret: z.string(),
+        token: z.string(),
+        username: z.string(),
+        password: z.string(),
+      }),
       allowsSelfSigned: z.boolean(),
       proxy,
     })
@@ -114,6 +120,7 @@ export function createServiceFormSchema(
     .superRefine(({ authKind, credentials }, context) => {
       const credentialSchemas: Record<CredentialField, z.ZodString> = {
         apiKey: headerValue.min(1, requiredMessage),
+        apiSecret: headerValue.min(1, requiredMessage),
         token: headerValue.min(1, requiredMessage),
         username: text.trim().min(1, requiredMessage),
         password: definition.allowsEmptyPassword ? text : text.min(1, requiredMessage),

@@ -11,7 +11,13 @@ import type { ConnectionSettings } from '../connection-test/connection-settings'
 import { parseAddressInput } from './address-input';
 import type { ServiceFormValues } from './form-schema';
 
-const EMPTY_CREDENTIALS: ServiceFormValues['credentials'] = { apiKey: '', token: '', username: '', password: '' };
+const EMPTY_CREDENTIALS: ServiceFormValues['credentials'] = {
+  apiKey: '',
+  apiSecret: '',
+  token: '',
+  username: '',
+  password: '',
+};
 
 function createAddressValues(address?: ServiceAddress): ServiceFormValues['local'] {
   return {

@@ -1,0 +1,59 @@
+import { delay } from 'es-toolkit';
+import type { z } from 'zod';
+
+import { ServiceError } from '../../http/service-error';
+import type { AdapterContext } from '../../model/service-definition';
+import { createExpiringCache } from '../container-host/expiring-cache';
+import { executionSchema, type Permission, permissionSchema } from './schemas';
+
+const EXECUTION_POLL_INTERVAL_MS = 1_000;
+const EXECUTION_TIMEOUT_MS = 15 * 60_000;
+const PERMISSION_LIFETIME_MS = 10 * 60_000;
+
+/** From version 2.3 a resource list has 50 items unless the limit is 0. */
+export const UNPAGED = { limit: 0 };
+
+export interface KomodoApi {
+  readResource<Output>(schema: z.ZodType<Output>, type: string, params?: object): Promise<Output>;
+  /** Resolves when the execution has succeeded. */
+  runExecution(type: string, params: object): Promise<void>;
+  getPermission(target: { type: 'Server' | 'Stack' | 'Deployment'; id: string }): Promise<Permission>;
+}
+
+export function createKomodoApi({ http: baseHttp, credentials }: AdapterContext): KomodoApi {
+  const http = baseHttp.withDefaults({
+    headers: { 'x-api-key': credentials.apiKey ?? '', 'x-api-secret': credentials.apiSecret ?? '' },
+    refineError: (error, { path, status }) =>
+      status === 403 && error.kind === 'unauthorised'
+        ? new ServiceError('forbidden', `${path} is not allowed`, { status })
+        : error,
+  });
+  const getCachedPermission = createExpiringCache<Permission>(PERMISSION_LIFETIME_MS);
+
+  const readResource: KomodoApi['readResource'] = (schema, type, params = {}) =>
+    http.requestJson(schema, { method: 'POST', path: '/read', json: { type, params } });
+
+  return {
+    readResource,
+    async runExecution(type, params) {
+      const deadlineMs = Date.now() + EXECUTION_TIMEOUT_MS;
+      let execution = await http.requestJson(executionSchema, {
+        method: 'POST',
+        path: '/execute',
+        json: { type, params },
+      });
+      while (execution.status !== 'Complete') {
+        if (Date.now() > deadlineMs) {
+          throw new ServiceError('timeout', `${type} did not finish within ${EXECUTION_TIMEOUT_MS} ms`);
+        }
+        await delay(EXECUTION_POLL_INTERVAL_MS);
+        execution = await readResource(executionSchema, 'GetUpdate', { id: execution._id.$oid });
+      }
+      if (!execution.success) {
+        throw new ServiceError('rejected', `${type} failed`, { reason: 'commandFailed' });
+      }
+    },
+    getPermission: (target) =>
+      getCachedPermission(target.id, () => readResource(permissionSchema, 'GetPermission', { target })),
+  };
+}
