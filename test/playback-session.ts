@@ -44,9 +44,10 @@ export async function preparePlayback({
   const runtime = await startTestRuntime(platform);
   await flushRequests();
 
-  const video = getTitleBySlug(state, 'ringfall').videos[9];
-  invariant(video && hasFile(video), 'Ringfall has no file at index 9');
+  const video = getTitleBySlug(state, 'ringfall').videos[8];
+  invariant(video && hasFile(video), 'Ringfall has no file at index 8');
   video.file.format = format;
+  state.users.alex.watchStatesByVideoId.set(video.id, { isPlayed: false, progress: 0.5, lastPlayedAtMs: state.nowMs });
   const players = createFakeMediaPlayers();
 
   async function emitEvent(event: PlayerEvent, player: keyof typeof players = 'videoPlayer') {
@@ -56,6 +57,7 @@ export async function preparePlayback({
 
   return {
     ...network,
+    jellyfinApp: services.jellyfin.app,
     ...players,
     platform,
     runtime,

@@ -1,4 +1,4 @@
-import { hasErrorKind } from '@media-control/services/http/service-error';
+import { hasErrorKind, type ServiceError, toServiceError } from '@media-control/services/http/service-error';
 import type { ProgressReport } from '@media-control/services/model/playback';
 import { attemptAsync } from 'es-toolkit';
 
@@ -9,18 +9,22 @@ import { type CapabilityCall, readFromService } from './call-service';
 import { invalidateQueriesAfterWrite } from './queries/query-cache';
 import type { Runtime } from './runtime';
 
-/** Resolves to the error, or to null. It skips the write gate, so that a lapsed subscription loses no progress. */
+/** Resolves to the error, if any. It skips the write gate, so that a lapsed subscription loses no progress. */
 async function attemptWrite(
   runtime: Runtime,
   serviceId: string,
   call: CapabilityCall<'mediaServer', void>,
-): Promise<unknown> {
+): Promise<ServiceError | undefined> {
   const [error] = await attemptAsync(() => readFromService(runtime, { serviceId, capability: 'mediaServer' }, call));
-  return error;
+  return error ? toServiceError(error) : undefined;
 }
 
-/** Sends `report` for the service's viewer. If that fails, stores its position for `sendStoredPositions`. */
-export async function sendProgressReport(runtime: Runtime, service: Service, report: ProgressReport): Promise<void> {
+/** If sending fails, stores the position of `report` for `sendStoredPositions` and resolves to the error. */
+export async function sendProgressReport(
+  runtime: Runtime,
+  service: Service,
+  report: ProgressReport,
+): Promise<ServiceError | undefined> {
   const { id: serviceId, viewerId } = service;
   const error = await attemptWrite(runtime, serviceId, (server) =>
     server.reportProgress({ ...report, viewerId: viewerId ?? undefined }),
@@ -29,6 +33,7 @@ export async function sendProgressReport(runtime: Runtime, service: Service, rep
   const { itemId, durationSec = null } = report.source;
   const watchState = { serviceId, viewerId: viewerId ?? '', itemId, positionSec: report.positionSec, durationSec };
   await (error ? upsertWatchState(runtime.database, watchState) : deleteWatchState(runtime.database, watchState));
+  return error;
 }
 
 /** A position stays stored until the server saves it, or refuses it as for a deleted item. */

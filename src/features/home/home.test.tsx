@@ -71,10 +71,10 @@ describe('rows', () => {
     expect(screen.queryByRole('heading', { name: 'Now Playing' })).not.toBeOnTheScreen();
   });
 
-  test('an episode opens its series', async () => {
+  test("an episode's Details button opens its series", async () => {
     const { app } = await renderLoadedHome(['jellyfin']);
 
-    await pressButton(RESUME_CARD);
+    await pressButton('Details, Ringfall');
 
     expect(app.getPathname()).toBe('/title');
     expect(await screen.findByRole('heading', { name: 'Ringfall' })).toBeOnTheScreen();

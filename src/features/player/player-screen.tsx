@@ -18,7 +18,11 @@ export function PlayerScreen(): ReactNode {
   const link = parsePlayerLink(useLocalSearchParams());
   const service = useService(link?.serviceId);
 
-  return link && service ? <Player service={service} link={link} /> : <Redirect href="/" />;
+  return link && service ? (
+    <Player key={link.serviceId + link.itemId} service={service} link={link} />
+  ) : (
+    <Redirect href="/" />
+  );
 }
 
 function Player({ service, link }: { service: Service; link: PlayerLink }): ReactNode {

@@ -8,10 +8,12 @@ import { type PlaybackSession, startPlaybackSession } from './session/playback-s
 
 /** Plays `link` for as long as the component is mounted. Undefined while the device's players open. */
 export function useStartSession(
-  service: Service,
+  currentService: Service,
   { serviceId, itemId, mediaType }: PlayerLink,
 ): PlaybackSession | undefined {
   const runtime = useRuntime();
+  // Reloading the list of services creates new objects, which must not restart playback.
+  const [service] = useState(currentService);
   const [session, setSession] = useState<PlaybackSession>();
 
   useEffect(() => {

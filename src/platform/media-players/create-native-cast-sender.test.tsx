@@ -5,9 +5,10 @@ import type { MediaRequest } from './media-players';
 
 const mockClient = {
   loadMedia: jest.fn(() => Promise.resolve()),
+  requestStatus: () => Promise.resolve(),
   getMediaStatus: async () => ({ mediaInfo: { streamDuration: 600 } }),
   onMediaStatusUpdated: jest.fn<object, [(status: object) => void]>(() => ({ remove: jest.fn() })),
-  onMediaProgressUpdated: () => ({ remove: jest.fn() }),
+  onMediaProgressUpdated: jest.fn<object, [(positionSec: number | null) => void]>(() => ({ remove: jest.fn() })),
 };
 
 jest.mock('react-native-google-cast', () => ({
@@ -63,4 +64,14 @@ test.each([
   mockClient.onMediaStatusUpdated.mock.lastCall?.[0](status);
 
   expect(listener).toHaveBeenLastCalledWith(expectedEvent);
+});
+
+test('ignores the null position of an idle receiver', async () => {
+  const listener = await loadMedia();
+  const sendProgress = mockClient.onMediaProgressUpdated.mock.lastCall?.[0];
+
+  sendProgress?.(130);
+  sendProgress?.(null);
+
+  expect(listener).toHaveBeenLastCalledWith(expect.objectContaining({ positionSec: 130 }));
 });

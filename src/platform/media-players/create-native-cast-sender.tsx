@@ -90,6 +90,13 @@ export function createNativeCastSender(): CastSender {
     }
   }
 
+  // An idle receiver's position is null on iOS, despite the library's types, and 0 on Android.
+  function handleProgress(positionSec: number | null): void {
+    if (positionSec) {
+      emitEvent({ type: 'positionChanged', positionSec, bufferedPositionSec: positionSec });
+    }
+  }
+
   function setCurrentRequest(request: MediaRequest | undefined): void {
     currentRequest = request;
     subscriptions.splice(0).forEach((subscription) => subscription.remove());
@@ -102,12 +109,9 @@ export function createNativeCastSender(): CastSender {
       return;
     }
     // The native progress listener attaches to the current Cast session, so it cannot be added earlier.
-    subscriptions = [
-      client.onMediaStatusUpdated(handleStatus),
-      client.onMediaProgressUpdated((positionSec) =>
-        emitEvent({ type: 'positionChanged', positionSec, bufferedPositionSec: positionSec }),
-      ),
-    ];
+    subscriptions = [client.onMediaStatusUpdated(handleStatus), client.onMediaProgressUpdated(handleProgress)];
+    // On iOS only a status update starts the progress timer.
+    sendCommand(client.requestStatus());
     emitEvent({ type: 'loaded', durationSec: status?.mediaInfo?.streamDuration ?? 0 });
   }
 

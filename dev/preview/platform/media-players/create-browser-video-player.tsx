@@ -4,6 +4,7 @@ import Hls from 'hls.js';
 import type { MediaRequest, VideoPlayer } from '@/platform/media-players/media-players';
 import { createPlayerEmitter } from '@/platform/media-players/player-emitter';
 import { isSameLanguage } from '@/platform/media-players/track-language';
+import { typography } from '@/ui/theme/typography';
 
 import { SAMPLE_STREAM_ORIGIN } from '../../../bridge/bridge-protocol';
 import { createBridgeLoader } from './bridge-hls-loader';
@@ -11,7 +12,8 @@ import { createBridgeLoader } from './bridge-hls-loader';
 // The element is as tall as its picture, because a browser draws subtitles at the bottom of the element.
 const VIDEO_CSS = `
   video { width: 100%; max-height: 100% }
-  video::cue { font: 500 max(15px, 2.4vw) system-ui, sans-serif; background: #000000a6 }
+  video::cue { font: max(15px, 2.4vw) ${typography.bodyMedium.fontFamily}, sans-serif; background: #000000a6 }
+  video::-webkit-media-text-track-container { translate: 0 -2.5% }
 `;
 
 /** Plays HLS only. A file that a phone would play directly fails here, and the app retries it as a transcode. */

@@ -30,6 +30,12 @@ export function PlayerControls(): ReactNode {
   });
   const { top, bottom, left, right } = margins;
 
+  /** Keeps the controls up while they are in use, and leaves the touch to its target. */
+  function observeTouch(): boolean {
+    showControls();
+    return false;
+  }
+
   if (pickerName) {
     return <PickerPanel name={pickerName} onClose={() => setPickerName(undefined)} />;
   }
@@ -38,17 +44,17 @@ export function PlayerControls(): ReactNode {
       <TapSurface areControlsVisible={isVisible} onTap={isVisible ? hideControls : showControls} />
       {isVisible && (
         <FadeLayer>
-          <Scrim edge="top" extent={top + 80} opacity={0.6} />
-          <Scrim extent={bottom + bottomBarHeight + 90} opacity={0.8} />
-          <View onTouchStart={showControls} style={[styles.bar, { top, left, right }]}>
+          <View style={styles.dimmer} />
+          <Scrim extent={2 * (bottom + bottomBarHeight)} opacity={0.4} />
+          <View onStartShouldSetResponderCapture={observeTouch} style={[styles.bar, { top, left, right }]}>
             <TopBar />
           </View>
-          <View onTouchStart={showControls} style={styles.centre}>
+          <View onStartShouldSetResponderCapture={observeTouch} style={styles.centre}>
             <ReceiverStatus />
             <TransportButtons />
           </View>
           <View
-            onTouchStart={showControls}
+            onStartShouldSetResponderCapture={observeTouch}
             onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
             style={[styles.bar, { bottom, left, right }]}
           >
@@ -61,16 +67,21 @@ export function PlayerControls(): ReactNode {
           <Spinner color="onArtwork" />
         </View>
       )}
-      <View style={[styles.prompt, { right, bottom: bottom + (isVisible ? bottomBarHeight : 0) }]}>
-        <TimelinePrompt />
-      </View>
+      <TimelinePrompt bottomOffset={isVisible ? bottomBarHeight : 0} />
     </>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  // Light enough to leave subtitles readable, since the system draws them beneath it.
+  dimmer: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    opacity: 0.3,
+    backgroundColor: theme.colors.videoBackground,
+  },
   bar: { position: 'absolute' },
   centre: { alignItems: 'center', margin: 'auto' },
   spinner: { padding: theme.spacing.lg, borderRadius: theme.radii.pill, backgroundColor: theme.colors.artworkControl },
-  prompt: { position: 'absolute', marginBottom: theme.spacing.md },
 }));

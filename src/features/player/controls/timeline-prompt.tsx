@@ -1,16 +1,21 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
+import { sizes } from '@/ui/theme/tokens';
 
 import { findActiveMarker } from '../session/timeline';
 import { usePlaybackSession, usePlaybackState } from '../session-context';
+import { usePlayerLayout } from '../use-player-layout';
 import { NextEpisodeCard } from './next-episode-card';
 
 /** The offer that belongs to the current position. It shows even while the controls are hidden. */
-export function TimelinePrompt(): ReactNode {
+export function TimelinePrompt({ bottomOffset }: { bottomOffset: number }): ReactNode {
   const { formatMessage } = useI18n();
+  const { margins, isLandscape, isLarge } = usePlayerLayout();
   const { seekTo } = usePlaybackSession();
   const marker = usePlaybackState(findActiveMarker);
   const nextItem = usePlaybackState((state) => state.nextItem);
@@ -18,19 +23,33 @@ export function TimelinePrompt(): ReactNode {
     countdownEndSec === undefined ? undefined : Math.ceil(countdownEndSec - positionSec),
   );
 
+  const aboveBottomBar = { right: margins.right, bottom: margins.bottom + bottomOffset };
+  const belowTopBar = { right: margins.right, top: margins.top + sizes.touchTarget };
+
   if (nextItem && remainingSec !== undefined) {
-    return <NextEpisodeCard item={nextItem} remainingSec={remainingSec} />;
+    // On a phone in landscape, a card above the bottom bar would cover the transport buttons.
+    return (
+      <View style={[styles.prompt, isLandscape && !isLarge ? belowTopBar : aboveBottomBar]}>
+        <NextEpisodeCard item={nextItem} remainingSec={remainingSec} />
+      </View>
+    );
   }
   return (
     marker && (
-      <Button
-        variant="artworkPrimary"
-        size="medium"
-        icon={SkipForward}
-        isIconFilled
-        label={formatMessage(`player.skip.${marker.kind}`)}
-        onPress={() => seekTo(marker.endSec)}
-      />
+      <View style={[styles.prompt, aboveBottomBar]}>
+        <Button
+          variant="artworkPrimary"
+          size="medium"
+          icon={SkipForward}
+          isIconFilled
+          label={formatMessage(`player.skip.${marker.kind}`)}
+          onPress={() => seekTo(marker.endSec)}
+        />
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  prompt: { position: 'absolute', marginVertical: theme.spacing.md },
+}));

@@ -36,7 +36,7 @@ export function startPlaybackSession(options: Omit<SessionContext, 'store'>, lin
     output: { kind: 'device' },
   }));
   const context = { ...options, store };
-  const reporter = createProgressReporter(context);
+  const reporter = createProgressReporter(context, (error) => loader.failStream(error));
   const loader = createStreamLoader(context, reporter, link);
   const unsubscribe = subscribeToSessionEvents(context, loader, reporter);
   loader.loadStream();

@@ -1,3 +1,6 @@
+import { ServiceError } from '@media-control/services/http/service-error';
+
+import { readFromService } from '@/connections/call-service';
 import { selectViewer } from '@/connections/service-actions';
 import { selectWriteBlock } from '@/connections/write-gate';
 import { listWatchStates } from '@/database/repositories/watch-state-repository';
@@ -10,9 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 test('reports the start at the resume position', async () => {
   const { state, durationSec } = await startPlayback();
 
-  expect(state.playbackReports).toMatchObject([
-    { event: 'start', positionSec: expect.closeTo(0.58 * durationSec, -1) },
-  ]);
+  expect(state.playbackReports).toMatchObject([{ event: 'start', positionSec: durationSec / 2 }]);
 });
 
 test('reports progress every 10 seconds', async () => {
@@ -73,6 +74,19 @@ test('saves the position on a service that a lapsed subscription has made read-o
   expect(getSavedPositionSec()).toBe(600);
 });
 
+test('stops playing when the server answers a report by ending the playback', async () => {
+  const { session, runtime, videoPlayer } = await startPlayback();
+  const error = new ServiceError('rejected', 'The session was terminated', { reason: 'playbackRefused' });
+  await readFromService(runtime, { serviceId: session.service.id, capability: 'mediaServer' }, async (server) =>
+    jest.spyOn(server, 'reportProgress').mockRejectedValueOnce(error),
+  );
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(session.store.getState()).toMatchObject({ phase: 'failed', error });
+  expect(videoPlayer.getMedia()).toBeUndefined();
+});
+
 describe('closing the player midway', () => {
   test('reports stop with the true position', async () => {
     const { session, state, playUntil } = await startPlayback();
@@ -110,7 +124,7 @@ describe('closing the player midway', () => {
     await playUntil(0);
     await session.close();
 
-    expect(getSavedPositionSec()).toBeCloseTo(resumePositionSec, -1);
+    expect(getSavedPositionSec()).toBe(resumePositionSec);
   });
 });
 

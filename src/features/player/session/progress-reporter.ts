@@ -1,3 +1,4 @@
+import type { ServiceError } from '@media-control/services/http/service-error';
 import type { PlaybackSource, ProgressReport } from '@media-control/services/model/playback';
 import { noop } from 'es-toolkit';
 
@@ -18,21 +19,33 @@ export interface ProgressReporter {
   waitForReports(): Promise<void>;
 }
 
-export function createProgressReporter({ runtime, service, store }: SessionContext): ProgressReporter {
+/** Calls `onPlaybackRefused` when the server answers a report by ending the playback, as Plex can. */
+export function createProgressReporter(
+  { runtime, service, store }: SessionContext,
+  onPlaybackRefused: (error: ServiceError) => void,
+): ProgressReporter {
   let queue = Promise.resolve();
   let latestReport: ProgressReport | undefined;
   let reportedAtMs = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  async function sendReport(report: ProgressReport): Promise<void> {
+    const isSuperseded = report !== latestReport && (report.event === 'progress' || report.event === 'pause');
+    if (isSuperseded) {
+      return;
+    }
+    const error = await sendProgressReport(runtime, service, report);
+    if (error?.details.reason === 'playbackRefused' && latestReport?.event !== 'stop') {
+      onPlaybackRefused(error);
+    }
+  }
+
   // Reports are sent in order, so that a slow one cannot overwrite a later position.
   function enqueueReport(event: ProgressReport['event'], source: PlaybackSource): void {
     const report = { event, source, positionSec: store.getState().positionSec };
-    const isRequired = event === 'start' || event === 'stop';
     latestReport = report;
     reportedAtMs = Date.now();
-    queue = queue
-      .then(() => (isRequired || report === latestReport ? sendProgressReport(runtime, service, report) : undefined))
-      .catch(noop);
+    queue = queue.then(() => sendReport(report)).catch(noop);
 
     clearTimeout(timer);
     timer = event === 'stop' ? undefined : setTimeout(reportPosition, REPORT_INTERVAL_MS);

@@ -1,6 +1,8 @@
-import { compact } from 'es-toolkit';
+import { hasErrorKind } from '@media-control/services/http/service-error';
+import { compact, debounce } from 'es-toolkit';
 
 import type { RuntimeState } from '@/connections/runtime';
+import { selectDeviceEndpoint } from '@/connections/stream-endpoint';
 import type { PlayerEvent } from '@/platform/media-players/media-players';
 
 import { selectCastBlock } from './cast-block';
@@ -9,11 +11,8 @@ import type { ProgressReporter } from './progress-reporter';
 import type { StreamLoader } from './stream-loader';
 import { getCountdownEndSec } from './timeline';
 
-/** Ignores the remote route while it is active only because the local probe has not answered yet. */
-function selectVerifiedBaseUrl({ connectionSnapshots }: RuntimeState, serviceId: string): string | undefined {
-  const snapshot = connectionSnapshots[serviceId];
-  return snapshot?.summary.status === 'ok' ? snapshot.mediaEndpoint?.baseUrl : undefined;
-}
+// After a network change the remote route is active until the local probe answers, even at home.
+const ROUTE_DEBOUNCE_MS = 1_000;
 
 /** Applies the events of the players and of the connection to the session. Returns the function that unsubscribes. */
 export function subscribeToSessionEvents(
@@ -95,15 +94,19 @@ export function subscribeToSessionEvents(
     }
   }
 
-  function handleRuntimeChange(runtimeState: RuntimeState, previousState: RuntimeState): void {
-    const baseUrl = selectVerifiedBaseUrl(runtimeState, service.id);
-    if (baseUrl === undefined || baseUrl === selectVerifiedBaseUrl(previousState, service.id)) {
-      return;
-    }
-    // A Cast receiver stays on its own network when the phone leaves it.
+  const handleRouteChange = debounce(() => {
     const { error, output } = store.getState();
-    if (error || (output.kind !== 'chromecast' && loader.hasEndpointChanged())) {
+    const canRecover = hasErrorKind(error, 'unreachable', 'timeout');
+    // A Cast receiver stays on its own network when the phone leaves it.
+    const needsNewStream = canRecover || (output.kind !== 'chromecast' && loader.hasEndpointChanged());
+    if (needsNewStream && selectDeviceEndpoint(runtime.store.getState(), service.id)) {
       loader.loadStream({ isTranscodeForced: false });
+    }
+  }, ROUTE_DEBOUNCE_MS);
+
+  function handleRuntimeChange(state: RuntimeState, previousState: RuntimeState): void {
+    if (selectDeviceEndpoint(state, service.id)?.baseUrl !== selectDeviceEndpoint(previousState, service.id)?.baseUrl) {
+      handleRouteChange();
     }
   }
 
@@ -117,6 +120,7 @@ export function subscribeToSessionEvents(
     ),
     players.castSender?.subscribeToReceiver(handleReceiverChange),
     runtime.store.subscribe(handleRuntimeChange),
+    handleRouteChange.cancel,
   ]);
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -10,6 +10,7 @@ import { INITIAL_ITEM_STATE, type PlaybackState, type SessionContext } from './p
 import type { ProgressReporter } from './progress-reporter';
 import { fetchItemAndSource, fetchMarkersAndNextItem } from './server-requests';
 import { getResumePositionSec, isInClosingCredits } from './timeline';
+import { hasSameTracks, keepLanguages } from './tracks';
 
 export interface StreamLoader {
   /** The player of the current output. */
@@ -63,7 +64,7 @@ export function createStreamLoader(
     }
   }
 
-  async function openStream(signal: AbortSignal): Promise<void> {
+  async function openStream(signal: AbortSignal, previousItemSource?: PlaybackSource): Promise<void> {
     const [item, source] = await fetchItemAndSource(context, store.getState().item ?? link, getPlayer().target);
     if (signal.aborted) {
       return;
@@ -71,13 +72,18 @@ export function createStreamLoader(
     if (!store.getState().source) {
       void initialiseItem(item, source);
     }
-    store.setState({ source });
+    const preferredSource = previousItemSource ? keepLanguages(source, previousItemSource) : source;
+    store.setState({ source: preferredSource });
+    if (!hasSameTracks(preferredSource.selection, source.selection)) {
+      return openStream(signal);
+    }
+
     const request = createMediaRequest(context, item, source);
     stream = { source, baseUrl: getStreamEndpoint(context)?.baseUrl };
     getPlayer().loadMedia(request);
   }
 
-  function loadStream(changes?: Partial<PlaybackState>): void {
+  function loadStream(changes?: Partial<PlaybackState>, previousItemSource?: PlaybackSource): void {
     const previousPlayer = getPlayer();
     endStream();
     store.setState({ ...changes, phase: 'loading', error: undefined, isBuffering: false });
@@ -90,7 +96,7 @@ export function createStreamLoader(
 
     loadController = new AbortController();
     const { signal } = loadController;
-    openStream(signal).catch((error: unknown) => {
+    openStream(signal, previousItemSource).catch((error: unknown) => {
       if (!signal.aborted) {
         failStream(toServiceError(error));
       }
@@ -111,7 +117,7 @@ export function createStreamLoader(
       if (isInClosingCredits(state)) {
         store.setState({ positionSec: state.durationSec });
       }
-      loadStream({ ...INITIAL_ITEM_STATE, item: state.nextItem });
+      loadStream({ ...INITIAL_ITEM_STATE, item: state.nextItem }, state.source);
     },
     endStream,
     failStream,
