@@ -1,7 +1,12 @@
 import { codeSignInMessages } from './messages/code-sign-in';
 import { commandCentreMessages } from './messages/command-centre';
+import { hostStatsMessages } from './messages/host-stats';
+import { uptimeMessages } from './messages/uptime';
+import { smartHomeMessages } from './messages/smart-home';
 import { commonMessages } from './messages/common';
+import { containerDetailMessages } from './messages/container-details';
 import { containerHostTypeMessages } from './messages/container-host-types';
+import { containerMessages } from './messages/containers';
 import { discoverMessages } from './messages/discover';
 import { doctorMessages } from './messages/doctor';
 import { doctorFixMessages } from './messages/doctor-fixes';
@@ -30,17 +35,32 @@ import { settingsMessages } from './messages/settings';
 import { paywallMessages } from './messages/paywall';
 import { playerMessages } from './messages/player';
 import { calendarMessages } from './messages/calendar';
+import { driveDetailMessages } from './messages/drive-details';
+import { serverErrorMessages } from './messages/server-errors';
+import { serverTypeMessages } from './messages/server-types';
 import { statsMessages } from './messages/stats';
 import { shellMessages } from './messages/shell';
+import { storageMessages } from './messages/storage';
 import { titleDetailMessages } from './messages/title-detail';
 import { titleManagementMessages } from './messages/title-management';
 import { titleTimelineMessages } from './messages/title-timeline';
 import { unitMessages } from './messages/units';
+import { virtualMachineMessages } from './messages/virtual-machines';
 
 export const catalog = {
   ...codeSignInMessages,
   ...commandCentreMessages,
+  ...virtualMachineMessages,
+  ...storageMessages,
+  ...serverTypeMessages,
+  ...serverErrorMessages,
+  ...driveDetailMessages,
+  ...hostStatsMessages,
+  ...uptimeMessages,
+  ...smartHomeMessages,
   ...commonMessages,
+  ...containerMessages,
+  ...containerDetailMessages,
   ...containerHostTypeMessages,
   ...doctorMessages,
   ...doctorFixMessages,

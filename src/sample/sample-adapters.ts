@@ -6,12 +6,30 @@ import { createLibraryManager } from './capabilities/library-manager';
 import { createMediaServer } from './capabilities/media-server';
 import { createRequestManager } from './capabilities/request-manager';
 import { createInitialState } from './create-initial-state';
+import { createContainerHost } from './infrastructure/containers/container-host';
+import { ATLAS, createHostMonitor } from './infrastructure/host-monitor';
+import { CLUSTER_GUESTS, CLUSTER_NODES, createHypervisor, NAS_GUESTS } from './infrastructure/hypervisor';
+import { createSmartHome } from './infrastructure/smart-home';
+import { CLUSTER_STORAGE, createStorageHost, NAS_HOST, NAS_STORAGE } from './infrastructure/storage-host';
+import { createUptimeMonitor } from './infrastructure/uptime-monitor';
 import { advanceState } from './pipeline/advance-state';
-import { JELLYFIN, QBITTORRENT, SEERR, TRANSMISSION, type SampleService } from './sample-services';
+import {
+  HOME_ASSISTANT,
+  JELLYFIN,
+  NETDATA,
+  PORTAINER,
+  PROXMOX,
+  QBITTORRENT,
+  SEERR,
+  TRANSMISSION,
+  TRUENAS,
+  UPTIME_KUMA,
+  type SampleService,
+} from './sample-services';
 import { MANAGERS } from './scene/managers';
 import type { SampleState } from './state/state';
 
-/** Creates the adapter of each sample service, by service id. They share one new state and start no timer. */
+/** Creates the adapter of each sample service, by service id. They share one new state, and only an open stream has a timer. */
 export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): Map<string, Adapter> {
   const state = createInitialState(getNowMs());
   const adapters = new Map<string, Adapter>();
@@ -33,5 +51,19 @@ export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): 
   for (const client of [QBITTORRENT, TRANSMISSION]) {
     addAdapter(client, { downloadClient: createDownloadClient(getState, client.id) });
   }
+  addAdapter(PORTAINER, { containerHost: createContainerHost(getNowMs) });
+  addAdapter(NETDATA, { hostMonitor: createHostMonitor(getNowMs, [ATLAS]) });
+  addAdapter(HOME_ASSISTANT, { smartHome: createSmartHome(getNowMs) });
+  addAdapter(UPTIME_KUMA, { uptimeMonitor: createUptimeMonitor(getNowMs) });
+  addAdapter(TRUENAS, {
+    hypervisor: createHypervisor(getNowMs, NAS_GUESTS),
+    storageHost: createStorageHost(getNowMs, NAS_STORAGE),
+    hostMonitor: createHostMonitor(getNowMs, [NAS_HOST]),
+  });
+  addAdapter(PROXMOX, {
+    hypervisor: createHypervisor(getNowMs, CLUSTER_GUESTS),
+    storageHost: createStorageHost(getNowMs, CLUSTER_STORAGE),
+    hostMonitor: createHostMonitor(getNowMs, CLUSTER_NODES),
+  });
   return adapters;
 }

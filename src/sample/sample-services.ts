@@ -14,5 +14,30 @@ export const SONARR: SampleService = { id: 'sample-sonarr', type: 'sonarr', name
 export const SONARR_ANIME: SampleService = { id: 'sample-sonarr-anime', type: 'sonarr', name: 'Sonarr Anime' };
 export const QBITTORRENT: SampleService = { id: 'sample-qbittorrent', type: 'qbittorrent', name: 'qBittorrent' };
 export const TRANSMISSION: SampleService = { id: 'sample-transmission', type: 'transmission', name: 'Transmission' };
+export const PORTAINER: SampleService = { id: 'sample-portainer', type: 'portainer', name: 'Portainer' };
+export const NETDATA: SampleService = { id: 'sample-netdata', type: 'netdata', name: 'Netdata' };
+export const HOME_ASSISTANT: SampleService = {
+  id: 'sample-home-assistant',
+  type: 'home-assistant',
+  name: 'Home Assistant',
+};
+export const UPTIME_KUMA: SampleService = { id: 'sample-uptime-kuma', type: 'uptime-kuma', name: 'Uptime Kuma' };
+export const TRUENAS: SampleService = { id: 'sample-truenas', type: 'truenas', name: 'TrueNAS' };
+export const PROXMOX: SampleService = { id: 'sample-proxmox', type: 'proxmox', name: 'Proxmox' };
 
-export const SAMPLE_SERVICES = [JELLYFIN, SEERR, RADARR, RADARR_4K, SONARR, SONARR_ANIME, QBITTORRENT, TRANSMISSION];
+export const SAMPLE_SERVICES = [
+  JELLYFIN,
+  SEERR,
+  RADARR,
+  RADARR_4K,
+  SONARR,
+  SONARR_ANIME,
+  QBITTORRENT,
+  TRANSMISSION,
+  PORTAINER,
+  NETDATA,
+  HOME_ASSISTANT,
+  UPTIME_KUMA,
+  TRUENAS,
+  PROXMOX,
+];

@@ -1,6 +1,7 @@
 import { createHttpClient, type HttpClient } from '@media-control/services/http/http-client';
 import type { HttpHeaders, TransportRequest } from '@media-control/services/http/http-transport';
 import { createMemorySessionStore, type SessionStore } from '@media-control/services/http/session';
+import type { SocketTransport } from '@media-control/services/http/socket-transport';
 import type { Adapter, Credentials, ServiceDefinition } from '@media-control/services/model/service-definition';
 import { Hono } from 'hono';
 
@@ -29,7 +30,7 @@ export interface FakeServerConnection {
 /** Creates an adapter that talks to `service`. Only an unmodified service is recorded in the traffic log. */
 export function connectFakeServer(
   definition: ServiceDefinition,
-  service: FakeServer & { app: Hono; credentials: Credentials },
+  service: FakeServer & { app: Hono; credentials: Credentials; socketTransport?: SocketTransport },
   {
     credentials = service.credentials,
     overrides,
@@ -47,7 +48,12 @@ export function connectFakeServer(
     ...publicServers,
     [ORIGIN]: overrides || basePath ? { app } : service,
   });
-  const http = createHttpClient({ transport, baseUrl: ORIGIN + basePath, proxyHeaders });
+  const http = createHttpClient({
+    transport,
+    socketTransport: service.socketTransport,
+    baseUrl: ORIGIN + basePath,
+    proxyHeaders,
+  });
   const adapter = definition.createAdapter({
     serviceId: 'service-1',
     http,

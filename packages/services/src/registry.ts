@@ -4,17 +4,26 @@ import { aria2Definition } from './adapters/aria2/definition';
 import { delugeDefinition } from './adapters/deluge/definition';
 import { dockerDefinition, podmanDefinition } from './adapters/docker/definition';
 import { embyDefinition } from './adapters/emby/definition';
+import { glancesDefinition } from './adapters/glances/definition';
+import { homeAssistantDefinition } from './adapters/home-assistant/definition';
 import { jellyfinDefinition } from './adapters/jellyfin/definition';
 import { komodoDefinition } from './adapters/komodo/definition';
+import { netdataDefinition } from './adapters/netdata/definition';
 import { nzbgetDefinition } from './adapters/nzbget/definition';
 import { plexDefinition } from './adapters/plex/definition';
 import { portainerDefinition } from './adapters/portainer/definition';
+import { proxmoxDefinition } from './adapters/proxmox/definition';
 import { qbittorrentDefinition } from './adapters/qbittorrent/definition';
 import { radarrDefinition } from './adapters/radarr/definition';
 import { sabnzbdDefinition } from './adapters/sabnzbd/definition';
+import { scrutinyDefinition } from './adapters/scrutiny/definition';
 import { jellyseerrDefinition, overseerrDefinition, seerrDefinition } from './adapters/seerr/definition';
 import { sonarrDefinition } from './adapters/sonarr/definition';
+import { synologyDefinition } from './adapters/synology/definition';
 import { transmissionDefinition } from './adapters/transmission/definition';
+import { truenasDefinition } from './adapters/truenas/definition';
+import { unraidDefinition } from './adapters/unraid/definition';
+import { uptimeKumaDefinition } from './adapters/uptime-kuma/definition';
 import type { ServiceDefinition } from './model/service-definition';
 
 /** Every supported service, in the order of the service picker. */
@@ -37,6 +46,15 @@ export const SERVICE_DEFINITIONS = [
   podmanDefinition,
   portainerDefinition,
   komodoDefinition,
+  proxmoxDefinition,
+  truenasDefinition,
+  unraidDefinition,
+  synologyDefinition,
+  scrutinyDefinition,
+  homeAssistantDefinition,
+  glancesDefinition,
+  netdataDefinition,
+  uptimeKumaDefinition,
 ];
 
 export type ServiceType = (typeof SERVICE_DEFINITIONS)[number]['type'];

@@ -28,6 +28,8 @@ export interface ServiceQueryDefinition<Name extends CapabilityName, Parameters,
   /** For a result that is slow to read or that no write changes. Any other is read again after a write. */
   isKeptAfterWrite?: boolean;
   read: (capability: Capabilities[Name], parameters: Parameters & ViewerScope, context: ReadContext) => Promise<Data>;
+  /** Combines a new result with the one in memory, for data that accumulates over polls. */
+  mergeData?: (previousData: Data, newData: Data) => Data;
 }
 
 export interface QueryTarget<Parameters> {
@@ -44,18 +46,21 @@ export interface ServiceQuery<Parameters, Data> {
 export function defineServiceQuery<Name extends CapabilityName, Data, Parameters extends object = object>(
   definition: ServiceQueryDefinition<Name, Parameters, Data>,
 ): ServiceQuery<Parameters, Data> {
-  const { name, capability, staleTimeMs, isPersisted, isKeptAfterWrite, read } = definition;
+  const { name, capability, staleTimeMs, isPersisted, isKeptAfterWrite, read, mergeData } = definition;
 
   function getOptions(runtime: Runtime, target: QueryTarget<Parameters>): UseQueryOptions<Data, ServiceError> {
     const { id: serviceId, viewerId } = target.service;
     const parameters = { ...target.parameters, viewerId: viewerId ?? undefined };
     const shouldPersist = typeof isPersisted === 'function' ? isPersisted(target.parameters) : isPersisted;
+    const queryKey = [...getServiceQueryKey(serviceId), name, parameters];
     return {
-      queryKey: [...getServiceQueryKey(serviceId), name, parameters],
+      queryKey,
       queryFn: async () => {
-        const data = await readFromService(runtime, { serviceId, capability }, (implementation) =>
+        const newData = await readFromService(runtime, { serviceId, capability }, (implementation) =>
           read(implementation, parameters, { database: runtime.database, serviceId }),
         );
+        const previousData = runtime.queryClient.getQueryData<Data>(queryKey);
+        const data = mergeData && previousData !== undefined ? mergeData(previousData, newData) : newData;
         if (shouldPersist) {
           // A failed write, as for a service that was just removed, only costs the offline copy.
           upsertCachedQuery(runtime.database, { serviceId, name, parameters, data, fetchedAtMs: Date.now() }).catch(

@@ -1,10 +1,24 @@
 import type { CapabilityName } from '@media-control/services/model/capabilities';
 import { invariant } from 'es-toolkit';
 
+import { containersSection } from '@/features/containers/containers-section';
+import { hostStatsSection } from '@/features/host-stats/host-stats-section';
+import { smartHomeSection } from '@/features/smart-home/smart-home-section';
+import { storageSection } from '@/features/storage/storage-section';
+import { uptimeSection } from '@/features/uptime/uptime-section';
+import { virtualMachinesSection } from '@/features/virtual-machines/virtual-machines-section';
+
 import type { CommandSection } from './command-section';
 
 /** In the order of the sidebar and of the Overview's tiles. */
-export const COMMAND_SECTIONS: readonly CommandSection[] = [];
+export const COMMAND_SECTIONS: readonly CommandSection[] = [
+  containersSection,
+  virtualMachinesSection,
+  storageSection,
+  smartHomeSection,
+  hostStatsSection,
+  uptimeSection,
+];
 
 export function getCommandSection(capability: CapabilityName): CommandSection {
   const section = COMMAND_SECTIONS.find((candidate) => candidate.capability === capability);

@@ -2,14 +2,21 @@ import type { ServiceType } from '@media-control/services/registry';
 import delugeGlyph from 'simple-icons/icons/deluge.svg';
 import dockerGlyph from 'simple-icons/icons/docker.svg';
 import embyGlyph from 'simple-icons/icons/emby.svg';
+import homeAssistantGlyph from 'simple-icons/icons/homeassistant.svg';
 import jellyfinGlyph from 'simple-icons/icons/jellyfin.svg';
+import netdataGlyph from 'simple-icons/icons/netdata.svg';
 import plexGlyph from 'simple-icons/icons/plex.svg';
 import podmanGlyph from 'simple-icons/icons/podman.svg';
 import portainerGlyph from 'simple-icons/icons/portainer.svg';
+import proxmoxGlyph from 'simple-icons/icons/proxmox.svg';
 import qbittorrentGlyph from 'simple-icons/icons/qbittorrent.svg';
 import radarrGlyph from 'simple-icons/icons/radarr.svg';
 import sonarrGlyph from 'simple-icons/icons/sonarr.svg';
+import synologyGlyph from 'simple-icons/icons/synology.svg';
 import transmissionGlyph from 'simple-icons/icons/transmission.svg';
+import truenasGlyph from 'simple-icons/icons/truenas.svg';
+import unraidGlyph from 'simple-icons/icons/unraid.svg';
+import uptimeKumaGlyph from 'simple-icons/icons/uptimekuma.svg';
 
 /** A brand has the same colours in every theme. One that Simple Icons lacks has a monogram instead of a glyph. */
 type ServiceBrand = { background: string; foreground: string } & ({ glyph: number } | { monogram: string });
@@ -35,4 +42,13 @@ export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   podman: { background: '#892CA0', foreground: WHITE, glyph: podmanGlyph },
   portainer: { background: '#0B8BC4', foreground: WHITE, glyph: portainerGlyph },
   komodo: { background: '#1F5B45', foreground: WHITE, monogram: 'K' },
+  'home-assistant': { background: '#0FA3D6', foreground: WHITE, glyph: homeAssistantGlyph },
+  glances: { background: '#1F2A24', foreground: '#57CB6A', monogram: 'G' },
+  netdata: { background: '#00913A', foreground: WHITE, glyph: netdataGlyph },
+  'uptime-kuma': { background: '#5CDD8B', foreground: '#12301D', glyph: uptimeKumaGlyph },
+  proxmox: { background: '#E57000', foreground: WHITE, glyph: proxmoxGlyph },
+  truenas: { background: '#0095D5', foreground: WHITE, glyph: truenasGlyph },
+  unraid: { background: '#F15A2C', foreground: WHITE, glyph: unraidGlyph },
+  synology: { background: '#2B2F36', foreground: WHITE, glyph: synologyGlyph },
+  scrutiny: { background: '#4B47C9', foreground: WHITE, monogram: 'S' },
 };

@@ -1,9 +1,13 @@
 import type { ContainerHost } from './container-host';
 import type { DownloadClient } from './download-client';
 import type { HostMonitor } from './host-monitor';
+import type { Hypervisor } from './hypervisor';
 import type { LibraryManager } from './library-manager';
 import type { MediaServer } from './media-server';
 import type { RequestManager } from './request-manager';
+import type { SmartHome } from './smart-home';
+import type { StorageHost } from './storage-host';
+import type { UptimeMonitor } from './uptime-monitor';
 
 export interface Capabilities {
   mediaServer: MediaServer;
@@ -11,7 +15,11 @@ export interface Capabilities {
   libraryManager: LibraryManager;
   downloadClient: DownloadClient;
   hostMonitor: HostMonitor;
+  uptimeMonitor: UptimeMonitor;
+  smartHome: SmartHome;
   containerHost: ContainerHost;
+  hypervisor: Hypervisor;
+  storageHost: StorageHost;
 }
 
 export type CapabilityName = keyof Capabilities;

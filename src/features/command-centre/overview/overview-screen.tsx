@@ -1,9 +1,12 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { hasCapability, useServices } from '@/connections/use-services';
+import { HostCard } from '@/features/host-stats/host-card';
+import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
@@ -11,22 +14,26 @@ import { Grid } from '@/ui/components/layout/grid';
 import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { COMMAND_SECTIONS } from '../sections';
 import { AttentionList } from './attention-list';
 import { useAttention } from './use-attention';
 
-const MIN_TILE_WIDTH = 150;
+const MIN_TILE_WIDTH = { compact: 136, wide: 200 };
+/** Makes the service picker start with infrastructure instead of media services. */
+const PICKER_CAPABILITY = 'hostMonitor';
 
 export function OverviewScreen(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
-  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const columnCount = useColumnCount(useIsWide() ? MIN_TILE_WIDTH.wide : MIN_TILE_WIDTH.compact);
   const services = useServices();
   const tiles = COMMAND_SECTIONS.flatMap((section) =>
     services.filter((service) => hasCapability(service, section.capability)).map((service) => ({ section, service })),
   );
+  const hostTile = tiles.find(({ section }) => section.capability === 'hostMonitor');
   const { entries, results } = useAttention(tiles);
 
   return (
@@ -38,17 +45,28 @@ export function OverviewScreen(): ReactNode {
           <IconButton
             icon={Plus}
             label={formatMessage('serviceState.addService')}
-            onPress={() => router.push('/services')}
+            onPress={() => router.push({ pathname: '/services', params: { capability: PICKER_CAPABILITY } })}
           />
         }
       />
       <ScrollScreen width="full" onRefresh={refreshQueries}>
+        {tiles.length === 0 && (
+          <NoServiceMessage
+            capability={PICKER_CAPABILITY}
+            icon={Server}
+            title={formatMessage('command.empty.title')}
+            message={formatMessage('command.empty.message')}
+          />
+        )}
         <ServiceBanner results={results} />
+        {hostTile && <HostCard {...hostTile} />}
         {entries.length > 0 && <AttentionList entries={entries} />}
         <Grid columnCount={columnCount}>
-          {tiles.map(({ section, service }) => (
-            <section.Tile key={`${service.id}/${section.capability}`} section={section} service={service} />
-          ))}
+          {tiles
+            .filter((tile) => tile !== hostTile)
+            .map(({ section, service }) => (
+              <section.Tile key={`${service.id}/${section.capability}`} section={section} service={service} />
+            ))}
         </Grid>
       </ScrollScreen>
     </>

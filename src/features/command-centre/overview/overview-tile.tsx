@@ -13,6 +13,7 @@ import { Pressable } from '@/ui/components/controls/pressable';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { Icon } from '@/ui/components/icon';
 import { Card } from '@/ui/components/layout/card';
+import { KeyFigure } from '@/ui/components/status/key-figure';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 import { SegmentBar } from '@/ui/components/status/segment-bar';
 import { Text } from '@/ui/components/text';
@@ -75,12 +76,7 @@ function TileFigure({ summary: { value, unit, detail, meter }, serviceName, isSt
 
   return (
     <View style={styles.body}>
-      <View style={styles.figure}>
-        <Text variant="title" color={isStale ? 'textSecondary' : 'text'} isTabular>
-          {value}
-        </Text>
-        <Text color="textSecondary">{unit}</Text>
-      </View>
+      <KeyFigure value={value} unit={unit} color={isStale ? 'textSecondary' : 'text'} />
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
         {joinDetails([serviceName, isStale ? formatMessage('command.tile.stale') : detail])}
       </Text>
@@ -124,7 +120,6 @@ const styles = StyleSheet.create((theme) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   title: { flex: 1 },
   body: { flexGrow: 1 },
-  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: theme.spacing.xs },
   meter: { marginTop: 'auto', paddingTop: 10 },
   stale: { opacity: theme.opacities.disabled },
   skeleton: { gap: theme.spacing.md, paddingTop: theme.spacing.xxs },

@@ -1,10 +1,9 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Svg } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
 
-const STROKE_WIDTH = 2;
+import { AreaLine, STROKE_WIDTH } from './area-line';
 
 interface SparklineProps {
   /** Oldest first, and evenly spaced. The vertical axis runs from 0 to the largest value. */
@@ -25,8 +24,6 @@ function getPoints(values: readonly number[], width: number, height: number): [n
 
 /** A trend without axes, as wide as its parent. It is hidden from screen readers: the adjacent text has the figure. */
 export function Sparkline({ values, height }: SparklineProps): ReactNode {
-  const { colors } = useUnistyles().theme;
-  const gradientId = useId();
   const [width, setWidth] = useState(0);
   const points = getPoints(values, width, height);
 
@@ -34,19 +31,7 @@ export function Sparkline({ values, height }: SparklineProps): ReactNode {
     <View aria-hidden style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.canvas}>
         <Svg width={width} height={height}>
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.accent} stopOpacity={0.3} />
-              <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Path d={area().y0(height).curve(curveMonotoneX)(points) ?? ''} fill={`url(#${gradientId})`} />
-          <Path
-            d={line().curve(curveMonotoneX)(points) ?? ''}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={STROKE_WIDTH}
-          />
+          <AreaLine points={points} bottom={height} />
         </Svg>
       </View>
     </View>

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { withBasicAuthentication } from '../../http/basic-auth-client';
+import { defineService } from '../../model/service-definition';
+import { mapMonitors } from './mapping';
+import { type MetricSample, parseMetrics } from './parse-metrics';
+
+const entryPageSchema = z.object({ type: z.enum(['entryPage', 'statusPageMatchedDomain']) });
+
+export const uptimeKumaDefinition = defineService({
+  type: 'uptime-kuma',
+  displayName: 'Uptime Kuma',
+  category: 'monitoring',
+  defaultPort: 3001,
+  authKinds: ['apiKey', 'password', 'none'],
+  capabilities: ['uptimeMonitor'],
+  pathSegments: ['api', 'dashboard', 'metrics', 'settings', 'status'],
+
+  async probeIdentity(http) {
+    await http.requestJson(entryPageSchema, { path: '/api/entry-page' });
+    return {};
+  },
+
+  createAdapter({ http, credentials: { apiKey, username, password } }) {
+    const authenticatedHttp = withBasicAuthentication(http, { username, password: apiKey ?? password });
+
+    // The Prometheus route is the only one that reports every monitor's status in all versions.
+    async function fetchMetrics(): Promise<MetricSample[]> {
+      return parseMetrics((await authenticatedHttp.sendRequest({ path: '/metrics' })).text);
+    }
+
+    return {
+      testConnection: async () => ({
+        version: (await fetchMetrics()).find(({ name }) => name === 'app_version')?.labels.version,
+      }),
+      uptimeMonitor: { listMonitors: async () => mapMonitors(await fetchMetrics()) },
+    };
+  },
+});

@@ -1,0 +1,1 @@
+export { HostStatsScreen as default } from '@/features/host-stats/host-stats-screen';

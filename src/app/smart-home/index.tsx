@@ -1,0 +1,1 @@
+export { SmartHomeScreen as default } from '@/features/smart-home/smart-home-screen';

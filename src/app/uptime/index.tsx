@@ -1,0 +1,1 @@
+export { UptimeScreen as default } from '@/features/uptime/uptime-screen';

@@ -1,0 +1,42 @@
+import type { EntityPlacement } from '../state/entity-placement';
+import { createListItems, groupByRoom, searchGroups } from './list-items';
+
+const HALL = { id: 'hall', name: 'Entrée', summarySensorIds: ['thermometer'] };
+
+function createPlacement(id: string, overrides: Partial<EntityPlacement> = {}): EntityPlacement {
+  return { id, name: id, kind: 'light', roomId: 'hall', isWide: false, ...overrides };
+}
+
+test('lists lights before sensors', () => {
+  const placements = [createPlacement('a', { kind: 'sensor' }), createPlacement('b', { kind: 'light' })];
+
+  expect(groupByRoom([HALL], placements, 'No room')).toMatchObject([{ placements: [{ id: 'b' }, { id: 'a' }] }]);
+});
+
+test.each([undefined, 'deleted'])('lists an entity with roomId %s last', (roomId) => {
+  const groups = groupByRoom([HALL], [createPlacement('a', { roomId }), createPlacement('b')], 'No room');
+
+  expect(groups.map(({ room }) => room.name)).toEqual(['Entrée', 'No room']);
+});
+
+test('searches the names of the room and the entity without accents', () => {
+  const groups = [{ room: HALL, placements: [createPlacement('Lamp'), createPlacement('Bell')] }];
+
+  expect(searchGroups(groups, 'lamp entree')).toMatchObject([{ placements: [{ id: 'Lamp' }] }]);
+});
+
+test('starts a new row for a card that does not fit', () => {
+  const placements = [createPlacement('a'), createPlacement('b'), createPlacement('c', { isWide: true })];
+
+  expect(createListItems([{ room: HALL, placements }], 2)).toMatchObject([
+    { kind: 'header' },
+    { cells: [{ entityId: 'a' }, { entityId: 'b' }] },
+    { cells: [{ entityId: 'c', columnSpan: 2 }] },
+  ]);
+});
+
+test('gives no card to a sensor that the header shows', () => {
+  expect(createListItems([{ room: HALL, placements: [createPlacement('thermometer')] }], 2)).toMatchObject([
+    { kind: 'header' },
+  ]);
+});

@@ -1,0 +1,100 @@
+import type { Entity, Room } from '@media-control/services/model/smart-home';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
+
+import { normaliseSearchText } from '@/connections/title-index/search-text';
+
+import type { EntityPlacement } from '../state/entity-placement';
+
+const KIND_ORDER: readonly Entity['kind'][] = [
+  'light',
+  'switch',
+  'fan',
+  'cover',
+  'climate',
+  'lock',
+  'scene',
+  'sensor',
+  'binarySensor',
+];
+
+/** No service gives a room an empty id. */
+const UNASSIGNED_ROOM_ID = '';
+
+export interface RoomGroup {
+  room: Room;
+  placements: EntityPlacement[];
+}
+
+export interface CardCell {
+  entityId: string;
+  columnSpan: number;
+}
+
+export type HomeListItem = { key: string } & ({ kind: 'header'; room: Room } | { kind: 'cards'; cells: CardCell[] });
+
+/** The rooms that have entities, each in display order. Entities without a room come last, under `unassignedName`. */
+export function groupByRoom(rooms: Room[], placements: EntityPlacement[], unassignedName: string): RoomGroup[] {
+  const roomIds = new Set(rooms.map(({ id }) => id));
+  const sortedPlacements = sortBy(placements, [
+    ({ kind }) => KIND_ORDER.indexOf(kind),
+    ({ isWide }) => (isWide ? 0 : 1),
+    'name',
+  ]);
+  const placementsByRoom = groupBy(sortedPlacements, ({ roomId }) =>
+    roomId && roomIds.has(roomId) ? roomId : UNASSIGNED_ROOM_ID,
+  );
+
+  return [...rooms, { id: UNASSIGNED_ROOM_ID, name: unassignedName, summarySensorIds: [] }]
+    .map((room) => ({ room, placements: placementsByRoom[room.id] ?? [] }))
+    .filter((group) => group.placements.length > 0);
+}
+
+/** Keeps the entities whose name or room contains every word of `query`. */
+export function searchGroups(groups: RoomGroup[], query: string): RoomGroup[] {
+  if (query === '') {
+    return groups;
+  }
+  const terms = normaliseSearchText(query).split(' ');
+  return groups.flatMap(({ room, placements }) => {
+    const matches = placements.filter(({ name }) => {
+      const searchText = normaliseSearchText(`${room.name} ${name}`);
+      return terms.every((term) => searchText.includes(term));
+    });
+    return matches.length > 0 ? [{ room, placements: matches }] : [];
+  });
+}
+
+function packRows(placements: EntityPlacement[], columnCount: number): CardCell[][] {
+  const rows: CardCell[][] = [];
+  for (const { id, isWide } of placements) {
+    const cell = { entityId: id, columnSpan: isWide ? Math.min(2, columnCount) : 1 };
+    const row = rows.at(-1);
+    if (row && countColumns(row) + cell.columnSpan <= columnCount) {
+      row.push(cell);
+    } else {
+      rows.push([cell]);
+    }
+  }
+  // A narrow card alone in its row takes the space beside it.
+  return rows.map((row) =>
+    row.length === 1 ? row.map((cell) => ({ ...cell, columnSpan: Math.min(2, columnCount) })) : row,
+  );
+}
+
+export function countColumns(cells: CardCell[]): number {
+  return sumBy(cells, ({ columnSpan }) => columnSpan);
+}
+
+/** A header for each room, then its rows of cards. The sensors that the header shows get no card. */
+export function createListItems(groups: RoomGroup[], columnCount: number): HomeListItem[] {
+  return groups.flatMap(({ room, placements }): HomeListItem[] => {
+    const rows = packRows(
+      placements.filter(({ id }) => !room.summarySensorIds.includes(id)),
+      columnCount,
+    );
+    return [
+      { kind: 'header', key: `${room.id}/header`, room },
+      ...rows.map((cells, index): HomeListItem => ({ kind: 'cards', key: `${room.id}/${index}`, cells })),
+    ];
+  });
+}

@@ -1,0 +1,57 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { STALE_TIME_MS } from '@/connections/queries/service-query';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
+import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { Grid } from '@/ui/components/layout/grid';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { RoomList } from './list/room-list';
+import { homeSnapshotQuery } from './queries';
+
+export function SmartHomeScreen(): ReactNode {
+  return <CapabilityScreen capability="smartHome" Content={SmartHomeContent} />;
+}
+
+function SmartHomeContent(props: CapabilityContentProps): ReactNode {
+  const { service, title, switcher } = props;
+  // The snapshot is only the first paint: the stream replaces it.
+  const result = useServiceQuery(homeSnapshotQuery, { service, parameters: {} }, { staleTimeMs: STALE_TIME_MS.long });
+
+  if (result.data) {
+    return <RoomList {...props} result={result} initialSnapshot={result.data} />;
+  }
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
+      <ScrollScreen width="full">
+        {switcher}
+        {result.error ? <ServiceErrorMessage service={service} error={result.error} /> : <RoomSkeleton />}
+      </ScrollScreen>
+    </>
+  );
+}
+
+function RoomSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width="70%" height={36} />
+      <SkeletonBlock width="35%" height={20} />
+      <SkeletonBlock height={124} radius="card" />
+      <Grid columnCount={2}>
+        {range(4).map((index) => (
+          <SkeletonBlock key={index} height={116} radius="card" />
+        ))}
+      </Grid>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  skeleton: { gap: theme.spacing.md },
+}));

@@ -1,0 +1,108 @@
+import type { Monitor } from '@media-control/services/model/uptime-monitor';
+import { FlashList } from '@shopify/flash-list';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { QueryView } from '@/features/service-state/query-view';
+import { ServiceBanner } from '@/features/service-state/service-banner';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Card } from '@/ui/components/layout/card';
+import { SectionHeader } from '@/ui/components/layout/section-header';
+import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { KeyFigure } from '@/ui/components/status/key-figure';
+import { SegmentBar } from '@/ui/components/status/segment-bar';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+
+import { listStatusTones, sortMonitors, summariseMonitors } from './describe-monitors';
+import { MonitorRow } from './monitor-row';
+import { MONITOR_POLL_INTERVAL_MS, monitorsQuery } from './queries';
+
+export function UptimeScreen(): ReactNode {
+  return <CapabilityScreen capability="uptimeMonitor" Content={UptimeContent} />;
+}
+
+function UptimeContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { refreshQueries } = useRefresh();
+  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
+  const result = useServiceQuery(
+    monitorsQuery,
+    { service, parameters: {} },
+    { pollIntervalMs: MONITOR_POLL_INTERVAL_MS },
+  );
+  const monitors = sortMonitors(result.data ?? []);
+
+  const header = (
+    <View style={styles.header}>
+      {switcher}
+      <QueryView
+        result={result}
+        skeleton={<ListSkeleton leading="tile" rowCount={6} />}
+        empty={
+          <StateMessage
+            icon={HeartPulse}
+            title={formatMessage('uptime.empty.title')}
+            message={formatMessage('uptime.empty.message', { service: service.name })}
+          />
+        }
+      >
+        {() => (
+          <>
+            <ServiceBanner results={[result]} />
+            <UptimeSummary monitors={monitors} />
+          </>
+        )}
+      </QueryView>
+    </View>
+  );
+
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
+      <FlashList
+        {...scrollProps}
+        data={monitors}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <ListGroupCell isFirst={index === 0} isLast={index === monitors.length - 1}>
+            <MonitorRow monitor={item} />
+          </ListGroupCell>
+        )}
+      />
+    </>
+  );
+}
+
+function UptimeSummary({ monitors }: { monitors: Monitor[] }): ReactNode {
+  const i18n = useI18n();
+  const { value, unit } = summariseMonitors(monitors, i18n);
+  const hasUptime = monitors.some(({ uptimeFraction }) => uptimeFraction !== undefined);
+
+  return (
+    <>
+      <Card accessible style={styles.summary}>
+        <KeyFigure value={value} unit={unit} />
+        <SegmentBar tones={listStatusTones(monitors)} height={8} />
+      </Card>
+      <SectionHeader
+        title={i18n.formatMessage('uptime.monitors')}
+        detail={i18n.formatMessage(hasUptime ? 'uptime.legend.withUptime' : 'uptime.legend.responseOnly')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: { gap: theme.spacing.md, paddingBottom: theme.spacing.sm },
+  summary: { gap: theme.spacing.md, marginBottom: theme.spacing.xs },
+}));

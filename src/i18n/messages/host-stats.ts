@@ -1,0 +1,75 @@
+import { defineMessages } from '../define-messages';
+
+export const hostStatsMessages = defineMessages({
+  'service.glances.description': {
+    en: 'Live system monitor',
+    fr: 'Moniteur système en direct',
+    es: 'Monitor del sistema en directo',
+    de: 'Live-Systemmonitor',
+  },
+  'service.glances.help': {
+    en: '{authKind, select, none {Start Glances with -w. From version 5, also bind it to an address that this device can reach.} other {The username is “glances” unless you chose another.}}',
+    fr: '{authKind, select, none {Lancez Glances avec -w. Dès la version 5, liez-le aussi à une adresse accessible depuis cet appareil.} other {Le nom d’utilisateur est « glances », sauf si vous l’avez changé.}}',
+    es: '{authKind, select, none {Inicia Glances con -w. Desde la versión 5, vincúlalo además a una dirección accesible desde este dispositivo.} other {El usuario es «glances», salvo que hayas elegido otro.}}',
+    de: '{authKind, select, none {Starte Glances mit -w. Binde es ab Version 5 außerdem an eine Adresse, die dieses Gerät erreicht.} other {Der Benutzername ist „glances“, sofern du keinen anderen gewählt hast.}}',
+  },
+  'service.netdata.description': {
+    en: 'System metrics with history',
+    fr: 'Mesures système avec historique',
+    es: 'Métricas del sistema con historial',
+    de: 'Systemwerte mit Verlauf',
+  },
+  'service.netdata.help': {
+    en: '{authKind, select, none {Netdata needs no sign-in unless you’ve turned on its bearer protection.} other {Use a bearer token that Netdata Cloud issued for this agent.}}',
+    fr: '{authKind, select, none {Netdata ne demande pas d’identification, sauf si sa protection par jeton est activée.} other {Utilisez un jeton émis par Netdata Cloud pour cet agent.}}',
+    es: '{authKind, select, none {Netdata no pide iniciar sesión, salvo que hayas activado su protección con token.} other {Usa un token emitido por Netdata Cloud para este agente.}}',
+    de: '{authKind, select, none {Netdata braucht keine Anmeldung, solange der Bearer-Schutz aus ist.} other {Verwende ein Token, das Netdata Cloud für diesen Agent ausgestellt hat.}}',
+  },
+  'hostStats.cpu': { en: 'CPU', fr: 'CPU', es: 'CPU', de: 'CPU' },
+  'hostStats.memory': { en: 'Memory', fr: 'Mémoire', es: 'Memoria', de: 'RAM' },
+  'hostStats.temperature': { en: 'Temperature', fr: 'Température', es: 'Temperatura', de: 'Temperatur' },
+  'hostStats.network': { en: 'Network', fr: 'Réseau', es: 'Red', de: 'Netzwerk' },
+  'hostStats.received': { en: 'in', fr: 'reçus', es: 'entrada', de: 'ein' },
+  'hostStats.sent': { en: 'out', fr: 'émis', es: 'salida', de: 'aus' },
+  'hostStats.peak': { en: 'Peak {value}', fr: 'Pic à {value}', es: 'Máximo: {value}', de: 'Spitze {value}' },
+  'hostStats.uptime': { en: 'Uptime', fr: 'En service', es: 'En marcha', de: 'Laufzeit' },
+  'hostStats.load': { en: 'Load', fr: 'Charge', es: 'Carga', de: 'Last' },
+  'hostStats.cores': { en: 'Cores', fr: 'Cœurs', es: 'Núcleos', de: 'Kerne' },
+  'hostStats.uptimeDetail': {
+    en: 'Up {duration}',
+    fr: 'Actif depuis {duration}',
+    es: '{duration} en marcha',
+    de: '{duration} in Betrieb',
+  },
+  'hostStats.loadDetail': { en: 'load {load}', fr: 'charge {load}', es: 'carga {load}', de: 'Last {load}' },
+  'hostStats.dayCount': {
+    en: '{count, plural, one {# day} other {# days}}',
+    fr: '{count, plural, one {# jour} other {# jours}}',
+    es: '{count, plural, one {# día} other {# días}}',
+    de: '{count, plural, one {# Tag} other {# Tage}}',
+  },
+  'hostStats.hostCount': {
+    en: '{count, plural, one {# host} other {# hosts}}',
+    fr: '{count, plural, one {# hôte} other {# hôtes}}',
+    es: '{count, plural, one {# equipo} other {# equipos}}',
+    de: '{count, plural, one {# Host} other {# Hosts}}',
+  },
+  'hostStats.highTemperature': {
+    en: '{name} is running hot',
+    fr: '{name} surchauffe',
+    es: '{name} se está sobrecalentando',
+    de: '{name} wird zu heiß',
+  },
+  'hostStats.empty.title': {
+    en: 'No host is reporting',
+    fr: 'Aucun hôte ne répond',
+    es: 'Ningún equipo envía datos',
+    de: 'Kein Host meldet Werte',
+  },
+  'hostStats.empty.message': {
+    en: 'Check that a host is online in {service}, and that this sign-in may see it.',
+    fr: 'Vérifiez qu’un hôte est en ligne dans {service} et que ce compte peut le voir.',
+    es: 'Comprueba que hay un equipo en línea en {service} y que esta cuenta puede verlo.',
+    de: 'Prüfe, ob in {service} ein Host online ist und dieses Konto ihn sehen darf.',
+  },
+});
