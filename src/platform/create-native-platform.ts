@@ -9,6 +9,7 @@ import { createNativeNetworkMonitor } from './network-monitor/create-native-netw
 import { nativePinnedTls } from './pinned-tls/native-pinned-tls';
 import type { Platform } from './platform';
 import { nativeSecretStore } from './secret-store/native-secret-store';
+import { nativeShareTextFile } from './sharing/native-share-text-file';
 import { nativeSocketTransport } from './socket-transport/native-socket-transport';
 import { openNativeDatabase } from './sqlite/open-native-database';
 
@@ -26,6 +27,7 @@ export function createNativePlatform(): Platform {
     entitlementProvider: createNativeEntitlementProvider(appConfig),
     // Imported on demand, so that launching the app evaluates neither the video nor the Cast library.
     openMediaPlayers: async () => (await import('./media-players/open-native-media-players')).openNativeMediaPlayers(),
+    shareTextFile: nativeShareTextFile,
     generateUuid: randomUUID,
     deviceName: Constants.deviceName ?? appConfig.name,
     appVersion: appConfig.version,

@@ -7,6 +7,7 @@ import type { MediaPlayers } from './media-players/media-players';
 import type { NetworkMonitor } from './network-monitor/network-monitor';
 import type { PinnedTls } from './pinned-tls/pinned-tls';
 import type { SecretStore } from './secret-store/secret-store';
+import type { ShareTextFile } from './sharing/share-text-file';
 import type { ExecuteSql } from './sqlite/execute-sql';
 
 /** The device facilities that the app uses. */
@@ -21,6 +22,7 @@ export interface Platform {
   entitlementProvider: EntitlementProvider;
   /** Creates the players for one playback session. */
   openMediaPlayers: () => Promise<MediaPlayers>;
+  shareTextFile: ShareTextFile;
   generateUuid: () => string;
   /** The name under which servers list this device's sessions. */
   deviceName: string;

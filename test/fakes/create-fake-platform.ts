@@ -66,6 +66,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     foregroundMonitor: { isInForeground: foregroundStore.getState, subscribeToForeground: foregroundStore.subscribe },
     entitlementProvider: createFakeEntitlementProvider(),
     openMediaPlayers: async () => createFakeMediaPlayers(),
+    shareTextFile: () => Promise.resolve(),
     generateUuid: randomUUID,
     deviceName: 'Test phone',
     appVersion: '1.0.0',

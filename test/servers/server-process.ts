@@ -16,6 +16,10 @@ interface ServerProcessOptions {
   port: number;
   /** The process's home directory. `stop` deletes it. */
   directory: string;
+  /** Defaults to a check that `port` is open. */
+  isReady?: () => Promise<boolean>;
+  /** Defaults to SIGKILL. */
+  stopSignal?: NodeJS.Signals;
 }
 
 export interface ServerProcess {
@@ -45,7 +49,8 @@ async function isPortOpen(port: number): Promise<boolean> {
   return error === null;
 }
 
-async function spawnServer({ command, commandArguments, port, directory }: ServerProcessOptions): Promise<KillProcess> {
+async function spawnServer(options: ServerProcessOptions): Promise<KillProcess> {
+  const { command, commandArguments, port, directory, isReady = () => isPortOpen(port) } = options;
   const child = spawn(command, commandArguments, {
     env: { NODE_ENV: 'test', PATH: process.env.PATH, HOME: directory, LANG: 'C.UTF-8' },
     stdio: ['ignore', 'ignore', 'pipe'],
@@ -58,8 +63,8 @@ async function spawnServer({ command, commandArguments, port, directory }: Serve
     await exit;
   };
 
-  await attemptAsync(() => waitUntil(async () => child.exitCode !== null || isPortOpen(port)));
-  if (!(await isPortOpen(port))) {
+  await attemptAsync(() => waitUntil(async () => child.exitCode !== null || isReady()));
+  if (!(await isReady())) {
     await killProcess('SIGKILL');
     throw new Error(`${command} did not open port ${port}: ${await errorOutput}`);
   }
@@ -77,7 +82,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
       killProcess = await spawnServer(options);
     },
     stop: async () => {
-      await killProcess('SIGKILL');
+      await killProcess(options.stopSignal ?? 'SIGKILL');
       await rm(options.directory, { recursive: true, force: true });
     },
   };

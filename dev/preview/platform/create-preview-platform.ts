@@ -10,6 +10,7 @@ import { bridgePinnedTls } from './bridge-pinned-tls';
 import { bridgeSocketTransport } from './bridge-socket-transport';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserSecretStore } from './browser-secret-store';
+import { downloadTextFile } from './download-text-file';
 import { createBrowserVideoPlayer } from './media-players/create-browser-video-player';
 import { createSimulatedCastSender } from './media-players/create-simulated-cast-sender';
 import { openBrowserDatabase } from './open-browser-database';
@@ -28,6 +29,7 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
       videoPlayer: createBrowserVideoPlayer(),
       castSender: createSimulatedCastSender(),
     }),
+    shareTextFile: downloadTextFile,
     generateUuid: () => crypto.randomUUID(),
     deviceName: 'Browser preview',
     appVersion: appConfig.expo.version,

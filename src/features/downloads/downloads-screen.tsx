@@ -3,18 +3,16 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useTargetQueries } from '@/connections/queries/use-service-query';
-import { mediaServerRefreshQuery } from '@/connections/title-index/refresh-queries';
-import { useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { HeaderButtons } from './actions/header-buttons';
 import { DownloadPane } from './detail/download-pane';
-import { useHasDetailPane } from './detail/use-open-details';
 import type { DownloadEntry } from './entries/download-entry';
 import { useDownloadEntries } from './entries/use-download-entries';
+import { usePosterIndexRefresh } from './entries/use-poster-index-refresh';
 import { DownloadList } from './list/download-list';
 import { DownloadListHeader } from './list/download-list-header';
 import { createListItems, type DownloadFilter, type DownloadListItem } from './list/list-items';
@@ -35,12 +33,6 @@ function usePaneEntry(items: DownloadListItem[]): DownloadEntry | undefined {
   return hasDetailPane ? entry : undefined;
 }
 
-/** Finished downloads take their posters from the title index. */
-function useTitleIndexRefresh(filter: DownloadFilter): void {
-  const targets = useServices('mediaServer').map((service) => ({ service, parameters: {} }));
-  useTargetQueries(mediaServerRefreshQuery, filter === 'active' ? [] : targets);
-}
-
 export function DownloadsScreen(): ReactNode {
   const { formatMessage } = useI18n();
   const downloads = useDownloadEntries();
@@ -48,7 +40,8 @@ export function DownloadsScreen(): ReactNode {
   const hasClient = downloads.clientResults.length > 0;
   const items = createListItems(downloads, hasClient ? filter : 'active');
   const paneEntry = usePaneEntry(items);
-  useTitleIndexRefresh(filter);
+  const hasUntrackedFailure = downloads.entries.some(({ state, queueItem }) => state === 'failed' && !queueItem);
+  usePosterIndexRefresh({ isEnabled: filter !== 'active' || hasUntrackedFailure });
 
   return (
     <>

@@ -29,6 +29,9 @@ export function RootNavigator(): ReactNode {
         {COMMAND_SECTIONS.map(({ path }) => (
           <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
         ))}
+        <Stack.Screen name="containers/details" />
+        <Stack.Screen name="containers/logs" />
+        <Stack.Screen name="storage/drive" options={options.sheet} />
         <Stack.Screen name="settings/index" options={options.sidebarScreen} />
         <Stack.Screen name="player" options={options.player} />
         <Stack.Screen name="title/index" />

@@ -7,6 +7,7 @@ import { useIsWide } from '../theme/use-is-wide';
 
 export const SIDEBAR_WIDTH = 250;
 export const TAB_BAR_HEIGHT = 62;
+const MIN_SPLIT_WIDTH = 820;
 
 // The home indicator takes only the lower part of its inset, whereas Android's navigation buttons fill theirs.
 const TAB_BAR_INSET_ADJUSTMENT = Platform.select({ android: spacing.sm, default: -14 });
@@ -32,4 +33,9 @@ export function useScreenWidth(): number {
   const insets = useSafeAreaInsets();
   const sidebarWidth = useIsWide() ? SIDEBAR_WIDTH : 0;
   return useWindowDimensions().width - insets.left - insets.right - sidebarWidth;
+}
+
+/** Whether a `DetailPane` fits beside a list. */
+export function useHasDetailPane(): boolean {
+  return useScreenWidth() >= MIN_SPLIT_WIDTH;
 }

@@ -6,9 +6,11 @@ export const fontFamilies = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  mono: 'JetBrainsMono_400Regular',
+  monoBold: 'JetBrainsMono_700Bold',
 } as const;
 
-const { regular, medium, semibold, bold } = fontFamilies;
+const { regular, medium, semibold, bold, mono, monoBold } = fontFamilies;
 
 export const typography = {
   display: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.7 },
@@ -27,6 +29,8 @@ export const typography = {
   footnote: { fontFamily: regular, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
   footnoteStrong: { fontFamily: semibold, fontSize: 12, lineHeight: 16, letterSpacing: -0.1 },
   tabLabel: { fontFamily: semibold, fontSize: 10, lineHeight: 13, letterSpacing: -0.1 },
+  code: { fontFamily: mono, fontSize: 12, lineHeight: 17, letterSpacing: 0 },
+  codeStrong: { fontFamily: monoBold, fontSize: 12, lineHeight: 17, letterSpacing: 0 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -6,15 +6,13 @@ import { useOpenTitle } from '@/features/titles/use-open-title';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Text } from '@/ui/components/text';
-import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { DetailPane } from '@/ui/navigation/detail-pane';
 
 import { DownloadPoster } from '../download-poster';
 import { describeContent } from '../entries/describe-entry';
 import type { DownloadEntry } from '../entries/download-entry';
 import { DownloadDetails } from './download-details';
 import { EntryButtons } from './entry-buttons';
-
-const PANE_WIDTH = 392;
 
 /** The details beside the list on a wide screen. */
 export function DownloadPane({ entry }: { entry: DownloadEntry }): ReactNode {
@@ -23,28 +21,25 @@ export function DownloadPane({ entry }: { entry: DownloadEntry }): ReactNode {
   const { name, details } = describeContent(entry, i18n);
 
   return (
-    <View style={styles.pane}>
-      <ScrollScreen width="edgeToEdge">
-        <View style={styles.header}>
-          <DownloadPoster entry={entry} />
-          <View style={styles.titles}>
-            <Text role="heading" variant="heading">
-              {name}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {joinDetails([details, entry.service.name])}
-            </Text>
-          </View>
+    <DetailPane>
+      <View style={styles.header}>
+        <DownloadPoster entry={entry} />
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([details, entry.service.name])}
+          </Text>
         </View>
-        <DownloadDetails entry={entry} onOpenTitle={openTitle} />
-        <EntryButtons entry={entry} />
-      </ScrollScreen>
-    </View>
+      </View>
+      <DownloadDetails entry={entry} onOpenTitle={openTitle} />
+      <EntryButtons entry={entry} />
+    </DetailPane>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  pane: { width: PANE_WIDTH, paddingRight: theme.screenInset.wide },
   header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   titles: { flex: 1 },
 }));

@@ -1,13 +1,11 @@
-import { delay } from 'es-toolkit';
 import type { z } from 'zod';
 
+import { pollTask } from '../../http/poll-task';
 import { ServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
 import { createExpiringCache } from '../container-host/expiring-cache';
 import { executionSchema, type Permission, permissionSchema } from './schemas';
 
-const EXECUTION_POLL_INTERVAL_MS = 1_000;
-const EXECUTION_TIMEOUT_MS = 15 * 60_000;
 const PERMISSION_LIFETIME_MS = 10 * 60_000;
 
 /** From version 2.3 a resource list has 50 items unless the limit is 0. */
@@ -36,19 +34,15 @@ export function createKomodoApi({ http: baseHttp, credentials }: AdapterContext)
   return {
     readResource,
     async runExecution(type, params) {
-      const deadlineMs = Date.now() + EXECUTION_TIMEOUT_MS;
-      let execution = await http.requestJson(executionSchema, {
+      const { _id } = await http.requestJson(executionSchema, {
         method: 'POST',
         path: '/execute',
         json: { type, params },
       });
-      while (execution.status !== 'Complete') {
-        if (Date.now() > deadlineMs) {
-          throw new ServiceError('timeout', `${type} did not finish within ${EXECUTION_TIMEOUT_MS} ms`);
-        }
-        await delay(EXECUTION_POLL_INTERVAL_MS);
-        execution = await readResource(executionSchema, 'GetUpdate', { id: execution._id.$oid });
-      }
+      const execution = await pollTask(
+        () => readResource(executionSchema, 'GetUpdate', { id: _id.$oid }),
+        ({ status }) => status === 'Complete',
+      );
       if (!execution.success) {
         throw new ServiceError('rejected', `${type} failed`, { reason: 'commandFailed' });
       }

@@ -1,0 +1,1 @@
+export { ContainerScreen as default } from '@/features/containers/detail/container-screen';

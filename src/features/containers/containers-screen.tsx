@@ -1,0 +1,125 @@
+import { useLocalSearchParams } from 'expo-router';
+import ContainerIcon from 'lucide-react-native/icons/container';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { QueryView } from '@/features/service-state/query-view';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { IconButton } from '@/ui/components/controls/icon-button';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { type ContainerEntry, countEntries } from './container-entry';
+import { ContainerPane } from './detail/container-pane';
+import { ContainerList } from './list/container-list';
+import { InventoryBanner } from './list/inventory-banner';
+import { type ContainerListItem, type ContainerSelection, createListItems } from './list/list-items';
+import { SelectionControls } from './list/selection-controls';
+import { UsageProvider } from './usage/usage-provider';
+import { type ContainerEntries, useContainerEntries } from './use-container-entries';
+
+export function ContainersScreen(): ReactNode {
+  return <CapabilityScreen capability="containerHost" Content={ContainersContent} />;
+}
+
+/** The container that the route names, even when the filter hides it, or else the first row. */
+function usePaneEntry(entries: ContainerEntry[], items: ContainerListItem[]): ContainerEntry | undefined {
+  const { containerKey } = useLocalSearchParams<{ containerKey?: string }>();
+  const entry =
+    entries.find(({ key }) => key === containerKey) ?? items.find((item) => item.kind === 'container')?.entry;
+  return useHasDetailPane() ? entry : undefined;
+}
+
+function ContainersContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { result, entries } = useContainerEntries(service);
+  const [selection, setSelection] = useState<ContainerSelection>({ filter: 'all' });
+  const items = createListItems(entries, selection);
+  const paneEntry = usePaneEntry(entries, items);
+
+  if (entries.length === 0) {
+    return <InventoryPlaceholder result={result} title={title} switcher={switcher} />;
+  }
+
+  const { updateCount, ...counts } = countEntries(entries);
+  const hostName = result.data?.environments.length === 1 ? entries[0]?.environmentName : undefined;
+  const isSearching = selection.query !== undefined;
+
+  return (
+    <UsageProvider serviceId={service.id}>
+      <ScreenHeader
+        variant="topLevel"
+        title={title}
+        subtitle={joinDetails([hostName ?? service.name, formatMessage('containers.runningCount', counts)])}
+        trailing={
+          <IconButton
+            icon={isSearching ? X : Search}
+            label={formatMessage(isSearching ? 'containers.search.close' : 'common.search')}
+            onPress={() => setSelection({ ...selection, query: isSearching ? undefined : '' })}
+          />
+        }
+      />
+      <View style={styles.columns}>
+        <ContainerList
+          serviceId={service.id}
+          items={items}
+          selectedKey={paneEntry?.key}
+          header={
+            <>
+              {switcher}
+              <InventoryBanner result={result} />
+              <SelectionControls
+                selection={selection}
+                updateCount={updateCount}
+                hasMatches={items.length > 0}
+                onChange={setSelection}
+              />
+            </>
+          }
+        />
+        {paneEntry && <ContainerPane key={paneEntry.key} service={service} entry={paneEntry} />}
+      </View>
+    </UsageProvider>
+  );
+}
+
+type InventoryPlaceholderProps = Pick<ContainerEntries, 'result'> & Omit<CapabilityContentProps, 'service'>;
+
+function InventoryPlaceholder({ result, title, switcher }: InventoryPlaceholderProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { refreshQueries } = useRefresh();
+
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={title} subtitle={result.service.name} />
+      <ScrollScreen width="full" onRefresh={refreshQueries}>
+        {switcher}
+        <QueryView result={result} skeleton={<ListSkeleton leading="none" rowCount={8} />}>
+          {() => (
+            <>
+              <InventoryBanner result={result} />
+              <StateMessage
+                icon={ContainerIcon}
+                title={formatMessage('containers.empty.title')}
+                message={formatMessage('containers.empty.message', { service: result.service.name })}
+              />
+            </>
+          )}
+        </QueryView>
+      </ScrollScreen>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,47 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+
+import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+import { spacing } from '@/ui/theme/tokens';
+
+import type { BufferedLine } from './log-buffer';
+import { LogLineText } from './log-line-text';
+
+interface LogListProps {
+  lines: BufferedLine[];
+  query: string;
+  hasTimestamps: boolean;
+  /** Keeps the last line in view. */
+  isFollowing: boolean;
+  onDrag: () => void;
+}
+
+export function LogList({ lines, query, hasTimestamps, isFollowing, onDrag }: LogListProps): ReactNode {
+  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps({ width: 'full' });
+  const listRef = useRef<FlashListRef<BufferedLine>>(null);
+
+  function revealLastLine(): void {
+    if (isFollowing) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  useEffect(revealLastLine, [isFollowing]);
+
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={listRef}
+      contentContainerStyle={[contentContainerStyle, { paddingBottom: spacing.sm }]}
+      data={lines}
+      keyExtractor={({ id }) => String(id)}
+      keyboardDismissMode="on-drag"
+      // The list would otherwise scroll up after the lines that a full buffer moves towards its start.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onLayout={revealLastLine}
+      onContentSizeChange={revealLastLine}
+      onScrollBeginDrag={onDrag}
+      renderItem={({ item }) => <LogLineText selectable line={item} query={query} hasTimestamp={hasTimestamps} />}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ContainerHost, ContainerReference, ContainerStats } from '@media-control/services/model/container-host';
+import { attemptAsync, delay, uniqBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const SAMPLE_INTERVAL_MS = 3_000;
+/** A row that scrolls into view waits at most this long for its first request. */
+const CHECK_INTERVAL_MS = 250;
+const MAX_SAMPLE_COUNT = 40;
+
+export interface UsageMonitor {
+  /** The samples of each container, oldest first, by `getUsageKey`. */
+  store: StoreApi<Record<string, ContainerStats[]>>;
+  /** Includes the container in the polls until the returned function is called. */
+  watchContainer: (container: ContainerReference) => () => void;
+  pollStats: (host: Pick<ContainerHost, 'listContainerStats'>, signal: AbortSignal) => Promise<void>;
+}
+
+export function getUsageKey({ environmentId, containerId }: ContainerReference): string {
+  return `${environmentId}:${containerId}`;
+}
+
+/** Docker needs one request per container, so only those that a mounted component watches are read. */
+export function createUsageMonitor(): UsageMonitor {
+  const store = createStore<Record<string, ContainerStats[]>>(() => ({}));
+  const watchedContainers = new Set<ContainerReference>();
+  let nextSampleAtMs = 0;
+
+  function appendSamples(samples: ContainerStats[]): void {
+    store.setState((histories) =>
+      Object.fromEntries(
+        samples.map((sample) => {
+          const key = getUsageKey(sample);
+          return [key, [...(histories[key] ?? []), sample].slice(-MAX_SAMPLE_COUNT)];
+        }),
+      ),
+    );
+  }
+
+  return {
+    store,
+    watchContainer(container) {
+      watchedContainers.add(container);
+      if (!(getUsageKey(container) in store.getState())) {
+        nextSampleAtMs = 0;
+      }
+      return () => void watchedContainers.delete(container);
+    },
+    async pollStats(host, signal) {
+      while (!signal.aborted) {
+        if (watchedContainers.size > 0 && Date.now() >= nextSampleAtMs) {
+          nextSampleAtMs = Date.now() + SAMPLE_INTERVAL_MS;
+          appendSamples(await host.listContainerStats({ containers: uniqBy([...watchedContainers], getUsageKey) }));
+        }
+        await attemptAsync(() => delay(CHECK_INTERVAL_MS, { signal }));
+      }
+    },
+  };
+}

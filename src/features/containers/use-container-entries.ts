@@ -1,0 +1,47 @@
+import type { ContainerInventory } from '@media-control/services/model/container-host';
+import { useState } from 'react';
+
+import { type ServiceResult, useServiceQuery } from '@/connections/queries/use-service-query';
+import { useRuntime } from '@/connections/runtime-context';
+import { useServiceStream } from '@/connections/use-service-stream';
+import type { Service } from '@/database/schema/services';
+
+import { type ContainerEntry, createContainerEntries } from './container-entry';
+import { containersQuery, containerUpdatesQuery } from './queries';
+
+const POLL_INTERVAL_MS = 5_000;
+// A service that pushes changes sends nothing when only an uptime grows.
+const POLL_INTERVAL_WITH_PUSH_MS = 60_000;
+
+export interface ContainerEntries {
+  result: ServiceResult<ContainerInventory>;
+  entries: ContainerEntry[];
+}
+
+/** Writes pushed inventories into the query cache. Returns whether the service is pushing them. */
+function useInventoryStream(service: Service): boolean {
+  const runtime = useRuntime();
+  const [hasReceivedInventory, setHasReceivedInventory] = useState(false);
+
+  function storeInventory(inventory: ContainerInventory): void {
+    const { queryKey } = containersQuery.getOptions(runtime, { service, parameters: {} });
+    runtime.queryClient.setQueryData(queryKey, inventory);
+    setHasReceivedInventory(true);
+  }
+
+  const error = useServiceStream({
+    serviceId: service.id,
+    capability: 'containerHost',
+    runStream: async (host, control) => host.streamInventory?.({ ...control, onInventory: storeInventory }),
+  });
+  return hasReceivedInventory && !error;
+}
+
+export function useContainerEntries(service: Service): ContainerEntries {
+  const target = { service, parameters: {} };
+  const pollIntervalMs = useInventoryStream(service) ? POLL_INTERVAL_WITH_PUSH_MS : POLL_INTERVAL_MS;
+  const result = useServiceQuery(containersQuery, target, { pollIntervalMs });
+  const updates = useServiceQuery(containerUpdatesQuery, target).data;
+  const inventory = result.data;
+  return { result, entries: inventory ? createContainerEntries(inventory, updates) : [] };
+}
