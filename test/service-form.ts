@@ -21,6 +21,7 @@ export function createFormValues(type: ServiceType, input: FormInput = {}): Serv
     local: { input: local, pin: localPin },
     remote: { input: remote, pin: null },
     credentials: {
+      ...emptyValues.credentials,
       apiKey: `${type}-api-key`,
       token: `${type}-token`,
       username: 'alex',

@@ -43,6 +43,7 @@ export interface BridgeRequests {
 export const socketTargetSchema = z.object({
   url: z.url({ protocol: /^wss?$/ }),
   headers: z.record(z.string(), z.string()),
+  subprotocol: z.string().optional(),
 });
 
 export type SocketTarget = z.infer<typeof socketTargetSchema>;

@@ -19,8 +19,8 @@ function forwardMessages(source: WebSocket, destination: WebSocket): void {
 /** Completes the preview's handshake once the service has completed its own, then relays messages both ways. */
 export async function relayWebSocket(request: IncomingMessage, socket: Duplex, head: Buffer): Promise<void> {
   const { searchParams } = new URL(request.url ?? '', 'http://127.0.0.1');
-  const { url, headers } = socketTargetSchema.parse(JSON.parse(searchParams.get('target') ?? ''));
-  const serviceSocket = new WebSocket(url, { headers });
+  const { url, headers, subprotocol } = socketTargetSchema.parse(JSON.parse(searchParams.get('target') ?? ''));
+  const serviceSocket = new WebSocket(url, subprotocol, { headers });
   socket.on('close', () => serviceSocket.close());
   serviceSocket.on('open', () => {
     webSocketServer.handleUpgrade(request, socket, head, (previewSocket) => {

@@ -1,4 +1,6 @@
 import { createSocketTransport } from '@media-control/services/http/socket-transport';
 import { WebSocket } from 'ws';
 
-export const nodeSocketTransport = createSocketTransport((url, headers) => new WebSocket(url, { headers }));
+export const nodeSocketTransport = createSocketTransport(
+  (url, headers, subprotocol) => new WebSocket(url, subprotocol, { headers }),
+);

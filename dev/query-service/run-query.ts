@@ -11,13 +11,18 @@ export interface QueryOutcome {
   exitCode: number;
 }
 
-function callMethod({ definition, connection, methodName, methodOptions }: Query): unknown {
-  const methods = getAdapterMethods(createNodeAdapter(definition, connection), definition.capabilities);
+async function callMethod({ definition, connection, methodName, methodOptions }: Query): Promise<unknown> {
+  const adapter = createNodeAdapter(definition, connection);
+  const methods = getAdapterMethods(adapter, definition.capabilities);
   const method = methods.get(methodName);
   if (!method) {
     throw new UsageError(`METHOD must be one of ${[...methods.keys()].join(', ')}; got "${methodName}"`);
   }
-  return method(methodOptions);
+  try {
+    return await method(methodOptions);
+  } finally {
+    adapter.closeSockets?.();
+  }
 }
 
 function serialiseError(error: unknown): object {

@@ -16,6 +16,7 @@ export interface ConnectionPool {
   getConnection(serviceId: string): Connection;
   checkConnections(): void;
   handleNetworkChange(): void;
+  closeSockets(): void;
   stopConnections(): void;
   getSnapshots(): Record<string, ConnectionSnapshot>;
 }
@@ -60,6 +61,7 @@ export function createConnectionPool(
     setServices,
     checkConnections: () => listConnections().forEach((connection) => connection.requestCheck()),
     handleNetworkChange: () => listConnections().forEach((connection) => connection.handleNetworkChange()),
+    closeSockets: () => listConnections().forEach((connection) => connection.closeSockets()),
     stopConnections: () => listConnections().forEach((connection) => connection.stop()),
     getConnection(serviceId) {
       const entry = entries.find(({ service }) => service.id === serviceId);

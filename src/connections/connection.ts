@@ -23,5 +23,7 @@ export interface Connection {
   runWithAdapter<Result>(work: (adapter: Adapter) => Promise<Result>): Promise<Result>;
   requestCheck(): void;
   handleNetworkChange(): void;
+  /** Closes the sockets that the service's adapters keep between calls. */
+  closeSockets(): void;
   stop(): void;
 }

@@ -30,6 +30,8 @@ export function startDeviceMonitoring(runtime: Runtime): () => void {
       handleNetworkChange();
       store.setState({ openedAtMs: Date.now() });
       void refreshEntitlement(runtime);
+    } else {
+      connections.closeSockets();
     }
     store.setState({ isInForeground });
     focusManager.setFocused(isInForeground);

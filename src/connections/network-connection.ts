@@ -49,6 +49,11 @@ export function createNetworkConnection({
   let isStopped = false;
   let recheckTimer: ReturnType<typeof setTimeout> | undefined;
   const stateChangeWaiters: (() => void)[] = [];
+  const usedRoutes = new Set<Route>();
+
+  function closeSockets(): void {
+    usedRoutes.forEach((route) => getRouteClient(route).adapter.closeSockets?.());
+  }
 
   function releaseWaiters(): void {
     stateChangeWaiters.splice(0).forEach((resolve) => resolve());
@@ -62,6 +67,7 @@ export function createNetworkConnection({
     const transition = applyConnectionEvent(state, event);
     state = transition.state;
     for (const effect of transition.effects) {
+      usedRoutes.add(effect.route);
       void runEffect(getRouteClient(effect.route), effect).then(dispatchEvent);
     }
     if (isUnreachable(state) && !isUnreachable(previousState)) {
@@ -107,13 +113,23 @@ export function createNetworkConnection({
           dispatchEvent({ type: 'checkRequested' });
         }
         throw error;
+      } finally {
+        // Work that outlasts the connection, such as following a task, can have opened a socket again.
+        if (isStopped) {
+          closeSockets();
+        }
       }
     },
     requestCheck: () => dispatchEvent({ type: 'checkRequested' }),
-    handleNetworkChange: () => dispatchEvent({ type: 'networkChanged' }),
+    handleNetworkChange() {
+      closeSockets();
+      dispatchEvent({ type: 'networkChanged' });
+    },
+    closeSockets,
     stop() {
       isStopped = true;
       clearTimeout(recheckTimer);
+      closeSockets();
       releaseWaiters();
     },
   };

@@ -14,6 +14,7 @@ export function createSampleConnection(adapter: Adapter): Connection {
     runWithAdapter: (work) => work(adapter),
     requestCheck: noop,
     handleNetworkChange: noop,
+    closeSockets: noop,
     stop: noop,
   };
 }

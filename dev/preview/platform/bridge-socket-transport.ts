@@ -2,7 +2,7 @@ import { createSocketTransport } from '@media-control/services/http/socket-trans
 
 import { getBridgePort, type SocketTarget } from '../../bridge/bridge-protocol';
 
-export const bridgeSocketTransport = createSocketTransport((url, headers) => {
-  const target = encodeURIComponent(JSON.stringify({ url, headers } satisfies SocketTarget));
+export const bridgeSocketTransport = createSocketTransport((url, headers, subprotocol) => {
+  const target = encodeURIComponent(JSON.stringify({ url, headers, subprotocol } satisfies SocketTarget));
   return new WebSocket(`ws://127.0.0.1:${getBridgePort(Number(location.port))}/websocket?target=${target}`);
 });

@@ -7,6 +7,18 @@ export const serviceValidationMessages = defineMessages({
     es: 'Rellena este campo.',
     de: 'Fülle dieses Feld aus.',
   },
+  'serviceValidation.tlsRequired': {
+    en: 'Use https://. This server revokes a key that is sent without encryption.',
+    fr: 'Utilisez https://. Ce serveur révoque toute clé envoyée sans chiffrement.',
+    es: 'Usa https://. Este servidor revoca las claves que se envían sin cifrar.',
+    de: 'Verwende https://. Dieser Server widerruft unverschlüsselt gesendete Schlüssel.',
+  },
+  'serviceValidation.oneTimeCode': {
+    en: 'Enter the 6 digits from your authenticator app.',
+    fr: 'Saisissez les 6 chiffres de votre app d’authentification.',
+    es: 'Introduce los 6 dígitos de tu app de autenticación.',
+    de: 'Gib die 6 Ziffern aus deiner Authenticator-App ein.',
+  },
   'serviceValidation.tooLong': {
     en: 'This is too long. Check what you pasted.',
     fr: 'C’est trop long. Vérifiez ce que vous avez collé.',

@@ -4,11 +4,11 @@ import { createSocketTransport } from '@media-control/services/http/socket-trans
 /** React Native's constructor has a third parameter, which the standard typings lack. */
 type NativeWebSocketConstructor = new (
   url: string,
-  protocols: undefined,
+  protocols: string | undefined,
   options: { headers: HttpHeaders },
 ) => WebSocket;
 
-export const nativeSocketTransport = createSocketTransport((url, headers) => {
+export const nativeSocketTransport = createSocketTransport((url, headers, subprotocol) => {
   const NativeWebSocket: NativeWebSocketConstructor = WebSocket;
-  return new NativeWebSocket(url, undefined, { headers });
+  return new NativeWebSocket(url, subprotocol, { headers });
 });

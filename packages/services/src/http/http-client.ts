@@ -87,9 +87,9 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   function openSocket(partialRequest: HttpRequest & SocketHandlers): Promise<Socket> {
     invariant(socketTransport, 'openSocket requires the socketTransport option');
     const request = applyDefaults(defaults, partialRequest);
-    const { onMessage, onClose } = request;
+    const { subprotocol, onMessage, onClose } = request;
     return runExchange(options, request, ({ url, headers, signal }) =>
-      socketTransport({ url, headers, signal, onMessage, onClose }),
+      socketTransport({ url, headers, subprotocol, signal, onMessage, onClose }),
     );
   }
 

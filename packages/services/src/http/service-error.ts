@@ -21,6 +21,14 @@ export type ServiceErrorReason =
   | 'addressBanned'
   | 'hostNotAllowed'
   | 'authorizationHeaderInUse'
+  | 'tlsRequired'
+  | 'keyRevoked'
+  | 'noPermissions'
+  | 'accountRestricted'
+  | 'oneTimeCodeRequired'
+  | 'oneTimeCodeRefused'
+  | 'versionTooOld'
+  | 'shutdownIgnored'
   | 'codeExpired'
   | 'codeSignInDisabled'
   | 'playbackRefused'
@@ -41,6 +49,8 @@ export interface ServiceErrorDetails {
   redirectUrl?: string;
   /** With kind `certificate`: the SHA-256 fingerprint of the certificate that the server presented. */
   presentedFingerprint?: string;
+  /** With reason `commandFailed`: the server's own explanation, in its language. */
+  serverMessage?: string;
 }
 
 /** Every failure of a service call. `message` is for developers and contains no host, query or credential. */

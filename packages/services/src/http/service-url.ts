@@ -11,7 +11,9 @@ const CONVENTIONAL_TLS_PORTS = ['443', '8443', '8920', '9443'];
 const PRIVATE_IP_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
 const PRIVATE_DOMAIN_PATTERN = /\.(local|lan|home|internal|localdomain|localhost|home\.arpa|fritz\.box|ts\.net)$/;
 
-export type UrlProblem = 'malformed' | 'unsupportedScheme' | 'tooLong';
+export type UrlProblem = 'malformed' | 'unsupportedScheme' | 'tooLong' | 'tlsRequired';
+
+type UrlRules = Pick<ServiceDefinition, 'pathSegments' | 'tls' | 'plainHttpPort'>;
 
 export type ServiceUrlResult =
   { isValid: true; url: string; proxyCredentials?: BasicCredentials } | { isValid: false; problem: UrlProblem };
@@ -44,13 +46,17 @@ export function isPlainHttpUrl(url: string): boolean {
   return url.startsWith('http:');
 }
 
+function isTlsPort(port: string, { tls, plainHttpPort }: UrlRules): boolean {
+  return tls === undefined ? CONVENTIONAL_TLS_PORTS.includes(port) : Number(port) !== plainHttpPort;
+}
+
 /** A private host gets HTTP unless its port is one of TLS. A public host gets HTTPS, which cannot leak a credential. */
-function addMissingScheme(text: string): string {
+function addMissingScheme(text: string, rules: UrlRules): string {
   const httpUrl = `http://${text}`;
   if (SCHEME_PATTERN.test(text) || MISTYPED_SCHEME_PATTERN.test(text) || !URL.canParse(httpUrl)) {
     return text;
   }
-  const usesTls = CONVENTIONAL_TLS_PORTS.includes(new URL(httpUrl).port) || !isPrivateUrl(httpUrl);
+  const usesTls = isTlsPort(new URL(httpUrl).port, rules) || !isPrivateUrl(httpUrl);
   return usesTls ? `https://${text}` : httpUrl;
 }
 
@@ -67,14 +73,11 @@ function decodeUserInfo(value: string): string {
 }
 
 /** Turns an address as a person types or pastes it into the service's base URL, which has no trailing slash. */
-export function parseServiceUrl(
-  input: string,
-  { pathSegments }: Pick<ServiceDefinition, 'pathSegments'>,
-): ServiceUrlResult {
+export function parseServiceUrl(input: string, rules: UrlRules): ServiceUrlResult {
   if (input.length > MAX_URL_LENGTH) {
     return { isValid: false, problem: 'tooLong' };
   }
-  const text = addMissingScheme(input.trim());
+  const text = addMissingScheme(input.trim(), rules);
   if (!URL.canParse(text)) {
     return { isValid: false, problem: 'malformed' };
   }
@@ -82,8 +85,11 @@ export function parseServiceUrl(
   if (protocol !== 'http:' && protocol !== 'https:') {
     return { isValid: false, problem: SCHEME_PATTERN.test(text) ? 'unsupportedScheme' : 'malformed' };
   }
+  if (protocol === 'http:' && rules.tls === 'required') {
+    return { isValid: false, problem: 'tlsRequired' };
+  }
 
-  const url = origin + getBasePath(pathname, pathSegments);
+  const url = origin + getBasePath(pathname, rules.pathSegments);
   return username === ''
     ? { isValid: true, url }
     : {

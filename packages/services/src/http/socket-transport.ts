@@ -5,6 +5,8 @@ export interface Socket {
 }
 
 export interface SocketHandlers {
+  /** For a server that requires a WebSocket subprotocol. */
+  subprotocol?: string;
   /** Aborting closes the socket. */
   signal: AbortSignal;
   /** Can be called before the promise for the socket resolves. */
@@ -24,12 +26,12 @@ interface StandardWebSocket extends Socket {
 }
 
 export function createSocketTransport(
-  createWebSocket: (url: string, headers: HttpHeaders) => StandardWebSocket,
+  createWebSocket: (url: string, headers: HttpHeaders, subprotocol?: string) => StandardWebSocket,
 ): SocketTransport {
-  return ({ url, headers, signal, onMessage, onClose }) =>
+  return ({ url, headers, subprotocol, signal, onMessage, onClose }) =>
     new Promise((resolve, reject) => {
       signal.throwIfAborted();
-      const webSocket = createWebSocket(url.replace(/^http/, 'ws'), headers);
+      const webSocket = createWebSocket(url.replace(/^http/, 'ws'), headers, subprotocol);
       const rejectHandshake = (): void => reject(new Error('The WebSocket handshake failed'));
 
       signal.addEventListener('abort', () => {

@@ -25,7 +25,11 @@ export const CREDENTIAL_FIELDS = {
   keyAndSecret: ['apiKey', 'apiSecret'],
   password: ['username', 'password'],
   passwordOnly: ['password'],
+  /** `oneTimeCode` is optional, serves one login and is not stored. */
+  passwordAndCode: ['username', 'password', 'oneTimeCode'],
+  usernameAndKey: ['username', 'apiKey'],
   token: ['token'],
+  tokenAndSecret: ['tokenId', 'tokenSecret'],
   /** The token comes from `ServiceDefinition.codeSignIn`. */
   code: ['token'],
   none: [],
@@ -54,6 +58,8 @@ interface AdapterCore {
   testConnection(): Promise<{ version?: string }>;
   /** The headers that the service's images need, apart from those of a proxy. */
   imageHeaders?: HttpHeaders;
+  /** Closes the sockets that the adapter keeps between calls. A later call opens new ones. */
+  closeSockets?(): void;
 }
 
 export type Adapter = AdapterCore & Partial<Capabilities>;
@@ -68,6 +74,10 @@ export interface ServiceDefinition<Type extends string = string> {
   displayName: string;
   category: ServiceCategory;
   defaultPort: number;
+  /** With either value, an address without a scheme gets HTTPS. `required` also refuses an `http:` address. */
+  tls?: 'default' | 'required';
+  /** The port on which a service with `tls: 'default'` also answers without TLS. */
+  plainHttpPort?: number;
   /** The form offers the first by default. */
   authKinds: readonly [AuthKind, ...AuthKind[]];
   /** Implements the `code` kind. */

@@ -87,7 +87,7 @@ async function verifyCredential(
     sessionStore,
     device,
   });
-  await adapter.testConnection();
+  await adapter.testConnection().finally(() => adapter.closeSockets?.());
 }
 
 function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {

@@ -1,4 +1,5 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
+import { omit } from 'es-toolkit';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { ProbeResult } from '@/connections/routing/probe-address';
@@ -55,9 +56,13 @@ export function hasPassedAddress(report: TestReport): boolean {
   return findPassedResult(report) !== undefined;
 }
 
+export function findRefusal(results: TestReport['results']): ServiceError | undefined {
+  return Object.values(results).find(({ error }) => error?.kind === 'unauthorised')?.error;
+}
+
 /** A refusal at one address is that address's fault when the other accepts the credential. */
 export function isCredentialRefused(report: TestReport): boolean {
-  return !hasPassedAddress(report) && Object.values(report.results).some(({ error }) => error?.kind === 'unauthorised');
+  return !hasPassedAddress(report) && findRefusal(report.results) !== undefined;
 }
 
 /** Keeps an address that failed, because one of the two is normally out of reach. */
@@ -74,7 +79,7 @@ export function createDraftFromReport(name: string, report: TestReport): Service
     ...settings,
     name,
     addresses,
-    secrets: { ...settings.secrets, session },
+    secrets: { ...settings.secrets, credentials: omit(settings.secrets.credentials, ['oneTimeCode']), session },
     instanceId: findPassedResult(report)?.probe?.instanceId ?? null,
     isLocalAddressVerified: results.local?.status === 'passed',
   };

@@ -9,7 +9,7 @@ export type AddressInputResult = ServiceUrlResult & {
   fallbackUrl?: string;
 };
 
-/** A private host without a scheme and a port means the service's default port or, failing that, a proxy on port 80. */
+/** A private host without a scheme and a port means the service's default port or, failing that, a proxy on 80 or 443. */
 export function parseAddressInput(input: string, definition: ServiceDefinition): AddressInputResult {
   const result = parseServiceUrl(input, definition);
   if (!result.isValid || SCHEME_OR_PORT_PATTERN.test(input.trim()) || !isPrivateUrl(result.url)) {
@@ -17,7 +17,8 @@ export function parseAddressInput(input: string, definition: ServiceDefinition):
   }
   const { origin } = new URL(result.url);
   const basePath = result.url.slice(origin.length);
-  return { ...result, url: `${origin}:${definition.defaultPort}${basePath}`, fallbackUrl: result.url };
+  const url = new URL(`${origin}:${definition.defaultPort}`).origin + basePath;
+  return url === result.url ? result : { ...result, url, fallbackUrl: result.url };
 }
 
 /** Removes `user:password@` and leaves the rest of `input` as it was typed. */

@@ -19,6 +19,7 @@ const MAX_VALUE_LENGTH = 2048;
 const HEADER_NAME_PATTERN = /^[\w!#$%&'*+.^`|~-]*$/;
 /** Android's HTTP client rejects a header value with any other character. */
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+const ONE_TIME_CODE_PATTERN = /^(\d{6,8})?$/;
 const RESERVED_HEADER_NAMES = ['connection', 'content-length', 'content-type', 'host', 'transfer-encoding'];
 
 interface AddressValues {
@@ -106,6 +107,9 @@ export function createServiceFormSchema(
       credentials: z.object({
         apiKey: z.string(),
         apiSecret: z.string(),
+        tokenId: z.string(),
+        tokenSecret: z.string(),
+        oneTimeCode: z.string(),
         token: z.string(),
         username: z.string(),
         password: z.string(),
@@ -121,6 +125,9 @@ export function createServiceFormSchema(
       const credentialSchemas: Record<CredentialField, z.ZodString> = {
         apiKey: headerValue.min(1, requiredMessage),
         apiSecret: headerValue.min(1, requiredMessage),
+        tokenId: headerValue.min(1, requiredMessage),
+        tokenSecret: headerValue.min(1, requiredMessage),
+        oneTimeCode: text.trim().regex(ONE_TIME_CODE_PATTERN, formatMessage('serviceValidation.oneTimeCode')),
         token: headerValue.min(1, requiredMessage),
         username: text.trim().min(1, requiredMessage),
         password: definition.allowsEmptyPassword ? text : text.min(1, requiredMessage),

@@ -14,6 +14,9 @@ import type { ServiceFormValues } from './form-schema';
 const EMPTY_CREDENTIALS: ServiceFormValues['credentials'] = {
   apiKey: '',
   apiSecret: '',
+  tokenId: '',
+  tokenSecret: '',
+  oneTimeCode: '',
   token: '',
   username: '',
   password: '',

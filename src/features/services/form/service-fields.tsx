@@ -7,7 +7,7 @@ import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
 import type { ConnectionSettings } from '../connection-test/connection-settings';
-import type { TestReport } from '../connection-test/test-report';
+import { findRefusal, type TestReport } from '../connection-test/test-report';
 import type { RemedyProps } from './address-failure';
 import { AddressField } from './address-field';
 import { MAX_NAME_LENGTH } from './form-schema';
@@ -69,6 +69,7 @@ export function ServiceFields({
       <SignInSection
         definition={definition}
         isCredentialRefused={isCredentialRefused}
+        refusalReason={findRefusal(results)?.details.reason}
         connectToService={connectToService}
       />
       <ListGroup>

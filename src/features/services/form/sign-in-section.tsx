@@ -1,3 +1,4 @@
+import type { ServiceErrorReason } from '@media-control/services/http/service-error';
 import {
   type AuthKind,
   CREDENTIAL_FIELDS,
@@ -20,9 +21,13 @@ import type { ServiceFormValues } from './form-schema';
 import { FormTextField, type TextFieldName } from './form-text-field';
 import type { ConnectToService } from './use-code-sign-in';
 
+const UNMASKED_FIELDS: readonly CredentialField[] = ['username', 'tokenId', 'oneTimeCode'];
+
 interface SignInSectionProps {
   definition: ServiceDefinition<ServiceType>;
   isCredentialRefused: boolean;
+  /** Present when the service said why it refused the credential. */
+  refusalReason?: ServiceErrorReason;
   connectToService: ConnectToService;
 }
 
@@ -36,15 +41,25 @@ export function getCredentialFieldName(authKind: AuthKind, index: number): TextF
 }
 
 /** The ways to sign in that the service offers, the fields of the chosen one, and where to find their values. */
-export function SignInSection({ definition, isCredentialRefused, connectToService }: SignInSectionProps): ReactNode {
+export function SignInSection({
+  definition,
+  isCredentialRefused,
+  refusalReason,
+  connectToService,
+}: SignInSectionProps): ReactNode {
   const { formatMessage } = useI18n();
   const { value: authKind, onChange } = useController<ServiceFormValues, 'authKind'>({ name: 'authKind' }).field;
   const hasVendorAccount = definition.codeSignIn?.origin !== undefined;
   const title = formatMessage('serviceForm.signIn');
   const messageValues = { service: definition.displayName, authKind };
   const help = formatMessage(`service.${definition.type}.help`, messageValues);
-  const refusalTitle = formatMessage('serviceTest.unauthorised.title');
-  const refusalMessage = `${formatMessage('serviceTest.unauthorised.message', messageValues)} ${help}`;
+  const refusalTitle = formatMessage(
+    refusalReason ? `serviceError.${refusalReason}.title` : 'serviceTest.unauthorised.title',
+    messageValues,
+  );
+  const refusalMessage = refusalReason
+    ? formatMessage(`serviceError.${refusalReason}.message`, messageValues)
+    : `${formatMessage('serviceTest.unauthorised.message', messageValues)} ${help}`;
 
   const fields = listTextFields(authKind).map((field, index) => {
     const nextName = getCredentialFieldName(authKind, index + 1);
@@ -56,7 +71,8 @@ export function SignInSection({ definition, isCredentialRefused, connectToServic
         nextName={nextName}
         label={formatMessage(`serviceForm.credential.${isEmail ? 'email' : field}`)}
         inputMode={isEmail ? 'email' : 'text'}
-        isSecret={field !== 'username'}
+        isSecret={!UNMASKED_FIELDS.includes(field)}
+        {...(field === 'oneTimeCode' && { inputMode: 'numeric', autoComplete: 'one-time-code' })}
         errorTitle={refusalTitle}
         errorMessage={isCredentialRefused && !nextName ? refusalMessage : undefined}
       />
