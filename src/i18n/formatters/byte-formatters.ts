@@ -4,6 +4,8 @@ import type { FormatNumber } from './number-formatters';
 export interface ByteFormatters {
   /** "14.2 GB", in decimal units. */
   formatBytes: (sizeBytes: number) => string;
+  /** "16 GB" for 16 GiB, because memory is sold and allotted in binary units. */
+  formatMemory: (sizeBytes: number) => string;
   /** "9.1 of 14.2 GB", in the unit of `totalBytes`. */
   formatByteProgress: (completedBytes: number, totalBytes: number) => string;
   /** "21 MB/s" */
@@ -44,6 +46,10 @@ export function createByteFormatters(formatMessage: FormatMessage, formatNumber:
 
   return {
     formatBytes,
+    formatMemory: (sizeBytes) => {
+      const unitExponent = Math.floor(Math.log2(Math.max(sizeBytes, 1)) / 10);
+      return formatBytes(sizeBytes * (1000 / 1024) ** unitExponent);
+    },
     formatByteProgress: (completedBytes, totalBytes) =>
       formatMessage('units.progress', {
         completed: formatAmount(completedBytes, selectUnit(totalBytes)),

@@ -1,0 +1,29 @@
+import { pollTask } from './poll-task';
+import { ServiceError } from './service-error';
+
+const hasEnded = (status: string) => status === 'stopped';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function runPolling(fetchTask: () => Promise<string>) {
+  const [status] = await Promise.all([pollTask(fetchTask, hasEnded), jest.runAllTimersAsync()]);
+  return status;
+}
+
+test('keeps polling after a lost connection', async () => {
+  const fetchTask = jest.fn<Promise<string>, []>().mockResolvedValue('stopped');
+  fetchTask.mockRejectedValueOnce(new ServiceError('unreachable', 'The connection failed'));
+
+  expect(await runPolling(fetchTask)).toBe('stopped');
+});
+
+test('stops at a refused credential', async () => {
+  const error = new ServiceError('unauthorised', 'The credential was refused');
+
+  await expect(runPolling(() => Promise.reject(error))).rejects.toBe(error);
+});
+
+test('times out when the task never ends', async () => {
+  await expect(runPolling(async () => 'running')).rejects.toMatchObject({ kind: 'timeout' });
+});

@@ -1,0 +1,30 @@
+import { delay } from 'es-toolkit';
+
+import { hasErrorKind, ServiceError } from './service-error';
+
+const POLL_INTERVAL_MS = 1_000;
+const TASK_TIMEOUT_MS = 15 * 60_000;
+
+/**
+ * Calls `fetchTask` until `hasEnded` accepts its result, and returns that result.
+ * The task continues on the server while the device is out of reach, so a lost connection does not end the polling.
+ */
+export async function pollTask<Task>(fetchTask: () => Promise<Task>, hasEnded: (task: Task) => boolean): Promise<Task> {
+  const deadlineMs = Date.now() + TASK_TIMEOUT_MS;
+  while (true) {
+    try {
+      const task = await fetchTask();
+      if (hasEnded(task)) {
+        return task;
+      }
+    } catch (error) {
+      if (!hasErrorKind(error, 'unreachable', 'timeout')) {
+        throw error;
+      }
+    }
+    if (Date.now() >= deadlineMs) {
+      throw new ServiceError('timeout', `The task did not end within ${TASK_TIMEOUT_MS} ms`);
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
+}

@@ -1,0 +1,1 @@
+export { DriveSheet as default } from '@/features/storage/drive-sheet';

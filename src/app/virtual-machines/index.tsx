@@ -1,0 +1,1 @@
+export { VirtualMachinesScreen as default } from '@/features/virtual-machines/virtual-machines-screen';

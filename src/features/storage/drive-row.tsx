@@ -1,0 +1,60 @@
+import type { Drive } from '@media-control/services/model/storage-host';
+import { isDriveOverheating } from '@media-control/services/rules/drive-health';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import MemoryStick from 'lucide-react-native/icons/memory-stick';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { IconTile } from '@/ui/components/status/icon-tile';
+import { Text } from '@/ui/components/text';
+import { toneColorNames } from '@/ui/theme/themes';
+
+import { describeAbnormalReading, HEALTH_TONES } from './describe-storage';
+import { HEALTH_ICONS } from './health-icons';
+
+export function DriveRow({ drive, onPress }: { drive: Drive; onPress: () => void }): ReactNode {
+  const i18n = useI18n();
+  const { name, health, sizeBytes, temperatureCelsius } = drive;
+  const tone = HEALTH_TONES[health];
+  const details = joinDetails([
+    sizeBytes && i18n.formatBytes(sizeBytes),
+    drive.poolName ?? drive.hostName ?? drive.model,
+  ]);
+  const temperature = temperatureCelsius === undefined ? undefined : i18n.formatTemperature(temperatureCelsius);
+  const activity = drive.isAsleep ? i18n.formatMessage('storage.asleep') : temperature;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={describeAbnormalReading(drive, i18n) ?? details}
+      leading={
+        health === 'warning' || health === 'failing' ? (
+          <IconTile icon={HEALTH_ICONS[health]} tone={tone} />
+        ) : (
+          <IconTile icon={drive.isSolidState ? MemoryStick : HardDrive} />
+        )
+      }
+      trailing={
+        <View>
+          <Text variant="captionStrong" color={toneColorNames[tone]} align="right">
+            {i18n.formatMessage(`storage.health.${health}`)}
+          </Text>
+          {activity !== undefined && (
+            <Text
+              variant="caption"
+              color={isDriveOverheating(drive) ? 'warning' : 'textSecondary'}
+              align="right"
+              isTabular
+            >
+              {activity}
+            </Text>
+          )}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { Drive } from '@media-control/services/model/storage-host';
+import { useRouter } from 'expo-router';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type { ReactNode } from 'react';
+
+import type { ServiceResult } from '@/connections/queries/use-service-query';
+import { QueryView } from '@/features/service-state/query-view';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Section } from '@/ui/components/layout/section';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+
+import { countDrives } from './describe-storage';
+import { DriveRow } from './drive-row';
+import { SleepingDrivesNotice } from './sleeping-drives-notice';
+
+export function DriveSection({ result }: { result: ServiceResult<Drive[]> }): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const { service } = result;
+  const counts = countDrives(result.data ?? []);
+
+  function openDrive({ id }: Drive): void {
+    router.push({ pathname: '/storage/drive', params: { serviceId: service.id, driveId: id } });
+  }
+
+  return (
+    <Section
+      title={formatMessage('storage.drives')}
+      detail={counts.healthy > 0 ? formatMessage('storage.healthyCount', counts) : undefined}
+    >
+      <QueryView
+        result={result}
+        errorLayout="notice"
+        skeleton={<ListSkeleton leading="tile" rowCount={4} />}
+        empty={
+          <StateMessage
+            layout="card"
+            icon={HardDrive}
+            title={formatMessage('storage.noDrives.title')}
+            message={formatMessage('storage.empty.message', { service: service.name })}
+          />
+        }
+      >
+        {(drives) => (
+          <>
+            <ListGroup>
+              {drives.map((drive) => (
+                <DriveRow key={drive.id} drive={drive} onPress={() => openDrive(drive)} />
+              ))}
+            </ListGroup>
+            {drives.some(({ isMeasuredOnDemand }) => isMeasuredOnDemand) && <SleepingDrivesNotice service={service} />}
+          </>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

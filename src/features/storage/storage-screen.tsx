@@ -1,0 +1,77 @@
+import type { Drive, Pool } from '@media-control/services/model/storage-host';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type { ReactNode } from 'react';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { type ServiceResult, useServiceQuery } from '@/connections/queries/use-service-query';
+import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { ServiceBanner } from '@/features/service-state/service-banner';
+import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Columns } from '@/ui/components/layout/columns';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { DriveSection } from './drive-section';
+import { PoolSection } from './pool-section';
+import { DRIVE_POLL_INTERVAL_MS, drivesQuery, POOL_POLL_INTERVAL_MS, poolsQuery } from './queries';
+
+export function StorageScreen(): ReactNode {
+  return <CapabilityScreen capability="storageHost" Content={StorageContent} />;
+}
+
+function StorageContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { refreshQueries } = useRefresh();
+  const target = { service, parameters: {} };
+  const pools = useServiceQuery(poolsQuery, target, { pollIntervalMs: POOL_POLL_INTERVAL_MS });
+  const drives = useServiceQuery(drivesQuery, target, { pollIntervalMs: DRIVE_POLL_INTERVAL_MS });
+  const driveCount = drives.data && formatMessage('storage.driveCount', { count: drives.data.length });
+
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, driveCount])} />
+      <ScrollScreen width="full" onRefresh={refreshQueries}>
+        {switcher}
+        <StorageSections pools={pools} drives={drives} />
+      </ScrollScreen>
+    </>
+  );
+}
+
+/** Pools and drives need different permissions, so each section loads and fails by itself. */
+function StorageSections({
+  pools,
+  drives,
+}: {
+  pools: ServiceResult<Pool[]>;
+  drives: ServiceResult<Drive[]>;
+}): ReactNode {
+  const { formatMessage } = useI18n();
+  const { service } = pools;
+  const loadedResults = [pools, drives].filter(({ data }) => data !== undefined);
+  const hasNoPools = pools.data?.length === 0;
+
+  if (loadedResults.length === 0 && pools.error && drives.error) {
+    return <ServiceErrorMessage service={service} error={pools.error} />;
+  }
+  if (hasNoPools && drives.data?.length === 0) {
+    return (
+      <StateMessage
+        icon={HardDrive}
+        title={formatMessage('storage.empty.title')}
+        message={formatMessage('storage.empty.message', { service: service.name })}
+      />
+    );
+  }
+
+  const driveSection = <DriveSection result={drives} />;
+  return (
+    <>
+      <ServiceBanner results={loadedResults} />
+      {hasNoPools ? driveSection : <Columns primary={<PoolSection result={pools} />} secondary={driveSection} />}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ServiceError } from '@media-control/services/http/service-error';
+import type { PowerAction, VirtualMachine } from '@media-control/services/model/hypervisor';
+import Box from 'lucide-react-native/icons/box';
+import Monitor from 'lucide-react-native/icons/monitor';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { describeServiceError } from '@/features/service-state/describe-service-error';
+import type { I18n } from '@/i18n/create-i18n';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { Card } from '@/ui/components/layout/card';
+import { IconTile } from '@/ui/components/status/icon-tile';
+import { Text } from '@/ui/components/text';
+
+import { STATE_TONES } from './machine-rules';
+import { MachineUsage } from './machine-usage';
+import { PowerControl, type PowerControlProps } from './power-control';
+import type { PowerTask } from './use-power-tasks';
+
+interface MachineCardProps extends PowerControlProps {
+  serviceName: string;
+  task?: PowerTask;
+}
+
+function describeStatus(
+  { state, isLocked, uptimeSec }: VirtualMachine,
+  { formatMessage, formatDuration }: I18n,
+): string {
+  const status =
+    uptimeSec === undefined
+      ? formatMessage(`machines.state.${state}`)
+      : formatMessage('machines.uptime', { duration: formatDuration(uptimeSec) });
+  return joinDetails([status, isLocked ? formatMessage('machines.locked') : undefined]);
+}
+
+function describeHardware({ kind, cpuCount, memoryTotalBytes }: VirtualMachine, i18n: I18n): string {
+  return joinDetails([
+    kind === 'container' ? i18n.formatMessage('machines.kind.container') : undefined,
+    cpuCount && i18n.formatMessage('machines.coreCount', { count: cpuCount }),
+    memoryTotalBytes && i18n.formatMemory(memoryTotalBytes),
+  ]);
+}
+
+export function MachineCard({ serviceName, task, ...controlProps }: MachineCardProps): ReactNode {
+  const i18n = useI18n();
+  const { machine } = controlProps;
+  const pendingAction = task?.error ? undefined : task?.action;
+  const hardware = describeHardware(machine, i18n);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconTile
+          icon={machine.kind === 'container' ? Box : Monitor}
+          tone={pendingAction ? 'accent' : STATE_TONES[machine.state]}
+          size={40}
+        />
+        <View accessible style={styles.titles}>
+          <Text variant="headline" numberOfLines={2}>
+            {machine.name}
+          </Text>
+          <Text variant="caption" color={pendingAction ? 'accent' : 'textSecondary'}>
+            {pendingAction
+              ? i18n.formatMessage(`machines.${pendingAction}.pending`)
+              : joinDetails([describeStatus(machine, i18n), hardware])}
+          </Text>
+        </View>
+        <PowerControl {...controlProps} isPending={pendingAction !== undefined} />
+      </View>
+      <MachineUsage machine={machine} />
+      {task?.error && <TaskFailure action={task.action} error={task.error} serviceName={serviceName} />}
+    </Card>
+  );
+}
+
+function TaskFailure({
+  action,
+  error,
+  serviceName,
+}: {
+  action: PowerAction;
+  error: ServiceError;
+  serviceName: string;
+}): ReactNode {
+  const { formatMessage } = useI18n();
+
+  return (
+    <View accessible style={styles.failure}>
+      <Text variant="captionStrong" color="danger">
+        {formatMessage(`machines.${action}.failed`)}
+      </Text>
+      <Text variant="caption">{describeServiceError(error, serviceName, formatMessage).message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { flexGrow: 1, gap: theme.spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md, minHeight: theme.sizes.touchTarget },
+  titles: { flex: 1 },
+  failure: { padding: theme.spacing.md, borderRadius: theme.radii.backdrop, backgroundColor: theme.tints.danger },
+}));

@@ -1,0 +1,44 @@
+import type { PowerAction, VirtualMachine, VirtualMachineState } from '@media-control/services/model/hypervisor';
+import { chunk, groupBy, sortBy } from 'es-toolkit';
+
+import type { Tone } from '@/ui/theme/themes';
+
+export const STATE_TONES: Record<VirtualMachineState, Tone> = {
+  running: 'success',
+  paused: 'warning',
+  crashed: 'danger',
+  stopped: 'neutral',
+  unknown: 'neutral',
+};
+
+const ACTIONS_BY_STATE: Record<VirtualMachineState, PowerAction[]> = {
+  running: ['reboot', 'shutDown'],
+  paused: ['resume'],
+  crashed: ['start'],
+  stopped: ['start'],
+  unknown: [],
+};
+
+/** A node's heading with all of its machines, or the machines of one row of the grid. */
+export interface MachineListRow {
+  key: string;
+  heading?: string;
+  machines: VirtualMachine[];
+}
+
+export function listPowerActions({ state, canControlPower, isLocked }: VirtualMachine): PowerAction[] {
+  return canControlPower && !isLocked ? ACTIONS_BY_STATE[state] : [];
+}
+
+export function countMachines(machines: VirtualMachine[]): { running: number; total: number } {
+  return { running: machines.filter(({ state }) => state === 'running').length, total: machines.length };
+}
+
+/** Sorts by name and not by state, so that a card stays where it is after a power action. */
+export function createListRows(machines: VirtualMachine[], columnCount: number): MachineListRow[] {
+  const sortedMachines = sortBy(machines, [({ nodeName = '' }) => nodeName, ({ name }) => name.toLowerCase()]);
+  return Object.entries(groupBy(sortedMachines, ({ nodeName = '' }) => nodeName)).flatMap(([nodeName, group]) => [
+    ...(nodeName === '' ? [] : [{ key: nodeName, heading: nodeName, machines: group }]),
+    ...chunk(group, columnCount).map((rowMachines, index) => ({ key: `${nodeName}/${index}`, machines: rowMachines })),
+  ]);
+}

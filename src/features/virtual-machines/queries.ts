@@ -1,0 +1,11 @@
+import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
+
+export const MACHINE_POLL_INTERVAL_MS = 3_000;
+
+export const virtualMachinesQuery = defineServiceQuery({
+  name: 'virtualMachines',
+  capability: 'hypervisor',
+  staleTimeMs: STALE_TIME_MS.live,
+  isPersisted: true,
+  read: (hypervisor) => hypervisor.listVirtualMachines(),
+});
