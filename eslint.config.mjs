@@ -120,6 +120,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': 'off',
       // Jest's asymmetric matchers are typed as `any`.
       '@typescript-eslint/no-unsafe-assignment': 'off',
+      // Playwright reads a fixture's dependencies from its first parameter, which must be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {

@@ -1,4 +1,4 @@
-import { isServiceType, type ServiceType } from '@media-control/services/registry';
+import { isServiceType } from '@media-control/services/registry';
 import { z } from 'zod';
 
 import { enterSampleMode } from '@/connections/profile-actions';
@@ -11,7 +11,7 @@ import { getAuthKind } from '../fake-services/auth-kind';
 import { callBridge } from './platform/call-bridge';
 
 const fakeServiceSchema = z.object({
-  type: z.custom<ServiceType>((type) => isServiceType(String(type))),
+  type: z.string(),
   name: z.string(),
   url: z.string(),
   credentials: z.record(z.string(), z.string()),
@@ -23,6 +23,10 @@ async function saveFakeServices(runtime: Runtime, seed: string): Promise<void> {
   const seededServices = services.filter(({ type }) => seed === 'all' || seed.split(',').includes(type));
 
   for (const { type, name, url, credentials } of seededServices) {
+    // A static export can be older than the fake services.
+    if (!isServiceType(type)) {
+      continue;
+    }
     await saveService(runtime, {
       type,
       name,

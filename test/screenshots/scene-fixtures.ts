@@ -38,7 +38,6 @@ export const test = baseTest.extend<{ pendingRequests: Set<Request> }, WorkerFix
         locale: LANGUAGE_TAGS[locale],
         reducedMotion: 'reduce',
       });
-      await page.clock.install();
       await use(page);
       await page.close();
     },
@@ -46,16 +45,14 @@ export const test = baseTest.extend<{ pendingRequests: Set<Request> }, WorkerFix
   ],
 
   page: async ({ sharedPage: page, previewServer, device }, use) => {
-    await page.clock.setSystemTime(Date.now());
-    await page.emulateMedia({ colorScheme: device.colorSchemes[0] });
-
-    await use(page);
-
-    // The app saves its database as it unloads. A document of the same origin unloads it and keeps the process.
+    // The previous scene saves its database as it unloads. A document of the same origin keeps the renderer process.
     await page.goto(`${previewServer.url}/metadata.json`);
     const session = await page.context().newCDPSession(page);
     await session.send('Storage.clearDataForOrigin', { origin: previewServer.url, storageTypes: 'all' });
     await session.detach();
+    await page.emulateMedia({ colorScheme: device.colorSchemes[0] });
+
+    await use(page);
   },
 
   pendingRequests: async ({ page }, use) => {

@@ -70,7 +70,7 @@ export function revealText(label: Label): Step {
 export function swipeRow(label: Label): Step {
   return async (context) => {
     const box = await (await findControl(context, label)).boundingBox();
-    invariant(box, `Row ${String(label)} is not visible`);
+    invariant(box, `Row ${createPattern(context, label, 'prefix').source} is not visible`);
     const getTouchPoints = (offsetPx: number) => [{ x: box.x + box.width * 0.8 - offsetPx, y: box.y + box.height / 2 }];
     const session = await context.page.context().newCDPSession(context.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
@@ -82,9 +82,9 @@ export function swipeRow(label: Label): Step {
   };
 }
 
-/** Runs the page's timers, and with them sample mode, for `durationMs` without waiting that long. */
-export function advanceTime(durationMs: number): Step {
-  return ({ page }) => page.clock.runFor(durationMs);
+/** Waits in real time, for a state that only time produces, such as a graph's history. */
+export function waitForDuration(durationMs: number): Step {
+  return ({ page }) => page.waitForTimeout(durationMs);
 }
 
 export function relaunchApp(url?: string): Step {
@@ -126,7 +126,9 @@ export function waitForPaint({ page }: StepContext): Promise<void> {
 /** Waits until there is no skeleton and no open request. */
 export function waitForContent(context: StepContext): Promise<void> {
   const { page, formatMessage, pendingRequests } = context;
-  const skeletons = page.getByRole('progressbar', { name: formatMessage('common.loading'), exact: true });
+  // A screen beneath a sheet or modal has no focus, so it does not load.
+  const topScreen = page.locator('body').or(page.getByRole('dialog')).last();
+  const skeletons = topScreen.getByRole('progressbar', { name: formatMessage('common.loading'), exact: true });
   return expect(async () => {
     await waitForPaint(context);
     expect(await skeletons.count(), 'Skeleton count').toBe(0);

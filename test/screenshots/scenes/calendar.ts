@@ -6,6 +6,7 @@ const url = '/calendar';
 defineScenes('calendar', {
   month: { url },
   agenda: { url, steps: [pressControl('calendar.view.agenda')] },
+  nextMonth: { url, steps: [pressControl('calendar.nextMonth')] },
   filtered: { url, steps: [pressControl('calendar.filter'), pressControl('calendar.kind.episode')] },
   loading: { url, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
   error: { url, seed: ['sonarr'], setup: [setAvailability('refusing')] },

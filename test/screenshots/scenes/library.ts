@@ -1,16 +1,18 @@
 import { defineScenes } from '../define-scenes';
-import { enterQuery, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
+import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
 
 const url = '/library';
+// In a browser, FlashList throws if its data shrinks before it has measured the cells.
+const filterSeries = [waitForContent, pressControl('library.filter.tv')];
 
 defineScenes('library', {
   grid: { url },
-  filtered: { url, steps: [pressControl('library.filter.tv')] },
+  filtered: { url, steps: filterSeries },
   sortMenu: { url, steps: [pressControl('library.sort')] },
-  noMatch: { url, steps: [enterQuery('dune'), revealText('library.noMatch.title')] },
+  noMatch: { url, steps: [waitForContent, enterQuery('dune'), revealText('library.noMatch.title')] },
   noMatchWithFilter: {
     url,
-    steps: [pressControl('library.filter.tv'), enterQuery('dune'), revealText('library.clearFilters')],
+    steps: [...filterSeries, waitForContent, enterQuery('dune'), revealText('library.clearFilters')],
   },
   loading: { url, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
   error: { url, seed: 'all', setup: [setAvailability('refusing')] },

@@ -12,5 +12,6 @@ defineScenes('settings', {
     steps: [revealText('serviceForm.status.unreachable')],
   },
   freeTier: { url, seed: ['jellyfin'], tier: 'free', steps: [revealText('serviceForm.status.ok')] },
+  trueBlack: { url, seed: ['jellyfin'], steps: [pressControl('settings.theme'), pressControl('settings.theme.black')] },
   themeMenu: { url, seed: ['jellyfin'], steps: [pressControl('settings.theme')] },
 });

@@ -11,6 +11,7 @@ defineScenes('stats', {
     seed: ['jellyfin'],
     setup: [updateFakeState(({ users }) => users.alex.watchStatesByVideoId.clear())],
   },
+  libraryOnly: { url, seed: ['radarr'] },
   loading: { url, seed: ['jellyfin'], setup: [setAvailability('hanging')], isLoading: true },
   error: { url, seed: ['jellyfin'], setup: [setAvailability('refusing')] },
   offline: { url, seed: ['jellyfin'], steps: reopenOffline() },
