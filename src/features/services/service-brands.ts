@@ -1,10 +1,13 @@
 import type { ServiceType } from '@media-control/services/registry';
+import adguardGlyph from 'simple-icons/icons/adguard.svg';
 import delugeGlyph from 'simple-icons/icons/deluge.svg';
 import dockerGlyph from 'simple-icons/icons/docker.svg';
 import embyGlyph from 'simple-icons/icons/emby.svg';
 import homeAssistantGlyph from 'simple-icons/icons/homeassistant.svg';
 import jellyfinGlyph from 'simple-icons/icons/jellyfin.svg';
 import netdataGlyph from 'simple-icons/icons/netdata.svg';
+import opnsenseGlyph from 'simple-icons/icons/opnsense.svg';
+import piholeGlyph from 'simple-icons/icons/pihole.svg';
 import plexGlyph from 'simple-icons/icons/plex.svg';
 import podmanGlyph from 'simple-icons/icons/podman.svg';
 import portainerGlyph from 'simple-icons/icons/portainer.svg';
@@ -13,8 +16,10 @@ import qbittorrentGlyph from 'simple-icons/icons/qbittorrent.svg';
 import radarrGlyph from 'simple-icons/icons/radarr.svg';
 import sonarrGlyph from 'simple-icons/icons/sonarr.svg';
 import synologyGlyph from 'simple-icons/icons/synology.svg';
+import tailscaleGlyph from 'simple-icons/icons/tailscale.svg';
 import transmissionGlyph from 'simple-icons/icons/transmission.svg';
 import truenasGlyph from 'simple-icons/icons/truenas.svg';
+import ubiquitiGlyph from 'simple-icons/icons/ubiquiti.svg';
 import unraidGlyph from 'simple-icons/icons/unraid.svg';
 import uptimeKumaGlyph from 'simple-icons/icons/uptimekuma.svg';
 
@@ -51,4 +56,10 @@ export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   unraid: { background: '#F15A2C', foreground: WHITE, glyph: unraidGlyph },
   synology: { background: '#2B2F36', foreground: WHITE, glyph: synologyGlyph },
   scrutiny: { background: '#4B47C9', foreground: WHITE, monogram: 'S' },
+  pihole: { background: '#96060C', foreground: WHITE, glyph: piholeGlyph },
+  'adguard-home': { background: '#3F9B4B', foreground: WHITE, glyph: adguardGlyph },
+  technitium: { background: '#3F6FD8', foreground: WHITE, monogram: 'T' },
+  unifi: { background: '#0559C9', foreground: WHITE, glyph: ubiquitiGlyph },
+  opnsense: { background: '#E44A20', foreground: WHITE, glyph: opnsenseGlyph },
+  tailscale: { background: '#3A3A3A', foreground: WHITE, glyph: tailscaleGlyph },
 };

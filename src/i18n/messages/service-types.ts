@@ -87,28 +87,4 @@ export const serviceTypeMessages = defineMessages({
     de: 'Findet und ordnet Serien',
   },
   'service.sonarr.help': SERVARR_HELP,
-  'service.qbittorrent.description': {
-    en: 'Full-featured torrent client',
-    fr: 'Client torrent complet',
-    es: 'Cliente de torrents completo',
-    de: 'Umfangreicher Torrent-Client',
-  },
-  'service.qbittorrent.help': {
-    en: '{authKind, select, apiKey {From qBittorrent 5.2, create one under Options › WebUI.} none {This works only if qBittorrent bypasses authentication for this network.} other {They’re set in qBittorrent under Options › WebUI.}}',
-    fr: '{authKind, select, apiKey {À partir de qBittorrent 5.2, créez-en une sous Options › Interface Web.} none {Cela ne fonctionne que si qBittorrent ignore l’authentification pour ce réseau.} other {Ils se définissent dans qBittorrent, sous Options › Interface Web.}}',
-    es: '{authKind, select, apiKey {Desde qBittorrent 5.2, crea una en Opciones › Interfaz web.} none {Solo funciona si qBittorrent omite la autenticación en esta red.} other {Se definen en qBittorrent, en Opciones › Interfaz web.}}',
-    de: '{authKind, select, apiKey {Ab qBittorrent 5.2 erstellst du einen unter Optionen › WebUI.} none {Das geht nur, wenn qBittorrent in diesem Netzwerk keine Anmeldung verlangt.} other {Du legst sie in qBittorrent unter Optionen › WebUI fest.}}',
-  },
-  'service.transmission.description': {
-    en: 'Lightweight torrent client',
-    fr: 'Client torrent léger',
-    es: 'Cliente de torrents ligero',
-    de: 'Schlanker Torrent-Client',
-  },
-  'service.transmission.help': {
-    en: '{authKind, select, none {This works only if remote access in Transmission has no password.} other {They’re set in Transmission under Preferences › Remote.}}',
-    fr: '{authKind, select, none {Cela ne fonctionne que si l’accès à distance de Transmission n’a pas de mot de passe.} other {Ils se définissent dans Transmission, sous Préférences › À distance.}}',
-    es: '{authKind, select, none {Solo funciona si el acceso remoto de Transmission no tiene contraseña.} other {Se definen en Transmission, en Preferencias › Remoto.}}',
-    de: '{authKind, select, none {Das geht nur, wenn der Fernzugriff in Transmission kein Passwort hat.} other {Du legst sie in Transmission unter Einstellungen › Fernzugriff fest.}}',
-  },
 });

@@ -45,9 +45,12 @@ export interface DownloadItem {
   /** The directory on the server that holds the files. */
   path?: string;
   addedAtMs?: number;
+  /** For a failed Usenet job, the time at which it failed. */
   completedAtMs?: number;
   /** The client's last-activity time. */
   lastProgressAtMs?: number;
+  /** Present when the client leaves no choice, so that `removeDownload` does this whatever `shouldDeleteFiles` is. */
+  filesOnRemoval?: 'kept' | 'deleted';
   /** Present exactly when `protocol` is `torrent`. */
   torrent?: TorrentDetails;
 }
@@ -93,8 +96,9 @@ export interface DownloadClient {
   /** Rejects with the reason `alreadyAdded` when the client reports a duplicate. */
   addDownload(download: NewDownload): Promise<void>;
   pauseDownload(options: { downloadId: string }): Promise<void>;
+  /** Also works during a client-wide pause, after which the other downloads are still paused. */
   resumeDownload(options: { downloadId: string }): Promise<void>;
-  /** Files are kept unless `shouldDeleteFiles` is set, which needs the feature `deleteFiles`. */
+  /** Files are kept unless `shouldDeleteFiles` is set, which needs the feature `deleteFiles`. See `filesOnRemoval`. */
   removeDownload(options: { downloadId: string; shouldDeleteFiles?: boolean }): Promise<void>;
   /** Pauses the unfinished downloads, which then have the state `paused`. Seeding continues. */
   pauseAllDownloads(): Promise<void>;

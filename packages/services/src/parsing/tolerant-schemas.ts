@@ -26,3 +26,11 @@ export const optionalNonNegativeSchema = makeOptional(z.number().nonnegative());
 
 /** An ISO 8601 timestamp, as epoch milliseconds. */
 export const timestampMsSchema = z.string().transform(Date.parse).pipe(z.number());
+
+/** A non-negative number that the server sends as decimal text. */
+export const optionalDecimalTextSchema = makeOptional(
+  z
+    .string()
+    .regex(/^\d+(\.\d+)?$/)
+    .transform(Number),
+);

@@ -2,7 +2,7 @@ import { limitAsync } from 'es-toolkit';
 
 import { ServiceError } from '../../http/service-error';
 import type { DownloadClient, DownloadItem } from '../../model/download-client';
-import { listPausedIds, listRunningIds } from '../torrent/download-selection';
+import { listPausedIds, listRunningIds } from '../download-client/download-selection';
 import { parseInfoHash } from '../torrent/info-hash';
 import type { QbittorrentApi } from './api';
 import type { LogEntry, MainData, ServerState } from './schemas';

@@ -1,5 +1,5 @@
 import type { DownloadItem } from '../../model/download-client';
-import { reuseEqualDownload } from '../torrent/download-identity';
+import { reuseEqualDownload } from '../download-client/download-identity';
 import { mapDownload } from './mapping';
 import type { LogEntry, MainData, Torrent } from './schemas';
 

@@ -1,7 +1,7 @@
 import { compact, inRange, limitAsync, uniq } from 'es-toolkit';
 
 import type { DownloadClient, DownloadItem } from '../../model/download-client';
-import { listPausedIds, listRunningIds } from '../torrent/download-selection';
+import { listPausedIds, listRunningIds } from '../download-client/download-selection';
 import { parseInfoHash } from '../torrent/info-hash';
 import type { TransmissionApi } from './api';
 import { getSpeedLimitSettings, mapStatus, STATUS_FIELDS } from './session-settings';
