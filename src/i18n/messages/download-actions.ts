@@ -50,6 +50,18 @@ export const downloadActionMessages = defineMessages({
     es: 'Lo ya descargado ({size}) se queda en el servidor, salvo que lo elimines.',
     de: 'Die bereits geladenen Daten ({size}) bleiben auf dem Server, wenn du sie nicht löschst.',
   },
+  'downloads.remove.keptMessage': {
+    en: 'The {size} already downloaded stays on the server. {service} can’t delete it.',
+    fr: 'Les données déjà téléchargées ({size}) restent sur le serveur. {service} ne peut pas les supprimer.',
+    es: 'Lo ya descargado ({size}) se queda en el servidor. {service} no puede eliminarlo.',
+    de: 'Die bereits geladenen Daten ({size}) bleiben auf dem Server. {service} kann sie nicht löschen.',
+  },
+  'downloads.remove.deletedMessage': {
+    en: 'The {size} already downloaded is deleted too. {service} can’t keep it.',
+    fr: 'Les données déjà téléchargées ({size}) seront aussi supprimées. {service} ne peut pas les conserver.',
+    es: 'También se elimina lo ya descargado ({size}). {service} no puede conservarlo.',
+    de: 'Die bereits geladenen Daten ({size}) werden mitgelöscht. {service} kann sie nicht behalten.',
+  },
   'downloads.remove.managerMessage': {
     en: '{service} stops following it. It stays in its download client, with the {size} already downloaded, unless you delete it.',
     fr: '{service} cesse de le suivre. Il reste dans son client avec les données déjà téléchargées ({size}), sauf si vous les supprimez.',

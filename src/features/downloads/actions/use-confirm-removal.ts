@@ -1,8 +1,9 @@
 import { useI18n } from '@/i18n/use-i18n';
-import { useNativeViews } from '@/ui/native-views/native-views';
+import { type DialogAction, useNativeViews } from '@/ui/native-views/native-views';
 
 import { describeContent } from '../entries/describe-entry';
-import { type DownloadEntry, hasDownloadFeature } from '../entries/download-entry';
+import type { DownloadEntry } from '../entries/download-entry';
+import { getRemovalPrompt, type RemovalChoice } from './removal-prompt';
 
 /** Returns a function that asks whether to remove an entry. It resolves to undefined when the user cancels. */
 export function useConfirmRemoval(): (entry: DownloadEntry) => Promise<{ shouldDeleteFiles: boolean } | undefined> {
@@ -10,27 +11,33 @@ export function useConfirmRemoval(): (entry: DownloadEntry) => Promise<{ shouldD
   const i18n = useI18n();
   const { formatMessage, formatBytes } = i18n;
 
+  function createAction(id: RemovalChoice): DialogAction<RemovalChoice> {
+    return {
+      id,
+      label: formatMessage(`downloads.remove.${id}`),
+      style: id === 'deleteFiles' ? 'destructive' : undefined,
+    };
+  }
+
   return async (entry) => {
-    const { service, download, sizeBytes, progress } = entry;
+    const { service, sizeBytes, progress } = entry;
+    const { messageName, choices } = getRemovalPrompt(entry);
     const values = {
       name: describeContent(entry, i18n).name,
       service: service.name,
       size: formatBytes(sizeBytes * progress),
     };
     const cancel = { id: 'cancel', label: formatMessage('common.cancel'), style: 'cancel' } as const;
-    const deleteFiles = {
-      id: 'delete',
-      label: formatMessage('downloads.remove.deleteFiles'),
-      style: 'destructive',
-    } as const;
-    const keepFiles = { id: 'keep', label: formatMessage('downloads.remove.keepFiles') } as const;
-    const canDeleteFiles = !download || hasDownloadFeature(service, 'deleteFiles');
+    const [firstChoice, secondChoice] = choices;
 
     const actionId = await showDialog({
       title: formatMessage('downloads.remove.title', values),
-      message: formatMessage(download ? 'downloads.remove.clientMessage' : 'downloads.remove.managerMessage', values),
-      actions: canDeleteFiles ? [cancel, deleteFiles, keepFiles] : [cancel, keepFiles],
+      message: formatMessage(`downloads.remove.${messageName}`, values),
+      actions: secondChoice
+        ? [cancel, createAction(firstChoice), createAction(secondChoice)]
+        : [cancel, createAction(firstChoice)],
     });
-    return actionId === 'keep' || actionId === 'delete' ? { shouldDeleteFiles: actionId === 'delete' } : undefined;
+    const isConfirmed = actionId === 'keepFiles' || actionId === 'deleteFiles';
+    return isConfirmed ? { shouldDeleteFiles: actionId === 'deleteFiles' } : undefined;
   };
 }
