@@ -8,6 +8,8 @@ module.exports = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   testTimeout: 90_000,
+  // The suites mostly wait for servers, so they overlap well even on two cores.
+  maxWorkers: 3,
   transform,
   transformIgnorePatterns: ['/node_modules/(?!(get-port|set-cookie-parser)/)'],
   moduleNameMapper,

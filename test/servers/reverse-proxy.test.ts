@@ -1,23 +1,61 @@
 import { createNodeAdapter, createNodeHttpClient } from '@dev/node/node-adapter';
+import { getDownloadClient } from '@test/get-download-client';
 
 import { createSelfSignedCertificate } from './certificate';
 import { createServerGroup } from './server-group';
-import { startNginx } from './start-nginx';
-import { TORRENT_CLIENTS } from './torrent-clients';
+import { type NginxOptions, startNginx } from './start-nginx';
+import { REFERENCE_TORRENT_CLIENTS } from './torrent-clients';
+import { createTorrentFixture } from './torrent-fixture';
 import { TORRENT_SERVER_CREDENTIALS as credentials, type TorrentServer } from './torrent-server';
+import { waitForState } from './wait-for-download';
 
 const certificate = createSelfSignedCertificate();
 const { addServer, stopServers } = createServerGroup();
 
 afterEach(stopServers);
 
-describe.each(TORRENT_CLIENTS)('$definition.displayName behind nginx', ({ definition, startServer }) => {
+describe.each(REFERENCE_TORRENT_CLIENTS)('$definition.displayName behind nginx', ({ definition, startServer }) => {
   let server: TorrentServer;
 
   beforeAll(async () => {
     server = await startServer();
   });
   afterAll(() => server.stop());
+
+  describe.each<{ feature: string; proxy: NginxOptions }>([
+    { feature: 'a base path', proxy: { basePath: '/apps/torrents' } },
+    { feature: 'Basic auth', proxy: { basicCredentials: credentials } },
+    { feature: 'a required header', proxy: { requiredHeaders: { 'X-Access': 'key' } } },
+    { feature: 'a self-signed certificate', proxy: { certificate } },
+  ])('with $feature', ({ proxy }) => {
+    async function startProxiedConnection() {
+      const { url } = await addServer(startNginx(server.url, proxy));
+      return {
+        url,
+        credentials,
+        fingerprint: proxy.certificate?.fingerprint,
+        customHeaders: proxy.requiredHeaders,
+        proxyCredentials: proxy.basicCredentials,
+      };
+    }
+
+    test('is recognised without its credential', async () => {
+      const http = createNodeHttpClient(await startProxiedConnection());
+
+      expect(await definition.probeIdentity(http)).toEqual({});
+    });
+
+    test('pauses a torrent and lists it as paused', async () => {
+      const client = getDownloadClient(createNodeAdapter(definition, await startProxiedConnection()));
+      const torrent = createTorrentFixture();
+      await server.addTorrent(torrent);
+
+      await client.pauseDownload({ downloadId: torrent.infoHash });
+
+      await waitForState(client, torrent.infoHash, 'paused');
+      expect(await server.findTorrent(torrent.infoHash)).toMatchObject({ isPaused: true });
+    });
+  });
 
   describe.each([
     { secret: 'Basic credentials', proxy: { basicCredentials: { username: 'proxy', password: 'secret' } } },

@@ -18,7 +18,10 @@ export function createServerGroup(): ServerGroup {
       return server;
     },
     stopServers: async () => {
-      await Promise.all(servers.splice(0).map((server) => server.stop()));
+      // A later server can depend on an earlier one.
+      for (const server of servers.splice(0).reverse()) {
+        await server.stop();
+      }
     },
   };
 }

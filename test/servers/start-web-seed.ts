@@ -11,10 +11,16 @@ const CHUNK_INTERVAL_MS = 200;
 
 export interface WebSeed {
   torrent: TorrentFixture;
+  removeSpeedLimit: () => void;
   stop: () => Promise<void>;
 }
 
-async function sendRange(content: Buffer, request: IncomingMessage, response: ServerResponse): Promise<void> {
+async function sendRange(
+  content: Buffer,
+  request: IncomingMessage,
+  response: ServerResponse,
+  getChunkIntervalMs: () => number,
+): Promise<void> {
   const [, firstByte = 0, lastByte = content.length - 1] =
     /^bytes=(\d+)-(\d+)$/.exec(request.headers.range ?? '') ?? [];
   const body = content.subarray(Number(firstByte), Number(lastByte) + 1);
@@ -25,7 +31,7 @@ async function sendRange(content: Buffer, request: IncomingMessage, response: Se
 
   for (let offset = 0; offset < body.length && !response.destroyed; offset += CHUNK_SIZE_BYTES) {
     response.write(body.subarray(offset, offset + CHUNK_SIZE_BYTES));
-    await delay(CHUNK_INTERVAL_MS);
+    await delay(getChunkIntervalMs());
   }
   response.end();
 }
@@ -36,10 +42,17 @@ export async function startWebSeed(options: Omit<TorrentFixtureOptions, 'webSeed
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
   const torrent = createTorrentFixture({ ...options, webSeedUrl: `http://127.0.0.1:${port}/` });
-  server.on('request', (request, response) => void sendRange(torrent.content, request, response));
+  let chunkIntervalMs = CHUNK_INTERVAL_MS;
+  server.on(
+    'request',
+    (request, response) => void sendRange(torrent.content, request, response, () => chunkIntervalMs),
+  );
 
   return {
     torrent,
+    removeSpeedLimit: () => {
+      chunkIntervalMs = 0;
+    },
     stop: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');

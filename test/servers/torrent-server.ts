@@ -13,9 +13,9 @@ export interface ServerTorrent {
 }
 
 /** A real torrent client. Its methods use the client's API directly, so that they can check an adapter. */
-export interface TorrentServer extends ServerProcess {
+export interface TorrentServer<ServerCredentials = BasicCredentials> extends ServerProcess {
   url: string;
-  credentials: BasicCredentials;
+  credentials: ServerCredentials;
   downloadDirectory: string;
   /** Resolves when the client has checked the data on disk and started the torrent. */
   addTorrent: (torrent: TorrentFixture) => Promise<void>;
