@@ -1,5 +1,6 @@
 import { keyBy } from 'es-toolkit';
 
+import { adguardHomeDefinition } from './adapters/adguard-home/definition';
 import { aria2Definition } from './adapters/aria2/definition';
 import { delugeDefinition } from './adapters/deluge/definition';
 import { dockerDefinition, podmanDefinition } from './adapters/docker/definition';
@@ -10,6 +11,8 @@ import { jellyfinDefinition } from './adapters/jellyfin/definition';
 import { komodoDefinition } from './adapters/komodo/definition';
 import { netdataDefinition } from './adapters/netdata/definition';
 import { nzbgetDefinition } from './adapters/nzbget/definition';
+import { opnsenseDefinition } from './adapters/opnsense/definition';
+import { piholeDefinition } from './adapters/pihole/definition';
 import { plexDefinition } from './adapters/plex/definition';
 import { portainerDefinition } from './adapters/portainer/definition';
 import { proxmoxDefinition } from './adapters/proxmox/definition';
@@ -20,8 +23,11 @@ import { scrutinyDefinition } from './adapters/scrutiny/definition';
 import { jellyseerrDefinition, overseerrDefinition, seerrDefinition } from './adapters/seerr/definition';
 import { sonarrDefinition } from './adapters/sonarr/definition';
 import { synologyDefinition } from './adapters/synology/definition';
+import { tailscaleDefinition } from './adapters/tailscale/definition';
+import { technitiumDefinition } from './adapters/technitium/definition';
 import { transmissionDefinition } from './adapters/transmission/definition';
 import { truenasDefinition } from './adapters/truenas/definition';
+import { unifiDefinition } from './adapters/unifi/definition';
 import { unraidDefinition } from './adapters/unraid/definition';
 import { uptimeKumaDefinition } from './adapters/uptime-kuma/definition';
 import type { ServiceDefinition } from './model/service-definition';
@@ -55,6 +61,12 @@ export const SERVICE_DEFINITIONS = [
   glancesDefinition,
   netdataDefinition,
   uptimeKumaDefinition,
+  piholeDefinition,
+  adguardHomeDefinition,
+  technitiumDefinition,
+  unifiDefinition,
+  opnsenseDefinition,
+  tailscaleDefinition,
 ];
 
 export type ServiceType = (typeof SERVICE_DEFINITIONS)[number]['type'];

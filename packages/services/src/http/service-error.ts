@@ -19,6 +19,8 @@ export type ServiceErrorReason =
   | 'unconfirmedNetwork'
   | 'certificateChanged'
   | 'addressBanned'
+  | 'sessionLimitReached'
+  | 'twoFactorUnsupported'
   | 'hostNotAllowed'
   | 'authorizationHeaderInUse'
   | 'tlsRequired'

@@ -1,9 +1,11 @@
 import type { ContainerHost } from './container-host';
+import type { DnsBlocker } from './dns-blocker';
 import type { DownloadClient } from './download-client';
 import type { HostMonitor } from './host-monitor';
 import type { Hypervisor } from './hypervisor';
 import type { LibraryManager } from './library-manager';
 import type { MediaServer } from './media-server';
+import type { NetworkController } from './network-controller';
 import type { RequestManager } from './request-manager';
 import type { SmartHome } from './smart-home';
 import type { StorageHost } from './storage-host';
@@ -20,6 +22,8 @@ export interface Capabilities {
   containerHost: ContainerHost;
   hypervisor: Hypervisor;
   storageHost: StorageHost;
+  dnsBlocker: DnsBlocker;
+  networkController: NetworkController;
 }
 
 export type CapabilityName = keyof Capabilities;

@@ -73,6 +73,8 @@ export interface ServiceDefinition<Type extends string = string> {
   type: Type;
   displayName: string;
   category: ServiceCategory;
+  /** The only address of a cloud service. It is stored as the remote address, and the form asks for none. */
+  fixedUrl?: string;
   defaultPort: number;
   /** With either value, an address without a scheme gets HTTPS. `required` also refuses an `http:` address. */
   tls?: 'default' | 'required';

@@ -1,0 +1,71 @@
+import { camelCase, flatMapAsync } from 'es-toolkit';
+import type { z } from 'zod';
+
+import { withBasicAuthentication } from '../../http/basic-auth-client';
+import { hasErrorKind, ServiceError } from '../../http/service-error';
+import type { AdapterContext } from '../../model/service-definition';
+import { type ArpEntry, arpTableSchema, type Lease, leaseSearchSchema, systemInformationSchema } from './schemas';
+
+const LEASE_PATHS = ['/api/dnsmasq/leases/search', '/api/kea/leases4/search'];
+
+interface OpnsenseApi {
+  /** Undefined when the key may not read the dashboard. */
+  getVersion(): Promise<string | undefined>;
+  listArpEntries(): Promise<ArpEntry[]>;
+  /** From each DHCP server that exists and that the key may read. */
+  listLeases(): Promise<Lease[]>;
+}
+
+function ignoreUnavailableRoute(error: unknown): undefined {
+  if (!hasErrorKind(error, 'forbidden', 'rejected')) {
+    throw error;
+  }
+}
+
+export function createOpnsenseApi({ http, credentials: { apiKey, apiSecret } }: AdapterContext): OpnsenseApi {
+  const authenticatedHttp = withBasicAuthentication(http, { username: apiKey, password: apiSecret });
+
+  async function readPath<Output>(schema: z.ZodType<Output>, path: string): Promise<Output> {
+    try {
+      return await authenticatedHttp.requestJson(schema, { path });
+    } catch (error) {
+      const isPrivilegeMissing =
+        error instanceof ServiceError && error.kind === 'unauthorised' && error.details.status === 403;
+      throw isPrivilegeMissing ? new ServiceError('forbidden', error.message, error.details) : error;
+    }
+  }
+
+  /** Before 25.7, a privilege matches only the camelCase spelling of an action. */
+  async function readAction<Output>(
+    schema: z.ZodType<Output>,
+    controllerPath: string,
+    action: string,
+  ): Promise<Output> {
+    try {
+      return await readPath(schema, `${controllerPath}/${action}`);
+    } catch (error) {
+      if (!hasErrorKind(error, 'forbidden')) {
+        throw error;
+      }
+      return readPath(schema, `${controllerPath}/${camelCase(action)}`);
+    }
+  }
+
+  return {
+    async getVersion() {
+      const information = await readAction(
+        systemInformationSchema,
+        '/api/diagnostics/system',
+        'system_information',
+      ).catch(ignoreUnavailableRoute);
+      // The first entry has the form "OPNsense 26.7.1-amd64".
+      return information?.versions[0]?.match(/\d[\w.]*/)?.[0];
+    },
+    listArpEntries: () => readAction(arpTableSchema, '/api/diagnostics/interface', 'get_arp'),
+    listLeases: () =>
+      flatMapAsync(LEASE_PATHS, async (path) => {
+        const search = await readPath(leaseSearchSchema, path).catch(ignoreUnavailableRoute);
+        return search?.rows ?? [];
+      }),
+  };
+}
