@@ -1,6 +1,10 @@
 import { codeSignInMessages } from './messages/code-sign-in';
 import { commandCentreMessages } from './messages/command-centre';
+import { dnsMessages } from './messages/dns';
 import { hostStatsMessages } from './messages/host-stats';
+import { networkMessages } from './messages/network';
+import { networkServiceTypeMessages } from './messages/network-service-types';
+import { signInErrorMessages } from './messages/sign-in-errors';
 import { uptimeMessages } from './messages/uptime';
 import { smartHomeMessages } from './messages/smart-home';
 import { commonMessages } from './messages/common';
@@ -62,6 +66,7 @@ export const catalog = {
   ...containerMessages,
   ...containerDetailMessages,
   ...containerHostTypeMessages,
+  ...dnsMessages,
   ...doctorMessages,
   ...doctorFixMessages,
   ...doctorTransferCauseMessages,
@@ -85,6 +90,8 @@ export const catalog = {
   ...serviceTestMessages,
   ...serviceDialogMessages,
   ...serviceStateMessages,
+  ...networkMessages,
+  ...networkServiceTypeMessages,
   ...onboardingMessages,
   ...settingsMessages,
   ...paywallMessages,
@@ -92,6 +99,7 @@ export const catalog = {
   ...calendarMessages,
   ...statsMessages,
   ...shellMessages,
+  ...signInErrorMessages,
   ...titleDetailMessages,
   ...titleManagementMessages,
   ...titleTimelineMessages,

@@ -7,22 +7,27 @@ import { createMediaServer } from './capabilities/media-server';
 import { createRequestManager } from './capabilities/request-manager';
 import { createInitialState } from './create-initial-state';
 import { createContainerHost } from './infrastructure/containers/container-host';
+import { createDnsBlocker, PRIMARY_DNS_STATS, SECONDARY_DNS_STATS } from './infrastructure/dns-blocker';
 import { ATLAS, createHostMonitor } from './infrastructure/host-monitor';
 import { CLUSTER_GUESTS, CLUSTER_NODES, createHypervisor, NAS_GUESTS } from './infrastructure/hypervisor';
+import { createNetworkController } from './infrastructure/network-controller';
 import { createSmartHome } from './infrastructure/smart-home';
 import { CLUSTER_STORAGE, createStorageHost, NAS_HOST, NAS_STORAGE } from './infrastructure/storage-host';
 import { createUptimeMonitor } from './infrastructure/uptime-monitor';
 import { advanceState } from './pipeline/advance-state';
 import {
+  ADGUARD_HOME,
   HOME_ASSISTANT,
   JELLYFIN,
   NETDATA,
+  PIHOLE,
   PORTAINER,
   PROXMOX,
   QBITTORRENT,
   SEERR,
   TRANSMISSION,
   TRUENAS,
+  UNIFI,
   UPTIME_KUMA,
   type SampleService,
 } from './sample-services';
@@ -55,15 +60,18 @@ export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): 
   addAdapter(NETDATA, { hostMonitor: createHostMonitor(getNowMs, [ATLAS]) });
   addAdapter(HOME_ASSISTANT, { smartHome: createSmartHome(getNowMs) });
   addAdapter(UPTIME_KUMA, { uptimeMonitor: createUptimeMonitor(getNowMs) });
-  addAdapter(TRUENAS, {
-    hypervisor: createHypervisor(getNowMs, NAS_GUESTS),
-    storageHost: createStorageHost(getNowMs, NAS_STORAGE),
-    hostMonitor: createHostMonitor(getNowMs, [NAS_HOST]),
-  });
   addAdapter(PROXMOX, {
     hypervisor: createHypervisor(getNowMs, CLUSTER_GUESTS),
     storageHost: createStorageHost(getNowMs, CLUSTER_STORAGE),
     hostMonitor: createHostMonitor(getNowMs, CLUSTER_NODES),
   });
+  addAdapter(TRUENAS, {
+    hypervisor: createHypervisor(getNowMs, NAS_GUESTS),
+    storageHost: createStorageHost(getNowMs, NAS_STORAGE),
+    hostMonitor: createHostMonitor(getNowMs, [NAS_HOST]),
+  });
+  addAdapter(PIHOLE, { dnsBlocker: createDnsBlocker(getNowMs, PRIMARY_DNS_STATS) });
+  addAdapter(ADGUARD_HOME, { dnsBlocker: createDnsBlocker(getNowMs, SECONDARY_DNS_STATS) });
+  addAdapter(UNIFI, { networkController: createNetworkController(getNowMs) });
   return adapters;
 }

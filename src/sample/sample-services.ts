@@ -22,8 +22,11 @@ export const HOME_ASSISTANT: SampleService = {
   name: 'Home Assistant',
 };
 export const UPTIME_KUMA: SampleService = { id: 'sample-uptime-kuma', type: 'uptime-kuma', name: 'Uptime Kuma' };
-export const TRUENAS: SampleService = { id: 'sample-truenas', type: 'truenas', name: 'TrueNAS' };
 export const PROXMOX: SampleService = { id: 'sample-proxmox', type: 'proxmox', name: 'Proxmox' };
+export const TRUENAS: SampleService = { id: 'sample-truenas', type: 'truenas', name: 'TrueNAS' };
+export const PIHOLE: SampleService = { id: 'sample-pihole', type: 'pihole', name: 'Pi-hole' };
+export const ADGUARD_HOME: SampleService = { id: 'sample-adguard-home', type: 'adguard-home', name: 'AdGuard' };
+export const UNIFI: SampleService = { id: 'sample-unifi', type: 'unifi', name: 'UniFi' };
 
 export const SAMPLE_SERVICES = [
   JELLYFIN,
@@ -38,6 +41,9 @@ export const SAMPLE_SERVICES = [
   NETDATA,
   HOME_ASSISTANT,
   UPTIME_KUMA,
-  TRUENAS,
   PROXMOX,
+  TRUENAS,
+  PIHOLE,
+  ADGUARD_HOME,
+  UNIFI,
 ];

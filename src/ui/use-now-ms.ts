@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
-const UPDATE_INTERVAL_MS = 30_000;
+const DEFAULT_INTERVAL_MS = 30_000;
 
-/** The current time, precise enough for text that shows minutes. */
-export function useNowMs(): number {
+/** The current time. The default interval is precise enough for text that shows minutes. */
+export function useNowMs(intervalMs = DEFAULT_INTERVAL_MS): number {
   const [nowMs, setNowMs] = useState(() => Date.now());
 
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), UPDATE_INTERVAL_MS);
+    const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
     return () => clearInterval(timer);
-  }, []);
+  }, [intervalMs]);
 
   return nowMs;
 }

@@ -13,7 +13,7 @@ async function enterServerAddress(context: StepContext, url: string): Promise<vo
   await runSteps([fillField('serviceForm.address.local', url)], context);
 }
 
-function enterAddressOfHandler(handleRequest: RequestListener): Step {
+export function enterAddressOfHandler(handleRequest: RequestListener): Step {
   return async (context) => {
     const port = await listenOnLoopback(createServer(handleRequest));
     await enterServerAddress(context, `http://127.0.0.1:${port}`);

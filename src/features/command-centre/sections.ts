@@ -2,7 +2,9 @@ import type { CapabilityName } from '@media-control/services/model/capabilities'
 import { invariant } from 'es-toolkit';
 
 import { containersSection } from '@/features/containers/containers-section';
+import { dnsSection } from '@/features/dns/dns-section';
 import { hostStatsSection } from '@/features/host-stats/host-stats-section';
+import { networkSection } from '@/features/network/network-section';
 import { smartHomeSection } from '@/features/smart-home/smart-home-section';
 import { storageSection } from '@/features/storage/storage-section';
 import { uptimeSection } from '@/features/uptime/uptime-section';
@@ -15,6 +17,8 @@ export const COMMAND_SECTIONS: readonly CommandSection[] = [
   containersSection,
   virtualMachinesSection,
   storageSection,
+  dnsSection,
+  networkSection,
   smartHomeSection,
   hostStatsSection,
   uptimeSection,

@@ -1,3 +1,4 @@
+import { getHostName } from '@media-control/services/http/service-url';
 import { getServiceDefinition } from '@media-control/services/registry';
 
 import type { ConnectionStatus, ConnectionSummary } from '@/connections/routing/connection-summary';
@@ -22,11 +23,12 @@ export function describeRoute(
   if (error) {
     return describeServiceError(error, service.name, formatMessage).title;
   }
+  const { displayName, fixedUrl } = getServiceDefinition(service.type);
   if (activeRoute === 'none') {
-    return getServiceDefinition(service.type).displayName;
+    return displayName;
   }
   return joinDetails([
-    formatMessage(`serviceForm.address.${activeRoute}`),
+    fixedUrl ? getHostName(fixedUrl) : formatMessage(`serviceForm.address.${activeRoute}`),
     latencyMs === undefined ? undefined : formatMessage('serviceTest.latency', { latencyMs }),
   ]);
 }

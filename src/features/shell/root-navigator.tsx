@@ -32,6 +32,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="containers/details" />
         <Stack.Screen name="containers/logs" />
         <Stack.Screen name="storage/drive" options={options.sheet} />
+        <Stack.Screen name="network/device" options={options.sheet} />
         <Stack.Screen name="settings/index" options={options.sidebarScreen} />
         <Stack.Screen name="player" options={options.player} />
         <Stack.Screen name="title/index" />

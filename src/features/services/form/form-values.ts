@@ -30,11 +30,11 @@ function createAddressValues(address?: ServiceAddress): ServiceFormValues['local
 }
 
 export function createEmptyFormValues(type: ServiceType): ServiceFormValues {
-  const { displayName, authKinds } = getServiceDefinition(type);
+  const { displayName, authKinds, fixedUrl = '' } = getServiceDefinition(type);
   return {
     name: displayName,
     local: createAddressValues(),
-    remote: createAddressValues(),
+    remote: createAddressValues({ url: fixedUrl }),
     authKind: authKinds[0],
     credentials: EMPTY_CREDENTIALS,
     allowsSelfSigned: false,

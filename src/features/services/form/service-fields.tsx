@@ -10,6 +10,7 @@ import type { ConnectionSettings } from '../connection-test/connection-settings'
 import { findRefusal, type TestReport } from '../connection-test/test-report';
 import type { RemedyProps } from './address-failure';
 import { AddressField } from './address-field';
+import { FixedAddressResult } from './fixed-address-result';
 import { MAX_NAME_LENGTH } from './form-schema';
 import { FormTextField } from './form-text-field';
 import { ProxyFields } from './proxy-fields';
@@ -40,15 +41,37 @@ export function ServiceFields({
   const definition = getServiceDefinition(settings.type);
   const pinCount = ROUTES.filter((route) => settings.addresses[route]?.fingerprint !== undefined).length;
 
+  const nameField = (
+    <FormTextField
+      name="name"
+      nextName={definition.fixedUrl ? getCredentialFieldName(settings.authKind, 0) : 'local.input'}
+      label={formatMessage('serviceForm.name')}
+      autoCapitalize="words"
+      maxLength={MAX_NAME_LENGTH}
+    />
+  );
+  const signInSection = (
+    <SignInSection
+      definition={definition}
+      isCredentialRefused={isCredentialRefused}
+      refusalReason={findRefusal(results)?.details.reason}
+      connectToService={connectToService}
+    />
+  );
+
+  if (definition.fixedUrl) {
+    return (
+      <>
+        {nameField}
+        {signInSection}
+        {results.remote && <FixedAddressResult result={results.remote} productName={definition.displayName} />}
+      </>
+    );
+  }
+
   return (
     <>
-      <FormTextField
-        name="name"
-        nextName="local.input"
-        label={formatMessage('serviceForm.name')}
-        autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
-      />
+      {nameField}
       <Section title={formatMessage('serviceForm.addresses')} detail={formatMessage('serviceForm.addresses.hint')}>
         <ListGroup>
           {ROUTES.map((route) => (
@@ -66,12 +89,7 @@ export function ServiceFields({
           ))}
         </ListGroup>
       </Section>
-      <SignInSection
-        definition={definition}
-        isCredentialRefused={isCredentialRefused}
-        refusalReason={findRefusal(results)?.details.reason}
-        connectToService={connectToService}
-      />
+      {signInSection}
       <ListGroup>
         <SelfSignedRow pinCount={pinCount} />
         <ProxyRow secrets={settings.secrets} isExpanded={isExpanded} onPress={() => setExpanded(!isExpanded)} />

@@ -6,6 +6,7 @@ import { ROUTES } from '@/connections/routing/connection-state';
 import { useRuntime } from '@/connections/runtime-context';
 import { saveService } from '@/connections/service-actions';
 import type { Service } from '@/database/schema/services';
+import type { MessageId } from '@/i18n/catalog';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
@@ -21,6 +22,15 @@ import { useNetworkNamePrompt } from './use-network-name-prompt';
 
 function getFirstDestination(type: ServiceType): Href {
   return getServiceDefinition(type).capabilities.includes('downloadClient') ? '/downloads' : '/';
+}
+
+function getFailureMessageId(report: TestReport): MessageId {
+  if (isCredentialRefused(report)) {
+    return 'serviceForm.checkSignIn';
+  }
+  return getServiceDefinition(report.settings.type).fixedUrl
+    ? 'serviceForm.checkInternet'
+    : 'serviceForm.checkAddresses';
 }
 
 /** Returns a function that stores a service if its test passed, asks the questions that this raises, and leaves the form. */
@@ -59,7 +69,7 @@ export function useSaveTestedService(
 
   return async (name, report) => {
     if (!hasPassedAddress(report)) {
-      const messageId = isCredentialRefused(report) ? 'serviceForm.checkSignIn' : 'serviceForm.checkAddresses';
+      const messageId = getFailureMessageId(report);
       showToast({ kind: 'error', title: formatMessage('serviceForm.saveFailed'), message: formatMessage(messageId) });
       return;
     }

@@ -1,0 +1,1 @@
+export { DnsScreen as default } from '@/features/dns/dns-screen';

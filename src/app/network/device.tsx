@@ -1,0 +1,1 @@
+export { DeviceSheet as default } from '@/features/network/device-sheet';

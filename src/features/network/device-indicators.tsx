@@ -1,0 +1,39 @@
+import type { NetworkDevice } from '@media-control/services/model/network-controller';
+import EthernetPort from 'lucide-react-native/icons/ethernet-port';
+import GlobeLock from 'lucide-react-native/icons/globe-lock';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Router from 'lucide-react-native/icons/router';
+import Wifi from 'lucide-react-native/icons/wifi';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { Badge } from '@/ui/components/status/badge';
+import { IconTile } from '@/ui/components/status/icon-tile';
+
+import { getSignalQuality } from './describe-device';
+
+const KIND_ICONS = { equipment: Router, wireless: Wifi, wired: EthernetPort, vpn: GlobeLock, other: MonitorSmartphone };
+
+export function DeviceIcon({ device, size }: { device: NetworkDevice; size?: number }): ReactNode {
+  return <IconTile icon={KIND_ICONS[device.kind]} tone={device.isOnline ? 'success' : 'neutral'} size={size} />;
+}
+
+/** Marks a device that is offline, has a weak signal or has an update, in that order of priority. */
+export function DeviceBadge({
+  device: { kind, isOnline, signalDbm, hasUpdate },
+}: {
+  device: NetworkDevice;
+}): ReactNode {
+  const { formatMessage } = useI18n();
+
+  if (!isOnline) {
+    return (
+      <Badge tone={kind === 'equipment' ? 'warning' : 'neutral'} label={formatMessage('network.filter.offline')} />
+    );
+  }
+  if (signalDbm !== undefined && getSignalQuality(signalDbm) === 'weak') {
+    return <Badge tone="warning" label={formatMessage('network.weakSignal')} />;
+  }
+  return hasUpdate && <Badge tone="accent" icon={ArrowUp} label={formatMessage('network.update')} />;
+}

@@ -1,0 +1,86 @@
+import type { NetworkDevice } from '@media-control/services/model/network-controller';
+import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { Pressable } from '@/ui/components/controls/pressable';
+import { Icon } from '@/ui/components/icon';
+import { joinLabels } from '@/ui/components/join-labels';
+import { Text } from '@/ui/components/text';
+
+import { getDeviceName } from './describe-device';
+import { DeviceBadge, DeviceIcon } from './device-indicators';
+
+interface DeviceRowProps {
+  serviceId: string;
+  device: NetworkDevice;
+  /** Puts the details in columns beside the name, instead of below it. */
+  hasColumns: boolean;
+}
+
+export function DeviceRow({ serviceId, device, hasColumns }: DeviceRowProps): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const { macAddress, isOnline } = device;
+  const [ipAddress] = device.ipAddresses;
+  const name = getDeviceName(device);
+  const status = formatMessage(isOnline ? 'network.filter.online' : 'network.filter.offline');
+
+  return (
+    <Pressable
+      feedback="highlight"
+      aria-label={joinLabels([name, status, ipAddress])}
+      onPress={() => router.push({ pathname: '/network/device', params: { serviceId, deviceId: device.id } })}
+      style={styles.row}
+    >
+      <DeviceIcon device={device} />
+      <View style={styles.titles}>
+        <View style={styles.nameLine}>
+          <Text variant="headline" color={isOnline ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <DeviceBadge device={device} />
+        </View>
+        {!hasColumns && (
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([ipAddress, macAddress])}
+          </Text>
+        )}
+      </View>
+      {hasColumns && (
+        <>
+          <DetailCell text={ipAddress} />
+          <DetailCell text={macAddress ?? device.hostName} />
+          <DetailCell text={device.model ?? device.uplinkName ?? device.manufacturer ?? device.operatingSystem} />
+        </>
+      )}
+      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+    </Pressable>
+  );
+}
+
+function DetailCell({ text }: { text?: string }): ReactNode {
+  return (
+    <Text color="textSecondary" numberOfLines={1} style={styles.cell}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  titles: { flex: 1.6 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.sm },
+  name: { flexShrink: 1 },
+  cell: { flex: 1 },
+}));

@@ -1,0 +1,28 @@
+import { createNetworkDevice } from '@test/factories/network-devices';
+
+import { createListItems } from './list-items';
+
+test('lists equipment before clients, each group under a header with its counts', () => {
+  const devices = [createNetworkDevice({ kind: 'wired' }), createNetworkDevice({ kind: 'equipment', isOnline: false })];
+
+  expect(createListItems(devices)).toMatchObject([
+    { kind: 'equipment', count: 1, onlineCount: 0 },
+    { type: 'device' },
+    { kind: 'wired', count: 1, onlineCount: 1 },
+    { type: 'device' },
+  ]);
+});
+
+test('sorts online devices first, then by name with numbers in numeric order', () => {
+  const devices = [
+    createNetworkDevice({ name: 'node-1', isOnline: false }),
+    createNetworkDevice({ name: 'node-10' }),
+    createNetworkDevice({ name: 'node-9' }),
+  ];
+
+  expect(createListItems(devices).slice(1)).toMatchObject([
+    { device: { name: 'node-9' } },
+    { device: { name: 'node-10' } },
+    { device: { name: 'node-1' } },
+  ]);
+});
