@@ -60,6 +60,7 @@ function seedImport(state: SampleState, entry: SceneImport): void {
     completeTransfer(state, download);
     importDownload(state, download);
     download.status = entry.isSeeding ? 'active' : 'paused';
+    download.fault = entry.fault;
     if (!entry.isSeeding && entry.ageHours > CLIENT_HISTORY_HOURS) {
       deleteDownload(state, download);
     }

@@ -21,6 +21,8 @@ export const RADARR: ServarrProduct = {
     movie: query.getBoolean('includeMovie') ? serialiseMovie(state, title) : undefined,
   }),
 
+  serialiseImportMapping: (state, { title }) => ({ movie: serialiseMovie(state, title) }),
+
   serialiseReleaseMapping: ({ title }) => ({
     movieTitles: [title.name],
     mappedMovieId: title.libraryEntry?.id,

@@ -10,7 +10,7 @@ import type { Resolution } from '../state/title';
 import { getContentPath, getRemainingBytes, getRemainingMs, isComplete, isTransferring } from '../state/torrents';
 import { INDEXER, serialiseQualityFields } from './common-resources';
 
-const DOWNLOAD_CLIENT_NAME = 'qBittorrent';
+export const DOWNLOAD_CLIENT_NAME = 'qBittorrent';
 const SEEDER_COUNTS: Record<Resolution, number> = { 720: 12, 1080: 84, 2160: 31 };
 
 /** Every record of a season pack repeats these fields, including the size of the whole pack. */

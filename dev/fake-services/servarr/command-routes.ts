@@ -6,6 +6,7 @@ import { formatTimestamp } from '../http/date-formats';
 import { requireFound, type Resource } from '../http/responses';
 import { getStageDurationMs, startSearch } from '../state/pipeline';
 import type { StackState } from '../state/stack-state';
+import { runManualImport } from './manual-import';
 import type { ServarrProduct } from './servarr-product';
 
 interface Command {
@@ -19,12 +20,15 @@ export function createCommandRoutes(state: StackState, product: ServarrProduct):
   const commands: Command[] = [];
   // The queue here is always current, so RefreshMonitoredDownloads has nothing to do.
   const commandSchema = z.object({
-    name: z.enum([...Object.keys(product.searchCommands), 'RefreshMonitoredDownloads']),
+    name: z.enum([...Object.keys(product.searchCommands), 'ManualImport', 'RefreshMonitoredDownloads']),
   });
 
   routes.post('/', async (context) => {
     const body = await context.req.json();
     const { name } = commandSchema.parse(body);
+    if (name === 'ManualImport') {
+      runManualImport(state, product, body);
+    }
     for (const { title, videos } of product.searchCommands[name]?.(state, body) ?? []) {
       startSearch(state, title, videos);
     }

@@ -10,7 +10,9 @@ import { listRootFolders, QUALITY_PROFILES } from '../state/library';
 import type { StackState } from '../state/stack-state';
 import { createCommandRoutes } from './command-routes';
 import { serialiseQualityProfile } from './common-resources';
+import { createDiagnosticRoutes } from './diagnostic-routes';
 import { createHistoryRoutes } from './history-routes';
+import { createManualImportRoutes } from './manual-import';
 import { createQueueRoutes } from './queue-routes';
 import { createReleaseRoutes } from './release-routes';
 import type { ServarrProduct } from './servarr-product';
@@ -41,6 +43,8 @@ export function createServarrApp(state: StackState, product: ServarrProduct, pro
   app.route('/api/v3/release', createReleaseRoutes(state, product));
   app.route('/api/v3/command', createCommandRoutes(state, product));
   app.route('/api/v3', createSystemRoutes(state, product));
+  app.route('/api/v3/manualimport', createManualImportRoutes(state, product));
+  app.route('/api/v3', createDiagnosticRoutes(product));
   app.route('/api/v3', productRoutes);
 
   app.get('/api/v3/mediacover/:id/:fileName', (context) => {

@@ -14,6 +14,8 @@ export interface ServarrProduct {
   serialiseTitle: (state: StackState, title: Title) => Resource;
   /** Returns the fields that link a queue or history record to `video`, with the resources that `query` includes. */
   serialiseVideoReference: (state: StackState, video: Video, query: QueryReader) => Resource;
+  /** Returns the fields that match a manual-import candidate to `video`. */
+  serialiseImportMapping: (state: StackState, video: Video) => Resource;
   /** Returns the product's own fields of a release. */
   serialiseReleaseMapping: (release: Release) => Resource;
   /** Returns the release in `resolution` for the film, season or episode that `query` names. */

@@ -27,6 +27,13 @@ export const SONARR: ServarrProduct = {
     episode: query.getBoolean('includeEpisode') ? serialiseEpisode(video) : undefined,
   }),
 
+  serialiseImportMapping: (state, video) => ({
+    series: serialiseSeries(state, video.title),
+    seasonNumber: video.episode?.seasonNumber,
+    episodes: [serialiseEpisode(video)],
+    releaseType: 'singleEpisode',
+  }),
+
   serialiseReleaseMapping: ({ title, videos }) => ({
     seriesTitle: title.name,
     mappedSeriesId: title.libraryEntry?.id,

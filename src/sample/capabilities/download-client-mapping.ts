@@ -18,7 +18,10 @@ function getSpeedBps(transfer: TransferRecord, nowMs: number): number {
   return Math.floor(Math.min(getAverageSpeedBps(transfer) * (1 + variation), transfer.speedLimitBps ?? Infinity));
 }
 
-function getClientState({ status, completedAtMs }: TransferRecord): DownloadState {
+function getClientState({ status, fault, completedAtMs }: TransferRecord): DownloadState {
+  if (fault === 'missingFiles') {
+    return 'failed';
+  }
   if (completedAtMs !== undefined) {
     return status === 'paused' ? 'completed' : 'seeding';
   }
@@ -49,6 +52,7 @@ export function toDownloadItem(transfer: TransferRecord, nowMs: number): Downloa
     speedBps: getSpeedBps(transfer, nowMs),
     etaSec: getEtaSec(transfer),
     state: getClientState(transfer),
+    failure: transfer.fault === 'missingFiles' ? { cause: 'missingFiles' } : undefined,
     category: transfer.category,
     path: transfer.category ? `/downloads/complete/${transfer.category}` : '/downloads/complete',
     addedAtMs: transfer.addedAtMs,

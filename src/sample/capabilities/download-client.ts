@@ -74,13 +74,16 @@ export function createDownloadClient(getState: GetState, clientId: string): Down
       getTransfer(downloadId).category = category;
     },
 
-    // No sample swarm gains a seed and no sample file is damaged, so these two only check `downloadId`.
+    // No sample swarm gains a seed, so this only checks `downloadId`.
     async reannounceDownload({ downloadId }) {
       getTransfer(downloadId);
     },
 
     async recheckDownload({ downloadId }) {
-      getTransfer(downloadId);
+      const transfer = getTransfer(downloadId);
+      if (transfer.fault === 'missingFiles') {
+        transfer.fault = undefined;
+      }
     },
 
     async retryDownload({ downloadId }) {

@@ -30,7 +30,8 @@ import { toMediaFile } from './media-file-mapping';
 
 const FAULT_MESSAGES: Record<DownloadFault, string> = {
   noSeeders: 'The download has stalled because no seeder is connected',
-  importPathMissing: 'Nothing can be imported because the path /downloads/complete does not exist',
+  unmatchedTitle: 'A title mismatch prevents the automatic import',
+  missingFiles: 'The download client cannot find the files',
 };
 
 function listFiles(state: SampleState, manager: Manager, videos: Video[]): FileRecord[] {

@@ -11,7 +11,7 @@ import {
   selectSeasonVideos,
 } from '../catalog/catalog-queries';
 import { createRejection, requireValue } from '../errors';
-import { addDownload, deleteDownload, untrackDownload } from '../pipeline/downloads';
+import { addDownload, blocklistDownload, deleteDownload, untrackDownload } from '../pipeline/downloads';
 import { searchReleases } from '../pipeline/releases';
 import { startSearch } from '../pipeline/searches';
 import { deleteTitleFiles, deleteTitleRecord, monitorVideos } from '../pipeline/titles';
@@ -27,6 +27,7 @@ import {
   toQueueItem,
   toRelease,
 } from './library-manager-mapping';
+import { createManagerMaintenance } from './manager-maintenance';
 
 function selectPartVideos(part: TitlePart): Video[] {
   const title = getTitleBySlug(part.itemId);
@@ -50,6 +51,8 @@ export function createLibraryManager(getState: GetState, manager: Manager): Libr
   }
 
   return {
+    ...createManagerMaintenance(getState, manager),
+
     async listTitles() {
       const state = getState();
       return listRecords(state).map((record) => omit(toManagedTitle(state, record), ['overview']));
@@ -74,12 +77,15 @@ export function createLibraryManager(getState: GetState, manager: Manager): Libr
       return listTrackedDownloads(getState(), manager).map(toQueueItem);
     },
 
-    async removeQueueItem({ queueItemId, shouldDeleteFiles }) {
+    async removeQueueItem({ queueItemId, shouldDeleteFiles, shouldBlocklist }) {
       const state = getState();
       const download = requireValue(
         listTrackedDownloads(state, manager).find(({ id }) => id === queueItemId),
         `Queue item ${queueItemId}`,
       );
+      if (shouldBlocklist) {
+        blocklistDownload(state, download);
+      }
       if (shouldDeleteFiles) {
         deleteDownload(state, download);
       } else {

@@ -111,6 +111,12 @@ export function untrackDownload(state: SampleState, download: DownloadRecord): v
   }
 }
 
+export function blocklistDownload(state: SampleState, download: DownloadRecord): void {
+  download.titleRecord.blocklistedReleaseNames.push(download.release.name);
+  download.isTracked = false;
+  recordEvent(state, download, 'failed');
+}
+
 export function deleteDownload(state: SampleState, download: DownloadRecord): void {
   untrackDownload(state, download);
   state.downloads = without(state.downloads, download);

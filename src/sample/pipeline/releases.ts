@@ -63,7 +63,7 @@ export function searchReleases(state: SampleState, title: SampleTitle, videos: V
 /** Returns the reasons for which an automatic search would not grab `release`. */
 export function listRejections(
   state: SampleState,
-  { manager, profile }: TitleRecord,
+  { manager, profile, blocklistedReleaseNames }: TitleRecord,
   release: ReleaseRecord,
 ): string[] {
   const { quality, videos } = release;
@@ -71,6 +71,7 @@ export function listRejections(
   const isUpgrade = videos.some((video) => quality.heightPx > (findFile(state, manager, video)?.quality.heightPx ?? 0));
   return compact([
     !profile.qualities.includes(quality) && `The ${profile.name} profile does not allow ${quality.name}`,
+    blocklistedReleaseNames.includes(release.name) && 'The release is on the blocklist',
     release.seederCount === 0 && 'No seeders; at least 1 is required',
     release.dubLanguage && `The audio is ${release.dubLanguage.name}, not the original language`,
     !isUpgrade && 'Not an upgrade of the existing file',

@@ -25,6 +25,7 @@ function addTitleRecord(state: SampleState, { manager, title, rootFolderPath }: 
     monitoredVideos: [],
     history: [],
     releaseCache: new Map(),
+    blocklistedReleaseNames: [],
   };
   state.titleRecords.push(titleRecord);
   return titleRecord;

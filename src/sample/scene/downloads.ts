@@ -63,7 +63,7 @@ export const SCENE_DOWNLOADS: SceneDownload[] = [
     progress: 1,
     averageSpeedBps: 4e6,
     idleHours: 8,
-    fault: 'importPathMissing',
+    fault: 'unmatchedTitle',
   },
   {
     slug: 'mildly-urgent',

@@ -13,6 +13,7 @@ export interface SceneEntry extends VideoSelector {
 export interface SceneImport extends SceneEntry {
   quality: Quality;
   isSeeding?: boolean;
+  fault?: 'missingFiles';
 }
 
 export const SCENE_IMPORTS: SceneImport[] = [
@@ -20,7 +21,7 @@ export const SCENE_IMPORTS: SceneImport[] = [
   { slug: 'the-aphelion-hour', manager: MOVIE_4K_MANAGER, quality: WEB_2160P, ageHours: 1.6 },
   { slug: 'nine-miles-to-mercy', quality: BLURAY_1080P, ageHours: 6, isSeeding: true },
   { slug: 'tinker-and-the-fallen-star', quality: WEB_1080P, ageHours: 19 },
-  { slug: 'deux-parapluies', quality: BLURAY_1080P, ageHours: 31 },
+  { slug: 'deux-parapluies', quality: BLURAY_1080P, ageHours: 31, isSeeding: true, fault: 'missingFiles' },
   { slug: 'a-sword-for-the-mountain', quality: BLURAY_1080P, ageHours: 50 },
   { slug: 'the-floor-above', quality: WEB_1080P, ageHours: 64 },
   { slug: 'la-sal-y-la-sed', quality: BLURAY_1080P, ageHours: 70 },

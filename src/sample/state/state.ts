@@ -28,6 +28,7 @@ export interface TitleRecord {
   history: HistoryEvent[];
   /** The results of interactive searches, by guid. Only these can be grabbed. */
   releaseCache: Map<string, ReleaseRecord>;
+  blocklistedReleaseNames: string[];
 }
 
 /** A file in a manager's root folder. The media server's library consists of these. */
@@ -49,7 +50,7 @@ export interface SearchRecord {
 
 export type DownloadStatus = 'queued' | 'active' | 'paused';
 
-export type DownloadFault = 'noSeeders' | 'importPathMissing';
+export type DownloadFault = 'noSeeders' | 'unmatchedTitle' | 'missingFiles';
 
 /** A torrent as its client holds it. */
 export interface TransferRecord {

@@ -1,4 +1,5 @@
 import type { DownloadState } from './download-client';
+import type { ManagerDiagnostics, ManualImporter } from './manager-maintenance';
 import type { EpisodeNumber, MediaFile, StoredTitle, Title, TitleIdentity } from './title';
 
 export interface QualityProfile {
@@ -129,7 +130,15 @@ export interface Release {
   rejections: string[];
 }
 
-export interface LibraryManager {
+export interface QueueItemRemoval {
+  queueItemId: string;
+  /** Also removes the download from its client, with its data. */
+  shouldDeleteFiles?: boolean;
+  /** Keeps the manager from grabbing the release again. It starts no search. */
+  shouldBlocklist?: boolean;
+}
+
+export interface LibraryManager extends ManagerDiagnostics, ManualImporter {
   /** Every title, without `overview`. */
   listTitles(): Promise<ManagedTitle[]>;
   /** Null when the manager does not hold the title, or when `identity` lacks the id by which the manager filters. */
@@ -140,7 +149,7 @@ export interface LibraryManager {
   listHistory(options: { itemId: string }): Promise<HistoryEvent[]>;
   listQueueItems(): Promise<QueueItem[]>;
   /** Stops tracking a download. It stays in its client, with its data, unless `shouldDeleteFiles` is set. */
-  removeQueueItem(options: { queueItemId: string; shouldDeleteFiles?: boolean }): Promise<void>;
+  removeQueueItem(removal: QueueItemRemoval): Promise<void>;
   listCalendarEntries(range: DateRange): Promise<CalendarEntry[]>;
   listQualityProfiles(): Promise<QualityProfile[]>;
   listRootFolders(): Promise<RootFolder[]>;

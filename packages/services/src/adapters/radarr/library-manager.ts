@@ -1,13 +1,15 @@
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';
 import type { ServarrApi } from '../servarr/api';
+import { createDiagnostics } from '../servarr/diagnostics';
 import { mapHistoryEvents } from '../servarr/history';
 import { createSharedMethods, listUnpagedRows, searchReleases, startCommand } from '../servarr/library-manager';
 import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
+import { createManualImporter } from '../servarr/manual-import';
 import { listQueueItems } from '../servarr/queue';
 import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, listMovieHistory, lookUpMovies } from './api';
 import { mapCalendarEntries, mapLookupTitle, mapManagedTitle, mapStoredTitle, mapTitleDetail } from './mapping';
-import { movieQueueRecordSchema, slimMovieSchema } from './schemas';
+import { movieImportRecordSchema, movieQueueRecordSchema, slimMovieSchema } from './schemas';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tmdb', 'imdb']);
@@ -21,6 +23,12 @@ async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<Lo
 export function createRadarrLibraryManager(api: ServarrApi): LibraryManager {
   return {
     ...createSharedMethods(api),
+    ...createDiagnostics(api),
+    ...createManualImporter(api, {
+      recordSchema: movieImportRecordSchema,
+      getTitle: ({ movie }) => movie && mapStoredTitle(api, movie),
+      getTargetFields: ({ itemId }) => ({ movieId: Number(itemId) }),
+    }),
 
     listTitles: () =>
       listUnpagedRows(api, {

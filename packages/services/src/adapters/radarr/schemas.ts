@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { makeOptional, optionalPositiveSchema, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import { importRecordSchema } from '../servarr/manual-import';
 import { countSchema, fileSchema, libraryEntrySchema, queueRecordSchema, titleSchema } from '../servarr/schemas';
 
 const ratingSchema = makeOptional(z.object({ value: optionalPositiveSchema }));
@@ -46,3 +47,5 @@ export const calendarMovieSchema = movieSchema.extend({
 export type CalendarMovie = z.infer<typeof calendarMovieSchema>;
 
 export const movieQueueRecordSchema = queueRecordSchema.extend({ movie: makeOptional(slimMovieSchema) });
+
+export const movieImportRecordSchema = importRecordSchema.extend({ movie: makeOptional(slimMovieSchema) });

@@ -9,7 +9,11 @@ import { makeRowList } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from './api';
 import { refineGrabError } from './errors';
 import { mapRelease } from './mapping';
+import type { Command } from './run-command';
 import { qualityProfileListSchema, releaseSchema, rootFolderListSchema } from './schemas';
+
+// Whether the server searches after a blocklisting depends on its settings, so the caller starts the search.
+const BLOCKLIST_QUERY = { blocklist: true, skipRedownload: true };
 
 const unparsedListSchema = z.custom<unknown[]>(Array.isArray, 'Expected an array');
 
@@ -31,10 +35,7 @@ export async function listUnpagedRows<Row, Result>(
 }
 
 /** Resolves when the command is queued, not when it has run. */
-export async function startCommand(
-  api: ServarrApi,
-  command: { name: string; [argument: string]: unknown },
-): Promise<void> {
+export async function startCommand(api: ServarrApi, command: Command): Promise<void> {
   await api.sendRequest({ method: 'POST', path: '/command', json: command });
 }
 
@@ -55,9 +56,9 @@ export function createSharedMethods(api: ServarrApi): SharedMethods {
       return rootFolders.map(({ path, freeSpace }) => ({ path, freeBytes: freeSpace }));
     },
 
-    async removeQueueItem({ queueItemId, shouldDeleteFiles = false }) {
+    async removeQueueItem({ queueItemId, shouldDeleteFiles = false, shouldBlocklist = false }) {
       // `removeFromClient` defaults to true on the server and deletes the download's data.
-      const query = { removeFromClient: shouldDeleteFiles };
+      const query = { removeFromClient: shouldDeleteFiles, ...(shouldBlocklist && BLOCKLIST_QUERY) };
       await api.sendRequest({ method: 'DELETE', path: `/queue/${encodeURIComponent(queueItemId)}`, query });
     },
 

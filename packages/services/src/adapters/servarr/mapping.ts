@@ -81,6 +81,12 @@ export function getClientDownloadId(record: {
   return isTorrent ? downloadId.toLowerCase() : downloadId;
 }
 
+/** The inverse of `getClientDownloadId`. */
+export function getManagerDownloadId(downloadId: string): string {
+  const upperCaseId = downloadId.toUpperCase();
+  return INFO_HASH_PATTERN.test(upperCaseId) ? upperCaseId : downloadId;
+}
+
 /** Returns each episode once, ordered by season and episode number. */
 export function normaliseEpisodes(episodes: EpisodeNumber[]): EpisodeNumber[] {
   const distinctEpisodes = uniqBy(episodes, ({ seasonNumber, episodeNumber }) => `${seasonNumber}x${episodeNumber}`);

@@ -3,9 +3,11 @@ import { sortBy } from 'es-toolkit';
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';
 import type { ServarrApi } from '../servarr/api';
+import { createDiagnostics } from '../servarr/diagnostics';
 import { mapHistoryEvents } from '../servarr/history';
 import { createSharedMethods, listUnpagedRows } from '../servarr/library-manager';
 import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
+import { createManualImporter } from '../servarr/manual-import';
 import { listQueueItems } from '../servarr/queue';
 import {
   addSeries,
@@ -26,7 +28,7 @@ import {
 } from './mapping';
 import { setPartMonitored } from './monitoring';
 import { listPartReleases, startPartSearch } from './release-search';
-import { episodeSchema, seriesQueueRecordSchema, slimSeriesSchema } from './schemas';
+import { episodeSchema, seriesImportRecordSchema, seriesQueueRecordSchema, slimSeriesSchema } from './schemas';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tvdb', 'tmdb', 'imdb']);
@@ -40,6 +42,12 @@ async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<Lo
 export function createSonarrLibraryManager(api: ServarrApi): LibraryManager {
   return {
     ...createSharedMethods(api),
+    ...createDiagnostics(api),
+    ...createManualImporter(api, {
+      recordSchema: seriesImportRecordSchema,
+      getTitle: ({ series }) => series && mapStoredTitle(api, series),
+      getTargetFields: ({ itemId, episodeIds }) => ({ seriesId: Number(itemId), episodeIds: episodeIds.map(Number) }),
+    }),
 
     listTitles: () =>
       listUnpagedRows(api, {

@@ -7,6 +7,7 @@ import {
   optionalTextSchema,
   timestampMsSchema,
 } from '../../parsing/tolerant-schemas';
+import { importRecordSchema } from '../servarr/manual-import';
 import {
   countSchema,
   episodeNumberSchema,
@@ -74,3 +75,5 @@ export const calendarEpisodeSchema = episodeSchema.extend({ airDateUtc: timestam
 export type CalendarEpisode = z.infer<typeof calendarEpisodeSchema>;
 
 export const seriesQueueRecordSchema = queueRecordSchema.extend({ series: makeOptional(slimSeriesSchema) });
+
+export const seriesImportRecordSchema = importRecordSchema.extend({ series: makeOptional(slimSeriesSchema) });

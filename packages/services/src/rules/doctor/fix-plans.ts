@@ -1,0 +1,46 @@
+import type { DownloadItem } from '../../model/download-client';
+import type { FixStep } from './diagnosis';
+import type { ClientSnapshot, DownloadContext } from './snapshot';
+
+/** Empty when the client lacks the feature. */
+export function planClientAction(
+  client: ClientSnapshot | undefined,
+  action: 'reannounce' | 'recheck' | 'retry',
+  downloadIds: string[],
+): FixStep[] {
+  return client?.features.includes(action) ? [{ action, serviceId: client.serviceId, downloadIds }] : [];
+}
+
+/** A private tracker penalises a removal, so a torrent is deleted only when its client reports that it is public. */
+function canDeleteDownload(download: DownloadItem | undefined): boolean {
+  return download !== undefined && (download.protocol !== 'torrent' || download.torrent?.isPrivate === false);
+}
+
+export function planRemoval(
+  { manager, queueItem, download }: DownloadContext,
+  { shouldBlocklist }: { shouldBlocklist: boolean },
+): FixStep[] {
+  if (!manager || !queueItem) {
+    return [];
+  }
+  const { serviceId } = manager;
+  const shouldDeleteFiles = canDeleteDownload(download);
+  return [{ action: 'removeFromQueue', serviceId, queueItemId: queueItem.id, shouldDeleteFiles, shouldBlocklist }];
+}
+
+/** Blocklists the release and searches for another. Undefined when no manager has matched it to a title. */
+export function planReplacement(context: DownloadContext): FixStep[] | undefined {
+  const { manager, queueItem } = context;
+  if (!manager || !queueItem?.title) {
+    return undefined;
+  }
+  const { title, episodes } = queueItem;
+  return [
+    ...planRemoval(context, { shouldBlocklist: true }),
+    { action: 'searchAgain', serviceId: manager.serviceId, itemId: title.itemId, episodes },
+  ];
+}
+
+export function planManualImport({ manager, downloadId }: DownloadContext): FixStep[] {
+  return manager ? [{ action: 'importManually', serviceId: manager.serviceId, downloadId }] : [];
+}
