@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { TitleArtwork } from '@/features/titles/title-artwork';
 
-import type { DownloadEntry } from './entries/download-entry';
+import type { EntryContent } from './entries/download-entry';
 import { useEntryTitle } from './entries/use-entry-title';
 
-const POSTER_WIDTH = 46;
+export const POSTER_WIDTH = 46;
 
-export function DownloadPoster({ entry }: { entry: DownloadEntry }): ReactNode {
+export function DownloadPoster({ entry }: { entry: EntryContent }): ReactNode {
   const title = useEntryTitle(entry);
   return <TitleArtwork image={title?.poster} shape="poster" width={POSTER_WIDTH} style={styles.poster} />;
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { pendingRequestCountQuery } from '@/connections/queries/request-manager-queries';
 import { useServiceQueries } from '@/connections/queries/use-service-query';
 import { hasCapability, useServices } from '@/connections/use-services';
+import { useActiveFindings } from '@/features/doctor/findings/use-findings';
 import { useI18n } from '@/i18n/use-i18n';
 import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
@@ -16,7 +17,8 @@ export function ShortcutRow(): ReactNode {
   const { formatMessage } = useI18n();
   const services = useServices();
   const pendingRequestCount = sumBy(useServiceQueries(pendingRequestCountQuery, {}), ({ data }) => data ?? 0);
-  const counts: Partial<Record<ShortcutId, number>> = { requests: pendingRequestCount };
+  const findingCount = useActiveFindings().length;
+  const counts: Partial<Record<ShortcutId, number>> = { doctor: findingCount, requests: pendingRequestCount };
 
   const shortcuts = SHORTCUTS.filter(({ capabilities }) =>
     capabilities.some((capability) => services.some((service) => hasCapability(service, capability))),
@@ -26,13 +28,13 @@ export function ShortcutRow(): ReactNode {
   }
   return (
     <ChipRow>
-      {shortcuts.map(({ id, href, icon, labelId }) => {
+      {shortcuts.map(({ id, href, icon, labelId, countTone = 'accent' }) => {
         const count = counts[id] ?? 0;
         return (
           <Chip
             key={id}
             icon={icon}
-            iconTone={count > 0 ? 'accent' : 'neutral'}
+            iconTone={count > 0 ? countTone : 'neutral'}
             label={formatMessage(labelId, { count })}
             onPress={() => router.push(href)}
           />

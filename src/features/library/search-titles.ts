@@ -4,7 +4,7 @@ import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 import { normaliseSearchText } from '@/connections/title-index/search-text';
 
 /** Returns the titles that contain every word of `query`, in their given order, except that an exact match is first. */
-export function searchTitles(titles: IndexedTitle[], query: string): IndexedTitle[] {
+export function searchTitles<Item extends Pick<IndexedTitle, 'searchText'>>(titles: Item[], query: string): Item[] {
   const searchText = normaliseSearchText(query);
   if (searchText === '') {
     return titles;

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { useDoctorMonitor } from '@/features/doctor/findings/use-doctor-monitor';
 import { Toaster } from '@/ui/components/feedback/toaster';
 import { useNavigationViews } from '@/ui/navigation/navigation-views';
 
@@ -12,6 +13,7 @@ import { RootNavigator } from './root-navigator';
 export function RootLayout(): ReactNode {
   const { theme } = useUnistyles();
   const { WindowFrame } = useNavigationViews();
+  useDoctorMonitor();
 
   return (
     <ThemeProvider value={createNavigationTheme(theme)}>

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
 import { Icon } from '@/ui/components/icon';
+import { CountBadge } from '@/ui/components/status/count-badge';
 import { Text } from '@/ui/components/text';
 
 import type { Destination } from './destinations';
+import { useDestinationBadge } from './use-destination-badge';
 
 interface SidebarItemProps {
   destination: Destination;
@@ -16,10 +18,12 @@ interface SidebarItemProps {
 
 export function SidebarItem({ destination, isSelected, onPress }: SidebarItemProps): ReactNode {
   const { formatMessage } = useI18n();
+  const { count, accessibleName } = useDestinationBadge(destination);
 
   return (
     <Pressable
       role="tab"
+      aria-label={accessibleName}
       aria-selected={isSelected}
       style={[styles.item, isSelected && styles.selected]}
       onPress={onPress}
@@ -28,6 +32,7 @@ export function SidebarItem({ destination, isSelected, onPress }: SidebarItemPro
       <Text variant="bodyMedium" color={isSelected ? 'accent' : 'text'} style={styles.label}>
         {formatMessage(destination.labelId)}
       </Text>
+      <CountBadge count={count} />
     </Pressable>
   );
 }

@@ -62,7 +62,8 @@ describe('the timeline', () => {
   test('polls nothing for a title that has long been in the library', async () => {
     const { requests } = await openTitle('fathom-song');
     await screen.findByRole('heading', { name: 'History' });
-    await advanceTime(1_000);
+    // Doctor reads the clients and managers once, shortly after the launch.
+    await advanceTime(3_000);
     const requestCount = requests.length;
 
     await advanceTime(11_000);

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { writeToService } from '@/connections/call-service';
@@ -12,6 +13,7 @@ import { selectWriteBlock } from '@/connections/write-gate';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import type { DownloadEntry } from '../entries/download-entry';
 import { isEntryRunning } from '../entries/transfer-summary';
@@ -27,6 +29,7 @@ const BULK_ACTIONS = {
 export function HeaderButtons({ entries }: { entries: DownloadEntry[] }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
+  const isWide = useIsWide();
   const clients = useServices('downloadClient');
   const statusResults = useClientStatuses();
   const writableIds = useRuntimeState((state) =>
@@ -43,6 +46,10 @@ export function HeaderButtons({ entries }: { entries: DownloadEntry[] }): ReactN
 
   return (
     <>
+      {/* A wide window has no Home shortcuts. */}
+      {isWide && (
+        <IconButton icon={Stethoscope} label={formatMessage('doctor.title')} onPress={() => router.push('/doctor')} />
+      )}
       {runningEntries.length > 0 ? (
         <BulkActionButton actionName="pauseAll" entries={runningEntries} />
       ) : (

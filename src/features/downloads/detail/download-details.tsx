@@ -5,6 +5,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
+import { useDownloadFinding } from '@/features/doctor/findings/use-findings';
+import { FindingBanner } from '@/features/doctor/indicators/finding-banner';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import type { I18n } from '@/i18n/create-i18n';
 import { useI18n } from '@/i18n/use-i18n';
@@ -13,7 +15,7 @@ import { Footnote } from '@/ui/components/lists/footnote';
 
 import { DownloadProgress } from '../download-progress';
 import { formatRatio } from '../entries/describe-entry';
-import type { DownloadEntry } from '../entries/download-entry';
+import { type DownloadEntry, getDownloadId } from '../entries/download-entry';
 import { DownloadFacts } from './download-facts';
 import { DownloadLinks } from './download-links';
 
@@ -34,6 +36,7 @@ function listTorrentStats({ seedCount, peerCount, ratio }: TorrentDetails, i18n:
 /** The body of the detail sheet and of the detail pane. */
 export function DownloadDetails({ entry, onOpenTitle }: DownloadDetailsProps): ReactNode {
   const i18n = useI18n();
+  const finding = useDownloadFinding(getDownloadId(entry));
   const { torrent, failure } = entry.download ?? {};
   const problemMessages = uniq(
     compact([failure?.message, torrent?.trackerMessage, ...(entry.queueItem?.problemMessages ?? [])]),
@@ -42,6 +45,7 @@ export function DownloadDetails({ entry, onOpenTitle }: DownloadDetailsProps): R
   return (
     <>
       <DownloadProgress entry={entry} />
+      {finding && <FindingBanner finding={finding} />}
       {problemMessages.map((message) => (
         <Footnote key={message} icon={TriangleAlert} iconTone="warning">
           {message}

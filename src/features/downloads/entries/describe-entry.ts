@@ -6,8 +6,8 @@ import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
 import type { Tone } from '@/ui/theme/themes';
 
-import type { DownloadEntry } from './download-entry';
-import { type ParsedReleaseName, parseReleaseName } from './release-name';
+import type { DownloadEntry, EntryContent } from './download-entry';
+import { type ParsedReleaseName, parseReleaseName } from '@media-control/services/rules/release-name';
 
 export const STATE_TONES: Record<DownloadState, Tone> = {
   queued: 'neutral',
@@ -33,7 +33,7 @@ function formatReleasePart({ year, seasonNumber, episodeNumber }: ParsedReleaseN
 
 /** The title's name, and its episodes and quality. Without a manager's title, they come from the release name. */
 export function describeContent(
-  { queueItem, download, releaseName }: DownloadEntry,
+  { queueItem, download, releaseName }: EntryContent,
   i18n: I18n,
 ): { name: string; details: string } {
   if (queueItem?.title) {
@@ -62,10 +62,11 @@ export function describeTransfer({ state, sizeBytes, progress, download }: Downl
   ]);
 }
 
-function describeStall(idleDurationMs: number, { formatMessage, formatDuration }: I18n): string {
+/** "40 min", "3 h" */
+export function formatIdleDuration(idleDurationMs: number, { formatDuration }: I18n): string {
   const idleSec = idleDurationMs / 1000;
   const roundedSec = idleSec < secondsInHour ? idleSec : idleSec - (idleSec % secondsInHour);
-  return formatMessage('downloads.status.noProgress', { duration: formatDuration(roundedSec) });
+  return formatDuration(roundedSec);
 }
 
 /** The most telling fact about the entry's state: "4 min left", "No progress for 3 h", "Paused". */
@@ -87,7 +88,9 @@ export function describeStatus({ state, etaSec, download }: DownloadEntry, nowMs
   }
   switch (state) {
     case 'stalled':
-      return describeStall(nowMs - lastProgressAtMs, i18n);
+      return formatMessage('downloads.status.noProgress', {
+        duration: formatIdleDuration(nowMs - lastProgressAtMs, i18n),
+      });
     case 'importBlocked':
       return formatMessage('downloads.status.waitingToImport');
     case 'failed':

@@ -21,6 +21,14 @@ export interface DownloadEntry {
   addedAtMs?: number;
 }
 
+/** The part of an entry that says what is being downloaded. */
+export type EntryContent = Pick<DownloadEntry, 'releaseName' | 'download' | 'queueItem'>;
+
+/** The id in the download client, also when only the manager reports the download. */
+export function getDownloadId({ download, queueItem }: DownloadEntry): string | undefined {
+  return download?.id ?? queueItem?.downloadId;
+}
+
 /** `itemId` is the id of a client's download, or of a manager's queue item. */
 export function getEntryKey(serviceId: string, itemId: string): string {
   return `${serviceId}:${itemId}`;

@@ -7,12 +7,12 @@ import { normaliseSearchText } from '@/connections/title-index/search-text';
 import { useIndexedServices } from '@/connections/title-index/use-indexed-services';
 import { listEntriesByName } from '@/database/repositories/index-entry-repository';
 
-import type { DownloadEntry } from './download-entry';
+import type { EntryContent } from './download-entry';
 import { matchTitle } from './match-title';
-import { parseReleaseName } from './release-name';
+import { parseReleaseName } from '@media-control/services/rules/release-name';
 
 /** An imported download has left its manager's queue, so its title is looked up by name in the title index. */
-export function useEntryTitle({ queueItem, releaseName }: DownloadEntry): Title | undefined {
+export function useEntryTitle({ queueItem, releaseName }: EntryContent): Title | undefined {
   const { database } = useRuntime();
   const services = useIndexedServices();
   const release = parseReleaseName(releaseName);

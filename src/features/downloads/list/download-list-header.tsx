@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { DoctorBanner } from '@/features/doctor/indicators/doctor-banner';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
@@ -29,11 +30,13 @@ export function DownloadListHeader({ downloads, filter, onFilterChange }: Downlo
   // A section without cached rows shows its service's error itself.
   const sectionResults = hasClient ? clientResults : queueResults;
   const hasSectionError = sectionResults.some(({ data = [], error }) => error && data.length === 0);
+  const results = [...clientResults, ...queueResults];
 
   return (
     <View style={styles.header}>
-      {!hasSectionError && <ServiceBanner results={[...clientResults, ...queueResults]} />}
+      {!hasSectionError && <ServiceBanner results={results} />}
       {liveResults.length > 0 && <SpeedCard entries={liveEntries} clientResults={liveResults} />}
+      {results.every(({ error }) => !error) && <DoctorBanner />}
       {clientResults.some(({ data }) => data) && (
         <SegmentedControl
           label={formatMessage('downloads.filter.label')}

@@ -5,6 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useDownloadFinding } from '@/features/doctor/findings/use-findings';
+import { DoctorBadge } from '@/features/doctor/indicators/doctor-badge';
 import { useI18n } from '@/i18n/use-i18n';
 import { MenuButton } from '@/ui/components/controls/menu-button';
 import { Pressable } from '@/ui/components/controls/pressable';
@@ -17,9 +19,25 @@ import { useOpenDetails } from '../detail/use-open-details';
 import { DownloadPoster } from '../download-poster';
 import { DownloadProgress } from '../download-progress';
 import { describeContent, STATE_TONES } from '../entries/describe-entry';
-import type { DownloadEntry } from '../entries/download-entry';
+import { type DownloadEntry, getDownloadId } from '../entries/download-entry';
 
 const PROBLEM_STATES: DownloadState[] = ['stalled', 'importBlocked', 'failed'];
+
+/** A problem without an active finding, such as a dismissed one, still shows its state. */
+function ProblemBadge({ entry }: { entry: DownloadEntry }): ReactNode {
+  const { formatMessage } = useI18n();
+  const finding = useDownloadFinding(getDownloadId(entry));
+  const { state } = entry;
+
+  if (finding) {
+    return <DoctorBadge cause={finding.diagnosis.cause} />;
+  }
+  return (
+    PROBLEM_STATES.includes(state) && (
+      <Badge icon={TriangleAlert} tone={STATE_TONES[state]} label={formatMessage(`downloads.state.${state}`)} />
+    )
+  );
+}
 
 interface DownloadRowProps {
   entry: DownloadEntry;
@@ -33,7 +51,7 @@ export const DownloadRow = memo(function DownloadRow({ entry, isSelected }: Down
   const actions = useEntryActions(entry);
   const openDetails = useOpenDetails();
   const { name, details } = describeContent(entry, i18n);
-  const { key, state } = entry;
+  const { key } = entry;
 
   return (
     <SwipeableRow actions={actions} recyclingKey={key}>
@@ -56,13 +74,7 @@ export const DownloadRow = memo(function DownloadRow({ entry, isSelected }: Down
                   <Text variant="caption" color="textSecondary">
                     {details}
                   </Text>
-                  {PROBLEM_STATES.includes(state) && (
-                    <Badge
-                      icon={TriangleAlert}
-                      tone={STATE_TONES[state]}
-                      label={i18n.formatMessage(`downloads.state.${state}`)}
-                    />
-                  )}
+                  <ProblemBadge entry={entry} />
                 </View>
               </View>
               <DownloadProgress entry={entry} />

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useDownloadFinding } from '@/features/doctor/findings/use-findings';
+import { FindingLink } from '@/features/doctor/indicators/finding-link';
 import type { FormatMessage } from '@/i18n/catalog';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
@@ -54,6 +56,7 @@ function listNotes(
 export function CurrentStepDetails(props: CurrentStepDetailsProps): ReactNode {
   const { status, download } = props.progress;
   const router = useRouter();
+  const finding = useDownloadFinding(download?.downloadId);
   const { formatMessage } = useI18n();
 
   return (
@@ -66,6 +69,7 @@ export function CurrentStepDetails(props: CurrentStepDetailsProps): ReactNode {
           {note}
         </Text>
       ))}
+      {finding && <FindingLink finding={finding} />}
       {download && INTERRUPTED_STATUSES.includes(status) && (
         <View style={styles.link}>
           <TextButton

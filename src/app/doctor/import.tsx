@@ -1,0 +1,1 @@
+export { ManualImportScreen as default } from '@/features/doctor/manual-import/manual-import-screen';

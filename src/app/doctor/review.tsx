@@ -1,0 +1,1 @@
+export { ReviewSheet as default } from '@/features/doctor/review/review-sheet';

@@ -1,0 +1,92 @@
+import { type QueryStatus, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactNode } from 'react';
+
+import { downloadsQuery } from '@/connections/queries/download-client-queries';
+import { queueItemsQuery } from '@/connections/queries/library-manager-queries';
+import { STALE_TIME_MS } from '@/connections/queries/service-query';
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { type ServiceResult, useServiceQueries } from '@/connections/queries/use-service-query';
+import { useRuntime } from '@/connections/runtime-context';
+import { NoClientMessage } from '@/features/downloads/no-client-message';
+import { ServiceBanner } from '@/features/service-state/service-banner';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Columns } from '@/ui/components/layout/columns';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { checkStack } from './findings/finding-store';
+import { useActiveFindings } from './findings/use-findings';
+import { CheckedServices } from './list/checked-services';
+import { FindingHistory } from './list/finding-history';
+import { FindingList } from './list/finding-list';
+
+const CHECK_INTERVAL_MS = 60_000;
+
+/** Checks on opening, on pull to refresh, and once a minute while the screen has focus. */
+function useStackCheck(): QueryStatus {
+  const runtime = useRuntime();
+  const { status } = useQuery({
+    queryKey: ['doctorCheck'],
+    queryFn: () => checkStack(runtime, STALE_TIME_MS.live).then(() => null),
+    enabled: useIsFocused(),
+    refetchInterval: CHECK_INTERVAL_MS,
+    gcTime: 0,
+  });
+  return status;
+}
+
+function CheckResult({ results }: { results: ServiceResult<unknown>[] }): ReactNode {
+  const { formatMessage } = useI18n();
+  const checkStatus = useStackCheck();
+  const findings = useActiveFindings();
+
+  if (findings.length > 0) {
+    return <FindingList findings={findings} />;
+  }
+  if (checkStatus === 'pending') {
+    return <ListSkeleton rowCount={2} hasProgressBar />;
+  }
+  const outcome = checkStatus === 'error' || results.some(({ error }) => error) ? 'incomplete' : 'allClear';
+  return (
+    <StateMessage
+      icon={Stethoscope}
+      tone={outcome === 'allClear' ? 'success' : 'neutral'}
+      title={formatMessage(`doctor.${outcome}.title`)}
+      message={formatMessage(`doctor.${outcome}.message`)}
+    />
+  );
+}
+
+export function DoctorScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+  const { refreshQueries } = useRefresh();
+  const results = [...useServiceQueries(downloadsQuery, {}), ...useServiceQueries(queueItemsQuery, {})];
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('doctor.title')} />
+      <ScrollScreen width="full" onRefresh={refreshQueries}>
+        <ServiceBanner results={results} />
+        {results.length === 0 ? (
+          <NoClientMessage />
+        ) : (
+          <Columns
+            widthRatio={1.4}
+            primary={<CheckResult results={results} />}
+            secondary={
+              <>
+                <FindingHistory status="applied" />
+                <FindingHistory status="dismissed" />
+                <CheckedServices results={results} />
+              </>
+            }
+          />
+        )}
+      </ScrollScreen>
+    </>
+  );
+}
