@@ -57,7 +57,7 @@ export function hasPassedAddress(report: TestReport): boolean {
 }
 
 export function findRefusal(results: TestReport['results']): ServiceError | undefined {
-  return Object.values(results).find(({ error }) => error?.kind === 'unauthorised')?.error;
+  return [results.local, results.remote].find((result) => result?.error?.kind === 'unauthorised')?.error;
 }
 
 /** A refusal at one address is that address's fault when the other accepts the credential. */
