@@ -32,7 +32,7 @@ defineScenes('title', {
     steps: [
       pressControl(['title.partActions', { name: 'The Cape' }]),
       pressControl('manage.chooseRelease'),
-      revealText('releases.sort.rank'),
+      revealText(/AURORA/),
     ],
   },
   notFound: { url: getTitleUrl('movie', 9000100) },
