@@ -4,19 +4,21 @@ import { getServiceDefinition, type ServiceType } from '@media-control/services/
 
 import { createServiceDraft, storeServices } from './connected-platform';
 import { createFakePlatform } from './fakes/create-fake-platform';
-import { createFakeStackTransport, type FakeServer, mapServicesByOrigin } from './fakes/fake-stack-transport';
+import { createFakeStackTransport, type FakeServer } from './fakes/fake-stack-transport';
 
 /** A device whose only saved service is `server`, which is not part of the fake stack. */
 export async function createSingleServicePlatform(
   type: ServiceType,
   server: FakeServer & { credentials: Credentials; socketTransport?: SocketTransport },
+  origin = `http://${type}.test`,
 ) {
   const { displayName, authKinds } = getServiceDefinition(type);
-  const { transport, setReachable } = createFakeStackTransport(mapServicesByOrigin({ [type]: server }));
+  const { transport, setReachable } = createFakeStackTransport({ [origin]: server });
   const platform = createFakePlatform({ httpTransport: transport });
   await storeServices(platform, [
     createServiceDraft(type, {
       name: displayName,
+      addresses: { local: { url: origin } },
       authKind: authKinds[0],
       secrets: { credentials: server.credentials },
     }),
@@ -24,6 +26,6 @@ export async function createSingleServicePlatform(
 
   return {
     platform: { ...platform, socketTransport: server.socketTransport ?? platform.socketTransport },
-    disconnectServer: () => setReachable(`http://${type}.test`, false),
+    disconnectServer: () => setReachable(origin, false),
   };
 }

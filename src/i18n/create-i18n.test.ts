@@ -37,6 +37,13 @@ describe('formatBytes', () => {
   });
 });
 
+test.each([
+  [512 * 2 ** 20, '512 MB'],
+  [16 * 2 ** 30, '16 GB'],
+])('formatMemory formats %d as %s', (sizeBytes, expected) => {
+  expect(english.formatMemory(sizeBytes)).toBe(expected);
+});
+
 test('formatByteProgress uses the unit of the total for both amounts', () => {
   expect(english.formatByteProgress(600_000_000, 14_200_000_000)).toBe('0.6 of 14.2 GB');
 });

@@ -7,13 +7,14 @@ import { Hono } from 'hono';
 
 import { createFakeStackTransport, type FakeServer } from '@test/fakes/fake-stack-transport';
 
-const ORIGIN = 'http://service.test';
+const DEFAULT_ORIGIN = 'http://service.test';
 
 export interface ConnectionOptions {
   /** Defaults to the fake service's own. */
   credentials?: Credentials;
   /** Routes that answer before those of the fake service. */
   overrides?: Hono;
+  origin?: string;
   basePath?: string;
   proxyHeaders?: HttpHeaders;
   sessionStore?: SessionStore;
@@ -34,6 +35,7 @@ export function connectFakeServer(
   {
     credentials = service.credentials,
     overrides,
+    origin = DEFAULT_ORIGIN,
     basePath = '',
     proxyHeaders,
     sessionStore,
@@ -46,18 +48,18 @@ export function connectFakeServer(
     .route('/', service.app);
   const { transport, requests } = createFakeStackTransport({
     ...publicServers,
-    [ORIGIN]: overrides || basePath ? { app } : service,
+    [origin]: overrides || basePath ? { app } : service,
   });
   const http = createHttpClient({
     transport,
     socketTransport: service.socketTransport,
-    baseUrl: ORIGIN + basePath,
+    baseUrl: origin + basePath,
     proxyHeaders,
   });
   const adapter = definition.createAdapter({
     serviceId: 'service-1',
     http,
-    createPublicHttpClient: (origin) => createHttpClient({ transport, baseUrl: origin }),
+    createPublicHttpClient: (baseUrl) => createHttpClient({ transport, baseUrl }),
     credentials,
     sessionStore: sessionStore ?? createMemorySessionStore(),
     device: { id: 'device-1', name: 'Zoë’s "phone", blue', appVersion: '1.2.3' },

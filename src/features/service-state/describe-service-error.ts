@@ -53,12 +53,12 @@ export function describeServiceError(
   serviceName: string,
   formatMessage: FormatMessage,
 ): ErrorDescription {
-  const { reason } = error.details;
+  const { reason, serverMessage } = error.details;
   const cause = reason ?? error.kind;
   return {
     ...STYLE_BY_KIND[error.kind],
     ...(reason && STYLE_BY_REASON[reason]),
     title: formatMessage(`serviceError.${cause}.title`, { service: serviceName }),
-    message: formatMessage(`serviceError.${cause}.message`, { service: serviceName }),
+    message: serverMessage ?? formatMessage(`serviceError.${cause}.message`, { service: serviceName }),
   };
 }

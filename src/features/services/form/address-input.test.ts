@@ -30,3 +30,21 @@ test.each([
 ])('removes the credentials from "%s"', (input, expectedInput) => {
   expect(removeUserInfo(input)).toBe(expectedInput);
 });
+
+test.each([
+  ['proxmox', '192.168.1.20', 'https://192.168.1.20:8006'],
+  ['proxmox', 'pve.lan:8006/#v1:0:18', 'https://pve.lan:8006'],
+  ['truenas', 'nas.local/ui/dashboard', 'https://nas.local'],
+  ['synology', '192.168.1.20', 'https://192.168.1.20:5001'],
+  ['synology', '192.168.1.20:5000', 'http://192.168.1.20:5000'],
+  ['unraid', 'tower.local/Main', 'http://tower.local'],
+] as const)('chooses the scheme and port of %s for "%s"', (type, input, url) => {
+  expect(parseAddressInput(input, getServiceDefinition(type))).toMatchObject({ url });
+});
+
+test('refuses plain HTTP for a service that requires TLS', () => {
+  expect(parseAddressInput('http://nas.local', getServiceDefinition('truenas'))).toEqual({
+    isValid: false,
+    problem: 'tlsRequired',
+  });
+});

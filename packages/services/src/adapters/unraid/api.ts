@@ -15,7 +15,7 @@ const METADATA_MAX_AGE_MS = 60_000;
 const SLOW_OPERATION_TIMEOUT_MS = 10 * 60_000;
 
 /** The minor version of API 4 that added each feature. */
-const FIRST_MINOR_VERSIONS = { containerUpdates: 30, containerLogs: 30, containerStats: 30, containerRestart: 36 };
+const FIRST_MINOR_VERSIONS = { containerUpdates: 30, containerStats: 30, containerRestart: 36 };
 
 type Variables = Record<string, string | number>;
 
