@@ -67,14 +67,14 @@ export async function preparePlayback({
     emitEvent,
     playUntil: (positionSec: number, player?: keyof typeof players) =>
       emitEvent({ type: 'positionChanged', positionSec, bufferedPositionSec: positionSec }, player),
-    startSession(link?: Partial<PlayerLink>) {
+    startSession: (link?: Partial<PlayerLink>) => {
       const service = getServiceAt(runtime);
       return startPlaybackSession(
         { runtime, service, players },
         { serviceId: service.id, itemId: createVideoItem(video).id, ...link },
       );
     },
-    getStreamUrl(player: keyof typeof players = 'videoPlayer') {
+    getStreamUrl: (player: keyof typeof players = 'videoPlayer') => {
       const location = players[player].getMedia()?.location;
       invariant(location && 'uri' in location, `${player} has no stream URL`);
       return new URL(location.uri);

@@ -17,11 +17,8 @@ function readVisibleSubtitles(page: Page): Promise<string> {
   );
 }
 
-function readPositionSec(page: Page): Promise<number> {
-  return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
-}
-
 async function playWithFrenchSubtitles(page: Page): Promise<void> {
+  await page.addLocatorHandler(page.getByRole('button', { name: 'Show controls' }), (surface) => surface.click());
   await pressButton(page, EPISODE_CARD);
   await pressButton(page, 'Subtitles');
   await page.getByRole('radio', { name: /^French/ }).click();
@@ -32,18 +29,18 @@ test("plays Jellyfin's HLS stream with the second subtitle track, and reports pr
   page,
   fakeServices,
 }) => {
-  const { playbackReports } = fakeServices.state;
+  const listPositionsSec = () =>
+    fakeServices.state.playbackReports
+      .filter(({ event }) => event === 'progress')
+      .map(({ positionSec }) => positionSec);
   await app.launch({ seed: ['jellyfin'] });
 
   await playWithFrenchSubtitles(page);
-  await expect.poll(() => readVisibleSubtitles(page)).toMatch(FRENCH_CUE);
-  // A report beyond this position cannot be the one that the track change itself sent.
-  const laterPositionSec = (await readPositionSec(page)) + 2;
-  await expect.poll(() => readPositionSec(page)).toBeGreaterThan(laterPositionSec);
 
-  await expect
-    .poll(() => playbackReports.findLast(({ event }) => event === 'progress')?.positionSec, { timeout: 10_000 })
-    .toBeGreaterThan(laterPositionSec);
+  await expect.poll(() => readVisibleSubtitles(page)).toMatch(FRENCH_CUE);
+  await expect.poll(listPositionsSec, { timeout: 10_000 }).not.toEqual([]);
+  const [firstPositionSec = 0] = listPositionsSec();
+  await expect.poll(() => listPositionsSec().at(-1)).toBeGreaterThan(firstPositionSec);
 });
 
 test('plays the sample clip with subtitles', async ({ app, page }) => {

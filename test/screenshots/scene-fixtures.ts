@@ -51,6 +51,7 @@ export const test = baseTest.extend<{ pendingRequests: Set<Request> }, WorkerFix
     await session.send('Storage.clearDataForOrigin', { origin: previewServer.url, storageTypes: 'all' });
     await session.detach();
     await page.emulateMedia({ colorScheme: device.colorSchemes[0] });
+    await page.setViewportSize(device.viewport);
 
     await use(page);
   },

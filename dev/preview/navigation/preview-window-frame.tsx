@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { type EdgeInsets, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/ui/theme/use-is-wide';
@@ -13,9 +14,10 @@ const PHONE_LIKE_CSS = '* { scrollbar-width: none } input, textarea { outline: n
 
 export function PreviewWindowFrame({ children }: { children: ReactNode }): ReactNode {
   const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
 
   return (
-    <SafeAreaInsetsContext value={isWide ? WIDE_INSETS : PHONE_INSETS}>
+    <SafeAreaInsetsContext value={isWide || width > height ? WIDE_INSETS : PHONE_INSETS}>
       <style>{PHONE_LIKE_CSS}</style>
       {children}
       <PreviewDialogHost />

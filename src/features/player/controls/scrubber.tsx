@@ -80,7 +80,7 @@ export function Scrubber({ onScrubbingChange }: { onScrubbingChange: (isScrubbin
           <View style={[styles.range, styles.playedRange, { width: getWidth(positionSec) }]} />
         </View>
       </View>
-      <View aria-hidden style={styles.times}>
+      <View aria-hidden style={[styles.times, durationSec === 0 && styles.unknownTimes]}>
         <Text variant="captionStrong" color={drag ? 'artworkAccent' : 'onArtworkSecondary'} isTabular>
           {formatTimecode(positionSec)}
         </Text>
@@ -105,5 +105,6 @@ const styles = StyleSheet.create((theme) => ({
   range: { position: 'absolute', height: '100%' },
   bufferedRange: { backgroundColor: theme.colors.artworkTrack },
   playedRange: { backgroundColor: theme.colors.onArtwork },
+  unknownTimes: { opacity: 0 },
   times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -10, pointerEvents: 'none' },
 }));

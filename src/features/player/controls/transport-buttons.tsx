@@ -29,11 +29,13 @@ function selectMainAction({ phase, isPaused }: PlaybackState): keyof typeof MAIN
 function SkipButton({ offsetSec }: { offsetSec: number }): ReactNode {
   const { formatMessage } = useI18n();
   const { seekBy } = usePlaybackSession();
+  const canSeek = usePlaybackState(({ durationSec }) => durationSec > 0);
   const count = Math.abs(offsetSec);
 
   return (
     <Pressable
       aria-label={formatMessage(offsetSec < 0 ? 'player.skipBack' : 'player.skipForward', { count })}
+      isDisabled={!canSeek}
       onPress={() => seekBy(offsetSec)}
       style={styles.circle(56)}
     >
