@@ -8,6 +8,8 @@ import type { StackState } from '@dev/fake-services/state/stack-state';
 import type { Fixtures } from '@test/browser/fixtures';
 
 const PRESSABLE_ROLES = ['button', 'tab', 'menuitem', 'switch', 'radio'] as const;
+/** The preview passes each downloaded image through IndexedDB, which a test cannot observe. */
+const IMAGE_STORAGE_DELAY_MS = 250;
 const SWIPE_DISTANCE_PX = 180;
 const SWIPE_STEP_PX = 15;
 
@@ -123,7 +125,7 @@ export function waitForPaint({ page }: StepContext): Promise<void> {
   });
 }
 
-/** Waits until there is no skeleton and no open request. */
+/** Waits until there is no skeleton and no open request, and no further image appears. */
 export function waitForContent(context: StepContext): Promise<void> {
   const { page, formatMessage, pendingRequests } = context;
   // A screen beneath a sheet or modal has no focus, so it does not load.
@@ -132,6 +134,12 @@ export function waitForContent(context: StepContext): Promise<void> {
   return expect(async () => {
     await waitForPaint(context);
     expect(await skeletons.count(), 'Skeleton count').toBe(0);
+    expect(pendingRequests.size, 'Pending request count').toBe(0);
+
+    const imageCount = await page.locator('img').count();
+    await page.waitForTimeout(IMAGE_STORAGE_DELAY_MS);
+    await waitForPaint(context);
+    expect(await page.locator('img').count(), 'Image count').toBe(imageCount);
     expect(pendingRequests.size, 'Pending request count').toBe(0);
   }).toPass({ intervals: [100], timeout: 30_000 });
 }

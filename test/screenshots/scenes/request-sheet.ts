@@ -6,7 +6,7 @@ const url = '/title/request?mediaType=movie&tmdbId=900022';
 defineScenes('request-sheet', {
   film: { url, seed: ['seerr'] },
   series: { url: '/title/request?mediaType=tv&tmdbId=9000026' },
-  seasonsIn4k: { url: '/title/request?mediaType=tv&tmdbId=900031&is4k=true', seed: ['seerr'] },
+  twoSeasons: { url: '/title/request?mediaType=tv&tmdbId=900031&is4k=true', seed: ['seerr'] },
   serverMenu: { url, seed: ['seerr'], steps: [pressControl('requestSheet.server')] },
   addToManager: { url, seed: ['radarr'] },
   error: { url, seed: ['seerr'], setup: [setAvailability('refusing')] },
