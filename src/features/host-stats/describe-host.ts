@@ -6,6 +6,9 @@ import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
 import type { Stat } from '@/ui/components/layout/stat-group';
 
+/** Memory is sold in binary units under decimal names: a module of 32 GiB is labelled 32 GB. */
+const NOMINAL_MEMORY_RATIO = 1e9 / 2 ** 30;
+
 function formatUptime(uptimeSec: number, { formatMessage, formatDuration }: I18n): string {
   const count = Math.floor(uptimeSec / secondsInDay);
   return count > 0 ? formatMessage('hostStats.dayCount', { count }) : formatDuration(uptimeSec);
@@ -38,7 +41,9 @@ export function listHostStats({ uptimeSec, loadAverage, cpuCount }: Host, i18n: 
 
 /** "19.5 of 32 GB" */
 export function describeMemory({ memoryTotalBytes, sample: { memoryFraction } }: Host, i18n: I18n): string | undefined {
-  return memoryTotalBytes === undefined || memoryFraction === undefined
-    ? undefined
-    : i18n.formatByteProgress(memoryFraction * memoryTotalBytes, memoryTotalBytes);
+  if (memoryTotalBytes === undefined || memoryFraction === undefined) {
+    return undefined;
+  }
+  const nominalBytes = memoryTotalBytes * NOMINAL_MEMORY_RATIO;
+  return i18n.formatByteProgress(memoryFraction * nominalBytes, nominalBytes);
 }

@@ -1,5 +1,5 @@
-import Activity from 'lucide-react-native/icons/activity';
 import { range } from 'es-toolkit';
+import Activity from 'lucide-react-native/icons/activity';
 import { type ReactNode, useState } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';

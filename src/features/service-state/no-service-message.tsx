@@ -8,7 +8,7 @@ import { StateMessage, type StateMessageProps } from '@/ui/components/feedback/s
 
 interface NoServiceMessageProps extends Pick<
   StateMessageProps,
-  'icon' | 'title' | 'message' | 'layout' | 'secondaryAction'
+  'icon' | 'illustration' | 'title' | 'message' | 'layout' | 'secondaryAction'
 > {
   /** The service picker lists the services that have it first. */
   capability: CapabilityName;

@@ -56,10 +56,10 @@ export const uptimeMessages = defineMessages({
     de: 'Antwortzeit',
   },
   'uptime.legend.withUptime': {
-    en: 'Response time · 30-day uptime',
+    en: 'Response · uptime over 30 days',
     fr: 'Réponse · disponibilité sur 30 j',
     es: 'Respuesta · disponibilidad en 30 d',
-    de: 'Antwortzeit · 30-Tage-Quote',
+    de: 'Antwort · online in 30 Tagen',
   },
   'uptime.empty.title': {
     en: 'No monitors yet',

@@ -4,7 +4,7 @@ import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
-import { hasCapability, useServices } from '@/connections/use-services';
+import { useServices } from '@/connections/use-services';
 import { HostCard } from '@/features/host-stats/host-card';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceBanner } from '@/features/service-state/service-banner';
@@ -16,8 +16,9 @@ import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
-import { COMMAND_SECTIONS } from '../sections';
 import { AttentionList } from './attention-list';
+import { listTiles } from './list-tiles';
+import { SectionIllustration } from './section-illustration';
 import { useAttention } from './use-attention';
 
 const MIN_TILE_WIDTH = { compact: 136, wide: 200 };
@@ -29,10 +30,7 @@ export function OverviewScreen(): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const columnCount = useColumnCount(useIsWide() ? MIN_TILE_WIDTH.wide : MIN_TILE_WIDTH.compact);
-  const services = useServices();
-  const tiles = COMMAND_SECTIONS.flatMap((section) =>
-    services.filter((service) => hasCapability(service, section.capability)).map((service) => ({ section, service })),
-  );
+  const tiles = listTiles(useServices());
   const hostTile = tiles.find(({ section }) => section.capability === 'hostMonitor');
   const { entries, results } = useAttention(tiles);
 
@@ -54,6 +52,7 @@ export function OverviewScreen(): ReactNode {
           <NoServiceMessage
             capability={PICKER_CAPABILITY}
             icon={Server}
+            illustration={<SectionIllustration />}
             title={formatMessage('command.empty.title')}
             message={formatMessage('command.empty.message')}
           />

@@ -6,15 +6,17 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AreaLine, STROKE_WIDTH } from './area-line';
 
 interface SparklineProps {
-  /** Oldest first, and evenly spaced. The vertical axis runs from 0 to the largest value. */
+  /** Oldest first, and evenly spaced. */
   values: readonly number[];
   height: number;
+  /** The vertical axis runs from 0 to this or to the largest value, whichever is greater. */
+  axisMax?: number;
 }
 
-function getPoints(values: readonly number[], width: number, height: number): [number, number][] {
+function getPoints({ values, height, axisMax = 0 }: SparklineProps, width: number): [number, number][] {
   // A line needs two points, so a single value spans the width.
   const plottedValues = values.length === 1 ? [...values, ...values] : values;
-  const maxValue = Math.max(...plottedValues, Number.EPSILON);
+  const maxValue = Math.max(...plottedValues, axisMax, Number.EPSILON);
   const baseline = height - STROKE_WIDTH / 2;
   return plottedValues.map((value, index) => [
     (width * index) / (plottedValues.length - 1),
@@ -23,9 +25,9 @@ function getPoints(values: readonly number[], width: number, height: number): [n
 }
 
 /** A trend without axes, as wide as its parent. It is hidden from screen readers: the adjacent text has the figure. */
-export function Sparkline({ values, height }: SparklineProps): ReactNode {
+export function Sparkline({ values, height, axisMax }: SparklineProps): ReactNode {
   const [width, setWidth] = useState(0);
-  const points = getPoints(values, width, height);
+  const points = getPoints({ values, height, axisMax }, width);
 
   return (
     <View aria-hidden style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
