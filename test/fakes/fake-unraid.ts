@@ -31,7 +31,7 @@ function createSlot(name: string, device: string | null, fields: object = {}) {
     id: `server:${name}`,
     name,
     device,
-    size: 1000,
+    size: 7_812_500_000,
     status: 'DISK_OK',
     rotational: true,
     isSpinning: true,
@@ -61,14 +61,14 @@ function createRootFields({
     },
     array: {
       state: 'STARTED',
-      capacity: { kilobytes: { used: '3000', total: '8000' } },
+      capacity: { kilobytes: { used: '6000000000', total: '16000000000' } },
       parityCheckStatus: { status: 'RUNNING', progress: 40 },
       parities: [createSlot('parity', 'sdb'), createSlot('parity2', null, { status: 'DISK_NP_DSBL' })],
       disks: [
         createSlot('disk1', 'sdc', { isSpinning: false, temp: null }),
         createSlot('disk2', 'sdd', { status: 'DISK_DSBL', numErrors: 128 }),
       ],
-      caches: [createSlot('cache', 'nvme0n1', { rotational: false, fsType: 'btrfs', fsSize: 500, fsUsed: 100 })],
+      caches: [createSlot('cache', 'nvme0n1', { rotational: false, fsType: 'btrfs', fsSize: 8e9, fsUsed: 1e9 })],
     },
     disks: [
       { device: '/dev/sdb', name: 'Big HDD', serialNum: 'S1', smartStatus: 'OK' },

@@ -40,7 +40,7 @@ export function PoolCard({ pool }: { pool: Pool }): ReactNode {
           {joinDetails([formatMessage(`storage.scan.${scan.kind}`), formatPercent(scan.progress)])}
         </Text>
       )}
-      {(health === 'degraded' || health === 'failed') && !scan && (
+      {(health === 'degraded' || health === 'failed') && scan?.kind !== 'rebuild' && (
         <Text variant="caption">{formatMessage('storage.poolAdvice')}</Text>
       )}
     </Card>

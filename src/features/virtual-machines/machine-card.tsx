@@ -24,22 +24,15 @@ interface MachineCardProps extends PowerControlProps {
   task?: PowerTask;
 }
 
-function describeStatus(
-  { state, isLocked, uptimeSec }: VirtualMachine,
-  { formatMessage, formatDuration }: I18n,
-): string {
-  const status =
+function describeMachine({ state, uptimeSec, kind, cpuCount, memoryTotalBytes }: VirtualMachine, i18n: I18n): string {
+  const { formatMessage, formatDuration, formatMemory } = i18n;
+  return joinDetails([
     uptimeSec === undefined
       ? formatMessage(`machines.state.${state}`)
-      : formatMessage('machines.uptime', { duration: formatDuration(uptimeSec) });
-  return joinDetails([status, isLocked ? formatMessage('machines.locked') : undefined]);
-}
-
-function describeHardware({ kind, cpuCount, memoryTotalBytes }: VirtualMachine, i18n: I18n): string {
-  return joinDetails([
-    kind === 'container' ? i18n.formatMessage('machines.kind.container') : undefined,
-    cpuCount && i18n.formatMessage('machines.coreCount', { count: cpuCount }),
-    memoryTotalBytes && i18n.formatMemory(memoryTotalBytes),
+      : formatMessage('machines.uptime', { duration: formatDuration(uptimeSec) }),
+    kind === 'container' ? formatMessage('machines.kind.container') : undefined,
+    cpuCount && formatMessage('machines.coreCount', { count: cpuCount }),
+    memoryTotalBytes && formatMemory(memoryTotalBytes),
   ]);
 }
 
@@ -47,7 +40,6 @@ export function MachineCard({ serviceName, task, ...controlProps }: MachineCardP
   const i18n = useI18n();
   const { machine } = controlProps;
   const pendingAction = task?.error ? undefined : task?.action;
-  const hardware = describeHardware(machine, i18n);
 
   return (
     <Card style={styles.card}>
@@ -62,14 +54,17 @@ export function MachineCard({ serviceName, task, ...controlProps }: MachineCardP
             {machine.name}
           </Text>
           <Text variant="caption" color={pendingAction ? 'accent' : 'textSecondary'}>
-            {pendingAction
-              ? i18n.formatMessage(`machines.${pendingAction}.pending`)
-              : joinDetails([describeStatus(machine, i18n), hardware])}
+            {pendingAction ? i18n.formatMessage(`machines.${pendingAction}.pending`) : describeMachine(machine, i18n)}
           </Text>
         </View>
         <PowerControl {...controlProps} isPending={pendingAction !== undefined} />
       </View>
       <MachineUsage machine={machine} />
+      {machine.isLocked && !pendingAction && (
+        <Text variant="captionStrong" color="accent">
+          {i18n.formatMessage('machines.locked')}
+        </Text>
+      )}
       {task?.error && <TaskFailure action={task.action} error={task.error} serviceName={serviceName} />}
     </Card>
   );

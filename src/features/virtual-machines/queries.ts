@@ -1,7 +1,5 @@
 import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
 
-export const MACHINE_POLL_INTERVAL_MS = 3_000;
-
 export const virtualMachinesQuery = defineServiceQuery({
   name: 'virtualMachines',
   capability: 'hypervisor',

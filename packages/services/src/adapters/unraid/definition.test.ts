@@ -81,10 +81,10 @@ describe('storage', () => {
       {
         name: 'Array',
         health: 'degraded',
-        usage: { usedBytes: 3e6, totalBytes: 8e6 },
+        usage: { usedBytes: 6e12, totalBytes: 16e12 },
         scan: { kind: 'check', progress: 0.4 },
       },
-      { name: 'cache', health: 'healthy', usage: { usedBytes: 1e5, totalBytes: 5e5 } },
+      { name: 'cache', health: 'healthy', usage: { usedBytes: 1e12, totalBytes: 8e12 } },
     ]);
   });
 
@@ -92,7 +92,7 @@ describe('storage', () => {
     const { adapter, server } = connectUnraid();
 
     expect(await adapter.storageHost?.listDrives()).toMatchObject([
-      { name: 'parity', health: 'online', sizeBytes: 1_024_000, temperatureCelsius: 34 },
+      { name: 'parity', health: 'online', sizeBytes: 8e12, temperatureCelsius: 34 },
       { name: 'disk1', isAsleep: true, temperatureCelsius: undefined },
       { name: 'disk2', health: 'failing', attributes: { ioErrors: 128 } },
       { name: 'cache', isSolidState: true },
