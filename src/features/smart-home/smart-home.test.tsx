@@ -26,7 +26,7 @@ async function renderSampleHome() {
 }
 
 function turnOnSwitch() {
-  return fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  return fireEvent(screen.getByLabelText('Plug 0000'), 'valueChange', true);
 }
 
 afterEach(() => jest.restoreAllMocks());
