@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type ServiceResult, useServiceQueries } from '@/connections/queries/use-service-query';
+import { useRuntimeState } from '@/connections/runtime-context';
+import { selectWriteBlock } from '@/connections/write-gate';
 import { useI18n } from '@/i18n/use-i18n';
 import { TextButton } from '@/ui/components/controls/text-button';
 import { Spinner } from '@/ui/components/feedback/spinner';
@@ -23,15 +25,21 @@ function countServers(results: ServiceResult<BlockingState>[], status: BlockingS
   return results.filter(({ data, error }) => !error && data?.status === status).length;
 }
 
-/** Devices use any of their DNS servers, so a pause is reliable only on all of them. Renders nothing for one server. */
+/**
+ * Devices use any of their DNS servers, so a pause is reliable only on all of them.
+ * Renders nothing for a single server, or when no server can be paused or resumed.
+ */
 export function AllServersCard(): ReactNode {
   const { formatMessage } = useI18n();
   const results = useServiceQueries(blockingStateQuery, {}, { pollIntervalMs: getBlockingPollIntervalMs });
   const { mutate, isPending } = useBroadcastCommand(results.map(({ service }) => service));
+  const hasWritableServer = useRuntimeState((state) =>
+    results.some(({ service }) => !selectWriteBlock(state, service.id)),
+  );
   const enabledCount = countServers(results, 'enabled');
   const pausedCount = countServers(results, 'paused');
 
-  if (results.length < 2 || enabledCount + pausedCount === 0) {
+  if (results.length < 2 || !hasWritableServer || enabledCount + pausedCount === 0) {
     return null;
   }
 

@@ -46,10 +46,12 @@ export function QuerySummary({ stats, breakdownResult }: QuerySummaryProps): Rea
         title={formatMessage('dns.queries.title')}
         detail={formatMessage('dns.queries.period', getPeriod(stats))}
       >
-        <KeyFigure
-          value={formatPercent(getBlockedFraction(stats))}
-          unit={formatMessage('dns.queries.share', { count: stats.queryCount })}
-        />
+        {stats.queryCount > 0 && (
+          <KeyFigure
+            value={formatPercent(getBlockedFraction(stats))}
+            unit={formatMessage('dns.queries.share', { count: stats.queryCount })}
+          />
+        )}
         {breakdownResult.isLoading && <ChartSkeleton />}
         {breakdownResult.data && <QueryChart history={breakdownResult.data.history} />}
       </ChartCard>

@@ -11,7 +11,7 @@ import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
-import { DeviceRow } from './device-row';
+import { DeviceRow, type RowLayout } from './device-row';
 import { createListItems, type DeviceListItem } from './list-items';
 
 /** A MAC address fits in this width. The icon and the name take two columns, and the details three. */
@@ -25,17 +25,24 @@ interface DeviceListProps {
   empty: ReactElement;
 }
 
+function getRowLayout(columnCount: number): RowLayout {
+  if (columnCount >= TABLE_COLUMN_COUNT) {
+    return 'table';
+  }
+  return columnCount > 1 ? 'standard' : 'narrow';
+}
+
 export function DeviceList({ serviceId, devices, header, empty }: DeviceListProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
-  const hasColumns = useColumnCount(MIN_COLUMN_WIDTH) >= TABLE_COLUMN_COUNT;
+  const rowLayout = getRowLayout(useColumnCount(MIN_COLUMN_WIDTH));
 
   function renderItem({ item, index }: { item: DeviceListItem; index: number }): ReactElement {
     if (item.type === 'device') {
       return (
         <ListGroupCell isFirst={item.isFirst} isLast={item.isLast}>
-          <DeviceRow serviceId={serviceId} device={item.device} hasColumns={hasColumns} />
+          <DeviceRow serviceId={serviceId} device={item.device} layout={rowLayout} />
         </ListGroupCell>
       );
     }

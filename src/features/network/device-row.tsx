@@ -15,14 +15,16 @@ import { Text } from '@/ui/components/text';
 import { getDeviceName } from './describe-device';
 import { DeviceBadge, DeviceIcon } from './device-indicators';
 
+/** `narrow` omits the MAC address. `table` puts the details in columns beside the name, instead of below it. */
+export type RowLayout = 'narrow' | 'standard' | 'table';
+
 interface DeviceRowProps {
   serviceId: string;
   device: NetworkDevice;
-  /** Puts the details in columns beside the name, instead of below it. */
-  hasColumns: boolean;
+  layout: RowLayout;
 }
 
-export function DeviceRow({ serviceId, device, hasColumns }: DeviceRowProps): ReactNode {
+export function DeviceRow({ serviceId, device, layout }: DeviceRowProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { macAddress, isOnline } = device;
@@ -45,13 +47,13 @@ export function DeviceRow({ serviceId, device, hasColumns }: DeviceRowProps): Re
           </Text>
           <DeviceBadge device={device} />
         </View>
-        {!hasColumns && (
+        {layout !== 'table' && (
           <Text variant="caption" color="textSecondary">
-            {joinDetails([ipAddress, macAddress])}
+            {layout === 'narrow' ? (ipAddress ?? macAddress) : joinDetails([ipAddress, macAddress])}
           </Text>
         )}
       </View>
-      {hasColumns && (
+      {layout === 'table' && (
         <>
           <DetailCell text={ipAddress} />
           <DetailCell text={macAddress ?? device.hostName} />

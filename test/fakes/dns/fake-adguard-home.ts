@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import { type Context, Hono } from 'hono';
 import { getCookie, setCookie } from 'hono/cookie';
 
 import { createBlockingTimer } from './blocking-timer';
@@ -46,7 +46,7 @@ export function createFakeAdguardHome({ hasUsers = true, failedLoginCount = 0, t
     return context.text('OK\n');
   });
 
-  app.use('/control/*', async (context, next) =>
+  app.use('/control/*', async (context: Context, next) =>
     !hasUsers || getCookie(context, 'agh_session') === SESSION_ID ? next() : context.body(null, 401),
   );
   app.get('/control/status', (context) => {

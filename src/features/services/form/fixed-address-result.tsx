@@ -19,7 +19,7 @@ export function FixedAddressResult({ result, productName }: { result: AddressRes
       <StageList result={result} productName={productName} />
       {error && error.kind !== 'unauthorised' && (
         <FieldError
-          title={describeServiceError(error, productName, formatMessage).title}
+          title={`${describeServiceError(error, productName, formatMessage).title}.`}
           message={formatMessage('serviceForm.checkInternet')}
         />
       )}
