@@ -1,6 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import '@/ui/theme/unistyles';
 
+import { ReadableStream } from 'node:stream/web';
+
 import { configure } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
@@ -12,6 +14,9 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual<object>('reac
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
+
+// Expo's polyfill keeps the first test's fake queueMicrotask, so its streams would stall in every later test.
+Object.assign(globalThis, { ReadableStream });
 
 // The first render loads the routes, which takes minutes on a slow machine while Jest's transform cache is empty.
 jest.setTimeout(240_000);

@@ -46,6 +46,7 @@ export function seedExtraContainers(state: EngineState, containerCount: number):
     addContainer(state, {
       name: `worker-${String(index + 1).padStart(3, '0')}`,
       image: 'example/worker:latest',
+      statusChangedAtMs: state.getNowMs() - 3 * DAY_MS,
       stackName: `pool-${String(Math.floor(index / 10) + 1).padStart(2, '0')}`,
     });
   }

@@ -55,7 +55,7 @@ function ContainersContent({ service, title, switcher }: CapabilityContentProps)
   const isSearching = selection.query !== undefined;
 
   return (
-    <UsageProvider serviceId={service.id}>
+    <UsageProvider service={service}>
       <ScreenHeader
         variant="topLevel"
         title={title}
@@ -70,6 +70,8 @@ function ContainersContent({ service, title, switcher }: CapabilityContentProps)
       />
       <View style={styles.columns}>
         <ContainerList
+          // A new list starts at the top, where the search field appears.
+          key={String(isSearching)}
           serviceId={service.id}
           items={items}
           selectedKey={paneEntry?.key}

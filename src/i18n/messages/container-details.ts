@@ -109,9 +109,9 @@ export const containerDetailMessages = defineMessages({
   },
   'containers.log.state': {
     en: '{state, select, running {Live log} notFollowing {Log paused} interrupted {Reconnecting} other {Not running}}',
-    fr: '{state, select, running {Journal en direct} notFollowing {Journal en pause} interrupted {Reconnexion} other {À l’arrêt}}',
-    es: '{state, select, running {Registro en directo} notFollowing {Registro en pausa} interrupted {Reconectando} other {No está en marcha}}',
-    de: '{state, select, running {Live-Protokoll} notFollowing {Protokoll pausiert} interrupted {Verbindet neu} other {Läuft nicht}}',
+    fr: '{state, select, running {Journal en direct} notFollowing {En pause} interrupted {Reconnexion} other {À l’arrêt}}',
+    es: '{state, select, running {Registro en directo} notFollowing {En pausa} interrupted {Reconectando} other {No está en marcha}}',
+    de: '{state, select, running {Live-Protokoll} notFollowing {Pausiert} interrupted {Verbindet neu} other {Läuft nicht}}',
   },
   'containers.log.matchCount': {
     en: '{count, plural, one {# match} other {# matches}}',

@@ -15,7 +15,7 @@ function ContainerContent({ service, entry, result }: ContainerContentProps): Re
   const { container, environmentName } = entry;
 
   return (
-    <UsageProvider serviceId={service.id}>
+    <UsageProvider service={service}>
       <ScreenHeader
         title={container.name}
         subtitle={joinDetails([environmentName ?? service.name, container.stackName])}

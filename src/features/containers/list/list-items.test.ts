@@ -3,7 +3,7 @@ import type { Container } from '@media-control/services/model/container-host';
 import { createContainer } from '@test/factories/containers';
 
 import { createContainerEntries } from '../container-entry';
-import { type ContainerSelection, createListItems } from './list-items';
+import { type ContainerListItem, type ContainerSelection, createListItems } from './list-items';
 
 function createItems(containers: Partial<Container>[], selection: ContainerSelection = { filter: 'all' }) {
   const environments = ['atlas', 'garage'].map((name) => ({ id: name, name, isReachable: true }));
@@ -11,6 +11,10 @@ function createItems(containers: Partial<Container>[], selection: ContainerSelec
     createContainerEntries({ environments, containers: containers.map(createContainer) }),
     selection,
   );
+}
+
+function getItemName(item: ContainerListItem) {
+  return item.kind === 'stack' ? item.stackName : item.entry.container.name;
 }
 
 test('sorts stacks and their containers by name, with the containers without a stack last', () => {
@@ -21,15 +25,7 @@ test('sorts stacks and their containers by name, with the containers without a s
     { name: 'radarr', stackName: 'media' },
   ]);
 
-  expect(items.map((item) => (item.kind === 'stack' ? item.stackName : item.entry.container.name))).toEqual([
-    'media',
-    'radarr',
-    'sonarr',
-    'Photos',
-    'immich',
-    undefined,
-    'alone',
-  ]);
+  expect(items.map(getItemName)).toEqual(['media', 'radarr', 'sonarr', 'Photos', 'immich', undefined, 'alone']);
 });
 
 test('keeps stacks of the same name in different environments apart', () => {

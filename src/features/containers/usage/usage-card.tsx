@@ -12,6 +12,8 @@ import { formatCpuPercent, MISSING_FIGURE } from './format-cpu-percent';
 import { useUsageSamples } from './usage-provider';
 
 const CHART_HEIGHT = 36;
+// Without headroom, a steady figure would look like a full gauge.
+const AXIS_HEADROOM_FACTOR = 1.8;
 
 interface UsageTrendProps {
   label: string;
@@ -34,7 +36,7 @@ function UsageTrend({ label, figure, limit, values }: UsageTrendProps): ReactNod
           {limit}
         </Text>
       </View>
-      <Sparkline values={values} height={CHART_HEIGHT} />
+      <Sparkline values={values} height={CHART_HEIGHT} axisMax={Math.max(0, ...values) * AXIS_HEADROOM_FACTOR} />
     </View>
   );
 }

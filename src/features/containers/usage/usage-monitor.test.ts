@@ -45,3 +45,15 @@ test('keeps the last 40 samples', async () => {
 
   expect(store.getState()[getUsageKey(WEB)]).toHaveLength(40);
 });
+
+test('discards the samples when polling resumes after a minute without any', async () => {
+  const { watchContainer, store, pollStats, listContainerStats } = startMonitor();
+  const unwatchContainer = watchContainer(WEB);
+  await jest.advanceTimersByTimeAsync(1_000);
+  unwatchContainer();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await pollStats({ listContainerStats }, AbortSignal.abort());
+
+  expect(store.getState()).toEqual({});
+});

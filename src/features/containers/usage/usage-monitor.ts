@@ -6,6 +6,8 @@ const SAMPLE_INTERVAL_MS = 3_000;
 /** A row that scrolls into view waits at most this long for its first request. */
 const CHECK_INTERVAL_MS = 250;
 const MAX_SAMPLE_COUNT = 40;
+/** After a longer interruption of the polls, the samples are discarded. */
+const MAX_SAMPLE_GAP_MS = 30_000;
 
 export interface UsageMonitor {
   /** The samples of each container, oldest first, by `getUsageKey`. */
@@ -24,8 +26,10 @@ export function createUsageMonitor(): UsageMonitor {
   const store = createStore<Record<string, ContainerStats[]>>(() => ({}));
   const watchedContainers = new Set<ContainerReference>();
   let nextSampleAtMs = 0;
+  let lastSampleAtMs = 0;
 
   function appendSamples(samples: ContainerStats[]): void {
+    lastSampleAtMs = Date.now();
     store.setState((histories) =>
       Object.fromEntries(
         samples.map((sample) => {
@@ -46,6 +50,9 @@ export function createUsageMonitor(): UsageMonitor {
       return () => void watchedContainers.delete(container);
     },
     async pollStats(host, signal) {
+      if (Date.now() - lastSampleAtMs > MAX_SAMPLE_GAP_MS) {
+        store.setState({}, true);
+      }
       while (!signal.aborted) {
         if (watchedContainers.size > 0 && Date.now() >= nextSampleAtMs) {
           nextSampleAtMs = Date.now() + SAMPLE_INTERVAL_MS;

@@ -4,15 +4,25 @@ import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServiceStream } from '@/connections/use-service-stream';
+import type { Service } from '@/database/schema/services';
 
 import { createUsageMonitor, getUsageKey, type UsageMonitor } from './usage-monitor';
 
 const UsageContext = createContext<UsageMonitor | undefined>(undefined);
 
-export function UsageProvider({ serviceId, children }: { serviceId: string; children: ReactNode }): ReactNode {
-  const [monitor] = useState(createUsageMonitor);
+/** The screens of one service share a monitor, so the details open with the samples that the list has read. */
+const monitors = new WeakMap<Service, UsageMonitor>();
+
+function getMonitor(service: Service): UsageMonitor {
+  const monitor = monitors.get(service) ?? createUsageMonitor();
+  monitors.set(service, monitor);
+  return monitor;
+}
+
+export function UsageProvider({ service, children }: { service: Service; children: ReactNode }): ReactNode {
+  const [monitor] = useState(() => getMonitor(service));
   useServiceStream({
-    serviceId,
+    serviceId: service.id,
     capability: 'containerHost',
     runStream: (host, { signal }) => monitor.pollStats(host, signal),
   });

@@ -62,6 +62,7 @@ export const CONTAINERS_BY_STACK: Record<string, SceneContainer[]> = {
   tools: [
     defineContainer('netdata', 'netdata/netdata', { ...healthy, cpuPercent: 3.1, memoryMegabytes: 284, port: 19999 }),
     defineContainer('nightly-backup', 'restic/restic', { ageMinutes: 430, exitCode: 0, cpuPercent: 22 }),
+    defineContainer('syncthing', 'syncthing/syncthing', { ...healthy, memoryMegabytes: 88, port: 8384 }),
     defineContainer('uptime-kuma', 'louislam/uptime-kuma:2', { ...healthy, memoryMegabytes: 146, port: 3001 }),
     defineContainer('vaultwarden', 'vaultwarden/server', { ...healthy, memoryMegabytes: 31 }),
   ],
