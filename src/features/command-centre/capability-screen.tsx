@@ -9,6 +9,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
+import { listSectionServices } from './section-services';
 import { getCommandSection } from './sections';
 import { ServiceSwitcher } from './service-switcher';
 
@@ -31,7 +32,7 @@ export function CapabilityScreen({ capability, Content }: CapabilityScreenProps)
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { serviceId } = useLocalSearchParams<{ serviceId?: string }>();
-  const services = useServices(capability);
+  const services = listSectionServices(useServices(), capability);
   const service = services.find(({ id }) => id === serviceId) ?? services[0];
   const { icon, titleId, noServiceId } = getCommandSection(capability);
   const title = formatMessage(titleId);

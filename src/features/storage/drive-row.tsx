@@ -10,13 +10,18 @@ import { useI18n } from '@/i18n/use-i18n';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
 import { Text } from '@/ui/components/text';
+import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { toneColorNames } from '@/ui/theme/themes';
 
 import { describeAbnormalReading, HEALTH_TONES } from './describe-storage';
 import { HEALTH_ICONS } from './health-icons';
 
+/** On a narrower screen, the chevron would push the status below the name. */
+const MIN_CHEVRON_SCREEN_WIDTH = 360;
+
 export function DriveRow({ drive, onPress }: { drive: Drive; onPress: () => void }): ReactNode {
   const i18n = useI18n();
+  const hasChevron = useScreenWidth() >= MIN_CHEVRON_SCREEN_WIDTH;
   const { name, health, sizeBytes, temperatureCelsius } = drive;
   const tone = HEALTH_TONES[health];
   const details = joinDetails([
@@ -54,6 +59,7 @@ export function DriveRow({ drive, onPress }: { drive: Drive; onPress: () => void
           )}
         </View>
       }
+      hasChevron={hasChevron}
       onPress={onPress}
     />
   );

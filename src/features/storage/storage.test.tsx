@@ -33,6 +33,12 @@ test("leads from the Overview's warning to the explanation of the reading", asyn
   expect(await screen.findByLabelText(/^Reallocated sectors, 12, Needs attention, Damaged spots/)).toBeOnTheScreen();
 });
 
+test('opens on the NAS rather than on the hypervisor', async () => {
+  await renderApp({ platform: await createSamplePlatform(), initialUrl: '/storage' });
+
+  expect(await screen.findByText('23 of 32.4 TB')).toBeOnTheScreen();
+});
+
 test('lets a drive sleep while the screen is open, and does not call it healthy', async () => {
   const { state } = await openProxmoxStorage();
 

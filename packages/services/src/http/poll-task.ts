@@ -11,7 +11,7 @@ const TASK_TIMEOUT_MS = 15 * 60_000;
  */
 export async function pollTask<Task>(fetchTask: () => Promise<Task>, hasEnded: (task: Task) => boolean): Promise<Task> {
   const deadlineMs = Date.now() + TASK_TIMEOUT_MS;
-  while (true) {
+  while (Date.now() < deadlineMs) {
     try {
       const task = await fetchTask();
       if (hasEnded(task)) {
@@ -22,9 +22,7 @@ export async function pollTask<Task>(fetchTask: () => Promise<Task>, hasEnded: (
         throw error;
       }
     }
-    if (Date.now() >= deadlineMs) {
-      throw new ServiceError('timeout', `The task did not end within ${TASK_TIMEOUT_MS} ms`);
-    }
     await delay(POLL_INTERVAL_MS);
   }
+  throw new ServiceError('timeout', `The task did not end within ${TASK_TIMEOUT_MS} ms`);
 }

@@ -23,7 +23,7 @@ function isSolidState({ type }: Disk): boolean {
   return type === 'ssd' || type === 'nvme';
 }
 
-function mapDisk(disk: NodeDisk, measurement: DriveMeasurement = NO_MEASUREMENT): Drive {
+function mapDisk(disk: NodeDisk, measurement = NO_MEASUREMENT): Drive {
   return {
     id: getDriveId(disk),
     name: disk.devpath.replace('/dev/', ''),

@@ -12,7 +12,7 @@ export const truenasDefinition = defineService({
   defaultPort: 443,
   tls: 'required',
   authKinds: ['usernameAndKey'],
-  capabilities: ['hypervisor', 'storageHost', 'hostMonitor'],
+  capabilities: ['storageHost', 'hypervisor', 'hostMonitor'],
   pathSegments: ['ui', 'api'],
   probeIdentity: async (http) => {
     await http.requestJson(apiVersionListSchema, { path: '/api/versions' });
