@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const PRODUCT_NAME = 'media-control-companion';
+
+export const healthSchema = z.object({
+  product: z.literal(PRODUCT_NAME),
+  version: z.string(),
+  isEngineReachable: z.boolean(),
+});
+
+export type Health = z.infer<typeof healthSchema>;
