@@ -28,7 +28,7 @@ function reconcileWith(snapshot: StackSnapshot, ...findings: Finding[]) {
   return reconcileFindings(findings, { snapshot, nowMs: NOW_MS, generateId: () => 'new' });
 }
 
-function createStoredFinding(overrides: Partial<Finding> = {}, snapshot: StackSnapshot = STALLED): Finding {
+function createStoredFinding(overrides: Partial<Finding> = {}, snapshot = STALLED): Finding {
   const [finding] = reconcileWith(snapshot);
   invariant(finding, 'snapshot has no problem');
   return JSON.parse(JSON.stringify({ ...finding, id: 'stored', ...overrides })) as Finding;

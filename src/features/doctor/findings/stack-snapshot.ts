@@ -34,7 +34,7 @@ export function listSnapshotQueryKeys(runtime: Runtime, service: Service): Query
 export async function fetchSnapshotData(runtime: Runtime, service: Service, staleTimeMs: number): Promise<void> {
   const fetchQueries = (queries: InputQuery[]): Promise<unknown>[] =>
     listQueryOptions(runtime, service, queries).map((options) =>
-      runtime.queryClient.fetchQuery({ ...options, staleTime: staleTimeMs, gcTime: MAX_DATA_AGE_MS }),
+      runtime.queryClient.query({ ...options, staleTime: staleTimeMs, gcTime: MAX_DATA_AGE_MS }),
     );
   await Promise.all([...fetchQueries(REQUIRED_QUERIES), Promise.allSettled(fetchQueries(OPTIONAL_QUERIES))]);
 }

@@ -1,4 +1,5 @@
 import type { DownloadState } from '@media-control/services/model/download-client';
+import { type ParsedReleaseName, parseReleaseName } from '@media-control/services/rules/release-name';
 import { secondsInHour } from 'date-fns/constants';
 
 import { formatEpisodes } from '@/features/titles/format-episodes';
@@ -7,7 +8,6 @@ import { joinDetails } from '@/i18n/join-details';
 import type { Tone } from '@/ui/theme/themes';
 
 import type { DownloadEntry, EntryContent } from './download-entry';
-import { type ParsedReleaseName, parseReleaseName } from '@media-control/services/rules/release-name';
 
 export const STATE_TONES: Record<DownloadState, Tone> = {
   queued: 'neutral',

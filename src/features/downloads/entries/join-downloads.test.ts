@@ -121,3 +121,14 @@ test('lists no queue item under its manager while a client is loading', () => {
 
   expect(entries).toEqual([]);
 });
+
+test('a queue item without a client is stalled after 15 minutes without progress', () => {
+  const data = [createQueueItem({ state: 'downloading', progress: 0.4, lastProgressAtMs: 0 })];
+
+  const entries = joinDownloads({
+    clientResults: [],
+    queueResults: [createResult('radarr', { data, updatedAtMs: 900_000 })],
+  });
+
+  expect(entries).toMatchObject([{ state: 'stalled' }]);
+});

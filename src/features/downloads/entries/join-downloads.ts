@@ -32,9 +32,10 @@ function indexQueueItems(queueResults: ServiceResult<QueueItem[]>[]): Map<string
   return new Map(sortBy(queueItems, [({ title }) => (title ? 1 : 0)]).map((item) => [item.downloadId, item]));
 }
 
-function createManagerEntry(service: Service, queueItem: QueueItem): DownloadEntry {
-  const { id, state, releaseName, sizeBytes, progress, etaSec, addedAtMs } = queueItem;
+function createManagerEntry(service: Service, queueItem: QueueItem, readAtMs: number): DownloadEntry {
+  const { id, releaseName, sizeBytes, progress, etaSec, addedAtMs } = queueItem;
   const key = getEntryKey(service.id, id);
+  const state = isDownloadStalled(queueItem, readAtMs) ? 'stalled' : queueItem.state;
   return { key, service, queueItem, state, releaseName, sizeBytes, progress, etaSec, addedAtMs };
 }
 
@@ -58,11 +59,11 @@ export function joinDownloads({ clientResults, queueResults }: DownloadResults):
   }
 
   const joinedItems = new Set(clientEntries.map(({ queueItem }) => queueItem));
-  const managerEntries = queueResults.flatMap(({ service, data = [] }) =>
+  const managerEntries = queueResults.flatMap(({ service, data = [], updatedAtMs = 0 }) =>
     data
       .filter((item) => item.downloadId === undefined || queueItemsByDownloadId.get(item.downloadId) === item)
       .filter((item) => !joinedItems.has(item))
-      .map((item) => createManagerEntry(service, item)),
+      .map((item) => createManagerEntry(service, item, updatedAtMs)),
   );
   return [...clientEntries, ...managerEntries];
 }

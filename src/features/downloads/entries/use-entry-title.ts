@@ -1,4 +1,5 @@
 import type { Title } from '@media-control/services/model/title';
+import { parseReleaseName } from '@media-control/services/rules/release-name';
 import { useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '@/connections/runtime-context';
@@ -9,7 +10,6 @@ import { listEntriesByName } from '@/database/repositories/index-entry-repositor
 
 import type { EntryContent } from './download-entry';
 import { matchTitle } from './match-title';
-import { parseReleaseName } from '@media-control/services/rules/release-name';
 
 /** An imported download has left its manager's queue, so its title is looked up by name in the title index. */
 export function useEntryTitle({ queueItem, releaseName }: EntryContent): Title | undefined {

@@ -28,7 +28,9 @@ export function detectDiskFull(client: ClientSnapshot): SharedRuleResult | undef
   const isSpaceLow = freeBytes !== undefined && freeBytes < LOW_SPACE_BYTES;
   const downloads = client.downloads.filter((download) => {
     const cause = download.failure && getFailureCause({ client, download });
-    const isStopped = cause === 'unknown' || (isPaused && download.state === 'paused');
+    // On a full disk, Deluge can leave a torrent running without an error.
+    const isStopped =
+      cause === 'unknown' || (isPaused && download.state === 'paused') || isDownloadStalled(download, client.readAtMs);
     return cause === 'diskFull' || (isSpaceLow && isStopped);
   });
   if (downloads.length === 0) {

@@ -71,6 +71,10 @@ describe('full disk', () => {
     ]);
   });
 
+  test('explains a torrent that stalled without an error', () => {
+    expect(diagnoseClient([createStalledTorrent()], FULL_DISK)).toMatchObject([{ cause: 'diskFull', steps: [] }]);
+  });
+
   test('explains a queue that the client paused itself', () => {
     const job = createDownload({ protocol: 'usenet', state: 'paused' });
 
