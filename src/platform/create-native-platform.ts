@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { readAppConfig } from './app-config';
+import { nativeCryptography } from './cryptography/native-cryptography';
 import { createNativeEntitlementProvider } from './entitlement/create-native-entitlement-provider';
 import { nativeForegroundMonitor } from './foreground-monitor/native-foreground-monitor';
 import { nativeHttpTransport } from './http-transport/native-http-transport';
@@ -19,6 +20,7 @@ export function createNativePlatform(): Platform {
   return {
     executeSql: openNativeDatabase(),
     secretStore: nativeSecretStore,
+    cryptography: nativeCryptography,
     httpTransport: nativeHttpTransport,
     socketTransport: nativeSocketTransport,
     pinnedTls: nativePinnedTls,

@@ -1,6 +1,7 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
 
+import type { Cryptography } from './cryptography/cryptography';
 import type { EntitlementProvider } from './entitlement/entitlement-provider';
 import type { ForegroundMonitor } from './foreground-monitor/foreground-monitor';
 import type { MediaPlayers } from './media-players/media-players';
@@ -14,6 +15,7 @@ import type { ExecuteSql } from './sqlite/execute-sql';
 export interface Platform {
   executeSql: ExecuteSql;
   secretStore: SecretStore;
+  cryptography: Cryptography;
   httpTransport: HttpTransport;
   socketTransport: SocketTransport;
   pinnedTls: PinnedTls;

@@ -7,6 +7,7 @@ import type { Network } from '@/platform/network-monitor/network-monitor';
 import type { Platform } from '@/platform/platform';
 
 import { createFakeMediaPlayers } from './fake-media-players';
+import { fastCryptography } from './fast-cryptography';
 import { openMemorySqlite } from './memory-sqlite';
 
 export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
@@ -55,6 +56,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
       writeSecret: async (key, value) => void secrets.set(key, value),
       deleteSecret: async (key) => void secrets.delete(key),
     },
+    cryptography: fastCryptography,
     httpTransport: refuseConnection,
     socketTransport: refuseConnection,
     pinnedTls: { probeCertificate: refuseConnection, startProxy: refuseConnection, stopProxy: refuseConnection },

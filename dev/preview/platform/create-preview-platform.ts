@@ -8,6 +8,7 @@ import { blockVendorHosts } from '../../block-vendor-hosts';
 import { bridgeHttpTransport } from './bridge-http-transport';
 import { bridgePinnedTls } from './bridge-pinned-tls';
 import { bridgeSocketTransport } from './bridge-socket-transport';
+import { browserCryptography } from './browser-cryptography';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserSecretStore } from './browser-secret-store';
 import { downloadTextFile } from './download-text-file';
@@ -19,6 +20,7 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
   return {
     executeSql: await openBrowserDatabase(),
     secretStore: browserSecretStore,
+    cryptography: browserCryptography,
     httpTransport: blockVendorHosts(bridgeHttpTransport),
     socketTransport: bridgeSocketTransport,
     pinnedTls: bridgePinnedTls,
