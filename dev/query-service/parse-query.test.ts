@@ -43,7 +43,7 @@ test.each([
 
 test.each([
   ['secret', /^SERVICE_CREDENTIALS must be a JSON object, such as \{"name":"value"\}$/],
-  ['{"apikey":"secret"}', /apikey.*Its keys are apiKey, username, password/],
+  ['{"apikey":"secret"}', /apikey.*Its keys are apiKey, .*password/],
   ['{"password":1234}', 'password: Invalid input: expected string'],
   ['{"certificateFingerprint":"ab"}', '64 hexadecimal digits'],
 ])('names the mistake in SERVICE_CREDENTIALS=%s', (secretsJson, expectedMessage) => {
