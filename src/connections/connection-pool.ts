@@ -8,6 +8,7 @@ import type { Connection, ConnectionSnapshot } from './connection';
 import { openServiceConnection, type ServiceConnectionContext } from './open-service-connection';
 import { createSampleConnection } from './sample-connection';
 import { isSampleService } from './sample-profile';
+import { stopUnusedProxies } from './tls-transport';
 
 /** The connections of the active profile's services. */
 export interface ConnectionPool {
@@ -49,12 +50,14 @@ export function createConnectionPool(
         : openServiceConnection(connectionContext, service, () => onConnectionChange(service.id));
     }
 
+    const previousServices = connectionContext.listServices();
     const previousConnections = listConnections();
     entries = await Promise.all(
       services.map(async (service) => ({ service, connection: await getOrOpenConnection(service) })),
     );
     difference(previousConnections, listConnections()).forEach((connection) => connection.stop());
     difference(listConnections(), previousConnections).forEach((connection) => connection.requestCheck());
+    await stopUnusedProxies(context.platform.pinnedTls, previousServices, services);
   }
 
   return {

@@ -1,4 +1,4 @@
-import { createConnectedPlatform } from '@test/connected-platform';
+import { createConnectedPlatform, createServiceDraft, storeServices } from '@test/connected-platform';
 import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
@@ -49,4 +49,17 @@ test('checks a service again three seconds after it became unreachable', async (
   await jest.advanceTimersByTimeAsync(3_000);
 
   expect(await waitForConnection(runtime)).toMatchObject({ status: 'ok' });
+});
+
+test('sends credentials that a proxy has refused only once', async () => {
+  const refuseRequest = () => new Response(null, { status: 401, headers: { 'www-authenticate': 'Basic' } });
+  const extraServers = { 'http://radarr.test': { app: { fetch: refuseRequest } } };
+  const { platform, requests } = await createConnectedPlatform([], { extraServers });
+  const secrets = { credentials: {}, proxyCredentials: { username: 'alex', password: 'wrong' } };
+  await storeServices(platform, [createServiceDraft('radarr', { secrets })]);
+  await startTestRuntime(platform);
+
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  expect(requests).toHaveLength(1);
 });

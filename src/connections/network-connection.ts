@@ -1,11 +1,12 @@
 import { hasErrorKind, ServiceError, toServiceError } from '@media-control/services/http/service-error';
+import { memoize } from 'es-toolkit';
 
 import type { Route } from '@/database/schema/services';
 
 import type { Connection, ConnectionSnapshot } from './connection';
-import type { RouteClient } from './route-client';
+import type { RequestGuard, RouteClient } from './route-client';
 import { applyConnectionEvent, type ConnectionEffect, type ConnectionEvent } from './routing/connection-machine';
-import { type ConnectionState, getActiveRoute, hasHealth } from './routing/connection-state';
+import { type ConnectionState, getActiveRoute, hasHealth, ROUTES } from './routing/connection-state';
 import { summariseConnection } from './routing/connection-summary';
 
 /** A probe can fail only because the device is busy launching, or its radio is still waking up. */
@@ -13,7 +14,7 @@ const RECHECK_DELAY_MS = 3_000;
 
 interface NetworkConnectionOptions {
   initialState: ConnectionState;
-  getRouteClient: (route: Route) => RouteClient;
+  createClient: (route: Route, guardRequest?: RequestGuard) => RouteClient;
   onStateChange: (state: ConnectionState, previousState: ConnectionState) => void;
 }
 
@@ -42,7 +43,7 @@ function isUnreachable(state: ConnectionState): boolean {
 /** Drives the address-switching state machine with real requests. */
 export function createNetworkConnection({
   initialState,
-  getRouteClient,
+  createClient,
   onStateChange,
 }: NetworkConnectionOptions): Connection {
   let state = initialState;
@@ -50,6 +51,10 @@ export function createNetworkConnection({
   let recheckTimer: ReturnType<typeof setTimeout> | undefined;
   const stateChangeWaiters: (() => void)[] = [];
   const usedRoutes = new Set<Route>();
+  // Work of several requests, such as paging or following a task, can outlast the network on which it began.
+  const getRouteClient = memoize((route: Route) =>
+    createClient(route, route === 'local' ? assertLocalIdentity : undefined),
+  );
 
   function closeSockets(): void {
     usedRoutes.forEach((route) => getRouteClient(route).adapter.closeSockets?.());
@@ -77,10 +82,24 @@ export function createNetworkConnection({
     releaseWaiters();
   }
 
-  async function waitForRoute(): Promise<Route> {
-    if (hasHealth(state.local, 'unknown') && state.local.checkPhase === 'idle') {
+  /** A change of network in the background starts no probe, so the first caller that needs one starts it. */
+  function waitForStateChange(): Promise<void> {
+    if (ROUTES.some((route) => hasHealth(state[route], 'unknown') && state[route].checkPhase === 'idle')) {
       dispatchEvent({ type: 'checkRequested' });
     }
+    return new Promise((resolve) => stateChangeWaiters.push(resolve));
+  }
+
+  async function assertLocalIdentity(): Promise<void> {
+    while (!isStopped && hasHealth(state.local, 'unknown')) {
+      await waitForStateChange();
+    }
+    if (!state.isLocalIdentified) {
+      throw new ServiceError('unreachable', 'The local address has not passed a probe on the current network');
+    }
+  }
+
+  async function waitForRoute(): Promise<Route> {
     while (!isStopped) {
       const { activeRoute, error } = summariseConnection(state);
       if (activeRoute !== 'none') {
@@ -89,7 +108,7 @@ export function createNetworkConnection({
       if (error) {
         throw error;
       }
-      await new Promise<void>((resolve) => stateChangeWaiters.push(resolve));
+      await waitForStateChange();
     }
     throw new ServiceError('unreachable', 'The connection was stopped');
   }

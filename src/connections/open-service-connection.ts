@@ -1,9 +1,9 @@
 import type { SessionStore } from '@media-control/services/http/session';
-import { invariant, isEqual, memoize } from 'es-toolkit';
+import { invariant, isEqual, noop } from 'es-toolkit';
 
 import type { Queryable } from '@/database/database';
 import { updateConnectionRecord } from '@/database/repositories/service-repository';
-import type { Route, Service } from '@/database/schema/services';
+import type { Service } from '@/database/schema/services';
 import type { Platform } from '@/platform/platform';
 
 import type { Connection } from './connection';
@@ -36,18 +36,19 @@ export async function openServiceConnection(
     readSession: () => session,
     writeSession(newSession) {
       session = newSession;
-      void updateStoredSession(platform.secretStore, service.secretRef, newSession);
+      // A failed write only costs a login at the next launch.
+      updateStoredSession(platform.secretStore, service.secretRef, newSession).catch(noop);
     },
   };
 
   return createNetworkConnection({
     // Without its secrets the service has to be signed in to again, exactly as after a refusal.
     initialState: createConnectionState(storedSecrets ? service : { ...service, refusedRoutes: [...ROUTES] }),
-    getRouteClient: memoize((route: Route) => {
+    createClient(route, guardRequest) {
       const address = service.addresses[route];
       invariant(address, `Service ${service.id} has no ${route} address`);
-      return createRouteClient(context, { service, route, address, secrets, sessionStore });
-    }),
+      return createRouteClient(context, { service, route, address, secrets, sessionStore }, guardRequest);
+    },
     onStateChange(state, previousState) {
       const record = getConnectionRecord(state);
       if (!isEqual(record, getConnectionRecord(previousState))) {

@@ -7,8 +7,7 @@ import { removeOtherQueries, restoreCachedQueries } from './queries/query-cache'
 import type { Runtime } from './runtime';
 import { isSampleService, resetSampleProfile, SAMPLE_PROFILE_ID } from './sample-profile';
 
-/** Loads a profile's services and cached queries from the database, then shows them. Null leads to Onboarding. */
-export async function activateProfile(runtime: Runtime, profileId: string | null): Promise<void> {
+async function loadProfile(runtime: Runtime, profileId: string | null): Promise<void> {
   const { database, connections, store } = runtime;
   const activeProfile = (await listProfiles(database)).find(({ id }) => id === profileId);
   const allServices = await listServices(database);
@@ -29,9 +28,14 @@ export async function activateProfile(runtime: Runtime, profileId: string | null
   await writeDeviceValue(database, 'settings', store.getState().settings);
 }
 
+/** Loads a profile's services and cached queries from the database, then shows them. Null leads to Onboarding. */
+export function activateProfile(runtime: Runtime, profileId: string | null): Promise<void> {
+  return runtime.runProfileLoad(() => loadProfile(runtime, profileId));
+}
+
 /** Shows a change to the active profile's rows in the database. */
 export function reloadActiveProfile(runtime: Runtime): Promise<void> {
-  return activateProfile(runtime, runtime.store.getState().settings.activeProfileId);
+  return runtime.runProfileLoad(() => loadProfile(runtime, runtime.store.getState().settings.activeProfileId));
 }
 
 async function findOwnProfile({ database, store }: Runtime): Promise<Profile | undefined> {

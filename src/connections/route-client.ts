@@ -8,7 +8,7 @@ import type { CheckResult } from './routing/connection-machine';
 import { type ProbeContext, probeRoute, type RouteTarget } from './routing/probe-route';
 import { createPublicHttpClient, createServiceHttpClient } from './service-http-client';
 import { getProxyHeaders, type ServiceSecrets } from './service-secrets';
-import { getPinnedUrl } from './tls-transport';
+import { getPinnedUrl, type NetworkPlatform } from './tls-transport';
 
 export interface RouteClientContext extends ProbeContext {
   device: AdapterContext['device'];
@@ -21,15 +21,28 @@ export interface RouteClient {
   getMediaEndpoint(): MediaEndpoint;
 }
 
+/** Awaited before each request of an adapter. A rejection withholds the request. */
+export type RequestGuard = () => Promise<void>;
+
+function guardTransports(platform: NetworkPlatform, guardRequest: RequestGuard): NetworkPlatform {
+  return {
+    pinnedTls: platform.pinnedTls,
+    httpTransport: (request) => guardRequest().then(() => platform.httpTransport(request)),
+    socketTransport: (request) => guardRequest().then(() => platform.socketTransport(request)),
+  };
+}
+
 export function createRouteClient(
   context: RouteClientContext,
   target: RouteTarget & { secrets: ServiceSecrets; sessionStore: SessionStore },
+  guardRequest?: RequestGuard,
 ): RouteClient {
   const { platform, device } = context;
   const { service, address, secrets, sessionStore } = target;
+  const adapterPlatform = guardRequest ? guardTransports(platform, guardRequest) : platform;
   const adapter = getServiceDefinition(service.type).createAdapter({
     serviceId: service.id,
-    http: createServiceHttpClient({ platform, address, secrets }),
+    http: createServiceHttpClient({ platform: adapterPlatform, address, secrets }),
     createPublicHttpClient: (origin) => createPublicHttpClient(platform, origin),
     credentials: secrets.credentials,
     sessionStore,

@@ -37,6 +37,8 @@ export interface Runtime {
   store: StoreApi<RuntimeState>;
   connections: ConnectionPool;
   networkTrust: NetworkTrust;
+  /** Runs one `load` at a time. Two at once would each open a connection to the same service. */
+  runProfileLoad: (load: () => Promise<void>) => Promise<void>;
   /** Ends every timer, subscription and connection. */
   stop(): void;
 }

@@ -1,6 +1,7 @@
 import { type BasicCredentials, formatBasicAuthorization } from '@media-control/services/http/basic-auth';
 import type { HttpHeaders } from '@media-control/services/http/http-transport';
 import type { Credentials } from '@media-control/services/model/service-definition';
+import { attemptAsync } from 'es-toolkit';
 
 import type { SecretStore } from '@/platform/secret-store/secret-store';
 
@@ -20,9 +21,9 @@ function getSecretKey(secretRef: string): string {
   return `service.${secretRef}`;
 }
 
-/** Resolves to undefined when the secrets are gone, as after restoring a device backup onto another device. */
+/** Resolves to undefined when the secrets are gone or cannot be decrypted, as after restoring a device backup. */
 export async function readServiceSecrets(store: SecretStore, secretRef: string): Promise<ServiceSecrets | undefined> {
-  const json = await store.readSecret(getSecretKey(secretRef));
+  const [, json] = await attemptAsync(() => store.readSecret(getSecretKey(secretRef)));
   return json === null ? undefined : (JSON.parse(json) as ServiceSecrets);
 }
 

@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { applyMigrations } from '@/database/apply-migrations';
@@ -62,6 +63,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     device,
     database,
     networkTrust,
+    runProfileLoad: limitAsync((load: () => Promise<void>) => load(), 1),
     queryClient: createQueryClient(),
     store: createStore<RuntimeState>(() => ({
       settings,

@@ -1,13 +1,20 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import { getHostName } from '@media-control/services/http/service-url';
-import { attemptAsync, withTimeout } from 'es-toolkit';
+import { attemptAsync, differenceWith, isEqual, uniqWith, withTimeout } from 'es-toolkit';
 
+import type { Service } from '@/database/schema/services';
 import type { PinnedTls } from '@/platform/pinned-tls/pinned-tls';
 import type { Platform } from '@/platform/platform';
 
 const CERTIFICATE_PROBE_TIMEOUT_MS = 2_000;
 
 export type NetworkPlatform = Pick<Platform, 'httpTransport' | 'socketTransport' | 'pinnedTls'>;
+
+interface Pin {
+  host: string;
+  port: number;
+  fingerprint: string;
+}
 
 function getTlsPort(url: string): number {
   return Number(new URL(url).port || 443);
@@ -17,6 +24,27 @@ function getTlsPort(url: string): number {
 export async function getPinnedUrl(pinnedTls: PinnedTls, url: string, fingerprint: string): Promise<string> {
   const localPort = await pinnedTls.startProxy(getHostName(url), getTlsPort(url), fingerprint);
   return `http://127.0.0.1:${localPort}${url.slice(new URL(url).origin.length)}`;
+}
+
+function listPins(services: Service[]): Pin[] {
+  return services
+    .flatMap(({ addresses }) => Object.values(addresses))
+    .flatMap(({ url, fingerprint }) =>
+      fingerprint ? [{ host: getHostName(url), port: getTlsPort(url), fingerprint }] : [],
+    );
+}
+
+/** Services behind one reverse proxy share a pin, so its loopback proxy stops only with the last of them. Never rejects. */
+export async function stopUnusedProxies(
+  pinnedTls: PinnedTls,
+  previousServices: Service[],
+  currentServices: Service[],
+): Promise<void> {
+  const unusedPins = differenceWith(listPins(previousServices), listPins(currentServices), isEqual);
+  for (const { host, port, fingerprint } of uniqWith(unusedPins, isEqual)) {
+    // startProxy returns the port of the running proxy.
+    await attemptAsync(async () => pinnedTls.stopProxy(await pinnedTls.startProxy(host, port, fingerprint)));
+  }
 }
 
 async function findCertificateError(

@@ -37,12 +37,13 @@ function startEffects(state: ConnectionState, type: ConnectionEffect['type'], ro
 }
 
 /**
- * Repeated probes can lock a client out: Transmission 3 counts requests without a credential, and qBittorrent 5.2
- * counts a proxy's forwarded Authorization header as a failed login.
+ * Repeated probes can lock a client out: Transmission 3 counts requests without a credential, qBittorrent 5.2
+ * counts a proxy's forwarded Authorization header as a failed login, and fail2ban counts a proxy's own refusals.
  */
 function isSafeToProbe(address: AddressState): boolean {
   const { health } = address;
-  const countsAsFailedLogin = health.kind === 'failed' && health.error.details.reason === 'authorizationHeaderInUse';
+  const reason = health.kind === 'failed' ? health.error.details.reason : undefined;
+  const countsAsFailedLogin = reason === 'authorizationHeaderInUse' || reason === 'proxyCredentialRefused';
   return !countsAsFailedLogin && !hasHealth(address, 'absent', 'refused', 'unconfirmed');
 }
 
@@ -69,6 +70,7 @@ function resetForNewNetwork({ local, remote, networkEpoch, lastOkAtMs }: Connect
     local: { health: dependsOnNetwork ? { kind: 'unknown' } : local.health, checkPhase: 'idle' },
     remote: { ...remote, checkPhase: 'idle' },
     networkEpoch: networkEpoch + 1,
+    isLocalIdentified: false,
     lastOkAtMs,
   };
 }
@@ -107,6 +109,7 @@ export function applyConnectionEvent(state: ConnectionState, event: ConnectionEv
   return startVerifications({
     ...state,
     [event.route]: applyCheckResult(state[event.route], event),
+    isLocalIdentified: state.isLocalIdentified || (event.route === 'local' && event.type === 'probeSucceeded'),
     lastOkAtMs: event.type === 'verificationSucceeded' ? event.nowMs : state.lastOkAtMs,
   });
 }

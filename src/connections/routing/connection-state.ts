@@ -27,6 +27,8 @@ export interface AddressState {
 export interface ConnectionState extends Record<Route, AddressState> {
   /** Increases with every change of network. A result that carries an older value is ignored. */
   networkEpoch: number;
+  /** The local address has passed a probe on the current network, so it is the user's own machine. */
+  isLocalIdentified: boolean;
   lastOkAtMs: number | null;
 }
 
@@ -44,6 +46,7 @@ export function createConnectionState(
     local: createAddressState('local'),
     remote: createAddressState('remote'),
     networkEpoch: 0,
+    isLocalIdentified: false,
     lastOkAtMs: service.lastOkAtMs,
   };
 }

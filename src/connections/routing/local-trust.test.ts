@@ -37,7 +37,7 @@ async function startOnNetwork(network: Network, drafts: ServiceDraft[]) {
   await storeServices(platform, drafts);
   platform.setNetwork(network);
   const runtime = await startTestRuntime(platform);
-  return { platform, runtime, summary: await waitForConnection(runtime), traffic: JSON.stringify(requests) };
+  return { platform, runtime, requests, summary: await waitForConnection(runtime), traffic: JSON.stringify(requests) };
 }
 
 afterAll(() => hangingResponse.resolve(new Response(null, { status: 504 })));
@@ -107,4 +107,29 @@ test('the confirmation of an unnamed network ends when the network changes', asy
   platform.setNetwork({ ...UNNAMED_NETWORK });
 
   expect(await waitForConnection(runtime)).toMatchObject({ needsNetworkConfirmation: true });
+});
+
+describe('work that began at home', () => {
+  async function continueOnNetwork(network: Network) {
+    const { platform, runtime, requests } = await startOnNetwork(HOME_NETWORK, [radarrDraft]);
+    requests.length = 0;
+    const work = runtime.connections.getConnection(getServiceAt(runtime).id).runWithAdapter((adapter) => {
+      platform.setNetwork({ ...network });
+      return adapter.testConnection();
+    });
+    const [{ status }] = await Promise.allSettled([work]);
+    return { status, traffic: JSON.stringify(requests) };
+  }
+
+  test('sends no secret after a change to an unknown network', async () => {
+    const { traffic } = await continueOnNetwork(CAFE_NETWORK);
+
+    expect(traffic).not.toMatch(/api-key|proxy-secret/);
+  });
+
+  test('completes after a reconnection to the home network', async () => {
+    const { status } = await continueOnNetwork(HOME_NETWORK);
+
+    expect(status).toBe('fulfilled');
+  });
 });

@@ -1,3 +1,5 @@
+import { isLoopbackUrl, isPlainHttpUrl } from '@media-control/services/http/service-url';
+
 import type { Queryable } from '@/database/database';
 import { insertHomeNetwork, isHomeNetwork } from '@/database/repositories/profile-repository';
 import type { NetworkMonitor } from '@/platform/network-monitor/network-monitor';
@@ -8,6 +10,11 @@ export interface NetworkTrust {
   /** Saves a named network as a home network. One without a name is trusted until `forgetUnnamedNetwork`. */
   trustCurrentNetwork(profileId: string): Promise<void>;
   forgetUnnamedNetwork(): void;
+}
+
+/** On someone else's network, a plain-HTTP local address may be a stranger's machine. */
+export function requiresTrustedNetwork(localUrl: string): boolean {
+  return isPlainHttpUrl(localUrl) && !isLoopbackUrl(localUrl);
 }
 
 export function createNetworkTrust(database: Queryable, networkMonitor: NetworkMonitor): NetworkTrust {

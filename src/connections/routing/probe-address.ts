@@ -1,3 +1,4 @@
+import { ServiceError } from '@media-control/services/http/service-error';
 import type { ServiceIdentity } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
 
@@ -20,6 +21,10 @@ export interface ProbeResult extends ServiceIdentity {
   latencyMs: number;
 }
 
+function isProxyRefusal(error: unknown): boolean {
+  return error instanceof ServiceError && error.kind === 'proxyLogin' && error.details.status === 401;
+}
+
 /** Asks an address who it is. The request carries the proxy's headers but no credential of the service. */
 export async function probeAddress(
   platform: NetworkPlatform,
@@ -29,6 +34,15 @@ export async function probeAddress(
     timeoutMs: PROBE_TIMEOUT_MS[route],
   });
   const startMs = Date.now();
-  const identity = await getServiceDefinition(type).probeIdentity(http);
-  return { ...identity, latencyMs: Date.now() - startMs };
+  try {
+    const identity = await getServiceDefinition(type).probeIdentity(http);
+    return { ...identity, latencyMs: Date.now() - startMs };
+  } catch (error) {
+    if (secrets.proxyCredentials && isProxyRefusal(error)) {
+      throw new ServiceError('proxyLogin', 'The proxy answered 401 to proxyCredentials', {
+        reason: 'proxyCredentialRefused',
+      });
+    }
+    throw error;
+  }
 }

@@ -1,5 +1,5 @@
 import { hasErrorKind, ServiceError } from '@media-control/services/http/service-error';
-import { getHostName, isLoopbackUrl, isPlainHttpUrl } from '@media-control/services/http/service-url';
+import { getHostName } from '@media-control/services/http/service-url';
 import { attemptAsync, isEmptyObject, once } from 'es-toolkit';
 
 import type { Route, Service, ServiceAddress } from '@/database/schema/services';
@@ -7,7 +7,7 @@ import type { Route, Service, ServiceAddress } from '@/database/schema/services'
 import { getProxyHeaders, type ProxySecrets } from '../service-secrets';
 import type { NetworkPlatform } from '../tls-transport';
 import type { CheckResult } from './connection-machine';
-import type { NetworkTrust } from './network-trust';
+import { type NetworkTrust, requiresTrustedNetwork } from './network-trust';
 import { probeAddress } from './probe-address';
 
 export interface ProbeContext {
@@ -50,10 +50,8 @@ async function hasMatchingServiceOnHost(context: ProbeContext, { service, addres
   return isAnyTrue(matches);
 }
 
-/** Only a plain-HTTP local address is in doubt: on someone else's network it may be a stranger's machine. */
 async function isAddressTrusted(context: ProbeContext, target: RouteTarget): Promise<boolean> {
-  const { url } = target.address;
-  if (target.route === 'remote' || !isPlainHttpUrl(url) || isLoopbackUrl(url)) {
+  if (target.route === 'remote' || !requiresTrustedNetwork(target.address.url)) {
     return true;
   }
   return (

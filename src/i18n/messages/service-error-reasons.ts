@@ -49,6 +49,18 @@ export const serviceErrorReasonMessages = defineMessages({
     es: 'No es el {service} que configuraste, así que no se han enviado tus credenciales. Si lo has reinstalado, guárdalo de nuevo.',
     de: 'Es ist nicht dein {service}, deshalb wurden keine Zugangsdaten gesendet. Speichere den Dienst nach einer Neuinstallation erneut.',
   },
+  'serviceError.proxyCredentialRefused.title': {
+    en: 'The proxy refused the sign-in',
+    fr: 'Le proxy a refusé la connexion',
+    es: 'El proxy ha rechazado el inicio de sesión',
+    de: 'Der Proxy hat die Anmeldung abgelehnt',
+  },
+  'serviceError.proxyCredentialRefused.message': {
+    en: 'Check the proxy username and password for {service}.',
+    fr: 'Vérifiez l’identifiant et le mot de passe du proxy de {service}.',
+    es: 'Revisa el usuario y la contraseña del proxy de {service}.',
+    de: 'Prüfe Benutzername und Passwort des Proxys vor {service}.',
+  },
   'serviceError.unconfirmedNetwork.title': {
     en: 'Is this your home network?',
     fr: 'Est-ce votre réseau domestique ?',

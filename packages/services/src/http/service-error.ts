@@ -18,6 +18,7 @@ export type ServiceErrorReason =
   | 'otherInstance'
   | 'unconfirmedNetwork'
   | 'certificateChanged'
+  | 'proxyCredentialRefused'
   | 'addressBanned'
   | 'sessionLimitReached'
   | 'twoFactorUnsupported'
