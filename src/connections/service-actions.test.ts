@@ -1,9 +1,11 @@
 import { createConnectedPlatform, createServiceDraft, runEarlierLaunch, storeServices } from '@test/connected-platform';
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
+import { createDevice, FINGERPRINT, SELF_SIGNED_URL } from '@test/service-device';
 import { getServiceAt, startTestRuntime, waitForConnection } from '@test/start-test-runtime';
+import { refreshIndex } from '@test/title-index';
 
 import { enterSampleMode, leaveSampleMode } from './profile-actions';
-import { removeService, saveService } from './service-actions';
+import { removeService, saveService, selectViewer } from './service-actions';
 
 const wrongKeyDraft = createServiceDraft('radarr', { secrets: { credentials: { apiKey: 'wrong-key' } } });
 
@@ -77,3 +79,71 @@ test('a service whose secrets are missing asks to be signed in to', async () => 
 
   expect(await waitForConnection(await startTestRuntime(platform))).toMatchObject({ status: 'unauthorised' });
 });
+
+test('a service whose secrets cannot be decrypted asks to be signed in to', async () => {
+  const { platform } = await createConnectedPlatform(['radarr']);
+  platform.secretStore.readSecret = (key) =>
+    key.startsWith('service.') ? Promise.reject(new Error('Could not decrypt the value')) : Promise.resolve(null);
+
+  expect(await waitForConnection(await startTestRuntime(platform))).toMatchObject({ status: 'unauthorised' });
+});
+
+describe('editing a service', () => {
+  async function startWithViewer() {
+    const { platform, stack } = await createConnectedPlatform(['jellyfin']);
+    const runtime = await startTestRuntime(platform);
+    await refreshIndex(runtime);
+    await selectViewer(runtime, getServiceAt(runtime).id, 'viewer-2');
+    return {
+      runtime,
+      draft: createServiceDraft('jellyfin', { secrets: { credentials: stack.services.jellyfin.credentials } }),
+    };
+  }
+
+  test('keeps the viewer when the credential is unchanged', async () => {
+    const { runtime, draft } = await startWithViewer();
+
+    await saveService(runtime, draft, getServiceAt(runtime));
+
+    expect(getServiceAt(runtime).viewerId).toBe('viewer-2');
+  });
+
+  test('resets the viewer for another credential', async () => {
+    const { runtime, draft } = await startWithViewer();
+
+    await saveService(runtime, { ...draft, secrets: { credentials: { apiKey: 'other-key' } } }, getServiceAt(runtime));
+
+    expect(getServiceAt(runtime).viewerId).toBeNull();
+  });
+
+  test.each(['index_entries', 'cached_queries'])('empties %s for another instance', async (tableName) => {
+    const { runtime, draft } = await startWithViewer();
+
+    await saveService(runtime, { ...draft, instanceId: 'other-instance' }, getServiceAt(runtime));
+
+    expect(await runtime.platform.executeSql(`SELECT * FROM ${tableName}`, [])).toEqual([]);
+  });
+});
+
+test.each([
+  { serviceCount: 1, expectedCallCount: 1 },
+  { serviceCount: 2, expectedCallCount: 0 },
+])(
+  'removing one of $serviceCount services with the same pin stops $expectedCallCount proxies',
+  async ({ serviceCount, expectedCallCount }) => {
+    const { platform } = createDevice();
+    const draft = createServiceDraft('radarr', {
+      addresses: { local: { url: SELF_SIGNED_URL, fingerprint: FINGERPRINT } },
+    });
+    await storeServices(
+      platform,
+      Array.from({ length: serviceCount }, () => draft),
+    );
+    const runtime = await startTestRuntime(platform);
+    const stopProxy = jest.spyOn(platform.pinnedTls, 'stopProxy').mockResolvedValue();
+
+    await removeService(runtime, getServiceAt(runtime));
+
+    expect(stopProxy).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);

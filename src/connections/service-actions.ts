@@ -1,17 +1,38 @@
+import { isEqual } from 'es-toolkit';
+
+import { deleteCachedQueries } from '@/database/repositories/cached-query-repository';
+import { deleteServiceEntries } from '@/database/repositories/index-entry-repository';
 import { deleteService, updateService, upsertService } from '@/database/repositories/service-repository';
-import type { Service } from '@/database/schema/services';
+import type { Route, Service } from '@/database/schema/services';
 
 import { canAddService } from './entitlement';
 import { activateProfile, getOrCreateOwnProfile, reloadActiveProfile } from './profile-actions';
 import { getServiceQueryKey } from './queries/query-cache';
 import type { Runtime } from './runtime';
-import { deleteServiceSecrets, type ServiceSecrets, writeServiceSecrets } from './service-secrets';
+import { deleteServiceSecrets, readServiceSecrets, type ServiceSecrets, writeServiceSecrets } from './service-secrets';
+import { invalidateIndexQueries } from './title-index/index-cache';
 
 /** A service as the form has tested it. */
 export interface ServiceDraft extends Pick<Service, 'type' | 'name' | 'addresses' | 'authKind' | 'instanceId'> {
   secrets: ServiceSecrets;
   /** Whether the local address passed the test, which shows that the current network is a home network. */
   isLocalAddressVerified: boolean;
+  /** The routes that refused the credential during the test. */
+  refusedRoutes?: Route[];
+}
+
+/** Whether `draft` signs in to the same server as `service`, with the same credential. */
+async function isSameAccount({ platform }: Runtime, service: Service, draft: ServiceDraft): Promise<boolean> {
+  const secrets = await readServiceSecrets(platform.secretStore, service.secretRef);
+  return service.instanceId === draft.instanceId && isEqual(secrets?.credentials, draft.secrets.credentials);
+}
+
+/** Another account has other watch states, and another server gives the same item ids to other titles. */
+async function clearServiceCache(runtime: Runtime, serviceId: string): Promise<void> {
+  await deleteCachedQueries(runtime.database, serviceId);
+  await deleteServiceEntries(runtime.database, serviceId);
+  await invalidateIndexQueries(runtime);
+  void runtime.queryClient.resetQueries({ queryKey: getServiceQueryKey(serviceId) });
 }
 
 /** Adds a service to the user's own profile, or replaces `editedService`. In sample mode, sample mode stays active. */
@@ -25,7 +46,8 @@ export async function saveService(
     return 'limitReached';
   }
 
-  const { secrets, isLocalAddressVerified, ...fields } = draft;
+  const { secrets, isLocalAddressVerified, refusedRoutes = [], ...fields } = draft;
+  const keepsAccount = editedService !== undefined && (await isSameAccount(runtime, editedService, draft));
   const profileId = editedService?.profileId ?? (await getOrCreateOwnProfile(runtime)).id;
   // With a new secretRef, an interrupted save leaves the old addresses paired with the old secrets.
   const secretRef = platform.generateUuid();
@@ -36,8 +58,8 @@ export async function saveService(
     profileId,
     secretRef,
     // Another credential may not be allowed to read the chosen viewer's watch state.
-    viewerId: null,
-    refusedRoutes: [],
+    viewerId: keepsAccount ? editedService.viewerId : null,
+    refusedRoutes,
     createdAtMs: editedService?.createdAtMs ?? Date.now(),
   });
   if (isLocalAddressVerified) {
@@ -45,8 +67,12 @@ export async function saveService(
   }
 
   await activateProfile(runtime, store.getState().settings.activeProfileId ?? profileId);
-  if (editedService) {
+  if (keepsAccount) {
     void runtime.queryClient.invalidateQueries({ queryKey: getServiceQueryKey(editedService.id) });
+  } else if (editedService) {
+    await clearServiceCache(runtime, editedService.id);
+  }
+  if (editedService) {
     await deleteServiceSecrets(platform.secretStore, editedService.secretRef);
   }
   return 'saved';

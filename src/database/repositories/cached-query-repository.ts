@@ -16,6 +16,10 @@ export function listCachedQueries(database: Queryable, serviceIds: string[]): Pr
     .where(and(inArray(cachedQueries.serviceId, serviceIds), eq(cachedQueries.modelVersion, MODEL_VERSION)));
 }
 
+export async function deleteCachedQueries(database: Queryable, serviceId: string): Promise<void> {
+  await database.delete(cachedQueries).where(eq(cachedQueries.serviceId, serviceId));
+}
+
 export async function upsertCachedQuery(database: Queryable, query: CachedQuery): Promise<void> {
   const { serviceId, name, parameters, fetchedAtMs } = cachedQueries;
   const row = { ...query, modelVersion: MODEL_VERSION };

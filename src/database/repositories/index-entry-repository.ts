@@ -70,6 +70,11 @@ export async function deleteEntry(database: Queryable, scope: IndexScope, itemId
   await database.delete(indexEntries).where(and(matchScope(scope), eq(indexEntries.itemId, itemId)));
 }
 
+/** Deletes the entries of every viewer. */
+export async function deleteServiceEntries(database: Queryable, serviceId: string): Promise<void> {
+  await database.delete(indexEntries).where(eq(indexEntries.serviceId, serviceId));
+}
+
 /** Deletes every entry whose id is not in `keptItemIds`, and returns their number. */
 export async function deleteOtherEntries(
   database: Queryable,

@@ -94,6 +94,19 @@ test('acceptance 4: Test with a wrong key shows Unauthorised and highlights the 
   expect(screen.getByLabelText('API key')).toHaveProp('aria-invalid', true);
 });
 
+test('a new key for a signed-out service is not sent to its local address on an unknown network', async () => {
+  const { platform, requests } = await createDeviceWithRadarr();
+  platform.secrets.clear();
+  platform.setNetwork({ type: 'lan', name: 'Cafe' });
+  await openEditForm(platform);
+  await fillField('API key', 'radarr-api-key');
+
+  await pressButton('Test');
+
+  expect(await screen.findByText('Is this your home network?')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
 describe('Save', () => {
   test('opens Downloads when the first service is a download client', async () => {
     const app = await renderApp({ platform: createDevice().platform, initialUrl: '/services' });

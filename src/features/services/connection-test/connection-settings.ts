@@ -5,8 +5,8 @@ import type { ServiceDraft } from '@/connections/service-actions';
 import type { Route, ServiceAddress } from '@/database/schema/services';
 
 export interface CandidateAddress extends ServiceAddress {
-  /** Tried when the service is not found at `url`. */
-  fallbackUrl?: string;
+  /** Tried in order when the service is not found at `url`. */
+  fallbackUrls?: string[];
 }
 
 /** Everything in the form that the result of a test depends on. */

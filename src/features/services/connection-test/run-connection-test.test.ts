@@ -1,4 +1,5 @@
 import type { ServiceType } from '@media-control/services/registry';
+import { Hono } from 'hono';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
@@ -7,7 +8,7 @@ import { createFormValues, type FormInput } from '@test/service-form';
 
 import { readConnectionSettings } from '../form/form-values';
 import { runConnectionTest } from './run-connection-test';
-import { createDraftFromReport, isCredentialRefused, type TestReport } from './test-report';
+import { createDraftFromReport, hasPassedAddress, isCredentialRefused, type TestReport } from './test-report';
 
 const LOCAL_URL = 'http://nas.local';
 const REMOTE_URL = 'https://example.com';
@@ -72,13 +73,13 @@ test('fails the identity stage when Sonarr answers for Radarr', async () => {
   expect(report.results.local).toMatchObject({ stage: 'identity', status: 'failed' });
 });
 
-test('does not send a refused key to the second address', async () => {
+test('sends a refused key to each address once', async () => {
   const input = { remote: REMOTE_URL, credentials: { apiKey: 'wrong' } };
 
   const { report, keyedRequests } = await testService('radarr', { [LOCAL_URL]: radarr, [REMOTE_URL]: radarr }, input);
 
   expect(isCredentialRefused(report)).toBe(true);
-  expect(keyedRequests).toHaveLength(1);
+  expect(keyedRequests).toHaveLength(2);
 });
 
 test('does not send a key that an earlier test saw refused', async () => {
@@ -100,6 +101,12 @@ test('does not count the key as refused when one address accepts it', async () =
   expect(isCredentialRefused(report)).toBe(false);
 });
 
+test('passes when only the remote address accepts the key', async () => {
+  const { report } = await testService('radarr', { [LOCAL_URL]: sonarr, [REMOTE_URL]: radarr }, { remote: REMOTE_URL });
+
+  expect(hasPassedAddress(report)).toBe(true);
+});
+
 test('fails a remote address that leads to another instance', async () => {
   const otherJellyfin = createFixedServer(
     JSON.stringify({ Id: 'other', ProductName: 'Jellyfin Server', Version: '10.11.0' }),
@@ -119,6 +126,24 @@ describe('the draft', () => {
     const { draft } = await testService('radarr', { [url]: radarr }, { local: 'nas.local' });
 
     expect(draft.addresses).toEqual({ local: { url } });
+  });
+
+  test('has a base path that is also the name of a page', async () => {
+    const app = new Hono().route('/movie', radarr.app);
+
+    const { draft } = await testService('radarr', { [LOCAL_URL]: { app } }, { local: `${LOCAL_URL}/movie` });
+
+    expect(draft.addresses).toEqual({ local: { url: `${LOCAL_URL}/movie` } });
+  });
+
+  test('names the route that refused the key', async () => {
+    const { draft } = await testService(
+      'radarr',
+      { [LOCAL_URL]: sonarr, [REMOTE_URL]: radarr },
+      { remote: REMOTE_URL },
+    );
+
+    expect(draft.refusedRoutes).toEqual(['local']);
   });
 
   test('has the instance id and the session', async () => {

@@ -2,7 +2,6 @@ import { hasErrorKind, ServiceError, toServiceError } from '@media-control/servi
 import { createMemorySessionStore, type SessionStore } from '@media-control/services/http/session';
 import type { AdapterContext } from '@media-control/services/model/service-definition';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { compact } from 'es-toolkit';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import { probeAddress } from '@/connections/routing/probe-address';
@@ -11,13 +10,7 @@ import type { NetworkPlatform } from '@/connections/tls-transport';
 import type { Route, ServiceAddress } from '@/database/schema/services';
 
 import type { CandidateAddress, ConnectionSettings } from './connection-settings';
-import {
-  type AddressProbe,
-  type AddressResult,
-  isCredentialRefused,
-  type TestReport,
-  type TestStage,
-} from './test-report';
+import { type AddressProbe, type AddressResult, type TestReport, type TestStage } from './test-report';
 
 interface TestEnvironment {
   platform: NetworkPlatform;
@@ -47,7 +40,7 @@ function refineProbeError(error: ServiceError): ServiceError {
   return error.details.reason === 'notFound' ? new ServiceError('invalidResponse', error.message) : error;
 }
 
-/** When the fallback fails too, rejects with the error of `address.url`, which is the URL that the form shows. */
+/** When the fallbacks fail too, rejects with the error of `address.url`, which is the URL that the form shows. */
 async function findService(
   { platform, settings }: TestContext,
   route: Route,
@@ -55,7 +48,7 @@ async function findService(
 ): Promise<AddressProbe> {
   const { type, secrets } = settings;
   const errors: unknown[] = [];
-  for (const url of compact([address.url, address.fallbackUrl])) {
+  for (const url of [address.url, ...(address.fallbackUrls ?? [])]) {
     try {
       return { url, ...(await probeAddress(platform, { type, route, address: { ...address, url }, secrets })) };
     } catch (error) {
@@ -100,7 +93,7 @@ function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {
 
 /**
  * Tests that each address is reachable, is the right product and accepts the credential. Never rejects.
- * The addresses are tested in sequence, so that a wrong credential costs one failed login: servers ban and lock accounts.
+ * The addresses are tested in sequence, so that the second reuses the session of the first and must be the same instance.
  */
 export async function runConnectionTest(
   { platform, device }: TestEnvironment,
@@ -128,8 +121,8 @@ export async function runConnectionTest(
         recordResult(route, { stage: 'identity', status: 'passed', probe });
         return;
       }
-      if (wasCredentialRefused || isCredentialRefused(report)) {
-        throw new ServiceError('unauthorised', 'The credential was refused by an earlier request');
+      if (wasCredentialRefused) {
+        throw new ServiceError('unauthorised', 'The credential was refused by an earlier test');
       }
       recordResult(route, { stage: 'credential', status: 'running', probe });
       await verifyCredential(context, { ...address, url: probe.url });

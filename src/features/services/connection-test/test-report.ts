@@ -15,7 +15,7 @@ export type TestStage = (typeof TEST_STAGES)[number];
 export type StageStatus = 'pending' | 'running' | 'passed' | 'failed';
 
 export interface AddressProbe extends ProbeResult {
-  /** Where the service answered: the address's `url` or its `fallbackUrl`. */
+  /** Where the service answered: the address's `url` or one of its `fallbackUrls`. */
   url: string;
 }
 
@@ -82,5 +82,6 @@ export function createDraftFromReport(name: string, report: TestReport): Service
     secrets: { ...settings.secrets, credentials: omit(settings.secrets.credentials, ['oneTimeCode']), session },
     instanceId: findPassedResult(report)?.probe?.instanceId ?? null,
     isLocalAddressVerified: results.local?.status === 'passed',
+    refusedRoutes: ROUTES.filter((route) => results[route]?.error?.kind === 'unauthorised'),
   };
 }

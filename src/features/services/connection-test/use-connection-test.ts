@@ -4,7 +4,9 @@ import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
 import type { ConnectionSummary } from '@/connections/routing/connection-summary';
+import { requiresTrustedNetwork } from '@/connections/routing/network-trust';
 import { useRuntime } from '@/connections/runtime-context';
+import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
 
@@ -30,8 +32,12 @@ interface ConnectionTest {
   runTest: (settings: ConnectionSettings, options?: RunTestOptions) => Promise<TestReport | undefined>;
 }
 
-/** `summary` is the live connection of a service that is saved with `initialSettings`. */
-export function useConnectionTest(initialSettings: ConnectionSettings, summary?: ConnectionSummary): ConnectionTest {
+/** `summary` is the live connection of `editedService`, which is saved with `initialSettings`. */
+export function useConnectionTest(
+  initialSettings: ConnectionSettings,
+  editedService?: Service,
+  summary?: ConnectionSummary,
+): ConnectionTest {
   const runtime = useRuntime();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
@@ -42,11 +48,22 @@ export function useConnectionTest(initialSettings: ConnectionSettings, summary?:
     summary?.status === 'unauthorised' ? initialSettings.secrets.credentials : undefined,
   );
 
-  /** On someone else's network, the saved local address may be a stranger's machine. */
+  /** An address that has refused its credential is not probed, so the live connection cannot identify it. */
+  async function isSavedLocalAddressInDoubt(url: string, { profileId }: Service): Promise<boolean> {
+    if (summary?.errorsByRoute?.local?.details.reason === 'otherInstance') {
+      return true;
+    }
+    return (
+      summary?.activeRoute !== 'local' &&
+      requiresTrustedNetwork(url) &&
+      !(await runtime.networkTrust.isCurrentNetworkTrusted(profileId))
+    );
+  }
+
   async function confirmLocalAddress({ type, addresses }: ConnectionSettings): Promise<boolean> {
-    const isOtherInstance = summary?.errorsByRoute?.local?.details.reason === 'otherInstance';
-    const isInDoubt = isOtherInstance || summary?.needsNetworkConfirmation;
-    if (!isInDoubt || addresses.local?.url !== initialSettings.addresses.local?.url) {
+    const url = addresses.local?.url;
+    const isSavedAddress = url !== undefined && url === editedService?.addresses.local?.url;
+    if (!isSavedAddress || !(await isSavedLocalAddressInDoubt(url, editedService))) {
       return true;
     }
     return confirm({

@@ -24,6 +24,8 @@ const RESERVED_HEADER_NAMES = ['connection', 'content-length', 'content-type', '
 
 interface AddressValues {
   input: string;
+  /** The base URL of the service that is being edited. An equal `input` is used without being shortened. */
+  savedUrl?: string;
   /** The certificate that the user approved, and the origin that presented it. */
   pin: { origin: string; fingerprint: string } | null;
 }
@@ -63,6 +65,7 @@ export function createServiceFormSchema(
           context.addIssue({ code: 'custom', message: formatMessage(`serviceValidation.${result.problem}`) });
         }
       }),
+    savedUrl: z.string().optional(),
     pin: z.object({ origin: z.string(), fingerprint: z.string() }).nullable(),
   });
 

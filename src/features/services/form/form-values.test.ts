@@ -1,9 +1,10 @@
 import type { ServiceType } from '@media-control/services/registry';
 
+import { createService } from '@test/factories/services';
 import { createFormValues, type FormInput } from '@test/service-form';
 
 import { listInsecureOrigins } from '../connection-test/connection-settings';
-import { readConnectionSettings } from './form-values';
+import { createSavedFormValues, readConnectionSettings } from './form-values';
 
 function readSettings(input: FormInput, type: ServiceType = 'radarr') {
   return readConnectionSettings(type, createFormValues(type, input));
@@ -42,4 +43,12 @@ test.each([
   ['http://100.101.102.103', []],
 ])('%s needs confirmation for %j', (remote, expectedOrigins) => {
   expect(listInsecureOrigins(readSettings({ remote }))).toEqual(expectedOrigins);
+});
+
+test('keeps a saved base path that has the name of a page', () => {
+  const service = { ...createService('sonarr'), addresses: { remote: { url: 'https://example.com/series' } } };
+
+  const { addresses } = readConnectionSettings('sonarr', createSavedFormValues(service, { credentials: {} }));
+
+  expect(addresses.remote?.url).toBe('https://example.com/series');
 });

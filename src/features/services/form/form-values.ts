@@ -25,6 +25,7 @@ const EMPTY_CREDENTIALS: ServiceFormValues['credentials'] = {
 function createAddressValues(address?: ServiceAddress): ServiceFormValues['local'] {
   return {
     input: address?.url ?? '',
+    savedUrl: address?.url,
     pin: address?.fingerprint ? { origin: new URL(address.url).origin, fingerprint: address.fingerprint } : null,
   };
 }
@@ -74,13 +75,13 @@ export function readConnectionSettings(type: ServiceType, values: ServiceFormVal
   const secrets = readSecrets(values);
 
   for (const route of ROUTES) {
-    const { input, pin } = values[route];
+    const { input, savedUrl, pin } = values[route];
     const result = parseAddressInput(input, getServiceDefinition(type));
     if (result.isValid) {
-      const { url, fallbackUrl, proxyCredentials } = result;
+      const { url, fallbackUrls } = input === savedUrl ? { url: savedUrl, fallbackUrls: [] } : result;
       const fingerprint = pin?.origin === new URL(url).origin ? pin.fingerprint : undefined;
-      addresses[route] = { url, fallbackUrl, fingerprint };
-      secrets.proxyCredentials = proxyCredentials ?? secrets.proxyCredentials;
+      addresses[route] = { url, fallbackUrls, fingerprint };
+      secrets.proxyCredentials = result.proxyCredentials ?? secrets.proxyCredentials;
     }
   }
   return { type, addresses, authKind: values.authKind, secrets };

@@ -1,5 +1,4 @@
-import { isLoopbackUrl, isPlainHttpUrl } from '@media-control/services/http/service-url';
-
+import { requiresTrustedNetwork } from '@/connections/routing/network-trust';
 import type { Runtime } from '@/connections/runtime';
 import { useRuntime } from '@/connections/runtime-context';
 import type { ServiceAddress } from '@/database/schema/services';
@@ -17,7 +16,7 @@ export function useNetworkNamePrompt(): (localAddress: ServiceAddress | undefine
   const { networkMonitor } = runtime.platform;
 
   return async (localAddress) => {
-    const needsHomeNetwork = localAddress && isPlainHttpUrl(localAddress.url) && !isLoopbackUrl(localAddress.url);
+    const needsHomeNetwork = localAddress && requiresTrustedNetwork(localAddress.url);
     if (!needsHomeNetwork || runtimesWithRefusal.has(runtime)) {
       return;
     }

@@ -63,7 +63,7 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
   const { control } = form;
   const settings = useWatch({ control, compute: (values) => readConnectionSettings(type, values) });
   const initialSettings = readConnectionSettings(type, initialValues);
-  const { report, isRunning, refusedCredentials, runTest } = useConnectionTest(initialSettings, summary);
+  const { report, isRunning, refusedCredentials, runTest } = useConnectionTest(initialSettings, editedService, summary);
   const closeForm = useCloseForm(useFormState({ control }).isDirty);
   const saveTestedService = useSaveTestedService(editedService, closeForm);
   const proxyDisclosure = useProxyDisclosure(form.setFocus);
