@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Image } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 
 import { type NativeViews, NativeViewsContext } from '../../native-views/native-views';
@@ -9,10 +9,10 @@ import { Artwork } from './artwork';
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const nativeViews: NativeViews = { ...phoneViews, Image: (props) => <Image testID="image" {...props} /> };
 
-function Poster({ uri }: { uri?: string }): ReactNode {
+function Poster(source: ImageSource): ReactNode {
   return (
     <NativeViewsContext value={nativeViews}>
-      <Artwork shape="poster" title="Whorl" source={{ uri }} />
+      <Artwork shape="poster" title="Whorl" source={source} />
     </NativeViewsContext>
   );
 }
@@ -40,6 +40,15 @@ test('loads the next source after a failure in a recycled cell', async () => {
   await failImageLoad();
 
   await screen.rerender(<Poster uri="http://jellyfin.test/2.jpg" />);
+
+  expect(screen.getByTestId('image', INCLUDE_HIDDEN)).toBeOnTheScreen();
+});
+
+test('loads the same URI again once it has headers', async () => {
+  await render(<Poster uri="http://radarr.test/1.jpg" />);
+  await failImageLoad();
+
+  await screen.rerender(<Poster uri="http://radarr.test/1.jpg" headers={{ 'x-api-key': 'key' }} />);
 
   expect(screen.getByTestId('image', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });

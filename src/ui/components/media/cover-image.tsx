@@ -20,10 +20,12 @@ const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as co
 export function CoverImage({ source, fallback, blurRadius }: CoverImageProps): ReactNode {
   const { Image } = useNativeViews();
   // A flag would carry the failure over to the next item of a recycled cell, and to another URI of the same image.
-  const [failedUri, setFailedUri] = useState<string>();
-  const { uri, cacheKey }: ImageSource = typeof source === 'number' ? { uri: String(source) } : (source ?? {});
+  const [failedRequestKey, setFailedRequestKey] = useState<string>();
+  const { uri, headers, cacheKey }: ImageSource = typeof source === 'number' ? { uri: String(source) } : (source ?? {});
+  // A source gains its headers once its service's route is known, and a server refuses it until then.
+  const requestKey = JSON.stringify([uri, headers]);
 
-  if (uri === undefined || uri === failedUri) {
+  if (uri === undefined || requestKey === failedRequestKey) {
     return fallback;
   }
   return (
@@ -34,7 +36,7 @@ export function CoverImage({ source, fallback, blurRadius }: CoverImageProps): R
       blurRadius={blurRadius}
       cachePolicy="memory-disk"
       transition={durationsMs.short}
-      onError={() => setFailedUri(uri)}
+      onError={() => setFailedRequestKey(requestKey)}
       style={FILL_STYLE}
     />
   );
