@@ -2,6 +2,7 @@ import type { DateRange } from '@media-control/services/model/library-manager';
 import type { TitleIdentity } from '@media-control/services/model/title';
 
 import { defineServiceQuery, STALE_TIME_MS } from './service-query';
+import { trackDownloadProgress } from './track-download-progress';
 
 const capability = 'libraryManager';
 const liveQuery = { capability, staleTimeMs: STALE_TIME_MS.live } as const;
@@ -10,7 +11,8 @@ const configurationQuery = { capability, staleTimeMs: STALE_TIME_MS.long, isKept
 export const queueItemsQuery = defineServiceQuery({
   ...liveQuery,
   name: 'queueItems',
-  read: (manager) => manager.listQueueItems(),
+  read: async (manager, _parameters, { database, serviceId }) =>
+    trackDownloadProgress(database, serviceId, await manager.listQueueItems()),
 });
 
 export const managedTitleQuery = defineServiceQuery({

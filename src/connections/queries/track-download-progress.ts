@@ -1,8 +1,8 @@
-import type { DownloadItem } from '@media-control/services/model/download-client';
 import {
   createProgressRecord,
   isDownloadFinished,
   type ProgressRecord,
+  type Transfer,
 } from '@media-control/services/rules/download-progress';
 import { isEqual } from 'es-toolkit';
 
@@ -23,7 +23,7 @@ function listDifferentRecords(records: RecordsById, otherRecords: RecordsById): 
   return [...records.values()].filter((record) => !isEqual(record, otherRecords.get(record.downloadId)));
 }
 
-async function updateRecords(database: Queryable, serviceId: string, downloads: DownloadItem[]): Promise<RecordsById> {
+async function updateRecords(database: Queryable, serviceId: string, downloads: Transfer[]): Promise<RecordsById> {
   const previousRecords = indexRecords(await listProgressRecords(database, serviceId));
   const records = indexRecords(
     downloads
@@ -36,11 +36,11 @@ async function updateRecords(database: Queryable, serviceId: string, downloads: 
 }
 
 /** Stores the progress of `downloads`, and returns them with the `lastProgressAtMs` that the stall rule needs. */
-export async function trackDownloadProgress(
+export async function trackDownloadProgress<Download extends Transfer>(
   database: Database,
   serviceId: string,
-  downloads: DownloadItem[],
-): Promise<DownloadItem[]> {
+  downloads: Download[],
+): Promise<Download[]> {
   const records = await database
     .runTransaction((transaction) => updateRecords(transaction, serviceId, downloads))
     // After a failed write, as for a service that was just removed, the client's own times apply.

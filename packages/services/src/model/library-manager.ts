@@ -85,6 +85,8 @@ export interface QueueItem {
   etaSec?: number;
   state: DownloadState;
   addedAtMs?: number;
+  /** No manager reports it. The app derives it from successive reads, for the stall rule. */
+  lastProgressAtMs?: number;
   /** The manager's status messages, always in English, then its report of the client's state, in the server's language. */
   problemMessages: string[];
 }

@@ -1,5 +1,8 @@
 import type { DownloadItem } from '../model/download-client';
 
+/** What a client's download and a manager's queue item have in common. */
+export type Transfer = Pick<DownloadItem, 'id' | 'state' | 'progress' | 'lastProgressAtMs'>;
+
 /** What the stall rule has to remember about an unfinished download between two reads. */
 export interface ProgressRecord {
   downloadId: string;
@@ -8,15 +11,11 @@ export interface ProgressRecord {
   lastProgressAtMs: number | null;
 }
 
-export function isDownloadFinished({ state }: DownloadItem): boolean {
+export function isDownloadFinished({ state }: Transfer): boolean {
   return state === 'seeding' || state === 'completed';
 }
 
-function getLastProgressAtMs(
-  download: DownloadItem,
-  previousRecord: ProgressRecord | undefined,
-  nowMs: number,
-): number {
+function getLastProgressAtMs(download: Transfer, previousRecord: ProgressRecord | undefined, nowMs: number): number {
   if (!previousRecord) {
     return download.lastProgressAtMs ?? nowMs;
   }
@@ -31,7 +30,7 @@ function getLastProgressAtMs(
 }
 
 export function createProgressRecord(
-  download: DownloadItem,
+  download: Transfer,
   previousRecord: ProgressRecord | undefined,
   nowMs: number,
 ): ProgressRecord {
