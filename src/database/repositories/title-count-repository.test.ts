@@ -51,6 +51,10 @@ test('counts a series on two services once', async () => {
   expect(await countTitles([{ ...series, tmdbId: 1 }], [series])).toMatchObject({ seriesCount: 1 });
 });
 
+test('counts two copies that share only an IMDb id once', async () => {
+  expect(await countTitles([{ imdbId: 'tt1' }], [{ tmdbId: 1, imdbId: 'tt1' }])).toMatchObject({ movieCount: 1 });
+});
+
 test('prefers the media server’s genres', async () => {
   const { countsByGenre } = await countTitles(
     [{ tmdbId: 1, genres: ['Komödie'] }],

@@ -13,13 +13,24 @@ export interface TitleCounts {
 
 type Dimension = 'mediaType' | 'year' | 'genre';
 
-/** The entries that have a file. `title_key` matches the copies of a title by the same ids as `getTitleKey`. */
+/** The id that a manager gives every title: TVDB for a series and TMDB for a film. */
+function selectPrimaryId(tableName: string): SQL {
+  return sql.raw(`iif(${tableName}.entry ->> 'mediaType' = 'tv', ${tableName}.tvdb_id, ${tableName}.tmdb_id)`);
+}
+
+/** The entries that have a file. An entry without the primary id takes it from an entry that shares another id. */
 function selectCopies(scopes: IndexScope[]): SQL {
   return sql`
     select entry ->> 'mediaType' as media_type, entry ->> 'year' as year, entry -> 'genres' as genres,
       entry ->> 'fileStatus' is null as is_on_media_server,
       coalesce(
-        iif(entry ->> 'mediaType' = 'tv', 'tvdb:' || tvdb_id, null), tmdb_id, imdb_id, service_id || ':' || item_id
+        ${selectPrimaryId('index_entries')},
+        (select max(${selectPrimaryId('other')}) from ${indexEntries} as other
+          where other.entry ->> 'mediaType' = index_entries.entry ->> 'mediaType'
+            and (other.tmdb_id = index_entries.tmdb_id
+              or other.tvdb_id = index_entries.tvdb_id
+              or other.imdb_id = index_entries.imdb_id)),
+        'tmdb:' || tmdb_id, imdb_id, service_id || ':' || item_id
       ) as title_key
     from ${indexEntries}
     where ${or(...scopes.map(matchScope)) ?? sql`false`}
