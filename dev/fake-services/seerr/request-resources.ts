@@ -116,14 +116,15 @@ function getMediaStatus(state: StackState, videos: Video[], is4k: boolean): numb
     return MEDIA_STATUSES.partlyAvailable;
   }
 
-  const requestStatuses = state.requests
-    .filter((request) => request.is4k === is4k && request.videos.some((video) => videos.includes(video)))
-    .map((request) => request.status);
+  const requests = state.requests.filter((request) => request.videos.some((video) => videos.includes(video)));
+  const requestStatuses = requests.filter((request) => request.is4k === is4k).map((request) => request.status);
+  // One fake manager stands for both servers, so what it monitors for a 4K request is not on the regular one.
+  const isOn4kServer = requests.some((request) => request.is4k && request.status === 'approved');
   // Seerr's scan also reports what is monitored in Radarr or Sonarr without a request.
   const isMonitored = videos.some((video) =>
     video.episode ? video.isMonitored : video.title.libraryEntry?.isMonitored,
   );
-  if (requestStatuses.includes('approved') || (isMonitored && !is4k)) {
+  if (requestStatuses.includes('approved') || (isMonitored && !is4k && !isOn4kServer)) {
     return MEDIA_STATUSES.processing;
   }
   return requestStatuses.includes('pending') ? MEDIA_STATUSES.pending : MEDIA_STATUSES.unknown;

@@ -140,6 +140,17 @@ describe('getTitle', () => {
     expect(await requestManager.getTitle(PARTLY_AVAILABLE_SERIES)).toMatchObject({ seasons: [{ seasonNumber: 1 }] });
   });
 
+  test('a 4K request leaves the regular copy requestable', async () => {
+    const { requestManager } = connectSeerr();
+
+    await requestManager.createRequest({ ...UNREQUESTED_MOVIE, is4k: true });
+
+    expect(await requestManager.getTitle(UNREQUESTED_MOVIE)).toMatchObject({
+      availability: 'notRequested',
+      availability4k: 'processing',
+    });
+  });
+
   test("lists the title's requests, newest first", async () => {
     const { requestManager } = connectSeerr();
     const firstRequest = await requestManager.createRequest(UNREQUESTED_MOVIE);
