@@ -9,7 +9,7 @@ export type BannerContent =
   | { kind: 'problem'; service: Service; error: ServiceError }
   | { kind: 'offline'; services: Service[]; isEveryServiceOffline: boolean; oldestUpdateMs?: number };
 
-function isOfflineError({ kind, details }: ServiceError): boolean {
+export function isOfflineError({ kind, details }: ServiceError): boolean {
   return (kind === 'unreachable' || kind === 'timeout') && details.reason === undefined;
 }
 

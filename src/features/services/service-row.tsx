@@ -5,13 +5,15 @@ import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge } from '@/ui/components/status/badge';
+import { useNowMs } from '@/ui/use-now-ms';
 
-import { describeRoute, STATUS_TONES } from './describe-connection';
+import { describeLastContact, describeRoute, STATUS_TONES } from './describe-connection';
 import { ServiceLogo } from './service-logo';
 
 /** A saved service with its live status, route and latency. */
 export function ServiceRow({ service, onPress }: { service: Service; onPress?: () => void }): ReactNode {
-  const { formatMessage } = useI18n();
+  const i18n = useI18n();
+  const nowMs = useNowMs();
   const summary = useConnectionSummary(service.id);
   const status = summary?.status ?? 'unknown';
 
@@ -19,8 +21,10 @@ export function ServiceRow({ service, onPress }: { service: Service; onPress?: (
     <ListRow
       leading={<ServiceLogo type={service.type} />}
       title={service.name}
-      subtitle={summary && describeRoute(service, summary, formatMessage)}
-      trailing={<Badge tone={STATUS_TONES[status]} label={formatMessage(`serviceForm.status.${status}`)} />}
+      subtitle={
+        summary && (describeLastContact(summary, nowMs, i18n) ?? describeRoute(service, summary, i18n.formatMessage))
+      }
+      trailing={<Badge tone={STATUS_TONES[status]} label={i18n.formatMessage(`serviceForm.status.${status}`)} />}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
+import { useActiveProfile } from '@/connections/use-active-profile';
 import { useI18n } from '@/i18n/use-i18n';
 import { Columns } from '@/ui/components/layout/columns';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -17,6 +18,7 @@ import { VersionNote } from './sections/version-note';
 export function SettingsScreen(): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
+  const isSample = useActiveProfile()?.isSample;
 
   return (
     <>
@@ -26,6 +28,7 @@ export function SettingsScreen(): ReactNode {
         <Columns
           primary={
             <>
+              {isSample && <SampleSection />}
               <ServicesSection />
               <RequestsSection />
             </>
@@ -34,7 +37,7 @@ export function SettingsScreen(): ReactNode {
             <>
               <AppearanceSection />
               <PlanSection />
-              <SampleSection />
+              {!isSample && <SampleSection />}
               <VersionNote />
             </>
           }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
-import { pressButton, selectMenuItem } from '@test/screen-actions';
+import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
 
 const RADARR_ROW = /^Radarr.*At home · \d+ ms/;
 
@@ -21,6 +21,17 @@ test('a service’s row opens its form', async () => {
   await pressButton(RADARR_ROW);
 
   expect(app.getPathname()).toMatch(/^\/services\/edit\//);
+});
+
+test('an offline service says when it last answered', async () => {
+  const { platform, setReachable } = await createConnectedPlatform(['radarr']);
+  await renderApp({ platform, initialUrl: '/settings' });
+  await screen.findByRole('button', { name: RADARR_ROW });
+
+  setReachable('http://radarr.test', false);
+  await advanceTime(60_000);
+
+  expect(screen.getByText(/^Last seen /)).toBeOnTheScreen();
 });
 
 test('a sample service cannot be edited', async () => {

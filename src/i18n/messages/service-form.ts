@@ -183,6 +183,12 @@ export const serviceFormMessages = defineMessages({
   },
   'serviceForm.status.unknown': { en: 'Checking', fr: 'Vérification', es: 'Comprobando', de: 'Wird geprüft' },
   'serviceForm.status.ok': { en: 'Connected', fr: 'Connecté', es: 'Conectado', de: 'Verbunden' },
+  'serviceForm.lastSeen': {
+    en: 'Last seen {age}',
+    fr: 'Dernier contact {age}',
+    es: 'Último contacto {age}',
+    de: 'Letzter Kontakt {age}',
+  },
   'serviceForm.status.unreachable': { en: 'Unreachable', fr: 'Injoignable', es: 'Inaccesible', de: 'Nicht erreichbar' },
   'serviceForm.status.unauthorised': {
     en: 'Unauthorised',

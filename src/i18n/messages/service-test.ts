@@ -10,10 +10,10 @@ export const serviceTestMessages = defineMessages({
   'serviceTest.status.failed': { en: 'Failed', fr: 'Échec', es: 'Error', de: 'Fehler' },
   'serviceTest.found': { en: 'Found', fr: 'Trouvé', es: 'Encontrado', de: 'Gefunden' },
   'serviceTest.latency': {
-    en: '{latencyMs, number} ms',
-    fr: '{latencyMs, number} ms',
-    es: '{latencyMs, number} ms',
-    de: '{latencyMs, number} ms',
+    en: '{latencyMs, number} ms',
+    fr: '{latencyMs, number} ms',
+    es: '{latencyMs, number} ms',
+    de: '{latencyMs, number} ms',
   },
   'serviceTest.unauthorised.title': {
     en: 'Unauthorised.',
