@@ -93,6 +93,7 @@ export function createManagerRecord({
       ...title,
     },
     downloads: [],
+    isQueueKnown: true,
     history: [],
     ...overrides,
   };

@@ -39,6 +39,6 @@ export async function updateTitleIndex(runtime: Runtime, service: Service, chang
     exact: false,
     fetchStatus: 'fetching',
   });
-  void runningRefresh?.promise?.then(applyChange, noop);
+  runningRefresh?.promise?.then(applyChange).catch(noop);
   await applyChange();
 }

@@ -3,18 +3,38 @@ import { pick } from 'es-toolkit';
 
 import type { IndexEntry } from '@/database/schema/index-entries';
 
-import { type QueryOptions, type ServiceResult, useServiceQueries } from '../queries/use-service-query';
+import {
+  type QueryOptions,
+  type ServiceResult,
+  useServiceQueries,
+  useTargetQueries,
+} from '../queries/use-service-query';
 import { useRuntime } from '../runtime-context';
+import { useServices } from '../use-services';
 import { findTitleEntries, type TitleReference } from './find-title-entries';
 import { getIndexQueryKey } from './index-cache';
-import { type IndexRefresh, mediaServerRefreshQuery, newTitlesRefreshQuery } from './refresh-queries';
+import {
+  type IndexRefresh,
+  managerRefreshQuery,
+  mediaServerRefreshQuery,
+  newTitlesRefreshQuery,
+} from './refresh-queries';
 import { useIndexedServices } from './use-indexed-services';
 
 export interface TitleEntries {
   /** Media servers first. Undefined until the stored index has been read. */
   entries: IndexEntry[] | undefined;
-  /** One for each media server. While one `isLoading`, the absence of its entry proves nothing. */
+  /** One for each service that is being indexed. While one `isLoading`, the absence of its entry proves nothing. */
   refreshResults: ServiceResult<IndexRefresh>[];
+}
+
+/** A manager finds a title by its external ids, so a reference that has only its item id needs its entries. */
+function useManagerRefresh({ serviceId, tmdbId, tvdbId }: TitleReference): ServiceResult<IndexRefresh>[] {
+  const lacksExternalId = tmdbId === undefined && tvdbId === undefined;
+  const targets = useServices('libraryManager')
+    .filter(({ id }) => lacksExternalId && id === serviceId)
+    .map((service) => ({ service, parameters: {} }));
+  return useTargetQueries(managerRefreshQuery, targets);
 }
 
 /**
@@ -24,7 +44,7 @@ export interface TitleEntries {
 export function useTitleEntries(title: TitleReference, options?: QueryOptions): TitleEntries {
   const { database } = useRuntime();
   const services = useIndexedServices();
-  const refreshResults = useServiceQueries(mediaServerRefreshQuery, {});
+  const refreshResults = [...useServiceQueries(mediaServerRefreshQuery, {}), ...useManagerRefresh(title)];
   useServiceQueries(newTitlesRefreshQuery, {}, options);
 
   const reference = pick(title, ['mediaType', 'tmdbId', 'tvdbId', 'imdbId', 'serviceId', 'itemId']);

@@ -1,6 +1,7 @@
-import { addDays, formatISO } from 'date-fns';
+import { addDays } from 'date-fns';
 
 import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
+import { toCalendarDate } from '@/features/calendar/dates';
 
 const UPCOMING_DAY_COUNT = 30;
 
@@ -13,8 +14,8 @@ export const upcomingEntriesQuery = defineServiceQuery({
   read: (manager) => {
     const now = new Date();
     return manager.listCalendarEntries({
-      startDate: formatISO(now, { representation: 'date' }),
-      endDate: formatISO(addDays(now, UPCOMING_DAY_COUNT), { representation: 'date' }),
+      startDate: toCalendarDate(now),
+      endDate: toCalendarDate(addDays(now, UPCOMING_DAY_COUNT)),
     });
   },
 });

@@ -31,6 +31,7 @@ const STATUS_STYLES: Record<TitleStatus, Omit<StatusDescription, 'label'>> = {
   approved: { icon: Clock, tone: 'accent' },
   unreleased: { icon: CalendarClock, tone: 'accent' },
   searching: { icon: Search, tone: 'accent' },
+  queueUnknown: { icon: CircleDashed, tone: 'neutral' },
   queued: { icon: Clock, tone: 'accent' },
   downloading: { icon: ArrowDown, tone: 'accent' },
   checking: { icon: RefreshCw, tone: 'accent' },

@@ -1,5 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
+import { Hono } from 'hono';
 
 import { createFakeStack, type FakeServiceType } from '@dev/fake-services/fake-stack';
 import { getTitleBySlug } from '@dev/fake-services/state/stack-state';
@@ -9,7 +11,9 @@ import {
   createServiceDraft,
   storeServices,
 } from '@test/connected-platform';
+import type { FakeServer } from '@test/fakes/fake-stack-transport';
 import { renderApp } from '@test/render-app';
+import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
 
 const EVERY_SERVICE: FakeServiceType[] = ['jellyfin', 'seerr', 'radarr', 'sonarr', 'qbittorrent'];
 
@@ -25,17 +29,18 @@ async function openTitle(slug: string, types = EVERY_SERVICE) {
   return openTitleOnDevice(await createConnectedPlatform(types), slug);
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+const FULL_LIST_PATTERN = /\/v3\/movie($|\?(?!.*tmdbId))/;
+const SECOND_MANAGER_URL = 'http://second-manager.test';
 
-async function selectMenuItem(menuName: string, itemName: string) {
-  await pressButton(menuName);
-  await userEvent.press(screen.getByRole('menuitem', { name: itemName }));
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Both managers hold the same titles under the same item ids. */
+async function createDeviceWithTwoManagers(type: 'radarr' | 'sonarr', secondName: string) {
+  const server = createFakeStack().services[type];
+  const device = await createConnectedPlatform([type], { extraServers: { [SECOND_MANAGER_URL]: server } });
+  const addresses = { local: { url: SECOND_MANAGER_URL } };
+  await storeServices(device.platform, [
+    createServiceDraft(type, { name: secondName, addresses, secrets: { credentials: server.credentials } }),
+  ]);
+  return device;
 }
 
 describe('the timeline', () => {
@@ -51,6 +56,17 @@ describe('the timeline', () => {
     expect(
       await screen.findByLabelText('Ready to watch, done, Jellyfin', {}, { timeout: 60_000, interval: 1_000 }),
     ).toBeVisible();
+  });
+
+  test('does not claim a search when the queue cannot be read after an offline relaunch', async () => {
+    const device = await openTitle('the-skerry-light', ['radarr']);
+    await screen.findByText(/^Radarr reports/);
+    await device.app.unmount();
+    device.setReachable('http://radarr.test', false);
+
+    await openTitleOnDevice(device, 'the-skerry-light');
+
+    expect(await screen.findByLabelText('Progress unknown, current step, Radarr')).toBeVisible();
   });
 
   test('gives the reason for a blocked import', async () => {
@@ -103,6 +119,14 @@ describe('resolving', () => {
     expect(await screen.findByRole('button', { name: /^Sonarr/ })).toBeVisible();
   });
 
+  test('finds a title from only the item id of a manager', async () => {
+    const initialUrl = '/title?mediaType=movie&serviceId=sample-radarr&itemId=the-long-burn';
+
+    await renderApp({ platform: await createSamplePlatform(), initialUrl });
+
+    expect(await screen.findByRole('heading', { name: 'The Long Burn' })).toBeVisible();
+  });
+
   test('shows the title from the other services while one is offline', async () => {
     const device = await createConnectedPlatform(EVERY_SERVICE);
     device.setReachable('http://seerr.test', false);
@@ -149,6 +173,38 @@ describe('managing', () => {
     expect(title.videos.filter(({ isMonitored }) => isMonitored)).toHaveLength(0);
   });
 
+  test('with two Sonarrs, a season action reaches only the selected one', async () => {
+    const { requests } = await openTitleOnDevice(
+      await createDeviceWithTwoManagers('sonarr', 'Sonarr 4K'),
+      'wild-meridian',
+    );
+    await userEvent.press(await screen.findByRole('tab', { name: 'Sonarr 4K' }));
+    await screen.findByRole('button', { name: 'Actions for Inland Sea' });
+
+    await selectMenuItem('Actions for Season 1', 'Search automatically');
+    await advanceTime(1_000);
+
+    expect(requests.filter(({ method }) => method === 'POST')).toMatchObject([
+      { url: `${SECOND_MANAGER_URL}/api/v3/command` },
+    ]);
+  });
+
+  test('a deleted title leaves the Library without another full refresh', async () => {
+    const { platform, requests } = await createConnectedPlatform(['radarr']);
+    await renderApp({ platform, initialUrl: '/library' });
+    await userEvent.paste(await screen.findByRole('searchbox', { name: /titles/ }), 'fathom');
+    await pressButton(/^Fathom Song/);
+
+    await pressButton('Manage');
+    await pressButton('Delete from Radarr');
+    await pressButton('Delete, keep files');
+    await screen.findByText('Fathom Song deleted from Radarr');
+    await act(() => router.back());
+
+    expect(await screen.findByText(/“fathom”/)).toBeVisible();
+    expect(requests.filter(({ url }) => FULL_LIST_PATTERN.test(url))).toHaveLength(1);
+  });
+
   test('changes the quality profile', async () => {
     const { title } = await openTitle('fathom-song', ['radarr']);
     await pressButton('Manage');
@@ -172,13 +228,7 @@ describe('managing', () => {
     ['Delete, keep files', 'deleteFiles=false'],
     ['Delete with files', 'deleteFiles=true'],
   ])('“%s” sends %s to the chosen server only', async (buttonName, expectedParameter) => {
-    const { radarr } = createFakeStack().services;
-    const url = 'http://radarr-4k.test';
-    const device = await createConnectedPlatform(['radarr'], { extraServers: { [url]: radarr } });
-    const secrets = { credentials: radarr.credentials };
-    await storeServices(device.platform, [
-      createServiceDraft('radarr', { name: 'Radarr 4K', addresses: { local: { url } }, secrets }),
-    ]);
+    const device = await createDeviceWithTwoManagers('radarr', 'Radarr 4K');
     await openTitleOnDevice(device, 'fathom-song');
     await screen.findByRole('button', { name: /^Radarr 4K/ });
     await selectMenuItem('Manage', 'Manage on Radarr 4K');
@@ -188,17 +238,39 @@ describe('managing', () => {
     await screen.findByText('Fathom Song deleted from Radarr 4K');
 
     const deletedUrls = device.requests.filter(({ method }) => method === 'DELETE').map((request) => request.url);
-    expect(deletedUrls).toEqual([expect.stringMatching(`^${url}/.*${expectedParameter}`)]);
+    expect(deletedUrls).toEqual([expect.stringMatching(`^${SECOND_MANAGER_URL}/.*${expectedParameter}`)]);
   });
 });
 
 describe('the release search', () => {
-  async function openReleaseSearch() {
-    const device = await openTitle('fathom-song', ['radarr']);
+  async function openReleaseSearch(extraServers?: Record<string, FakeServer>) {
+    const device = await openTitleOnDevice(await createConnectedPlatform(['radarr'], { extraServers }), 'fathom-song');
     await pressButton('Manage');
     await pressButton(/^Choose a release/);
     return device;
   }
+
+  async function searchWithoutResults(responseDelayMs: number) {
+    const { radarr } = createFakeStack().services;
+    const app = new Hono()
+      .get('/api/v3/release', (context) => delay(responseDelayMs).then(() => context.json([])))
+      .route('/', radarr.app);
+    await openReleaseSearch({ 'http://radarr.test': { app } });
+  }
+
+  test('says that a slow search is still running', async () => {
+    await searchWithoutResults(20_000);
+
+    await advanceTime(16_000);
+
+    expect(screen.getByText(/^Still searching/)).toBeVisible();
+  });
+
+  test('says so when no indexer has a release', async () => {
+    await searchWithoutResults(0);
+
+    expect(await screen.findByRole('heading', { name: /^No releases/ })).toBeVisible();
+  });
 
   test('does not grab a rejected release without confirmation', async () => {
     const { requests } = await openReleaseSearch();

@@ -26,6 +26,12 @@ export const titleTimelineMessages = defineMessages({
     es: 'Aún sin estrenar',
     de: 'Noch nicht erschienen',
   },
+  'titleStatus.queueUnknown': {
+    en: 'Progress unknown',
+    fr: 'Progression inconnue',
+    es: 'Progreso desconocido',
+    de: 'Stand unbekannt',
+  },
   'titleStatus.searching': {
     en: 'Looking for a release',
     fr: 'Recherche d’une version',

@@ -5,6 +5,7 @@ import type {
   RequestPermissions,
   RequestTarget,
 } from '@media-control/services/model/request-manager';
+import { isTitleRequestable } from '@media-control/services/rules/requestable-title';
 
 import type { RoutingRule } from '@/database/schema/routing-rules';
 import { findMatchingRule } from '@/features/routing-rules/match-rules';
@@ -53,9 +54,7 @@ function findSubmitBlock(context: RequestContext, is4k: boolean): SubmitBlock | 
   if (title.availability === 'blocklisted') {
     return 'blocklisted';
   }
-  const parts = title.mediaType === 'movie' ? [title] : title.seasons;
-  const isRequestable = parts.some((part) => (is4k ? part.availability4k : part.availability) === 'notRequested');
-  return isRequestable ? undefined : 'nothingToRequest';
+  return isTitleRequestable(title, { is4k }) ? undefined : 'nothingToRequest';
 }
 
 export function listPermittedTargets(context: RequestContext): RequestTarget[] {

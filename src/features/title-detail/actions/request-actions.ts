@@ -1,5 +1,5 @@
-import type { CatalogTitleDetail } from '@media-control/services/model/request-manager';
 import type { TitleIdentity } from '@media-control/services/model/title';
+import { isTitleRequestable } from '@media-control/services/rules/requestable-title';
 import { compact } from 'es-toolkit';
 
 import type { Service } from '@/database/schema/services';
@@ -13,17 +13,12 @@ export interface RequestAction {
   services: Service[];
 }
 
-function isRequestable(title: CatalogTitleDetail, availabilityKey: 'availability' | 'availability4k'): boolean {
-  const parts = title.mediaType === 'movie' ? [title] : title.seasons;
-  return title.availability !== 'blocklisted' && parts.some((part) => part[availabilityKey] === 'notRequested');
-}
-
 function getRequestKind({ mediaType }: TitleIdentity, records: TitleRecords): RequestAction['kind'] | undefined {
   const catalogTitle = records.catalogRecord?.title;
   // The request manager learns of a title that was added elsewhere only at its next scan.
   const isHeld = hasAnyFile(records) || records.managerRecords.some(({ title }) => title.isMonitored);
 
-  if (catalogTitle && !isRequestable(catalogTitle, 'availability')) {
+  if (catalogTitle && !isTitleRequestable(catalogTitle, { is4k: false })) {
     return undefined;
   }
   if (mediaType === 'movie' || !catalogTitle) {
@@ -52,7 +47,7 @@ export function listRequestActions(identity: TitleIdentity, records: TitleRecord
   const canRequest4k = requestPermissions?.canRequest4k[identity.mediaType] ?? false;
   const kinds = compact([
     canRequest && getRequestKind(identity, records),
-    canRequest4k && catalogRecord && isRequestable(catalogRecord.title, 'availability4k') && ('request4k' as const),
+    canRequest4k && catalogRecord && isTitleRequestable(catalogRecord.title, { is4k: true }) && ('request4k' as const),
   ]);
   return kinds.map((kind) => ({ kind, services: [requestManager] }));
 }

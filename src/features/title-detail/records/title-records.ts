@@ -18,6 +18,8 @@ export interface ManagerRecord {
   service: Service;
   title: ManagedTitleDetail;
   downloads: TitleDownload[];
+  /** False until the manager has listed its queue. Until then, an empty `downloads` proves nothing. */
+  isQueueKnown: boolean;
   /** Newest first. */
   history: HistoryEvent[];
   /** When this device last started an automatic search for any part of the title. */

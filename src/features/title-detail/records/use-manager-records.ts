@@ -11,7 +11,7 @@ import { getManagerIdentity } from '@/features/title-management/managed-title-li
 import { useSearchStartTimesMs } from '@/features/title-management/use-automatic-search';
 
 import type { PollIntervalsMs } from '../timeline/poll-intervals';
-import { selectTitleDownloads, type TitleDownload } from './title-downloads';
+import { selectTitleDownloads } from './title-downloads';
 import type { ManagerRecord, TitleRecords } from './title-records';
 
 type HeldTitle = Pick<ManagerRecord, 'service' | 'title'>;
@@ -24,8 +24,11 @@ function mapIndexEntry(entry: IndexEntry): ManagedTitleDetail {
   return { isMonitored: false, fileStatus: 'missing', sizeBytes: 0, ...entry, seasons: [] };
 }
 
-/** The downloads of each of `heldTitles`. Clients are read only while a manager has the title in its queue. */
-function useTitleDownloads(heldTitles: HeldTitle[], pollIntervalsMs: PollIntervalsMs): TitleDownload[][] {
+/** Adds its downloads to each of `heldTitles`. Clients are read only while a manager has the title in its queue. */
+function useTitleDownloads(
+  heldTitles: HeldTitle[],
+  pollIntervalsMs: PollIntervalsMs,
+): Omit<ManagerRecord, 'history'>[] {
   const downloadClients = useServices('downloadClient');
   const queueResults = useTargetQueries(
     queueItemsQuery,
@@ -45,7 +48,11 @@ function useTitleDownloads(heldTitles: HeldTitle[], pollIntervalsMs: PollInterva
     queueResults,
     clientResults: clientResults.filter(({ data, error }) => data && !error),
   });
-  return heldTitles.map(({ title }) => selectTitleDownloads(entries, title));
+  return heldTitles.map((heldTitle, index) => ({
+    ...heldTitle,
+    downloads: selectTitleDownloads(entries, heldTitle.title),
+    isQueueKnown: queueResults[index]?.data !== undefined,
+  }));
 }
 
 /** A manager's entry in `indexEntries` is used until that manager has answered. */
@@ -73,12 +80,11 @@ export function useManagerRecords(
     heldTitles.map(({ service, title }) => ({ service, parameters: { itemId: title.itemId } })),
     queryOptions,
   );
-  const downloads = useTitleDownloads(heldTitles, pollIntervalsMs);
+  const titlesWithDownloads = useTitleDownloads(heldTitles, pollIntervalsMs);
   const searchStartTimesMs = useSearchStartTimesMs(heldTitles.map(({ title }) => title));
 
-  const managerRecords = heldTitles.map((heldTitle, index) => ({
+  const managerRecords = titlesWithDownloads.map((heldTitle, index) => ({
     ...heldTitle,
-    downloads: downloads[index] ?? [],
     history: historyResults[index]?.data ?? [],
     searchStartedAtMs: searchStartTimesMs[index],
   }));

@@ -16,6 +16,7 @@ export function getPollIntervalsMs(status: ProgressStatus | undefined): PollInte
     case 'approved':
       return { requestManager: IDLE_INTERVAL_MS, libraryManager: ACTIVE_INTERVAL_MS, mediaServer: IDLE_INTERVAL_MS };
     case 'searching':
+    case 'queueUnknown':
     case 'importing':
       return { libraryManager: ACTIVE_INTERVAL_MS };
     case 'queued':

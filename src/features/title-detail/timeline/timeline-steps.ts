@@ -12,6 +12,7 @@ const STAGE_BY_STATUS: Record<Exclude<ProgressStatus, 'ready'>, Stage> = {
   approved: 'release',
   unreleased: 'release',
   searching: 'release',
+  queueUnknown: 'release',
   queued: 'download',
   downloading: 'download',
   checking: 'download',

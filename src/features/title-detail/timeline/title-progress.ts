@@ -23,6 +23,7 @@ export type ProgressStatus =
   | 'approved'
   | 'unreleased'
   | 'searching'
+  | 'queueUnknown'
   | 'queued'
   | 'downloading'
   | 'checking'
@@ -107,7 +108,11 @@ function findSearchProgress(records: TitleRecords, nowMs: number): TitleProgress
       ({ title }) => title.fileStatus === 'missing' || (title.fileStatus === 'partial' && request !== undefined),
     );
   if (searchingRecord) {
-    return { status: 'searching', request, managerRecord: searchingRecord };
+    return {
+      status: searchingRecord.isQueueKnown ? 'searching' : 'queueUnknown',
+      request,
+      managerRecord: searchingRecord,
+    };
   }
 
   const unreleasedRecord = monitoredRecords.find(({ title }) => title.fileStatus === 'unreleased');
