@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createConnectedPlatform,
@@ -137,14 +136,20 @@ test('shows the saved figures with disabled controls while the server is unreach
   expect(screen.getByText('25%')).toBeOnTheScreen();
 });
 
-test('reports a paused sample server on the Overview', async () => {
-  await renderApp({ platform: await createSamplePlatform(), initialUrl: '/command' });
-  await pressButton(/24%.*Pi-hole/);
+test('pauses a sample server', async () => {
+  await renderApp({ platform: await createSamplePlatform(), initialUrl: '/dns' });
+
   await pressButton('Pause for 5 minutes');
-  await screen.findByRole('timer');
 
-  await act(() => router.back());
-  await pressButton(/^Show \d+ more/);
+  expect(await screen.findByText('1 of 2 blocking')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByRole('button', { name: /^Blocking is paused/ })).toBeOnTheScreen();
+test('shows a tile and an attention item for a disabled server on the Overview', async () => {
+  const { platform, pihole } = await createDnsPlatform();
+  pihole.blocking.writeState(false);
+
+  await renderApp({ platform, initialUrl: '/command' });
+
+  expect(await screen.findByRole('button', { name: /25%.*Pi-hole/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Blocking is off/ })).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import type { NetworkDevice } from '@media-control/services/model/network-controller';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import GlobeLock from 'lucide-react-native/icons/globe-lock';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Router from 'lucide-react-native/icons/router';
 import Wifi from 'lucide-react-native/icons/wifi';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';

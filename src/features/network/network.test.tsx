@@ -30,12 +30,22 @@ async function openTailscaleForm() {
   return device;
 }
 
+async function createTailnetPlatform(devices: object[]) {
+  const tailscale = createFakeTailscale(devices);
+  const { platform } = await createConnectedPlatform([], { extraServers: { 'http://tailscale.test': tailscale } });
+  await storeServices(platform, [
+    createServiceDraft('tailscale', { authKind: 'token', secrets: { credentials: tailscale.credentials } }),
+  ]);
+  return platform;
+}
+
 test('opens from its Overview tile', async () => {
-  await openSampleNetwork('/command');
+  const platform = await createTailnetPlatform([{ name: 'atlas.example.ts.net', addresses: ['100.64.0.1'] }]);
+  await renderApp({ platform, initialUrl: '/command' });
 
-  await pressButton(/31\s*online/);
+  await pressButton(/1\s*online/);
 
-  expect(await screen.findByRole('button', { name: 'Gateway, Online, 192.168.1.1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'atlas, Online, 100.64.0.1' })).toBeOnTheScreen();
 });
 
 test('finds a device by its IP address', async () => {
@@ -80,13 +90,7 @@ test('explains a link to a device that is not listed', async () => {
 });
 
 test('explains a network without devices', async () => {
-  const tailscale = createFakeTailscale([]);
-  const { platform } = await createConnectedPlatform([], { extraServers: { 'http://tailscale.test': tailscale } });
-  await storeServices(platform, [
-    createServiceDraft('tailscale', { authKind: 'token', secrets: { credentials: tailscale.credentials } }),
-  ]);
-
-  await renderApp({ platform, initialUrl: '/network' });
+  await renderApp({ platform: await createTailnetPlatform([]), initialUrl: '/network' });
 
   expect(await screen.findByText('No devices yet')).toBeOnTheScreen();
 });
