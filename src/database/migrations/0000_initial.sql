@@ -36,6 +36,13 @@ CREATE TABLE `findings` (
 	FOREIGN KEY (`manager_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `host_keys` (
+	`service_id` text PRIMARY KEY NOT NULL,
+	`pinned_key` text NOT NULL,
+	`changed_key` text,
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `index_entries` (
 	`service_id` text NOT NULL,
 	`viewer_id` text NOT NULL,
@@ -80,6 +87,15 @@ CREATE TABLE `routing_rules` (
 	`server_id` integer NOT NULL,
 	`quality_profile_id` integer,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `saved_commands` (
+	`id` text PRIMARY KEY NOT NULL,
+	`service_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`name` text NOT NULL,
+	`command` text NOT NULL,
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `services` (
