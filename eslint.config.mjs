@@ -33,7 +33,7 @@ const importZones = [
   { target: ['./src/ui', './src/i18n'], from: './packages', message: 'ui and i18n know nothing about services.' },
   { target: './packages', from: ['./src', './assets'], message: 'A package does not import the app.' },
   {
-    target: ['./index.ts', './src', './packages', './modules'],
+    target: ['./index.ts', './src', './packages', './terminal', './modules'],
     from: ['./dev', './test', './bench'],
     message: 'Production code does not import dev/, test/ or bench/.',
   },

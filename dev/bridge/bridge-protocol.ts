@@ -47,3 +47,15 @@ export const socketTargetSchema = z.object({
 });
 
 export type SocketTarget = z.infer<typeof socketTargetSchema>;
+
+/** The JSON in the `target` parameter of a WebSocket to `/tcp`. */
+export const tcpTargetSchema = z.object({ host: z.string(), port: z.number(), timeoutMs: z.number() });
+
+export const tcpCommandSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('write'), base64: z.string() }),
+  z.object({ type: z.enum(['pause', 'resume']) }),
+]);
+
+export type TcpTarget = z.infer<typeof tcpTargetSchema>;
+
+export type TcpCommand = z.infer<typeof tcpCommandSchema>;

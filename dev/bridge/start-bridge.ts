@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 
 import { getBridgePort } from './bridge-protocol';
 import { type BridgeAppOptions, createBridgeApp } from './create-bridge-app';
+import { relayTcp } from './relay-tcp';
 import { relayWebSocket } from './relay-websocket';
 
 interface BridgeOptions extends BridgeAppOptions {
@@ -26,7 +27,8 @@ export async function startBridge({ previewPort, port, ...appOptions }: BridgeOp
   server.on('upgrade', (request, socket, head) => {
     socket.on('error', () => socket.destroy());
     if (previewOrigins.includes(request.headers.origin ?? '')) {
-      relayWebSocket(request, socket, head).catch(() => socket.destroy());
+      const relayConnection = request.url?.startsWith('/tcp?') ? relayTcp : relayWebSocket;
+      relayConnection(request, socket, head).catch(() => socket.destroy());
     } else {
       socket.destroy();
     }

@@ -9,6 +9,7 @@ import { blockVendorHosts } from '../block-vendor-hosts';
 import { nodeHttpTransport } from './node-http-transport';
 import { createNodePinnedTls } from './node-pinned-tls';
 import { nodeSocketTransport } from './node-socket-transport';
+import { nodeTcpTransport } from './node-tcp-transport';
 
 // A fixed id makes a media server list one device, however many times this runs.
 const DEVICE = { id: 'media-control-node', name: 'Node.js', appVersion: '0.0.0' };
@@ -16,6 +17,7 @@ const DEVICE = { id: 'media-control-node', name: 'Node.js', appVersion: '0.0.0' 
 const platform = {
   httpTransport: blockVendorHosts(nodeHttpTransport),
   socketTransport: nodeSocketTransport,
+  tcpTransport: nodeTcpTransport,
   pinnedTls: createNodePinnedTls(),
 };
 

@@ -29,6 +29,7 @@ function guardTransports(platform: NetworkPlatform, guardRequest: RequestGuard):
     pinnedTls: platform.pinnedTls,
     httpTransport: (request) => guardRequest().then(() => platform.httpTransport(request)),
     socketTransport: (request) => guardRequest().then(() => platform.socketTransport(request)),
+    tcpTransport: (request) => guardRequest().then(() => platform.tcpTransport(request)),
   };
 }
 

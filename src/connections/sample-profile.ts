@@ -4,7 +4,9 @@ import { upsertRoutingRule } from '@/database/repositories/routing-rule-reposito
 import { upsertService } from '@/database/repositories/service-repository';
 import type { Service } from '@/database/schema/services';
 import { SAMPLE_ROUTING_RULE } from '@/sample/sample-routing-rule';
-import { SAMPLE_SERVICES } from '@/sample/sample-services';
+import { SAMPLE_SERVICES, SSH } from '@/sample/sample-services';
+import { upsertSavedCommand } from '@/database/repositories/saved-command-repository';
+import { SAMPLE_SAVED_COMMANDS } from '@/sample/infrastructure/shell/script';
 
 export const SAMPLE_PROFILE_ID = 'sample';
 
@@ -29,6 +31,9 @@ export function resetSampleProfile(database: Database): Promise<void> {
         secretRef: id,
         createdAtMs,
       });
+    }
+    for (const savedCommand of SAMPLE_SAVED_COMMANDS) {
+      await upsertSavedCommand(transaction, { ...savedCommand, serviceId: SSH.id });
     }
     await upsertRoutingRule(transaction, { ...SAMPLE_ROUTING_RULE, profileId: SAMPLE_PROFILE_ID });
   });

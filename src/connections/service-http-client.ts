@@ -13,13 +13,14 @@ interface ServiceHttpClientOptions {
 }
 
 export function createServiceHttpClient({ platform, address, secrets }: ServiceHttpClientOptions): HttpClient {
-  const { httpTransport, socketTransport, pinnedTls } = platform;
+  const { httpTransport, socketTransport, tcpTransport, pinnedTls } = platform;
   const isPlainHttp = isPlainHttpUrl(address.url);
   return createHttpClient({
     transport: isPlainHttp ? httpTransport : createTlsTransport(httpTransport, pinnedTls, address.fingerprint),
     socketTransport: isPlainHttp
       ? socketTransport
       : createTlsTransport(socketTransport, pinnedTls, address.fingerprint),
+    tcpTransport,
     baseUrl: address.url,
     proxyHeaders: getProxyHeaders(secrets),
   });

@@ -13,6 +13,8 @@ export interface ProxySecrets {
 /** The part of a service that lives in the secure store and nowhere else. */
 export interface ServiceSecrets extends ProxySecrets {
   credentials: Credentials;
+  /** `publicKey` is known only for a key that the app generated. */
+  sshKey?: { privateKey: string; publicKey?: string; passphrase?: string };
   /** The cookie or token of the last login. */
   session?: string;
 }

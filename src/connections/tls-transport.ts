@@ -8,7 +8,7 @@ import type { Platform } from '@/platform/platform';
 
 const CERTIFICATE_PROBE_TIMEOUT_MS = 2_000;
 
-export type NetworkPlatform = Pick<Platform, 'httpTransport' | 'socketTransport' | 'pinnedTls'>;
+export type NetworkPlatform = Pick<Platform, 'httpTransport' | 'socketTransport' | 'tcpTransport' | 'pinnedTls'>;
 
 interface Pin {
   host: string;

@@ -16,6 +16,8 @@ export interface Settings {
   hiddenCalendarKinds: CalendarEntry['kind'][];
   /** By service id, the options with which a title was last added to that library manager. */
   lastAddOptions: Record<string, AddOptions>;
+  terminalFontSize: number;
+  isCommandDrawerExpanded: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -25,4 +27,6 @@ export const DEFAULT_SETTINGS: Settings = {
   librarySortOrder: 'recentlyAdded',
   hiddenCalendarKinds: [],
   lastAddOptions: {},
+  terminalFontSize: 12,
+  isCommandDrawerExpanded: true,
 };

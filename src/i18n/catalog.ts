@@ -21,6 +21,12 @@ import { downloadClientTypeMessages } from './messages/download-client-types';
 import { downloadMessages } from './messages/downloads';
 import { genreMessages } from './messages/genres';
 import { homeMessages } from './messages/home';
+import { companionMessages } from './messages/companion';
+import { companionErrorMessages } from './messages/companion-errors';
+import { companionUpdateMessages } from './messages/companion-updates';
+import { discoveryMessages } from './messages/discovery';
+import { pairingMessages } from './messages/pairing';
+import { scannerMessages } from './messages/scanner';
 import { libraryMessages } from './messages/library';
 import { requestSheetMessages } from './messages/request-sheet';
 import { requestMessages } from './messages/requests';
@@ -50,6 +56,9 @@ import { titleManagementMessages } from './messages/title-management';
 import { titleTimelineMessages } from './messages/title-timeline';
 import { unitMessages } from './messages/units';
 import { virtualMachineMessages } from './messages/virtual-machines';
+import { savedCommandMessages } from './messages/saved-commands';
+import { sshMessages } from './messages/ssh';
+import { terminalMessages } from './messages/terminal';
 
 export const catalog = {
   ...codeSignInMessages,
@@ -63,6 +72,12 @@ export const catalog = {
   ...uptimeMessages,
   ...smartHomeMessages,
   ...commonMessages,
+  ...companionMessages,
+  ...companionErrorMessages,
+  ...companionUpdateMessages,
+  ...discoveryMessages,
+  ...pairingMessages,
+  ...scannerMessages,
   ...containerMessages,
   ...containerDetailMessages,
   ...containerHostTypeMessages,
@@ -100,6 +115,9 @@ export const catalog = {
   ...statsMessages,
   ...shellMessages,
   ...signInErrorMessages,
+  ...savedCommandMessages,
+  ...sshMessages,
+  ...terminalMessages,
   ...titleDetailMessages,
   ...titleManagementMessages,
   ...titleTimelineMessages,

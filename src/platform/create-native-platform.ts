@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { readAppConfig } from './app-config';
 import { nativeCryptography } from './cryptography/native-cryptography';
+import { nativeCamera } from './camera/native-camera';
 import { createNativeEntitlementProvider } from './entitlement/create-native-entitlement-provider';
 import { nativeForegroundMonitor } from './foreground-monitor/native-foreground-monitor';
 import { nativeHttpTransport } from './http-transport/native-http-transport';
@@ -13,6 +14,8 @@ import { nativeSecretStore } from './secret-store/native-secret-store';
 import { nativeShareTextFile } from './sharing/native-share-text-file';
 import { nativeSocketTransport } from './socket-transport/native-socket-transport';
 import { openNativeDatabase } from './sqlite/open-native-database';
+import { nativeClipboard } from './clipboard/native-clipboard';
+import { nativePickTextFile } from './file-picker/native-pick-text-file';
 
 export function createNativePlatform(): Platform {
   const appConfig = readAppConfig();
@@ -29,7 +32,14 @@ export function createNativePlatform(): Platform {
     entitlementProvider: createNativeEntitlementProvider(appConfig),
     // Imported on demand, so that launching the app evaluates neither the video nor the Cast library.
     openMediaPlayers: async () => (await import('./media-players/open-native-media-players')).openNativeMediaPlayers(),
+    camera: nativeCamera,
     shareTextFile: nativeShareTextFile,
+    pickTextFile: nativePickTextFile,
+    clipboard: nativeClipboard,
+    // Also imported on demand, since only an SSH service needs these three.
+    tcpTransport: async (request) => (await import('./tcp-transport/native-tcp-transport')).nativeTcpTransport(request),
+    loadTerminalView: async () => (await import('./terminal-view/load-native-terminal-view')).loadNativeTerminalView(),
+    generateSshKeyPair: async () => (await import('./ssh-key/generate-ssh-key-pair')).generateSshKeyPair(),
     generateUuid: randomUUID,
     deviceName: Constants.deviceName ?? appConfig.name,
     appVersion: appConfig.version,

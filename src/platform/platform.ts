@@ -2,6 +2,7 @@ import type { HttpTransport } from '@media-control/services/http/http-transport'
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
 
 import type { Cryptography } from './cryptography/cryptography';
+import type { Camera } from './camera/camera';
 import type { EntitlementProvider } from './entitlement/entitlement-provider';
 import type { ForegroundMonitor } from './foreground-monitor/foreground-monitor';
 import type { MediaPlayers } from './media-players/media-players';
@@ -10,6 +11,11 @@ import type { PinnedTls } from './pinned-tls/pinned-tls';
 import type { SecretStore } from './secret-store/secret-store';
 import type { ShareTextFile } from './sharing/share-text-file';
 import type { ExecuteSql } from './sqlite/execute-sql';
+import type { TcpTransport } from '@media-control/services/http/tcp-transport';
+import type { Clipboard } from './clipboard/clipboard';
+import type { PickTextFile } from './file-picker/pick-text-file';
+import type { SshKeyPair } from './ssh-key/ssh-key-pair';
+import type { TerminalView } from './terminal-view/terminal-view';
 
 /** The device facilities that the app uses. */
 export interface Platform {
@@ -18,13 +24,19 @@ export interface Platform {
   cryptography: Cryptography;
   httpTransport: HttpTransport;
   socketTransport: SocketTransport;
+  tcpTransport: TcpTransport;
   pinnedTls: PinnedTls;
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;
   entitlementProvider: EntitlementProvider;
   /** Creates the players for one playback session. */
   openMediaPlayers: () => Promise<MediaPlayers>;
+  camera: Camera;
   shareTextFile: ShareTextFile;
+  pickTextFile: PickTextFile;
+  clipboard: Clipboard;
+  loadTerminalView: () => Promise<TerminalView>;
+  generateSshKeyPair: () => Promise<SshKeyPair>;
   generateUuid: () => string;
   /** The name under which servers list this device's sessions. */
   deviceName: string;

@@ -6,7 +6,7 @@ import { createLibraryManager } from './capabilities/library-manager';
 import { createMediaServer } from './capabilities/media-server';
 import { createRequestManager } from './capabilities/request-manager';
 import { createInitialState } from './create-initial-state';
-import { createContainerHost } from './infrastructure/containers/container-host';
+import { createCompanion } from './infrastructure/containers/companion';
 import { createDnsBlocker, PRIMARY_DNS_STATS, SECONDARY_DNS_STATS } from './infrastructure/dns-blocker';
 import { ATLAS, createHostMonitor } from './infrastructure/host-monitor';
 import { CLUSTER_GUESTS, CLUSTER_NODES, createHypervisor, NAS_GUESTS } from './infrastructure/hypervisor';
@@ -17,11 +17,11 @@ import { createUptimeMonitor } from './infrastructure/uptime-monitor';
 import { advanceState } from './pipeline/advance-state';
 import {
   ADGUARD_HOME,
+  COMPANION,
   HOME_ASSISTANT,
   JELLYFIN,
   NETDATA,
   PIHOLE,
-  PORTAINER,
   PROXMOX,
   QBITTORRENT,
   SEERR,
@@ -33,6 +33,7 @@ import {
 } from './sample-services';
 import { MANAGERS } from './scene/managers';
 import type { SampleState } from './state/state';
+import { createRemoteShell } from './infrastructure/shell/remote-shell';
 
 /** Creates the adapter of each sample service, by service id. They share one new state, and only an open stream has a timer. */
 export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): Map<string, Adapter> {
@@ -56,7 +57,7 @@ export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): 
   for (const client of [QBITTORRENT, TRANSMISSION]) {
     addAdapter(client, { downloadClient: createDownloadClient(getState, client.id) });
   }
-  addAdapter(PORTAINER, { containerHost: createContainerHost(getNowMs) });
+  addAdapter(COMPANION, createCompanion(getNowMs));
   addAdapter(NETDATA, { hostMonitor: createHostMonitor(getNowMs, [ATLAS]) });
   addAdapter(HOME_ASSISTANT, { smartHome: createSmartHome(getNowMs) });
   addAdapter(UPTIME_KUMA, { uptimeMonitor: createUptimeMonitor(getNowMs) });
@@ -73,5 +74,6 @@ export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): 
   addAdapter(PIHOLE, { dnsBlocker: createDnsBlocker(getNowMs, PRIMARY_DNS_STATS) });
   addAdapter(ADGUARD_HOME, { dnsBlocker: createDnsBlocker(getNowMs, SECONDARY_DNS_STATS) });
   addAdapter(UNIFI, { networkController: createNetworkController(getNowMs) });
+  addAdapter(SSH, { remoteShell: createRemoteShell() });
   return adapters;
 }

@@ -14,7 +14,7 @@ export const SONARR: SampleService = { id: 'sample-sonarr', type: 'sonarr', name
 export const SONARR_ANIME: SampleService = { id: 'sample-sonarr-anime', type: 'sonarr', name: 'Sonarr Anime' };
 export const QBITTORRENT: SampleService = { id: 'sample-qbittorrent', type: 'qbittorrent', name: 'qBittorrent' };
 export const TRANSMISSION: SampleService = { id: 'sample-transmission', type: 'transmission', name: 'Transmission' };
-export const PORTAINER: SampleService = { id: 'sample-portainer', type: 'portainer', name: 'Portainer' };
+export const COMPANION: SampleService = { id: 'sample-companion', type: 'companion', name: 'Companion' };
 export const NETDATA: SampleService = { id: 'sample-netdata', type: 'netdata', name: 'Netdata' };
 export const HOME_ASSISTANT: SampleService = {
   id: 'sample-home-assistant',
@@ -27,6 +27,7 @@ export const TRUENAS: SampleService = { id: 'sample-truenas', type: 'truenas', n
 export const PIHOLE: SampleService = { id: 'sample-pihole', type: 'pihole', name: 'Pi-hole' };
 export const ADGUARD_HOME: SampleService = { id: 'sample-adguard-home', type: 'adguard-home', name: 'AdGuard' };
 export const UNIFI: SampleService = { id: 'sample-unifi', type: 'unifi', name: 'UniFi' };
+export const SSH: SampleService = { id: 'sample-ssh', type: 'ssh', name: 'atlas' };
 
 export const SAMPLE_SERVICES = [
   JELLYFIN,
@@ -37,7 +38,7 @@ export const SAMPLE_SERVICES = [
   SONARR_ANIME,
   QBITTORRENT,
   TRANSMISSION,
-  PORTAINER,
+  COMPANION,
   NETDATA,
   HOME_ASSISTANT,
   UPTIME_KUMA,
@@ -46,4 +47,5 @@ export const SAMPLE_SERVICES = [
   PIHOLE,
   ADGUARD_HOME,
   UNIFI,
+  SSH,
 ];

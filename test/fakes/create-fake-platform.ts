@@ -6,12 +6,19 @@ import type { Entitlement, EntitlementProvider } from '@/platform/entitlement/en
 import type { Network } from '@/platform/network-monitor/network-monitor';
 import type { Platform } from '@/platform/platform';
 
+import { createFakeCamera } from './fake-camera';
 import { createFakeMediaPlayers } from './fake-media-players';
 import { fastCryptography } from './fast-cryptography';
 import { openMemorySqlite } from './memory-sqlite';
+import { createFakeTerminalPage } from './fake-terminal-page';
 
 export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
 export const PRO_ENTITLEMENT: Entitlement = { tier: 'pro', source: 'lifetime', expiresAtMs: null };
+
+export const SSH_KEY_PAIR = {
+  privateKey: '-----BEGIN OPENSSH PRIVATE KEY-----\nAAAA\n-----END OPENSSH PRIVATE KEY-----',
+  publicKey: 'ssh-ed25519 AAAA media-control',
+};
 
 export interface FakePlatform extends Platform {
   /** The content of the secure store. */
@@ -48,6 +55,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
   const secrets = new Map<string, string>();
   const networkStore = createStore(() => HOME_NETWORK);
   const foregroundStore = createStore(() => true);
+  const clipboardStore = createStore(() => '');
 
   return {
     executeSql: openMemorySqlite(),
@@ -68,7 +76,16 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     foregroundMonitor: { isInForeground: foregroundStore.getState, subscribeToForeground: foregroundStore.subscribe },
     entitlementProvider: createFakeEntitlementProvider(),
     openMediaPlayers: async () => createFakeMediaPlayers(),
+    camera: createFakeCamera(),
     shareTextFile: () => Promise.resolve(),
+    pickTextFile: async () => ({ status: 'cancelled' }),
+    clipboard: {
+      readText: async () => clipboardStore.getState(),
+      writeText: async (text) => clipboardStore.setState(text),
+    },
+    tcpTransport: refuseConnection,
+    loadTerminalView: createFakeTerminalPage().loadTerminalView,
+    generateSshKeyPair: async () => SSH_KEY_PAIR,
     generateUuid: randomUUID,
     deviceName: 'Test phone',
     appVersion: '1.0.0',

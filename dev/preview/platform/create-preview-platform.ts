@@ -11,10 +11,16 @@ import { bridgeSocketTransport } from './bridge-socket-transport';
 import { browserCryptography } from './browser-cryptography';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserSecretStore } from './browser-secret-store';
+import { createSimulatedCamera } from './create-simulated-camera';
 import { downloadTextFile } from './download-text-file';
 import { createBrowserVideoPlayer } from './media-players/create-browser-video-player';
 import { createSimulatedCastSender } from './media-players/create-simulated-cast-sender';
 import { openBrowserDatabase } from './open-browser-database';
+import { nativeClipboard } from '@/platform/clipboard/native-clipboard';
+import { generateSshKeyPair } from '@/platform/ssh-key/generate-ssh-key-pair';
+import { bridgeTcpTransport } from './bridge-tcp-transport';
+import { loadIframeTerminalView } from './load-iframe-terminal-view';
+import { uploadTextFile } from './upload-text-file';
 
 export async function createPreviewPlatform(initialTier: Entitlement['tier']): Promise<Platform> {
   return {
@@ -31,7 +37,13 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
       videoPlayer: createBrowserVideoPlayer(),
       castSender: createSimulatedCastSender(),
     }),
+    camera: createSimulatedCamera(),
     shareTextFile: downloadTextFile,
+    pickTextFile: uploadTextFile,
+    clipboard: nativeClipboard,
+    tcpTransport: bridgeTcpTransport,
+    loadTerminalView: loadIframeTerminalView,
+    generateSshKeyPair: async () => generateSshKeyPair(),
     generateUuid: () => crypto.randomUUID(),
     deviceName: 'Browser preview',
     appVersion: appConfig.expo.version,

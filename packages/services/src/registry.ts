@@ -2,6 +2,7 @@ import { keyBy } from 'es-toolkit';
 
 import { adguardHomeDefinition } from './adapters/adguard-home/definition';
 import { aria2Definition } from './adapters/aria2/definition';
+import { companionDefinition } from './adapters/companion/definition';
 import { delugeDefinition } from './adapters/deluge/definition';
 import { dockerDefinition, podmanDefinition } from './adapters/docker/definition';
 import { embyDefinition } from './adapters/emby/definition';
@@ -22,6 +23,7 @@ import { sabnzbdDefinition } from './adapters/sabnzbd/definition';
 import { scrutinyDefinition } from './adapters/scrutiny/definition';
 import { jellyseerrDefinition, overseerrDefinition, seerrDefinition } from './adapters/seerr/definition';
 import { sonarrDefinition } from './adapters/sonarr/definition';
+import { sshDefinition } from './adapters/ssh/definition';
 import { synologyDefinition } from './adapters/synology/definition';
 import { tailscaleDefinition } from './adapters/tailscale/definition';
 import { technitiumDefinition } from './adapters/technitium/definition';
@@ -48,6 +50,7 @@ export const SERVICE_DEFINITIONS = [
   sabnzbdDefinition,
   nzbgetDefinition,
   aria2Definition,
+  companionDefinition,
   dockerDefinition,
   podmanDefinition,
   portainerDefinition,
@@ -57,6 +60,7 @@ export const SERVICE_DEFINITIONS = [
   unraidDefinition,
   synologyDefinition,
   scrutinyDefinition,
+  sshDefinition,
   homeAssistantDefinition,
   glancesDefinition,
   netdataDefinition,

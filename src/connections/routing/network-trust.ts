@@ -1,4 +1,4 @@
-import { isLoopbackUrl, isPlainHttpUrl } from '@media-control/services/http/service-url';
+import { isLoopbackUrl } from '@media-control/services/http/service-url';
 
 import type { Queryable } from '@/database/database';
 import { insertHomeNetwork, isHomeNetwork } from '@/database/repositories/profile-repository';
@@ -12,9 +12,9 @@ export interface NetworkTrust {
   forgetUnnamedNetwork(): void;
 }
 
-/** On someone else's network, a plain-HTTP local address may be a stranger's machine. */
+/** On someone else's network, a local address whose probe checks no certificate may be a stranger's machine. */
 export function requiresTrustedNetwork(localUrl: string): boolean {
-  return isPlainHttpUrl(localUrl) && !isLoopbackUrl(localUrl);
+  return !localUrl.startsWith('https:') && !isLoopbackUrl(localUrl);
 }
 
 export function createNetworkTrust(database: Queryable, networkMonitor: NetworkMonitor): NetworkTrust {

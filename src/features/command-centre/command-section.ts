@@ -18,6 +18,8 @@ export interface CommandSection {
   capability: CapabilityName;
   /** The screen's route is `src/app/<path>/index.tsx`. */
   path: string;
+  /** The route is a tab without a button, `src/app/(tabs)/<path>`, so that leaving the screen does not unmount it. */
+  staysMounted?: boolean;
   icon: IconComponent;
   titleId: MessageId;
   /** Says which services the screen needs. */

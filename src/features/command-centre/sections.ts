@@ -7,6 +7,7 @@ import { hostStatsSection } from '@/features/host-stats/host-stats-section';
 import { networkSection } from '@/features/network/network-section';
 import { smartHomeSection } from '@/features/smart-home/smart-home-section';
 import { storageSection } from '@/features/storage/storage-section';
+import { terminalSection } from '@/features/terminal/terminal-section';
 import { uptimeSection } from '@/features/uptime/uptime-section';
 import { virtualMachinesSection } from '@/features/virtual-machines/virtual-machines-section';
 
@@ -22,6 +23,7 @@ export const COMMAND_SECTIONS: readonly CommandSection[] = [
   smartHomeSection,
   hostStatsSection,
   uptimeSection,
+  terminalSection,
 ];
 
 export function getCommandSection(capability: CapabilityName): CommandSection {

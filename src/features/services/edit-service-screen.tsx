@@ -18,6 +18,7 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { createSavedFormValues } from './form/form-values';
 import { ServiceForm } from './form/service-form';
+import { SshForm } from './ssh-form/ssh-form';
 
 function NotEditableMessage({ cause }: { cause: 'missing' | 'sample' }): ReactNode {
   const router = useRouter();
@@ -57,6 +58,10 @@ function SavedServiceForm({ service }: { service: Service }): ReactNode {
       </ScrollScreen>
     );
   }
+  if (service.type === 'ssh') {
+    return <SshForm editedService={service} secrets={secretsQuery.data ?? undefined} />;
+  }
+
   // Secrets that are gone or unreadable leave their fields empty, to be entered again.
   const initialValues = createSavedFormValues(service, secretsQuery.data ?? { credentials: {} });
   return <ServiceForm type={service.type} initialValues={initialValues} editedService={service} summary={summary} />;

@@ -23,6 +23,8 @@ import ubiquitiGlyph from 'simple-icons/icons/ubiquiti.svg';
 import unraidGlyph from 'simple-icons/icons/unraid.svg';
 import uptimeKumaGlyph from 'simple-icons/icons/uptimekuma.svg';
 
+import companionGlyph from '@assets/app/companion-glyph.svg';
+
 /** A brand has the same colours in every theme. One that Simple Icons lacks has a monogram instead of a glyph. */
 type ServiceBrand = { background: string; foreground: string } & ({ glyph: number } | { monogram: string });
 
@@ -43,6 +45,7 @@ export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   sabnzbd: { background: '#FFB300', foreground: '#1F1F1F', monogram: 'S' },
   nzbget: { background: '#2E8B22', foreground: WHITE, monogram: 'N' },
   aria2: { background: '#3A4654', foreground: WHITE, monogram: 'A' },
+  companion: { background: '#1F7BF0', foreground: WHITE, glyph: companionGlyph },
   docker: { background: '#1D63ED', foreground: WHITE, glyph: dockerGlyph },
   podman: { background: '#892CA0', foreground: WHITE, glyph: podmanGlyph },
   portainer: { background: '#0B8BC4', foreground: WHITE, glyph: portainerGlyph },
@@ -56,6 +59,7 @@ export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   unraid: { background: '#F15A2C', foreground: WHITE, glyph: unraidGlyph },
   synology: { background: '#2B2F36', foreground: WHITE, glyph: synologyGlyph },
   scrutiny: { background: '#4B47C9', foreground: WHITE, monogram: 'S' },
+  ssh: { background: '#2B2F36', foreground: '#46D68F', monogram: '$' },
   pihole: { background: '#96060C', foreground: WHITE, glyph: piholeGlyph },
   'adguard-home': { background: '#3F9B4B', foreground: WHITE, glyph: adguardGlyph },
   technitium: { background: '#3F6FD8', foreground: WHITE, monogram: 'T' },

@@ -47,8 +47,8 @@ export const COMMAND_DESTINATIONS: readonly Destination[] = [
     icon: Server,
     isTab: true,
   },
-  ...COMMAND_SECTIONS.map(({ path, titleId, icon, capability }) => ({
-    routeName: `${path}/index`,
+  ...COMMAND_SECTIONS.map(({ path, titleId, icon, capability, staysMounted }) => ({
+    routeName: staysMounted ? path : `${path}/index`,
     href: `/${path}`,
     labelId: titleId,
     icon,

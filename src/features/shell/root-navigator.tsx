@@ -26,12 +26,16 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="requests" options={options.sidebarScreen} />
         <Stack.Screen name="calendar" options={options.sidebarScreen} />
         <Stack.Screen name="stats" options={options.sidebarScreen} />
-        {COMMAND_SECTIONS.map(({ path }) => (
+        {COMMAND_SECTIONS.filter(({ staysMounted }) => !staysMounted).map(({ path }) => (
           <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
         ))}
         <Stack.Screen name="containers/details" />
         <Stack.Screen name="containers/logs" />
+        <Stack.Screen name="companion/stacks" />
+        <Stack.Screen name="companion/volumes" />
+        <Stack.Screen name="companion/updates" />
         <Stack.Screen name="storage/drive" options={options.sheet} />
+        <Stack.Screen name="saved-command" options={options.modal} />
         <Stack.Screen name="network/device" options={options.sheet} />
         <Stack.Screen name="settings/index" options={options.sidebarScreen} />
         <Stack.Screen name="player" options={options.player} />
@@ -43,6 +47,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="routing-rules/edit" options={options.modal} />
       </Stack.Protected>
       <Stack.Screen name="services" options={options.modalStack} />
+      <Stack.Screen name="scanner" options={options.modalStack} />
       <Stack.Screen name="paywall" options={options.modal} />
       <Stack.Screen name="+not-found" />
     </StackNavigator>

@@ -28,6 +28,11 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
     }
   }
 
+  // A section that stays mounted looks like a pushed screen.
+  if (findDestination(state.routes[state.index]?.name)?.isTab === false) {
+    return null;
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { bottom }]}>
       <View style={styles.background}>
@@ -45,7 +50,7 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
       {state.routes.map((route) => {
         const destination = findDestination(route.name);
         return (
-          destination && (
+          destination?.isTab && (
             <TabBarItem
               key={route.name}
               destination={destination}

@@ -4,6 +4,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useRef } from 'react';
 
 import { useSettings } from '@/connections/use-settings';
+import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
 import { IsInTabContext } from '@/ui/navigation/navigation-metrics';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
@@ -40,6 +41,9 @@ export function TabNavigator(): ReactNode {
         <Tabs.Protected guard={hasProfile} redirectTo="onboarding">
           {DESTINATIONS.filter(({ isTab }) => isTab).map(({ routeName }) => (
             <Tabs.Screen key={routeName} name={routeName} />
+          ))}
+          {COMMAND_SECTIONS.filter(({ staysMounted }) => staysMounted).map(({ path }) => (
+            <Tabs.Screen key={path} name={path} />
           ))}
         </Tabs.Protected>
         <Tabs.Protected guard={!hasProfile} redirectTo="(home)">

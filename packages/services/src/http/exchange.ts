@@ -3,7 +3,7 @@ import type { HttpHeaders, TransportRequest } from './http-transport';
 import { appendQuery } from './query-string';
 import { ServiceError } from './service-error';
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+export const DEFAULT_TIMEOUT_MS = 15_000;
 
 export interface Endpoint {
   /** Has no trailing slash. */

@@ -2,12 +2,15 @@ import { invariant } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { parseJson } from '../parsing/parse-json';
-import { type Endpoint, runExchange } from './exchange';
+import { DEFAULT_TIMEOUT_MS, type Endpoint, runExchange } from './exchange';
 import { applyDefaults, type HttpRequest, mergeHeaders, type RequestDefaults } from './http-request';
 import type { HttpTransport, TransportResponse } from './http-transport';
 import { readBodyChunks, readResponseText } from './response-body';
 import { classifyResponse, type HttpResponse, isStreamAccepted } from './response-failure';
+import { ServiceError } from './service-error';
+import { getHostName } from './service-url';
 import type { Socket, SocketHandlers, SocketTransport } from './socket-transport';
+import type { TcpConnection, TcpHandlers, TcpTransport } from './tcp-transport';
 
 /** For calls that list a whole library or wait for indexers. */
 export const LONG_TIMEOUT_MS = 120_000;
@@ -30,6 +33,8 @@ export interface HttpClient {
   /** Resolves when the server ends the body or `signal` aborts. */
   streamBody(request: HttpRequest & StreamHandlers): Promise<void>;
   openSocket(request: HttpRequest & SocketHandlers): Promise<Socket>;
+  /** Connects to the host and port of `baseUrl`, for a service that has a protocol of its own. */
+  openTcpConnection(handlers: TcpHandlers): Promise<TcpConnection>;
   /** Returns a client that applies `defaults` to every request. */
   withDefaults(defaults: RequestDefaults): HttpClient;
   /** Returns a client whose base URL ends with `pathPrefix`. */
@@ -40,11 +45,13 @@ export interface HttpClientOptions extends Endpoint {
   transport: HttpTransport;
   /** Required by `openSocket`. */
   socketTransport?: SocketTransport;
+  /** Required by `openTcpConnection`. */
+  tcpTransport?: TcpTransport;
   defaults?: RequestDefaults;
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
-  const { baseUrl, transport, socketTransport, defaults = {} } = options;
+  const { baseUrl, transport, socketTransport, tcpTransport, defaults = {} } = options;
 
   async function readResponse(request: HttpRequest, transportResponse: TransportResponse): Promise<HttpResponse> {
     const { path } = request;
@@ -93,6 +100,17 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     );
   }
 
+  async function openTcpConnection(handlers: TcpHandlers): Promise<TcpConnection> {
+    invariant(tcpTransport, 'openTcpConnection requires the tcpTransport option');
+    const { timeoutMs = DEFAULT_TIMEOUT_MS } = defaults;
+    const port = Number(new URL(baseUrl).port);
+    try {
+      return await tcpTransport({ ...handlers, host: getHostName(baseUrl), port, timeoutMs });
+    } catch {
+      throw new ServiceError('unreachable', `No TCP connection to port ${port}`);
+    }
+  }
+
   return {
     baseUrl,
     isAuthorizationHeaderInUse: 'authorization' in mergeHeaders(options.proxyHeaders),
@@ -103,6 +121,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     },
     streamBody,
     openSocket,
+    openTcpConnection,
     withDefaults: (addedDefaults) => createHttpClient({ ...options, defaults: applyDefaults(defaults, addedDefaults) }),
     withPathPrefix: (pathPrefix) => createHttpClient({ ...options, baseUrl: baseUrl + pathPrefix }),
   };

@@ -1,3 +1,4 @@
+import type { Companion } from './companion';
 import type { ContainerHost } from './container-host';
 import type { DnsBlocker } from './dns-blocker';
 import type { DownloadClient } from './download-client';
@@ -6,6 +7,7 @@ import type { Hypervisor } from './hypervisor';
 import type { LibraryManager } from './library-manager';
 import type { MediaServer } from './media-server';
 import type { NetworkController } from './network-controller';
+import type { RemoteShell } from './remote-shell';
 import type { RequestManager } from './request-manager';
 import type { SmartHome } from './smart-home';
 import type { StorageHost } from './storage-host';
@@ -20,10 +22,12 @@ export interface Capabilities {
   uptimeMonitor: UptimeMonitor;
   smartHome: SmartHome;
   containerHost: ContainerHost;
+  companion: Companion;
   hypervisor: Hypervisor;
   storageHost: StorageHost;
   dnsBlocker: DnsBlocker;
   networkController: NetworkController;
+  remoteShell: RemoteShell;
 }
 
 export type CapabilityName = keyof Capabilities;

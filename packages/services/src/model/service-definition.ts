@@ -32,6 +32,12 @@ export const CREDENTIAL_FIELDS = {
   tokenAndSecret: ['tokenId', 'tokenSecret'],
   /** The token comes from `ServiceDefinition.codeSignIn`. */
   code: ['token'],
+  /** The token comes from the scanner. */
+  pairing: ['token'],
+  /** The private key is a secret of its own, which no adapter receives. */
+  sshKey: ['username'],
+  /** The user answers the server's prompts at each connection. */
+  sshPrompts: ['username'],
   none: [],
 } as const;
 

@@ -34,7 +34,7 @@ function getExampleAddress({ type, defaultPort }: ServiceDefinition, route: Rout
   return route === 'local' ? `192.168.1.20:${defaultPort}` : `${type}.example.com`;
 }
 
-function ResultBadge({ result: { stage, status, probe } }: { result: AddressResult }): ReactNode {
+export function ResultBadge({ result: { stage, status, probe } }: { result: AddressResult }): ReactNode {
   const { formatMessage } = useI18n();
 
   if (status === 'running') {

@@ -1,0 +1,1 @@
+export { CommandEditorScreen as default } from '@/features/terminal/saved-commands/command-editor-screen';

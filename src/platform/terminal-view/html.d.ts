@@ -1,0 +1,5 @@
+declare module '*.html' {
+  /** The id under which Metro registers the asset. */
+  const assetId: number;
+  export default assetId;
+}

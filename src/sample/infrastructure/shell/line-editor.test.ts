@@ -1,0 +1,22 @@
+import { createLineEditor } from './line-editor';
+import { SAMPLE_SAVED_COMMANDS } from './script';
+
+test.each(SAMPLE_SAVED_COMMANDS)('knows the saved command $command', ({ command }) => {
+  expect(createLineEditor()(`${command}\r`)).not.toContain('command not found');
+});
+
+test.each([
+  ['Backspace', ['zpool status -xx\x7f']],
+  ['Tab', ['zp\t']],
+  ['Ctrl-U', ['ls\x15zpool status -x']],
+  ['the up arrow', ['zpool status -x\r', '\x1b[A']],
+])('edits the line with %s', (_key, inputs) => {
+  const handleInput = createLineEditor();
+  inputs.forEach((input) => handleInput(input));
+
+  expect(handleInput('\r')).toContain('all pools are healthy');
+});
+
+test('points to help after an unknown command', () => {
+  expect(createLineEditor()('reboot\r')).toContain('reboot: command not found (try help)');
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './text-field';
+
+interface ControlledTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A TextField bound to a react-hook-form field. A validation error takes precedence over `errorMessage`. */
+export function ControlledTextField<Values extends FieldValues>({
+  control,
+  name,
+  errorMessage,
+  ...fieldProps
+}: ControlledTextFieldProps<Values>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      errorMessage={fieldState.error?.message ?? errorMessage}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { Duplex } from 'stream';
+
+import type { Terminal } from '@xterm/xterm';
+
+import { postToApp } from './app-channel';
+import { forwardUserInput } from './user-input';
+
+/** Leaves the alternate screen, turns mouse reports off and performs a soft reset (DECSTR). */
+const RESET_MODES = '\x1b[?47l\x1b[?1000l\x1b[!p';
+
+/** Connects a shell's input and output to `terminal`, below whatever an earlier shell has left there. */
+export function attachShell(terminal: Terminal, shell: Duplex, signal: AbortSignal): void {
+  terminal.write(terminal.buffer.normal.cursorX > 0 ? `${RESET_MODES}\r\n` : RESET_MODES);
+  shell.on('data', (chunk: Buffer) => terminal.write(chunk));
+  forwardUserInput(terminal, (bytes) => shell.write(bytes), signal);
+  postToApp({ type: 'shellOpened' });
+}

@@ -1,0 +1,57 @@
+import { type AppMessage, appMessageSchema, type PageMessage } from '@media-control/terminal/protocol';
+import { noop } from 'es-toolkit';
+import { useEffect, useImperativeHandle } from 'react';
+
+import type { TerminalViewHandle, TerminalViewProps } from '@/platform/terminal-view/terminal-view';
+
+/** A terminal page whose server presents `page.hostKey` and accepts any credentials unless `page.signInReply` changes. */
+export function createFakeTerminalPage() {
+  const page = {
+    hostKey: { keyType: 'ssh-ed25519', fingerprint: 'SHA256:first' },
+    signInReply: { type: 'shellOpened' } as PageMessage,
+    receivedMessages: [] as AppMessage[],
+    onMessage: noop as (json: string) => void,
+    postToApp: (message: PageMessage) => page.onMessage(JSON.stringify(message)),
+  };
+
+  function getReply(message: AppMessage): PageMessage | undefined {
+    switch (message.type) {
+      case 'socketOpened':
+        return message.protocol === 'ssh'
+          ? { type: 'hostKeyPresented', hostKey: page.hostKey }
+          : { type: 'shellOpened' };
+      case 'approveHostKey':
+        return { type: 'hostKeyVerified', hostKey: page.hostKey };
+      case 'authenticate':
+        return page.signInReply;
+      case 'answerChallenge':
+        return { type: 'shellOpened' };
+      default:
+        return undefined;
+    }
+  }
+
+  const view: TerminalViewHandle = {
+    postMessage(json) {
+      const message = appMessageSchema.parse(JSON.parse(json));
+      const reply = getReply(message);
+      page.receivedMessages.push(message);
+      if (reply) {
+        setTimeout(() => page.postToApp(reply));
+      }
+    },
+  };
+
+  function loadPage(onMessage: (json: string) => void) {
+    page.onMessage = onMessage;
+    page.postToApp({ type: 'ready' });
+  }
+
+  function FakeTerminalView({ ref, onMessage }: TerminalViewProps) {
+    useImperativeHandle(ref, () => view);
+    useEffect(() => loadPage(onMessage), [onMessage]);
+    return null;
+  }
+
+  return Object.assign(page, { view, loadPage, loadTerminalView: async () => FakeTerminalView });
+}
