@@ -1,3 +1,48 @@
+CREATE TABLE `alert_cursors` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`cursor` text NOT NULL,
+	`cursor_scope` text NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `alert_preferences` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`transport` text NOT NULL,
+	`ntfy_url` text NOT NULL,
+	`ntfy_topic` text NOT NULL,
+	`events` text NOT NULL,
+	`thresholds` text NOT NULL,
+	`is_digest_enabled` integer NOT NULL,
+	`digest_time` text NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `alert_watch_states` (
+	`service_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `alerts` (
+	`profile_id` text NOT NULL,
+	`id` text NOT NULL,
+	`alert` text NOT NULL,
+	`occurred_at_ms` integer NOT NULL,
+	`status` text DEFAULT 'unread' NOT NULL,
+	PRIMARY KEY(`profile_id`, `id`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `alerts_occurred_at` ON `alerts` (`profile_id`,`occurred_at_ms`);--> statement-breakpoint
+CREATE TABLE `relay_subscriptions` (
+	`relay_service_id` text PRIMARY KEY NOT NULL,
+	`shared_service_ids` text NOT NULL,
+	`watched_service_ids` text NOT NULL,
+	`version` text,
+	FOREIGN KEY (`relay_service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `cached_queries` (
 	`service_id` text NOT NULL,
 	`name` text NOT NULL,
