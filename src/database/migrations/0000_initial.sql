@@ -68,6 +68,22 @@ CREATE TABLE `download_progress` (
 	FOREIGN KEY (`service_id`) REFERENCES `services`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `family_members` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`name` text NOT NULL,
+	`accounts` text NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `family_setups` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`allowed_service_ids` text NOT NULL,
+	`requires_approval` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `findings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`service_id` text NOT NULL,

@@ -1,0 +1,36 @@
+import type { MemberPermissions } from '@media-control/services/model/member-accounts';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { profiles } from './profiles';
+
+export const familySetups = sqliteTable('family_setups', {
+  profileId: text()
+    .primaryKey()
+    .references(() => profiles.id, { onDelete: 'cascade' }),
+  allowedServiceIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  requiresApproval: integer({ mode: 'boolean' }).notNull(),
+});
+
+export type FamilySetup = typeof familySetups.$inferSelect;
+
+/** A user that the app created on a server. */
+export interface MemberAccount {
+  accountId: string;
+  /** Names the server after its service has been removed from the app. */
+  serviceName: string;
+  /** What the server last accepted. */
+  permissions?: MemberPermissions;
+}
+
+export const familyMembers = sqliteTable('family_members', {
+  id: text().primaryKey(),
+  profileId: text()
+    .notNull()
+    .references(() => profiles.id, { onDelete: 'cascade' }),
+  name: text().notNull(),
+  /** By service id. */
+  accounts: text({ mode: 'json' }).$type<Record<string, MemberAccount>>().notNull(),
+  createdAtMs: integer().notNull(),
+});
+
+export type FamilyMember = typeof familyMembers.$inferSelect;
