@@ -11,10 +11,15 @@ import { z } from 'zod';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/app', 'modules', 'plugins'];
 const LOCALES = ['en', 'fr', 'es', 'de'];
-const EXPECTED_IOS_USAGE_KEYS = ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+];
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.CAMERA',
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'android.permission.INTERNET',
@@ -93,6 +98,16 @@ function checkPlaybackSettings(): void {
   assert.match(readOutputFile('android/app/build.gradle'), /'castFrameworkVersion', '\d/);
 }
 
+function checkAlertSettings(): void {
+  const info = readPlist('Info.plist');
+  assert.partialDeepStrictEqual(info.UIBackgroundModes, ['processing']);
+  assert.partialDeepStrictEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+  assert.equal(readPlist('MediaControl.entitlements')['aps-environment'], undefined);
+  assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /default_notification_icon/);
+}
+
 function checkAutolinking(platform: 'apple' | 'android'): void {
   const modules = runCommand('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']);
   assert.ok(modules.includes('PinnedTlsModule'), `Autolinking did not resolve PinnedTlsModule for ${platform}`);
@@ -104,6 +119,7 @@ async function checkPrebuild(): Promise<void> {
     checkIosProject();
     await checkAndroidProject();
     checkPlaybackSettings();
+    checkAlertSettings();
     checkAutolinking('apple');
     checkAutolinking('android');
     console.log('The iOS and Android projects have the expected settings.');

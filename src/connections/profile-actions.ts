@@ -1,17 +1,31 @@
-import { writeDeviceValue } from '@/database/repositories/device-value-repository';
+import { readDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deleteProfile, insertProfile, listProfiles } from '@/database/repositories/profile-repository';
 import { listServices } from '@/database/repositories/service-repository';
 import type { Profile } from '@/database/schema/profiles';
+import type { Service } from '@/database/schema/services';
 
+import { isCompanion } from './companion-service';
 import { removeOtherQueries, restoreCachedQueries } from './queries/query-cache';
+import { MEMBER_PROFILE_ID } from './role';
 import type { Runtime } from './runtime';
 import { isSampleService, resetSampleProfile, SAMPLE_PROFILE_ID } from './sample-profile';
 
-async function loadProfile(runtime: Runtime, profileId: string | null): Promise<void> {
+function countsTowardsLimit(service: Service): boolean {
+  return !isSampleService(service) && !isCompanion(service) && service.profileId !== MEMBER_PROFILE_ID;
+}
+
+/** The same on every device, so that sync and restore merge the first profiles instead of listing one for each. */
+export const FIRST_PROFILE_ID = '00000000-0000-4000-8000-000000000001';
+
+async function loadProfile(runtime: Runtime, requestedProfileId: string | null): Promise<void> {
   const { database, connections, store } = runtime;
+  const familyMode = await readDeviceValue(database, 'familyMode');
+  const profileId = familyMode?.profileId ?? requestedProfileId;
   const activeProfile = (await listProfiles(database)).find(({ id }) => id === profileId);
   const allServices = await listServices(database);
-  const services = allServices.filter((service) => service.profileId === profileId);
+  const services = allServices.filter((service) =>
+    familyMode ? familyMode.serviceIds.includes(service.id) : service.profileId === profileId,
+  );
 
   if (activeProfile?.id !== store.getState().activeProfile?.id) {
     await restoreCachedQueries(runtime, services);
@@ -20,15 +34,19 @@ async function loadProfile(runtime: Runtime, profileId: string | null): Promise<
   store.setState(({ settings }) => ({
     settings: { ...settings, activeProfileId: activeProfile?.id ?? null },
     activeProfile,
+    familyMode,
     services,
-    ownServiceIds: allServices.filter((service) => !isSampleService(service)).map(({ id }) => id),
+    ownServiceIds: allServices.filter(countsTowardsLimit).map(({ id }) => id),
     connectionSnapshots: connections.getSnapshots(),
   }));
   removeOtherQueries(runtime, services);
   await writeDeviceValue(database, 'settings', store.getState().settings);
 }
 
-/** Loads a profile's services and cached queries from the database, then shows them. Null leads to Onboarding. */
+/**
+ * Loads a profile's services and cached queries from the database, then shows them. Null leads to Onboarding.
+ * In family mode the member's profile is loaded, whatever `profileId` is.
+ */
 export function activateProfile(runtime: Runtime, profileId: string | null): Promise<void> {
   return runtime.runProfileLoad(() => loadProfile(runtime, profileId));
 }
@@ -51,7 +69,7 @@ export async function getOrCreateOwnProfile(runtime: Runtime): Promise<Profile> 
   if (existingProfile) {
     return existingProfile;
   }
-  const profile = { id: runtime.platform.generateUuid(), name: null, isSample: false, createdAtMs: Date.now() };
+  const profile = { id: FIRST_PROFILE_ID, name: null, isSample: false, createdAtMs: Date.now() };
   await insertProfile(runtime.database, profile);
   return profile;
 }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/database/database';
+import type { FamilyMode } from '@/database/family-mode';
 import type { Profile } from '@/database/schema/profiles';
 import type { Service } from '@/database/schema/services';
 import type { Settings } from '@/database/settings';
@@ -17,9 +18,10 @@ import type { NetworkTrust } from './routing/network-trust';
 export interface RuntimeState {
   settings: Settings;
   activeProfile?: Profile;
+  familyMode?: FamilyMode;
   /** The active profile's services, oldest first. */
   services: Service[];
-  /** The user's own services in every profile, oldest first. The free tier's limit counts these. */
+  /** The user's own services in every profile, apart from companions, oldest first. The free tier's limit counts these. */
   ownServiceIds: string[];
   connectionSnapshots: Record<string, ConnectionSnapshot>;
   entitlement: Entitlement;

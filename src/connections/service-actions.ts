@@ -5,6 +5,7 @@ import { deleteServiceEntries } from '@/database/repositories/index-entry-reposi
 import { deleteService, updateService, upsertService } from '@/database/repositories/service-repository';
 import type { Route, Service } from '@/database/schema/services';
 
+import { isCompanion } from './companion-service';
 import { canAddService } from './entitlement';
 import { activateProfile, getOrCreateOwnProfile, reloadActiveProfile } from './profile-actions';
 import { getServiceQueryKey } from './queries/query-cache';
@@ -28,7 +29,7 @@ async function isSameAccount({ platform }: Runtime, service: Service, draft: Ser
 }
 
 /** Another account has other watch states, and another server gives the same item ids to other titles. */
-async function clearServiceCache(runtime: Runtime, serviceId: string): Promise<void> {
+export async function clearServiceCache(runtime: Runtime, serviceId: string): Promise<void> {
   await deleteCachedQueries(runtime.database, serviceId);
   await deleteServiceEntries(runtime.database, serviceId);
   await invalidateIndexQueries(runtime);
@@ -42,7 +43,7 @@ export async function saveService(
   editedService?: Service,
 ): Promise<'saved' | 'limitReached'> {
   const { platform, database, networkTrust, store } = runtime;
-  if (!editedService && !canAddService(store.getState())) {
+  if (!editedService && !isCompanion(draft) && !canAddService(store.getState())) {
     return 'limitReached';
   }
 

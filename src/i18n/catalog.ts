@@ -1,6 +1,9 @@
 import { codeSignInMessages } from './messages/code-sign-in';
 import { commandCentreMessages } from './messages/command-centre';
 import { dnsMessages } from './messages/dns';
+import { familyMessages } from './messages/family';
+import { familyInviteMessages } from './messages/family-invite';
+import { familyModeMessages } from './messages/family-mode';
 import { hostStatsMessages } from './messages/host-stats';
 import { networkMessages } from './messages/network';
 import { networkServiceTypeMessages } from './messages/network-service-types';
@@ -44,6 +47,7 @@ import { onboardingMessages } from './messages/onboarding';
 import { settingsMessages } from './messages/settings';
 import { paywallMessages } from './messages/paywall';
 import { playerMessages } from './messages/player';
+import { backupMessages } from './messages/backup';
 import { calendarMessages } from './messages/calendar';
 import { driveDetailMessages } from './messages/drive-details';
 import { serverErrorMessages } from './messages/server-errors';
@@ -51,6 +55,8 @@ import { serverTypeMessages } from './messages/server-types';
 import { statsMessages } from './messages/stats';
 import { shellMessages } from './messages/shell';
 import { storageMessages } from './messages/storage';
+import { syncMessages } from './messages/sync';
+import { syncErrorMessages } from './messages/sync-errors';
 import { titleDetailMessages } from './messages/title-detail';
 import { titleManagementMessages } from './messages/title-management';
 import { titleTimelineMessages } from './messages/title-timeline';
@@ -59,8 +65,14 @@ import { virtualMachineMessages } from './messages/virtual-machines';
 import { savedCommandMessages } from './messages/saved-commands';
 import { sshMessages } from './messages/ssh';
 import { terminalMessages } from './messages/terminal';
+import { alertSettingsMessages } from './messages/alert-settings';
+import { alertSourceMessages } from './messages/alert-sources';
+import { alertMessages } from './messages/alerts';
 
 export const catalog = {
+  ...alertMessages,
+  ...alertSettingsMessages,
+  ...alertSourceMessages,
   ...codeSignInMessages,
   ...commandCentreMessages,
   ...virtualMachineMessages,
@@ -95,6 +107,9 @@ export const catalog = {
   ...requestMessages,
   ...requestSheetMessages,
   ...routingRuleMessages,
+  ...familyModeMessages,
+  ...familyInviteMessages,
+  ...familyMessages,
   ...discoverMessages,
   ...serviceErrorKindMessages,
   ...serviceErrorReasonMessages,
@@ -113,6 +128,9 @@ export const catalog = {
   ...playerMessages,
   ...calendarMessages,
   ...statsMessages,
+  ...syncMessages,
+  ...syncErrorMessages,
+  ...backupMessages,
   ...shellMessages,
   ...signInErrorMessages,
   ...savedCommandMessages,

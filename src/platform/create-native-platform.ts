@@ -16,6 +16,8 @@ import { nativeSocketTransport } from './socket-transport/native-socket-transpor
 import { openNativeDatabase } from './sqlite/open-native-database';
 import { nativeClipboard } from './clipboard/native-clipboard';
 import { nativePickTextFile } from './file-picker/native-pick-text-file';
+import { nativeBackgroundTask } from './background-task/native-background-task';
+import { nativeNotifications } from './notifications/native-notifications';
 
 export function createNativePlatform(): Platform {
   const appConfig = readAppConfig();
@@ -40,6 +42,8 @@ export function createNativePlatform(): Platform {
     tcpTransport: async (request) => (await import('./tcp-transport/native-tcp-transport')).nativeTcpTransport(request),
     loadTerminalView: async () => (await import('./terminal-view/load-native-terminal-view')).loadNativeTerminalView(),
     generateSshKeyPair: async () => (await import('./ssh-key/generate-ssh-key-pair')).generateSshKeyPair(),
+    notifications: nativeNotifications,
+    backgroundTask: nativeBackgroundTask,
     generateUuid: randomUUID,
     deviceName: Constants.deviceName ?? appConfig.name,
     appVersion: appConfig.version,

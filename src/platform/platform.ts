@@ -16,6 +16,9 @@ import type { Clipboard } from './clipboard/clipboard';
 import type { PickTextFile } from './file-picker/pick-text-file';
 import type { SshKeyPair } from './ssh-key/ssh-key-pair';
 import type { TerminalView } from './terminal-view/terminal-view';
+import type { PushTransport } from '@media-control/services/model/alerts';
+import type { BackgroundTask } from './background-task/background-task';
+import type { Notifications } from './notifications/notifications';
 
 /** The device facilities that the app uses. */
 export interface Platform {
@@ -37,6 +40,10 @@ export interface Platform {
   clipboard: Clipboard;
   loadTerminalView: () => Promise<TerminalView>;
   generateSshKeyPair: () => Promise<SshKeyPair>;
+  notifications: Notifications;
+  backgroundTask: BackgroundTask;
+  /** The relay of a profile that has no companion. A phone has none. */
+  defaultRelay?: PushTransport;
   generateUuid: () => string;
   /** The name under which servers list this device's sessions. */
   deviceName: string;

@@ -4,6 +4,7 @@ import type { Adapter } from '@media-control/services/model/service-definition';
 import { createDownloadClient } from './capabilities/download-client';
 import { createLibraryManager } from './capabilities/library-manager';
 import { createMediaServer } from './capabilities/media-server';
+import { createMemberAccounts } from './capabilities/member-accounts';
 import { createRequestManager } from './capabilities/request-manager';
 import { createInitialState } from './create-initial-state';
 import { createCompanion } from './infrastructure/containers/companion';
@@ -25,6 +26,7 @@ import {
   PROXMOX,
   QBITTORRENT,
   SEERR,
+  SSH,
   TRANSMISSION,
   TRUENAS,
   UNIFI,
@@ -34,6 +36,7 @@ import {
 import { MANAGERS } from './scene/managers';
 import type { SampleState } from './state/state';
 import { createRemoteShell } from './infrastructure/shell/remote-shell';
+import { createAlertRelay } from './infrastructure/alert-relay';
 
 /** Creates the adapter of each sample service, by service id. They share one new state, and only an open stream has a timer. */
 export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): Map<string, Adapter> {
@@ -49,15 +52,15 @@ export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): 
     adapters.set(service.id, { ...capabilities, testConnection: async () => ({}) });
   }
 
-  addAdapter(JELLYFIN, { mediaServer: createMediaServer(getState) });
-  addAdapter(SEERR, { requestManager: createRequestManager(getState) });
+  addAdapter(JELLYFIN, { mediaServer: createMediaServer(getState), memberAccounts: createMemberAccounts() });
+  addAdapter(SEERR, { requestManager: createRequestManager(getState), memberAccounts: createMemberAccounts() });
   for (const manager of MANAGERS) {
     addAdapter(manager.service, { libraryManager: createLibraryManager(getState, manager) });
   }
   for (const client of [QBITTORRENT, TRANSMISSION]) {
     addAdapter(client, { downloadClient: createDownloadClient(getState, client.id) });
   }
-  addAdapter(COMPANION, createCompanion(getNowMs));
+  addAdapter(COMPANION, { ...createCompanion(getNowMs), alertRelay: createAlertRelay(getNowMs) });
   addAdapter(NETDATA, { hostMonitor: createHostMonitor(getNowMs, [ATLAS]) });
   addAdapter(HOME_ASSISTANT, { smartHome: createSmartHome(getNowMs) });
   addAdapter(UPTIME_KUMA, { uptimeMonitor: createUptimeMonitor(getNowMs) });

@@ -11,6 +11,7 @@ import { createFakeMediaPlayers } from './fake-media-players';
 import { fastCryptography } from './fast-cryptography';
 import { openMemorySqlite } from './memory-sqlite';
 import { createFakeTerminalPage } from './fake-terminal-page';
+import { createFakeNotifications } from './fake-notifications';
 
 export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
 export const PRO_ENTITLEMENT: Entitlement = { tier: 'pro', source: 'lifetime', expiresAtMs: null };
@@ -86,6 +87,8 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     tcpTransport: refuseConnection,
     loadTerminalView: createFakeTerminalPage().loadTerminalView,
     generateSshKeyPair: async () => SSH_KEY_PAIR,
+    notifications: createFakeNotifications(),
+    backgroundTask: { setEnabled: () => Promise.resolve() },
     generateUuid: randomUUID,
     deviceName: 'Test phone',
     appVersion: '1.0.0',

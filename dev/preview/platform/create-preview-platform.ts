@@ -21,6 +21,8 @@ import { generateSshKeyPair } from '@/platform/ssh-key/generate-ssh-key-pair';
 import { bridgeTcpTransport } from './bridge-tcp-transport';
 import { loadIframeTerminalView } from './load-iframe-terminal-view';
 import { uploadTextFile } from './upload-text-file';
+import { createCannedRelay } from '../../create-canned-relay';
+import { createPreviewNotifications } from './create-preview-notifications';
 
 export async function createPreviewPlatform(initialTier: Entitlement['tier']): Promise<Platform> {
   return {
@@ -44,6 +46,10 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
     tcpTransport: bridgeTcpTransport,
     loadTerminalView: loadIframeTerminalView,
     generateSshKeyPair: async () => generateSshKeyPair(),
+    notifications: createPreviewNotifications(),
+    // A closed page runs nothing.
+    backgroundTask: { setEnabled: () => Promise.resolve() },
+    defaultRelay: createCannedRelay(),
     generateUuid: () => crypto.randomUUID(),
     deviceName: 'Browser preview',
     appVersion: appConfig.expo.version,

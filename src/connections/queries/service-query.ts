@@ -43,6 +43,16 @@ export interface ServiceQuery<Parameters, Data> {
   getOptions(runtime: Runtime, target: QueryTarget<Parameters>): UseQueryOptions<Data, ServiceError>;
 }
 
+/** Stores `data`, which `service` pushed, as the result of a query that has no parameters. */
+export function storePushedData<Data>(
+  runtime: Runtime,
+  service: Service,
+  query: ServiceQuery<object, Data>,
+  data: NoInfer<Data>,
+): void {
+  runtime.queryClient.setQueryData(query.getOptions(runtime, { service, parameters: {} }).queryKey, data);
+}
+
 export function defineServiceQuery<Name extends CapabilityName, Data, Parameters extends object = object>(
   definition: ServiceQueryDefinition<Name, Parameters, Data>,
 ): ServiceQuery<Parameters, Data> {

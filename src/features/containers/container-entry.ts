@@ -4,6 +4,7 @@ import {
   type ContainerUpdate,
   getContainerReference,
   isSameContainer,
+  type UpdateBlocker,
 } from '@media-control/services/model/container-host';
 
 export interface ContainerEntry {
@@ -28,6 +29,10 @@ export function createContainerEntries(
     environmentName: environments.find(({ id }) => id === container.environmentId)?.name,
     update: updates.find((update) => isSameContainer(update, getContainerReference(container))),
   }));
+}
+
+export function getUpdateAvailability({ container, update }: ContainerEntry): UpdateBlocker | 'ready' | 'forbidden' {
+  return update?.blocker ?? (container.allowedActions.includes('update') ? 'ready' : 'forbidden');
 }
 
 export function countEntries(entries: ContainerEntry[]): {

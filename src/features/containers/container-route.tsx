@@ -5,6 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import { useService } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
+import { LiveViewGate } from '@/features/companion/live-view-gate';
 import { QueryView } from '@/features/service-state/query-view';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
@@ -31,7 +32,13 @@ interface ContainerRouteProps {
 /** Shows `Content` for the container that the `serviceId` and `containerKey` parameters name. */
 export function ContainerRoute({ Content }: ContainerRouteProps): ReactNode {
   const service = useService(useLocalSearchParams<{ serviceId?: string }>().serviceId);
-  return service ? <ServiceContainer service={service} Content={Content} /> : <ContainerPlaceholder />;
+  return service ? (
+    <LiveViewGate service={service}>
+      <ServiceContainer service={service} Content={Content} />
+    </LiveViewGate>
+  ) : (
+    <ContainerPlaceholder />
+  );
 }
 
 function ServiceContainer({ service, Content }: ContainerRouteProps & { service: Service }): ReactNode {

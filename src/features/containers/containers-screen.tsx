@@ -6,8 +6,11 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { isCompanion } from '@/connections/companion-service';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { LiveViewGate } from '@/features/companion/live-view-gate';
+import { LiveViewLinks } from '@/features/companion/live-view-links';
 import { QueryView } from '@/features/service-state/query-view';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
@@ -28,7 +31,15 @@ import { UsageProvider } from './usage/usage-provider';
 import { type ContainerEntries, useContainerEntries } from './use-container-entries';
 
 export function ContainersScreen(): ReactNode {
-  return <CapabilityScreen capability="containerHost" Content={ContainersContent} />;
+  return <CapabilityScreen capability="containerHost" Content={GatedContent} />;
+}
+
+function GatedContent(props: CapabilityContentProps): ReactNode {
+  return (
+    <LiveViewGate service={props.service} switcher={props.switcher}>
+      <ContainersContent {...props} />
+    </LiveViewGate>
+  );
 }
 
 /** The container that the route names, even when the filter hides it, or else the first row. */
@@ -79,6 +90,7 @@ function ContainersContent({ service, title, switcher }: CapabilityContentProps)
             <>
               {switcher}
               <InventoryBanner result={result} />
+              {isCompanion(service) && !isSearching && <LiveViewLinks service={service} entries={entries} />}
               <SelectionControls
                 selection={selection}
                 updateCount={updateCount}

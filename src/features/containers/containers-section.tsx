@@ -2,7 +2,9 @@ import type { ContainerInventory } from '@media-control/services/model/container
 import ContainerIcon from 'lucide-react-native/icons/container';
 import type { ReactNode } from 'react';
 
+import { areLiveViewsLocked } from '@/connections/companion-service';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { useRuntimeState } from '@/connections/runtime-context';
 import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import {
@@ -10,6 +12,7 @@ import {
   TILE_POLL_INTERVAL_MS,
   type TileSummary,
 } from '@/features/command-centre/overview/overview-tile';
+import { LockedTile } from '@/features/companion/locked-tile';
 import { useI18n } from '@/i18n/use-i18n';
 import type { Tone } from '@/ui/theme/themes';
 
@@ -20,7 +23,12 @@ import { containersQuery, containerUpdatesQuery } from './queries';
 
 const SEGMENT_ORDER: Tone[] = ['success', 'accent', 'warning', 'danger', 'neutral'];
 
-function ContainersTile({ section, service }: TileProps): ReactNode {
+function ContainersTile(props: TileProps): ReactNode {
+  const isLocked = useRuntimeState((state) => areLiveViewsLocked(state, props.service));
+  return isLocked ? <LockedTile {...props} /> : <InventoryTile {...props} />;
+}
+
+function InventoryTile({ section, service }: TileProps): ReactNode {
   const { formatMessage, formatNumber } = useI18n();
   const target = { service, parameters: {} };
   const result = useServiceQuery(containersQuery, target, { pollIntervalMs: TILE_POLL_INTERVAL_MS });

@@ -123,7 +123,7 @@ test('shows an update on a bare Engine without offering to apply it', async () =
 });
 
 test('updates a container through a manager', async () => {
-  await renderApp({ platform: await createSamplePlatform(), initialUrl: '/containers?serviceId=sample-portainer' });
+  await renderApp({ platform: await createSamplePlatform(), initialUrl: '/containers?serviceId=sample-companion' });
   await pressButton(/^jellyfin/);
 
   await confirmAction('Update');

@@ -1,6 +1,7 @@
 import type { ContainerInventory } from '@media-control/services/model/container-host';
 import { useState } from 'react';
 
+import { storePushedData } from '@/connections/queries/service-query';
 import { type ServiceResult, useServiceQuery } from '@/connections/queries/use-service-query';
 import { useRuntime } from '@/connections/runtime-context';
 import { useServiceStream } from '@/connections/use-service-stream';
@@ -24,15 +25,19 @@ function useInventoryStream(service: Service): boolean {
   const [hasReceivedInventory, setHasReceivedInventory] = useState(false);
 
   function storeInventory(inventory: ContainerInventory): void {
-    const { queryKey } = containersQuery.getOptions(runtime, { service, parameters: {} });
-    runtime.queryClient.setQueryData(queryKey, inventory);
+    storePushedData(runtime, service, containersQuery, inventory);
     setHasReceivedInventory(true);
   }
 
   const error = useServiceStream({
     serviceId: service.id,
     capability: 'containerHost',
-    runStream: async (host, control) => host.streamInventory?.({ ...control, onInventory: storeInventory }),
+    runStream: async (host, control) =>
+      host.streamInventory?.({
+        ...control,
+        onInventory: storeInventory,
+        onUpdates: (updates) => storePushedData(runtime, service, containerUpdatesQuery, updates),
+      }),
   });
   return hasReceivedInventory && !error;
 }

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -33,10 +34,25 @@ export function WelcomePanel(): ReactNode {
         />
         <Button
           variant="artworkSecondary"
-          label={formatMessage('sampleMode.enter')}
-          isLoading={isSwitching}
-          onPress={toggleSampleMode}
+          icon={ScanLine}
+          label={formatMessage('scanner.title')}
+          onPress={() => router.push('/scanner')}
         />
+        <View style={styles.links}>
+          <Button
+            variant="artworkPlain"
+            label={formatMessage('sampleMode.enter')}
+            isLoading={isSwitching}
+            onPress={toggleSampleMode}
+            style={styles.link}
+          />
+          <Button
+            variant="artworkPlain"
+            label={formatMessage('sync.onboarding')}
+            onPress={() => router.push('/sync')}
+            style={styles.link}
+          />
+        </View>
       </View>
     </View>
   );
@@ -49,4 +65,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: { compact: 0, wide: 56 },
   },
   actions: { gap: theme.spacing.md, paddingTop: theme.spacing.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap' },
+  link: { flexGrow: 1, paddingHorizontal: theme.spacing.xs },
 }));

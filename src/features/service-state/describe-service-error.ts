@@ -13,7 +13,7 @@ import type { IconComponent } from '@/ui/components/icon';
 import type { Tone } from '@/ui/theme/themes';
 
 export type Remedy =
-  'retry' | 'editService' | 'signIn' | 'reviewCertificate' | 'compareCertificates' | 'confirmNetwork';
+  'retry' | 'editService' | 'signIn' | 'reviewCertificate' | 'compareCertificates' | 'confirmNetwork' | 'pairAgain';
 
 interface ErrorStyle {
   icon: IconComponent;
@@ -45,6 +45,9 @@ const STYLE_BY_REASON: Partial<Record<ServiceErrorReason, Partial<ErrorStyle>>> 
   unconfirmedNetwork: { icon: Wifi, tone: 'accent', remedy: 'confirmNetwork' },
   certificateChanged: { remedy: 'compareCertificates' },
   addressBanned: { remedy: 'retry' },
+  deviceRevoked: { remedy: 'pairAgain' },
+  permissionMissing: { remedy: 'pairAgain' },
+  pairingCodeExpired: { icon: Hourglass },
 };
 
 /** The one mapping from a failure to what the user reads and can do about it. */

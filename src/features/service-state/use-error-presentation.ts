@@ -1,6 +1,7 @@
-import type { ServiceError } from '@media-control/services/http/service-error';
+import { ServiceError } from '@media-control/services/http/service-error';
 import { useRouter } from 'expo-router';
 
+import { isCompanion } from '@/connections/companion-service';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useRuntime } from '@/connections/runtime-context';
 import { confirmHomeNetwork } from '@/connections/service-actions';
@@ -13,19 +14,28 @@ interface ErrorPresentation extends ErrorDescription {
   action: { label: string; isLoading: boolean; onPress: () => void };
 }
 
+/** A connection stores only that the credential was refused. For a companion, that always means a revocation. */
+function refineRefusal(service: Service, error: ServiceError): ServiceError {
+  return error.kind === 'unauthorised' && isCompanion(service)
+    ? new ServiceError(error.kind, error.message, { reason: 'deviceRevoked' })
+    : error;
+}
+
 /** Describes a saved service's failure, with the button that performs its remedy. */
 export function useErrorPresentation(service: Service, error: ServiceError): ErrorPresentation {
   const runtime = useRuntime();
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { isRefreshing, startRefresh } = useRefresh();
-  const description = describeServiceError(error, service.name, formatMessage);
+  const description = describeServiceError(refineRefusal(service, error), service.name, formatMessage);
 
   function applyRemedy(): void {
     if (description.remedy === 'retry') {
       startRefresh();
     } else if (description.remedy === 'confirmNetwork') {
       void confirmHomeNetwork(runtime, service.profileId);
+    } else if (description.remedy === 'pairAgain') {
+      router.push('/scanner');
     } else {
       router.push(`/services/edit/${service.id}`);
     }

@@ -43,11 +43,19 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="title/manage" options={options.sheet} />
         <Stack.Screen name="title/releases" />
         <Stack.Screen name="title/request" options={options.sheet} />
+        <Stack.Screen name="alerts/index" />
+        <Stack.Screen name="alerts/open" options={{ headerShown: false, animation: 'none' }} />
+        <Stack.Screen name="settings/alerts" />
+        <Stack.Screen name="settings/alert-services" options={options.sheet} />
         <Stack.Screen name="routing-rules/index" />
         <Stack.Screen name="routing-rules/edit" options={options.modal} />
       </Stack.Protected>
       <Stack.Screen name="services" options={options.modalStack} />
       <Stack.Screen name="scanner" options={options.modalStack} />
+      <Stack.Screen name="sync/index" />
+      <Stack.Screen name="sync/setup" options={options.modal} />
+      <Stack.Screen name="sync/export" options={options.modal} />
+      <Stack.Screen name="sync/restore" options={options.modal} />
       <Stack.Screen name="paywall" options={options.modal} />
       <Stack.Screen name="+not-found" />
     </StackNavigator>

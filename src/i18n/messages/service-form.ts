@@ -56,6 +56,7 @@ export const serviceFormMessages = defineMessages({
     de: 'Einmalcode (optional)',
   },
   'serviceForm.credential.code': { en: 'Code', fr: 'Code', es: 'Código', de: 'Code' },
+  'serviceForm.credential.pairing': { en: 'Pairing', fr: 'Association', es: 'Vinculación', de: 'Kopplung' },
   'serviceForm.credential.account': { en: 'Account', fr: 'Compte', es: 'Cuenta', de: 'Konto' },
   'serviceForm.credential.none': { en: 'None', fr: 'Aucune', es: 'Ninguno', de: 'Keine' },
   'serviceForm.selfSigned': {

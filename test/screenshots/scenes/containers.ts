@@ -5,7 +5,7 @@ const url = '/containers';
 const waitForUsage = revealText(/\d\s(GB|Go)/);
 
 function getContainerUrl(route: 'details' | 'logs', name: string): string {
-  return `/containers/${route}?serviceId=sample-portainer&containerKey=atlas:${name}`;
+  return `/containers/${route}?serviceId=sample-companion&containerKey=atlas:${name}`;
 }
 
 defineScenes('containers', {

@@ -98,6 +98,7 @@ export interface InventoryStreamOptions {
   signal: AbortSignal;
   onOpen: () => void;
   onInventory: (inventory: ContainerInventory) => void;
+  onUpdates: (updates: ContainerUpdate[]) => void;
 }
 
 /** An action resolves when it has finished on the server, and succeeds when there was nothing to do. */

@@ -97,6 +97,8 @@ export interface ServiceDefinition<Type extends string = string> {
   mediaType?: MediaType;
   /** The optional features that a download client has. */
   downloadFeatures?: readonly DownloadFeature[];
+  /** The client has no deltas, so every `listDownloads` transfers all of its downloads. */
+  sendsFullDownloadList?: boolean;
   /** The first path segments of the service's own web pages and API. A pasted URL is cut before the first of them. */
   pathSegments: readonly string[];
   /** Sends no credential. Fails with `invalidResponse` or `rejected` when another product answers. */

@@ -1,7 +1,9 @@
 import { sortBy, zip } from 'es-toolkit';
 
+import { areLiveViewsLocked } from '@/connections/companion-service';
 import type { ServiceQuery } from '@/connections/queries/service-query';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
+import { useRuntimeState } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
 
 import type { TileProps } from '../command-section';
@@ -27,7 +29,8 @@ const sourceQuery: Pick<ServiceQuery<AttentionSource, unknown>, 'getOptions'> = 
 /** Reads the attention sources of each tile's section from the tile's service. */
 export function useAttention(tiles: TileProps[]): Attention {
   const i18n = useI18n();
-  const targets = tiles.flatMap((tile) =>
+  const unlockedTiles = useRuntimeState((state) => tiles.filter(({ service }) => !areLiveViewsLocked(state, service)));
+  const targets = unlockedTiles.flatMap((tile) =>
     tile.section.attentionSources.map((source) => ({ ...tile, parameters: source })),
   );
   const results = useTargetQueries(sourceQuery, targets, { pollIntervalMs: POLL_INTERVAL_MS });

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button, type ButtonAction } from '@/ui/components/controls/button';
 
+import { getUpdateAvailability } from '../container-entry';
 import type { ContainerProps } from '../container-route';
 import { SummaryCard } from './summary-card';
 
 /** Offers the available update, or says why it must be applied elsewhere. */
 export function UpdateCard({ service, entry, action }: ContainerProps & { action: ButtonAction }): ReactNode {
   const { formatMessage } = useI18n();
-  const isAllowed = entry.container.allowedActions.includes('update');
-  const availability = entry.update?.blocker ?? (isAllowed ? 'ready' : 'forbidden');
+  const availability = getUpdateAvailability(entry);
 
   return (
     <SummaryCard

@@ -11,8 +11,8 @@ import { type ConnectionSettings, listInsecureOrigins } from './connection-setti
  * Those in `initialSettings` were confirmed when they were saved.
  */
 export function useInsecureOriginPrompt(
-  initialSettings: ConnectionSettings,
-): (settings: ConnectionSettings) => Promise<boolean> {
+  initialSettings: Pick<ConnectionSettings, 'addresses'>,
+): (settings: Pick<ConnectionSettings, 'addresses'>) => Promise<boolean> {
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
   const [confirmedOrigins, setConfirmedOrigins] = useState(listInsecureOrigins(initialSettings));

@@ -50,7 +50,7 @@ export function ServiceFields({
       maxLength={MAX_NAME_LENGTH}
     />
   );
-  const signInSection = (
+  const signInSection = settings.authKind !== 'pairing' && (
     <SignInSection
       definition={definition}
       isCredentialRefused={isCredentialRefused}

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { PairingSection } from '@/features/companion/pairing-section';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -47,6 +48,7 @@ export function ServiceForm(options: ServiceFormOptions): ReactNode {
             <ServiceRow service={editedService} />
           </ListGroup>
         )}
+        {editedService?.authKind === 'pairing' && <PairingSection service={editedService} />}
         <ServiceFields {...fieldProps} isTesting={isTesting} onRemedyApplied={startTest} />
         {editedService && <RemoveServiceButton service={editedService} isDisabled={isSaving} onConfirm={closeForm} />}
       </FormScreen>

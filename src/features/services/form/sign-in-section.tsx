@@ -32,7 +32,7 @@ interface SignInSectionProps {
 }
 
 function listTextFields(authKind: AuthKind): readonly CredentialField[] {
-  return authKind === 'code' ? [] : CREDENTIAL_FIELDS[authKind];
+  return authKind === 'code' || authKind === 'pairing' ? [] : CREDENTIAL_FIELDS[authKind];
 }
 
 export function getCredentialFieldName(authKind: AuthKind, index: number): TextFieldName | undefined {

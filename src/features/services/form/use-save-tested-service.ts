@@ -1,7 +1,6 @@
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
 import { type Href, useRouter } from 'expo-router';
 
-import { leaveSampleMode } from '@/connections/profile-actions';
 import { ROUTES } from '@/connections/routing/connection-state';
 import { useRuntime } from '@/connections/runtime-context';
 import { saveService } from '@/connections/service-actions';
@@ -9,7 +8,6 @@ import type { Service } from '@/database/schema/services';
 import type { MessageId } from '@/i18n/catalog';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
-import { useConfirm } from '@/ui/components/feedback/use-confirm';
 
 import {
   createDraftFromReport,
@@ -18,6 +16,7 @@ import {
   type TestReport,
 } from '../connection-test/test-report';
 import type { CloseForm } from './use-close-form';
+import { useLeaveSamplePrompt } from './use-leave-sample-prompt';
 import { useNetworkNamePrompt } from './use-network-name-prompt';
 
 function getFirstDestination(type: ServiceType): Href {
@@ -40,22 +39,9 @@ export function useSaveTestedService(
 ): (name: string, report: TestReport) => Promise<void> {
   const runtime = useRuntime();
   const router = useRouter();
-  const confirm = useConfirm();
   const { formatMessage } = useI18n();
   const promptForNetworkName = useNetworkNamePrompt();
-
-  async function offerToLeaveSampleMode(serviceName: string): Promise<boolean> {
-    const isAccepted = await confirm({
-      title: formatMessage('serviceDialog.leaveSample.title'),
-      message: formatMessage('serviceDialog.leaveSample.message', { service: serviceName }),
-      confirmLabel: formatMessage('serviceDialog.leaveSample.confirm'),
-      cancelLabel: formatMessage('serviceDialog.notNow'),
-    });
-    if (isAccepted) {
-      await leaveSampleMode(runtime);
-    }
-    return isAccepted;
-  }
+  const offerToLeaveSampleMode = useLeaveSamplePrompt();
 
   function showSavedToast(serviceName: string, { results }: TestReport): void {
     const failedRoute = ROUTES.find((route) => results[route]?.status === 'failed');

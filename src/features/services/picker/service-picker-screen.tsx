@@ -3,8 +3,10 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 
+import { isCompanion } from '@/connections/companion-service';
 import { canAddService } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
+import { ScanCodeRow } from '@/features/scanner/scan-code-row';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SearchField } from '@/ui/components/fields/search-field';
@@ -25,6 +27,10 @@ export function ServicePickerScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const groups = listServiceGroups({ query, capability }, formatMessage);
 
+  function openScanner(): void {
+    router.replace('/scanner');
+  }
+
   function selectType(type: ServiceType): void {
     router.push(isWithinLimit ? `/services/add/${type}` : '/paywall?feature=services');
   }
@@ -34,6 +40,11 @@ export function ServicePickerScreen(): ReactNode {
       <ScreenHeader title={formatMessage('serviceState.addService')} />
       <ScrollScreen>
         <SearchField placeholder={formatMessage('servicePicker.search')} value={query} onChangeText={setQuery} />
+        {query === '' && (
+          <ListGroup>
+            <ScanCodeRow subtitle={formatMessage('scanner.description')} onPress={openScanner} />
+          </ListGroup>
+        )}
         {groups.map(({ category, definitions }) => (
           <Section key={category} title={formatMessage(`servicePicker.category.${category}`)}>
             <ListGroup>
@@ -43,7 +54,7 @@ export function ServicePickerScreen(): ReactNode {
                   leading={<ServiceLogo type={type} />}
                   title={displayName}
                   subtitle={formatMessage(`service.${type}.description`)}
-                  onPress={() => selectType(type)}
+                  onPress={isCompanion({ type }) ? openScanner : () => selectType(type)}
                 />
               ))}
             </ListGroup>

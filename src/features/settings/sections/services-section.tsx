@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { isSampleService } from '@/connections/sample-profile';
 import { useServices } from '@/connections/use-services';
+import { ScanCodeRow } from '@/features/scanner/scan-code-row';
 import { ServiceRow } from '@/features/services/service-row';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
@@ -36,6 +37,7 @@ export function ServicesSection(): ReactNode {
           hasChevron={false}
           onPress={() => router.push('/services')}
         />
+        <ScanCodeRow titleColor="accent" hasChevron={false} onPress={() => router.push('/scanner')} />
       </ListGroup>
     </Section>
   );

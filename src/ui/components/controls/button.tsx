@@ -16,6 +16,7 @@ const LABEL_COLORS = {
   artworkAccent: 'artworkScrim',
   artworkPrimary: 'artworkScrim',
   artworkSecondary: 'onArtwork',
+  artworkPlain: 'artworkAccent',
 } as const satisfies Record<string, ColorName>;
 
 export type ButtonVariant = keyof typeof LABEL_COLORS;
@@ -88,6 +89,7 @@ const styles = StyleSheet.create((theme) => ({
   plain: {},
   destructive: { backgroundColor: theme.tints.danger },
   artworkAccent: { backgroundColor: theme.colors.artworkAccent },
+  artworkPlain: {},
   artworkPrimary: { backgroundColor: theme.colors.onArtwork },
   artworkSecondary: {
     backgroundColor: theme.colors.artworkControl,

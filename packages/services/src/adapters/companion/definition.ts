@@ -1,0 +1,38 @@
+import { healthSchema } from '@media-control/companion-protocol/health';
+import { API_PATHS } from '@media-control/companion-protocol/paths';
+
+import { defineService } from '../../model/service-definition';
+import { createHttpSyncStore } from '../../sync/http-sync-store';
+import { createCompanion } from './companion';
+import { createContainerHost } from './container-host';
+import { refineCompanionError } from './errors';
+import { createAlertRelay } from './alert-relay';
+
+export const companionDefinition = defineService({
+  type: 'companion',
+  displayName: 'Companion',
+  category: 'containerHost',
+  defaultPort: 9470,
+  tls: 'default',
+  authKinds: ['pairing'],
+  capabilities: ['containerHost', 'companion', 'alertRelay', 'syncStore'],
+  pathSegments: ['api', 'health'],
+  async probeIdentity(http) {
+    await http.requestJson(healthSchema, { path: API_PATHS.health });
+    return {};
+  },
+  createAdapter({ http, credentials: { token = '' } }) {
+    const api = http.withDefaults({ headers: { authorization: `Bearer ${token}` }, refineError: refineCompanionError });
+    const companion = createCompanion(api);
+    return {
+      async testConnection() {
+        await companion.listPermissions();
+        return {};
+      },
+      companion,
+      alertRelay: createAlertRelay(api),
+      containerHost: createContainerHost(api),
+      syncStore: createHttpSyncStore(api, API_PATHS.syncBlob),
+    };
+  },
+});

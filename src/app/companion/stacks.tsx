@@ -1,0 +1,1 @@
+export { StacksScreen as default } from '@/features/companion/stacks/stacks-screen';

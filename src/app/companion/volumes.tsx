@@ -1,0 +1,1 @@
+export { VolumesScreen as default } from '@/features/companion/volumes/volumes-screen';

@@ -1,0 +1,1 @@
+export { DiscoveredServiceScreen as default } from '@/features/scanner/import/discovered-service-screen';

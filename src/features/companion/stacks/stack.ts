@@ -1,0 +1,44 @@
+import type { Container } from '@media-control/services/model/container-host';
+import { compact, sortBy, uniq } from 'es-toolkit';
+
+import type { ContainerEntry } from '@/features/containers/container-entry';
+import { getContainerStatus, getLifecycleActions, STATUS_TONES } from '@/features/containers/container-status';
+import type { Tone } from '@/ui/theme/themes';
+
+export const STACK_ACTIONS = ['start', 'restart', 'stop'] as const;
+
+export type StackAction = (typeof STACK_ACTIONS)[number];
+
+const TONES_BY_SEVERITY: Tone[] = ['danger', 'warning', 'accent', 'success'];
+
+export interface Stack {
+  name: string;
+  entries: ContainerEntry[];
+}
+
+/** In alphabetical order. Containers that belong to no stack are left out. */
+export function listStacks(entries: ContainerEntry[]): Stack[] {
+  const sortedEntries = sortBy(entries, [({ container }) => container.name.toLowerCase()]);
+  const names = uniq(compact(entries.map(({ container }) => container.stackName))).sort();
+  return names.map((name) => ({
+    name,
+    entries: sortedEntries.filter(({ container }) => container.stackName === name),
+  }));
+}
+
+export function listContainerTones({ entries }: Stack): Tone[] {
+  return entries.map(({ container }) => STATUS_TONES[getContainerStatus(container)]);
+}
+
+/** The tone of the container in the worst state. */
+export function getStackTone(stack: Stack): Tone {
+  const tones = listContainerTones(stack);
+  return TONES_BY_SEVERITY.find((tone) => tones.includes(tone)) ?? 'neutral';
+}
+
+/** The containers on which `action` is allowed and would have an effect. */
+export function listActionTargets({ entries }: Stack, action: StackAction): Container[] {
+  return entries
+    .map(({ container }) => container)
+    .filter((container) => getLifecycleActions(container).includes(action));
+}

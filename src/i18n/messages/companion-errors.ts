@@ -1,0 +1,130 @@
+import { defineMessages } from '../define-messages';
+
+export const companionErrorMessages = defineMessages({
+  'remedy.pairAgain': {
+    en: 'Scan a new code',
+    fr: 'Scanner un nouveau code',
+    es: 'Escanear otro código',
+    de: 'Neuen Code scannen',
+  },
+  'serviceError.pairingCodeExpired.title': {
+    en: 'This code has expired',
+    fr: 'Ce code a expiré',
+    es: 'Este código ha caducado',
+    de: 'Dieser Code ist abgelaufen',
+  },
+  'serviceError.pairingCodeExpired.message': {
+    en: 'A code lasts 5 minutes. Run the “pair” command again for a new one.',
+    fr: 'Un code est valable 5 minutes. Relancez la commande « pair » pour en obtenir un autre.',
+    es: 'Un código dura 5 minutos. Vuelve a ejecutar el comando «pair» para obtener otro.',
+    de: 'Ein Code gilt 5 Minuten. Führe „pair“ noch einmal aus, um einen neuen zu bekommen.',
+  },
+  'serviceError.pairingCodeUsed.title': {
+    en: 'This code has already been used',
+    fr: 'Ce code a déjà servi',
+    es: 'Este código ya se ha usado',
+    de: 'Dieser Code wurde schon verwendet',
+  },
+  'serviceError.pairingCodeUsed.message': {
+    en: 'Each code pairs one device. If it wasn’t yours, revoke it on the server. Then run the “pair” command again.',
+    fr: 'Chaque code associe un seul appareil. Si ce n’était pas le vôtre, révoquez-le sur le serveur. Relancez ensuite la commande « pair ».',
+    es: 'Cada código vincula un solo dispositivo. Si no era tuyo, revócalo en el servidor. Después, vuelve a ejecutar el comando «pair».',
+    de: 'Jeder Code koppelt ein Gerät. War es nicht deins, entziehe ihm auf dem Server den Zugriff. Führe dann „pair“ noch einmal aus.',
+  },
+  'serviceError.pairingCodeUnknown.title': {
+    en: 'This companion doesn’t know the code',
+    fr: 'Ce compagnon ne connaît pas ce code',
+    es: 'Este complemento no reconoce el código',
+    de: 'Dieser Companion kennt den Code nicht',
+  },
+  'serviceError.pairingCodeUnknown.message': {
+    en: 'It comes from another installation. Run the “pair” command on this server for a new one.',
+    fr: 'Il vient d’une autre installation. Lancez la commande « pair » sur ce serveur pour en obtenir un autre.',
+    es: 'Procede de otra instalación. Ejecuta el comando «pair» en este servidor para obtener otro.',
+    de: 'Er stammt von einer anderen Installation. Führe „pair“ auf diesem Server aus, um einen neuen zu bekommen.',
+  },
+  'serviceError.deviceRevoked.title': {
+    en: 'This device is no longer paired',
+    fr: 'Cet appareil n’est plus associé',
+    es: 'Este dispositivo ya no está vinculado',
+    de: 'Dieses Gerät ist nicht mehr gekoppelt',
+  },
+  'serviceError.deviceRevoked.message': {
+    en: '{service} has revoked its access. A new code restores it.',
+    fr: '{service} a révoqué son accès. Un nouveau code le rétablit.',
+    es: '{service} ha revocado su acceso. Un código nuevo lo restablece.',
+    de: '{service} hat ihm den Zugriff entzogen. Ein neuer Code stellt ihn wieder her.',
+  },
+  'serviceError.permissionMissing.title': {
+    en: 'This device lacks the permission',
+    fr: 'Cet appareil n’a pas l’autorisation',
+    es: 'Este dispositivo no tiene el permiso',
+    de: 'Diesem Gerät fehlt die Berechtigung',
+  },
+  'serviceError.permissionMissing.message': {
+    en: 'Pair with {service} again, using a code that grants it.',
+    fr: 'Refaites l’association avec {service} à l’aide d’un code qui l’accorde.',
+    es: 'Vuelve a vincularlo con {service} usando un código que lo conceda.',
+    de: 'Kopple es erneut mit {service}, mit einem Code, der sie erteilt.',
+  },
+  'serviceError.engineUnreachable.title': {
+    en: '{service} can’t reach Docker',
+    fr: '{service} ne parvient pas à joindre Docker',
+    es: '{service} no puede conectar con Docker',
+    de: '{service} erreicht Docker nicht',
+  },
+  'serviceError.engineUnreachable.message': {
+    en: 'Check that Docker is running, and that the companion has access to its socket.',
+    fr: 'Vérifiez que Docker est en marche et que le compagnon a accès à son socket.',
+    es: 'Comprueba que Docker está en marcha y que el complemento tiene acceso a su socket.',
+    de: 'Prüfe, ob Docker läuft und der Companion auf dessen Socket zugreifen darf.',
+  },
+  'serviceError.updateInProgress.title': {
+    en: 'This container is being updated',
+    fr: 'Ce conteneur est en cours de mise à jour',
+    es: 'Este contenedor se está actualizando',
+    de: 'Dieser Container wird gerade aktualisiert',
+  },
+  'serviceError.updateInProgress.message': {
+    en: 'Wait until the update has finished.',
+    fr: 'Attendez la fin de la mise à jour.',
+    es: 'Espera a que termine la actualización.',
+    de: 'Warte, bis das Update fertig ist.',
+  },
+  'serviceError.updateFailed.title': {
+    en: 'The update wasn’t applied',
+    fr: 'La mise à jour n’a pas été appliquée',
+    es: 'No se ha aplicado la actualización',
+    de: 'Das Update wurde nicht eingespielt',
+  },
+  'serviceError.updateFailed.message': {
+    en: 'The container is unchanged. The log of {service} has the reason.',
+    fr: 'Le conteneur est inchangé. La raison figure dans le journal de {service}.',
+    es: 'El contenedor no ha cambiado. El motivo está en el registro de {service}.',
+    de: 'Der Container ist unverändert. Der Grund steht im Protokoll von {service}.',
+  },
+  'serviceError.updateRolledBack.title': {
+    en: 'The update was undone',
+    fr: 'La mise à jour a été annulée',
+    es: 'Se ha deshecho la actualización',
+    de: 'Das Update wurde zurückgenommen',
+  },
+  'serviceError.updateRolledBack.message': {
+    en: 'The new version didn’t start properly, so the previous one is back.',
+    fr: 'La nouvelle version n’a pas démarré correctement : la précédente a été rétablie.',
+    es: 'La nueva versión no se inició bien, así que se ha restaurado la anterior.',
+    de: 'Die neue Version ist nicht richtig gestartet, daher ist die vorige zurück.',
+  },
+  'serviceError.rollbackFailed.title': {
+    en: 'The container needs your attention',
+    fr: 'Le conteneur demande votre attention',
+    es: 'El contenedor necesita tu atención',
+    de: 'Der Container braucht deine Hilfe',
+  },
+  'serviceError.rollbackFailed.message': {
+    en: 'The update failed, and the previous version couldn’t be restored. Check it on the server.',
+    fr: 'La mise à jour a échoué et la version précédente n’a pas pu être rétablie. Vérifiez-le sur le serveur.',
+    es: 'La actualización ha fallado y no se ha podido restaurar la versión anterior. Revísalo en el servidor.',
+    de: 'Das Update ist fehlgeschlagen, und die vorige Version ließ sich nicht wiederherstellen. Prüfe ihn auf dem Server.',
+  },
+});
