@@ -45,6 +45,7 @@ export function createSummaryResource(container: FakeContainer, nowMs: number): 
     State: container.status,
     Status: formatStatus(container, nowMs),
     HostConfig: { NetworkMode: container.hostConfig.NetworkMode },
+    NetworkSettings: { Networks: container.networks },
     Mounts: container.mounts,
   };
 }
@@ -56,6 +57,7 @@ export function createInspectResource(container: FakeContainer): object {
     Name: `/${container.name}`,
     Created: new Date(container.createdAtMs).toISOString(),
     Image: container.imageId,
+    RestartCount: 0,
     State: {
       Status: status,
       Running: isRunning(container),
@@ -67,6 +69,7 @@ export function createInspectResource(container: FakeContainer): object {
     },
     Config: container.config,
     HostConfig: container.hostConfig,
+    NetworkSettings: { Networks: container.networks },
     Mounts: container.mounts,
   };
 }

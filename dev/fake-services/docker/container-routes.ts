@@ -81,7 +81,17 @@ export function createContainerRoutes(state: EngineState): Hono {
       if (isRunning(container)) {
         return context.body(null, 304);
       }
+      const failure = state.images.find(({ id }) => id === container.imageId)?.failure;
+      if (failure === 'start') {
+        return context.json({ message: 'OCI runtime create failed: executable file not found in $PATH' }, 400);
+      }
+      if (failure === 'unhealthy') {
+        container.health = 'unhealthy';
+      }
       startContainer(state, container);
+      if (failure === 'exit') {
+        stopContainer(state, container, 1);
+      }
       return context.body(null, 204);
     }),
   );

@@ -2,7 +2,11 @@ import { Hono } from 'hono';
 
 import { createContainerRoutes } from './container-routes';
 import type { EngineState } from './engine-state';
+import { createEventRoutes } from './event-routes';
 import { createImageRoutes } from './image-routes';
+import { createManagementRoutes } from './management-routes';
+import { createNetworkRoutes } from './network-routes';
+import { createStorageRoutes } from './storage-routes';
 
 const VERSION_PREFIX_PATTERN = /^\/v1\.(\d+)(?=\/)/;
 
@@ -32,7 +36,11 @@ export function createDockerApp(
     }),
   );
   routes.route('/containers', createContainerRoutes(state));
+  routes.route('/containers', createManagementRoutes(state));
+  routes.route('/networks', createNetworkRoutes(state));
+  routes.route('/', createEventRoutes(state));
   routes.route('/', createImageRoutes(state));
+  routes.route('/', createStorageRoutes(state));
 
   const app = new Hono();
   app.use(async (context, next) => {

@@ -6,6 +6,31 @@ export interface LogEntry {
   loggedAtMs: number;
 }
 
+/** The part of a container's `Config` that its image can supply. */
+export interface ImageConfig {
+  Env?: string[];
+  Labels?: Record<string, string>;
+  Volumes?: Record<string, object>;
+  [name: string]: unknown;
+}
+
+export type PortBindings = Record<string, { HostIp?: string; HostPort: string }[]>;
+
+export interface HostConfig {
+  NetworkMode?: string;
+  AutoRemove?: boolean;
+  Binds?: string[];
+  Mounts?: { Type: 'bind' | 'volume'; Source?: string; Target: string }[];
+  PortBindings?: PortBindings;
+  [name: string]: unknown;
+}
+
+export interface EndpointSettings {
+  Aliases?: string[];
+  IPAMConfig?: { IPv4Address?: string };
+  IPAddress?: string;
+}
+
 export interface FakeContainer {
   id: string;
   name: string;
@@ -17,9 +42,10 @@ export interface FakeContainer {
   createdAtMs: number;
   /** When it last started or exited. */
   statusChangedAtMs: number;
-  /** The next four have the shapes of the Engine API. */
-  config: { Image: string; Tty: boolean; Labels: Record<string, string>; [name: string]: unknown };
-  hostConfig: { NetworkMode?: string; AutoRemove?: boolean; Binds?: string[]; [name: string]: unknown };
+  /** The next five have the shapes of the Engine API. */
+  config: ImageConfig & { Image: string; Tty: boolean; Labels: Record<string, string> };
+  hostConfig: HostConfig;
+  networks: Record<string, EndpointSettings>;
   mounts: { Type: 'bind' | 'volume'; Name?: string; Source?: string; Destination: string }[];
   ports: { IP?: string; PrivatePort: number; PublicPort?: number; Type: 'tcp' | 'udp' }[];
   /** 100 is one core. */
@@ -29,9 +55,27 @@ export interface FakeContainer {
   /** What the process writes whenever it starts. */
   startupOutput: Omit<LogEntry, 'loggedAtMs'>[];
   logEntries: LogEntry[];
+  /** The text of each file outside its volumes, by absolute path. */
+  files: Map<string, string>;
 }
 
-export interface FakeImage {
+export interface FakeVolume {
+  name: string;
+  labels: Record<string, string>;
+  createdAtMs: number;
+  /** The text of each file, by its path from the volume's root. */
+  files: Map<string, string>;
+  /** The size of the data that `files` does not model. */
+  extraSizeBytes: number;
+}
+
+export interface ImageContent {
+  config?: ImageConfig;
+  /** Where using the image goes wrong: during the pull, in the start request, or after the start. */
+  failure?: 'pull' | 'start' | 'exit' | 'unhealthy';
+}
+
+export interface FakeImage extends ImageContent {
   id: string;
   reference: string;
   /** Absent for an image that was built locally. */
@@ -39,7 +83,7 @@ export interface FakeImage {
 }
 
 export type EngineEvent =
-  | { action: 'start' | 'die' | 'unpause'; container: FakeContainer }
+  | { action: 'create' | 'start' | 'die' | 'unpause' | 'rename' | 'destroy'; container: FakeContainer }
   | { action: 'log'; container: FakeContainer; entry: LogEntry };
 
 export interface EngineState {
@@ -48,10 +92,13 @@ export interface EngineState {
   images: FakeImage[];
   /** The digest that the registry has for each image reference. */
   registryDigests: Map<string, string>;
+  contentsByDigest: Map<string, ImageContent>;
+  volumes: FakeVolume[];
+  networks: { name: string; driver: string }[];
   listeners: Set<(event: EngineEvent) => void>;
 }
 
-export interface ContainerOptions extends Partial<Omit<FakeContainer, 'config'>> {
+export interface ContainerOptions extends Partial<FakeContainer> {
   name: string;
   image?: string;
   hasTty?: boolean;
@@ -64,7 +111,20 @@ export function createHexId(seed: string): string {
 }
 
 export function createEngineState(getNowMs = () => Date.now()): EngineState {
-  return { getNowMs, containers: [], images: [], registryDigests: new Map(), listeners: new Set() };
+  return {
+    getNowMs,
+    containers: [],
+    images: [],
+    registryDigests: new Map(),
+    contentsByDigest: new Map(),
+    volumes: [],
+    networks: [
+      { name: 'bridge', driver: 'bridge' },
+      { name: 'host', driver: 'host' },
+      { name: 'none', driver: 'null' },
+    ],
+    listeners: new Set(),
+  };
 }
 
 export function emitEvent(state: EngineState, event: EngineEvent): void {
@@ -78,15 +138,21 @@ export function findContainer(state: EngineState, idOrName: string): FakeContain
 }
 
 /** Gives `reference` a newer image in the registry. */
-export function publishImage(state: EngineState, reference: string): string {
+export function publishImage(state: EngineState, reference: string, content: ImageContent = {}): string {
   const digest = `sha256:${createHexId(state.registryDigests.get(reference) ?? reference)}`;
   state.registryDigests.set(reference, digest);
+  state.contentsByDigest.set(digest, content);
   return digest;
 }
 
 export function pullImage(state: EngineState, reference: string): FakeImage {
   const digest = state.registryDigests.get(reference) ?? publishImage(state, reference);
-  const image = { id: `sha256:${createHexId(`image ${digest}`)}`, reference, digest };
+  const image = {
+    id: `sha256:${createHexId(`image ${digest}`)}`,
+    reference,
+    digest,
+    ...state.contentsByDigest.get(digest),
+  };
   state.images = [...state.images.filter(({ id }) => id !== image.id), image];
   return image;
 }
@@ -116,15 +182,18 @@ export function addContainer(state: EngineState, options: ContainerOptions): Fak
       Labels: { ...(stackName && { 'com.docker.compose.project': stackName }), ...labels },
     },
     hostConfig: { NetworkMode: 'bridge' },
+    networks: { bridge: {} },
     mounts: [],
     ports: [],
     cpuPercent: 1,
     memoryBytes: 64_000_000,
     startupOutput,
     logEntries: startupOutput.map((output) => ({ ...output, loggedAtMs: statusChangedAtMs })),
+    files: new Map(),
     ...overrides,
   };
   state.containers.push(container);
+  emitEvent(state, { action: 'create', container });
   return container;
 }
 

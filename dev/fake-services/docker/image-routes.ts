@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { EngineState } from './engine-state';
+import { type EngineState, pullImage } from './engine-state';
 
 export function createImageRoutes(state: EngineState): Hono {
   const routes = new Hono();
@@ -16,7 +16,28 @@ export function createImageRoutes(state: EngineState): Hono {
       Id: image.id,
       RepoTags: [image.reference],
       RepoDigests: image.digest ? [`${repository}@${image.digest}`] : [],
+      Config: image.config ?? {},
     });
+  });
+
+  routes.post('/images/create', (context) => {
+    const { fromImage, tag } = context.req.query();
+    if (!fromImage || !tag) {
+      return context.json({ message: 'This fake Engine requires fromImage and tag' }, 501);
+    }
+    const reference = `${fromImage}:${tag}`;
+    const digest = state.registryDigests.get(reference);
+    if (digest === undefined) {
+      return context.json({ message: `manifest for ${reference} not found` }, 404);
+    }
+    const lastMessage =
+      state.contentsByDigest.get(digest)?.failure === 'pull'
+        ? { errorDetail: { message: 'no space left on device' } }
+        : { status: `Digest: ${pullImage(state, reference).digest ?? ''}` };
+    const lines = [{ status: `Pulling from ${fromImage}`, id: tag }, lastMessage].map((message) =>
+      JSON.stringify(message),
+    );
+    return context.body(`${lines.join('\r\n')}\r\n`, 200, { 'content-type': 'application/json' });
   });
 
   routes.get('/distribution/:name{.+}/json', (context) => {

@@ -1,13 +1,21 @@
 import { addContainer, type ContainerOptions, type EngineState, publishImage } from './engine-state';
+import { ensureVolume } from './volumes';
 
 const DAY_MS = 86_400_000;
 
 const WEB_SERVICES = [
-  { name: 'jellyfin', image: 'jellyfin/jellyfin:latest', port: 8096, cpuPercent: 14, memoryBytes: 1_100_000_000 },
-  { name: 'qbittorrent', image: 'lscr.io/linuxserver/qbittorrent:latest', port: 8080, cpuPercent: 6 },
-  { name: 'radarr', image: 'lscr.io/linuxserver/radarr:latest', port: 7878 },
-  { name: 'seerr', image: 'ghcr.io/seerr-team/seerr:latest', port: 5055 },
-  { name: 'sonarr', image: 'lscr.io/linuxserver/sonarr:latest', port: 8989 },
+  {
+    name: 'jellyfin',
+    image: 'jellyfin/jellyfin:latest',
+    port: 8096,
+    configSizeMb: 4_200,
+    cpuPercent: 14,
+    memoryBytes: 1_100_000_000,
+  },
+  { name: 'qbittorrent', image: 'lscr.io/linuxserver/qbittorrent:latest', port: 8080, configSizeMb: 18, cpuPercent: 6 },
+  { name: 'radarr', image: 'lscr.io/linuxserver/radarr:latest', port: 7878, configSizeMb: 860 },
+  { name: 'seerr', image: 'ghcr.io/seerr-team/seerr:latest', port: 5055, configSizeMb: 42 },
+  { name: 'sonarr', image: 'lscr.io/linuxserver/sonarr:latest', port: 8989, configSizeMb: 610 },
 ];
 
 /** A media stack with one available update, a container that ran out of memory, and one with a TTY. */
@@ -17,11 +25,24 @@ export function seedContainers(state: EngineState): void {
     addContainer(state, { statusChangedAtMs, ...options });
   };
 
-  for (const { port, ...service } of WEB_SERVICES) {
+  for (const { port, configSizeMb, ...service } of WEB_SERVICES) {
+    const volumeName = `media_${service.name}-config`;
+    const configDirectory = service.name === 'seerr' ? '/app/config' : '/config';
+    ensureVolume(state, volumeName, {
+      labels: { 'com.docker.compose.project': 'media' },
+      createdAtMs: statusChangedAtMs,
+      extraSizeBytes: configSizeMb * 1_000_000,
+    });
     seedContainer({
       ...service,
       stackName: 'media',
       health: 'healthy',
+      hostConfig: {
+        NetworkMode: 'bridge',
+        Binds: [`${volumeName}:${configDirectory}`],
+        PortBindings: { [`${port}/tcp`]: [{ HostPort: String(10_000 + port) }] },
+      },
+      mounts: [{ Type: 'volume', Name: volumeName, Destination: configDirectory }],
       ports: [{ IP: '0.0.0.0', PrivatePort: port, PublicPort: 10_000 + port, Type: 'tcp' }],
       startupOutput: [
         { source: 'stdout', text: `Starting ${service.name}` },
