@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 
 import { startBridge } from './bridge/start-bridge';
+import { DEV_COMPANION, printPairingCode } from './companion/print-pairing-code';
+import { startDevCompanion } from './companion/start-dev-companion';
 import { DEV_PORTS, type RunningFakeService, startFakeServices } from './fake-services/start-fake-services';
 
 const PREVIEW_PORT = 8081;
@@ -30,10 +32,12 @@ function startExpo(): void {
 }
 
 async function startDev(): Promise<void> {
-  const { services } = await startFakeServices({ ports: DEV_PORTS });
+  const { services, dockerEngine } = await startFakeServices({ ports: DEV_PORTS });
   const fakeServices = Object.values(services);
   await startBridge({ previewPort: PREVIEW_PORT, fakeServices });
+  await startDevCompanion({ fakeServices: { services, dockerEngine }, ...DEV_COMPANION });
   printInstructions(fakeServices);
+  await printPairingCode();
   startExpo();
 }
 

@@ -11,6 +11,8 @@ module.exports = {
   // The suites mostly wait for servers, so they overlap well even on two cores.
   maxWorkers: 3,
   transform,
-  transformIgnorePatterns: ['/node_modules/(?!(get-port|set-cookie-parser)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?hono|@noble|@scure|@peculiar|asn1js|eventsource-parser|get-port|set-cookie-parser)/)',
+  ],
   moduleNameMapper,
 };

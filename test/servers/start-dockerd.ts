@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { copyFile, mkdir, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -38,7 +39,7 @@ export async function startDockerd(): Promise<Dockerd> {
   const socketPath = join(directory, 'docker.sock');
   await writeFile(join(directory, 'daemon.json'), '{}');
 
-  const { stop } = await startServerProcess({
+  const daemon = await startServerProcess({
     command: 'dockerd',
     commandArguments: [
       `--config-file=${join(directory, 'daemon.json')}`,
@@ -63,6 +64,18 @@ export async function startDockerd(): Promise<Dockerd> {
     // A killed daemon would leave containerd and the containers running.
     stopSignal: 'SIGTERM',
   });
+
+  async function stop(): Promise<void> {
+    // The daemon mounts this for the first container on the host's network and never unmounts it.
+    const hostNamespacePath = join(directory, 'exec/netns/default');
+    try {
+      if (existsSync(hostNamespacePath)) {
+        await runCommand('umount', ['--lazy', hostNamespacePath]);
+      }
+    } finally {
+      await daemon.stop();
+    }
+  }
 
   async function runDocker(...commandArguments: string[]): Promise<string> {
     const { stdout } = await runCommand('docker', [

@@ -14,6 +14,7 @@ export const ERROR_STATUSES = {
   updateInProgress: 409,
   pairingTokenExpired: 410,
   pairingTokenUsed: 410,
+  preconditionFailed: 412,
   bodyTooLarge: 413,
   /** The Docker Engine answered with an error. */
   engineRefused: 422,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createEventDecoder, logEventSchema } from './events';
 
@@ -12,7 +12,7 @@ test('decodes an event that is split at any byte', async () => {
   const bytes = encodeEvent(EVENT);
 
   await fc.assert(
-    fc.asyncProperty(fc.nat(bytes.length), async (index) => {
+    fc.property(fc.nat(bytes.length), (index) => {
       const onEvent = jest.fn();
       const decodeChunk = createEventDecoder(logEventSchema, onEvent);
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodeURL } from 'js-base64';
 
 import { formatPairingCode, MAX_PAIRING_CODE_BYTES, parsePairingCode } from './pairing-code';
@@ -16,7 +16,7 @@ const codeArbitrary = fc.record(
 
 test('parses every code that it formats', async () => {
   await fc.assert(
-    fc.asyncProperty(codeArbitrary, async (code) => {
+    fc.property(codeArbitrary, (code) => {
       expect(parsePairingCode(formatPairingCode(code))).toEqual({ kind: 'valid', code });
     }),
   );
@@ -26,7 +26,7 @@ test('ignores a line break at any index', async () => {
   const text = formatPairingCode(CODE);
 
   await fc.assert(
-    fc.asyncProperty(fc.nat(text.length), async (index) => {
+    fc.property(fc.nat(text.length), (index) => {
       const wrappedText = `${text.slice(0, index)}\r\n  ${text.slice(index)}`;
 
       expect(parsePairingCode(wrappedText)).toEqual({ kind: 'valid', code: CODE });
@@ -36,7 +36,7 @@ test('ignores a line break at any index', async () => {
 
 test('accepts no truncated code', async () => {
   await fc.assert(
-    fc.asyncProperty(codeArbitrary, fc.integer({ min: 1, max: 300 }), async (code, removedLength) => {
+    fc.property(codeArbitrary, fc.integer({ min: 1, max: 300 }), (code, removedLength) => {
       expect(parsePairingCode(formatPairingCode(code).slice(0, -removedLength)).kind).not.toBe('valid');
     }),
   );
@@ -44,7 +44,7 @@ test('accepts no truncated code', async () => {
 
 test('reports arbitrary text as foreign', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.oneof(fc.string({ unit: 'binary' }), fc.webUrl()), async (text) => {
+    fc.property(fc.oneof(fc.string({ unit: 'binary' }), fc.webUrl()), (text) => {
       expect(parsePairingCode(text)).toEqual({ kind: 'foreign' });
     }),
   );
@@ -52,7 +52,7 @@ test('reports arbitrary text as foreign', async () => {
 
 test('reports an arbitrary JSON payload as malformed', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.json(), async (json) => {
+    fc.property(fc.json(), (json) => {
       expect(parsePairingCode(`media-control-pair:1:${encodeURL(json)}`)).toEqual({ kind: 'malformed' });
     }),
   );

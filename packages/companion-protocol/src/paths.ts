@@ -24,6 +24,8 @@ export const API_PATHS = {
   updateJobs: '/api/v1/update-jobs',
   /** GET, `view`: a stream of `liveEventSchema`. */
   events: '/api/v1/events',
+  /** GET, `sync`: the opaque blob and its ETag. PUT replaces it, and requires `If-Match` or `If-None-Match: *`. */
+  syncBlob: '/api/v1/sync',
 } as const;
 
 /**

@@ -8,8 +8,10 @@ import { z } from 'zod';
  * - `logs`: read container logs, which can contain secrets.
  * - `control`: start, stop and restart containers.
  * - `updates`: pull images and recreate containers.
+ * - `alerts`: receive alerts, and have the companion store the credentials of services and watch them.
+ * - `sync`: read and replace the encrypted sync blob.
  */
-export const PERMISSIONS = ['discovery', 'apiKeys', 'view', 'logs', 'control', 'updates'] as const;
+export const PERMISSIONS = ['discovery', 'apiKeys', 'view', 'logs', 'control', 'updates', 'alerts', 'sync'] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
 

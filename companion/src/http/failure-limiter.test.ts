@@ -1,0 +1,23 @@
+import { range } from 'es-toolkit';
+
+import { createFailureLimiter, FAILURE_WINDOW_MS, MAX_FAILURE_COUNT } from './failure-limiter';
+
+function createExhaustedLimiter() {
+  const limiter = createFailureLimiter();
+  range(MAX_FAILURE_COUNT).forEach(() => limiter.recordFailure('192.0.2.1', 0));
+  return limiter;
+}
+
+test('tells a limited address when its window ends', () => {
+  expect(() => createExhaustedLimiter().assertBelowLimit('192.0.2.1', FAILURE_WINDOW_MS - 15_000)).toThrow(
+    expect.objectContaining({ code: 'rateLimited', headers: { 'retry-after': '15' } }),
+  );
+});
+
+test('accepts the address again after the window', () => {
+  expect(() => createExhaustedLimiter().assertBelowLimit('192.0.2.1', FAILURE_WINDOW_MS)).not.toThrow();
+});
+
+test('does not limit another address', () => {
+  expect(() => createExhaustedLimiter().assertBelowLimit('192.0.2.2', 0)).not.toThrow();
+});

@@ -1,0 +1,3 @@
+import { printPairingCode } from './companion/print-pairing-code';
+
+void printPairingCode();
