@@ -11,6 +11,8 @@ async function createDevDependencies(): Promise<Dependencies> {
   if (process.env.EXPO_OS !== 'web') {
     // Imported on demand, because native modules throw when a browser evaluates them.
     const { createNativeDependencies } = await import('@/create-native-dependencies');
+    const { registerBackgroundTask } = await import('@/register-background-task');
+    registerBackgroundTask(createDevDependencies);
     return { ...(await createNativeDependencies()), entitlementProvider: createDevEntitlementProvider('pro') };
   }
   return createPreviewDependencies();

@@ -30,6 +30,7 @@ const APP_IMAGES: AppImage[] = [
   { fileName: 'adaptive-background.png', markScale: 0, style: DARK_BACKGROUND, sizePx: 432 },
   { fileName: 'adaptive-foreground.png', markScale: ADAPTIVE_MARK_SCALE, sizePx: 432 },
   { fileName: 'adaptive-monochrome.png', markScale: ADAPTIVE_MARK_SCALE, style: WHITE_MARK, sizePx: 432 },
+  { fileName: 'notification-icon.png', markScale: 1.35, style: WHITE_MARK, sizePx: 96 },
   { fileName: 'splash-dark.png', markScale: 1 },
   { fileName: 'splash-light.png', markScale: 1, style: LIGHT_THEME_MARK },
   { fileName: 'favicon.png', markScale: 1.1, style: `${DARK_BACKGROUND} border-radius: 22%;`, sizePx: 96 },

@@ -1,21 +1,8 @@
-import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import type { Runtime } from '@/connections/runtime';
-import { startRuntime } from '@/connections/start-runtime';
-
-import type { CreateDependencies, Dependencies } from './dependencies';
-
-interface Startup {
-  dependencies: Dependencies;
-  runtime: Runtime;
-}
-
-async function runStartup(createDependencies: CreateDependencies): Promise<Startup> {
-  const dependencies = await createDependencies();
-  return { dependencies, runtime: await startRuntime(dependencies) };
-}
+import type { CreateDependencies } from './dependencies';
+import { acquireStartup, type Startup } from './shared-startup';
 
 /**
  * Opens the database and runs the runtime for as long as the calling component is mounted.
@@ -26,11 +13,9 @@ export function useStartup(createDependencies: CreateDependencies): Startup | un
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    const startupPromise = runStartup(createDependencies);
+    const { startupPromise, releaseStartup } = acquireStartup(createDependencies);
     startupPromise.then(setStartup, showBoundary);
-    return () => {
-      startupPromise.then(({ runtime }) => runtime.stop(), noop);
-    };
+    return releaseStartup;
   }, [createDependencies, showBoundary]);
 
   return startup;

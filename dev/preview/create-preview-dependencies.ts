@@ -10,12 +10,14 @@ import { showPreviewDialog } from './views/preview-dialog';
 import { PreviewImage } from './views/preview-image';
 import { PreviewMenu } from './views/preview-menu';
 import { PreviewSwitch } from './views/preview-switch';
+import { PreviewTimePicker } from './views/preview-time-picker';
 
 const COLOR_SCHEMES = { system: 'light dark', light: 'light', dark: 'dark', black: 'dark' } as const;
 
 const nativeViews: NativeViews = {
   Menu: PreviewMenu,
   Switch: PreviewSwitch,
+  TimePicker: PreviewTimePicker,
   Image: PreviewImage,
   showDialog: showPreviewDialog,
   setAppearance: (preference) => {

@@ -7,6 +7,8 @@ import { SAMPLE_ROUTING_RULE } from '@/sample/sample-routing-rule';
 import { SAMPLE_SERVICES, SSH } from '@/sample/sample-services';
 import { upsertSavedCommand } from '@/database/repositories/saved-command-repository';
 import { SAMPLE_SAVED_COMMANDS } from '@/sample/infrastructure/shell/script';
+import { addAlerts, updateAlertStatuses } from '@/database/repositories/alert-repository';
+import { createSampleAlerts, SAMPLE_UNREAD_AGE_MS } from '@/sample/sample-alerts';
 
 export const SAMPLE_PROFILE_ID = 'sample';
 
@@ -35,6 +37,11 @@ export function resetSampleProfile(database: Database): Promise<void> {
     for (const savedCommand of SAMPLE_SAVED_COMMANDS) {
       await upsertSavedCommand(transaction, { ...savedCommand, serviceId: SSH.id });
     }
+    await addAlerts(transaction, SAMPLE_PROFILE_ID, createSampleAlerts(createdAtMs));
+    await updateAlertStatuses(transaction, SAMPLE_PROFILE_ID, {
+      status: 'read',
+      untilMs: createdAtMs - SAMPLE_UNREAD_AGE_MS,
+    });
     await upsertRoutingRule(transaction, { ...SAMPLE_ROUTING_RULE, profileId: SAMPLE_PROFILE_ID });
   });
 }

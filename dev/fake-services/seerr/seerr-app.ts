@@ -10,6 +10,8 @@ import { createAuthRoutes } from './auth-routes';
 import { createRequestRoutes } from './request-routes';
 import { listServers } from './servers';
 import { createTitleRoutes } from './title-routes';
+import { createNotificationRoutes } from './notification-routes';
+import { createUserRoutes } from './user-routes';
 
 const STATUS = {
   version: '3.5.2',
@@ -46,6 +48,8 @@ export function createSeerrApp(state: StackState): Hono {
   app.route('/api/v1', createAuthRoutes(state));
   app.route('/api/v1', createTitleRoutes(state));
   app.route('/api/v1/request', createRequestRoutes(state));
+  app.route('/api/v1/settings/notifications', createNotificationRoutes());
+  app.route('/api/v1/user', createUserRoutes(state));
   app.route('/api/v1/service/radarr', createServerRoutes('movie'));
   app.route('/api/v1/service/sonarr', createServerRoutes('tv'));
 

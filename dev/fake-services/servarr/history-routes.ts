@@ -18,10 +18,11 @@ export function createHistoryRoutes(state: StackState, product: ServarrProduct):
   const routes = new Hono();
 
   /** Returns the matching records, oldest first. */
-  function listRecords(query: QueryReader, titleIds: number[]): Resource[] {
+  function listRecords(query: QueryReader, titleIds: number[], sinceMs = 0): Resource[] {
     const eventTypes = query.getAll('eventType').map((value) => EVENT_TYPES_BY_NUMBER[value] ?? value);
     const events = state.history.filter(
-      ({ type, video, download }) =>
+      ({ type, video, download, occurredAtMs }) =>
+        occurredAtMs >= sinceMs &&
         video.title.mediaType === product.mediaType &&
         matchesListFilter(titleIds, video.title.libraryEntry?.id) &&
         matchesListFilter(eventTypes, type) &&
@@ -39,6 +40,11 @@ export function createHistoryRoutes(state: StackState, product: ServarrProduct):
     const query = readQuery(context);
     const records = listRecords(query, query.getAll(`${product.resourceName}Ids`).map(Number));
     return context.json(serialisePage(records, readPageRequest(query, 'date')));
+  });
+
+  routes.get('/since', (context) => {
+    const query = readQuery(context);
+    return context.json(listRecords(query, [], Date.parse(query.getString('date') ?? '')));
   });
 
   routes.get(`/${product.resourceName}`, (context) => {

@@ -18,6 +18,7 @@ import { createReleaseRoutes } from './release-routes';
 import type { ServarrProduct } from './servarr-product';
 import { createTitleRoutes } from './title-routes';
 import { getLibraryTitle } from './title-settings';
+import { createNotificationRoutes } from './notification-routes';
 
 const COVER_FILE_PATTERN = /^(poster|fanart)(-\d+)?\.jpg$/;
 
@@ -45,6 +46,7 @@ export function createServarrApp(state: StackState, product: ServarrProduct, pro
   app.route('/api/v3', createSystemRoutes(state, product));
   app.route('/api/v3/manualimport', createManualImportRoutes(state, product));
   app.route('/api/v3', createDiagnosticRoutes(product));
+  app.route('/api/v3/notification', createNotificationRoutes(product));
   app.route('/api/v3', productRoutes);
 
   app.get('/api/v3/mediacover/:id/:fileName', (context) => {

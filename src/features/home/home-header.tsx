@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
+import { useRole } from '@/connections/use-role';
+import { FAMILY_MODE_DESTINATION, SETTINGS_DESTINATION } from '@/features/shell/destinations';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -9,6 +10,7 @@ import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { useViewerChoices } from './use-viewer-choices';
 import { ViewerPicker } from './viewer-picker';
+import { AlertBell } from '@/features/alerts/inbox/alert-bell';
 
 interface HomeHeaderProps {
   hasSpotlight: boolean;
@@ -20,8 +22,10 @@ export function HomeHeader({ hasSpotlight, isScrolled }: HomeHeaderProps): React
   const router = useRouter();
   const { formatMessage } = useI18n();
   const isWide = useIsWide();
+  const isOwner = useRole() === 'owner';
   const viewerChoices = useViewerChoices();
 
+  const destination = isOwner ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION;
   const variant = hasSpotlight && !isScrolled ? 'artwork' : 'surface';
   const isPickerLeading = hasSpotlight && !isWide;
   const viewerPicker = <ViewerPicker choices={viewerChoices} variant={variant} />;
@@ -35,12 +39,13 @@ export function HomeHeader({ hasSpotlight, isScrolled }: HomeHeaderProps): React
       trailing={
         <>
           {!isPickerLeading && viewerPicker}
+          {isOwner && <AlertBell variant={variant} />}
           {!isWide && (
             <IconButton
-              icon={Settings}
-              label={formatMessage('shell.settings')}
+              icon={destination.icon}
+              label={formatMessage(destination.labelId)}
               variant={variant}
-              onPress={() => router.push('/settings')}
+              onPress={() => router.push(destination.href)}
             />
           )}
         </>

@@ -9,11 +9,14 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { NetworkConfirmationBanner } from './network-confirmation-banner';
 import { AppearanceSection } from './sections/appearance-section';
+import { DataSection } from './sections/data-section';
+import { FamilySection } from './sections/family-section';
 import { PlanSection } from './sections/plan-section';
 import { RequestsSection } from './sections/requests-section';
 import { SampleSection } from './sections/sample-section';
 import { ServicesSection } from './sections/services-section';
 import { VersionNote } from './sections/version-note';
+import { AlertsSection } from './sections/alerts-section';
 
 export function SettingsScreen(): ReactNode {
   const { formatMessage } = useI18n();
@@ -31,11 +34,14 @@ export function SettingsScreen(): ReactNode {
               {isSample && <SampleSection />}
               <ServicesSection />
               <RequestsSection />
+              <FamilySection />
+              <AlertsSection />
             </>
           }
           secondary={
             <>
               <AppearanceSection />
+              <DataSection />
               <PlanSection />
               {!isSample && <SampleSection />}
               <VersionNote />

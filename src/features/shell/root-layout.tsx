@@ -4,22 +4,27 @@ import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useDoctorMonitor } from '@/features/doctor/findings/use-doctor-monitor';
+import { useSyncMonitor } from '@/features/sync/use-sync-monitor';
 import { Toaster } from '@/ui/components/feedback/toaster';
 import { useNavigationViews } from '@/ui/navigation/navigation-views';
 
 import { createNavigationTheme } from './navigation-theme';
 import { RootNavigator } from './root-navigator';
+import { AlertMonitor } from '@/features/alerts/alert-monitor';
 
 export function RootLayout(): ReactNode {
   const { theme } = useUnistyles();
   const { WindowFrame } = useNavigationViews();
   useDoctorMonitor();
+  useSyncMonitor();
 
   return (
     <ThemeProvider value={createNavigationTheme(theme)}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <WindowFrame>
-        <RootNavigator />
+        <AlertMonitor>
+          <RootNavigator />
+        </AlertMonitor>
         <Toaster />
       </WindowFrame>
     </ThemeProvider>

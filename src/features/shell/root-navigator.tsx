@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useRole } from '@/connections/use-role';
 import { useSettings } from '@/connections/use-settings';
 import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
 
@@ -11,6 +12,7 @@ import { useScreenOptions } from './use-screen-options';
 /** Lists every top-level route. One that is missing here is pushed, and opens even before a profile exists. */
 export function RootNavigator(): ReactNode {
   const hasProfile = useSettings().activeProfileId !== null;
+  const role = useRole();
   const options = useScreenOptions();
 
   return (
@@ -47,8 +49,16 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="alerts/open" options={{ headerShown: false, animation: 'none' }} />
         <Stack.Screen name="settings/alerts" />
         <Stack.Screen name="settings/alert-services" options={options.sheet} />
+        <Stack.Screen name="family/index" />
+        <Stack.Screen name="family/add-member" />
+        <Stack.Screen name="family/member" />
+        <Stack.Screen name="family/pin" options={options.modal} />
+        <Stack.Screen name="family/lock-device" options={options.modal} />
         <Stack.Screen name="routing-rules/index" />
         <Stack.Screen name="routing-rules/edit" options={options.modal} />
+      </Stack.Protected>
+      <Stack.Protected guard={role === 'member'}>
+        <Stack.Screen name="family-mode" options={options.modalStack} />
       </Stack.Protected>
       <Stack.Screen name="services" options={options.modalStack} />
       <Stack.Screen name="scanner" options={options.modalStack} />

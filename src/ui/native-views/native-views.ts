@@ -44,10 +44,19 @@ export interface SwitchProps {
   onValueChange: (value: boolean) => void;
 }
 
+export interface TimePickerProps {
+  /** The accessible name. */
+  label: string;
+  /** `HH:mm` */
+  value: string;
+  onChange: (value: string) => void;
+}
+
 /** The views that the operating system draws. Each entry point provides an implementation. */
 export interface NativeViews {
   Menu: ComponentType<MenuProps>;
   Switch: ComponentType<SwitchProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   Image: ComponentType<ImageProps>;
   /** Resolves to the `id` of the chosen action, or to `undefined` if the dialog is dismissed. */
   showDialog: <Id extends string>(options: DialogOptions<Id>) => Promise<Id | undefined>;

@@ -1,6 +1,7 @@
 import type { DownloadState } from './download-client';
 import type { ManagerDiagnostics, ManualImporter } from './manager-maintenance';
 import type { EpisodeNumber, MediaFile, StoredTitle, Title, TitleIdentity } from './title';
+import type { AlertPublisher, DownloadOutcomeSource } from './alerts';
 
 export interface QualityProfile {
   id: number;
@@ -140,7 +141,7 @@ export interface QueueItemRemoval {
   shouldBlocklist?: boolean;
 }
 
-export interface LibraryManager extends ManagerDiagnostics, ManualImporter {
+export interface LibraryManager extends ManagerDiagnostics, ManualImporter, AlertPublisher, DownloadOutcomeSource {
   /** Every title, without `overview`. */
   listTitles(): Promise<ManagedTitle[]>;
   /** Null when the manager does not hold the title, or when `identity` lacks the id by which the manager filters. */

@@ -1,5 +1,6 @@
 import type { QualityProfile } from './library-manager';
 import type { Credit, MediaType, Title } from './title';
+import type { AlertPublisher } from './alerts';
 
 export type Availability = 'notRequested' | 'pending' | 'processing' | 'partlyAvailable' | 'available' | 'blocklisted';
 
@@ -95,7 +96,7 @@ export interface RequestPermissions {
   canManageRequests: boolean;
 }
 
-export interface RequestManager {
+export interface RequestManager extends AlertPublisher {
   listFeedTitles(options: CatalogOptions & { feed: DiscoverFeed }): Promise<Page<CatalogTitle>>;
   searchTitles(options: CatalogOptions & { query: string }): Promise<Page<CatalogTitle>>;
   getTitle(reference: TmdbReference & { language?: string }): Promise<CatalogTitleDetail>;

@@ -10,6 +10,8 @@ import { listQueueItems } from '../servarr/queue';
 import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, listMovieHistory, lookUpMovies } from './api';
 import { mapCalendarEntries, mapLookupTitle, mapManagedTitle, mapStoredTitle, mapTitleDetail } from './mapping';
 import { movieImportRecordSchema, movieQueueRecordSchema, slimMovieSchema } from './schemas';
+import { createAlertPublisher } from '../servarr/alert-publisher';
+import { createDownloadOutcomeSource } from '../servarr/download-outcomes';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tmdb', 'imdb']);
@@ -24,6 +26,8 @@ export function createRadarrLibraryManager(api: ServarrApi): LibraryManager {
   return {
     ...createSharedMethods(api),
     ...createDiagnostics(api),
+    ...createAlertPublisher(api),
+    ...createDownloadOutcomeSource(api, { includeMovie: true }),
     ...createManualImporter(api, {
       recordSchema: movieImportRecordSchema,
       getTitle: ({ movie }) => movie && mapStoredTitle(api, movie),

@@ -1,3 +1,4 @@
+import type { MemberPermissions } from '../../model/member-accounts';
 import type { RequestPermissions } from '../../model/request-manager';
 import type { CurrentUser, PublicSettings } from './schemas';
 
@@ -5,6 +6,7 @@ const PERMISSION_BITS = {
   admin: 2,
   manageRequests: 16,
   request: 32,
+  autoApprove: 128,
   request4k: 1024,
   request4kMovie: 2048,
   request4kSeries: 4096,
@@ -22,8 +24,17 @@ function hasAnyPermission(user: CurrentUser, ...permissions: Permission[]): bool
   );
 }
 
+export function isAdministrator(user: CurrentUser): boolean {
+  return hasAnyPermission(user, 'admin');
+}
+
 export function canManageRequests(user: CurrentUser): boolean {
   return hasAnyPermission(user, 'manageRequests');
+}
+
+export function getMemberPermissionBits({ requiresApproval, canChooseTarget }: MemberPermissions): number {
+  const { request, autoApprove, requestAdvanced } = PERMISSION_BITS;
+  return request | (requiresApproval ? 0 : autoApprove) | (canChooseTarget ? requestAdvanced : 0);
 }
 
 export function mapPermissions(user: CurrentUser, settings: PublicSettings): RequestPermissions {

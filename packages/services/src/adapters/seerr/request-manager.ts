@@ -9,6 +9,7 @@ import { type MappingContext, mapRequest } from './mapping';
 import { canManageRequests, mapPermissions } from './permissions';
 import { listRequestTargets } from './request-targets';
 import { requestCountSchema, requestPageSchema, requestWithMediaSchema } from './schemas';
+import { createAlertPublisher } from './alert-publisher';
 
 const REQUESTS_PATH = '/api/v1/request';
 const PAGE_SIZE = 100;
@@ -43,6 +44,7 @@ export function createRequestManager(context: MappingContext, api: SeerrApi): Re
   }
 
   return {
+    ...createAlertPublisher(api),
     ...createCatalogMethods(context, api),
 
     async getPermissions() {

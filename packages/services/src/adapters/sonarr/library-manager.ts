@@ -29,6 +29,8 @@ import {
 import { setPartMonitored } from './monitoring';
 import { listPartReleases, startPartSearch } from './release-search';
 import { episodeSchema, seriesImportRecordSchema, seriesQueueRecordSchema, slimSeriesSchema } from './schemas';
+import { createAlertPublisher } from '../servarr/alert-publisher';
+import { createDownloadOutcomeSource } from '../servarr/download-outcomes';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tvdb', 'tmdb', 'imdb']);
@@ -43,6 +45,8 @@ export function createSonarrLibraryManager(api: ServarrApi): LibraryManager {
   return {
     ...createSharedMethods(api),
     ...createDiagnostics(api),
+    ...createAlertPublisher(api),
+    ...createDownloadOutcomeSource(api, { includeSeries: true, includeEpisode: true }),
     ...createManualImporter(api, {
       recordSchema: seriesImportRecordSchema,
       getTitle: ({ series }) => series && mapStoredTitle(api, series),

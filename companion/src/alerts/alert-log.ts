@@ -1,0 +1,88 @@
+import type { RelayAlert } from '@media-control/companion-protocol/alerts';
+import type { PushDelivery } from '@media-control/services/model/alerts';
+import { groupAlert } from '@media-control/services/rules/alerts/group-alert';
+import { and, desc, eq, gt, lt, or } from 'drizzle-orm';
+import { limitAsync } from 'es-toolkit';
+
+import type { Database } from '../database/database';
+import { alerts } from '../database/schema';
+
+const RETENTION_MS = 7 * 24 * 60 * 60_000;
+
+interface Follower {
+  deviceId: string;
+  cursor: number;
+  signal: AbortSignal;
+  onDeliveries: (deliveries: PushDelivery[]) => void;
+}
+
+export interface AlertLog {
+  /** Resolves when `alert` is stored, or was found to be a duplicate. */
+  appendAlert(deviceId: string, alert: RelayAlert): Promise<void>;
+  listDeliveries(deviceId: string, cursor: number): Promise<PushDelivery[]>;
+  /** Delivers the alerts after `cursor`, and then each new one, without a gap. */
+  followAlerts(follower: Follower): Promise<void>;
+  deleteExpiredAlerts(): Promise<void>;
+}
+
+function toDelivery({ cursor, alert }: typeof alerts.$inferSelect): PushDelivery {
+  return { cursor: String(cursor), alert };
+}
+
+export function createAlertLog(database: Database, onNewAlert: () => void): AlertLog {
+  const followers = new Set<Follower>();
+  const runExclusively = limitAsync((work: () => Promise<void>) => work(), 1);
+
+  async function appendAlert(deviceId: string, incomingAlert: RelayAlert): Promise<void> {
+    const relatedRows = await database
+      .select()
+      .from(alerts)
+      .where(
+        and(eq(alerts.deviceId, deviceId), or(eq(alerts.id, incomingAlert.id), eq(alerts.title, incomingAlert.title))),
+      )
+      .orderBy(desc(alerts.cursor));
+    const relatedAlerts = relatedRows.map((row) => row.alert);
+    const { kind, alert } = groupAlert(incomingAlert, relatedAlerts);
+    if (kind === 'duplicate') {
+      return;
+    }
+
+    const { id, title } = alert;
+    const row = { deviceId, id, title, alert, storedAtMs: Date.now(), needsForwarding: kind === 'new' };
+    const deliveries = (await database.insert(alerts).values(row).returning()).map(toDelivery);
+    for (const follower of followers) {
+      if (follower.deviceId === deviceId) {
+        follower.onDeliveries(deliveries);
+      }
+    }
+    if (kind === 'new') {
+      onNewAlert();
+    }
+  }
+
+  async function listDeliveries(deviceId: string, cursor: number): Promise<PushDelivery[]> {
+    const rows = await database
+      .select()
+      .from(alerts)
+      .where(and(eq(alerts.deviceId, deviceId), gt(alerts.cursor, cursor)))
+      .orderBy(alerts.cursor);
+    return rows.map(toDelivery);
+  }
+
+  async function followAlerts(follower: Follower): Promise<void> {
+    follower.onDeliveries(await listDeliveries(follower.deviceId, follower.cursor));
+    if (!follower.signal.aborted) {
+      followers.add(follower);
+      follower.signal.addEventListener('abort', () => followers.delete(follower));
+    }
+  }
+
+  return {
+    listDeliveries,
+    appendAlert: (deviceId, alert) => runExclusively(() => appendAlert(deviceId, alert)),
+    followAlerts: (follower) => runExclusively(() => followAlerts(follower)),
+    async deleteExpiredAlerts() {
+      await database.delete(alerts).where(lt(alerts.storedAtMs, Date.now() - RETENTION_MS));
+    },
+  };
+}

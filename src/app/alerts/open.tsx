@@ -1,0 +1,1 @@
+export { OpenAlertScreen as default } from '@/features/alerts/open-alert-screen';

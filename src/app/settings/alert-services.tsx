@@ -1,0 +1,1 @@
+export { AlertSourcesSheet as default } from '@/features/alerts/sources/alert-sources-sheet';

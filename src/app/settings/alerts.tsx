@@ -1,0 +1,1 @@
+export { AlertSettingsScreen as default } from '@/features/alerts/settings/alert-settings-screen';

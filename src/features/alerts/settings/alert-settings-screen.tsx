@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { readNtfyToken } from '@/connections/ntfy-token';
+import { useRuntime } from '@/connections/runtime-context';
+import type { AlertPreferences } from '@/database/schema/alerts';
+import { useShowStorageError } from '@/features/settings/use-show-storage-error';
+import { useI18n } from '@/i18n/use-i18n';
+import { Button } from '@/ui/components/controls/button';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
+import { FormScreen } from '@/ui/navigation/form-screen';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
+
+import { DeliveryBanner } from '../delivery-banner';
+import { useAlertPreferences } from '../queries';
+import { ALERT_QUERY_KEYS } from '../query-keys';
+import { type AlertFormOutput, alertFormSchema, createFormInput } from './alert-form';
+import { ConnectionCard } from './connection-card';
+import { DigestFields, EventFields, ThresholdFields } from './event-fields';
+import { saveAlertPreferences } from './save-preferences';
+import { TestButton } from './test-button';
+import { TransportFields } from './transport-fields';
+
+const TOPIC_SUFFIX_LENGTH = 12;
+
+export function AlertSettingsScreen(): ReactNode {
+  const { secretStore } = useRuntime().platform;
+  const { formatMessage } = useI18n();
+  const preferences = useAlertPreferences();
+  const profileId = preferences?.profileId;
+  const { data: ntfyToken } = useQuery({
+    queryKey: [...ALERT_QUERY_KEYS.ntfyToken, profileId],
+    queryFn: profileId === undefined ? skipToken : async () => (await readNtfyToken(secretStore, profileId)) ?? '',
+    gcTime: 0,
+  });
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('alerts.settings')} />
+      {preferences && ntfyToken !== undefined ? (
+        <AlertSettingsForm preferences={preferences} ntfyToken={ntfyToken} />
+      ) : (
+        <ScrollScreen>
+          <ListSkeleton leading="tile" />
+        </ScrollScreen>
+      )}
+    </>
+  );
+}
+
+function AlertSettingsForm({
+  preferences,
+  ntfyToken,
+}: {
+  preferences: AlertPreferences;
+  ntfyToken: string;
+}): ReactNode {
+  const runtime = useRuntime();
+  const { formatMessage } = useI18n();
+  const showStorageError = useShowStorageError();
+  // On an open ntfy server, anyone who guesses a topic can read it.
+  const [suggestedTopic] = useState(() => `media-${runtime.platform.generateUuid().slice(-TOPIC_SUFFIX_LENGTH)}`);
+  const { control, reset, handleSubmit } = useForm({
+    defaultValues: createFormInput({ ...preferences, ntfyTopic: preferences.ntfyTopic || suggestedTopic }, ntfyToken),
+    resolver: zodResolver(alertFormSchema),
+  });
+  const { isDirty } = useFormState({ control });
+  const transport = useWatch({ control, name: 'transport' });
+  const isTransportSaved = transport !== 'off' && transport === preferences.transport;
+  useUnsavedChangesGuard(isDirty);
+
+  const save = useMutation({
+    mutationFn: (form: AlertFormOutput) => saveAlertPreferences(runtime, preferences.profileId, form),
+    onSuccess(_result, form) {
+      playSuccessHaptic();
+      reset(createFormInput(form, form.ntfyToken));
+    },
+    onError: showStorageError,
+  });
+
+  const saveButton = (
+    <Button
+      label={formatMessage('common.save')}
+      isLoading={save.isPending}
+      isDisabled={!isDirty}
+      onPress={() => void handleSubmit((form) => save.mutate(form), playErrorHaptic)()}
+    />
+  );
+
+  return (
+    <FormScreen footer={isTransportSaved && !isDirty ? <TestButton preferences={preferences} /> : saveButton}>
+      {isTransportSaved && <DeliveryBanner transport={transport} />}
+      <TransportFields control={control} />
+      {isTransportSaved && <ConnectionCard transport={transport} />}
+      <EventFields control={control} />
+      <DigestFields control={control} />
+      <ThresholdFields control={control} />
+    </FormScreen>
+  );
+}
