@@ -29,7 +29,7 @@ export interface Nginx {
   stop: () => Promise<void>;
 }
 
-function formatPasswordFile({ username, password }: BasicCredentials): string {
+export function formatPasswordFile({ username, password }: BasicCredentials): string {
   return `${username}:{SHA}${createHash('sha1').update(password).digest('base64')}\n`;
 }
 

@@ -3,8 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
 
 import type { Queryable } from '../database';
+import type { FamilyMode } from '../family-mode';
 import { deviceValues } from '../schema/device-values';
 import type { Settings } from '../settings';
+import type { StoredJournal, SyncOutcome } from '../sync-state';
 
 export interface VerifiedEntitlement {
   entitlement: Entitlement;
@@ -15,6 +17,9 @@ interface DeviceValues {
   /** Lacks the settings that were added after it was written. */
   settings: Partial<Settings>;
   verifiedEntitlement: VerifiedEntitlement;
+  syncJournal: StoredJournal;
+  syncOutcome: SyncOutcome;
+  familyMode: FamilyMode;
 }
 
 export async function readDeviceValue<Key extends keyof DeviceValues>(
@@ -34,4 +39,8 @@ export async function writeDeviceValue<Key extends keyof DeviceValues>(
     .insert(deviceValues)
     .values({ key, value })
     .onConflictDoUpdate({ target: deviceValues.key, set: { value } });
+}
+
+export async function deleteDeviceValue(database: Queryable, key: keyof DeviceValues): Promise<void> {
+  await database.delete(deviceValues).where(eq(deviceValues.key, key));
 }

@@ -22,6 +22,8 @@ export interface HttpRequest extends RequestDefaults {
   path: string;
   json?: unknown;
   form?: QueryParameters;
+  /** A body that is sent as it is. */
+  text?: string;
 }
 
 /** Merges header sets case-insensitively; `overrides` wins. The result has lower-case names. */
@@ -39,12 +41,15 @@ export function applyDefaults<Request extends RequestDefaults>(defaults: Request
   };
 }
 
-export function encodeBody({ json, form }: HttpRequest): { body?: string; headers?: HttpHeaders } {
+export function encodeBody({ json, form, text }: HttpRequest): { body?: string; headers?: HttpHeaders } {
   if (json !== undefined) {
     return { body: JSON.stringify(json), headers: { 'content-type': 'application/json' } };
   }
   if (form !== undefined) {
     return { body: encodeParameters(form), headers: { 'content-type': 'application/x-www-form-urlencoded' } };
+  }
+  if (text !== undefined) {
+    return { body: text, headers: { 'content-type': 'application/octet-stream' } };
   }
   return {};
 }

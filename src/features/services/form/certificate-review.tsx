@@ -1,13 +1,11 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { Route, ServiceAddress } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { Text } from '@/ui/components/text';
 
-import { Fingerprint } from '../connection-test/fingerprint';
+import { CertificateApproval } from '../connection-test/certificate-approval';
 import type { ServiceFormValues } from './form-schema';
 
 interface CertificateReviewProps {
@@ -47,22 +45,11 @@ export function CertificateReview({
     );
   }
   return (
-    <>
-      {address.fingerprint !== undefined && (
-        <Fingerprint label={formatMessage('serviceTest.certificate.trusted')} fingerprint={address.fingerprint} />
-      )}
-      <Fingerprint label={formatMessage('serviceTest.certificate.presented')} fingerprint={presentedFingerprint} />
-      <Text variant="caption" color="textSecondary">
-        {formatMessage('serviceTest.certificate.advice')}
-      </Text>
-      <Button
-        variant="secondary"
-        size="medium"
-        icon={ShieldCheck}
-        label={formatMessage('serviceTest.certificate.trust')}
-        isDisabled={isDisabled}
-        onPress={pinCertificate}
-      />
-    </>
+    <CertificateApproval
+      pinnedFingerprint={address.fingerprint}
+      presentedFingerprint={presentedFingerprint}
+      isDisabled={isDisabled}
+      onApprove={pinCertificate}
+    />
   );
 }

@@ -6,6 +6,8 @@ import { TextField, type TextFieldProps } from './text-field';
 interface ControlledTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  /** Makes the return key a Next key, which keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A TextField bound to a react-hook-form field. A validation error takes precedence over `errorMessage`. */
@@ -13,6 +15,7 @@ export function ControlledTextField<Values extends FieldValues>({
   control,
   name,
   errorMessage,
+  onNext,
   ...fieldProps
 }: ControlledTextFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -20,6 +23,7 @@ export function ControlledTextField<Values extends FieldValues>({
 
   return (
     <TextField
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...fieldProps}
       ref={ref}
       value={value}

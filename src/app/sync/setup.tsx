@@ -1,0 +1,1 @@
+export { SyncSetupScreen as default } from '@/features/sync/setup/sync-setup-screen';

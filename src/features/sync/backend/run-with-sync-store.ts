@@ -1,0 +1,49 @@
+import type { SyncStore } from '@media-control/services/model/sync-store';
+import { createWebDavStore, type WebDavStore } from '@media-control/services/sync/webdav';
+import { invariant, noop } from 'es-toolkit';
+
+import { openServiceConnection } from '@/connections/open-service-connection';
+import type { Runtime } from '@/connections/runtime';
+import { createServiceHttpClient } from '@/connections/service-http-client';
+import { listServices } from '@/database/repositories/service-repository';
+import type { Platform } from '@/platform/platform';
+
+import type { SyncBackend, WebDavBackend } from '../engine/sync-configuration';
+import { SyncError } from '../sync-error';
+
+type StoreWork<Result> = (store: SyncStore) => Promise<Result>;
+
+export function openWebDavStore(platform: Platform, { address, username, password }: WebDavBackend): WebDavStore {
+  return createWebDavStore(createServiceHttpClient({ platform, address, secrets: {} }), { username, password });
+}
+
+/** Opens a connection of its own, because the pool has only those of the active profile. */
+async function runWithCompanionStore<Result>(
+  runtime: Runtime,
+  serviceId: string,
+  work: StoreWork<Result>,
+): Promise<Result> {
+  const service = (await listServices(runtime.database)).find(({ id }) => id === serviceId);
+  if (!service) {
+    throw new SyncError('companionMissing', `Service ${serviceId} does not exist`);
+  }
+  const connection = await openServiceConnection({ ...runtime, listServices: () => [service] }, service, noop);
+  try {
+    return await connection.runWithAdapter(({ syncStore }) => {
+      invariant(syncStore, `Service ${serviceId} lacks capability syncStore`);
+      return work(syncStore);
+    });
+  } finally {
+    connection.stop();
+  }
+}
+
+export function runWithSyncStore<Result>(
+  runtime: Runtime,
+  backend: SyncBackend,
+  work: StoreWork<Result>,
+): Promise<Result> {
+  return backend.type === 'webdav'
+    ? work(openWebDavStore(runtime.platform, backend))
+    : runWithCompanionStore(runtime, backend.serviceId, work);
+}

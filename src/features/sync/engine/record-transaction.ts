@@ -1,0 +1,54 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { base64 } from '@scure/base';
+import { attemptAsync } from 'es-toolkit';
+
+import type { Runtime } from '@/connections/runtime';
+
+import type { EditContext } from '../merge/detect-changes';
+import type { Effect, RecordContext } from '../records/record-kind';
+
+export type TransactionContext = RecordContext & EditContext;
+
+function createEditContext({ platform, device }: Runtime): EditContext {
+  const encoder = new TextEncoder();
+  return {
+    nowMs: Date.now(),
+    editId: platform.generateUuid(),
+    // Keyed with a value from the secure store, so that a copy of the database is of no use for guessing a password.
+    computeDigest: (value) =>
+      base64.encode(hmac(sha256, encoder.encode(device.id), encoder.encode(JSON.stringify(value)))),
+  };
+}
+
+/** The transaction has ended, so a failed effect changes neither its result nor the other effects. */
+async function runEffects(effects: Effect[]): Promise<void> {
+  for (const effect of effects) {
+    await attemptAsync(async () => effect());
+  }
+}
+
+/** Runs `work` all or nothing. No edit by the user can come between its reads and its writes. */
+export async function runRecordTransaction<Result>(
+  runtime: Runtime,
+  work: (context: TransactionContext) => Promise<Result>,
+): Promise<Result> {
+  const commitEffects: Effect[] = [];
+  const rollbackEffects: Effect[] = [];
+  try {
+    const result = await runtime.database.runTransaction((transaction) =>
+      work({
+        ...createEditContext(runtime),
+        runtime,
+        transaction,
+        runAfterCommit: (effect) => commitEffects.push(effect),
+        runAfterRollback: (effect) => rollbackEffects.push(effect),
+      }),
+    );
+    await runEffects(commitEffects);
+    return result;
+  } catch (error) {
+    await runEffects(rollbackEffects);
+    throw error;
+  }
+}

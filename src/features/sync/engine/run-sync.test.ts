@@ -1,0 +1,94 @@
+import { WEBDAV_BLOB_PATH } from '@media-control/services/sync/webdav';
+import { noop } from 'es-toolkit';
+
+import { createFakePlatform } from '@test/fakes/create-fake-platform';
+import { startTestRuntime } from '@test/start-test-runtime';
+import { addService, listServiceNames, PASSPHRASE, startDevice } from '@test/sync-devices';
+import { createWebDavNetwork, WEBDAV_BACKEND } from '@test/webdav-network';
+
+import { enableSync } from './enable-sync';
+import { runSync } from './run-sync';
+import { readSyncConfiguration } from './sync-configuration';
+
+const SETUP = { backend: WEBDAV_BACKEND, passphrase: PASSPHRASE };
+const OTHER_SETUP = { ...SETUP, passphrase: 'another passphrase' };
+
+async function startSyncedPhone() {
+  const network = createWebDavNetwork();
+  const platform = createFakePlatform({ httpTransport: network.httpTransport });
+  const phone = await startTestRuntime(platform);
+  await addService(phone, 'Films');
+  await enableSync(phone, SETUP);
+  network.takeRequestMethods();
+  return { ...network, platform, phone };
+}
+
+test('setup leaves only the blob on the server', async () => {
+  const { server } = await startSyncedPhone();
+
+  expect([...server.files.keys()]).toEqual([WEBDAV_BLOB_PATH]);
+});
+
+test('the passphrase is not stored', async () => {
+  const { platform } = await startSyncedPhone();
+
+  expect([...platform.secrets.values()].join()).not.toContain(PASSPHRASE);
+});
+
+test('setup refuses a server that ignores preconditions, and uploads nothing', async () => {
+  const { httpTransport, server } = createWebDavNetwork({ honoursPreconditions: false });
+  const phone = await startDevice(['Films'], { httpTransport });
+
+  await expect(enableSync(phone, SETUP)).rejects.toMatchObject({ details: { reason: 'noConditionalWrites' } });
+
+  expect(server.files.size).toBe(0);
+});
+
+test('a wrong passphrase leaves sync off and the blob as it was', async () => {
+  const { httpTransport, server } = await startSyncedPhone();
+  const blob = server.files.get(WEBDAV_BLOB_PATH);
+  const tablet = await startDevice(['Anime'], { httpTransport });
+
+  await expect(enableSync(tablet, OTHER_SETUP)).rejects.toMatchObject({ kind: 'wrongPassphrase' });
+
+  expect(server.files.get(WEBDAV_BLOB_PATH)).toBe(blob);
+  await expect(readSyncConfiguration(tablet.platform.secretStore)).resolves.toBeUndefined();
+});
+
+test('after the blob is replaced, another device rejoins with its own services', async () => {
+  const { httpTransport, phone } = await startSyncedPhone();
+  await enableSync(await startDevice(['Anime'], { httpTransport }), { ...OTHER_SETUP, replacesBlob: true });
+  await expect(runSync(phone)).rejects.toMatchObject({ kind: 'wrongPassphrase' });
+
+  await enableSync(phone, OTHER_SETUP);
+
+  expect(listServiceNames(phone)).toEqual(['Anime', 'Films']);
+});
+
+test('a damaged blob is not overwritten', async () => {
+  const { server, phone, takeRequestMethods } = await startSyncedPhone();
+  server.files.set(WEBDAV_BLOB_PATH, { text: '{"format":"media-control-backup"', etag: '"1"' });
+
+  await expect(runSync(phone)).rejects.toMatchObject({ kind: 'damaged' });
+
+  expect(takeRequestMethods()).toEqual(['GET']);
+});
+
+test('a refused password is sent only once', async () => {
+  const { server, phone, takeRequestMethods } = await startSyncedPhone();
+  server.credentials.password = 'changed';
+  await runSync(phone).catch(noop);
+
+  await expect(runSync(phone)).rejects.toMatchObject({ kind: 'unauthorised' });
+
+  expect(takeRequestMethods()).toEqual(['GET']);
+});
+
+test('a plain-HTTP server gets no request on an unknown Wi-Fi network', async () => {
+  const { platform, phone, takeRequestMethods } = await startSyncedPhone();
+  platform.setNetwork({ type: 'lan', name: 'Café' });
+
+  await expect(runSync(phone)).rejects.toMatchObject({ details: { reason: 'unconfirmedNetwork' } });
+
+  expect(takeRequestMethods()).toEqual([]);
+});

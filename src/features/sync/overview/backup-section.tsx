@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+
+import { useActiveProfile } from '@/connections/use-active-profile';
+import { useI18n } from '@/i18n/use-i18n';
+import { Section } from '@/ui/components/layout/section';
+import { Footnote } from '@/ui/components/lists/footnote';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { IconTile } from '@/ui/components/status/icon-tile';
+
+export function BackupSection(): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const hasProfile = useActiveProfile() !== undefined;
+
+  return (
+    <Section title={formatMessage('backup.section')}>
+      <ListGroup>
+        {hasProfile && (
+          <ListRow
+            leading={<IconTile icon={Share} />}
+            title={formatMessage('backup.export')}
+            subtitle={formatMessage('backup.export.detail')}
+            onPress={() => router.push('/sync/export')}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon={ArchiveRestore} />}
+          title={formatMessage('backup.restore')}
+          subtitle={formatMessage('backup.restore.detail')}
+          onPress={() => router.push('/sync/restore')}
+        />
+      </ListGroup>
+      <Footnote>{formatMessage('sync.scope')}</Footnote>
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { getServerName } from '../describe-sync-error';
+import { type SyncStatus, useSyncStatus } from '../queries';
+import { BackupSection } from './backup-section';
+import { StatusCard } from './status-card';
+import { SyncControls } from './sync-controls';
+import { SyncProgressCard } from './sync-progress-card';
+
+function SyncSection({ status }: { status: SyncStatus }): ReactNode {
+  const { backend } = status;
+  const { formatMessage } = useI18n();
+
+  return (
+    <>
+      {backend ? (
+        <SyncProgressCard backend={backend} serverName={getServerName(backend, status)} />
+      ) : (
+        <StatusCard
+          icon={TabletSmartphone}
+          tone="accent"
+          title={formatMessage('sync.introduction.title')}
+          message={formatMessage('sync.introduction.message')}
+        />
+      )}
+      <SyncControls status={status} />
+    </>
+  );
+}
+
+export function SyncScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+  const status = useSyncStatus();
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('sync.title')} />
+      <ScrollScreen>
+        {status ? <SyncSection status={status} /> : <ListSkeleton />}
+        <BackupSection />
+      </ScrollScreen>
+    </>
+  );
+}

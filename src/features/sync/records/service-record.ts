@@ -1,0 +1,93 @@
+import { isServiceType } from '@media-control/services/registry';
+import { isEqual } from 'es-toolkit';
+import { z } from 'zod';
+
+import { isCompanion } from '@/connections/companion-service';
+import { clearServiceCache } from '@/connections/service-actions';
+import { deleteServiceSecrets, readServiceSecrets, writeServiceSecrets } from '@/connections/service-secrets';
+import { deleteService, listServices, updateService, upsertService } from '@/database/repositories/service-repository';
+import { type Service, services } from '@/database/schema/services';
+
+import type { RecordContext, RecordStorage } from './record-kind';
+import { authKindSchema, serviceSecretsSchema } from './secret-schemas';
+
+type DeviceColumn = 'secretRef' | 'viewerId' | 'refusedRoutes' | 'lastOkAtMs';
+
+const addressSchema = z.object({ url: z.url({ protocol: /^(https?|ssh)$/ }), fingerprint: z.string().optional() });
+
+export const serviceSchema = z
+  .object({
+    id: z.string(),
+    profileId: z.string(),
+    type: z.string().refine(isServiceType, { abort: true }),
+    name: z.string(),
+    addresses: z.object({ local: addressSchema.optional(), remote: addressSchema.optional() }),
+    authKind: authKindSchema,
+    instanceId: z.string().nullable(),
+    createdAtMs: z.int(),
+    secrets: serviceSecretsSchema.optional(),
+  })
+  .refine((service) => !isCompanion(service)) satisfies z.ZodType<Omit<Service, DeviceColumn>>;
+
+type ServiceValue = z.infer<typeof serviceSchema>;
+
+async function readSecrets({ runtime }: RecordContext, { secretRef }: Service): Promise<ServiceValue['secrets']> {
+  return serviceSecretsSchema.optional().parse(await readServiceSecrets(runtime.platform.secretStore, secretRef));
+}
+
+async function findService({ transaction }: RecordContext, serviceId: string): Promise<Service | undefined> {
+  return (await listServices(transaction)).find(({ id }) => id === serviceId);
+}
+
+async function writeService(context: RecordContext, { secrets, ...fields }: ServiceValue): Promise<void> {
+  const { runtime, transaction, runAfterCommit, runAfterRollback } = context;
+  const { secretStore, generateUuid } = runtime.platform;
+  const existing = await findService(context, fields.id);
+  const existingSecrets = existing && (await readSecrets(context, existing));
+  const keepsAccount =
+    existing?.instanceId === fields.instanceId && isEqual(existingSecrets?.credentials, secrets?.credentials);
+  if (keepsAccount && isEqual([existing.addresses, existingSecrets], [fields.addresses, secrets])) {
+    await updateService(transaction, fields.id, fields);
+    return;
+  }
+
+  // With a new secretRef, a rollback leaves the old addresses paired with the old secrets.
+  const secretRef = generateUuid();
+  if (secrets) {
+    runAfterRollback(() => deleteServiceSecrets(secretStore, secretRef));
+    await writeServiceSecrets(secretStore, secretRef, secrets);
+  }
+  await upsertService(transaction, {
+    ...fields,
+    secretRef,
+    refusedRoutes: [],
+    viewerId: keepsAccount ? existing.viewerId : null,
+  });
+  if (existing) {
+    runAfterCommit(() => deleteServiceSecrets(secretStore, existing.secretRef));
+  }
+  if (existing && !keepsAccount) {
+    runAfterCommit(() => clearServiceCache(runtime, fields.id));
+  }
+}
+
+export const serviceStorage: RecordStorage<ServiceValue> = {
+  table: services,
+  getId: ({ id }) => id,
+  isComplete: ({ secrets }) => secrets !== undefined,
+  async listValues(context) {
+    // A companion's credential is the token of one device, so every device pairs for itself.
+    const syncedServices = (await listServices(context.transaction)).filter((service) => !isCompanion(service));
+    return Promise.all(
+      syncedServices.map(async (service) => ({ ...service, secrets: await readSecrets(context, service) })),
+    );
+  },
+  writeValue: writeService,
+  async deleteValue(context, { id }) {
+    const service = await findService(context, id);
+    if (service) {
+      await deleteService(context.transaction, id);
+      context.runAfterCommit(() => deleteServiceSecrets(context.runtime.platform.secretStore, service.secretRef));
+    }
+  },
+};
