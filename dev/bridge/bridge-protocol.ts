@@ -19,7 +19,7 @@ export const responseHeadSchema = z.object({ status: z.number(), headers: z.reco
 
 export const httpRequestSchema = z.object({
   url: z.url({ protocol: /^https?$/ }),
-  method: z.enum(['GET', 'POST', 'PUT', 'PATCH', 'DELETE']),
+  method: z.enum(['GET', 'OPTIONS', 'POST', 'PUT', 'PATCH', 'DELETE']),
   headers: z.record(z.string(), z.string()),
   body: z.string().optional(),
 });

@@ -20,6 +20,8 @@ function createContainer(name: string, overrides: object = {}) {
     image: `example/${name}:latest`,
     state: 'running',
     status: 'Up 6 days',
+    network_mode: 'bridge',
+    volumes: [`${name}-config`],
     stats: { name, cpu_perc: '14.20%', mem_perc: '3.13%', mem_usage: '512MiB / 16GiB', pids: '12' },
     ...overrides,
   };
@@ -34,6 +36,12 @@ export function createFakeKomodo() {
       createResource('Server', 'garage', { state: 'NotOk' }),
       createResource('Server', 'retired', { state: 'Disabled' }),
     ],
+    containers: {
+      jellyfin,
+      caddy: createContainer('caddy'),
+      toolbox: createContainer('toolbox', { state: 'paused', status: 'Up 2 hours (Paused)' }),
+    },
+    stackConfig: { destroy_before_deploy: false },
     permission: { level: 'Write', specific: ['Logs', 'Inspect'] },
     log: { stdout: '', stderr: '' },
     executions: [] as Call[],
@@ -44,11 +52,8 @@ export function createFakeKomodo() {
     GetVersion: () => ({ version: '2.4.0' }),
     GetPermission: () => state.permission,
     ListServers: ({ limit = DEFAULT_PAGE_SIZE }) => (limit === 0 ? state.servers : state.servers.slice(0, limit)),
-    ListDockerContainers: () => [
-      jellyfin,
-      createContainer('caddy'),
-      createContainer('toolbox', { state: 'paused', status: 'Up 2 hours (Paused)' }),
-    ],
+    ListDockerContainers: () => Object.values(state.containers),
+    GetStack: () => ({ name: 'media', config: state.stackConfig }),
     ListStacks: () => [
       createResource('Stack', 'media', {
         server_id: 'atlas-id',

@@ -16,9 +16,9 @@ function connectEngine({ release, overrides }: { release?: EngineRelease; overri
   return { ...connection, state, host: getContainerHost(connection.adapter) };
 }
 
-function createSocketProxyRule(method: string, path: string): Hono {
+function createSocketProxyRule(method: string | string[], path: string): Hono {
   const routes = new Hono();
-  routes.on(method, path, (context) =>
+  routes.on([method].flat(), path, (context) =>
     context.html('<html><body><h1>403 Forbidden</h1>\nRequest forbidden by administrative rules.\n</body></html>', 403),
   );
   return routes;
@@ -115,10 +115,26 @@ describe('behind a socket proxy', () => {
   });
 
   test('allows no action when POST is not allowed', async () => {
-    const { state, host } = connectEngine({ overrides: createSocketProxyRule('POST', '*') });
+    const { state, host } = connectEngine({ overrides: createSocketProxyRule(['POST', 'OPTIONS'], '*') });
     addContainer(state, { name: 'web' });
 
     expect((await fetchContainer(host, 'web')).allowedActions).toEqual([]);
+  });
+
+  test('allows the actions whose paths are not refused', async () => {
+    const overrides = createSocketProxyRule(['POST', 'OPTIONS'], '/:version/containers/:id/start');
+    const { state, host } = connectEngine({ overrides });
+    addContainer(state, { name: 'web' });
+
+    expect((await fetchContainer(host, 'web')).allowedActions).toEqual(['stop', 'restart']);
+  });
+
+  test('sends no POST to list the containers', async () => {
+    const { host, requests } = connectEngine();
+
+    await host.listContainers();
+
+    expect(requests.map(({ method }) => method)).not.toContain('POST');
   });
 });
 

@@ -5,8 +5,7 @@ import type { ContainerAction } from '../../model/container-host';
 import { type DockerApi, getContainerPath } from './api';
 
 const LIFECYCLE_ACTIONS = ['start', 'stop', 'restart'] as const;
-// Neither a name nor an id can start with an underscore.
-const NONEXISTENT_CONTAINER_NAME = '_permission-check';
+const PLACEHOLDER_CONTAINER_NAME = 'permission-check';
 
 /** The Engine answers when the grace period of a stop has passed, and with 304 when there was nothing to do. */
 export async function sendLifecycleCommand(
@@ -28,16 +27,16 @@ export async function startContainer(api: DockerApi, containerId: string): Promi
 }
 
 /**
- * A socket proxy does not publish its rules. Each action is sent for a container that cannot exist, so the Engine's 404
- * shows that the proxy lets the action through.
+ * A socket proxy does not publish its rules. It applies those for POST to every method but GET and HEAD, so an OPTIONS
+ * request, on which the Engine does not act, shows whether it refuses an action.
  */
 export function listAllowedActions(api: DockerApi): Promise<ContainerAction[]> {
   return filterAsync(LIFECYCLE_ACTIONS, async (action) => {
     const response = await api.sendRequest({
-      method: 'POST',
-      path: `${getContainerPath(NONEXISTENT_CONTAINER_NAME)}/${action}`,
+      method: 'OPTIONS',
+      path: `${getContainerPath(PLACEHOLDER_CONTAINER_NAME)}/${action}`,
       isExpectedResponse: ({ status }) => status < 500,
     });
-    return response.status === 404;
+    return response.status !== 403;
   });
 }

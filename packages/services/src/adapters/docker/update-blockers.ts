@@ -1,12 +1,8 @@
 import type { UpdateBlocker } from '../../model/container-host';
+import { usesNetworkOf } from '../container-host/update-safety';
 import type { ContainerDetails, ContainerSummary } from './schemas';
 
 const ORCHESTRATOR_LABELS = ['com.docker.swarm.task.id', 'PODMAN_SYSTEMD_UNIT'];
-
-function usesNetworkOf({ HostConfig }: ContainerSummary, { Id, Name }: ContainerDetails): boolean {
-  const owner = /^container:(.+)$/.exec(HostConfig?.NetworkMode ?? '')?.[1];
-  return owner !== undefined && (owner === Name || Id.startsWith(owner));
-}
 
 /** Returns why recreating `container` is unsafe, whoever performs it. */
 export function findUpdateBlocker(
@@ -19,7 +15,10 @@ export function findUpdateBlocker(
   if (container.HostConfig.AutoRemove) {
     return 'autoRemove';
   }
-  return allContainers.some((other) => usesNetworkOf(other, container)) ? 'sharedNetwork' : undefined;
+  const owner = { id: container.Id, names: [container.Name] };
+  return allContainers.some(({ HostConfig }) => usesNetworkOf(HostConfig?.NetworkMode, owner))
+    ? 'sharedNetwork'
+    : undefined;
 }
 
 /** Whether a volume is mounted that `HostConfig` does not name, so that a copy of the configuration would lose it. */

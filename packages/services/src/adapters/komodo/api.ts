@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { pollTask } from '../../http/poll-task';
+import { refinePermissionError } from '../../http/refine-permission-error';
 import { ServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
 import { createExpiringCache } from '../container-host/expiring-cache';
@@ -21,10 +22,7 @@ export interface KomodoApi {
 export function createKomodoApi({ http: baseHttp, credentials }: AdapterContext): KomodoApi {
   const http = baseHttp.withDefaults({
     headers: { 'x-api-key': credentials.apiKey ?? '', 'x-api-secret': credentials.apiSecret ?? '' },
-    refineError: (error, { path, status }) =>
-      status === 403 && error.kind === 'unauthorised'
-        ? new ServiceError('forbidden', `${path} is not allowed`, { status })
-        : error,
+    refineError: refinePermissionError,
   });
   const getCachedPermission = createExpiringCache<Permission>(PERMISSION_LIFETIME_MS);
 

@@ -7,6 +7,8 @@ import { createFakeKomodo } from '@test/fakes/fake-komodo';
 import { komodoDefinition } from './definition';
 
 const JELLYFIN = { environmentId: 'atlas-id', containerId: 'jellyfin' };
+const CADDY = { environmentId: 'atlas-id', containerId: 'caddy' };
+const ANONYMOUS_VOLUME = 'a'.repeat(64);
 
 function connectKomodo(options?: ConnectionOptions) {
   const server = createFakeKomodo();
@@ -116,9 +118,45 @@ test('updates only the container’s own service of a stack', async () => {
 test('updates a deployment', async () => {
   const { host, state } = connectKomodo();
 
-  await completeAction(host.updateContainer({ environmentId: 'atlas-id', containerId: 'caddy' }));
+  await completeAction(host.updateContainer(CADDY));
 
   expect(state.executions).toEqual([{ type: 'Deploy', params: { deployment: 'caddy-id' } }]);
+});
+
+test('does not update a deployment that has an anonymous volume', async () => {
+  const { host, state } = connectKomodo();
+  state.containers.caddy.volumes = [ANONYMOUS_VOLUME];
+
+  await expect(host.updateContainer(CADDY)).rejects.toMatchObject({ kind: 'rejected' });
+  expect(state.executions).toEqual([]);
+});
+
+test.each([
+  { isDestroyedFirst: false, blocker: undefined },
+  { isDestroyedFirst: true, blocker: 'anonymousVolumes' },
+])(
+  'an anonymous volume gives the blocker $blocker when destroy_before_deploy is $isDestroyedFirst',
+  async ({ isDestroyedFirst, blocker }) => {
+    const { host, state } = connectKomodo();
+    state.containers.jellyfin.volumes = [ANONYMOUS_VOLUME];
+    state.stackConfig.destroy_before_deploy = isDestroyedFirst;
+
+    expect(await host.listContainerUpdates()).toEqual([{ ...JELLYFIN, blocker }]);
+  },
+);
+
+test('blocks the update of a container whose network another one uses', async () => {
+  const { host, state } = connectKomodo();
+  state.containers.caddy.network_mode = 'container:jellyfin-container-id';
+
+  expect(await host.listContainerUpdates()).toEqual([{ ...JELLYFIN, blocker: 'sharedNetwork' }]);
+});
+
+test('blocks the update of the agent that would perform it', async () => {
+  const { host, state } = connectKomodo();
+  state.containers.jellyfin.image = 'ghcr.io/moghtech/komodo-periphery:2';
+
+  expect(await host.listContainerUpdates()).toEqual([{ ...JELLYFIN, blocker: 'carriesConnection' }]);
 });
 
 test('does not deploy a stack whose pull was accepted and then failed', async () => {

@@ -1,7 +1,14 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, mapAsync, uniq } from 'es-toolkit';
 
 import { ServiceError } from '../../http/service-error';
-import { type Container, type ContainerHost, type ContainerStats, isSameContainer } from '../../model/container-host';
+import {
+  type Container,
+  type ContainerEnvironment,
+  type ContainerHost,
+  type ContainerStats,
+  type ContainerUpdate,
+  isSameContainer,
+} from '../../model/container-host';
 import { createExpiringCache } from '../container-host/expiring-cache';
 import { pollLogs } from '../container-host/poll-logs';
 import { readEnvironments } from '../container-host/read-environments';
@@ -10,6 +17,7 @@ import { fetchLogLines } from './logs';
 import { listManagedContainers, type ManagedContainer } from './managed-containers';
 import { mapContainer, mapStats } from './mapping';
 import { containersSchema, type KomodoContainer, serversSchema } from './schemas';
+import { findUpdateBlocker } from './update-blockers';
 
 // Finding a container's stack costs one request per stack.
 const OWNERSHIP_LIFETIME_MS = 60_000;
@@ -35,13 +43,31 @@ export function createContainerHost(api: KomodoApi): ContainerHost {
     return compact((await fetchContainers(environmentId)).map((container) => mapStats(container, environmentId)));
   }
 
+  async function listServerUpdates(
+    environmentId: string,
+    managedContainers: ManagedContainer[],
+  ): Promise<ContainerUpdate[]> {
+    const serverContainers = await fetchContainers(environmentId);
+    return mapAsync(
+      managedContainers.filter((container) => container.hasUpdate && container.environmentId === environmentId),
+      async (container) => ({
+        environmentId,
+        containerId: container.containerId,
+        blocker: await findUpdateBlocker(container, serverContainers),
+      }),
+    );
+  }
+
+  async function listEnvironments(): Promise<ContainerEnvironment[]> {
+    const servers = await api.readResource(serversSchema, 'ListServers', UNPAGED);
+    return servers
+      .filter(({ template, info }) => !template && info.state !== 'Disabled')
+      .map(({ id, name, info }) => ({ id, name, isReachable: info.state === 'Ok' }));
+  }
+
   return {
     async listContainers() {
-      const servers = await api.readResource(serversSchema, 'ListServers', UNPAGED);
-      const listedEnvironments = servers
-        .filter(({ template, info }) => !template && info.state !== 'Disabled')
-        .map(({ id, name, info }) => ({ id, name, isReachable: info.state === 'Ok' }));
-      const { environments, rows } = await readEnvironments(listedEnvironments, listServerContainers);
+      const { environments, rows } = await readEnvironments(await listEnvironments(), listServerContainers);
       return { environments, containers: rows };
     },
     async listContainerStats({ containers }) {
@@ -51,10 +77,11 @@ export function createContainerHost(api: KomodoApi): ContainerHost {
       return statsLists.flat().filter((stats) => containers.some((container) => isSameContainer(container, stats)));
     },
     async listContainerUpdates() {
-      const managedContainers = await listManagedContainers(api);
-      return managedContainers
-        .filter((container) => container.hasUpdate)
-        .map(({ environmentId, containerId }) => ({ environmentId, containerId }));
+      const [environments, managedContainers] = await Promise.all([listEnvironments(), listManagedContainers(api)]);
+      const { rows } = await readEnvironments(environments, (environmentId) =>
+        listServerUpdates(environmentId, managedContainers),
+      );
+      return rows;
     },
     streamLogs: (options) => pollLogs(options, (lineCount) => fetchLogLines(api, options, lineCount)),
     async startContainer({ environmentId, containerId }) {
@@ -77,6 +104,10 @@ export function createContainerHost(api: KomodoApi): ContainerHost {
         throw new ServiceError('rejected', `No stack or deployment has container ${container.containerId}`, {
           reason: 'notFound',
         });
+      }
+      const blocker = await findUpdateBlocker(managedContainer, await fetchContainers(container.environmentId));
+      if (blocker) {
+        throw new ServiceError('rejected', `Container ${container.containerId} has the update blocker ${blocker}`);
       }
       await managedContainer.applyUpdate();
     },

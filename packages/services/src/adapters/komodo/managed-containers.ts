@@ -1,12 +1,13 @@
 import type { ContainerReference } from '../../model/container-host';
 import { type KomodoApi, UNPAGED } from './api';
-import { deploymentsSchema, type KomodoStack, stackServicesSchema, stacksSchema } from './schemas';
+import { deploymentsSchema, type KomodoStack, stackDetailsSchema, stackServicesSchema, stacksSchema } from './schemas';
 
 /** A container that belongs to one of Komodo's stacks or deployments. Komodo cannot update any other. */
 export interface ManagedContainer extends ContainerReference {
   stackName?: string;
   hasUpdate: boolean;
   canUpdate: boolean;
+  keepsAnonymousVolumes(): Promise<boolean>;
   applyUpdate(): Promise<void>;
 }
 
@@ -21,6 +22,11 @@ async function listStackContainers(api: KomodoApi, { id, name, info }: KomodoSta
     stackName: name,
     hasUpdate: info.services.some((entry) => entry.service === service && entry.update_available),
     canUpdate: canExecute,
+    // Compose passes them on to the new container, unless Komodo runs "down" first.
+    async keepsAnonymousVolumes() {
+      const { config } = await api.readResource(stackDetailsSchema, 'GetStack', { stack: id });
+      return !config.destroy_before_deploy;
+    },
     async applyUpdate() {
       const params = { stack: id, services: [service] };
       await api.runExecution('PullStack', params);
@@ -37,6 +43,7 @@ async function listDeploymentContainers(api: KomodoApi): Promise<ManagedContaine
       containerId: info.custom_name ?? name,
       hasUpdate: info.update_available,
       canUpdate: (await api.getPermission({ type: 'Deployment', id })).canExecute,
+      keepsAnonymousVolumes: async () => false,
       applyUpdate: () => api.runExecution('Deploy', { deployment: id }),
     })),
   );

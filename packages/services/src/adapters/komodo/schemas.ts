@@ -13,10 +13,13 @@ export const serversSchema = makeRowList(resourceSchema.extend({ info: z.object(
 export const containersSchema = makeRowList(
   z.object({
     name: z.string(),
+    id: optionalTextSchema,
     image: z.string().catch(''),
     state: z.string(),
     status: optionalTextSchema,
     ports: publishedPortsSchema,
+    volumes: makeOptionalList(z.string()),
+    network_mode: optionalTextSchema,
     compose_project: optionalTextSchema,
     stats: makeOptional(z.object({ cpu_perc: z.string(), mem_usage: z.string() })),
   }),
@@ -31,6 +34,8 @@ export const stacksSchema = makeRowList(
     }),
   }),
 );
+
+export const stackDetailsSchema = z.object({ config: z.object({ destroy_before_deploy: z.boolean().catch(false) }) });
 
 /** Leaves out a service that has no container. */
 export const stackServicesSchema = makeRowList(

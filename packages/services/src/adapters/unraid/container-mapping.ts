@@ -2,12 +2,12 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Container, ContainerAction, ContainerState, UpdateBlocker } from '../../model/container-host';
 import { parseStatusText } from '../container-host/status-text';
+import { isAnonymousVolume, usesNetworkOf } from '../container-host/update-safety';
 import type { DockerContainer, UpdateCandidate } from './schemas';
 
 export const ENVIRONMENT_ID = 'local';
 
 const DOCKER_ID_LENGTH = 64;
-const ANONYMOUS_VOLUME_PATTERN = /^[\da-f]{64}$/;
 const STATES: Record<string, ContainerState> = { RUNNING: 'running', PAUSED: 'paused' };
 
 /** An id starts with the server's own, and in a stats event also with terminal escape sequences. */
@@ -40,12 +40,10 @@ export function findUpdateBlocker(
   container: UpdateCandidate,
   containers: UpdateCandidate[],
 ): UpdateBlocker | undefined {
-  if (container.mounts.some(({ Name }) => ANONYMOUS_VOLUME_PATTERN.test(Name))) {
+  if (container.mounts.some(({ Name }) => isAnonymousVolume(Name))) {
     return 'anonymousVolumes';
   }
-  const networkModes = [...container.names, getDockerId(container.id)].map((reference) => `container:${reference}`);
-  const isNetworkShared = containers.some(
-    ({ hostConfig }) => hostConfig && networkModes.includes(hostConfig.networkMode),
-  );
+  const owner = { id: getDockerId(container.id), names: container.names };
+  const isNetworkShared = containers.some(({ hostConfig }) => usesNetworkOf(hostConfig?.networkMode, owner));
   return isNetworkShared ? 'sharedNetwork' : undefined;
 }

@@ -1,0 +1,8 @@
+import { ServiceError } from './service-error';
+
+/** For a service that answers a wrong credential with 401, and a missing permission with 403. */
+export function refinePermissionError(error: ServiceError): ServiceError {
+  return error.kind === 'unauthorised' && error.details.status === 403
+    ? new ServiceError('forbidden', error.message, error.details)
+    : error;
+}
