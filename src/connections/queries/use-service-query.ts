@@ -24,7 +24,7 @@ export interface ServiceResult<Data> {
 
 export interface QueryOptions<Data = unknown> {
   /** Applies only while the screen has focus and the app is in the foreground. */
-  pollIntervalMs?: number | ((data: Data | undefined) => number);
+  pollIntervalMs?: number | ((data: Data | undefined, service: Service) => number);
   /** Replaces the query's own stale time. */
   staleTimeMs?: number;
 }
@@ -60,7 +60,9 @@ export function useTargetQueries<Parameters, Data>(
       ...query.getOptions(runtime, target),
       enabled: isFocused,
       refetchInterval:
-        typeof pollIntervalMs === 'function' ? ({ state }) => pollIntervalMs(state.data) : pollIntervalMs,
+        typeof pollIntervalMs === 'function'
+          ? ({ state }) => pollIntervalMs(state.data, target.service)
+          : pollIntervalMs,
       ...(staleTimeMs !== undefined && { staleTime: staleTimeMs }),
     })),
     combine: (queryResults) =>

@@ -12,10 +12,11 @@ interface CategoryPickerProps {
   /** A client that has the feature `categories`. */
   service: Service;
   value: string | undefined;
+  isDisabled?: boolean;
   onChange: (category: string | undefined) => void;
 }
 
-export function CategoryPicker({ service, value, onChange }: CategoryPickerProps): ReactNode {
+export function CategoryPicker({ service, value, isDisabled = false, onChange }: CategoryPickerProps): ReactNode {
   const { formatMessage } = useI18n();
   const { data: categories = [] } = useServiceQuery(downloadCategoriesQuery, { service, parameters: {} });
   const writeBlock = useWriteBlock(service.id);
@@ -28,7 +29,7 @@ export function CategoryPicker({ service, value, onChange }: CategoryPickerProps
         ...uniq(compact([...categories, value])).map((category) => ({ value: category, label: category })),
       ]}
       value={value}
-      isDisabled={writeBlock !== undefined}
+      isDisabled={isDisabled || writeBlock !== undefined}
       onChange={onChange}
     />
   );

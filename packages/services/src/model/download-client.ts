@@ -51,6 +51,8 @@ export interface DownloadItem {
   lastProgressAtMs?: number;
   /** Present when the client leaves no choice, so that `removeDownload` does this whatever `shouldDeleteFiles` is. */
   filesOnRemoval?: 'kept' | 'deleted';
+  /** The client has closed the job, so it refuses `resumeDownload` and `setCategory` for it. */
+  isArchived?: boolean;
   /** Present exactly when `protocol` is `torrent`. */
   torrent?: TorrentDetails;
 }

@@ -11,6 +11,7 @@ test.each<[Partial<DownloadItem>, TransferActionName | undefined]>([
   [{ state: 'checking' }, undefined],
   [{ state: 'seeding' }, 'stopSeeding'],
   [{ state: 'completed', protocol: 'torrent' }, 'startSeeding'],
+  [{ state: 'completed', protocol: 'torrent', isArchived: true }, undefined],
   [{ state: 'completed', protocol: 'usenet' }, undefined],
   [{ state: 'failed', failure: { cause: 'diskFull' } }, 'retry'],
 ])('the action for %j is %s', (fields, expectedAction) => {

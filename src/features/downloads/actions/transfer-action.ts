@@ -25,7 +25,7 @@ export function selectTransferAction(entry: DownloadEntry): TransferActionName |
     case 'seeding':
       return 'stopSeeding';
     case 'completed':
-      return download.protocol === 'torrent' ? 'startSeeding' : undefined;
+      return download.protocol === 'torrent' && !download.isArchived ? 'startSeeding' : undefined;
     case 'failed':
       return download.failure && hasDownloadFeature(service, 'retry') ? 'retry' : undefined;
     default:

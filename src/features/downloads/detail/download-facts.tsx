@@ -45,6 +45,7 @@ function CategoryRow({ service, download }: { service: Service; download: Downlo
     <CategoryPicker
       service={service}
       value={categoryChange.isPending ? categoryChange.variables.category : download.category}
+      isDisabled={download.isArchived}
       onChange={(category) => categoryChange.mutate({ category })}
     />
   );

@@ -1,6 +1,17 @@
 import { createDownload, createQueueItem } from '@test/factories/downloads';
 
-import { getActivitySignature, getQueuePollIntervalMs, POLL_INTERVAL_MS } from './polling';
+import { getActivitySignature, getClientPollIntervalMs, getQueuePollIntervalMs, POLL_INTERVAL_MS } from './polling';
+
+test.each([
+  ['qbittorrent', 2_000, 3_000],
+  ['deluge', 20, 3_000],
+  ['aria2', 600, 9_000],
+  ['deluge', 2_000, 15_000],
+] as const)('polls %s with %i downloads every %i ms', (type, downloadCount, expectedIntervalMs) => {
+  const downloads = Array.from({ length: downloadCount }, () => createDownload());
+
+  expect(getClientPollIntervalMs(downloads, { type })).toBe(expectedIntervalMs);
+});
 
 describe('getQueuePollIntervalMs', () => {
   const seed = createDownload({ state: 'seeding' });

@@ -5,7 +5,7 @@ import { useExpectedChanges } from '../actions/use-download-command';
 import type { DownloadEntry } from './download-entry';
 import { applyExpectedChanges } from './expected-changes';
 import { type DownloadResults, joinDownloads } from './join-downloads';
-import { POLL_INTERVAL_MS } from './polling';
+import { getClientPollIntervalMs } from './polling';
 import { useQueueResults } from './use-queue-results';
 
 export interface DownloadEntries extends DownloadResults {
@@ -14,11 +14,7 @@ export interface DownloadEntries extends DownloadResults {
 
 /** The downloads of every client and manager, polled while the screen has focus. */
 export function useDownloadEntries(): DownloadEntries {
-  const clientResults = useServiceQueries(
-    downloadsQuery,
-    {},
-    { pollIntervalMs: (downloads) => (downloads ? POLL_INTERVAL_MS.client : POLL_INTERVAL_MS.failedClient) },
-  );
+  const clientResults = useServiceQueries(downloadsQuery, {}, { pollIntervalMs: getClientPollIntervalMs });
   const queueResults = useQueueResults(clientResults);
   const expectedChanges = useExpectedChanges([...clientResults, ...queueResults]);
   const entries = applyExpectedChanges(joinDownloads({ clientResults, queueResults }), expectedChanges);

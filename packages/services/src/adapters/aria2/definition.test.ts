@@ -67,6 +67,13 @@ describe('reads', () => {
     expect(await listDownloads({ tasks: [task] })).toMatchObject([{ state, etaSec: undefined }]);
   });
 
+  test.each([
+    ['complete', true],
+    ['paused', false],
+  ])('a finished task with the status %s has isArchived %s', async (status, isArchived) => {
+    expect(await listDownloads({ tasks: [{ status, completedLength: '1000' }] })).toMatchObject([{ isArchived }]);
+  });
+
   test('reads errorCode 9 as a full disk, also at 100%', async () => {
     const tasks = [{ status: 'error', errorCode: '9', completedLength: '1000' }];
 

@@ -11,6 +11,7 @@ export const aria2Definition = defineService({
   authKinds: ['token', 'none'],
   capabilities: ['downloadClient'],
   downloadFeatures: ['magnetLinks'],
+  sendsFullDownloadList: true,
   pathSegments: ['jsonrpc', 'rpc'],
   probeIdentity,
   createAdapter: (context) => {

@@ -77,6 +77,7 @@ export function mapDownload(task: Task, serviceId: string): DownloadItem {
     phase: state === 'downloading' && isTorrent && !task.bittorrent?.info ? 'fetchingMetadata' : undefined,
     failure: state === 'failed' ? mapFailure(task) : undefined,
     path: task.dir,
+    isArchived: task.status === 'complete',
     torrent: isTorrent ? mapTorrentDetails(task) : undefined,
   };
 }

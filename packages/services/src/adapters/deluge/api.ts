@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import type { AdapterContext } from '../../model/service-definition';
+import { BYTES_PER_KIBIBYTE } from '../../parsing/byte-units';
 import { optionalNonNegativeSchema, optionalPositiveSchema } from '../../parsing/tolerant-schemas';
 import { createDaemonCaller } from './authentication';
 import { TORRENT_FIELDS, type TorrentMap, torrentMapSchema } from './schemas';
 
-const BYTES_PER_KIBIBYTE = 1024;
 const UNLIMITED_SPEED = -1;
 
 const nameListSchema = z.array(z.string());

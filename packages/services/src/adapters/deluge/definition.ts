@@ -11,6 +11,7 @@ export const delugeDefinition = defineService({
   authKinds: ['passwordOnly'],
   capabilities: ['downloadClient'],
   downloadFeatures: ['magnetLinks', 'deleteFiles', 'categories', 'reannounce', 'recheck', 'retry'],
+  sendsFullDownloadList: true,
   pathSegments: ['json'],
   probeIdentity,
   createAdapter: (context) => {

@@ -137,7 +137,7 @@ describe('history', () => {
     ['Completed', 'completed', undefined],
   ])('maps the status %s to %s', async (status, state, phase) => {
     expect(await listDownloads({ historySlots: [{ status }] })).toMatchObject([
-      { state, phase, filesOnRemoval: 'kept' },
+      { state, phase, filesOnRemoval: 'kept', isArchived: true },
     ]);
   });
 

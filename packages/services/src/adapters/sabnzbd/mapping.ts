@@ -1,13 +1,10 @@
 import { isNotNil } from 'es-toolkit';
 
 import type { DownloadClientStatus, DownloadItem, DownloadPhase, DownloadState } from '../../model/download-client';
+import { BYTES_PER_GIBIBYTE, BYTES_PER_KIBIBYTE, BYTES_PER_MEBIBYTE } from '../../parsing/byte-units';
 import { calculateEtaSec, calculateProgress } from '../download-client/transfer-figures';
 import { parseJobFailure } from './job-failure';
 import type { HistorySlot, Queue, QueueSlot } from './schemas';
-
-const BYTES_PER_KIBIBYTE = 1024;
-const BYTES_PER_MEBIBYTE = 1024 ** 2;
-const BYTES_PER_GIBIBYTE = 1024 ** 3;
 
 export const DEFAULT_CATEGORY = '*';
 
@@ -90,6 +87,7 @@ export function mapHistorySlot(slot: HistorySlot, serviceId: string): DownloadIt
     // During post-processing, `completed` is the current time.
     completedAtMs: state === 'checking' ? undefined : slot.completed && slot.completed * 1000,
     filesOnRemoval: hasFailed ? undefined : 'kept',
+    isArchived: true,
   };
 }
 
