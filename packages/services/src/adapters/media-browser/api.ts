@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { HttpClient } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';
-import type { HttpResponse } from '../../http/response-failure';
+import { refinePermissionError } from '../../http/refine-permission-error';
 import { ServiceError } from '../../http/service-error';
 import { createSessionRunner } from '../../http/session';
 import type { ItemScope, ViewerScope } from '../../model/media-server';
@@ -38,17 +38,11 @@ function parseSession(storedSession: string): MediaBrowserSession {
   return session;
 }
 
-// A wrong credential is always 401. A 403 is a policy: an admin-only route, another viewer, a schedule, remote access.
-function refineError(error: ServiceError, { status }: HttpResponse): ServiceError {
-  return error.kind === 'unauthorised' && status === 403
-    ? new ServiceError('forbidden', error.message, error.details)
-    : error;
-}
-
 export function createMediaBrowserApi(dialect: Dialect, adapterContext: AdapterContext): MediaBrowserApi {
   const context = {
     ...adapterContext,
-    http: adapterContext.http.withPathPrefix(dialect.pathPrefix).withDefaults({ refineError }),
+    // A 403 is a policy: an admin-only route, another viewer, a schedule, remote access.
+    http: adapterContext.http.withPathPrefix(dialect.pathPrefix).withDefaults({ refineError: refinePermissionError }),
   };
   const runWithSession = createSessionRunner(context.sessionStore, async () =>
     JSON.stringify(await logIn(dialect, context)),

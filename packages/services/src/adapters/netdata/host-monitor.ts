@@ -1,10 +1,10 @@
 import { sortBy, sum } from 'es-toolkit';
 
 import type { HostMonitor, HostSample } from '../../model/host-monitor';
+import { BYTES_PER_MEBIBYTE } from '../../parsing/byte-units';
 import type { NetdataApi, TimeWindow } from './api';
 import type { ChartRow } from './schemas';
 
-const BYTES_PER_MEBIBYTE = 2 ** 20;
 const BYTES_PER_KILOBIT = 125;
 const HISTORY_POINT_COUNT = 100;
 

@@ -5,6 +5,7 @@ import type { HttpHeaders } from '../../http/http-transport';
 import { ServiceError } from '../../http/service-error';
 import type { NewDownload } from '../../model/download-client';
 import type { AdapterContext } from '../../model/service-definition';
+import { BYTES_PER_KIBIBYTE } from '../../parsing/byte-units';
 import { createRpcClient } from './endpoint';
 import {
   configSchema,
@@ -17,7 +18,6 @@ import {
   statusSchema,
 } from './schemas';
 
-const BYTES_PER_KIBIBYTE = 1024;
 const CATEGORY_SETTING_PATTERN = /^Category\d+\.Name$/i;
 
 /** In the order of the parameters of "append". */

@@ -2,8 +2,10 @@ import { camelCase, flatMapAsync } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { withBasicAuthentication } from '../../http/basic-auth-client';
-import { hasErrorKind, ServiceError } from '../../http/service-error';
+import { refinePermissionError } from '../../http/refine-permission-error';
+import { hasErrorKind, toServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
+import { readIfAvailable } from '../server/read-if-available';
 import { type ArpEntry, arpTableSchema, type Lease, leaseSearchSchema, systemInformationSchema } from './schemas';
 
 const LEASE_PATHS = ['/api/dnsmasq/leases/search', '/api/kea/leases4/search'];
@@ -16,12 +18,6 @@ interface OpnsenseApi {
   listLeases(): Promise<Lease[]>;
 }
 
-function ignoreUnavailableRoute(error: unknown): undefined {
-  if (!hasErrorKind(error, 'forbidden', 'rejected')) {
-    throw error;
-  }
-}
-
 export function createOpnsenseApi({ http, credentials: { apiKey, apiSecret } }: AdapterContext): OpnsenseApi {
   const authenticatedHttp = withBasicAuthentication(http, { username: apiKey, password: apiSecret });
 
@@ -29,9 +25,7 @@ export function createOpnsenseApi({ http, credentials: { apiKey, apiSecret } }: 
     try {
       return await authenticatedHttp.requestJson(schema, { path });
     } catch (error) {
-      const isPrivilegeMissing =
-        error instanceof ServiceError && error.kind === 'unauthorised' && error.details.status === 403;
-      throw isPrivilegeMissing ? new ServiceError('forbidden', error.message, error.details) : error;
+      throw refinePermissionError(toServiceError(error));
     }
   }
 
@@ -53,18 +47,16 @@ export function createOpnsenseApi({ http, credentials: { apiKey, apiSecret } }: 
 
   return {
     async getVersion() {
-      const information = await readAction(
-        systemInformationSchema,
-        '/api/diagnostics/system',
-        'system_information',
-      ).catch(ignoreUnavailableRoute);
+      const information = await readIfAvailable(
+        readAction(systemInformationSchema, '/api/diagnostics/system', 'system_information'),
+      );
       // The first entry has the form "OPNsense 26.7.1-amd64".
       return information?.versions[0]?.match(/\d[\w.]*/)?.[0];
     },
     listArpEntries: () => readAction(arpTableSchema, '/api/diagnostics/interface', 'get_arp'),
     listLeases: () =>
       flatMapAsync(LEASE_PATHS, async (path) => {
-        const search = await readPath(leaseSearchSchema, path).catch(ignoreUnavailableRoute);
+        const search = await readIfAvailable(readPath(leaseSearchSchema, path));
         return search?.rows ?? [];
       }),
   };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { HttpClient } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';
+import { refinePermissionError } from '../../http/refine-permission-error';
 import { ServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
 import { makeRowList } from '../../parsing/tolerant-schemas';
@@ -24,18 +25,13 @@ export async function sendApiRequest<Data>(
   return reply.data;
 }
 
-function refineError(error: ServiceError): ServiceError {
-  const isPrivilegeMissing = error.kind === 'unauthorised' && error.details.status === 403;
-  return isPrivilegeMissing ? new ServiceError('forbidden', error.message, error.details) : error;
-}
-
 export function createProxmoxApi({
   http,
   credentials: { tokenId = '', tokenSecret = '' },
 }: AdapterContext): ProxmoxApi {
   const client = http.withDefaults({
     headers: { authorization: `PVEAPIToken=${tokenId}=${tokenSecret}` },
-    refineError,
+    refineError: refinePermissionError,
   });
 
   const requestData: ProxmoxApi['requestData'] = async (schema, request) => {

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { pollTask } from '../../http/poll-task';
 import { ServiceError } from '../../http/service-error';
 import type { Hypervisor, VirtualMachine, VirtualMachineState } from '../../model/hypervisor';
+import { BYTES_PER_MEBIBYTE } from '../../parsing/byte-units';
 import { makeRowList } from '../../parsing/tolerant-schemas';
 import { cacheResults } from '../server/cache-results';
 import type { TruenasApi } from './api';
 import { accountSchema, jobListSchema, type Machine, machineSchema } from './schemas';
 
 const ACCOUNT_MAX_AGE_MS = 60_000;
-const MEBIBYTE = 2 ** 20;
 const POWER_ROLES = ['FULL_ADMIN', 'VM_WRITE'];
 const FINAL_JOB_STATES = ['SUCCESS', 'FAILED', 'ABORTED'];
 
@@ -23,7 +23,7 @@ function mapMachine(machine: Machine, canControlPower: boolean): VirtualMachine 
     kind: 'virtualMachine',
     state: STATES[machine.status.state] ?? 'unknown',
     cpuCount: machine.vcpus && machine.vcpus * machine.cores * machine.threads,
-    memoryTotalBytes: machine.memory && machine.memory * MEBIBYTE,
+    memoryTotalBytes: machine.memory && machine.memory * BYTES_PER_MEBIBYTE,
     canControlPower,
     // vm.restart always stops the guest with force_after_timeout.
     powerOffDelaysSec: { reboot: machine.shutdown_timeout },

@@ -1,4 +1,5 @@
 import type { Drive, DriveHealth, Pool, PoolHealth, PoolUsage } from '../../model/storage-host';
+import { BYTES_PER_KIBIBYTE } from '../../parsing/byte-units';
 import { assessDriveHealth } from '../../rules/drive-health';
 import { createPoolUsage } from '../server/pool-mapping';
 import type { DiskArray, Slot, SmartDisk } from './schemas';
@@ -6,8 +7,7 @@ import type { DiskArray, Slot, SmartDisk } from './schemas';
 /** Unraid's own name for its main storage, in every language. */
 const ARRAY_NAME = 'Array';
 // Capacities and file systems are counted in kilobytes, and a slot's size in kibibytes.
-const KILOBYTE = 1000;
-const KIBIBYTE = 1024;
+const BYTES_PER_KILOBYTE = 1000;
 
 const HEALTH_BY_SLOT_STATUS: Record<string, DriveHealth> = {
   DISK_OK: 'online',
@@ -54,7 +54,10 @@ function getPoolHealth({ state }: DiskArray, slots: Slot[]): PoolHealth {
 }
 
 function mapUsage(usedKilobytes: number | undefined, totalKilobytes: number | undefined): PoolUsage | undefined {
-  return createPoolUsage(usedKilobytes && usedKilobytes * KILOBYTE, totalKilobytes && totalKilobytes * KILOBYTE);
+  return createPoolUsage(
+    usedKilobytes && usedKilobytes * BYTES_PER_KILOBYTE,
+    totalKilobytes && totalKilobytes * BYTES_PER_KILOBYTE,
+  );
 }
 
 function mapMainArray(array: DiskArray): Pool {
@@ -102,7 +105,7 @@ function mapSlot(slot: Slot, poolName: string, measurement: SmartMeasurement | u
     poolName,
     model: smartDisk?.name,
     serialNumber: smartDisk?.serialNum,
-    sizeBytes: slot.size ? slot.size * KIBIBYTE : undefined,
+    sizeBytes: slot.size ? slot.size * BYTES_PER_KIBIBYTE : undefined,
     isSolidState: slot.rotational === false,
     health: assessDriveHealth(hasPassedSmart ? 'healthy' : slotHealth, attributes),
     temperatureCelsius: slot.temp,
