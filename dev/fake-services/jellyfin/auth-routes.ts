@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { readQuery } from '../http/query-reader';
 import { createHttpError, requireFound, type Resource } from '../http/responses';
 import type { StackState, User } from '../state/stack-state';
+import { listUsers } from '../state/users';
 import { formatId, SERVER_ID } from './ids';
 import { serialiseUser } from './session-resources';
 
@@ -31,7 +32,7 @@ export function createAuthRoutes(state: StackState): Hono<JellyfinEnv> {
       return context.text(ERROR_TEXT, 400);
     }
 
-    const user = Object.values(state.users).find(({ name }) => name.toLowerCase() === body.Username.toLowerCase());
+    const user = listUsers(state, 'jellyfin').find(({ name }) => name.toLowerCase() === body.Username.toLowerCase());
     if (user?.password !== body.Pw) {
       return context.text(ERROR_TEXT, 401);
     }
@@ -73,7 +74,7 @@ export function findViewer(state: StackState, context: Context<JellyfinEnv>): Us
     return caller;
   }
 
-  const viewer = requireFound(Object.values(state.users).find(({ id }) => formatId('user', id) === userId));
+  const viewer = requireFound(listUsers(state, 'jellyfin').find(({ id }) => formatId('user', id) === userId));
   if (!canAccessUser(caller, viewer)) {
     throw createHttpError(403, { title: 'Forbidden', status: 403 });
   }

@@ -8,8 +8,9 @@ import { createItemRoutes } from './item-routes';
 import { getItem } from './items';
 import { createPlaybackRoutes } from './playback-routes';
 import { createQuickConnectApprovalRoutes, createQuickConnectRoutes } from './quick-connect-routes';
-import { serialiseSession, serialiseUser } from './session-resources';
+import { serialiseSession } from './session-resources';
 import { createStreamRoutes } from './stream-routes';
+import { createUserRoutes } from './user-routes';
 
 const PUBLIC_SYSTEM_INFO = {
   Id: SERVER_ID,
@@ -40,6 +41,7 @@ export function createJellyfinApp(state: StackState): Hono {
   app.route('/', createPlaybackRoutes(state));
   app.route('/', createStreamRoutes(state));
   app.route('/', createServerRoutes(state));
+  app.route('/', createUserRoutes(state));
   app.route('/', createItemRoutes(state));
 
   return app;
@@ -49,7 +51,6 @@ function createServerRoutes(state: StackState): Hono<JellyfinEnv> {
   const routes = new Hono<JellyfinEnv>();
 
   routes.get('/System/Info', (context) => context.json({ ...PUBLIC_SYSTEM_INFO, HasPendingRestart: false }));
-  routes.get('/Users', (context) => context.json(Object.values(state.users).map(serialiseUser)));
 
   routes.get('/Sessions', (context) => {
     const sessions = state.playbackSessions.filter(({ user }) => canAccessUser(context.var.caller, user));

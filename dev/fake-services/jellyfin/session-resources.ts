@@ -29,7 +29,14 @@ export function serialiseUser(user: User): Resource {
     Id: formatId('user', user.id),
     ServerId: SERVER_ID,
     Name: user.name,
-    Policy: { IsAdministrator: user.isAdmin, IsDisabled: false, IsHidden: false, EnableRemoteAccess: true },
+    Policy: user.jellyfinPolicy ?? {
+      IsAdministrator: user.isAdmin,
+      IsDisabled: false,
+      IsHidden: false,
+      EnableRemoteAccess: true,
+      AuthenticationProviderId: 'Jellyfin.Server.Implementations.Users.DefaultAuthenticationProvider',
+      PasswordResetProviderId: 'Jellyfin.Server.Implementations.Users.DefaultPasswordResetProvider',
+    },
   };
 }
 

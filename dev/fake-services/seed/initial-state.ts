@@ -9,7 +9,7 @@ export function createInitialState(nowMs: number, pipelineDurationMs: number): S
     nowMs,
     startedAtMs: nowMs,
     pipelineDurationMs,
-    lastIds: { movie: 0, tv: 0, request: 0, history: 0, torrent: 0 },
+    lastIds: { movie: 0, tv: 0, request: 0, history: 0, torrent: 0, user: 3 },
     titles: createCatalogTitles(nowMs),
     requests: [],
     searches: [],
@@ -17,6 +17,7 @@ export function createInitialState(nowMs: number, pipelineDurationMs: number): S
     history: [],
     torrents: [],
     qbittorrentSessions: new Map(),
+    addedUsers: { jellyfin: [], seerr: [] },
     users: {
       alex: { ...createUser(1, 'Alex'), isAdmin: true },
       maya: createUser(2, 'Maya'),

@@ -6,6 +6,7 @@ import { getCookie, setCookie } from 'hono/cookie';
 import { z } from 'zod';
 
 import type { StackState, User } from '../state/stack-state';
+import { listUsers } from '../state/users';
 import { serialiseUser } from './request-resources';
 
 export const SEERR_API_KEY = 'seerr-api-key';
@@ -22,19 +23,21 @@ const loginSchema = z.object({ email: z.string(), password: z.string() });
 /** Serves the login, and guards every route that is registered after these. */
 export function createAuthRoutes(state: StackState): Hono<SeerrEnv> {
   const routes = new Hono<SeerrEnv>();
-  const users = Object.values(state.users);
   const usersBySessionId = new Map<string | undefined, User>();
 
   function findUser(context: Context): User | undefined {
+    const users = listUsers(state, 'seerr');
     if (context.req.header('X-Api-Key') !== SEERR_API_KEY) {
-      return usersBySessionId.get(getCookie(context, SESSION_COOKIE));
+      return users.find((user) => user === usersBySessionId.get(getCookie(context, SESSION_COOKIE)));
     }
     return users.find(({ id }) => id === Number(context.req.header('X-API-User') ?? 1));
   }
 
   routes.post('/auth/local', async (context) => {
     const body = loginSchema.parse(await context.req.json());
-    const user = users.find(({ email, password }) => email === body.email.toLowerCase() && password === body.password);
+    const user = listUsers(state, 'seerr').find(
+      ({ email, password }) => email === body.email.toLowerCase() && password === body.password,
+    );
     if (!user) {
       return context.json({ message: 'Access denied.' }, 403);
     }

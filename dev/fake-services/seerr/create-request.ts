@@ -6,6 +6,7 @@ import { findTitle } from '../state/library';
 import { approveRequest, isVideoAvailable } from '../state/pipeline';
 import { allocateId, type MediaRequest, type StackState, type User } from '../state/stack-state';
 import { listSeasonNumbers, listSeasonVideos, type MediaType, type Title, type Video } from '../state/title';
+import { hasPermission } from './permissions';
 import { listServers } from './servers';
 
 export const requestBodySchema = z.object({
@@ -42,7 +43,7 @@ export function createRequest(state: StackState, caller: User, body: RequestBody
   }
 
   const request: MediaRequest = {
-    ...selectTarget(caller.isAdmin ? body : { mediaType, is4k }),
+    ...selectTarget(hasPermission(caller, 'requestAdvanced') ? body : { mediaType, is4k }),
     id: allocateId(state, 'request'),
     title,
     videos,
@@ -53,7 +54,7 @@ export function createRequest(state: StackState, caller: User, body: RequestBody
     updatedAtMs: state.nowMs,
   };
   state.requests.push(request);
-  if (caller.isAdmin) {
+  if (hasPermission(caller, 'autoApprove')) {
     approveRequest(state, request);
   }
   return request;

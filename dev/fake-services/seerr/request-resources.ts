@@ -6,10 +6,10 @@ import { isVideoAvailable } from '../state/pipeline';
 import type { MediaRequest, StackState, User } from '../state/stack-state';
 import { hasFile, listSeasonNumbers, listSeasonVideos, type Title, type Video } from '../state/title';
 import { getRemainingBytes, getRemainingMs, isTransferring } from '../state/torrents';
+import { getPermissionBits } from './permissions';
 
 const REQUEST_STATUSES = { pending: 1, approved: 2, declined: 3, completed: 5 };
 const MEDIA_STATUSES = { unknown: 1, pending: 2, processing: 3, partlyAvailable: 4, available: 5 };
-const PERMISSIONS = { admin: 2, request: 32 };
 const LOCAL_USER_TYPE = 2;
 
 export function serialiseUser(user: User): Resource {
@@ -21,7 +21,7 @@ export function serialiseUser(user: User): Resource {
     plexUsername: null,
     jellyfinUsername: null,
     userType: LOCAL_USER_TYPE,
-    permissions: user.isAdmin ? PERMISSIONS.admin : PERMISSIONS.request,
+    permissions: getPermissionBits(user),
     avatar: '',
   };
 }

@@ -19,6 +19,8 @@ export interface StackState {
   /** qBittorrent's download limit, which its running torrents share. */
   speedLimitBps?: number;
   users: Record<Username, User>;
+  /** The users that were created through one server's API, and exist only there. */
+  addedUsers: Record<'jellyfin' | 'seerr', User[]>;
   playbackSessions: PlaybackSession[];
   /** Every report that a player has sent, oldest first. */
   playbackReports: PlaybackReport[];
@@ -28,7 +30,7 @@ export interface StackState {
   quickConnectRequests: QuickConnectRequest[];
 }
 
-type IdSequence = 'movie' | 'tv' | 'request' | 'history' | 'torrent';
+type IdSequence = 'movie' | 'tv' | 'request' | 'history' | 'torrent' | 'user';
 
 export type Username = 'alex' | 'maya' | 'theo';
 
@@ -41,6 +43,10 @@ export interface User {
   isAdmin: boolean;
   /** The number of Seerr requests allowed per media type; unlimited if absent. */
   requestLimit?: number;
+  /** Replaces the permission bits that follow from `isAdmin`. */
+  seerrPermissions?: number;
+  /** Replaces the default policy. */
+  jellyfinPolicy?: Record<string, unknown>;
   watchStatesByVideoId: Map<number, WatchState>;
 }
 

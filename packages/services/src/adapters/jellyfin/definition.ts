@@ -2,6 +2,7 @@ import { defineService } from '../../model/service-definition';
 import { createMediaBrowserApi } from '../media-browser/api';
 import { jellyfinDialect } from './dialect';
 import { createMediaServer } from './media-server';
+import { createMemberAccounts } from './member-accounts';
 import { quickConnect } from './quick-connect';
 import { publicSystemInfoSchema } from './schemas';
 
@@ -13,7 +14,7 @@ export const jellyfinDefinition = defineService({
   authKinds: ['password', 'code', 'apiKey'],
   codeSignIn: quickConnect,
   allowsEmptyPassword: true,
-  capabilities: ['mediaServer'],
+  capabilities: ['mediaServer', 'memberAccounts'],
   pathSegments: ['web', 'system', 'api-docs'],
 
   async probeIdentity(http) {
@@ -23,6 +24,10 @@ export const jellyfinDefinition = defineService({
 
   createAdapter(context) {
     const api = createMediaBrowserApi(jellyfinDialect, context);
-    return { testConnection: () => api.testConnection(), mediaServer: createMediaServer(context, api) };
+    return {
+      testConnection: () => api.testConnection(),
+      mediaServer: createMediaServer(context, api),
+      memberAccounts: createMemberAccounts(context, api),
+    };
   },
 });

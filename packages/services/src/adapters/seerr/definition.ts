@@ -1,5 +1,6 @@
 import { defineService, type ServiceDefinition } from '../../model/service-definition';
 import { createSeerrApi, fetchPublicSettings, fetchVersion } from './api';
+import { createMemberAccounts } from './member-accounts';
 import { createRequestManager } from './request-manager';
 import { type AvailabilityTable, OVERSEERR_AVAILABILITIES, SEERR_AVAILABILITIES } from './statuses';
 
@@ -15,7 +16,7 @@ function defineSeerrService<Type extends string>(
     defaultPort: 5055,
     authKinds: ['apiKey', 'password'],
     isUsernameEmail: true,
-    capabilities: ['requestManager'],
+    capabilities: ['requestManager', 'memberAccounts'],
     pathSegments: [
       'api',
       'collection',
@@ -45,6 +46,7 @@ function defineSeerrService<Type extends string>(
           return { version };
         },
         requestManager: createRequestManager({ serviceId: context.serviceId, availabilities }, api),
+        memberAccounts: createMemberAccounts(api),
       };
     },
   });
