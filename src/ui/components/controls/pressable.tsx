@@ -8,9 +8,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 type ManagedProp = 'style' | 'children' | 'disabled' | 'onHoverIn' | 'onHoverOut' | 'onFocus' | 'onBlur' | 'onPressOut';
 
-// Android sends no hover events to JavaScript. Its ripple draws the hovered state itself, but only as a rectangle.
-const SYSTEM_RIPPLE = { borderless: false };
-
 export interface PressableProps extends Omit<NativePressableProps, ManagedProp> {
   /** `opacity` suits a control with its own shape; `highlight` fills the background of a row. */
   feedback?: 'opacity' | 'highlight';
@@ -36,7 +33,6 @@ export function Pressable({
     <NativePressable
       role="button"
       aria-busy={isBusy}
-      android_ripple={feedback === 'highlight' ? SYSTEM_RIPPLE : undefined}
       {...pressableProps}
       disabled={isDisabled || isBusy}
       onHoverIn={() => setIsHovered(true)}
