@@ -57,6 +57,7 @@ export function createManagerSnapshot(
     serviceId: 'manager-1',
     mediaType: 'movie',
     queueItems,
+    readAtMs: NOW_MS,
     healthIssues: [],
     configuredClients: [{ serviceType: 'qbittorrent', category: 'radarr' }],
     ...overrides,

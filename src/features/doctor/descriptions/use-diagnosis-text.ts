@@ -1,5 +1,5 @@
 import type { Diagnosis } from '@media-control/services/rules/doctor/diagnosis';
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 
 import { useService } from '@/connections/use-services';
 import { describeContent } from '@/features/downloads/entries/describe-entry';
@@ -34,8 +34,10 @@ export function useDiagnosisText(diagnosis: Diagnosis): DiagnosisText {
   const content = subject && describeContent(subject, i18n);
   const downloadCount =
     downloadIds.length > 0 ? formatMessage('downloads.count', { count: downloadIds.length }) : undefined;
+  const explanation = formatMessage(`doctor.cause.${cause}.explanation`, names);
   const sentences = [
-    formatMessage(`doctor.cause.${cause}.explanation`, names),
+    // The term for an unnamed client can start the sentence, whereas "qBittorrent" keeps its case.
+    clientName === undefined ? upperFirst(explanation) : explanation,
     evidence.isClientReceiving && formatMessage('doctor.otherDownloadsFine'),
   ];
 

@@ -71,6 +71,7 @@ function getManagerSnapshot(runtime: Runtime, service: Service): ManagerSnapshot
       serviceId: service.id,
       mediaType: getServiceDefinition(service.type).mediaType,
       queueItems: result.data,
+      readAtMs: result.readAtMs,
       healthIssues: getCachedResult(runtime, service, healthIssuesQuery)?.data,
       diskSpaces: getCachedResult(runtime, service, diskSpacesQuery)?.data,
       configuredClients: getCachedResult(runtime, service, configuredClientsQuery)?.data,

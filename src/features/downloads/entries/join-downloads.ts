@@ -1,7 +1,7 @@
 import type { DownloadItem, DownloadState } from '@media-control/services/model/download-client';
 import type { QueueItem } from '@media-control/services/model/library-manager';
 import { isDownloadFinished } from '@media-control/services/rules/download-progress';
-import { isDownloadStalled } from '@media-control/services/rules/download-stall';
+import { isDownloadStalled, isQueueItemStalled } from '@media-control/services/rules/download-stall';
 import { sortBy } from 'es-toolkit';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
@@ -35,7 +35,7 @@ function indexQueueItems(queueResults: ServiceResult<QueueItem[]>[]): Map<string
 function createManagerEntry(service: Service, queueItem: QueueItem, readAtMs: number): DownloadEntry {
   const { id, releaseName, sizeBytes, progress, etaSec, addedAtMs } = queueItem;
   const key = getEntryKey(service.id, id);
-  const state = isDownloadStalled(queueItem, readAtMs) ? 'stalled' : queueItem.state;
+  const state = isQueueItemStalled(queueItem, readAtMs) ? 'stalled' : queueItem.state;
   return { key, service, queueItem, state, releaseName, sizeBytes, progress, etaSec, addedAtMs };
 }
 

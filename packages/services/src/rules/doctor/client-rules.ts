@@ -23,9 +23,13 @@ function collectClientMessages(downloads: DownloadItem[]): string[] {
   return collectMessages(downloads.map((download) => ({ download }))).messages;
 }
 
+function hasLowSpace({ status }: ClientSnapshot): boolean {
+  return (status?.freeBytes ?? Infinity) < LOW_SPACE_BYTES;
+}
+
 export function detectDiskFull(client: ClientSnapshot): SharedRuleResult | undefined {
   const { freeBytes, isPaused = false } = client.status ?? {};
-  const isSpaceLow = freeBytes !== undefined && freeBytes < LOW_SPACE_BYTES;
+  const isSpaceLow = hasLowSpace(client);
   const downloads = client.downloads.filter((download) => {
     const cause = download.failure && getFailureCause({ client, download });
     // On a full disk, Deluge can leave a torrent running without an error.
@@ -68,7 +72,8 @@ function isConnected({ state, speedBps, torrent }: DownloadItem): boolean {
 export function detectAllTorrentsStalled(client: ClientSnapshot): SharedRuleResult | undefined {
   const torrents = client.downloads.filter(({ protocol }) => protocol === 'torrent');
   const downloads = torrents.filter(({ state }) => state === 'downloading');
-  if (!downloads.some((download) => isDownloadStalled(download, client.readAtMs)) || torrents.some(isConnected)) {
+  const hasStall = downloads.some((download) => isDownloadStalled(download, client.readAtMs));
+  if (!hasStall || hasLowSpace(client) || torrents.some(isConnected)) {
     return undefined;
   }
   const progressTimesMs = downloads.map(({ lastProgressAtMs = client.readAtMs }) => lastProgressAtMs);

@@ -14,12 +14,17 @@ import {
   detectUnsafeFile,
   detectWrongPath,
 } from './import-rules';
-import { detectClientUnreachable, detectIndexersFailing, detectLibraryDiskFull } from './manager-rules';
+import {
+  detectClientUnreachable,
+  detectIndexersFailing,
+  detectLibraryDiskFull,
+  detectQueueStalled,
+} from './manager-rules';
 import { type DownloadContext, listDownloadContexts, type ManagerSnapshot, type StackSnapshot } from './snapshot';
-import { detectNoMetadata, detectNoSeeds, detectOtherStall, isStalled } from './stall-rules';
+import { detectNoMetadata, detectNoSeeds, detectOtherStall, detectStallWithoutClient, isStalled } from './stall-rules';
 
 const CLIENT_RULES = [detectDiskFull, detectStorageOffline, detectAllTorrentsStalled];
-const MANAGER_RULES = [detectLibraryDiskFull, detectClientUnreachable, detectIndexersFailing];
+const MANAGER_RULES = [detectLibraryDiskFull, detectClientUnreachable, detectIndexersFailing, detectQueueStalled];
 
 // The first rule that matches wins, so a specific cause precedes the general one.
 const FAILURE_RULES = [
@@ -41,7 +46,7 @@ const IMPORT_RULES = [
   detectNotAnUpgrade,
   detectOtherRejection,
 ];
-const SYMPTOMLESS_RULES = [detectUnsafeFile, detectMissingCategory];
+const DEFAULT_RULES = [detectUnsafeFile, detectMissingCategory, detectStallWithoutClient];
 
 /** Spares a client's thousands of healthy items the rules that cannot match them. */
 function selectRules(context: DownloadContext): DownloadRule[] {
@@ -52,7 +57,7 @@ function selectRules(context: DownloadContext): DownloadRule[] {
   if (isStalled(context)) {
     return STALL_RULES;
   }
-  return queueItem?.state === 'importBlocked' ? IMPORT_RULES : SYMPTOMLESS_RULES;
+  return queueItem?.state === 'importBlocked' ? IMPORT_RULES : DEFAULT_RULES;
 }
 
 function createSharedDiagnosis(result: SharedRuleResult, serviceId: string, managerId?: string): Diagnosis {

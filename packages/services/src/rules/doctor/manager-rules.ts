@@ -4,6 +4,7 @@ import type { SharedRuleResult } from './diagnosis';
 import { collectMessages } from './evidence';
 import { hasRejection } from './import-rules';
 import type { DownloadContext, ManagerSnapshot } from './snapshot';
+import { isStalledWithoutClient } from './stall-rules';
 
 function detectHealthIssue(
   { healthIssues = [] }: ManagerSnapshot,
@@ -41,4 +42,20 @@ export function detectLibraryDiskFull(
     },
     steps: [],
   };
+}
+
+/** For a client that only the manager can read. A manager gives a torrent a problem message once it has no peer. */
+export function detectQueueStalled(
+  manager: ManagerSnapshot,
+  contexts: DownloadContext[],
+): SharedRuleResult | undefined {
+  const runningContexts = contexts.filter(
+    (context) => context.manager === manager && !context.download && context.queueItem?.state === 'downloading',
+  );
+  const hasNoPeer = runningContexts.every(({ queueItem }) => queueItem?.problemMessages.length);
+  if (runningContexts.length < 2 || !hasNoPeer || !runningContexts.some(isStalledWithoutClient)) {
+    return undefined;
+  }
+  const downloadIds = runningContexts.map(({ downloadId }) => downloadId);
+  return { cause: 'allTorrentsStalled', downloadIds, evidence: collectMessages(runningContexts), steps: [] };
 }

@@ -71,6 +71,10 @@ describe('full disk', () => {
     ]);
   });
 
+  test('is the only cause when it has stalled every torrent', () => {
+    expect(diagnoseClient(createIdleTorrents([20, 20, 20]), FULL_DISK)).toMatchObject([{ cause: 'diskFull' }]);
+  });
+
   test('explains a torrent that stalled without an error', () => {
     expect(diagnoseClient([createStalledTorrent()], FULL_DISK)).toMatchObject([{ cause: 'diskFull', steps: [] }]);
   });

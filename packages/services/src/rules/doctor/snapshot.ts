@@ -17,6 +17,8 @@ export interface ManagerSnapshot {
   serviceId: string;
   mediaType?: MediaType;
   queueItems: QueueItem[];
+  /** When `queueItems` was read. Without it, no queue item counts as stalled. */
+  readAtMs?: number;
   healthIssues?: HealthIssue[];
   diskSpaces?: DiskSpace[];
   configuredClients?: ConfiguredClient[];

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { isDownloadStalled } from '../download-stall';
+import { isDownloadStalled, isQueueItemStalled } from '../download-stall';
 import type { DownloadRuleResult, Evidence, FixStep } from './diagnosis';
 import { collectMessages } from './evidence';
 import { planClientAction, planReplacement } from './fix-plans';
@@ -58,4 +58,17 @@ export function detectOtherStall(context: DownloadContext): DownloadRuleResult |
     return undefined;
   }
   return { cause: 'stalled', evidence: collectStallEvidence(context), steps: planStallFix(context) };
+}
+
+export function isStalledWithoutClient({ download, manager, queueItem }: DownloadContext): boolean {
+  return !download && queueItem !== undefined && isQueueItemStalled(queueItem, manager?.readAtMs ?? 0);
+}
+
+/** Advice only: without the client, a dead release cannot be told from a dropped VPN or a full disk. */
+export function detectStallWithoutClient(context: DownloadContext): DownloadRuleResult | undefined {
+  if (!isStalledWithoutClient(context)) {
+    return undefined;
+  }
+  const evidence = { ...collectMessages([context]), lastProgressAtMs: context.queueItem?.lastProgressAtMs };
+  return { cause: 'stalled', evidence, steps: [] };
 }
