@@ -49,3 +49,10 @@ test.each([
 ])('names the mistake in SERVICE_CREDENTIALS=%s', (secretsJson, expectedMessage) => {
   expect(() => parseQuery(['radarr', 'nas', 'testConnection'], secretsJson)).toThrow(expectedMessage);
 });
+
+test('gives a bare host the default port and then port 80, as the form does', () => {
+  expect(parseQuery(['radarr', 'nas', 'testConnection'], '')).toMatchObject({
+    connection: { url: 'http://nas:7878' },
+    fallbackUrls: ['http://nas'],
+  });
+});

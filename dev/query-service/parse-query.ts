@@ -1,9 +1,10 @@
-import { parseServiceUrl } from '@media-control/services/http/service-url';
 import { normaliseCredentials } from '@media-control/services/model/credentials';
 import { CREDENTIAL_FIELDS, type ServiceDefinition } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, isServiceType, SERVICE_DEFINITIONS } from '@media-control/services/registry';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
+
+import { parseAddressInput } from '@/features/services/form/address-input';
 
 import type { NodeConnection } from '../node/node-adapter';
 import { UsageError } from './usage-error';
@@ -28,6 +29,8 @@ const SECRET_KEYS = [...credentialFieldSchema.options, ...connectionOptionsSchem
 export interface Query {
   definition: ServiceDefinition;
   connection: NodeConnection;
+  /** Tried in order when the service is not found at the URL of `connection`. */
+  fallbackUrls: string[];
   methodName: string;
   methodOptions: Record<string, unknown>;
 }
@@ -70,7 +73,7 @@ export function parseQuery(commandArguments: string[], secretsJson: string): Que
     throw new UsageError(`TYPE must be one of ${types.join(', ')}; got "${type}"`);
   }
   const definition = getServiceDefinition(type);
-  const address = parseServiceUrl(url, definition);
+  const address = parseAddressInput(url, definition);
   if (!address.isValid) {
     throw new UsageError(
       `URL must be an HTTP or HTTPS address, such as localhost:${definition.defaultPort} (${address.problem})`,
@@ -80,6 +83,7 @@ export function parseQuery(commandArguments: string[], secretsJson: string): Que
   return {
     definition,
     connection: { url: address.url, proxyCredentials: address.proxyCredentials, ...parseSecrets(secretsJson) },
+    fallbackUrls: address.fallbackUrls ?? [],
     methodName,
     methodOptions: parseJsonObject('JSON', optionsJson),
   };

@@ -1,6 +1,7 @@
 import { toServiceError } from '@media-control/services/http/service-error';
+import { attemptAsync } from 'es-toolkit';
 
-import { createNodeAdapter } from '../node/node-adapter';
+import { createNodeAdapter, createNodeHttpClient } from '../node/node-adapter';
 import { getAdapterMethods } from './adapter-methods';
 import { parseQuery, type Query } from './parse-query';
 import { UsageError } from './usage-error';
@@ -11,8 +12,21 @@ export interface QueryOutcome {
   exitCode: number;
 }
 
-async function callMethod({ definition, connection, methodName, methodOptions }: Query): Promise<unknown> {
-  const adapter = createNodeAdapter(definition, connection);
+/** Probes only an ambiguous URL. When no candidate answers, the first one is used, so that its error is printed. */
+async function findServiceUrl({ definition, connection, fallbackUrls }: Query): Promise<string> {
+  const candidateUrls = fallbackUrls.length > 0 ? [connection.url, ...fallbackUrls] : [];
+  for (const url of candidateUrls) {
+    const [error] = await attemptAsync(() => definition.probeIdentity(createNodeHttpClient({ ...connection, url })));
+    if (!error) {
+      return url;
+    }
+  }
+  return connection.url;
+}
+
+async function callMethod(query: Query): Promise<unknown> {
+  const { definition, connection, methodName, methodOptions } = query;
+  const adapter = createNodeAdapter(definition, { ...connection, url: await findServiceUrl(query) });
   const methods = getAdapterMethods(adapter, definition.capabilities);
   const method = methods.get(methodName);
   if (!method) {
