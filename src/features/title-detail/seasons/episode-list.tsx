@@ -73,6 +73,7 @@ export function EpisodeList({ seasons, managerRecord, libraryRecord }: EpisodeLi
             <EpisodeRow
               key={episode.key}
               episode={episode}
+              seriesBackdrop={libraryRecord?.title.backdrop ?? managerRecord?.title.backdrop}
               nowMs={nowMs}
               controls={<EpisodeMenu episode={episode} managerRecord={managerRecord} libraryRecord={libraryRecord} />}
             />

@@ -1,3 +1,4 @@
+import type { ImageReference } from '@media-control/services/model/image';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,6 +18,7 @@ import { type Episode, getAbsenceReason } from './merge-seasons';
 
 interface EpisodeRowProps {
   episode: Episode;
+  seriesBackdrop: ImageReference | undefined;
   nowMs: number;
   controls: ReactNode;
 }
@@ -35,7 +37,7 @@ function createEpisodeBadge(episode: Episode, nowMs: number, { formatMessage }: 
   }
 }
 
-export function EpisodeRow({ episode, nowMs, controls }: EpisodeRowProps): ReactNode {
+export function EpisodeRow({ episode, seriesBackdrop, nowMs, controls }: EpisodeRowProps): ReactNode {
   const { episodeNumber, overview, managedEpisode, playableItem } = episode;
   const i18n = useI18n();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -64,7 +66,7 @@ export function EpisodeRow({ episode, nowMs, controls }: EpisodeRowProps): React
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        <EpisodeThumbnail item={playableItem} name={name} />
+        <EpisodeThumbnail item={playableItem} name={name} seriesBackdrop={seriesBackdrop} />
         {overview === undefined ? (
           <View accessible {...summaryProps}>
             {summary}

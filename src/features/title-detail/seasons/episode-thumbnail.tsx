@@ -1,3 +1,4 @@
+import type { ImageReference } from '@media-control/services/model/image';
 import type { PlayableItem } from '@media-control/services/model/media-server';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -13,15 +14,22 @@ import { CornerBadge } from '@/ui/components/media/corner-badge';
 import { PlayBadge } from '@/ui/components/media/play-badge';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 
+interface EpisodeThumbnailProps {
+  item: PlayableItem | undefined;
+  name: string;
+  /** Shown dimmed when `item` is undefined. */
+  seriesBackdrop: ImageReference | undefined;
+}
+
 /** The episode's play button, if a media server has the episode. */
-export function EpisodeThumbnail({ item, name }: { item: PlayableItem | undefined; name: string }): ReactNode {
+export function EpisodeThumbnail({ item, name, seriesBackdrop }: EpisodeThumbnailProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
 
   if (!item) {
     return (
       <View style={styles.thumbnail}>
-        <TitleArtwork shape="backdrop" image={undefined} />
+        <TitleArtwork shape="backdrop" image={seriesBackdrop} style={seriesBackdrop && styles.dimmed} />
       </View>
     );
   }
@@ -49,5 +57,6 @@ export function EpisodeThumbnail({ item, name }: { item: PlayableItem | undefine
 
 const styles = StyleSheet.create((theme) => ({
   thumbnail: { width: '34%', maxWidth: 140, borderRadius: theme.radii.backdrop },
+  dimmed: { opacity: theme.opacities.disabled },
   progress: { position: 'absolute', left: theme.spacing.sm, right: theme.spacing.sm, bottom: 6 },
 }));
