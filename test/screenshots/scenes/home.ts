@@ -1,5 +1,13 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
+import {
+  pressControl,
+  relaunchApp,
+  reopenOffline,
+  revealText,
+  setAvailability,
+  updateFakeState,
+  waitForContent,
+} from '../steps';
 
 defineScenes('home', {
   sample: {},
@@ -11,5 +19,10 @@ defineScenes('home', {
   error: { seed: ['jellyfin'], setup: [setAvailability('refusing')] },
   oneServiceFailing: { seed: 'all', setup: [setAvailability('refusing', ['seerr'])] },
   offline: { seed: 'all', steps: reopenOffline() },
+  empty: { seed: ['seerr'], setup: [updateFakeState(({ requests }) => requests.splice(0))] },
+  trueBlack: {
+    url: '/settings',
+    steps: [pressControl('settings.theme'), pressControl('settings.theme.black'), relaunchApp('/')],
+  },
   noMediaServer: { seed: ['qbittorrent'] },
 });

@@ -1,5 +1,5 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, revealText, setAvailability } from '../steps';
+import { pressControl, relaunchApp, revealText, setAvailability } from '../steps';
 
 const url = '/settings';
 
@@ -10,6 +10,16 @@ defineScenes('settings', {
     seed: 'all',
     setup: [setAvailability('refusing', ['sonarr'])],
     steps: [revealText('serviceForm.status.unreachable')],
+  },
+  lastSeen: {
+    url,
+    seed: ['jellyfin'],
+    steps: [
+      revealText('serviceForm.status.ok'),
+      setAvailability('refusing'),
+      relaunchApp(),
+      revealText('serviceForm.status.unreachable'),
+    ],
   },
   freeTier: { url, seed: ['jellyfin'], tier: 'free', steps: [revealText('serviceForm.status.ok')] },
   trueBlack: { url, seed: ['jellyfin'], steps: [pressControl('settings.theme'), pressControl('settings.theme.black')] },

@@ -1,5 +1,10 @@
+import { Hono } from 'hono';
+
+import { createFakeStack } from '@dev/fake-services/fake-stack';
+
 import { defineScenes } from '../define-scenes';
-import { pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
+import { createServerScene } from '../server-steps';
+import { pressControl, relaunchApp, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
 
 function getTitleUrl(mediaType: 'movie' | 'tv', tmdbId: number): string {
   return `/title?mediaType=${mediaType}&tmdbId=${tmdbId}`;
@@ -7,7 +12,15 @@ function getTitleUrl(mediaType: 'movie' | 'tv', tmdbId: number): string {
 
 const downloadingFilmUrl = getTitleUrl('movie', 9000021);
 const seriesUrl = getTitleUrl('tv', 9000029);
+const fakeLibraryFilmUrl = getTitleUrl('movie', 900001);
 const fakeFilmUrl = getTitleUrl('movie', 900021);
+
+const openReleaseSearch = [pressControl('manage.open'), pressControl('manage.chooseRelease')];
+
+function createRadarrWithoutReleases() {
+  const { app, credentials } = createFakeStack().services.radarr;
+  return { credentials, app: new Hono().get('/api/v3/release', (context) => context.json([])).route('/', app) };
+}
 
 defineScenes('title', {
   downloading: { url: downloadingFilmUrl },
@@ -34,6 +47,23 @@ defineScenes('title', {
       pressControl('manage.chooseRelease'),
       revealText(/AURORA/),
     ],
+  },
+  releasesSlow: {
+    url: fakeLibraryFilmUrl,
+    seed: ['radarr'],
+    steps: [waitForContent, setAvailability('hanging'), ...openReleaseSearch, revealText('releases.slow.title')],
+    isLoading: true,
+  },
+  releasesEmpty: createServerScene({
+    type: 'radarr',
+    createServer: createRadarrWithoutReleases,
+    url: fakeLibraryFilmUrl,
+    steps: [...openReleaseSearch, revealText('releases.empty.title')],
+  }),
+  progressUnknown: { url: getTitleUrl('movie', 900017), seed: ['radarr', 'jellyfin'], steps: reopenOffline() },
+  trueBlack: {
+    url: '/settings',
+    steps: [pressControl('settings.theme'), pressControl('settings.theme.black'), relaunchApp(downloadingFilmUrl)],
   },
   notFound: { url: getTitleUrl('movie', 9000100) },
   loading: { url: fakeFilmUrl, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
