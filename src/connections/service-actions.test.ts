@@ -82,8 +82,10 @@ test('a service whose secrets are missing asks to be signed in to', async () => 
 
 test('a service whose secrets cannot be decrypted asks to be signed in to', async () => {
   const { platform } = await createConnectedPlatform(['radarr']);
-  platform.secretStore.readSecret = (key) =>
-    key.startsWith('service.') ? Promise.reject(new Error('Could not decrypt the value')) : Promise.resolve(null);
+  jest
+    .spyOn(platform.secretStore, 'readSecret')
+    .mockResolvedValueOnce('device-id')
+    .mockRejectedValue(new Error('Could not decrypt the value'));
 
   expect(await waitForConnection(await startTestRuntime(platform))).toMatchObject({ status: 'unauthorised' });
 });
