@@ -4,7 +4,7 @@ import { invariant } from 'es-toolkit';
 
 import { invalidateQueriesAfterWrite } from './queries/query-cache';
 import type { Runtime } from './runtime';
-import { selectWriteBlock, WriteBlockedError } from './write-gate';
+import { selectActionBlock, type WriteAction, WriteBlockedError } from './write-gate';
 
 export interface CapabilityTarget<Name extends CapabilityName> {
   serviceId: string;
@@ -33,10 +33,10 @@ export async function readFromService<Name extends CapabilityName, Result>(
 /** Runs a write once, if the write gate allows it, and then marks the service's queries as stale. */
 export async function writeToService<Name extends CapabilityName, Result>(
   runtime: Runtime,
-  target: CapabilityTarget<Name>,
+  target: CapabilityTarget<Name> & WriteAction,
   call: CapabilityCall<Name, Result>,
 ): Promise<Result> {
-  const writeBlock = selectWriteBlock(runtime.store.getState(), target.serviceId);
+  const writeBlock = selectActionBlock(runtime.store.getState(), target);
   if (writeBlock) {
     throw new WriteBlockedError(target.serviceId, writeBlock);
   }

@@ -7,6 +7,7 @@ import {
 } from '@/database/repositories/device-value-repository';
 import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
 
+import { selectRole } from './role';
 import type { Runtime, RuntimeState } from './runtime';
 
 const ENTITLEMENT_CACHE_DURATION_MS = 7 * 24 * 60 * 60_000;
@@ -24,6 +25,11 @@ export function canAddService({ entitlement, ownServiceIds }: RuntimeState): boo
 
 export function canUsePaidFeatures({ entitlement, activeProfile }: RuntimeState): boolean {
   return entitlement.tier === 'pro' || activeProfile?.isSample === true;
+}
+
+/** A member's rules come from the owner, who has paid for them. */
+export function canUseRoutingRules(state: RuntimeState): boolean {
+  return canUsePaidFeatures(state) || selectRole(state) === 'member';
 }
 
 /** Records what the store has just answered. */

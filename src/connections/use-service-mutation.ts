@@ -4,11 +4,18 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type CapabilityTarget, writeToService } from './call-service';
 import { useRuntime, useRuntimeState } from './runtime-context';
-import { selectWriteBlock, type WriteBlock, type WriteBlockedError } from './write-gate';
+import {
+  selectActionBlock,
+  selectWriteBlock,
+  type WriteAction,
+  type WriteBlock,
+  type WriteBlockedError,
+} from './write-gate';
 
 export type WriteError = ServiceError | WriteBlockedError;
 
-export interface ServiceMutationOptions<Name extends CapabilityName, Variables, Result> extends CapabilityTarget<Name> {
+export interface ServiceMutationOptions<Name extends CapabilityName, Variables, Result>
+  extends CapabilityTarget<Name>, WriteAction {
   write: (capability: Capabilities[Name], variables: Variables) => Promise<Result>;
   onSuccess?: (result: Result, variables: Variables) => unknown;
   onError?: (error: WriteError, variables: Variables) => unknown;
@@ -26,15 +33,16 @@ export function useWriteBlock(serviceId: string): WriteBlock | undefined {
 export function useServiceMutation<Name extends CapabilityName, Variables = void, Result = void>({
   serviceId,
   capability,
+  isAllowedForMembers,
   write,
   onSuccess,
   onError,
 }: ServiceMutationOptions<Name, Variables, Result>): ServiceMutation<Variables, Result> {
   const runtime = useRuntime();
-  const writeBlock = useWriteBlock(serviceId);
+  const target = { serviceId, capability, isAllowedForMembers };
+  const writeBlock = useRuntimeState((state) => selectActionBlock(state, target));
   const mutation = useMutation<Result, WriteError, Variables>({
-    mutationFn: (variables) =>
-      writeToService(runtime, { serviceId, capability }, (implementation) => write(implementation, variables)),
+    mutationFn: (variables) => writeToService(runtime, target, (implementation) => write(implementation, variables)),
     onSuccess,
     onError,
   });

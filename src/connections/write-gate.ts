@@ -1,7 +1,14 @@
+import { selectRole } from './role';
 import type { RuntimeState } from './runtime';
 
 /** Why a service accepts no action. */
-export type WriteBlock = 'offline' | 'unauthorised' | 'subscriptionLapsed';
+export type WriteBlock = 'offline' | 'unauthorised' | 'subscriptionLapsed' | 'familyMode';
+
+export interface WriteAction {
+  serviceId: string;
+  /** Without it, the action is refused in family mode. */
+  isAllowedForMembers?: boolean;
+}
 
 export class WriteBlockedError extends Error {
   override readonly name = 'WriteBlockedError';
@@ -27,4 +34,12 @@ export function selectWriteBlock(state: RuntimeState, serviceId: string): WriteB
     default:
       return undefined;
   }
+}
+
+/** Checks the role as well as the service. */
+export function selectActionBlock(
+  state: RuntimeState,
+  { serviceId, isAllowedForMembers }: WriteAction,
+): WriteBlock | undefined {
+  return selectRole(state) === 'member' && !isAllowedForMembers ? 'familyMode' : selectWriteBlock(state, serviceId);
 }

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 
 import { pendingRequestCountQuery } from '@/connections/queries/request-manager-queries';
 import { useServiceQueries } from '@/connections/queries/use-service-query';
+import { useRole } from '@/connections/use-role';
 import { hasCapability, useServices } from '@/connections/use-services';
 import { useActiveFindings } from '@/features/doctor/findings/use-findings';
+import { canOpenPath } from '@/features/shell/route-access';
 import { useI18n } from '@/i18n/use-i18n';
 import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
@@ -15,13 +17,16 @@ import { type ShortcutId, SHORTCUTS } from './shortcuts';
 export function ShortcutRow(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
+  const role = useRole();
   const services = useServices();
   const pendingRequestCount = sumBy(useServiceQueries(pendingRequestCountQuery, {}), ({ data }) => data ?? 0);
   const findingCount = useActiveFindings().length;
   const counts: Partial<Record<ShortcutId, number>> = { doctor: findingCount, requests: pendingRequestCount };
 
-  const shortcuts = SHORTCUTS.filter(({ capabilities }) =>
-    capabilities.some((capability) => services.some((service) => hasCapability(service, capability))),
+  const shortcuts = SHORTCUTS.filter(
+    ({ href, capabilities }) =>
+      canOpenPath(role, href) &&
+      capabilities.some((capability) => services.some((service) => hasCapability(service, capability))),
   );
   if (shortcuts.length === 0) {
     return null;

@@ -1,5 +1,4 @@
 import type { CapabilityName } from '@media-control/services/model/capabilities';
-import type { Href } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -13,7 +12,7 @@ export type ShortcutId = 'doctor' | 'requests' | 'calendar' | 'stats';
 
 interface Shortcut {
   id: ShortcutId;
-  href: Href;
+  href: string;
   icon: IconComponent;
   /** The message receives `count`, the number of things that await the user on that screen. */
   labelId: MessageId;

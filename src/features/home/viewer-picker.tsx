@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useRuntime } from '@/connections/runtime-context';
 import { selectViewer } from '@/connections/service-actions';
+import { useMemberName } from '@/connections/use-role';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Icon } from '@/ui/components/icon';
@@ -26,14 +27,15 @@ interface ViewerPickerProps {
   isCompact?: boolean;
 }
 
-/** Names the viewer whose progress Home shows. It opens a menu when any server has more than one. */
+/** Names the viewer whose progress Home shows. The owner can switch when a server has more than one. */
 export function ViewerPicker({ choices, variant, isCompact = false }: ViewerPickerProps): ReactNode {
   const runtime = useRuntime();
   const { Menu } = useNativeViews();
   const { formatMessage } = useI18n();
 
-  const switchableChoices = choices.filter(({ viewers }) => viewers.length > 1);
-  const name = getViewerName(choices);
+  const memberName = useMemberName();
+  const switchableChoices = memberName === undefined ? choices.filter(({ viewers }) => viewers.length > 1) : [];
+  const name = memberName ?? getViewerName(choices);
   if (name === undefined) {
     return null;
   }

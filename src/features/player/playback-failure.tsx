@@ -5,7 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { confirmHomeNetwork } from '@/connections/service-actions';
+import { useRole } from '@/connections/use-role';
 import { describeServiceError, type ErrorDescription } from '@/features/service-state/describe-service-error';
+import { adaptRemedyToRole, getRemedyHref } from '@/features/service-state/remedies';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { Icon } from '@/ui/components/icon';
@@ -19,12 +21,13 @@ import { usePlayerLayout } from './use-player-layout';
 export function PlaybackFailure(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
+  const role = useRole();
   const { margins } = usePlayerLayout();
   const { runtime, service, retryPlayback } = usePlaybackSession();
   const error = usePlaybackState((state) => state.error);
 
   const { icon, tone, title, message, remedy }: ErrorDescription = error
-    ? describeServiceError(error, service.name, formatMessage)
+    ? adaptRemedyToRole(describeServiceError(error, service.name, formatMessage), role, service, formatMessage)
     : {
         icon: VideoOff,
         tone: 'warning',
@@ -40,7 +43,7 @@ export function PlaybackFailure(): ReactNode {
     } else if (remedy === 'confirmNetwork') {
       void confirmHomeNetwork(runtime, service.profileId);
     } else {
-      router.replace(`/services/edit/${service.id}`);
+      router.replace(getRemedyHref(remedy, service));
     }
   }
 

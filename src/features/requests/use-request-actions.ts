@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { requestPermissionsQuery, requestsQuery } from '@/connections/queries/request-manager-queries';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { useRuntime } from '@/connections/runtime-context';
+import { useRole } from '@/connections/use-role';
 import type { Service } from '@/database/schema/services';
 import { useServiceAction } from '@/features/service-state/use-service-action';
 import { useI18n } from '@/i18n/use-i18n';
@@ -37,6 +38,7 @@ const COMMAND_STYLES: Record<RequestCommand, Pick<SwipeAction, 'icon' | 'tone' |
 /** The commands that the signed-in user may run on `request`. Declining and cancelling ask first. */
 export function useRequestActions(service: Service, request: MediaRequest): RequestAction[] {
   const runtime = useRuntime();
+  const role = useRole();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
   const { title } = useRequestTitle(request);
@@ -75,7 +77,7 @@ export function useRequestActions(service: Service, request: MediaRequest): Requ
     }
   }
 
-  const commands = permissions ? listAllowedCommands(request, permissions) : [];
+  const commands = permissions && role === 'owner' ? listAllowedCommands(request, permissions) : [];
   return commands.map((command) => ({
     ...COMMAND_STYLES[command],
     command,

@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { JoinFlow } from '@/features/family/member/join-flow';
+
 import { CodeEntry } from './entry/code-entry';
 import { PairingFlow } from './pairing/pairing-flow';
 import type { ScannedCode } from './scanned-code';
@@ -11,6 +13,8 @@ export function ScannerScreen(): ReactNode {
   switch (code?.kind) {
     case undefined:
       return <CodeEntry onCode={setCode} />;
+    case 'family':
+      return <JoinFlow invite={code.invite} />;
     case 'companion':
       return <PairingFlow code={code.pairingCode} onScanAgain={() => setCode(undefined)} />;
   }

@@ -13,7 +13,15 @@ import type { IconComponent } from '@/ui/components/icon';
 import type { Tone } from '@/ui/theme/themes';
 
 export type Remedy =
-  'retry' | 'editService' | 'signIn' | 'reviewCertificate' | 'compareCertificates' | 'confirmNetwork' | 'pairAgain';
+  | 'retry'
+  | 'editService'
+  | 'signIn'
+  | 'reviewCertificate'
+  | 'compareCertificates'
+  | 'confirmNetwork'
+  | 'pairAgain'
+  | 'memberSignIn'
+  | 'openFamilyMode';
 
 interface ErrorStyle {
   icon: IconComponent;

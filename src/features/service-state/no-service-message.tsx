@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { useRole } from '@/connections/use-role';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage, type StateMessageProps } from '@/ui/components/feedback/state-message';
 
@@ -18,6 +19,18 @@ interface NoServiceMessageProps extends Pick<
 export function NoServiceMessage({ capability, ...messageProps }: NoServiceMessageProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
+  const role = useRole();
+
+  if (role === 'member') {
+    return (
+      <StateMessage
+        icon={messageProps.icon}
+        layout={messageProps.layout}
+        title={formatMessage('familyMode.notShared.title')}
+        message={formatMessage('familyMode.notShared.message')}
+      />
+    );
+  }
 
   return (
     <StateMessage

@@ -5,10 +5,12 @@ import { isCompanion } from '@/connections/companion-service';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useRuntime } from '@/connections/runtime-context';
 import { confirmHomeNetwork } from '@/connections/service-actions';
+import { useRole } from '@/connections/use-role';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { describeServiceError, type ErrorDescription } from './describe-service-error';
+import { adaptRemedyToRole, getRemedyHref } from './remedies';
 
 interface ErrorPresentation extends ErrorDescription {
   action: { label: string; isLoading: boolean; onPress: () => void };
@@ -27,17 +29,17 @@ export function useErrorPresentation(service: Service, error: ServiceError): Err
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { isRefreshing, startRefresh } = useRefresh();
-  const description = describeServiceError(refineRefusal(service, error), service.name, formatMessage);
+  const role = useRole();
+  const ownerDescription = describeServiceError(refineRefusal(service, error), service.name, formatMessage);
+  const description = adaptRemedyToRole(ownerDescription, role, service, formatMessage);
 
   function applyRemedy(): void {
     if (description.remedy === 'retry') {
       startRefresh();
     } else if (description.remedy === 'confirmNetwork') {
       void confirmHomeNetwork(runtime, service.profileId);
-    } else if (description.remedy === 'pairAgain') {
-      router.push('/scanner');
     } else {
-      router.push(`/services/edit/${service.id}`);
+      router.push(getRemedyHref(description.remedy, service));
     }
   }
 

@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 
-import { useRuntime } from '@/connections/runtime-context';
 import { isSampleService } from '@/connections/sample-profile';
-import { readServiceSecrets } from '@/connections/service-secrets';
 import { useConnectionSummary, useService } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
@@ -19,6 +16,7 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { createSavedFormValues } from './form/form-values';
 import { ServiceForm } from './form/service-form';
 import { SshForm } from './ssh-form/ssh-form';
+import { useServiceSecrets } from './use-service-secrets';
 
 function NotEditableMessage({ cause }: { cause: 'missing' | 'sample' }): ReactNode {
   const router = useRouter();
@@ -41,14 +39,8 @@ function NotEditableMessage({ cause }: { cause: 'missing' | 'sample' }): ReactNo
 }
 
 function SavedServiceForm({ service }: { service: Service }): ReactNode {
-  const { secretStore } = useRuntime().platform;
   const summary = useConnectionSummary(service.id);
-  const secretsQuery = useQuery({
-    queryKey: ['serviceSecrets', service.secretRef],
-    queryFn: async () => (await readServiceSecrets(secretStore, service.secretRef)) ?? null,
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const secretsQuery = useServiceSecrets(service);
 
   if (secretsQuery.isPending) {
     return (

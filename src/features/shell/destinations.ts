@@ -8,6 +8,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Lock from 'lucide-react-native/icons/lock';
 import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 
@@ -62,6 +63,15 @@ export const SETTINGS_DESTINATION: Destination = {
   href: '/settings',
   labelId: 'shell.settings',
   icon: Settings,
+  isTab: false,
+};
+
+/** Replaces Settings for a member. It is a modal, so it is never the selected destination. */
+export const FAMILY_MODE_DESTINATION: Destination = {
+  routeName: 'family-mode',
+  href: '/family-mode',
+  labelId: 'familyMode.title',
+  icon: Lock,
   isTab: false,
 };
 

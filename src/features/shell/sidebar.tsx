@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useActiveProfile } from '@/connections/use-active-profile';
+import { useRole } from '@/connections/use-role';
 import { hasCapability, useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Text } from '@/ui/components/text';
@@ -15,15 +16,18 @@ import {
   COMMAND_DESTINATIONS,
   type Destination,
   ENTERTAINMENT_DESTINATIONS,
+  FAMILY_MODE_DESTINATION,
   findSelectedDestination,
   SETTINGS_DESTINATION,
 } from './destinations';
+import { canOpenPath } from './route-access';
 import { SidebarItem } from './sidebar-item';
 
 export function Sidebar(): ReactNode {
   const { formatMessage } = useI18n();
   const profile = useActiveProfile();
   const services = useServices();
+  const role = useRole();
   const router = useRouter();
   const { top, left, bottom } = useSafeAreaInsets();
   const selectedDestination = useNavigationState((state) => findSelectedDestination(state.routes));
@@ -36,8 +40,9 @@ export function Sidebar(): ReactNode {
     router.navigate(href);
   }
 
-  function isAvailable({ capability }: Destination): boolean {
-    return capability === undefined || services.some((service) => hasCapability(service, capability));
+  function isAvailable({ capability, href }: Destination): boolean {
+    const hasService = capability === undefined || services.some((service) => hasCapability(service, capability));
+    return hasService && canOpenPath(role, href);
   }
 
   function renderItem(destination: Destination): ReactNode {
@@ -62,12 +67,14 @@ export function Sidebar(): ReactNode {
             {formatMessage('shell.entertainment')}
           </Text>
           {ENTERTAINMENT_DESTINATIONS.filter(isAvailable).map(renderItem)}
-          <Text variant="footnote" color="textSecondary" style={[styles.sectionTitle, styles.laterSectionTitle]}>
-            {formatMessage('command.title')}
-          </Text>
+          {role === 'owner' && (
+            <Text variant="footnote" color="textSecondary" style={[styles.sectionTitle, styles.laterSectionTitle]}>
+              {formatMessage('command.title')}
+            </Text>
+          )}
           {COMMAND_DESTINATIONS.filter(isAvailable).map(renderItem)}
         </ScrollView>
-        {renderItem(SETTINGS_DESTINATION)}
+        {renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}
       </View>
     </View>
   );

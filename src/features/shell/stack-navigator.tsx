@@ -5,6 +5,8 @@ import { type ComponentProps, type ReactNode, use } from 'react';
 import { DismissalContext } from '@/ui/navigation/dismissal-context';
 import { type ScreenFrameProps, useNavigationViews } from '@/ui/navigation/navigation-views';
 
+import { RouteGuard } from './route-guard';
+
 function StackScreenLayout({ options, children }: ScreenFrameProps): ReactNode {
   const { ScreenFrame } = useNavigationViews();
   const route = useRoute();
@@ -14,7 +16,9 @@ function StackScreenLayout({ options, children }: ScreenFrameProps): ReactNode {
 
   return (
     <DismissalContext value={isFirstRoute ? parentDismissal : ownDismissal}>
-      <ScreenFrame options={options}>{children}</ScreenFrame>
+      <ScreenFrame options={options}>
+        <RouteGuard>{children}</RouteGuard>
+      </ScreenFrame>
     </DismissalContext>
   );
 }

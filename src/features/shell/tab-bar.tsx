@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useRole } from '@/connections/use-role';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/ui/navigation/navigation-metrics';
 
 import { findDestination } from './destinations';
+import { canOpenPath } from './route-access';
 import { TabBarItem } from './tab-bar-item';
 
 export type BlurTargetRef = NonNullable<BlurViewProps['blurTarget']>;
@@ -17,6 +19,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarProps): ReactNode {
   const { theme } = useUnistyles();
+  const role = useRole();
   const bottom = useTabBarOffset();
   const selectedRouteKey = state.routes[state.index]?.key;
 
@@ -50,7 +53,8 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
       {state.routes.map((route) => {
         const destination = findDestination(route.name);
         return (
-          destination?.isTab && (
+          destination?.isTab &&
+          canOpenPath(role, destination.href) && (
             <TabBarItem
               key={route.name}
               destination={destination}

@@ -9,6 +9,7 @@ import { IsInTabContext } from '@/ui/navigation/navigation-metrics';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { DESTINATIONS } from './destinations';
+import { RouteGuard } from './route-guard';
 import { type BlurTargetRef, TabBar } from './tab-bar';
 
 /** Android blurs only a marked view that does not contain the blur itself: here, the focused tab. */
@@ -17,7 +18,7 @@ function TabScene({ blurTargetRef, children }: { blurTargetRef: BlurTargetRef; c
 
   return (
     <BlurTargetView ref={isFocused ? blurTargetRef : undefined} style={{ flex: 1 }}>
-      {children}
+      <RouteGuard>{children}</RouteGuard>
     </BlurTargetView>
   );
 }

@@ -15,10 +15,10 @@ export const scannerMessages = defineMessages({
     de: 'Findet deine Dienste und zeigt Docker live',
   },
   'service.companion.help': {
-    en: 'Run the companion’s “pair” command on your server. The code it shows works once, for 5 minutes.',
-    fr: 'Lancez la commande « pair » du compagnon sur votre serveur. Le code affiché sert une seule fois, pendant 5 minutes.',
-    es: 'Ejecuta el comando «pair» del complemento en tu servidor. El código que muestra sirve una sola vez, durante 5 minutos.',
-    de: 'Führe auf deinem Server den Befehl „pair“ des Companions aus. Der angezeigte Code gilt einmal, 5 Minuten lang.',
+    en: 'Run the companion’s “pair” command on your server. The code it shows works once, for 5 minutes.',
+    fr: 'Lancez la commande « pair » du compagnon sur votre serveur. Le code affiché sert une seule fois, pendant 5 minutes.',
+    es: 'Ejecuta el comando «pair» del complemento en tu servidor. El código que muestra sirve una sola vez, durante 5 minutos.',
+    de: 'Führe auf deinem Server den Befehl „pair“ des Companions aus. Der angezeigte Code gilt einmal, 5 Minuten lang.',
   },
   'scanner.camera.hint': {
     en: 'Point the camera at the code',
@@ -65,10 +65,10 @@ export const scannerMessages = defineMessages({
     de: 'Dieser Code ist nicht für Media Control.',
   },
   'scanner.problem.foreign.message': {
-    en: 'Use the one that your companion shows.',
-    fr: 'Utilisez celui qu’affiche votre compagnon.',
-    es: 'Usa el que muestra tu complemento.',
-    de: 'Nimm den Code, den dein Companion anzeigt.',
+    en: 'Use a family invite, or the code that your companion shows.',
+    fr: 'Utilisez une invitation familiale ou le code de votre compagnon.',
+    es: 'Usa una invitación familiar o el código de tu complemento.',
+    de: 'Nimm eine Familieneinladung oder den Code deines Companions.',
   },
   'scanner.problem.malformed.title': {
     en: 'This code is incomplete.',

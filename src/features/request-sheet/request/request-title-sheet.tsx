@@ -2,7 +2,7 @@ import type { TmdbReference } from '@media-control/services/model/request-manage
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { canUsePaidFeatures } from '@/connections/entitlement';
+import { canUseRoutingRules } from '@/connections/entitlement';
 import {
   catalogTitleQuery,
   requestPermissionsQuery,
@@ -28,7 +28,7 @@ export function RequestTitleSheet({ service, reference, is4k }: RequestTitleShee
   const { formatMessage, locale } = useI18n();
   const { mediaType } = reference;
   const storedRules = useRoutingRules();
-  const canUseRules = useRuntimeState(canUsePaidFeatures);
+  const canUseRules = useRuntimeState(canUseRoutingRules);
   const titleResult = useServiceQuery(catalogTitleQuery, { service, parameters: { ...reference, language: locale } });
   const permissionsResult = useServiceQuery(requestPermissionsQuery, { service, parameters: {} });
   const permissions = permissionsResult.data;

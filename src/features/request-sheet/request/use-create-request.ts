@@ -32,6 +32,7 @@ export function useCreateRequest(
   return useServiceMutation({
     serviceId: service.id,
     capability: 'requestManager',
+    isAllowedForMembers: true,
     write: (manager, request: NewRequest) => manager.createRequest(request),
     onSuccess: showOutcome,
   });

@@ -47,27 +47,17 @@ function isDuplicateHeader(headers: HeaderValues[], name: string, index: number)
   return name !== '' && headers.slice(0, index).some((header) => header.name.toLowerCase() === name.toLowerCase());
 }
 
-export function createServiceFormSchema(
-  definition: ServiceDefinition,
-  formatMessage: FormatMessage,
-): z.ZodType<ServiceFormValues, ServiceFormValues> {
-  const requiredMessage = formatMessage('serviceValidation.required');
+function createTextSchemas(formatMessage: FormatMessage): Record<'text' | 'headerValue', z.ZodString> {
   const text = z.string().max(MAX_VALUE_LENGTH, formatMessage('serviceValidation.tooLong'));
   const headerValue = text.trim().regex(PRINTABLE_ASCII_PATTERN, formatMessage('serviceValidation.notAscii'));
+  return { text, headerValue };
+}
 
-  const address = z.object({
-    input: z
-      .string()
-      .trim()
-      .superRefine((input, context) => {
-        const result = parseAddressInput(input, definition);
-        if (input !== '' && !result.isValid) {
-          context.addIssue({ code: 'custom', message: formatMessage(`serviceValidation.${result.problem}`) });
-        }
-      }),
-    savedUrl: z.string().optional(),
-    pin: z.object({ origin: z.string(), fingerprint: z.string() }).nullable(),
-  });
+export function createProxySchema(
+  formatMessage: FormatMessage,
+): z.ZodType<ServiceFormValues['proxy'], ServiceFormValues['proxy']> {
+  const requiredMessage = formatMessage('serviceValidation.required');
+  const { text, headerValue } = createTextSchemas(formatMessage);
 
   const header = z
     .object({
@@ -83,7 +73,7 @@ export function createServiceFormSchema(
     .refine(({ name, value }) => name !== '' || value === '', { path: ['name'], error: requiredMessage })
     .refine(({ name, value }) => value !== '' || name === '', { path: ['value'], error: requiredMessage });
 
-  const proxy = z
+  return z
     .object({
       username: text.trim().refine((username) => !username.includes(':'), formatMessage('serviceValidation.colon')),
       password: text,
@@ -100,6 +90,28 @@ export function createServiceFormSchema(
       path: ['username'],
       error: requiredMessage,
     });
+}
+
+export function createServiceFormSchema(
+  definition: ServiceDefinition,
+  formatMessage: FormatMessage,
+): z.ZodType<ServiceFormValues, ServiceFormValues> {
+  const requiredMessage = formatMessage('serviceValidation.required');
+  const { text, headerValue } = createTextSchemas(formatMessage);
+
+  const address = z.object({
+    input: z
+      .string()
+      .trim()
+      .superRefine((input, context) => {
+        const result = parseAddressInput(input, definition);
+        if (input !== '' && !result.isValid) {
+          context.addIssue({ code: 'custom', message: formatMessage(`serviceValidation.${result.problem}`) });
+        }
+      }),
+    savedUrl: z.string().optional(),
+    pin: z.object({ origin: z.string(), fingerprint: z.string() }).nullable(),
+  });
 
   return z
     .object({
@@ -118,7 +130,7 @@ export function createServiceFormSchema(
         password: z.string(),
       }),
       allowsSelfSigned: z.boolean(),
-      proxy,
+      proxy: createProxySchema(formatMessage),
     })
     .refine(({ local, remote }) => local.input !== '' || remote.input !== '', {
       path: ['local', 'input'],

@@ -4,7 +4,7 @@ import { getServiceDefinition, type ServiceType } from '@media-control/services/
 import { pick } from 'es-toolkit';
 
 import { ROUTES } from '@/connections/routing/connection-state';
-import type { ServiceSecrets } from '@/connections/service-secrets';
+import type { ProxySecrets, ServiceSecrets } from '@/connections/service-secrets';
 import type { Service, ServiceAddress } from '@/database/schema/services';
 
 import type { ConnectionSettings } from '../connection-test/connection-settings';
@@ -59,13 +59,19 @@ export function createSavedFormValues(
   };
 }
 
-function readSecrets({ authKind, credentials, proxy }: ServiceFormValues): ServiceSecrets {
+export function readProxySecrets(proxy: ServiceFormValues['proxy']): ProxySecrets {
   const headers = proxy.headers.filter(({ name }) => name.trim() !== '');
   const username = proxy.username.trim();
   return {
-    credentials: normaliseCredentials(pick(credentials, CREDENTIAL_FIELDS[authKind])),
     customHeaders: Object.fromEntries(headers.map(({ name, value }) => [name.trim(), value.trim()])),
     proxyCredentials: username === '' ? undefined : { username, password: proxy.password },
+  };
+}
+
+function readSecrets({ authKind, credentials, proxy }: ServiceFormValues): ServiceSecrets {
+  return {
+    credentials: normaliseCredentials(pick(credentials, CREDENTIAL_FIELDS[authKind])),
+    ...readProxySecrets(proxy),
   };
 }
 

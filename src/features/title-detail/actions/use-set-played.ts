@@ -21,6 +21,7 @@ export function useSetPlayed({ service, title }: LibraryRecord): ServiceMutation
   return useServiceAction({
     service,
     capability: 'mediaServer',
+    isAllowedForMembers: true,
     write: async (server, change: PlayedChange) => {
       await server.setPlayed({ ...change, viewerId });
       // Only the server knows whether one episode has changed the state of its series.

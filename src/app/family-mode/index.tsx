@@ -1,0 +1,1 @@
+export { FamilyModeScreen as default } from '@/features/family/member/family-mode-screen';

@@ -1,0 +1,1 @@
+export { AddMemberScreen as default } from '@/features/family/owner/add-member-screen';

@@ -1,0 +1,1 @@
+export { LockDeviceScreen as default } from '@/features/family/owner/lock-device-screen';

@@ -1,0 +1,1 @@
+export { FamilyPinScreen as default } from '@/features/family/owner/family-pin-screen';

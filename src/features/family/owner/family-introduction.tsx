@@ -1,0 +1,76 @@
+import { useRouter } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Popcorn from 'lucide-react-native/icons/popcorn';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+import { canUsePaidFeatures } from '@/connections/entitlement';
+import { useRuntimeState } from '@/connections/runtime-context';
+import { useServices } from '@/connections/use-services';
+import { NoServiceMessage } from '@/features/service-state/no-service-message';
+import { useI18n } from '@/i18n/use-i18n';
+import { Button } from '@/ui/components/controls/button';
+import { StateIllustration } from '@/ui/components/feedback/state-illustration';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { IconTile } from '@/ui/components/status/icon-tile';
+import { FormScreen } from '@/ui/navigation/form-screen';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { FamilyHeading } from '../family-heading';
+import { isShareable } from '../sharing';
+import { PAYWALL_HREF } from './family-links';
+
+const BENEFITS = [
+  { id: 'watch', icon: Popcorn, tone: 'accent' },
+  { id: 'keys', icon: KeyRound, tone: 'success' },
+  { id: 'pin', icon: Lock, tone: 'warning' },
+] as const;
+
+export function FamilyIntroduction(): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const isUnlocked = useRuntimeState(canUsePaidFeatures);
+  const hasShareableService = useServices().some(isShareable);
+
+  if (!hasShareableService) {
+    return (
+      <ScrollScreen>
+        <NoServiceMessage
+          capability="mediaServer"
+          icon={Users}
+          title={formatMessage('family.noService.title')}
+          message={formatMessage('family.noService.message')}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const startButton = (
+    <Button
+      label={formatMessage(isUnlocked ? 'family.setUp' : 'routing.locked.action')}
+      onPress={() => router.push(isUnlocked ? '/family/pin' : PAYWALL_HREF)}
+    />
+  );
+
+  return (
+    <FormScreen footer={startButton}>
+      <FamilyHeading
+        illustration={<StateIllustration icon={Users} tone="accent" />}
+        title={formatMessage('family.introduction.title')}
+        message={formatMessage('family.introduction.message')}
+      />
+      <ListGroup>
+        {BENEFITS.map(({ id, icon, tone }) => (
+          <ListRow
+            key={id}
+            leading={<IconTile icon={icon} tone={tone} />}
+            title={formatMessage(`family.benefit.${id}.title`)}
+            subtitle={formatMessage(`family.benefit.${id}.detail`)}
+          />
+        ))}
+      </ListGroup>
+    </FormScreen>
+  );
+}

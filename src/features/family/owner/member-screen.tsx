@@ -1,0 +1,101 @@
+import { useRouter } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Columns } from '@/ui/components/layout/columns';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { IconTile } from '@/ui/components/status/icon-tile';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { createInvite } from '../invite/create-invite';
+import { hasUsableAccounts } from '../setup/account-plan';
+import { reconcileAccounts } from '../setup/family-actions';
+import { InviteCard } from './invite-card';
+import { MemberLoader, type MemberProps } from './member-loader';
+import { RemoveMemberButton } from './remove-member-button';
+import { useFamilyMutation } from './use-family';
+
+/** The invite, or what it still lacks. */
+function MemberInvite({ family, member }: MemberProps): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const reconciliation = useFamilyMutation(reconcileAccounts);
+  const { pinHash } = family.secrets;
+  const title = formatMessage('family.invite.notReady', { name: member.name });
+
+  if (family.sharedServices.length === 0) {
+    return <StateMessage layout="card" icon={Users} title={title} message={formatMessage('family.invite.noService')} />;
+  }
+  if (!hasUsableAccounts(family, member)) {
+    const label = formatMessage('family.outdated.action');
+    const action = { label, isLoading: reconciliation.isPending, onPress: () => reconciliation.mutate() };
+    return (
+      <StateMessage
+        layout="card"
+        icon={RefreshCw}
+        tone="warning"
+        title={title}
+        message={formatMessage('family.outdated.message')}
+        action={action}
+      />
+    );
+  }
+  if (!pinHash) {
+    const action = { label: formatMessage('pin.choose'), onPress: () => router.push('/family/pin') };
+    return (
+      <StateMessage
+        layout="card"
+        icon={Lock}
+        title={title}
+        message={formatMessage('family.invite.noPin')}
+        action={action}
+      />
+    );
+  }
+  return <InviteCard invite={createInvite(family, member, pinHash)} />;
+}
+
+function MemberDetails({ family, member }: MemberProps): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+
+  return (
+    <ScrollScreen width="full">
+      <Columns
+        primary={<MemberInvite family={family} member={member} />}
+        secondary={
+          <>
+            <ListGroup>
+              <ListRow
+                leading={<IconTile icon={TabletSmartphone} />}
+                title={formatMessage('family.device.title', { name: member.name })}
+                subtitle={formatMessage('family.device.detail')}
+                isDisabled={!hasUsableAccounts(family, member)}
+                onPress={() => router.push({ pathname: '/family/lock-device', params: { memberId: member.id } })}
+              />
+            </ListGroup>
+            <RemoveMemberButton family={family} member={member} />
+          </>
+        }
+      />
+    </ScrollScreen>
+  );
+}
+
+export function MemberScreen(): ReactNode {
+  const { formatMessage } = useI18n();
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('family.invite.title')} />
+      <MemberLoader Content={MemberDetails} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useServices } from '@/connections/use-services';
+import { useI18n } from '@/i18n/use-i18n';
+import { Button } from '@/ui/components/controls/button';
+import { showToast } from '@/ui/components/feedback/show-toast';
+import { useConfirm } from '@/ui/components/feedback/use-confirm';
+
+import { planRevocation } from '../setup/account-plan';
+import { removeMember } from '../setup/family-actions';
+import { describeRevocation } from './describe-revocation';
+import type { MemberProps } from './member-loader';
+import { useFamilyMutation } from './use-family';
+
+export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
+  const router = useRouter();
+  const confirm = useConfirm();
+  const { formatMessage } = useI18n();
+  const services = useServices();
+  const { name } = member;
+  const removal = useFamilyMutation(removeMember, () => {
+    router.dismissTo('/family');
+    showToast({ kind: 'success', title: formatMessage('family.member.removed', { name }) });
+  });
+
+  async function confirmAndRemove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: formatMessage('family.member.remove.title', { name }),
+      message: describeRevocation(planRevocation(family, member, services), formatMessage),
+      confirmLabel: formatMessage('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removal.mutate(member.id);
+    }
+  }
+
+  return (
+    <Button
+      variant="destructive"
+      label={formatMessage('family.member.remove')}
+      isLoading={removal.isPending}
+      onPress={() => void confirmAndRemove()}
+    />
+  );
+}

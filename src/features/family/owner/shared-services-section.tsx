@@ -1,0 +1,81 @@
+import { xor } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { canUsePaidFeatures } from '@/connections/entitlement';
+import { useRuntimeState } from '@/connections/runtime-context';
+import { useServices } from '@/connections/use-services';
+import type { Service } from '@/database/schema/services';
+import { ServiceLogo } from '@/features/services/service-logo';
+import { useI18n } from '@/i18n/use-i18n';
+import { showToast } from '@/ui/components/feedback/show-toast';
+import { useConfirm } from '@/ui/components/feedback/use-confirm';
+import { Section } from '@/ui/components/layout/section';
+import { Footnote } from '@/ui/components/lists/footnote';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { SwitchRow } from '@/ui/components/lists/switch-row';
+
+import type { Family } from '../setup/family';
+import { changeFamilySetup } from '../setup/family-actions';
+import { hasManagedAccounts, isShareable } from '../sharing';
+import { useFamilyMutation } from './use-family';
+
+export function SharedServicesSection({ family }: { family: Family }): ReactNode {
+  const confirm = useConfirm();
+  const { formatMessage } = useI18n();
+  const services = useServices().filter(isShareable);
+  const isUnlocked = useRuntimeState(canUsePaidFeatures);
+  const change = useFamilyMutation(changeFamilySetup);
+  const { allowedServiceIds } = change.isPending ? { ...family.setup, ...change.variables } : family.setup;
+  const hasMembers = family.members.length > 0;
+
+  function confirmUnsharing(service: Service): Promise<boolean> {
+    return confirm({
+      title: formatMessage('family.unshare.title', { service: service.name }),
+      message: formatMessage(`family.revoke.${hasManagedAccounts(service) ? 'automatic' : 'manual'}`, {
+        services: service.name,
+      }),
+      confirmLabel: formatMessage('family.unshare.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  function showRejoinToast({ name }: Service): void {
+    showToast({
+      kind: 'success',
+      title: formatMessage('family.shared.title', { service: name }),
+      message: formatMessage('family.shared.message'),
+    });
+  }
+
+  async function setShared(service: Service, isShared: boolean): Promise<void> {
+    const changes = { allowedServiceIds: xor(allowedServiceIds, [service.id]) };
+    if (!hasMembers) {
+      change.mutate(changes);
+    } else if (isShared) {
+      change.mutate(changes, { onSuccess: () => showRejoinToast(service) });
+    } else if (await confirmUnsharing(service)) {
+      change.mutate(changes);
+    }
+  }
+
+  return (
+    <Section title={formatMessage('family.services')}>
+      <ListGroup>
+        {services.map((service) => (
+          <SwitchRow
+            key={service.id}
+            leading={<ServiceLogo type={service.type} />}
+            title={service.name}
+            subtitle={formatMessage(
+              hasManagedAccounts(service) ? 'family.services.ownAccount' : 'family.services.ownSignIn',
+            )}
+            value={allowedServiceIds.includes(service.id)}
+            isDisabled={!isUnlocked && !allowedServiceIds.includes(service.id)}
+            onValueChange={(isShared) => void setShared(service, isShared)}
+          />
+        ))}
+      </ListGroup>
+      <Footnote>{formatMessage('family.services.note')}</Footnote>
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import { type FamilySecrets, readFamilySecrets } from '@/connections/family-secrets';
+import type { Runtime } from '@/connections/runtime';
+import { getProxyHeaders, readServiceSecrets } from '@/connections/service-secrets';
+import { findFamilySetup, listFamilyMembers } from '@/database/repositories/family-repository';
+import { listRoutingRules } from '@/database/repositories/routing-rule-repository';
+import type { FamilyMember, FamilySetup } from '@/database/schema/family';
+import type { RoutingRule } from '@/database/schema/routing-rules';
+import type { Service } from '@/database/schema/services';
+import type { SecretStore } from '@/platform/secret-store/secret-store';
+
+import { isShareable } from '../sharing';
+
+/** The family that the active profile owns. */
+export interface Family {
+  setup: FamilySetup;
+  isSample: boolean;
+  members: FamilyMember[];
+  secrets: FamilySecrets;
+  sharedServices: Service[];
+  /** The shared services that the owner reaches with a proxy credential or custom headers. */
+  proxiedServiceIds: string[];
+  rules: RoutingRule[];
+}
+
+async function listProxiedServiceIds(secretStore: SecretStore, services: Service[]): Promise<string[]> {
+  const serviceIds: string[] = [];
+  for (const { id, secretRef } of services) {
+    const secrets = await readServiceSecrets(secretStore, secretRef);
+    if (secrets && Object.keys(getProxyHeaders(secrets)).length > 0) {
+      serviceIds.push(id);
+    }
+  }
+  return serviceIds;
+}
+
+/** Resolves to null until the family has been created. */
+export async function loadFamily({ database, platform, store }: Runtime): Promise<Family | null> {
+  const { activeProfile, services } = store.getState();
+  const setup = activeProfile && (await findFamilySetup(database, activeProfile.id));
+  if (!setup) {
+    return null;
+  }
+  const sharedServices = services.filter(
+    (service) => isShareable(service) && setup.allowedServiceIds.includes(service.id),
+  );
+  return {
+    setup,
+    sharedServices,
+    isSample: activeProfile.isSample,
+    members: await listFamilyMembers(database, setup.profileId),
+    secrets: await readFamilySecrets(platform.secretStore, setup.profileId),
+    proxiedServiceIds: await listProxiedServiceIds(platform.secretStore, sharedServices),
+    rules: await listRoutingRules(database, setup.profileId),
+  };
+}

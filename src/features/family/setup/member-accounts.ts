@@ -1,0 +1,66 @@
+import { base64urlnopad } from '@scure/base';
+import { omit } from 'es-toolkit';
+
+import { readFromService, writeToService } from '@/connections/call-service';
+import { type MemberSecrets, updateFamilySecrets } from '@/connections/family-secrets';
+import type { Runtime } from '@/connections/runtime';
+import { setMemberAccount } from '@/database/repositories/family-repository';
+import type { FamilyMember } from '@/database/schema/family';
+import type { Service } from '@/database/schema/services';
+
+import { getExpectedPermissions } from './account-plan';
+import type { Family } from './family';
+
+const PASSWORD_SIZE_BYTES = 18;
+
+function updateSignIns(
+  { platform }: Runtime,
+  member: FamilyMember,
+  getNewSignIns: (signIns: MemberSecrets['signIns']) => MemberSecrets['signIns'],
+): Promise<void> {
+  return updateFamilySecrets(platform.secretStore, member.profileId, (secrets) => {
+    const { proxy = {}, signIns = {} } = secrets.members[member.id] ?? {};
+    return { ...secrets, members: { ...secrets.members, [member.id]: { proxy, signIns: getNewSignIns(signIns) } } };
+  });
+}
+
+/** Stores the result of each step at once, so that a second attempt continues where the first failed. */
+export async function provisionAccount(
+  runtime: Runtime,
+  family: Family,
+  member: FamilyMember,
+  service: Service,
+): Promise<void> {
+  const { database, platform } = runtime;
+  const target = { serviceId: service.id, capability: 'memberAccounts' } as const;
+  const password = base64urlnopad.encode(platform.cryptography.generateRandomBytes(PASSWORD_SIZE_BYTES));
+  const identity = { memberId: member.id, name: member.name, password };
+
+  const { accountId } =
+    member.accounts[service.id] ??
+    (await writeToService(runtime, target, (accounts) => accounts.createAccount(identity)));
+  const account = { accountId, serviceName: service.name };
+  await setMemberAccount(database, member.id, service.id, account);
+
+  const permissions = getExpectedPermissions(family, service);
+  await writeToService(runtime, target, (accounts) => accounts.setPermissions({ ...permissions, accountId }));
+  await setMemberAccount(database, member.id, service.id, { ...account, permissions });
+
+  if (!family.secrets.members[member.id]?.signIns[service.id]) {
+    const signIn = await writeToService(runtime, target, (accounts) =>
+      accounts.issueSignIn({ ...identity, accountId }),
+    );
+    await updateSignIns(runtime, member, (signIns) => ({ ...signIns, [service.id]: signIn }));
+  }
+}
+
+/** Skips the write gate, so that access can be revoked after the subscription has lapsed. */
+export async function revokeAccount(runtime: Runtime, member: FamilyMember, service: Service): Promise<void> {
+  const account = member.accounts[service.id];
+  if (account) {
+    const target = { serviceId: service.id, capability: 'memberAccounts' } as const;
+    await readFromService(runtime, target, (accounts) => accounts.deleteAccount(account));
+    await updateSignIns(runtime, member, (signIns) => omit(signIns, [service.id]));
+    await setMemberAccount(runtime.database, member.id, service.id, undefined);
+  }
+}
