@@ -1,5 +1,4 @@
 import type { NetworkDevice } from '@media-control/services/model/network-controller';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { DeviceRow, type RowLayout } from './device-row';
@@ -58,14 +58,13 @@ export function DeviceList({ serviceId, devices, header, empty }: DeviceListProp
   }
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       data={createListItems(devices)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
     />

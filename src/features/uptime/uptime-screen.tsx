@@ -1,5 +1,4 @@
 import type { Monitor } from '@media-control/services/model/uptime-monitor';
-import { FlashList } from '@shopify/flash-list';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { Card } from '@/ui/components/layout/card';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { KeyFigure } from '@/ui/components/status/key-figure';
 import { SegmentBar } from '@/ui/components/status/segment-bar';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -67,11 +67,12 @@ function UptimeContent({ service, title, switcher }: CapabilityContentProps): Re
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
-      <FlashList
+      <RecyclingList
         {...scrollProps}
         data={monitors}
+        // A row's corners depend on its index, and a change of index alone does not render it again.
+        extraData={monitors}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <ListGroupCell isFirst={index === 0} isLast={index === monitors.length - 1}>

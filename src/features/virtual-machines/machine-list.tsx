@@ -1,5 +1,4 @@
 import type { VirtualMachine } from '@media-control/services/model/hypervisor';
-import { FlashList } from '@shopify/flash-list';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Grid } from '@/ui/components/layout/grid';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { Footnote } from '@/ui/components/lists/footnote';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { MachineCard } from './machine-card';
@@ -71,12 +71,11 @@ export function MachineList({ result, columnCount, switcher }: MachineListProps)
   );
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       data={createListRows(machines, columnCount)}
       keyExtractor={({ key }) => key}
       getItemType={({ heading }) => (heading === undefined ? 'cards' : 'heading')}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       renderItem={renderRow}
     />

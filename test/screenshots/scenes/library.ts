@@ -2,7 +2,6 @@ import { defineScenes } from '../define-scenes';
 import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
 
 const url = '/library';
-// In a browser, FlashList throws if its data shrinks before it has measured the cells.
 const filterSeries = [waitForContent, pressControl('library.filter.tv')];
 
 defineScenes('library', {

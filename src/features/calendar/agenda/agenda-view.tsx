@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
@@ -14,6 +13,7 @@ import { Button, type ButtonAction } from '@/ui/components/controls/button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { getMonthRange } from '../dates';
@@ -42,12 +42,11 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
   };
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <AgendaCell item={item} today={today} />}
       ListHeaderComponent={
         <View style={styles.header}>

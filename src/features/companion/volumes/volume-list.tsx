@@ -1,5 +1,4 @@
 import type { Volume } from '@media-control/companion-protocol/volumes';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,6 +12,7 @@ import { ChipRow } from '@/ui/components/controls/chip-row';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { volumeSizesQuery } from '../queries';
@@ -51,12 +51,10 @@ export function VolumeList({ result, volumes }: { result: ServiceResult<unknown>
   );
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       data={shownEntries}
       keyExtractor={({ name }) => name}
-      // The list would otherwise scroll after a row that the arrival of the sizes moves.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={<Footnote>{formatMessage('companion.volumes.noMatch', { filter: selectedFilter })}</Footnote>}
       renderItem={({ item, index }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,6 +7,7 @@ import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { ContainerRow } from './container-row';
@@ -42,14 +42,12 @@ export function ContainerList({ serviceId, header, items, selectedKey }: Contain
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       keyboardDismissMode="on-drag"
-      // The list would otherwise scroll after a row that a change of filter moves.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderItem={({ item }) =>
         item.kind === 'stack' ? (

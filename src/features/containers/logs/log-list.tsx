@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { spacing } from '@/ui/theme/tokens';
 
@@ -29,15 +30,13 @@ export function LogList({ lines, query, hasTimestamps, isFollowing, onDrag }: Lo
   useEffect(revealLastLine, [isFollowing]);
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       ref={listRef}
       contentContainerStyle={[contentContainerStyle, { paddingBottom: spacing.sm }]}
       data={lines}
       keyExtractor={({ id }) => String(id)}
       keyboardDismissMode="on-drag"
-      // The list would otherwise scroll up after the lines that a full buffer moves towards its start.
-      maintainVisibleContentPosition={{ disabled: true }}
       onLayout={revealLastLine}
       onContentSizeChange={revealLastLine}
       onScrollBeginDrag={onDrag}

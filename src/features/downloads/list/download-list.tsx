@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { DownloadListCell } from './download-list-cell';
@@ -21,14 +22,12 @@ export function DownloadList({ header, items, selectedKey }: DownloadListProps):
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       ref={listRef}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      // The list would otherwise scroll after a row that a pause moves down.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       renderItem={({ item }) => <DownloadListCell item={item} isSelected={item.key === selectedKey} />}
     />

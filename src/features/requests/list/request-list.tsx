@@ -1,5 +1,4 @@
 import type { RequestStatus } from '@media-control/services/model/request-manager';
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { CARD_GAP } from '@/ui/components/media/card-layout';
 import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
@@ -38,11 +38,9 @@ export function RequestList({ items, results }: RequestListProps): ReactNode {
   const columnCount = Math.max(1, Math.floor(useScreenWidth() / MIN_COLUMN_WIDTH));
 
   return (
-    <FlashList
+    <RecyclingList
       {...scrollProps}
       contentContainerStyle={[scrollProps.contentContainerStyle, { paddingHorizontal }]}
-      // Otherwise the list scrolls after an approved request as it moves to the second section.
-      maintainVisibleContentPosition={{ disabled: true }}
       data={createListItems(items, status)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

@@ -1,5 +1,4 @@
 import type { HomeSnapshot } from '@media-control/services/model/smart-home';
-import { FlashList } from '@shopify/flash-list';
 import Lamp from 'lucide-react-native/icons/lamp';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -22,6 +21,7 @@ import { IconButton } from '@/ui/components/controls/icon-button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SearchField } from '@/ui/components/fields/search-field';
 import { useColumnCount } from '@/ui/components/layout/use-column-count';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
@@ -97,12 +97,11 @@ export function RoomList({ service, title, switcher, result, initialSnapshot }: 
           />
         }
       />
-      <FlashList
+      <RecyclingList
         {...scrollProps}
         data={createListItems(visibleGroups, columnCount)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyMessage hasEntities={groups.length > 0} serviceName={service.name} />}

@@ -1,5 +1,4 @@
 import type { Release } from '@media-control/services/model/library-manager';
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,6 +12,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
+import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { useNowMs } from '@/ui/use-now-ms';
@@ -72,9 +72,8 @@ function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearc
         subtitle={joinDetails([link.partName, service.name])}
         trailing={<IconButton {...searchAction} isDisabled={result.isLoading} />}
       />
-      <FlashList
+      <RecyclingList
         {...scrollProps}
-        maintainVisibleContentPosition={{ disabled: true }}
         data={releases}
         keyExtractor={getReleaseKey}
         renderItem={renderRelease}

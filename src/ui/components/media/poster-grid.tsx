@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useContainerWidth } from '../layout/use-container-width';
+import { RecyclingList } from '../lists/recycling-list';
 import { CARD_GAP, type CardShape } from './card-layout';
 import { usePosterGrid } from './use-poster-grid';
 
@@ -26,9 +27,7 @@ export function PosterGrid<Item>({ shape, items, getKey, renderCard, ...listProp
 
   return (
     <View onLayout={onLayout} style={styles.container}>
-      <FlashList
-        // Otherwise a change of order or filter scrolls to wherever the first visible card has moved.
-        maintainVisibleContentPosition={{ disabled: true }}
+      <RecyclingList
         {...listProps}
         data={items}
         // FlashList does not render an item again when only its index changes, but a cell's padding depends on it.
