@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { formatTimecode } from '@/features/player/format-timecode';
+import { formatTimecode } from '@/i18n/formatters/format-timecode';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { Text } from '@/ui/components/text';

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { formatTimecode } from '@/i18n/formatters/format-timecode';
 import { useI18n } from '@/i18n/use-i18n';
 import { Text } from '@/ui/components/text';
 
-import { formatTimecode } from '../format-timecode';
 import { SKIP_DURATION_SEC } from '../session/timeline';
 import { usePlaybackSession, usePlaybackState } from '../session-context';
 
