@@ -86,6 +86,9 @@ async function checkAndroidProject(): Promise<void> {
     ?.filter((element) => element.$['tools:node'] !== 'remove')
     .map((element) => element.$['android:name']);
   assert.deepEqual(permissions?.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  assert.partialDeepStrictEqual(manifest.manifest['uses-feature'], [
+    { $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' } },
+  ]);
 }
 
 function checkPlaybackSettings(): void {

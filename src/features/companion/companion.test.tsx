@@ -19,6 +19,12 @@ async function toggleCheckbox(name: RegExp) {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
+/** The hosts of the fake stack count as public, so their plain HTTP needs a confirmation. */
+async function importSelectedService() {
+  await pressButton('Import 1 service');
+  await pressButton('Connect anyway');
+}
+
 async function renderPairedApp(initialUrl: string, options?: CompanionPlatformOptions) {
   const context = await createPairedPlatform(options);
   return { ...context, app: await renderApp({ platform: context.platform, initialUrl }) };
@@ -112,21 +118,22 @@ describe('discovery', () => {
 
     await toggleCheckbox(/^Radarr/);
     await toggleCheckbox(/^Sonarr/);
-    await pressButton('Import 1 service');
+    await importSelectedService();
 
     expect(await screen.findByText('1 service added')).toBeVisible();
     expect(screen.getByRole('checkbox', { name: /^Radarr/ })).not.toBeChecked();
   });
 
   test('asks for a key that the device may not read', async () => {
-    const { stack } = await renderPairedApp('/scanner/import', { permissions: ['discovery'] });
-    await pressButton('Import 5 services');
+    const { stack } = await renderPairedApp('/scanner/import', { tier: 'free', permissions: ['discovery'] });
+    await toggleCheckbox(/^Radarr/);
+    await importSelectedService();
 
     await pressButton(/^Radarr.*Sign in/);
     await userEvent.paste(await screen.findByLabelText('API key'), String(stack.services.radarr.credentials.apiKey));
     await pressButton('Save');
 
-    expect(await screen.findByText('4 services to finish')).toBeVisible();
+    expect(await screen.findByText('1 service added')).toBeVisible();
   });
 });
 
@@ -170,7 +177,7 @@ describe('live views', () => {
 
     await revokeDevices();
     await advanceTime(10_000);
-    await pressButton(/Scan a new code|no longer paired/);
+    await pressButton(/^This device is no longer paired/);
 
     expect(app.getPathname()).toBe('/scanner');
   });

@@ -14,10 +14,10 @@ export const companionErrorMessages = defineMessages({
     de: 'Dieser Code ist abgelaufen',
   },
   'serviceError.pairingCodeExpired.message': {
-    en: 'A code lasts 5 minutes. Run the “pair” command again for a new one.',
-    fr: 'Un code est valable 5 minutes. Relancez la commande « pair » pour en obtenir un autre.',
-    es: 'Un código dura 5 minutos. Vuelve a ejecutar el comando «pair» para obtener otro.',
-    de: 'Ein Code gilt 5 Minuten. Führe „pair“ noch einmal aus, um einen neuen zu bekommen.',
+    en: 'A code lasts 5 minutes. Run the “pair” command again for a new one.',
+    fr: 'Un code est valable 5 minutes. Relancez la commande « pair » pour en obtenir un autre.',
+    es: 'Un código dura 5 minutos. Vuelve a ejecutar el comando «pair» para obtener otro.',
+    de: 'Ein Code gilt 5 Minuten. Führe „pair“ noch einmal aus, um einen neuen zu bekommen.',
   },
   'serviceError.pairingCodeUsed.title': {
     en: 'This code has already been used',

@@ -9,6 +9,7 @@ import type { ContainerEntry } from '@/features/containers/container-entry';
 import { InventoryBanner } from '@/features/containers/list/inventory-banner';
 import { containerUpdatesQuery } from '@/features/containers/queries';
 import { QueryView } from '@/features/service-state/query-view';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Section } from '@/ui/components/layout/section';
@@ -78,6 +79,7 @@ function UpdateSections({ service, entries }: { service: Service; entries: Conta
               <AvailableUpdateRow key={entry.key} service={service} entry={entry} />
             ))}
           </ListGroup>
+          <WriteBlockNote service={service} />
         </Section>
       )}
       {finishedJobs.length > 0 && (

@@ -13,7 +13,7 @@ import { FormScreen } from '@/ui/navigation/form-screen';
 
 import type { Candidate } from './candidate';
 import { CandidateRow } from './candidate-row';
-import type { ImportRow } from './import-rows';
+import { type ImportRow, summariseRows } from './import-rows';
 import { ImportSummary } from './import-summary';
 import { useServiceImport } from './use-service-import';
 
@@ -23,6 +23,7 @@ export function ImportList({ serviceId, candidates }: { serviceId: string; candi
   const hasPaidTier = useRuntimeState(canUsePaidFeatures);
   const isWithinLimit = useRuntimeState(canAddService);
   const { rows, selectedCandidates, toggleCandidate, importSelection } = useServiceImport(candidates);
+  const { phase } = summariseRows(rows);
 
   function openPaywall(): void {
     router.push('/paywall?feature=services');
@@ -40,15 +41,14 @@ export function ImportList({ serviceId, candidates }: { serviceId: string; candi
       />
     ) : (
       <Button
-        variant={rows.some(({ status }) => status === 'added') ? 'primary' : 'secondary'}
+        variant={phase === 'added' ? 'primary' : 'secondary'}
         label={formatMessage('common.done')}
         onPress={() => router.back()}
       />
     );
-  const isTesting = rows.some(({ status }) => status === 'testing');
 
   return (
-    <FormScreen footer={!isTesting && footer}>
+    <FormScreen footer={phase !== 'testing' && footer}>
       <ImportSummary rows={rows} />
       {!hasPaidTier && (
         <Banner

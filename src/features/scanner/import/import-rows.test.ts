@@ -1,6 +1,6 @@
 import { createCandidate } from '@test/factories/discovery';
 
-import { createImportRow, type ImportProgress } from './import-rows';
+import { createImportRow, type ImportProgress, summariseRows } from './import-rows';
 
 const candidate = createCandidate({ name: 'Radarr', url: 'http://192.168.1.20:7878' });
 const progress: ImportProgress = { earlierServices: [], addedServices: [], outcomes: new Map() };
@@ -30,4 +30,13 @@ test('marks a failed candidate as added once it is saved with a corrected addres
 
 test('does not offer a candidate without an address', () => {
   expect(createImportRow(createCandidate({ url: undefined }), progress).status).toBe('noAddress');
+});
+
+test.each([
+  { statuses: ['added', 'testing', 'failed'], phase: 'testing', count: 1 },
+  { statuses: ['added', 'keyRefused', 'failed'], phase: 'unresolved', count: 2 },
+  { statuses: ['added', 'selectable'], phase: 'added', count: 1 },
+  { statuses: ['alreadyAdded'], phase: 'nothingNew', count: 0 },
+] as const)('summarises $statuses as $phase', ({ statuses, ...expectedSummary }) => {
+  expect(summariseRows(statuses.map((status) => ({ candidate, status })))).toEqual(expectedSummary);
 });

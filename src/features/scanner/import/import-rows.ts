@@ -24,6 +24,16 @@ export interface ImportProgress {
   outcomes: ReadonlyMap<string, ImportOutcome>;
 }
 
+type ImportPhase = 'testing' | 'unresolved' | 'added' | 'found' | 'nothingNew';
+
+/** The first phase that has a row is shown. */
+const PHASES: { phase: ImportPhase; statuses: ImportStatus[] }[] = [
+  { phase: 'testing', statuses: ['testing'] },
+  { phase: 'unresolved', statuses: ['needsSignIn', 'keyRefused', 'failed'] },
+  { phase: 'added', statuses: ['added'] },
+  { phase: 'found', statuses: ['selectable', 'noAddress'] },
+];
+
 function isSameService({ type, addresses }: SavedService, candidate: Candidate): boolean {
   return type === candidate.type && Object.values(addresses).some(({ url }) => url === candidate.url);
 }
@@ -45,4 +55,12 @@ export function createImportRow(
   }
   const initialStatus = candidate.url === undefined ? 'noAddress' : 'selectable';
   return { candidate, status: initialStatus, ...outcomes.get(candidate.containerName) };
+}
+
+export function summariseRows(rows: ImportRow[]): { phase: ImportPhase; count: number } {
+  const summaries = PHASES.map(({ phase, statuses }) => ({
+    phase,
+    count: rows.filter(({ status }) => statuses.includes(status)).length,
+  }));
+  return summaries.find(({ count }) => count > 0) ?? { phase: 'nothingNew', count: 0 };
 }

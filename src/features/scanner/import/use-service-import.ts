@@ -1,10 +1,12 @@
-import { partition, xor } from 'es-toolkit';
+import { getHostName } from '@media-control/services/http/service-url';
+import { partition, uniqBy, xor } from 'es-toolkit';
 import { useState } from 'react';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { requiresTrustedNetwork } from '@/connections/routing/network-trust';
 import { useRuntime, useRuntimeState } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
+import { listInsecureOrigins } from '@/features/services/connection-test/connection-settings';
 import { useInsecureOriginPrompt } from '@/features/services/connection-test/use-insecure-origin-prompt';
 import { useNetworkNamePrompt } from '@/features/services/form/use-network-name-prompt';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
@@ -19,6 +21,10 @@ interface ServiceImport {
   /** On the free tier, selecting a candidate deselects the previous one. */
   toggleCandidate: (candidate: Candidate) => void;
   importSelection: () => Promise<void>;
+}
+
+function findInsecureHostName(candidate: Candidate): string | undefined {
+  return listInsecureOrigins(createCandidateSettings(candidate)).map(getHostName)[0];
 }
 
 export function useServiceImport(candidates: Candidate[]): ServiceImport {
@@ -54,13 +60,19 @@ export function useServiceImport(candidates: Candidate[]): ServiceImport {
     }
   }
 
-  async function importSelection(): Promise<void> {
-    const confirmedCandidates: Candidate[] = [];
-    for (const candidate of selectedCandidates) {
-      if (await confirmInsecureOrigins(createCandidateSettings(candidate))) {
-        confirmedCandidates.push(candidate);
+  /** Asks once for each public host, because the services of one server differ only in their port. */
+  async function confirmSelection(): Promise<Candidate[]> {
+    const declinedHostNames: (string | undefined)[] = [];
+    for (const candidate of uniqBy(selectedCandidates, findInsecureHostName)) {
+      if (!(await confirmInsecureOrigins(createCandidateSettings(candidate)))) {
+        declinedHostNames.push(findInsecureHostName(candidate));
       }
     }
+    return selectedCandidates.filter((candidate) => !declinedHostNames.includes(findInsecureHostName(candidate)));
+  }
+
+  async function importSelection(): Promise<void> {
+    const confirmedCandidates = await confirmSelection();
     const localAddresses = confirmedCandidates.map((candidate) => createCandidateSettings(candidate).addresses.local);
     await promptForNetworkName(localAddresses.find((address) => address && requiresTrustedNetwork(address.url)));
     await Promise.all(confirmedCandidates.map(runImport));

@@ -14,14 +14,20 @@ interface ListGroupCellProps {
 export function ListGroupCell({ isFirst, isLast, children }: ListGroupCellProps): ReactNode {
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Separator />}
       {children}
+      {!isFirst && (
+        <View style={styles.separator}>
+          <Separator />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   cell: { overflow: 'hidden', backgroundColor: theme.colors.surface },
+  // Adds no height: FlashList ignores the one-point change when a row becomes, or stops being, the first.
+  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: theme.radii.card, borderTopRightRadius: theme.radii.card },
   last: { borderBottomLeftRadius: theme.radii.card, borderBottomRightRadius: theme.radii.card },
 }));

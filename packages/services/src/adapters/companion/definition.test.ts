@@ -118,3 +118,10 @@ test.each([
 
   await expect(host.updateContainer(getReference('jellyfin'))).rejects.toMatchObject({ details: { reason } });
 });
+
+test('names the cause when a proxy needs the Authorization header', async () => {
+  const server = { app: new Hono(), credentials: { token: 'device-token' } };
+  const { adapter } = connectFakeServer(companionDefinition, server, { proxyHeaders: { authorization: 'Basic YTpi' } });
+
+  await expect(adapter.testConnection()).rejects.toMatchObject({ details: { reason: 'authorizationHeaderInUse' } });
+});

@@ -1,6 +1,7 @@
 import { healthSchema } from '@media-control/companion-protocol/health';
 import { API_PATHS } from '@media-control/companion-protocol/paths';
 
+import { ServiceError } from '../../http/service-error';
 import { defineService } from '../../model/service-definition';
 import { createHttpSyncStore } from '../../sync/http-sync-store';
 import { createCompanion } from './companion';
@@ -26,6 +27,10 @@ export const companionDefinition = defineService({
     const companion = createCompanion(api);
     return {
       async testConnection() {
+        if (http.isAuthorizationHeaderInUse) {
+          const message = 'token needs the Authorization header, which the proxy uses';
+          throw new ServiceError('rejected', message, { reason: 'authorizationHeaderInUse' });
+        }
         await companion.listPermissions();
         return {};
       },
