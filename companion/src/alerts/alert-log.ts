@@ -6,6 +6,7 @@ import { limitAsync } from 'es-toolkit';
 
 import type { Database } from '../database/database';
 import { alerts } from '../database/schema';
+import { findSubscription } from './subscriptions';
 
 const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
@@ -29,7 +30,7 @@ function toDelivery({ cursor, alert }: typeof alerts.$inferSelect): PushDelivery
   return { cursor: String(cursor), alert };
 }
 
-export function createAlertLog(database: Database, onNewAlert: () => void): AlertLog {
+export function createAlertLog(database: Database, startForwarding: () => void): AlertLog {
   const followers = new Set<Follower>();
   const runExclusively = limitAsync((work: () => Promise<void>) => work(), 1);
 
@@ -47,16 +48,17 @@ export function createAlertLog(database: Database, onNewAlert: () => void): Aler
       return;
     }
 
+    const needsForwarding = kind === 'new' && (await findSubscription(database, deviceId))?.ntfy !== undefined;
     const { id, title } = alert;
-    const row = { deviceId, id, title, alert, storedAtMs: Date.now(), needsForwarding: kind === 'new' };
+    const row = { deviceId, id, title, alert, storedAtMs: Date.now(), needsForwarding };
     const deliveries = (await database.insert(alerts).values(row).returning()).map(toDelivery);
     for (const follower of followers) {
       if (follower.deviceId === deviceId) {
         follower.onDeliveries(deliveries);
       }
     }
-    if (kind === 'new') {
-      onNewAlert();
+    if (needsForwarding) {
+      startForwarding();
     }
   }
 

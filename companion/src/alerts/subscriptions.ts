@@ -10,6 +10,11 @@ export async function listSubscriptions(database: Database): Promise<StoredSubsc
   return database.select().from(alertSubscriptions);
 }
 
+export async function findSubscription(database: Database, deviceId: string): Promise<AlertSubscription | undefined> {
+  const [row] = await database.select().from(alertSubscriptions).where(eq(alertSubscriptions.deviceId, deviceId));
+  return row?.subscription;
+}
+
 /** Keeps the watch states, so that a change of settings does not repeat an alert. */
 export async function saveSubscription(
   database: Database,

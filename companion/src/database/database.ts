@@ -27,6 +27,8 @@ export async function openDatabase(path: string): Promise<Database> {
     createPrivateFile(path);
   }
   const connection = new DatabaseSync(path, { returnArrays: true, timeout: BUSY_TIMEOUT_MS });
+  // With WAL, a commit waits for one disk flush and not three. secure_delete overwrites erased credentials.
+  connection.exec('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   const database = drizzle(
     async (sql, parameters: SQLInputValue[], method) => {
       const rows = connection

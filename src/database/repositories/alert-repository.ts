@@ -1,6 +1,6 @@
 import type { Alert } from '@media-control/companion-protocol/alerts';
 import { groupAlert, GROUPING_WINDOW_MS } from '@media-control/services/rules/alerts/group-alert';
-import { and, between, desc, eq, gt, like, lt, lte, ne, or } from 'drizzle-orm';
+import { and, between, desc, eq, gt, like, lt, lte, ne, or, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database';
 import { alerts, type StoredAlert } from '../schema/alerts';
@@ -13,13 +13,14 @@ export function listAlerts(database: Queryable, profileId: string): Promise<Stor
 async function listRelatedAlerts(
   database: Queryable,
   profileId: string,
-  { id, occurredAtMs }: Alert,
+  { id, title, occurredAtMs }: Alert,
 ): Promise<Alert[]> {
   const isInWindow = between(alerts.occurredAtMs, occurredAtMs - GROUPING_WINDOW_MS, occurredAtMs + GROUPING_WINDOW_MS);
+  const hasSameTitle = eq(sql`${alerts.alert} ->> 'title'`, title);
   const rows = await database
     .select({ alert: alerts.alert })
     .from(alerts)
-    .where(and(eq(alerts.profileId, profileId), or(eq(alerts.id, id), isInWindow)));
+    .where(and(eq(alerts.profileId, profileId), or(eq(alerts.id, id), and(isInWindow, hasSameTitle))));
   return rows.map(({ alert }) => alert);
 }
 

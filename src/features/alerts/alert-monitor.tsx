@@ -8,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { findRelayService } from './delivery/alert-services';
 import { type DeliveryStatus, monitorAlerts } from './delivery/monitor-alerts';
 import { useAlertPreferences } from './queries';
+import { useRole } from '@/connections/use-role';
 
 const INITIAL_STATUS: DeliveryStatus = { kind: 'connecting' };
 
@@ -28,29 +29,33 @@ function useSystemNotifications(isEnabled: boolean | undefined): void {
     if (isEnabled !== undefined) {
       void backgroundTask.setEnabled(isEnabled);
     }
-  }, [backgroundTask, isEnabled]);
+    if (isEnabled === false) {
+      void notifications.replaceScheduledNotifications([]);
+    }
+  }, [backgroundTask, notifications, isEnabled]);
 }
 
-/** Receives the active profile's alerts while the app is in the foreground. */
+/** Receives the active profile's alerts while the app is in the foreground, except in family mode. */
 export function AlertMonitor({ children }: { children: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const i18n = useI18n();
   const services = useServices();
   const preferences = useAlertPreferences();
-  const isInForeground = useRuntimeState((state) => state.isInForeground);
+  const isOwner = useRole() === 'owner';
+  const isActive = useRuntimeState((state) => state.isInForeground) && isOwner;
   const relayRoute = useConnectionSummary(findRelayService(services)?.id ?? '')?.activeRoute;
   const [status, setStatus] = useState(INITIAL_STATUS);
-  useSystemNotifications(preferences && preferences.transport !== 'off');
+  useSystemNotifications(isOwner && preferences && preferences.transport !== 'off');
 
   useEffect(() => {
-    if (!preferences || !isInForeground) {
+    if (!preferences || !isActive) {
       return undefined;
     }
     const abortController = new AbortController();
     const context = { runtime, i18n, preferences, services };
     void monitorAlerts(context, { signal: abortController.signal, onStatusChange: setStatus });
     return () => abortController.abort();
-  }, [runtime, i18n, preferences, services, isInForeground, relayRoute]);
+  }, [runtime, i18n, preferences, services, isActive, relayRoute]);
 
   return <DeliveryStatusContext value={status}>{children}</DeliveryStatusContext>;
 }

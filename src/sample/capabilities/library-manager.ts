@@ -28,6 +28,7 @@ import {
   toRelease,
 } from './library-manager-mapping';
 import { createManagerMaintenance } from './manager-maintenance';
+import { createAlertPublisher } from './alert-publisher';
 
 function selectPartVideos(part: TitlePart): Video[] {
   const title = getTitleBySlug(part.itemId);
@@ -51,6 +52,7 @@ export function createLibraryManager(getState: GetState, manager: Manager): Libr
   }
 
   return {
+    ...createAlertPublisher(),
     ...createManagerMaintenance(getState, manager),
 
     async listTitles() {

@@ -27,6 +27,7 @@ import {
   toMediaRequests,
   toRequestTarget,
 } from './request-manager-mapping';
+import { createAlertPublisher } from './alert-publisher';
 
 const PAGE_SIZE = 20;
 
@@ -60,7 +61,7 @@ function selectManager({ mediaType, serverId, is4k = false }: NewRequest): Manag
 }
 
 /** Drops the seasons that are already requested or available, and throws when nothing remains, as Seerr does. */
-function createRequestRecord(state: SampleState, request: NewRequest): RequestRecord {
+export function createRequestRecord(state: SampleState, request: NewRequest): RequestRecord {
   const title = getTitleByIdentity(request);
   const manager = selectManager(request);
   const seasonNumbers = title.seasonNumbers
@@ -101,6 +102,7 @@ function getPendingRequest(state: SampleState, requestId: string): RequestRecord
 
 export function createRequestManager(getState: GetState): RequestManager {
   return {
+    ...createAlertPublisher(),
     async listFeedTitles({ feed, pageNumber }) {
       return getPage(getState(), FEEDS[feed], pageNumber);
     },

@@ -7,6 +7,7 @@ import type { AlertContext } from './alert-context';
 import { openPushChannel } from './open-push-channel';
 import { pollServices } from './poll-services';
 import { receiveDeliveries } from './receive-alerts';
+import { selectRole } from '@/connections/role';
 
 async function fetchAlerts(context: AlertContext): Promise<void> {
   const channel = await openPushChannel(context);
@@ -21,7 +22,7 @@ async function fetchAlerts(context: AlertContext): Promise<void> {
 export async function checkAlertsOnce(runtime: Runtime, i18n: I18n): Promise<void> {
   const { activeProfile, services } = runtime.store.getState();
   const preferences = activeProfile && (await readAlertPreferences(runtime.database, activeProfile.id));
-  if (!preferences || preferences.transport === 'off') {
+  if (!preferences || preferences.transport === 'off' || selectRole(runtime.store.getState()) === 'member') {
     return;
   }
   // A suspended app receives no network events, so a local address may now be a stranger's.

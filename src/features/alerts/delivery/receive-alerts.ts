@@ -1,7 +1,7 @@
 import { type Alert, ALERT_EVENTS } from '@media-control/companion-protocol/alerts';
 import type { PushDelivery } from '@media-control/services/model/alerts';
 import { millisecondsInDay } from 'date-fns/constants';
-import { compact, difference, union } from 'es-toolkit';
+import { clamp, compact, difference, union } from 'es-toolkit';
 
 import { addAlerts, deleteAlertsBefore } from '@/database/repositories/alert-repository';
 import {
@@ -37,7 +37,10 @@ function createNotifications(alerts: Alert[], i18n: I18n): LocalNotification[] {
 /** Stores the alerts that the user has not switched off, and notifies about those that are news. */
 export async function receiveAlerts({ runtime, i18n, preferences }: AlertContext, alerts: Alert[]): Promise<void> {
   const disabledEvents: string[] = difference(ALERT_EVENTS, preferences.events);
-  const enabledAlerts = alerts.filter(({ event }) => !disabledEvents.includes(event));
+  const enabledAlerts = alerts
+    .filter(({ event }) => !disabledEvents.includes(event))
+    // A sender's clock can be ahead, and only a scheduled digest may lie in the future.
+    .map((alert) => ({ ...alert, occurredAtMs: clamp(alert.occurredAtMs, 0, Date.now()) }));
   if (enabledAlerts.length === 0) {
     return;
   }
