@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { test } from '@test/browser/fixtures';
 
@@ -49,4 +49,17 @@ test('plays the sample clip with subtitles', async ({ app, page }) => {
   await playWithFrenchSubtitles(page);
 
   await expect.poll(() => readVisibleSubtitles(page)).toMatch(FRENCH_CUE);
+});
+
+test('keeps the subtitles of a paused video above the controls in landscape', async ({ app, page }) => {
+  const getBounds = (locator: Locator) => locator.evaluate((element) => element.getBoundingClientRect());
+  await app.launch({ seed: 'sample' });
+  await playWithFrenchSubtitles(page);
+  await pressButton(page, 'Pause');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect
+    .poll(async () => (await getBounds(page.getByRole('slider'))).top - (await getBounds(page.locator('video'))).bottom)
+    .toBeGreaterThan(0);
 });

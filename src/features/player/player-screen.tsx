@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,8 +11,9 @@ import { parsePlayerLink, type PlayerLink } from '@/features/titles/player-link'
 import { PlayerControls } from './controls/player-controls';
 import { PlaybackFailure } from './playback-failure';
 import { PlayerBackdrop } from './player-backdrop';
-import { PlaybackSessionContext, usePlaybackSession, usePlaybackState } from './session-context';
+import { PlaybackSessionContext, usePlaybackState } from './session-context';
 import { useStartSession } from './use-start-session';
+import { VideoFrame } from './video-frame';
 
 export function PlayerScreen(): ReactNode {
   const link = parsePlayerLink(useLocalSearchParams());
@@ -37,14 +38,14 @@ function Player({ service, link }: { service: Service; link: PlayerLink }): Reac
 }
 
 function SessionView(): ReactNode {
-  const { videoPlayer } = usePlaybackSession().players;
+  const [videoInset, setVideoInset] = useState(0);
   const hasFailed = usePlaybackState(({ phase }) => phase === 'failed');
 
   return (
     <>
-      <videoPlayer.View />
+      <VideoFrame bottomInset={videoInset} />
       <PlayerBackdrop />
-      {hasFailed ? <PlaybackFailure /> : <PlayerControls />}
+      {hasFailed ? <PlaybackFailure /> : <PlayerControls onVideoInsetChange={setVideoInset} />}
     </>
   );
 }

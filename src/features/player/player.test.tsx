@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { createNativeVideoPlayer } from '@/platform/media-players/create-native-video-player';
+import { storeVideoFile } from '@dev/fake-services/state/pipeline';
+import { getTitleBySlug } from '@dev/fake-services/state/stack-state';
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
 import type { FakePlatform } from '@test/fakes/create-fake-platform';
 import { getExpoPlayer, startPictureInPicture } from '@test/fakes/fake-expo-video';
@@ -59,6 +62,24 @@ test('resumes the stream, with metadata for the lock screen', async () => {
     keepScreenOnWhilePlaying: true,
   });
   expect(expoPlayer.currentTime).toBeGreaterThan(1_000);
+});
+
+test('loads a series from the spotlight after one round trip', async () => {
+  const latencyMs = 1_000;
+  const { platform, stack } = await createConnectedPlatform(['jellyfin']);
+  getTitleBySlug(stack.state, 'ringfall').videos.forEach((video) => storeVideoFile(video, 1080, Date.now()));
+  await launchApp({
+    ...platform,
+    httpTransport: (request) => delay(latencyMs).then(() => platform.httpTransport(request)),
+  });
+  await advanceTime(5 * latencyMs);
+  await screen.findByRole('button', { name: 'Play Ringfall' });
+  await advanceTime(2 * latencyMs);
+
+  await pressButton('Play Ringfall');
+  await advanceTime(1.5 * latencyMs);
+
+  expect(getExpoPlayer().source).toMatchObject({ metadata: { title: 'Ringfall' } });
 });
 
 test('changes the speed of a paused video without starting it', async () => {

@@ -21,6 +21,9 @@ export function createNativeVideoPlayer(): VideoPlayer {
   let audioLanguage: string | undefined;
   let subtitleLanguage: string | undefined;
   let isPaused = false;
+  // The user can change these while a source is being replaced.
+  let requestedPositionSec = 0;
+  let requestedRate = 1;
 
   const player = createVideoPlayer(null);
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
@@ -49,13 +52,25 @@ export function createNativeVideoPlayer(): VideoPlayer {
   }
 
   function setPlaybackRate(playbackRate: number): void {
+    requestedRate = playbackRate;
     player.playbackRate = playbackRate;
     // On iOS, setting the rate also starts playback.
     setPaused(isPaused);
   }
 
+  function seekTo(positionSec: number): void {
+    requestedPositionSec = positionSec;
+    player.currentTime = positionSec;
+  }
+
   async function replaceSource(request: MediaRequest): Promise<void> {
-    ({ audioLanguage, subtitleLanguage, isPaused } = request);
+    ({
+      audioLanguage,
+      subtitleLanguage,
+      isPaused,
+      positionSec: requestedPositionSec,
+      playbackRate: requestedRate,
+    } = request);
     const { title, subtitle, artworkUrl } = request.metadata;
     player.allowsExternalPlayback = request.isAirPlayAllowed;
     await player.replaceAsync({
@@ -64,8 +79,8 @@ export function createNativeVideoPlayer(): VideoPlayer {
       metadata: { title, artist: subtitle, artwork: artworkUrl },
     });
     // Seeking before the source has loaded keeps the server from first transcoding the start of the title.
-    player.currentTime = request.positionSec;
-    setPlaybackRate(request.playbackRate);
+    seekTo(requestedPositionSec);
+    setPlaybackRate(requestedRate);
   }
 
   const subscriptions = [
@@ -119,9 +134,7 @@ export function createNativeVideoPlayer(): VideoPlayer {
     setPlaybackRate,
     loadMedia: (request) => void replaceSource(request).catch(() => emitEvent({ type: 'failed' })),
     unloadMedia: () => void player.replaceAsync(null).catch(noop),
-    seekTo(positionSec) {
-      player.currentTime = positionSec;
-    },
+    seekTo,
     setSubtitleLanguage(language) {
       subtitleLanguage = language;
       applyTrackLanguages();

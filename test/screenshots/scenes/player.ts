@@ -36,6 +36,16 @@ defineScenes('player', {
   countdown: { steps: [...pauseEpisode, seekToFraction(0.88), waitForFade] },
   countdownRotated: { steps: [...pauseEpisode, seekToFraction(0.88), rotateDevice, waitForFade] },
   subtitles: { seed: ['jellyfin'], steps: [...pauseEpisode, pressControl('player.picker.subtitles'), waitForFade] },
+  pausedWithSubtitles: {
+    steps: [
+      ...pauseEpisode,
+      pressControl('player.picker.subtitles'),
+      pressControl(/^(French|Französisch)/),
+      seekToFraction(0.4),
+      rotateDevice,
+      waitForFade,
+    ],
+  },
   quality: { seed: ['jellyfin'], steps: [...pauseEpisode, pressControl('player.picker.quality'), waitForFade] },
   casting: { seed: ['jellyfin'], steps: castEpisode },
   castingRotated: { seed: ['jellyfin'], steps: [...castEpisode, rotateDevice, waitForFade] },

@@ -21,3 +21,7 @@ test('any text is decoded as the same single value', async () => {
     }),
   );
 });
+
+test('extends the query that a path already has', () => {
+  expect(appendQuery('/photo?width=720', { token: 'a' })).toBe('/photo?width=720&token=a');
+});

@@ -22,5 +22,6 @@ export function encodeParameters(parameters: QueryParameters): string {
 
 export function appendQuery(path: string, parameters: QueryParameters = {}): string {
   const query = encodeParameters(parameters);
-  return query === '' ? path : `${path}?${query}`;
+  const separator = path.includes('?') ? '&' : '?';
+  return query === '' ? path : path + separator + query;
 }

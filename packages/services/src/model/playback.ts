@@ -51,6 +51,8 @@ export interface PlaybackSource {
   playSessionId: string;
   stream: StreamReference;
   method: 'directPlay' | 'hls';
+  /** Authorises an image path for the lock screen and for receivers, which send no headers. */
+  imageQuery?: Record<string, string>;
   durationSec?: number;
   audioTracks: MediaTrack[];
   subtitleTracks: SubtitleTrack[];

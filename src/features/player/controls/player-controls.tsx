@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,6 +8,7 @@ import { Scrim } from '@/ui/components/media/scrim';
 import { FadeLayer } from '../fade-layer';
 import type { PickerName } from '../pickers/picker-options';
 import { PickerPanel } from '../pickers/picker-panel';
+import { hasLocalSubtitles } from '../session/playback-state';
 import { usePlaybackState } from '../session-context';
 import { usePlayerLayout } from '../use-player-layout';
 import { BottomBar } from './bottom-bar';
@@ -18,9 +19,14 @@ import { TopBar } from './top-bar';
 import { TransportButtons } from './transport-buttons';
 import { useControlsVisibility } from './use-controls-visibility';
 
+interface PlayerControlsProps {
+  /** Receives the height that the video has to leave free at the bottom of the window. */
+  onVideoInsetChange: (inset: number) => void;
+}
+
 /** Everything over the video. While a receiver plays, the same controls are its remote control. */
-export function PlayerControls(): ReactNode {
-  const { margins } = usePlayerLayout();
+export function PlayerControls({ onVideoInsetChange }: PlayerControlsProps): ReactNode {
+  const { margins, isLandscape } = usePlayerLayout();
   const [pickerName, setPickerName] = useState<PickerName>();
   const [isScrubbing, setIsScrubbing] = useState(false);
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
@@ -29,6 +35,12 @@ export function PlayerControls(): ReactNode {
     isHeld: isScrubbing || pickerName !== undefined,
   });
   const { top, bottom, left, right } = margins;
+
+  // The system draws subtitles into the video, where the bottom bar would cover them for the whole of a pause.
+  const hasSubtitles = usePlaybackState(hasLocalSubtitles);
+  const isPaused = usePlaybackState((state) => state.isPaused);
+  const videoInset = hasSubtitles && isPaused && isVisible && isLandscape ? bottom + bottomBarHeight : 0;
+  useEffect(() => onVideoInsetChange(videoInset), [videoInset, onVideoInsetChange]);
 
   /** Keeps the controls up while they are in use, and leaves the touch to its target. */
   function observeTouch(): boolean {
@@ -44,8 +56,8 @@ export function PlayerControls(): ReactNode {
       <TapSurface areControlsVisible={isVisible} onTap={isVisible ? hideControls : showControls} />
       {isVisible && (
         <FadeLayer>
-          <View style={styles.dimmer} />
-          <Scrim extent={2 * (bottom + bottomBarHeight)} opacity={0.4} />
+          {!hasSubtitles && <View style={styles.dimmer} />}
+          {videoInset === 0 && <Scrim extent={2 * (bottom + bottomBarHeight)} opacity={0.4} />}
           <View onStartShouldSetResponderCapture={observeTouch} style={[styles.bar, { top, left, right }]}>
             <TopBar />
           </View>
@@ -73,7 +85,6 @@ export function PlayerControls(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // Light enough to leave subtitles readable, since the system draws them beneath it.
   dimmer: {
     position: 'absolute',
     inset: 0,

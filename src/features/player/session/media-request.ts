@@ -1,3 +1,4 @@
+import { appendQuery } from '@media-control/services/http/query-string';
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { PlayableItem } from '@media-control/services/model/media-server';
 import type { PlaybackSource } from '@media-control/services/model/playback';
@@ -35,7 +36,10 @@ export function createMediaRequest(context: SessionContext, item: PlayableItem, 
     metadata: {
       title: item.titleName,
       subtitle: item.episode?.name,
-      artworkUrl: endpoint && item.thumbnail?.kind === 'service' ? endpoint.baseUrl + item.thumbnail.path : undefined,
+      artworkUrl:
+        endpoint && item.thumbnail?.kind === 'service'
+          ? endpoint.baseUrl + appendQuery(item.thumbnail.path, source.imageQuery)
+          : undefined,
     },
     positionSec,
     isPaused,

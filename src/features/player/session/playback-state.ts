@@ -58,6 +58,10 @@ export function hasLocalPicture({ phase, output }: PlaybackState): boolean {
   return phase === 'ready' && output.kind === 'device';
 }
 
+export function hasLocalSubtitles(state: PlaybackState): boolean {
+  return hasLocalPicture(state) && state.source?.selection.subtitleTrackId !== undefined;
+}
+
 /** What the parts of one playback session share. */
 export interface SessionContext {
   runtime: Runtime;

@@ -138,3 +138,11 @@ describe('playback', () => {
     });
   });
 });
+
+test('gives a source the token that its artwork needs on the lock screen', async () => {
+  const { mediaServer, getVideoId } = connectMediaServer('plex', { credentials: { token: 'maya-account-token' } });
+
+  const source = await mediaServer.getPlaybackSource({ itemId: getVideoId(FILM_SLUG), target: 'ios' });
+
+  expect(source.imageQuery).toEqual({ 'X-Plex-Token': 'maya-server-token' });
+});

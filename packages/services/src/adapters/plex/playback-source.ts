@@ -91,6 +91,7 @@ export function getPlaybackSource(
       itemId,
       playSessionId,
       stream: { kind: 'service', serviceId, path },
+      imageQuery: { 'X-Plex-Token': token },
       durationSec: duration && convertMsToSeconds(duration),
     };
   });
