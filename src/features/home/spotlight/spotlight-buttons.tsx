@@ -15,12 +15,14 @@ import { joinLabels } from '@/ui/components/join-labels';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { SPOTLIGHT_BUTTON_WIDTH } from './spotlight-layout';
+import { useSpotlightLink } from './use-spotlight-link';
 
-export function SpotlightButtons({ title }: { title: LibraryTitle }): ReactNode {
+export function SpotlightButtons({ title, isShown }: { title: LibraryTitle; isShown: boolean }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const isWide = useIsWide();
   const openTitle = useOpenTitle();
+  const playerLink = useSpotlightLink(title, { isShown });
   const detailsLabel = formatMessage('home.spotlight.details');
   const detailsName = joinLabels([detailsLabel, title.name]);
 
@@ -32,7 +34,7 @@ export function SpotlightButtons({ title }: { title: LibraryTitle }): ReactNode 
         isIconFilled
         label={formatMessage('player.play')}
         aria-label={formatMessage('player.playItem', { name: title.name })}
-        onPress={() => router.push(getPlayerHref(title))}
+        onPress={() => router.push(getPlayerHref(playerLink))}
         style={styles.playButton}
       />
       {isWide ? (

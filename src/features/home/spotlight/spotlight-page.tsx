@@ -13,7 +13,7 @@ import { SpotlightButtons } from './spotlight-buttons';
 import { SpotlightLayout } from './spotlight-layout';
 import { formatSpotlightDetails } from './spotlight-titles';
 
-export function SpotlightPage({ title }: { title: LibraryTitle }): ReactNode {
+export function SpotlightPage({ title, isShown }: { title: LibraryTitle; isShown: boolean }): ReactNode {
   const i18n = useI18n();
   const isWide = useIsWide();
   const nowMs = useNowMs();
@@ -32,7 +32,7 @@ export function SpotlightPage({ title }: { title: LibraryTitle }): ReactNode {
           {title.tagline}
         </Text>
       )}
-      <SpotlightButtons title={title} />
+      <SpotlightButtons title={title} isShown={isShown} />
     </SpotlightLayout>
   );
 }

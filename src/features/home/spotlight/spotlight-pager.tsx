@@ -43,7 +43,7 @@ export function SpotlightPager({ titles }: { titles: LibraryTitle[] }): ReactNod
         data={titles}
         keyExtractor={({ serviceId, itemId }) => `${serviceId}/${itemId}`}
         getItemLayout={(_titles, index) => ({ index, length: width, offset: index * width })}
-        renderItem={({ item }) => <SpotlightPage title={item} />}
+        renderItem={({ item, index }) => <SpotlightPage title={item} isShown={index === pageIndex} />}
         onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))}
       />
       {titles.length > 1 && (
