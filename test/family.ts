@@ -1,6 +1,5 @@
 import { invariant } from 'es-toolkit';
 
-import { MEMBER_PROFILE_ID } from '@/connections/role';
 import type { Runtime } from '@/connections/runtime';
 import type { ProxySecrets } from '@/connections/service-secrets';
 import { createInvite } from '@/features/family/invite/create-invite';
@@ -12,6 +11,7 @@ import type { Platform } from '@/platform/platform';
 
 import { runEarlierLaunch } from './connected-platform';
 import { createFakePlatform } from './fakes/create-fake-platform';
+import { getServiceAt } from './start-test-runtime';
 
 export const FAMILY_PIN = '2580';
 
@@ -38,7 +38,7 @@ export async function createMemberPlatform({ httpTransport }: Platform, invite: 
   const platform = createFakePlatform();
   await runEarlierLaunch(platform, async (runtime) => {
     await joinFamily(runtime, invite);
-    await runtime.networkTrust.trustCurrentNetwork(MEMBER_PROFILE_ID);
+    await runtime.networkTrust.trustCurrentNetwork(getServiceAt(runtime).profileId);
   });
   return { ...platform, httpTransport };
 }

@@ -1,5 +1,6 @@
 import { ServiceError } from '@media-control/services/http/service-error';
-import { difference, once } from 'es-toolkit';
+import type { Adapter } from '@media-control/services/model/service-definition';
+import { difference } from 'es-toolkit';
 
 import type { Service } from '@/database/schema/services';
 import { createSampleAdapters } from '@/sample/sample-adapters';
@@ -27,16 +28,24 @@ interface PoolEntry {
   connection: Connection;
 }
 
+interface PoolContext extends Omit<ServiceConnectionContext, 'listServices'> {
+  getMemberName: () => string | undefined;
+}
+
 export function createConnectionPool(
-  context: Omit<ServiceConnectionContext, 'listServices'>,
+  { getMemberName, ...context }: PoolContext,
   onConnectionChange: (serviceId: string) => void,
 ): ConnectionPool {
   let entries: PoolEntry[] = [];
+  let sampleAdapters: Map<string, Adapter> | undefined;
   const connectionContext = { ...context, listServices: () => entries.map(({ service }) => service) };
   const listConnections = (): Connection[] => entries.map(({ connection }) => connection);
 
   async function setServices(services: Service[]): Promise<void> {
-    const getSampleAdapters = once(() => createSampleAdapters({ getNowMs: () => Date.now() }));
+    // The sample adapters share one state, which lasts for as long as any of them is connected.
+    sampleAdapters = services.some(isSampleService)
+      ? (sampleAdapters ?? createSampleAdapters({ getNowMs: () => Date.now(), getMemberName }))
+      : undefined;
 
     async function getOrOpenConnection(service: Service): Promise<Connection> {
       // Every save gives a service a new secretRef.
@@ -44,7 +53,7 @@ export function createConnectionPool(
       if (unchangedEntry) {
         return unchangedEntry.connection;
       }
-      const sampleAdapter = isSampleService(service) ? getSampleAdapters().get(service.id) : undefined;
+      const sampleAdapter = sampleAdapters?.get(service.id);
       return sampleAdapter
         ? createSampleConnection(sampleAdapter)
         : openServiceConnection(connectionContext, service, () => onConnectionChange(service.id));

@@ -6,6 +6,7 @@ import { upsertService } from '@/database/repositories/service-repository';
 import { SAMPLE_SERVICES } from '@/sample/sample-services';
 
 import { activateProfile } from './profile-actions';
+import { getServiceQueryKey } from './queries/query-cache';
 import { MEMBER_PROFILE_ID } from './role';
 import { ROUTES } from './routing/connection-state';
 import type { Runtime } from './runtime';
@@ -78,6 +79,13 @@ async function restrictSampleProfile(
   await writeDeviceValue(database, 'familyMode', { ...identity, profileId: SAMPLE_PROFILE_ID, serviceIds });
 }
 
+/** Owner and member use the same sample services, so neither may see the other's cached results. */
+function resetSampleQueries({ queryClient }: Runtime): void {
+  for (const { id } of SAMPLE_SERVICES) {
+    void queryClient.resetQueries({ queryKey: getServiceQueryKey(id) });
+  }
+}
+
 /** The device's other profiles stay stored, and cannot be activated until `leaveFamilyMode`. */
 export async function enterFamilyMode(runtime: Runtime, { memberName, isSample, services }: Membership): Promise<void> {
   const identity = { memberName, previousProfileId: runtime.store.getState().settings.activeProfileId };
@@ -86,6 +94,7 @@ export async function enterFamilyMode(runtime: Runtime, { memberName, isSample, 
   // An earlier member's profile had the same id.
   runtime.queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(MEMBER_PROFILE_ID) });
   await activateProfile(runtime, isSample ? SAMPLE_PROFILE_ID : MEMBER_PROFILE_ID);
+  resetSampleQueries(runtime);
 }
 
 /** Deletes the member's services, secrets and cache from this device. The caller verifies the PIN. */
@@ -103,6 +112,7 @@ export async function leaveFamilyMode(runtime: Runtime): Promise<void> {
     }
   });
   await activateProfile(runtime, previousProfileId);
+  resetSampleQueries(runtime);
   for (const { secretRef } of services) {
     await deleteServiceSecrets(runtime.platform.secretStore, secretRef);
   }

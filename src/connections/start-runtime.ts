@@ -8,6 +8,7 @@ import { DEFAULT_SETTINGS } from '@/database/settings';
 import type { Platform } from '@/platform/platform';
 
 import { createConnectionPool } from './connection-pool';
+import { startCrashReporting } from './crash-reporting';
 import { startDeviceMonitoring } from './device-monitoring';
 import { loadCachedEntitlement, refreshEntitlement } from './entitlement';
 import { activateProfile, enterSampleMode } from './profile-actions';
@@ -57,6 +58,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     appVersion: platform.appVersion,
   };
   const networkTrust = createNetworkTrust(database, platform.networkMonitor);
+  const getMemberName = (): string | undefined => runtime.store.getState().familyMode?.memberName;
 
   const runtime: Runtime = {
     platform,
@@ -74,11 +76,12 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
       isInForeground: platform.foregroundMonitor.isInForeground(),
       openedAtMs: Date.now(),
     })),
-    connections: createConnectionPool({ platform, device, database, networkTrust }, (serviceId) =>
+    connections: createConnectionPool({ platform, device, database, networkTrust, getMemberName }, (serviceId) =>
       publishConnectionChange(runtime, serviceId),
     ),
     stop() {
       stopDeviceMonitoring();
+      stopCrashReporting();
       runtime.connections.stopConnections();
       runtime.queryClient.clear();
     },
@@ -89,6 +92,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     ? enterSampleMode(runtime)
     : activateProfile(runtime, settings.activeProfileId));
   const stopDeviceMonitoring = startDeviceMonitoring(runtime);
+  const stopCrashReporting = startCrashReporting(runtime);
   void refreshEntitlement(runtime);
   return runtime;
 }

@@ -5,13 +5,15 @@ import { createDownloadClient } from './capabilities/download-client';
 import { createLibraryManager } from './capabilities/library-manager';
 import { createMediaServer } from './capabilities/media-server';
 import { createMemberAccounts } from './capabilities/member-accounts';
-import { createRequestManager } from './capabilities/request-manager';
+import { createSeerr } from './capabilities/seerr';
 import { createInitialState } from './create-initial-state';
+import { createAlertRelay } from './infrastructure/alert-relay';
 import { createCompanion } from './infrastructure/containers/companion';
 import { createDnsBlocker, PRIMARY_DNS_STATS, SECONDARY_DNS_STATS } from './infrastructure/dns-blocker';
 import { ATLAS, createHostMonitor } from './infrastructure/host-monitor';
 import { CLUSTER_GUESTS, CLUSTER_NODES, createHypervisor, NAS_GUESTS } from './infrastructure/hypervisor';
 import { createNetworkController } from './infrastructure/network-controller';
+import { createRemoteShell } from './infrastructure/shell/remote-shell';
 import { createSmartHome } from './infrastructure/smart-home';
 import { CLUSTER_STORAGE, createStorageHost, NAS_HOST, NAS_STORAGE } from './infrastructure/storage-host';
 import { createUptimeMonitor } from './infrastructure/uptime-monitor';
@@ -35,11 +37,15 @@ import {
 } from './sample-services';
 import { MANAGERS } from './scene/managers';
 import type { SampleState } from './state/state';
-import { createRemoteShell } from './infrastructure/shell/remote-shell';
-import { createAlertRelay } from './infrastructure/alert-relay';
+
+interface SampleContext {
+  getNowMs: () => number;
+  /** Returns a name only in family mode. */
+  getMemberName?: () => string | undefined;
+}
 
 /** Creates the adapter of each sample service, by service id. They share one new state, and only an open stream has a timer. */
-export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): Map<string, Adapter> {
+export function createSampleAdapters({ getNowMs, getMemberName }: SampleContext): Map<string, Adapter> {
   const state = createInitialState(getNowMs());
   const adapters = new Map<string, Adapter>();
 
@@ -53,7 +59,7 @@ export function createSampleAdapters({ getNowMs }: { getNowMs: () => number }): 
   }
 
   addAdapter(JELLYFIN, { mediaServer: createMediaServer(getState), memberAccounts: createMemberAccounts() });
-  addAdapter(SEERR, { requestManager: createRequestManager(getState), memberAccounts: createMemberAccounts() });
+  addAdapter(SEERR, createSeerr(getState, getMemberName));
   for (const manager of MANAGERS) {
     addAdapter(manager.service, { libraryManager: createLibraryManager(getState, manager) });
   }

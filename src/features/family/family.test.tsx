@@ -78,7 +78,7 @@ describe('the owner', () => {
   });
 
   test('creates a family and shares a member’s invite', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction', activityType: null });
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction', activityType: undefined });
     const { platform } = await createConnectedPlatform(['jellyfin', 'seerr']);
     await renderApp({ platform, initialUrl: '/family', routeOverrides: EMPTY_HOME });
 

@@ -1,4 +1,5 @@
 import type { NewRequest } from '@media-control/services/model/request-manager';
+import { invariant } from 'es-toolkit';
 
 import { readFromService, writeToService } from '@/connections/call-service';
 import { activateProfile } from '@/connections/profile-actions';
@@ -12,7 +13,7 @@ import { UNREQUESTED_MOVIE } from '@test/adapters/seerr';
 import { createConnectedPlatform, createSamplePlatform, createServiceDraft } from '@test/connected-platform';
 import { PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
 import { createFamily, createMemberPlatform, FAMILY_PIN, loadFirstMember } from '@test/family';
-import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
+import { startTestRuntime } from '@test/start-test-runtime';
 
 import { formatInviteCode, parseInviteCode } from './invite/invite-code';
 import type { Invite } from './invite/invite-schema';
@@ -21,8 +22,11 @@ import { hasOutdatedAccounts, planRevocation } from './setup/account-plan';
 import { loadFamily } from './setup/family';
 import { AccountChangeError, changeFamilySetup, removeMember, setFamilyPin } from './setup/family-actions';
 
-const SEERR_INDEX = 0;
-const JELLYFIN_INDEX = 1;
+function getService({ store }: Runtime, type: 'seerr' | 'jellyfin') {
+  const service = store.getState().services.find((candidate) => candidate.type === type);
+  invariant(service, `The active profile has no ${type} service`);
+  return service;
+}
 
 async function startOwner() {
   const device = await createConnectedPlatform(['seerr', 'jellyfin', 'radarr']);
@@ -42,12 +46,16 @@ async function startFamily() {
 }
 
 function getSeerrTarget(runtime: Runtime) {
-  return { serviceId: getServiceAt(runtime, SEERR_INDEX).id, capability: 'requestManager' } as const;
+  return { serviceId: getService(runtime, 'seerr').id, capability: 'requestManager' } as const;
 }
 
 function requestMovie(member: Runtime, fields: Partial<NewRequest> = {}) {
   const target = { ...getSeerrTarget(member), isAllowedForMembers: true };
   return writeToService(member, target, (manager) => manager.createRequest({ ...UNREQUESTED_MOVIE, ...fields }));
+}
+
+function listRequests(runtime: Runtime) {
+  return readFromService(runtime, getSeerrTarget(runtime), (manager) => manager.listRequests());
 }
 
 function listServiceTypes({ store }: Runtime) {
@@ -60,11 +68,11 @@ async function putSeerrBehindProxy({ owner, stack }: Awaited<ReturnType<typeof s
     customHeaders: { 'X-Access': 'owner-header' },
     proxyCredentials: { username: 'owner-proxy-user', password: 'owner-proxy-password' },
   };
-  await saveService(owner, createServiceDraft('seerr', { secrets }), getServiceAt(owner, SEERR_INDEX));
+  await saveService(owner, createServiceDraft('seerr', { secrets }), getService(owner, 'seerr'));
 }
 
 async function addAnimeRule(owner: Runtime) {
-  const { id: serviceId, profileId } = getServiceAt(owner, SEERR_INDEX);
+  const { id: serviceId, profileId } = getService(owner, 'seerr');
   await upsertRoutingRule(owner.database, {
     id: 'rule',
     profileId,
@@ -125,13 +133,39 @@ describe('an invite', () => {
       { name: 'Anime', serverId: 1, serviceId: getSeerrTarget(member).serviceId },
     ]);
   });
+});
 
-  test('from sample mode opens the shared sample services', async () => {
+describe('in sample mode', () => {
+  async function startSampleMember() {
+    const runtime = await startTestRuntime(await createSamplePlatform());
+    await joinFamily(runtime, (await createFamily(runtime)).invite);
+    return runtime;
+  }
+
+  test('an invite opens the shared sample services on another device', async () => {
     const owner = await startTestRuntime(await createSamplePlatform());
 
     const member = await startMember(owner, (await createFamily(owner)).invite);
 
     expect(member.store.getState().services.map(({ id }) => id)).toEqual(['sample-jellyfin', 'sample-seerr']);
+  });
+
+  test('a member sees nobody else’s requests', async () => {
+    expect(await listRequests(await startSampleMember())).toEqual([]);
+  });
+
+  test('a member’s request awaits the owner', async () => {
+    const runtime = await startSampleMember();
+    const { items } = await readFromService(runtime, getSeerrTarget(runtime), (manager) =>
+      manager.listFeedTitles({ feed: 'popularMovies' }),
+    );
+    await requestMovie(runtime, { tmdbId: items.find(({ availability }) => availability === 'notRequested')?.tmdbId });
+
+    await leaveFamily(runtime, FAMILY_PIN);
+
+    expect(await listRequests(runtime)).toContainEqual(
+      expect.objectContaining({ requestedBy: 'Nora', status: 'pending' }),
+    );
   });
 });
 
@@ -180,7 +214,7 @@ describe('in family mode', () => {
 
   test('the owner’s profile cannot be activated', async () => {
     const { owner } = await startOwner();
-    const { profileId } = getServiceAt(owner);
+    const { profileId } = getService(owner, 'seerr');
     await joinFamily(owner, (await createFamily(owner)).invite);
 
     await activateProfile(owner, profileId);
@@ -198,7 +232,7 @@ describe('in family mode', () => {
 describe('leaving family mode', () => {
   test('deletes the member’s profile and secrets', async () => {
     const { member } = await startFamily();
-    const { secretRef } = getServiceAt(member);
+    const { secretRef } = getService(member);
 
     await leaveFamily(member, FAMILY_PIN);
 
@@ -222,14 +256,12 @@ describe('removing a member', () => {
 
     await removeMember(owner, memberId);
 
-    await expect(
-      readFromService(member, getSeerrTarget(member), (manager) => manager.listRequests()),
-    ).rejects.toMatchObject({ kind: 'unauthorised' });
+    await expect(listRequests(member)).rejects.toMatchObject({ kind: 'unauthorised' });
   });
 
   test('revokes their Jellyfin token', async () => {
     const { owner, member, memberId } = await startFamily();
-    const target = { serviceId: getServiceAt(member, JELLYFIN_INDEX).id, capability: 'mediaServer' } as const;
+    const target = { serviceId: getService(member, 'jellyfin').id, capability: 'mediaServer' } as const;
 
     await removeMember(owner, memberId);
 
@@ -261,7 +293,7 @@ describe('removing a member', () => {
     const { owner } = await startOwner();
     const { family, member } = await createFamily(owner);
 
-    await removeService(owner, getServiceAt(owner, SEERR_INDEX));
+    await removeService(owner, getService(owner, 'seerr'));
 
     expect(planRevocation(family, member, owner.store.getState().services)).toEqual({
       automaticNames: ['Jellyfin'],

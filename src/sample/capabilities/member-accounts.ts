@@ -1,27 +1,30 @@
-import { ServiceError } from '@media-control/services/http/service-error';
 import type { MemberAccounts } from '@media-control/services/model/member-accounts';
 
-export function createMemberAccounts(): MemberAccounts {
-  const accountIds = new Set<string>();
+import { requireValue } from '../errors';
 
-  function assertAccountExists(accountId: string): void {
-    if (!accountIds.has(accountId)) {
-      throw new ServiceError('rejected', `No account has accountId ${accountId}`, { reason: 'notFound' });
-    }
+export interface SampleAccount {
+  name: string;
+  requiresApproval: boolean;
+}
+
+export function createMemberAccounts(accountsById = new Map<string, SampleAccount>()): MemberAccounts {
+  function getAccount(accountId: string): SampleAccount {
+    return requireValue(accountsById.get(accountId), `Account ${accountId}`);
   }
 
   return {
-    async createAccount({ memberId }) {
-      accountIds.add(memberId);
+    async createAccount({ memberId, name }) {
+      accountsById.set(memberId, { name, requiresApproval: true });
       return { accountId: memberId };
     },
-    setPermissions: async ({ accountId }) => assertAccountExists(accountId),
-    async issueSignIn({ accountId, name, password }) {
-      assertAccountExists(accountId);
-      return { authKind: 'password', credentials: { username: name, password } };
+    async setPermissions({ accountId, requiresApproval }) {
+      getAccount(accountId).requiresApproval = requiresApproval;
+    },
+    async issueSignIn({ accountId, password }) {
+      return { authKind: 'password', credentials: { username: getAccount(accountId).name, password } };
     },
     async deleteAccount({ accountId }) {
-      accountIds.delete(accountId);
+      accountsById.delete(accountId);
     },
   };
 }

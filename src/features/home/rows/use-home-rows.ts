@@ -1,8 +1,9 @@
-import { compact } from 'es-toolkit';
+import { compact, without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { QueryTarget } from '@/connections/queries/service-query';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
+import { useRole } from '@/connections/use-role';
 import { useServices } from '@/connections/use-services';
 import { useNowMs } from '@/ui/use-now-ms';
 
@@ -45,7 +46,9 @@ function useRowContent<Item>(row: RowDefinition<Item>, { layout, isEnabled, nowM
 /** Loads the rows in `rowIds`. Every other row is empty and sends no request. */
 export function useHomeRows(rowIds: readonly HomeRowId[], layout: RowLayout): HomeRowContents {
   const nowMs = useNowMs();
-  const getOptions = (rowId: HomeRowId): RowOptions => ({ layout, nowMs, isEnabled: rowIds.includes(rowId) });
+  // Now Playing shows what other people are watching.
+  const enabledRowIds = useRole() === 'owner' ? rowIds : without(rowIds, 'nowPlaying');
+  const getOptions = (rowId: HomeRowId): RowOptions => ({ layout, nowMs, isEnabled: enabledRowIds.includes(rowId) });
 
   return {
     continueWatching: useRowContent(HOME_ROWS.continueWatching, getOptions('continueWatching')),
