@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { PickedTextFile } from '@/platform/file-picker/pick-text-file';
 import type { Platform } from '@/platform/platform';
@@ -29,10 +30,10 @@ async function createSyncedPhone() {
 }
 
 /** Resolves after the sync that follows the launch. */
-async function renderSyncedPhone(initialUrl: string) {
+async function renderSyncedPhone() {
   const phone = await createSyncedPhone();
-  await renderApp({ platform: phone.platform, initialUrl });
-  await screen.findByText(/^(On|Up to date)$/);
+  await renderApp({ platform: phone.platform, initialUrl: '/sync' });
+  await screen.findByText('Up to date');
   await advanceTime(5_000);
   phone.takeRequestMethods();
   return phone;
@@ -103,7 +104,8 @@ test('an empty device with a wrong passphrase is not offered to replace the data
 });
 
 test('uploads a change shortly after it is made', async () => {
-  const { takeRequestMethods } = await renderSyncedPhone('/settings');
+  const { takeRequestMethods } = await renderSyncedPhone();
+  await act(() => router.push('/settings/appearance'));
 
   await selectMenuItem(/^Language/, 'English');
   await advanceTime(10_000);
@@ -112,7 +114,7 @@ test('uploads a change shortly after it is made', async () => {
 });
 
 test('syncs on coming to the foreground, and never in the background', async () => {
-  const { platform, takeRequestMethods } = await renderSyncedPhone('/sync');
+  const { platform, takeRequestMethods } = await renderSyncedPhone();
 
   await act(() => platform.setForeground(false));
   await advanceTime(10 * 60_000);
@@ -125,7 +127,7 @@ test('syncs on coming to the foreground, and never in the background', async () 
 });
 
 test('shows a failed sync until a retry succeeds', async () => {
-  const { setReachable } = await renderSyncedPhone('/sync');
+  const { setReachable } = await renderSyncedPhone();
   setReachable(false);
   await pressButton('Sync now');
   await screen.findByText('Can’t reach nas.local');
@@ -137,7 +139,7 @@ test('shows a failed sync until a retry succeeds', async () => {
 });
 
 test('turning sync off deletes the key and the WebDAV password', async () => {
-  const { platform } = await renderSyncedPhone('/sync');
+  const { platform } = await renderSyncedPhone();
 
   await setSyncSwitch(false);
   await pressButton('Turn off');

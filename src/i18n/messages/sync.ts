@@ -30,7 +30,7 @@ export const syncMessages = defineMessages({
     de: 'Gleiche deine Geräte über deinen eigenen Server ab. Alles wird verschlüsselt, bevor es dieses Gerät verlässt.',
   },
   'sync.scope': {
-    en: 'Sync and backups hold your profiles, services, sign-ins, rules and settings. Watch history, purchases and sample data stay out.',
+    en: 'Sync and backups hold your profiles, services, keys, rules and settings. Watch history, purchases and sample data stay out.',
     fr: 'La synchro et les sauvegardes contiennent vos profils, services, identifiants, règles et réglages, mais ni l’historique, ni les achats, ni les données d’exemple.',
     es: 'La sincronización y las copias incluyen tus perfiles, servicios, credenciales, reglas y ajustes, pero no el historial, las compras ni los datos de ejemplo.',
     de: 'Sync und Backups umfassen Profile, Dienste, Zugangsdaten, Regeln und Einstellungen, aber keinen Verlauf, keine Käufe und keine Beispieldaten.',

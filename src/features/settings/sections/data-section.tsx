@@ -14,7 +14,7 @@ export function DataSection(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const isEnabled = useSyncStatus()?.backend !== undefined;
-  const { isError } = useSyncRun();
+  const hasFailed = useSyncRun().isError && isEnabled;
 
   return (
     <Section title={formatMessage('sync.settingsSection')}>
@@ -22,8 +22,8 @@ export function DataSection(): ReactNode {
         <ListRow
           leading={<IconTile icon={RefreshCw} />}
           title={formatMessage('sync.title')}
-          value={isError ? undefined : formatMessage(isEnabled ? 'sync.state.on' : 'sync.state.off')}
-          trailing={isError && <Badge tone="warning" label={formatMessage('sync.state.failed')} />}
+          value={hasFailed ? undefined : formatMessage(isEnabled ? 'sync.state.on' : 'sync.state.off')}
+          trailing={hasFailed && <Badge tone="warning" label={formatMessage('sync.state.failed')} />}
           onPress={() => router.push('/sync')}
         />
       </ListGroup>

@@ -1,6 +1,6 @@
 import { MAX_BLOB_SIZE_BYTES } from '@media-control/services/model/sync-store';
 import { useMutation } from '@tanstack/react-query';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 
 import { useRuntime } from '@/connections/runtime-context';
@@ -36,7 +36,7 @@ export function ChooseFileStep({ onChoose }: { onChoose: (envelope: Envelope | u
   const content = error
     ? describeSyncError(error, formatMessage)
     : {
-        icon: ArchiveRestore,
+        icon: RotateCcw,
         title: formatMessage('backup.choose.title'),
         message: formatMessage('backup.choose.message'),
       };

@@ -1,9 +1,9 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
 
 import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
+import type { Runtime } from '@/connections/runtime';
 import { removeService, renameService, saveService } from '@/connections/service-actions';
 import { deleteServiceSecrets, readServiceSecrets } from '@/connections/service-secrets';
-import type { Runtime } from '@/connections/runtime';
 import { writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deleteProfile } from '@/database/repositories/profile-repository';
 import type { Settings } from '@/database/settings';
@@ -12,7 +12,7 @@ import { createMemorySyncStore } from '@test/fakes/memory-sync-store';
 import { getServiceAt } from '@test/start-test-runtime';
 import { addService, connectDevice, listServiceNames, readSyncedValues, startDevice } from '@test/sync-devices';
 
-async function createSyncedPair(store: SyncStore = createMemorySyncStore()) {
+async function createSyncedPair(store = createMemorySyncStore()) {
   const phone = await startDevice(['Films']);
   const tablet = await startDevice();
   return {

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
@@ -28,7 +28,7 @@ export function BackupSection(): ReactNode {
           />
         )}
         <ListRow
-          leading={<IconTile icon={ArchiveRestore} />}
+          leading={<IconTile icon={RotateCcw} />}
           title={formatMessage('backup.restore')}
           subtitle={formatMessage('backup.restore.detail')}
           onPress={() => router.push('/sync/restore')}

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { deleteProfileSecrets } from '@/connections/profile-secrets';
 import { MEMBER_PROFILE_ID } from '@/connections/role';
 import { SAMPLE_PROFILE_ID } from '@/connections/sample-profile';
-import { deleteServiceSecrets } from '@/connections/service-secrets';
 import { deleteProfile, listProfiles } from '@/database/repositories/profile-repository';
 import { listServices } from '@/database/repositories/service-repository';
 import { type Profile, profiles } from '@/database/schema/profiles';
@@ -26,8 +26,6 @@ export const profileStorage: RecordStorage<z.infer<typeof profileSchema>> = {
   async deleteValue({ runtime, transaction, runAfterCommit }, { id }) {
     const unsyncedServices = (await listServices(transaction)).filter(({ profileId }) => profileId === id);
     await deleteProfile(transaction, id);
-    for (const { secretRef } of unsyncedServices) {
-      runAfterCommit(() => deleteServiceSecrets(runtime.platform.secretStore, secretRef));
-    }
+    runAfterCommit(() => deleteProfileSecrets(runtime.platform.secretStore, id, unsyncedServices));
   },
 };
