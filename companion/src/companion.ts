@@ -5,6 +5,7 @@ import { except } from 'hono/combine';
 import type { Logger } from 'pino';
 
 import packageManifest from '../package.json';
+import { type AlertRelayOptions, startAlertRelay } from './alerts/alert-relay';
 import { createContainerRoutes } from './containers/container-routes';
 import { createVolumeRoutes } from './containers/volume-routes';
 import type { Database } from './database/database';
@@ -24,7 +25,6 @@ import { createSyncRoutes } from './sync/sync-routes';
 import { type ConnectionHostnames, createUpdateChecker } from './updates/update-checker';
 import { createUpdateRoutes } from './updates/update-routes';
 import { createUpdateRunner } from './updates/update-runner';
-import { type AlertRelayOptions, startAlertRelay } from './alerts/alert-relay';
 
 export const MAX_BODY_BYTES = 16 * 1024;
 

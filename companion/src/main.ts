@@ -1,3 +1,6 @@
+#!/usr/bin/env -S node --optimize-for-size --max-opt=1 --v8-pool-size=1
+// The server waits on I/O, so these flags trade speed for memory: a small heap, no optimising compiler, one V8 worker.
+
 import { DEFAULT_PERMISSIONS, PERMISSIONS } from '@media-control/companion-protocol/permissions';
 
 import { runDevicesCommand, runPairCommand, runRevokeCommand } from './cli/device-commands';

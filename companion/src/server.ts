@@ -7,14 +7,14 @@ import { hostname } from 'node:os';
 import { getRequestListener } from '@hono/node-server';
 import type { Logger } from 'pino';
 
-import { type Certificate, getOrCreateCertificate } from './tls/certificate';
+import { createNodeTransports } from './alerts/service-transports';
+import { startWebhookListener } from './alerts/webhook-listener';
 import { createCompanion } from './companion';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import { connectEngine } from './docker/engine';
 import { createEngineTransport } from './docker/engine-transport';
-import { createNodeTransports } from './alerts/service-transports';
-import { startWebhookListener } from './alerts/webhook-listener';
+import { type Certificate, getOrCreateCertificate } from './tls/certificate';
 
 const REQUEST_GRACE_PERIOD_MS = 5_000;
 const IDLE_CHECK_INTERVAL_MS = 50;

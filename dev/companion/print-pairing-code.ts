@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 
-import { getOrCreateCertificate } from '@media-control/companion/tls/certificate';
 import { openDatabase } from '@media-control/companion/database/database';
 import { issuePairingCode } from '@media-control/companion/pairing/issue-pairing-code';
+import { getOrCreateCertificate } from '@media-control/companion/tls/certificate';
 import { PERMISSIONS } from '@media-control/companion-protocol/permissions';
 
 /** The companion of `npm run dev`. Its database is a file, so a paired preview stays paired after a restart. */

@@ -5,7 +5,7 @@ import type { DockerApi } from '@media-control/services/adapters/docker/api';
 
 import type { TestEngine } from './test-engine';
 
-export function createEngineApi({ dockerHost }: TestEngine): DockerApi {
+export function createEngineApi({ dockerHost }: Pick<TestEngine, 'dockerHost'>): DockerApi {
   return connectEngine(createEngineTransport(dockerHost)).api;
 }
 

@@ -1,8 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { once } from 'es-toolkit';
 import getPort from 'get-port';
 
+import { createEngineApi } from '../companion/run-container';
 import { IMAGE_VOLUME_PATH, type TestEngine } from '../companion/test-engine';
 import { createServerDirectory, startServerProcess } from './server-process';
 import { BUSYBOX_IMAGE, type Dockerd, startDockerd } from './start-dockerd';
@@ -46,27 +48,35 @@ export async function startRegistryEngine(): Promise<RegistryEngine> {
     throw error;
   });
 
+  const dockerHost = `unix://${socketPath}`;
+  const api = createEngineApi({ dockerHost });
+  const getTemplateId = once(() => runDocker('create', BUSYBOX_IMAGE, '/bin/sh'));
+
   return {
-    dockerHost: `unix://${socketPath}`,
+    dockerHost,
     runDocker,
     async publishImage(repositoryName, { version, failure }) {
-      const reference = `${registry.host}/${repositoryName}:latest`;
-      const templateId = await runDocker(
-        'create',
-        BUSYBOX_IMAGE,
-        ...(failure ? FAILING_COMMANDS[failure] : IDLE_COMMAND),
-      );
-      await runDocker(
-        'commit',
-        `--change=ENV VERSION=${version}`,
-        `--change=VOLUME ${IMAGE_VOLUME_PATH}`,
-        templateId,
-        reference,
-      );
-      await runDocker('push', reference);
+      const repository = `${registry.host}/${repositoryName}`;
+      await api.sendRequest({
+        method: 'POST',
+        path: '/commit',
+        query: { container: await getTemplateId(), repo: repository, tag: 'latest' },
+        json: {
+          Cmd: failure ? FAILING_COMMANDS[failure] : IDLE_COMMAND,
+          Env: [`VERSION=${version}`],
+          Volumes: { [IMAGE_VOLUME_PATH]: {} },
+        },
+      });
+      await api.sendRequest({
+        method: 'POST',
+        path: `/images/${repository}/push`,
+        query: { tag: 'latest' },
+        // The Engine requires the header even for a registry without authentication.
+        headers: { 'x-registry-auth': btoa('{}') },
+      });
       // Only the registry keeps the image, so that the Engine has to pull it.
-      await Promise.all([runDocker('rmi', reference), runDocker('rm', templateId)]);
-      return reference;
+      await api.sendRequest({ method: 'DELETE', path: `/images/${repository}:latest` });
+      return `${repository}:latest`;
     },
     async writeFile(containerName, path, text) {
       await runDocker('exec', containerName, '/bin/sh', '-c', 'printf %s "$1" > "$2"', 'sh', text, path);

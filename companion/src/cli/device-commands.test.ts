@@ -1,10 +1,10 @@
 import { decodePairingCode } from '@test/companion/companion-client';
 
-import { getOrCreateCertificate } from '../tls/certificate';
 import { readConfig } from '../config';
 import { type Database, IN_MEMORY_PATH, openDatabase } from '../database/database';
 import { addDevice } from '../pairing/devices';
 import { previewPairingToken } from '../pairing/pairing-tokens';
+import { getOrCreateCertificate } from '../tls/certificate';
 import { runDevicesCommand, runPairCommand, runRevokeCommand } from './device-commands';
 
 const CONFIG = readConfig({ COMPANION_URL: 'https://nas.example:9470' });

@@ -8,11 +8,11 @@ import {
 } from '@media-control/companion-protocol/permissions';
 import { renderUnicodeCompact } from 'uqr';
 
-import { getOrCreateCertificate } from '../tls/certificate';
 import type { Config } from '../config';
 import type { Database } from '../database/database';
 import { listDevices, revokeDevice } from '../pairing/devices';
 import { issuePairingCode } from '../pairing/issue-pairing-code';
+import { getOrCreateCertificate } from '../tls/certificate';
 
 // Each command returns the text to print.
 

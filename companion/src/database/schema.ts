@@ -1,8 +1,8 @@
 import type { AlertSubscription } from '@media-control/companion-protocol/alert-relay';
 import type { RelayAlert } from '@media-control/companion-protocol/alerts';
-import type { WatchState } from '@media-control/services/alerts/check-service';
 import type { Permission } from '@media-control/companion-protocol/permissions';
 import type { UpdateStatus } from '@media-control/companion-protocol/updates';
+import type { WatchState } from '@media-control/services/alerts/check-service';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RestorePoint } from '../updates/restore-point';

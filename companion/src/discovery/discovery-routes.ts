@@ -1,5 +1,5 @@
 import { API_PATHS } from '@media-control/companion-protocol/paths';
-import { omit } from 'es-toolkit';
+import { limitAsync, omit } from 'es-toolkit';
 import { Hono } from 'hono';
 
 import type { DeviceEnv } from '../http/app-env';
@@ -8,9 +8,11 @@ import { discoverServices, type DiscoveryDependencies } from './discover-service
 
 export function createDiscoveryRoutes(dependencies: DiscoveryDependencies): Hono<DeviceEnv> {
   const routes = new Hono<DeviceEnv>();
+  // One discovery at a time bounds the memory and the number of connections to the Engine.
+  const listServices = limitAsync(() => discoverServices(dependencies), 1);
 
   routes.get(API_PATHS.services, requirePermission('discovery'), async (context) => {
-    const services = await discoverServices(dependencies);
+    const services = await listServices();
     const canReadKeys = context.var.device.permissions.includes('apiKeys');
     return context.json({ services: canReadKeys ? services : services.map((service) => omit(service, ['apiKey'])) });
   });

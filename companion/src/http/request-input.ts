@@ -23,7 +23,7 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 
 export async function readJsonBody<Output>(context: Pick<Context, 'req'>, schema: z.ZodType<Output>): Promise<Output> {
   // The parser's own message quotes the body, which can hold a token.
-  const body = await context.req.json<unknown>().catch(() => {
+  const body = await context.req.json().catch(() => {
     throw new ApiError('invalidRequest', 'The request body is not JSON');
   });
   return parseInput(schema, body);

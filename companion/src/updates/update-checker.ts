@@ -1,5 +1,5 @@
-import { LOCAL_ENVIRONMENT_ID } from '@media-control/services/adapters/docker/container-host';
 import { createExpiringCache } from '@media-control/services/adapters/container-host/expiring-cache';
+import { LOCAL_ENVIRONMENT_ID } from '@media-control/services/adapters/docker/container-host';
 import type { ContainerDetails } from '@media-control/services/adapters/docker/schemas';
 import { findUpdateBlocker } from '@media-control/services/adapters/docker/update-blockers';
 import type { ContainerUpdate } from '@media-control/services/model/container-host';
