@@ -76,6 +76,7 @@ export function createNetworkConnection({
       void runEffect(getRouteClient(effect.route), effect).then(dispatchEvent);
     }
     if (isUnreachable(state) && !isUnreachable(previousState)) {
+      clearTimeout(recheckTimer);
       recheckTimer = setTimeout(() => dispatchEvent({ type: 'checkRequested' }), RECHECK_DELAY_MS);
     }
     onStateChange(state, previousState);
