@@ -26,7 +26,13 @@ async function bundleFile(entryPoint: string): Promise<string> {
     target: ['safari16.4', 'chrome100'],
     loader: { '.ttf': 'dataurl' },
     // ssh2 is written for Node. It loads its optional native modules in a try block.
-    alias: { crypto: './polyfills/crypto.js', path: 'path-browserify', stream: 'readable-stream' },
+    alias: {
+      // An alias resolves from this directory, so all packages share the one copy that globals.js extends.
+      buffer: 'buffer',
+      crypto: './polyfills/crypto.js',
+      path: 'path-browserify',
+      stream: 'readable-stream',
+    },
     inject: ['./polyfills/globals.js'],
     define: { global: 'globalThis', __dirname: '""' },
     external: ['cpu-features', '*.node'],

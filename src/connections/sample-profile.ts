@@ -1,14 +1,14 @@
 import type { Database } from '@/database/database';
+import { addAlerts, updateAlertStatuses } from '@/database/repositories/alert-repository';
 import { deleteProfile, insertProfile } from '@/database/repositories/profile-repository';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
+import { upsertSavedCommand } from '@/database/repositories/saved-command-repository';
 import { upsertService } from '@/database/repositories/service-repository';
 import type { Service } from '@/database/schema/services';
+import { SAMPLE_SAVED_COMMANDS } from '@/sample/infrastructure/shell/script';
+import { createSampleAlerts, SAMPLE_UNREAD_AGE_MS } from '@/sample/sample-alerts';
 import { SAMPLE_ROUTING_RULE } from '@/sample/sample-routing-rule';
 import { SAMPLE_SERVICES, SSH } from '@/sample/sample-services';
-import { upsertSavedCommand } from '@/database/repositories/saved-command-repository';
-import { SAMPLE_SAVED_COMMANDS } from '@/sample/infrastructure/shell/script';
-import { addAlerts, updateAlertStatuses } from '@/database/repositories/alert-repository';
-import { createSampleAlerts, SAMPLE_UNREAD_AGE_MS } from '@/sample/sample-alerts';
 
 export const SAMPLE_PROFILE_ID = 'sample';
 

@@ -2,22 +2,26 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { readAppConfig } from './app-config';
-import { nativeCryptography } from './cryptography/native-cryptography';
+import { createNativeAppIcons } from './app-icons/create-native-app-icons';
+import { nativeBackgroundTask } from './background-task/native-background-task';
 import { nativeCamera } from './camera/native-camera';
+import { nativeClipboard } from './clipboard/native-clipboard';
+import { createSentryReporter } from './crash-reporter/create-sentry-reporter';
+import { nativeCryptography } from './cryptography/native-cryptography';
+import { nativeDeviceSecurity } from './device-security/native-device-security';
 import { createNativeEntitlementProvider } from './entitlement/create-native-entitlement-provider';
+import { nativePickTextFile } from './file-picker/native-pick-text-file';
 import { nativeForegroundMonitor } from './foreground-monitor/native-foreground-monitor';
 import { nativeHttpTransport } from './http-transport/native-http-transport';
+import { clearImageCache } from './image-cache/clear-image-cache';
 import { createNativeNetworkMonitor } from './network-monitor/create-native-network-monitor';
+import { nativeNotifications } from './notifications/native-notifications';
 import { nativePinnedTls } from './pinned-tls/native-pinned-tls';
 import type { Platform } from './platform';
 import { nativeSecretStore } from './secret-store/native-secret-store';
 import { nativeShareTextFile } from './sharing/native-share-text-file';
 import { nativeSocketTransport } from './socket-transport/native-socket-transport';
 import { openNativeDatabase } from './sqlite/open-native-database';
-import { nativeClipboard } from './clipboard/native-clipboard';
-import { nativePickTextFile } from './file-picker/native-pick-text-file';
-import { nativeBackgroundTask } from './background-task/native-background-task';
-import { nativeNotifications } from './notifications/native-notifications';
 
 export function createNativePlatform(): Platform {
   const appConfig = readAppConfig();
@@ -44,6 +48,13 @@ export function createNativePlatform(): Platform {
     generateSshKeyPair: async () => (await import('./ssh-key/generate-ssh-key-pair')).generateSshKeyPair(),
     notifications: nativeNotifications,
     backgroundTask: nativeBackgroundTask,
+    appIcons: createNativeAppIcons(),
+    deviceSecurity: nativeDeviceSecurity,
+    // The condition is a constant at build time, so a bundle without a DSN omits the SDK.
+    crashReporter: process.env.EXPO_PUBLIC_SENTRY_DSN
+      ? createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, () => import('@sentry/react-native'))
+      : undefined,
+    clearImageCache,
     generateUuid: randomUUID,
     deviceName: Constants.deviceName ?? appConfig.name,
     appVersion: appConfig.version,

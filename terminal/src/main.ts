@@ -18,6 +18,7 @@ function createShellContext(terminal: Terminal): ShellContext {
   const { signal } = abortController;
   const endConnection = once((reason: EndReason) => {
     abortController.abort();
+    terminal.blur();
     postToApp({ type: 'connectionEnded', reason });
   });
   return { terminal, signal, endConnection, socket: createRelaySocket(terminal, signal) };
@@ -25,9 +26,13 @@ function createShellContext(terminal: Terminal): ShellContext {
 
 async function startPage(): Promise<void> {
   const terminal = await openTerminal(document.body);
+  let context: ShellContext | undefined;
   addAppListener('socketOpened', ({ protocol }) => {
+    context?.endConnection('connectionLost');
+    context = createShellContext(terminal);
+    postToApp({ type: 'connectionStarted' });
     const runShell = protocol === 'ssh' ? runSshShell : runPlainShell;
-    runShell(createShellContext(terminal));
+    runShell(context);
   });
   postToApp({ type: 'ready' });
 }

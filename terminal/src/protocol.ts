@@ -67,6 +67,8 @@ export const appMessageSchema = z.discriminatedUnion('type', [
 /** From the page to the app. */
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
+  /** Answers `socketOpened`. Any message before it belongs to an earlier connection. */
+  z.object({ type: z.literal('connectionStarted') }),
   z.object({ type: z.literal('socketWrite'), base64: z.string() }),
   /** The terminal has parsed the output in one `socketData` message, whose `base64` had `length` characters. */
   z.object({ type: z.literal('socketDataProcessed'), length: z.number() }),

@@ -23,7 +23,8 @@ export interface Fixtures {
 
 /** Chromium logs every failed request. A failed call to the bridge is a service's failure, which the app handles. */
 function isAppError(message: ConsoleMessage): boolean {
-  return message.type() === 'error' && !message.location().url.includes('.localhost:');
+  const isBridgeCall = message.location().url.includes('.localhost:') || message.text().includes('ws://tcp.localhost:');
+  return message.type() === 'error' && !isBridgeCall;
 }
 
 export const test = baseTest.extend<Fixtures, { previewServer: PreviewServer }>({

@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Entitlement, EntitlementProvider } from '@/platform/entitlement/entitlement-provider';
 import type { Network } from '@/platform/network-monitor/network-monitor';
 import type { Platform } from '@/platform/platform';
+import { createMemoryAppIcons } from '@dev/create-memory-app-icons';
 
 import { createFakeCamera } from './fake-camera';
 import { createFakeMediaPlayers } from './fake-media-players';
+import { createFakeNotifications } from './fake-notifications';
+import { createFakeTerminalPage } from './fake-terminal-page';
 import { fastCryptography } from './fast-cryptography';
 import { openMemorySqlite } from './memory-sqlite';
-import { createFakeTerminalPage } from './fake-terminal-page';
-import { createFakeNotifications } from './fake-notifications';
 
 export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
 export const PRO_ENTITLEMENT: Entitlement = { tier: 'pro', source: 'lifetime', expiresAtMs: null };
@@ -89,6 +91,9 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     generateSshKeyPair: async () => SSH_KEY_PAIR,
     notifications: createFakeNotifications(),
     backgroundTask: { setEnabled: () => Promise.resolve() },
+    appIcons: createMemoryAppIcons(),
+    deviceSecurity: { authenticateUser: async () => 'authenticated', protectAppSwitcher: () => noop },
+    clearImageCache: () => Promise.resolve(),
     generateUuid: randomUUID,
     deviceName: 'Test phone',
     appVersion: '1.0.0',

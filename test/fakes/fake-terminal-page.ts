@@ -14,31 +14,29 @@ export function createFakeTerminalPage() {
     postToApp: (message: PageMessage) => page.onMessage(JSON.stringify(message)),
   };
 
-  function getReply(message: AppMessage): PageMessage | undefined {
+  function listReplies(message: AppMessage): PageMessage[] {
     switch (message.type) {
       case 'socketOpened':
-        return message.protocol === 'ssh'
-          ? { type: 'hostKeyPresented', hostKey: page.hostKey }
-          : { type: 'shellOpened' };
+        return [
+          { type: 'connectionStarted' },
+          message.protocol === 'ssh' ? { type: 'hostKeyPresented', hostKey: page.hostKey } : { type: 'shellOpened' },
+        ];
       case 'approveHostKey':
-        return { type: 'hostKeyVerified', hostKey: page.hostKey };
+        return [{ type: 'hostKeyVerified', hostKey: page.hostKey }];
       case 'authenticate':
-        return page.signInReply;
+        return [page.signInReply];
       case 'answerChallenge':
-        return { type: 'shellOpened' };
+        return [{ type: 'shellOpened' }];
       default:
-        return undefined;
+        return [];
     }
   }
 
   const view: TerminalViewHandle = {
     postMessage(json) {
       const message = appMessageSchema.parse(JSON.parse(json));
-      const reply = getReply(message);
       page.receivedMessages.push(message);
-      if (reply) {
-        setTimeout(() => page.postToApp(reply));
-      }
+      setTimeout(() => listReplies(message).forEach(page.postToApp));
     },
   };
 

@@ -23,20 +23,45 @@ export interface Destination {
   /** Replaces `labelId` in the tab bar. */
   tabLabelId?: MessageId;
   icon: LucideIcon;
+  /** The destination lives in the tab navigator, and is in the tab bar by default. */
   isTab: boolean;
+  /** A second route of a pushed screen, in the tab navigator, for when the user makes it a tab. */
+  optionalTabRouteName?: string;
   /** The sidebar lists the destination only while a service has it. */
   capability?: CapabilityName;
 }
 
-/** In the order of the sidebar and of the tab bar. */
+/** In the order of the sidebar. */
 export const ENTERTAINMENT_DESTINATIONS: readonly Destination[] = [
   { routeName: '(home)', href: '/', labelId: 'shell.home', icon: House, isTab: true },
   { routeName: 'discover', href: '/discover', labelId: 'shell.discover', icon: Compass, isTab: true },
   { routeName: 'library', href: '/library', labelId: 'shell.library', icon: LibraryBig, isTab: true },
-  { routeName: 'requests', href: '/requests', labelId: 'shell.requests', icon: Inbox, isTab: false },
+  {
+    routeName: 'requests',
+    href: '/requests',
+    labelId: 'shell.requests',
+    icon: Inbox,
+    isTab: false,
+    optionalTabRouteName: 'requests-tab',
+  },
   { routeName: 'downloads', href: '/downloads', labelId: 'shell.downloads', icon: CircleArrowDown, isTab: true },
-  { routeName: 'calendar', href: '/calendar', labelId: 'shell.calendar', icon: Calendar, isTab: false },
-  { routeName: 'stats', href: '/stats', labelId: 'shell.stats', icon: ChartColumn, isTab: false },
+  {
+    routeName: 'calendar',
+    href: '/calendar',
+    labelId: 'shell.calendar',
+    icon: Calendar,
+    isTab: false,
+    optionalTabRouteName: 'calendar-tab',
+  },
+  {
+    routeName: 'stats',
+    href: '/stats',
+    labelId: 'shell.stats',
+    tabLabelId: 'home.shortcut.stats',
+    icon: ChartColumn,
+    isTab: false,
+    optionalTabRouteName: 'stats-tab',
+  },
 ];
 
 export const COMMAND_DESTINATIONS: readonly Destination[] = [
@@ -77,8 +102,13 @@ export const FAMILY_MODE_DESTINATION: Destination = {
 
 export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, ...COMMAND_DESTINATIONS, SETTINGS_DESTINATION];
 
-export function findDestination(routeName: string | undefined): Destination | undefined {
-  return DESTINATIONS.find((destination) => destination.routeName === routeName);
+export function findDestination(routeName = ''): Destination | undefined {
+  return DESTINATIONS.find((destination) => [destination.routeName, getTabRouteName(destination)].includes(routeName));
+}
+
+/** Undefined for a destination that cannot be a tab. */
+export function getTabRouteName({ isTab, routeName, optionalTabRouteName }: Destination): string | undefined {
+  return isTab ? routeName : optionalTabRouteName;
 }
 
 /** Returns the topmost destination in the root stack, so that it stays selected under the screens pushed from it. */

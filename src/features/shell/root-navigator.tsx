@@ -40,6 +40,14 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="saved-command" options={options.modal} />
         <Stack.Screen name="network/device" options={options.sheet} />
         <Stack.Screen name="settings/index" options={options.sidebarScreen} />
+        <Stack.Screen name="settings/appearance" />
+        <Stack.Screen name="settings/tabs" />
+        <Stack.Screen name="settings/shortcuts" />
+        <Stack.Screen name="settings/home-rows" />
+        <Stack.Screen name="settings/about" />
+        <Stack.Screen name="settings/licence" />
+        <Stack.Screen name="profiles/index" />
+        <Stack.Screen name="profiles/edit" options={options.modal} />
         <Stack.Screen name="player" options={options.player} />
         <Stack.Screen name="title/index" />
         <Stack.Screen name="title/manage" options={options.sheet} />

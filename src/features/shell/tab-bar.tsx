@@ -1,15 +1,16 @@
+import { invariant } from 'es-toolkit';
 import { BlurView, type BlurViewProps } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { useRole } from '@/connections/use-role';
+import { useSettings } from '@/connections/use-settings';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/ui/navigation/navigation-metrics';
 
-import { findDestination } from './destinations';
-import { canOpenPath } from './route-access';
+import { CornerMenu } from './corner-menu';
 import { TabBarItem } from './tab-bar-item';
+import { TABS, useVisibleTabs } from './tabs';
 
 export type BlurTargetRef = NonNullable<BlurViewProps['blurTarget']>;
 
@@ -19,21 +20,27 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarProps): ReactNode {
   const { theme } = useUnistyles();
-  const role = useRole();
+  const tabs = useVisibleTabs();
+  const { cornerButton } = useSettings();
   const bottom = useTabBarOffset();
-  const selectedRouteKey = state.routes[state.index]?.key;
+  const selectedRoute = state.routes[state.index];
 
-  function selectTab(routeKey: string): void {
+  function selectTab(tabId: string): void {
+    const routeKey = state.routes.find(({ name }) => name === tabId)?.key;
+    invariant(routeKey, `The tab navigator has no route named ${tabId}`);
     // The selected tab scrolls to its top on this event.
     const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-    if (routeKey !== selectedRouteKey && !event.defaultPrevented) {
+    if (routeKey !== selectedRoute?.key && !event.defaultPrevented) {
       navigateToTab(routeKey);
     }
   }
 
   // A section that stays mounted looks like a pushed screen.
-  if (findDestination(state.routes[state.index]?.name)?.isTab === false) {
+  if (!TABS.some(({ id }) => id === selectedRoute?.name)) {
     return null;
+  }
+  if (cornerButton !== 'off') {
+    return <CornerMenu side={cornerButton} selectedTabId={selectedRoute?.name} onSelectTab={selectTab} />;
   }
 
   return (
@@ -41,7 +48,7 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
       <View style={styles.background}>
         {/* BlurView reads blurTarget only when it mounts. */}
         <BlurView
-          key={selectedRouteKey}
+          key={selectedRoute?.key}
           blurTarget={blurTargetRef}
           blurMethod="dimezisBlurViewSdk31Plus"
           tint={theme.isDark ? 'dark' : 'light'}
@@ -50,20 +57,14 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
         />
         <View style={styles.tint} />
       </View>
-      {state.routes.map((route) => {
-        const destination = findDestination(route.name);
-        return (
-          destination?.isTab &&
-          canOpenPath(role, destination.href) && (
-            <TabBarItem
-              key={route.name}
-              destination={destination}
-              isSelected={route.key === selectedRouteKey}
-              onPress={() => selectTab(route.key)}
-            />
-          )
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabBarItem
+          key={tab.id}
+          destination={tab}
+          isSelected={tab.id === selectedRoute?.name}
+          onPress={() => selectTab(tab.id)}
+        />
+      ))}
     </View>
   );
 }

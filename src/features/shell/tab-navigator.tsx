@@ -8,9 +8,9 @@ import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
 import { IsInTabContext } from '@/ui/navigation/navigation-metrics';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
-import { DESTINATIONS } from './destinations';
 import { RouteGuard } from './route-guard';
 import { type BlurTargetRef, TabBar } from './tab-bar';
+import { TABS } from './tabs';
 
 /** Android blurs only a marked view that does not contain the blur itself: here, the focused tab. */
 function TabScene({ blurTargetRef, children }: { blurTargetRef: BlurTargetRef; children: ReactNode }): ReactNode {
@@ -40,8 +40,8 @@ export function TabNavigator(): ReactNode {
         tabBar={(props) => hasProfile && !isWide && <TabBar {...props} blurTargetRef={blurTargetRef} />}
       >
         <Tabs.Protected guard={hasProfile} redirectTo="onboarding">
-          {DESTINATIONS.filter(({ isTab }) => isTab).map(({ routeName }) => (
-            <Tabs.Screen key={routeName} name={routeName} />
+          {TABS.map(({ id }) => (
+            <Tabs.Screen key={id} name={id} />
           ))}
           {COMMAND_SECTIONS.filter(({ staysMounted }) => staysMounted).map(({ path }) => (
             <Tabs.Screen key={path} name={path} />

@@ -3,7 +3,7 @@ import type { Duplex } from 'stream';
 
 import type { Terminal } from '@xterm/xterm';
 import { invariant, once } from 'es-toolkit';
-import { type Algorithms, Client, type ClientChannel, type NextAuthHandler, utils, type VerifyCallback } from 'ssh2';
+import { type Algorithms, Client, type ClientChannel, type NextAuthHandler, utils } from 'ssh2';
 
 import { postToApp, waitForAppMessage } from '../app-channel';
 import { attachShell } from '../attach-shell';
@@ -53,17 +53,25 @@ function describeHostKey(keyBlob: Buffer): HostKey {
 export function runSshShell({ terminal, socket, signal, endConnection }: ShellContext): void {
   const client = new Client();
   const handshakeTimer = setTimeout(() => endConnection('timeout'), HANDSHAKE_TIMEOUT_MS);
-  let approvedKey: HostKey | undefined;
+  let hostKey: HostKey | undefined;
 
-  /** Called at every key exchange. The app closes the socket instead of approving a key that it does not trust. */
-  async function isHostKeyTrusted(hostKey: HostKey): Promise<boolean> {
-    if (!approvedKey) {
-      clearTimeout(handshakeTimer);
-      postToApp({ type: 'hostKeyPresented', hostKey });
-      await waitForAppMessage('approveHostKey', signal);
-      approvedKey = hostKey;
-    }
-    return hostKey.fingerprint === approvedKey.fingerprint;
+  /**
+   * Only holds every rekey to the first key. The app approves that key later, before authentication, because after an
+   * asynchronous answer here ssh2 2.1.0 parses stale bytes at the next rekey.
+   */
+  function isFirstHostKey(keyBlob: Buffer): boolean {
+    const presentedKey = describeHostKey(keyBlob);
+    hostKey ??= presentedKey;
+    return presentedKey.fingerprint === hostKey.fingerprint;
+  }
+
+  /** ssh2 has checked the host's signature by now. The app closes the socket instead of approving an untrusted key. */
+  async function waitForHostKeyApproval(): Promise<void> {
+    invariant(hostKey, 'Authentication started without a host key');
+    clearTimeout(handshakeTimer);
+    postToApp({ type: 'hostKeyPresented', hostKey });
+    await waitForAppMessage('approveHostKey', signal);
+    postToApp({ type: 'hostKeyVerified', hostKey });
   }
 
   async function askUser(challenge: Challenge): Promise<string[]> {
@@ -71,10 +79,8 @@ export function runSshShell({ terminal, socket, signal, endConnection }: ShellCo
     return (await waitForAppMessage('answerChallenge', signal)).answers;
   }
 
-  // ssh2 starts authentication only after it has checked the host's signature.
   const prepareAuthSequence = once(async (): Promise<GetNextAuthMethod | undefined> => {
-    invariant(approvedKey, 'Authentication started without an approved host key');
-    postToApp({ type: 'hostKeyVerified', hostKey: approvedKey });
+    await waitForHostKeyApproval();
     const { credentials } = await waitForAppMessage('authenticate', signal);
     if (credentials.privateKey === undefined) {
       return createAuthSequence(credentials, undefined, askUser);
@@ -120,9 +126,7 @@ export function runSshShell({ terminal, socket, signal, endConnection }: ShellCo
       keepaliveInterval: KEEPALIVE_INTERVAL_MS,
       // The user may take any time over a fingerprint or a prompt.
       readyTimeout: 0,
-      // ssh2 would take a returned promise for approval, so this must return nothing.
-      hostVerifier: (keyBlob: Buffer, verify: VerifyCallback) =>
-        void isHostKeyTrusted(describeHostKey(keyBlob)).then(verify),
+      hostVerifier: isFirstHostKey,
       authHandler: (serverMethods, _isPartialSuccess, tryMethod) => void tryNextAuthMethod(serverMethods, tryMethod),
     });
 }

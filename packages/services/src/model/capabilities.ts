@@ -1,3 +1,4 @@
+import type { AlertRelay } from './alerts';
 import type { Companion } from './companion';
 import type { ContainerHost } from './container-host';
 import type { DnsBlocker } from './dns-blocker';
@@ -14,7 +15,6 @@ import type { SmartHome } from './smart-home';
 import type { StorageHost } from './storage-host';
 import type { SyncStore } from './sync-store';
 import type { UptimeMonitor } from './uptime-monitor';
-import type { AlertRelay } from './alerts';
 
 export interface Capabilities {
   mediaServer: MediaServer;

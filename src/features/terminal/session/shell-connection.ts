@@ -34,6 +34,7 @@ export function openShellConnection({
   const { database, platform } = runtime;
   const relay = createSocketRelay(postToPage);
   let kind: RemoteShell['kind'] = 'ssh';
+  let hasPageStarted = false;
   let wasConnected = false;
   let hasEnded = false;
   let resolveDisconnection: (disconnection: Disconnection) => void = noop;
@@ -90,25 +91,37 @@ export function openShellConnection({
   }
 
   function handlePageMessage(message: PageMessage): void {
-    if (hasEnded) {
+    hasPageStarted ||= message.type === 'connectionStarted';
+    if (!hasPageStarted || hasEnded) {
       return;
     }
     switch (message.type) {
-      case 'socketWrite':
-        return relay.write(message.base64);
-      case 'socketDataProcessed':
-        return relay.acknowledgeData(message.length);
+      case 'socketWrite': {
+        relay.write(message.base64);
+        return;
+      }
+      case 'socketDataProcessed': {
+        relay.acknowledgeData(message.length);
+        return;
+      }
       case 'hostKeyPresented':
         return void checkHostKey(message.hostKey).catch(() => close('storageFailed'));
       case 'hostKeyVerified':
         return void sendCredentials(message.hostKey).catch(() => close('storageFailed'));
-      case 'challenged':
-        return onStateChange({ status: 'challenged', challenge: message.challenge });
+      case 'challenged': {
+        onStateChange({ status: 'challenged', challenge: message.challenge });
+        return;
+      }
       case 'shellOpened':
         wasConnected = true;
-        return onStateChange({ status: 'connected', kind });
-      case 'connectionEnded':
-        return close(message.reason);
+        {
+          onStateChange({ status: 'connected', kind });
+          return;
+        }
+      case 'connectionEnded': {
+        close(message.reason);
+        return;
+      }
     }
   }
 

@@ -39,7 +39,7 @@ test('gives the page no credentials while the host key is unknown', async () => 
   expect(JSON.stringify(page.receivedMessages)).not.toContain('secret');
 });
 
-test('does not pin an approved key whose signature fails', async () => {
+test('pins no key until the page reports it as verified', async () => {
   const { runtime, service, session, page } = await startSession();
 
   session.approveHostKey();
@@ -53,6 +53,16 @@ test('connects to a pinned key without asking', async () => {
   const { service, session, getShell } = await openShell();
 
   session.connect(service);
+  await deliverMessages();
+
+  expect(getShell().status).toBe('connected');
+});
+
+test('ignores the late end of the previous connection', async () => {
+  const { service, session, page, getShell } = await openShell();
+
+  session.connect(service);
+  page.postToApp({ type: 'connectionEnded', reason: 'connectionLost' });
   await deliverMessages();
 
   expect(getShell().status).toBe('connected');

@@ -64,12 +64,18 @@ export function createTerminalSession(runtime: Runtime): TerminalSession {
   function receiveMessage(json: string): void {
     const message = pageMessageSchema.parse(JSON.parse(json));
     switch (message.type) {
-      case 'ready':
-        return handlePageReady();
-      case 'modifiersReleased':
-        return store.setState({ modifiers: NO_MODIFIERS });
-      case 'selectionChanged':
-        return store.setState({ hasSelection: message.hasSelection });
+      case 'ready': {
+        handlePageReady();
+        return;
+      }
+      case 'modifiersReleased': {
+        store.setState({ modifiers: NO_MODIFIERS });
+        return;
+      }
+      case 'selectionChanged': {
+        store.setState({ hasSelection: message.hasSelection });
+        return;
+      }
       case 'selectionCopied':
         return void clipboard.writeText(message.text);
       default:
