@@ -58,11 +58,10 @@ export function LiveViewLinks({ service, entries }: { service: Service; entries:
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
   link: {
     flexGrow: 1,
-    flexBasis: 84 * runtime.fontScale,
     justifyContent: 'space-between',
     paddingHorizontal: 14,
     paddingVertical: 10,
@@ -70,5 +69,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderCurve: 'continuous',
     backgroundColor: theme.colors.surface,
   },
-  figure: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm, minWidth: 60 },
 }));

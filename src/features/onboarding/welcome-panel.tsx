@@ -37,6 +37,7 @@ export function WelcomePanel(): ReactNode {
           icon={ScanLine}
           label={formatMessage('scanner.title')}
           onPress={() => router.push('/scanner')}
+          style={styles.scanButton}
         />
         <View style={styles.links}>
           <Button
@@ -64,6 +65,7 @@ const styles = StyleSheet.create((theme) => ({
     padding: { compact: theme.spacing.xl, wide: 56 },
     paddingTop: { compact: 0, wide: 56 },
   },
+  scanButton: { borderWidth: 0, backgroundColor: theme.colors.artworkBorder },
   actions: { gap: theme.spacing.md, paddingTop: theme.spacing.lg },
   links: { flexDirection: 'row', flexWrap: 'wrap' },
   link: { flexGrow: 1, paddingHorizontal: theme.spacing.xs },

@@ -120,7 +120,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * runtime.fontScale },
   subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  subtitle: { flex: 1 },
+  subtitle: { flex: 1, minWidth: 0 },
   value: { flexShrink: 1 },
   control: { paddingRight: theme.spacing.lg },
 }));
