@@ -100,7 +100,7 @@ describe('the owner', () => {
 
     await pressButton(/Nora/);
     await pressButton('Remove from family');
-    await screen.findByText(/accounts on Jellyfin, Seerr are deleted/);
+    await screen.findByText(/accounts \(Jellyfin, Seerr\) are deleted/);
     await pressButton('Remove');
 
     expect(await screen.findByText('Nora was removed')).toBeOnTheScreen();

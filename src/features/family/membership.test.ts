@@ -232,7 +232,7 @@ describe('in family mode', () => {
 describe('leaving family mode', () => {
   test('deletes the member’s profile and secrets', async () => {
     const { member } = await startFamily();
-    const { secretRef } = getService(member);
+    const { secretRef } = getService(member, 'seerr');
 
     await leaveFamily(member, FAMILY_PIN);
 

@@ -27,7 +27,7 @@ export const familyModeMessages = defineMessages({
     de: 'Willkommen, {name}',
   },
   'familyMode.join.message': {
-    en: 'You’re invited to browse, watch and request. It’s free.',
+    en: 'You’re invited to browse, watch and request films and series. Joining is free.',
     fr: 'On vous invite à parcourir, regarder et demander. C’est gratuit.',
     es: 'Te han invitado a explorar, ver y solicitar. Es gratis.',
     de: 'Du bist zum Stöbern, Ansehen und Anfragen eingeladen. Kostenlos.',
@@ -39,7 +39,7 @@ export const familyModeMessages = defineMessages({
     de: 'Anmeldung nötig',
   },
   'familyMode.join.note': {
-    en: 'Leaving needs the PIN of the person who invited you.',
+    en: 'To leave later, you’ll need the PIN of the person who invited you.',
     fr: 'Pour quitter, il faut le code PIN de la personne qui vous invite.',
     es: 'Para salir hace falta el PIN de quien te ha invitado.',
     de: 'Zum Verlassen brauchst du die PIN der Person, die dich einlädt.',
@@ -64,7 +64,7 @@ export const familyModeMessages = defineMessages({
     de: 'Bei {service} anmelden',
   },
   'familyMode.signIn.message': {
-    en: 'Use your own account, so your progress stays yours.',
+    en: 'Sign in with your own account, so that your progress stays yours.',
     fr: 'Utilisez votre propre compte pour garder votre progression.',
     es: 'Usa tu propia cuenta para conservar tu progreso.',
     de: 'Nutze dein eigenes Konto, damit dein Fortschritt deiner bleibt.',

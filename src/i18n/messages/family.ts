@@ -144,10 +144,10 @@ export const familyMessages = defineMessages({
     de: 'Nicht mehr teilen',
   },
   'family.revoke.automatic': {
-    en: 'Their accounts on {services} are deleted, with their watch history and requests. Your media stays.',
-    fr: 'Les comptes sur {services} sont supprimés, avec leur historique et leurs demandes. Vos médias sont conservés.',
-    es: 'Se eliminan sus cuentas de {services}, con su historial y sus solicitudes. Tu contenido se conserva.',
-    de: 'Die Konten bei {services} werden samt Verlauf und Anfragen gelöscht. Deine Medien bleiben erhalten.',
+    en: 'Their accounts ({services}) are deleted, with their watch history and requests. Your media stays.',
+    fr: 'Les comptes ({services}) sont supprimés, avec leur historique et leurs demandes. Vos médias sont conservés.',
+    es: 'Se eliminan sus cuentas ({services}), con su historial y sus solicitudes. Tu contenido se conserva.',
+    de: 'Die Konten ({services}) werden samt Verlauf und Anfragen gelöscht. Deine Medien bleiben erhalten.',
   },
   'family.revoke.manual': {
     en: 'The app can’t end their access to {services}. Remove it there yourself.',
