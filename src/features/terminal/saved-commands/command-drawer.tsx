@@ -97,7 +97,7 @@ const styles = StyleSheet.create((theme) => ({
   side: {
     width: SIDE_PANEL_WIDTH,
     marginVertical: theme.spacing.sm,
-    marginRight: theme.spacing.lg,
+    marginHorizontal: theme.spacing.md,
     borderRadius: theme.radii.sheet,
   },
   header: {
