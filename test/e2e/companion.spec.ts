@@ -2,7 +2,7 @@ import { formatPairingCode } from '@media-control/companion-protocol/pairing-cod
 import { expect, type Page } from '@playwright/test';
 
 import type { CompanionControls } from '@dev/companion/companion-controls';
-import { startDevCompanion, startLocalCompanion } from '@dev/companion/start-dev-companion';
+import { startDevCompanion } from '@dev/companion/start-dev-companion';
 import { test as baseTest } from '@test/browser/fixtures';
 import { findDockerdFailure } from '@test/servers/describe-with-dockerd';
 import { startDockerCompanion } from '@test/servers/start-docker-companion';

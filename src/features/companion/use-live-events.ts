@@ -14,14 +14,22 @@ export function useLiveEvents(service: Service): boolean {
 
   function storeEvent(event: LiveEvent): void {
     switch (event.type) {
-      case 'inventory':
-        return storePushedData(runtime, service, containersQuery, event.inventory);
-      case 'updates':
-        return storePushedData(runtime, service, containerUpdatesQuery, event.updates);
-      case 'volumes':
-        return storePushedData(runtime, service, volumesQuery, event.volumes);
-      case 'updateJobs':
-        return storePushedData(runtime, service, updateJobsQuery, event.jobs);
+      case 'inventory': {
+        storePushedData(runtime, service, containersQuery, event.inventory);
+        return;
+      }
+      case 'updates': {
+        storePushedData(runtime, service, containerUpdatesQuery, event.updates);
+        return;
+      }
+      case 'volumes': {
+        storePushedData(runtime, service, volumesQuery, event.volumes);
+        return;
+      }
+      case 'updateJobs': {
+        storePushedData(runtime, service, updateJobsQuery, event.jobs);
+        return;
+      }
     }
   }
 

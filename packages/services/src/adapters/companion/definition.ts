@@ -4,10 +4,10 @@ import { API_PATHS } from '@media-control/companion-protocol/paths';
 import { ServiceError } from '../../http/service-error';
 import { defineService } from '../../model/service-definition';
 import { createHttpSyncStore } from '../../sync/http-sync-store';
+import { createAlertRelay } from './alert-relay';
 import { createCompanion } from './companion';
 import { createContainerHost } from './container-host';
 import { refineCompanionError } from './errors';
-import { createAlertRelay } from './alert-relay';
 
 export const companionDefinition = defineService({
   type: 'companion',
