@@ -26,6 +26,8 @@ import { listHostCharts } from './host-charts';
 import type { SampledHost } from './host-samples';
 import { HOST_POLL_INTERVAL_MS, hostsQuery } from './queries';
 import { useHostSamples } from './use-host-samples';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '@/ui/components/layout/card';
 
 const MIN_CHART_WIDTH = 360;
 const MAX_COLUMN_COUNT = 2;
@@ -109,9 +111,17 @@ function HostSkeleton(): ReactNode {
     <Skeleton>
       <ChartGrid>
         {range(4).map((index) => (
-          <SkeletonBlock key={index} height={250} radius="card" />
+          <Card key={index} style={styles.skeletonCard}>
+            <SkeletonBlock width="25%" height={14} />
+            <SkeletonBlock width="35%" height={30} radius="thumbnail" />
+            <SkeletonBlock height={140} radius="backdrop" />
+          </Card>
         ))}
       </ChartGrid>
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  skeletonCard: { gap: theme.spacing.lg },
+}));
