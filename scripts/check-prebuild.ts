@@ -9,10 +9,13 @@ import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { z } from 'zod';
 
+import { APP_ICON_NAMES } from '@/platform/app-icons/app-icons';
+
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/app', 'modules', 'plugins'];
 const LOCALES = ['en', 'fr', 'es', 'de'];
 const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
 ];
@@ -23,6 +26,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'android.permission.INTERNET',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   'android.permission.VIBRATE',
   'com.android.vending.BILLING',
 ];
@@ -111,6 +116,16 @@ function checkAlertSettings(): void {
   assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /default_notification_icon/);
 }
 
+function checkAlternateIcons(): void {
+  const manifestXml = readOutputFile('android/app/src/main/AndroidManifest.xml');
+  const aliases = manifestXml.match(/<activity-alias.*?<\/activity-alias>/gs) ?? [];
+  for (const name of APP_ICON_NAMES.slice(1)) {
+    assert.match(readOutputFile(`ios/MediaControl/Images.xcassets/${name}.appiconset/Contents.json`), /1024x1024/);
+    // Choosing an icon disables MainActivity, so deep links depend on the alias's own intent filter.
+    assert.match(aliases.find((alias) => alias.includes(`.MainActivity${name}"`)) ?? '', /scheme="mediacontrol"/);
+  }
+}
+
 function checkAutolinking(platform: 'apple' | 'android'): void {
   const modules = runCommand('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']);
   assert.ok(modules.includes('PinnedTlsModule'), `Autolinking did not resolve PinnedTlsModule for ${platform}`);
@@ -123,6 +138,7 @@ async function checkPrebuild(): Promise<void> {
     await checkAndroidProject();
     checkPlaybackSettings();
     checkAlertSettings();
+    checkAlternateIcons();
     checkAutolinking('apple');
     checkAutolinking('android');
     console.log('The iOS and Android projects have the expected settings.');

@@ -23,6 +23,18 @@ const WHITE_MARK = '--top-colour: #fff; --middle-colour: #fff; --bottom-colour: 
 // Android shows the central two thirds of an adaptive icon, and may mask that to a circle.
 const ADAPTIVE_MARK_SCALE = 0.6;
 
+const THUMBNAIL_SIZE_PX = 216;
+
+const ALTERNATE_ICONS = [
+  { name: 'daylight', background: 'background: linear-gradient(#fff, #e3ecf8);', mark: LIGHT_THEME_MARK },
+  { name: 'sunset', background: 'background: linear-gradient(#ffa53d, #f4523f 55%, #c2217a);', mark: WHITE_MARK },
+  {
+    name: 'aurora',
+    background: 'background: linear-gradient(#2c1666, #0c0a24);',
+    mark: '--top-colour: #b6ffc9; --middle-colour: #3fe0cf; --bottom-colour: #9a6bff;',
+  },
+];
+
 const APP_IMAGES: AppImage[] = [
   { fileName: 'icon.png', markScale: 1, style: DARK_BACKGROUND },
   { fileName: 'icon-dark.png', markScale: 1 },
@@ -34,6 +46,13 @@ const APP_IMAGES: AppImage[] = [
   { fileName: 'splash-dark.png', markScale: 1 },
   { fileName: 'splash-light.png', markScale: 1, style: LIGHT_THEME_MARK },
   { fileName: 'favicon.png', markScale: 1.1, style: `${DARK_BACKGROUND} border-radius: 22%;`, sizePx: 96 },
+  { fileName: 'thumbnail.png', markScale: 1, style: DARK_BACKGROUND, sizePx: THUMBNAIL_SIZE_PX },
+  ...ALTERNATE_ICONS.flatMap(({ name, background, mark }) => [
+    { fileName: `${name}/icon.png`, markScale: 1, style: `${background} ${mark}` },
+    { fileName: `${name}/thumbnail.png`, markScale: 1, style: `${background} ${mark}`, sizePx: THUMBNAIL_SIZE_PX },
+    { fileName: `${name}/adaptive-background.png`, markScale: 0, style: background, sizePx: 432 },
+    { fileName: `${name}/adaptive-foreground.png`, markScale: ADAPTIVE_MARK_SCALE, style: mark, sizePx: 432 },
+  ]),
 ];
 
 async function renderAppImages(): Promise<void> {

@@ -3,7 +3,7 @@ import type { Settings } from '@/database/settings';
 
 import { useRuntime, useRuntimeState } from './runtime-context';
 
-type SettingsChanges = Partial<Omit<Settings, 'activeProfileId'>>;
+export type SettingsChanges = Partial<Omit<Settings, 'activeProfileId'>>;
 
 export function useSettings(): Settings {
   return useRuntimeState(({ settings }) => settings);

@@ -11,6 +11,10 @@ export async function insertProfile(database: Queryable, profile: Profile): Prom
   await database.insert(profiles).values(profile).onConflictDoNothing();
 }
 
+export async function updateProfileName(database: Queryable, profileId: string, name: string): Promise<void> {
+  await database.update(profiles).set({ name }).where(eq(profiles.id, profileId));
+}
+
 /** Also deletes every row that belongs to the profile or to its services. */
 export async function deleteProfile(database: Queryable, profileId: string): Promise<void> {
   await database.delete(profiles).where(eq(profiles.id, profileId));

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, union } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import Popcorn from 'lucide-react-native/icons/popcorn';
 import type { ReactNode } from 'react';
@@ -14,11 +14,12 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { useScrollThreshold } from '@/ui/navigation/use-scroll-threshold';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
+import { HiddenRowsMessage } from './hidden-rows-message';
 import { HomeHeader } from './home-header';
 import { NoFeedServiceMessage } from './no-feed-service-message';
-import { HOME_ROW_IDS } from './rows/row-ids';
 import { RowShelf } from './rows/row-shelf';
 import { useHomeRows } from './rows/use-home-rows';
+import { useRowLayout } from './rows/use-row-layout';
 import { SampleBanner } from './sample-banner';
 import { ShortcutRow } from './shortcut-row';
 import { Spotlight } from './spotlight/spotlight';
@@ -29,10 +30,13 @@ export function HomeScreen(): ReactNode {
   const isWide = useIsWide();
   const { refreshQueries } = useRefresh();
   const { isPastThreshold, onScroll } = useScrollThreshold(useSpotlightMetrics().captionScrollOffset);
-  const rows = useHomeRows(HOME_ROW_IDS, 'shelf');
+  const { visibleRowIds, hasHiddenRows } = useRowLayout();
+  // The spotlight needs Recently Added even while that row is hidden.
+  const loadedRowIds = union(visibleRowIds, ['recentlyAdded'] as const);
+  const rows = useHomeRows(loadedRowIds, 'shelf');
 
-  const results = HOME_ROW_IDS.flatMap<ServiceResult<unknown>>((rowId) => rows[rowId].results);
-  const cardCount = sumBy(HOME_ROW_IDS, (rowId) => rows[rowId].cards.length);
+  const results = loadedRowIds.flatMap<ServiceResult<unknown>>((rowId) => rows[rowId].results);
+  const cardCount = sumBy(visibleRowIds, (rowId) => rows[rowId].cards.length);
   const state = selectFeedState(results, cardCount);
   const spotlightTitles = selectSpotlightTitles(rows.recentlyAdded.results);
   const hasSpotlight = spotlightTitles.length > 0 || rows.recentlyAdded.results.some(({ isLoading }) => isLoading);
@@ -50,11 +54,11 @@ export function HomeScreen(): ReactNode {
             {!isWide && <ShortcutRow />}
           </>
         )}
-        {HOME_ROW_IDS.map((rowId) => (
+        {visibleRowIds.map((rowId) => (
           <RowShelf key={rowId} rowId={rowId} content={rows[rowId]} />
         ))}
-        {state.kind === 'noService' && <NoFeedServiceMessage />}
-        {state.kind === 'empty' && <EmptyFeedMessage />}
+        {state.kind === 'noService' && (hasHiddenRows ? <HiddenRowsMessage /> : <NoFeedServiceMessage />)}
+        {state.kind === 'empty' && (hasHiddenRows ? <HiddenRowsMessage /> : <EmptyFeedMessage />)}
       </ScrollScreen>
     </>
   );

@@ -8,15 +8,16 @@ import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { NetworkConfirmationBanner } from './network-confirmation-banner';
+import { AlertsSection } from './sections/alerts-section';
 import { AppearanceSection } from './sections/appearance-section';
 import { DataSection } from './sections/data-section';
 import { FamilySection } from './sections/family-section';
 import { PlanSection } from './sections/plan-section';
+import { PrivacySection } from './sections/privacy-section';
+import { ProfileSection } from './sections/profile-section';
 import { RequestsSection } from './sections/requests-section';
 import { SampleSection } from './sections/sample-section';
 import { ServicesSection } from './sections/services-section';
-import { VersionNote } from './sections/version-note';
-import { AlertsSection } from './sections/alerts-section';
 
 export function SettingsScreen(): ReactNode {
   const { formatMessage } = useI18n();
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactNode {
         <Columns
           primary={
             <>
+              <ProfileSection />
               {isSample && <SampleSection />}
               <ServicesSection />
               <RequestsSection />
@@ -42,9 +44,9 @@ export function SettingsScreen(): ReactNode {
             <>
               <AppearanceSection />
               <DataSection />
+              <PrivacySection />
               <PlanSection />
               {!isSample && <SampleSection />}
-              <VersionNote />
             </>
           }
         />

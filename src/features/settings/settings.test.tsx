@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
@@ -55,6 +55,7 @@ test('one tap confirms an unknown network', async () => {
 test('a language applies at once', async () => {
   await openSettings();
 
+  await pressButton('Theme, icon and layout');
   await selectMenuItem('Language, System', 'Deutsch');
 
   expect(await screen.findByRole('heading', { name: 'Darstellung' })).toBeOnTheScreen();
@@ -62,12 +63,13 @@ test('a language applies at once', async () => {
 
 test('the theme is kept after a restart', async () => {
   const { app, platform } = await openSettings();
-  await selectMenuItem('Theme, System', 'True black');
+  await pressButton('Theme, icon and layout');
+  await userEvent.press(screen.getByRole('radio', { name: 'True black' }));
   await app.unmount();
 
-  await renderApp({ platform, initialUrl: '/settings' });
+  await renderApp({ platform, initialUrl: '/settings/appearance' });
 
-  expect(await screen.findByRole('button', { name: 'Theme, True black' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'True black' })).toBeChecked();
 });
 
 test('opens the routing rules', async () => {

@@ -1,14 +1,18 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { useRuntime } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { FailureView } from './failure-view';
 
 /** Replaces a screen that threw while rendering. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { formatMessage } = useI18n();
+  const { crashReporter } = useRuntime().platform;
+
+  useEffect(() => crashReporter?.reportError(error), [crashReporter, error]);
 
   return (
     <FailureView

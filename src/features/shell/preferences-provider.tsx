@@ -5,11 +5,11 @@ import { useUnistyles } from 'react-native-unistyles';
 import { useSettings } from '@/connections/use-settings';
 import { I18nProvider } from '@/i18n/i18n-provider';
 import { useNativeViews } from '@/ui/native-views/native-views';
-import { applyTheme } from '@/ui/theme/apply-theme';
+import { applyAccent, applyTheme } from '@/ui/theme/apply-theme';
 
-/** Applies the theme and the language that the user chose. */
+/** Applies the theme, the accent and the language that the user chose. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { theme: themePreference, locale } = useSettings();
+  const { theme: themePreference, accent, locale } = useSettings();
   const { setAppearance } = useNativeViews();
   const backgroundColor = useUnistyles().theme.colors.background;
 
@@ -17,6 +17,8 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     setAppearance(themePreference);
     applyTheme(themePreference);
   }, [setAppearance, themePreference]);
+
+  useLayoutEffect(() => applyAccent(accent), [accent]);
 
   // The window's own background shows during a rotation and behind the keyboard.
   useEffect(() => {

@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { AlertMonitor } from '@/features/alerts/alert-monitor';
+import { AppLock } from '@/features/app-lock/app-lock';
 import { useDoctorMonitor } from '@/features/doctor/findings/use-doctor-monitor';
 import { useSyncMonitor } from '@/features/sync/use-sync-monitor';
 import { Toaster } from '@/ui/components/feedback/toaster';
@@ -10,7 +12,7 @@ import { useNavigationViews } from '@/ui/navigation/navigation-views';
 
 import { createNavigationTheme } from './navigation-theme';
 import { RootNavigator } from './root-navigator';
-import { AlertMonitor } from '@/features/alerts/alert-monitor';
+import { ScreenBreadcrumbs } from './screen-breadcrumbs';
 
 export function RootLayout(): ReactNode {
   const { theme } = useUnistyles();
@@ -25,7 +27,10 @@ export function RootLayout(): ReactNode {
         <AlertMonitor>
           <RootNavigator />
         </AlertMonitor>
-        <Toaster />
+        <AppLock>
+          <Toaster />
+        </AppLock>
+        <ScreenBreadcrumbs />
       </WindowFrame>
     </ThemeProvider>
   );

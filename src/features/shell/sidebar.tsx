@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useActiveProfile } from '@/connections/use-active-profile';
 import { useRole } from '@/connections/use-role';
 import { hasCapability, useServices } from '@/connections/use-services';
+import { ProfileMenu } from '@/features/profiles/profile-menu';
 import { useI18n } from '@/i18n/use-i18n';
 import { Text } from '@/ui/components/text';
 import { SIDEBAR_WIDTH } from '@/ui/navigation/navigation-metrics';
@@ -59,9 +60,7 @@ export function Sidebar(): ReactNode {
   return (
     <View style={[styles.sidebar, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}>
       <View role="tablist" style={styles.content}>
-        <Text variant="heading" numberOfLines={1} style={styles.title}>
-          {profile?.name ?? formatMessage(profile?.isSample ? 'shell.sampleProfile' : 'shell.appName')}
-        </Text>
+        {profile && <ProfileMenu activeProfile={profile} />}
         <ScrollView alwaysBounceVertical={false}>
           <Text variant="footnote" color="textSecondary" style={styles.sectionTitle}>
             {formatMessage('shell.entertainment')}
@@ -83,7 +82,6 @@ export function Sidebar(): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   sidebar: { backgroundColor: theme.colors.surface },
   content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md },
-  title: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.lg },
   sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },
   laterSectionTitle: { marginTop: theme.spacing.lg },
 }));

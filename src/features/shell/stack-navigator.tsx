@@ -2,7 +2,9 @@ import { Stack, useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { type ComponentProps, type ReactNode, use } from 'react';
 
+import { useRuntimeState } from '@/connections/runtime-context';
 import { DismissalContext } from '@/ui/navigation/dismissal-context';
+import { IsInTabContext } from '@/ui/navigation/navigation-metrics';
 import { type ScreenFrameProps, useNavigationViews } from '@/ui/navigation/navigation-views';
 
 import { RouteGuard } from './route-guard';
@@ -13,11 +15,14 @@ function StackScreenLayout({ options, children }: ScreenFrameProps): ReactNode {
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
   const parentDismissal = use(DismissalContext);
   const ownDismissal = options.presentation === undefined ? 'back' : 'close';
+  const isInTab = use(IsInTabContext);
+  // The tabs outlive a change of profile, so their screens remount to drop the previous profile's state.
+  const screenKey = useRuntimeState(({ activeProfile }) => (isInTab ? activeProfile?.id : undefined));
 
   return (
     <DismissalContext value={isFirstRoute ? parentDismissal : ownDismissal}>
       <ScreenFrame options={options}>
-        <RouteGuard>{children}</RouteGuard>
+        <RouteGuard key={screenKey}>{children}</RouteGuard>
       </ScreenFrame>
     </DismissalContext>
   );

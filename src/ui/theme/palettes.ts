@@ -1,5 +1,34 @@
 import { addAlpha } from './color';
 
+export const ACCENT_NAMES = [
+  'blue',
+  'indigo',
+  'purple',
+  'pink',
+  'red',
+  'orange',
+  'gold',
+  'green',
+  'teal',
+  'graphite',
+] as const;
+
+export type AccentName = (typeof ACCENT_NAMES)[number];
+
+/** Each accent's colour in the dark themes and in the light theme. */
+export const accents: Record<AccentName, { dark: string; light: string }> = {
+  blue: { dark: '#5CB8FF', light: '#0A66CC' },
+  indigo: { dark: '#9FA8FF', light: '#4B4FD6' },
+  purple: { dark: '#CB9CFF', light: '#7E3BC9' },
+  pink: { dark: '#FF8FC8', light: '#B81F6E' },
+  red: { dark: '#FF8585', light: '#BE2433' },
+  orange: { dark: '#FFA057', light: '#A84500' },
+  gold: { dark: '#F2CE4D', light: '#7D6200' },
+  green: { dark: '#74DB78', light: '#1D722E' },
+  teal: { dark: '#4FD8CE', light: '#006F6F' },
+  graphite: { dark: '#C5CAD6', light: '#4A5060' },
+};
+
 export const darkPalette = {
   background: '#0D0E12',
   surface: '#191B21',
@@ -13,7 +42,7 @@ export const darkPalette = {
   textSecondary: '#A3A8B4',
   /** Text on a fill of the `text` colour. */
   textInverse: '#0D0E12',
-  accent: '#5CB8FF',
+  accent: accents.blue.dark,
   /** Text on a fill of `accent`, `success`, `warning` or `danger`. */
   onAccent: '#04182A',
   success: '#46D68F',
@@ -47,7 +76,7 @@ export const lightPalette: Palette = {
   text: '#12141A',
   textSecondary: '#5C6270',
   textInverse: '#FFFFFF',
-  accent: '#0A66CC',
+  accent: accents.blue.light,
   onAccent: '#FFFFFF',
   success: '#11794A',
   warning: '#9A5B00',

@@ -1,6 +1,6 @@
 import { blendColors } from './color';
-import { artworkPalette, MIN_SCRIM_ALPHA } from './palettes';
-import { type ColorName, themes, type Tone, toneColorNames } from './themes';
+import { ACCENT_NAMES, artworkPalette, MIN_SCRIM_ALPHA } from './palettes';
+import { type ColorName, createThemes, THEME_NAMES, type Tone, toneColorNames } from './themes';
 
 const MIN_AA_CONTRAST_RATIO = 4.5;
 const TONES: Tone[] = ['accent', 'success', 'warning', 'danger', 'neutral'];
@@ -24,7 +24,11 @@ test('the contrast formula gives the published ratio of #767676 on white', () =>
   expect(calculateContrastRatio('#767676', '#FFFFFF')).toBeCloseTo(4.54);
 });
 
-describe.each(Object.entries(themes))('%s theme', (_themeName, { colors, tints }) => {
+const THEME_CASES = ACCENT_NAMES.flatMap((accentName) =>
+  THEME_NAMES.map((themeName) => ({ accentName, themeName, ...createThemes(accentName)[themeName] })),
+);
+
+describe.each(THEME_CASES)('$themeName theme with the $accentName accent', ({ colors, tints }) => {
   test.each(TEXT_COLORS)('%s has AA contrast on the background', (colorName) => {
     expect(calculateContrastRatio(colors[colorName], colors.background)).toBeGreaterThanOrEqual(MIN_AA_CONTRAST_RATIO);
   });

@@ -1,5 +1,13 @@
 import { blendColors } from './color';
-import { artworkPalette, blackPalette, darkPalette, lightPalette, type Palette } from './palettes';
+import {
+  type AccentName,
+  accents,
+  artworkPalette,
+  blackPalette,
+  darkPalette,
+  lightPalette,
+  type Palette,
+} from './palettes';
 import { opacities, radii, screenInset, sizes, spacing } from './tokens';
 import { typography } from './typography';
 
@@ -33,15 +41,16 @@ export type Theme = typeof sharedTokens & {
   tints: Record<Tone, string>;
 };
 
-function createTheme(palette: Palette, { isDark }: { isDark: boolean }): Theme {
+function createTheme(palette: Palette, accentName: AccentName, { isDark }: { isDark: boolean }): Theme {
+  const accent = accents[accentName][isDark ? 'dark' : 'light'];
   const createTint = (color: string): string => blendColors(color, palette.surface, isDark ? 0.16 : 0.12);
 
   return {
     ...sharedTokens,
     isDark,
-    colors: { ...palette, ...artworkPalette },
+    colors: { ...palette, ...artworkPalette, accent, artworkAccent: accents[accentName].dark },
     tints: {
-      accent: createTint(palette.accent),
+      accent: createTint(accent),
       success: createTint(palette.success),
       warning: createTint(palette.warning),
       danger: createTint(palette.danger),
@@ -50,12 +59,19 @@ function createTheme(palette: Palette, { isDark }: { isDark: boolean }): Theme {
   };
 }
 
-export const themes = {
-  dark: createTheme(darkPalette, { isDark: true }),
-  black: createTheme(blackPalette, { isDark: true }),
-  light: createTheme(lightPalette, { isDark: false }),
-};
+export const THEME_NAMES = ['light', 'dark', 'black'] as const;
 
-export type ThemeName = keyof typeof themes;
+export type ThemeName = (typeof THEME_NAMES)[number];
+
+export function createThemes(accentName: AccentName): Record<ThemeName, Theme> {
+  return {
+    dark: createTheme(darkPalette, accentName, { isDark: true }),
+    black: createTheme(blackPalette, accentName, { isDark: true }),
+    light: createTheme(lightPalette, accentName, { isDark: false }),
+  };
+}
+
+/** The themes with the default accent. */
+export const themes = createThemes('blue');
 
 export type ThemePreference = ThemeName | 'system';

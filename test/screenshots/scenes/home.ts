@@ -21,8 +21,8 @@ defineScenes('home', {
   offline: { seed: 'all', steps: reopenOffline() },
   empty: { seed: ['seerr'], setup: [updateFakeState(({ requests }) => requests.splice(0))] },
   trueBlack: {
-    url: '/settings',
-    steps: [pressControl('settings.theme'), pressControl('settings.theme.black'), relaunchApp('/')],
+    url: '/settings/appearance',
+    steps: [pressControl('settings.theme.black'), relaunchApp('/')],
   },
   noMediaServer: { seed: ['qbittorrent'] },
 });

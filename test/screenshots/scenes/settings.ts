@@ -1,7 +1,12 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, relaunchApp, revealText, setAvailability } from '../steps';
+import { pressControl, relaunchApp, revealText, setAvailability, type StepContext, waitForDuration } from '../steps';
 
 const url = '/settings';
+
+/** The preview authenticates with a browser dialog, which Playwright dismisses by default. */
+function acceptNextPrompt({ page }: StepContext) {
+  page.once('dialog', (dialog) => void dialog.accept());
+}
 
 defineScenes('settings', {
   sample: { url },
@@ -22,6 +27,25 @@ defineScenes('settings', {
     ],
   },
   freeTier: { url, seed: ['jellyfin'], tier: 'free', steps: [revealText('serviceForm.status.ok')] },
-  trueBlack: { url, seed: ['jellyfin'], steps: [pressControl('settings.theme'), pressControl('settings.theme.black')] },
-  themeMenu: { url, seed: ['jellyfin'], steps: [pressControl('settings.theme')] },
+  privacy: { url, seed: ['jellyfin'], steps: [revealText('about.title')] },
+  profiles: { url: '/profiles', seed: 'all' },
+  newProfile: { url: '/profiles', seed: 'all', steps: [pressControl('profiles.add'), pressControl('common.save')] },
+  deleteProfile: {
+    url: '/profiles',
+    seed: 'all',
+    steps: [pressControl(/^(Actions for|Aktionen für)/), pressControl('common.delete')],
+  },
+  appLock: {
+    url,
+    seed: ['jellyfin'],
+    steps: [
+      acceptNextPrompt,
+      pressControl('appLock.title'),
+      waitForDuration(1_000),
+      relaunchApp(),
+      revealText('appLock.locked'),
+    ],
+  },
+  about: { url: '/settings/about' },
+  licence: { url: '/settings/licence?name=Inter' },
 });

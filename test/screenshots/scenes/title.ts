@@ -62,8 +62,8 @@ defineScenes('title', {
   }),
   progressUnknown: { url: getTitleUrl('movie', 900017), seed: ['radarr', 'jellyfin'], steps: reopenOffline() },
   trueBlack: {
-    url: '/settings',
-    steps: [pressControl('settings.theme'), pressControl('settings.theme.black'), relaunchApp(downloadingFilmUrl)],
+    url: '/settings/appearance',
+    steps: [pressControl('settings.theme.black'), relaunchApp(downloadingFilmUrl)],
   },
   notFound: { url: getTitleUrl('movie', 9000100) },
   loading: { url: fakeFilmUrl, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },

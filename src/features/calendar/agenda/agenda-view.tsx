@@ -1,6 +1,8 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
+import { useScrollToTop } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -28,6 +30,8 @@ const INITIAL_MONTH_COUNT = 2;
 export function AgendaView({ today, viewPicker }: { today: string; viewPicker: ReactNode }): ReactNode {
   const { formatMessage, formatCalendarDate } = useI18n();
   const { refreshQueries } = useRefresh();
+  const listRef = useRef<FlashListRef<AgendaItem>>(null);
+  useScrollToTop(listRef);
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
   const [monthCount, setMonthCount] = useState(INITIAL_MONTH_COUNT);
   const { results, entries } = useCalendarEntries(range(monthCount).map((offset) => getMonthRange(today, offset)));
@@ -44,6 +48,7 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
   return (
     <RecyclingList
       {...scrollProps}
+      ref={listRef}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import {
@@ -36,7 +35,7 @@ export interface RowDefinition<Item> {
   titleId: MessageId;
   shape: CardShape;
   /** The "see all" screen. Defaults to the row's own grid. */
-  href?: Href;
+  href?: string;
   query: ServiceQuery<{ limit?: number }, Item[]>;
   /** How many items each service is asked for. */
   limits?: Record<RowLayout, number>;

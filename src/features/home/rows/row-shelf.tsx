@@ -1,6 +1,6 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useOpenFromTab } from '@/features/shell/tabs';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
 import { ShelfSkeleton } from '@/ui/components/media/card-skeletons';
@@ -12,7 +12,7 @@ import type { RowContent } from './use-home-rows';
 
 /** One row of Home. It draws nothing when it has no card and is not loading. */
 export function RowShelf({ rowId, content }: { rowId: HomeRowId; content: RowContent }): ReactNode {
-  const router = useRouter();
+  const openFromTab = useOpenFromTab();
   const { formatMessage } = useI18n();
   const { titleId, shape, href, isLive } = HOME_ROWS[rowId];
   const { cards, results } = content;
@@ -22,7 +22,7 @@ export function RowShelf({ rowId, content }: { rowId: HomeRowId; content: RowCon
     return null;
   }
   return (
-    <Section size="large" title={formatMessage(titleId)} onPress={() => router.push(href ?? `/row/${rowId}`)}>
+    <Section size="large" title={formatMessage(titleId)} onPress={() => openFromTab(href ?? `/row/${rowId}`)}>
       {cards.length === 0 ? (
         <ShelfSkeleton shape={shape} />
       ) : (

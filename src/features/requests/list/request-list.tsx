@@ -1,6 +1,8 @@
 import type { RequestStatus } from '@media-control/services/model/request-manager';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -17,7 +19,7 @@ import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { useScreenInset } from '@/ui/theme/use-screen-inset';
 
-import { createListItems, type RequestItem } from './list-items';
+import { createListItems, type ListItem, type RequestItem } from './list-items';
 import { RequestRow } from './request-row';
 import { StatusChips } from './status-chips';
 
@@ -33,6 +35,8 @@ interface RequestListProps {
 export function RequestList({ items, results }: RequestListProps): ReactNode {
   const { formatMessage } = useI18n();
   const [status, setStatus] = useState<RequestStatus>();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(listRef);
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
   const paddingHorizontal = useScreenInset() - CELL_PADDING;
   const columnCount = Math.max(1, Math.floor(useScreenWidth() / MIN_COLUMN_WIDTH));
@@ -40,6 +44,7 @@ export function RequestList({ items, results }: RequestListProps): ReactNode {
   return (
     <RecyclingList
       {...scrollProps}
+      ref={listRef}
       contentContainerStyle={[scrollProps.contentContainerStyle, { paddingHorizontal }]}
       data={createListItems(items, status)}
       keyExtractor={({ key }) => key}

@@ -7,11 +7,23 @@ import { DEFAULT_SETTINGS, type Settings } from '@/database/settings';
 
 import type { RecordContext, RecordStorage } from './record-kind';
 
-type DeviceSetting = 'activeProfileId' | 'terminalFontSize' | 'isCommandDrawerExpanded';
+type DeviceSetting =
+  | 'activeProfileId'
+  | 'cornerButton'
+  | 'isAppLockEnabled'
+  | 'isCrashReportingEnabled'
+  | 'terminalFontSize'
+  | 'isCommandDrawerExpanded';
+
+const layoutSchema = z.array(z.object({ id: z.string(), isVisible: z.boolean() }));
 
 const syncedSettingsSchema = z.strictObject({
   theme: z.enum(['system', 'light', 'dark', 'black']),
+  accent: z.enum(['blue', 'indigo', 'purple', 'pink', 'red', 'orange', 'gold', 'green', 'teal', 'graphite']),
   locale: z.enum(['system', 'en', 'fr', 'es', 'de']),
+  tabLayout: layoutSchema,
+  shortcutLayout: layoutSchema,
+  homeRowLayout: layoutSchema,
   librarySortOrder: z.enum(['recentlyAdded', 'name', 'year', 'rating', 'size']),
   hiddenCalendarKinds: z.array(z.enum(['episode', 'cinema', 'digital', 'disc'])),
   lastAddOptions: z.record(z.string(), z.object({ rootFolderPath: z.string(), qualityProfileId: z.int() })),

@@ -1,0 +1,1 @@
+export { HomeRowsScreen as default } from '@/features/appearance/layout/home-rows-screen';

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useSettings } from '@/connections/use-settings';
+import type { LayoutEntry } from '@/database/settings';
+import { useSaveSettings } from '@/features/settings/use-save-settings';
+import { useI18n } from '@/i18n/use-i18n';
+import { Button } from '@/ui/components/controls/button';
+import { MenuButton } from '@/ui/components/controls/menu-button';
+import { Footnote } from '@/ui/components/lists/footnote';
+import { SortableList } from '@/ui/components/lists/sortable-list';
+import { Text } from '@/ui/components/text';
+import { useNativeViews } from '@/ui/native-views/native-views';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+import { spacing } from '@/ui/theme/tokens';
+
+import { HomePreview } from '../preview/home-preview';
+import type { LayoutSetting } from './use-layout';
+
+interface EditorItem extends LayoutEntry {
+  name: string;
+  /** The switch cannot be changed. */
+  isLocked?: boolean;
+}
+
+interface LayoutEditorProps {
+  setting: LayoutSetting;
+  title: string;
+  note: string;
+  items: EditorItem[];
+}
+
+/** A screen on which the user orders and switches `items`. */
+export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps): ReactNode {
+  const { Switch } = useNativeViews();
+  const { formatMessage } = useI18n();
+  const saveSettings = useSaveSettings();
+  const isEdited = useSettings()[setting].length > 0;
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps();
+
+  function saveLayout(entries: LayoutEntry[]): void {
+    saveSettings({ [setting]: entries.map(({ id, isVisible }) => ({ id, isVisible })) });
+  }
+
+  function setVisibility(id: string, isVisible: boolean): void {
+    saveLayout(items.map((item) => (item.id === id ? { id, isVisible } : item)));
+  }
+
+  return (
+    <>
+      <ScreenHeader title={title} />
+      <Animated.ScrollView
+        {...scrollProps}
+        ref={scrollViewRef}
+        contentContainerStyle={[contentContainerStyle, { gap: spacing.md }]}
+      >
+        <HomePreview alwaysShowsTabs={setting === 'tabLayout'} />
+        <Footnote>{note}</Footnote>
+        <SortableList
+          items={items}
+          getKey={({ id }) => id}
+          scrollViewRef={scrollViewRef}
+          onReorder={saveLayout}
+          renderRow={({ id, name, isVisible, isLocked }, moveActions) => (
+            <View style={styles.row}>
+              <Text variant="bodyLarge" color={isVisible ? 'text' : 'textSecondary'} style={styles.name}>
+                {name}
+              </Text>
+              <Switch
+                label={name}
+                value={isVisible}
+                isDisabled={isLocked}
+                onValueChange={(value) => setVisibility(id, value)}
+              />
+              <MenuButton
+                variant="plain"
+                label={formatMessage('appearance.layout.move', { name })}
+                items={moveActions}
+              />
+            </View>
+          )}
+        />
+        {isEdited && (
+          <Button variant="plain" label={formatMessage('appearance.layout.reset')} onPress={() => saveLayout([])} />
+        )}
+      </Animated.ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.xs,
+    minHeight: theme.sizes.row,
+    paddingLeft: theme.spacing.lg,
+    paddingRight: theme.spacing.xs,
+  },
+  name: { flex: 1, paddingVertical: theme.spacing.sm },
+}));

@@ -1,0 +1,85 @@
+import { updateFamilySecrets } from '@/connections/family-secrets';
+import { writeNtfyToken } from '@/connections/ntfy-token';
+import { enterSampleMode, FIRST_PROFILE_ID } from '@/connections/profile-actions';
+import { saveService } from '@/connections/service-actions';
+import { readServiceSecrets } from '@/connections/service-secrets';
+import { listProfiles } from '@/database/repositories/profile-repository';
+import { createConnectedPlatform, createServiceDraft } from '@test/connected-platform';
+import { PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
+import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
+
+import { createProfile, removeProfile, switchProfile } from './profile-management';
+
+async function startWithOneProfile() {
+  const { platform } = await createConnectedPlatform(['radarr', 'sonarr']);
+  return { platform, runtime: await startTestRuntime(platform) };
+}
+
+test('deleting a profile deletes its service, ntfy and family secrets', async () => {
+  const { platform, runtime } = await startWithOneProfile();
+  await writeNtfyToken(platform.secretStore, FIRST_PROFILE_ID, 'token');
+  await updateFamilySecrets(platform.secretStore, FIRST_PROFILE_ID, () => ({ members: {} }));
+
+  await removeProfile(runtime, FIRST_PROFILE_ID);
+
+  expect([...platform.secrets.keys()]).toEqual(['device-id']);
+});
+
+test('deleting a profile keeps the secrets of another', async () => {
+  const { platform, runtime } = await startWithOneProfile();
+  await switchProfile(runtime, await createProfile(runtime, 'Cabin'));
+  runtime.store.setState({ entitlement: PRO_ENTITLEMENT });
+  await saveService(runtime, createServiceDraft('seerr'));
+
+  await removeProfile(runtime, FIRST_PROFILE_ID);
+
+  expect(await readServiceSecrets(platform.secretStore, getServiceAt(runtime).secretRef)).toBeDefined();
+});
+
+test('deleting a profile drops its queries from memory', async () => {
+  const { runtime } = await startWithOneProfile();
+  runtime.queryClient.setQueryData(['alerts', FIRST_PROFILE_ID], ['Ringfall']);
+
+  await removeProfile(runtime, FIRST_PROFILE_ID);
+
+  expect(runtime.queryClient.getQueryData(['alerts', FIRST_PROFILE_ID])).toBeUndefined();
+});
+
+test('deleting a profile clears the image cache', async () => {
+  const { platform, runtime } = await startWithOneProfile();
+  const clearImageCache = jest.spyOn(platform, 'clearImageCache');
+
+  await removeProfile(runtime, FIRST_PROFILE_ID);
+
+  expect(clearImageCache).toHaveBeenCalled();
+});
+
+test('deleting the active profile activates another', async () => {
+  const { runtime } = await startWithOneProfile();
+  await createProfile(runtime, 'Cabin');
+
+  await removeProfile(runtime, FIRST_PROFILE_ID);
+
+  expect(runtime.store.getState()).toMatchObject({ activeProfile: { name: 'Cabin' }, services: [], ownServiceIds: [] });
+});
+
+test('no state during a switch pairs the new profile with the previous services', async () => {
+  const { runtime } = await startWithOneProfile();
+  const serviceCounts = new Set<string>();
+  runtime.store.subscribe(({ activeProfile, services }) =>
+    serviceCounts.add([activeProfile?.name, services.length].join()),
+  );
+
+  await switchProfile(runtime, await createProfile(runtime, 'Cabin'));
+
+  expect([...serviceCounts].filter((entry) => entry.startsWith('Cabin'))).toEqual(['Cabin,0']);
+});
+
+test('switching from the sample data deletes the sample profile', async () => {
+  const { runtime } = await startWithOneProfile();
+  await enterSampleMode(runtime);
+
+  await switchProfile(runtime, FIRST_PROFILE_ID);
+
+  expect(await listProfiles(runtime.database)).toMatchObject([{ id: FIRST_PROFILE_ID }]);
+});

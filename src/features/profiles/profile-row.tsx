@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useActiveProfile } from '@/connections/use-active-profile';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { MenuButton } from '@/ui/components/controls/menu-button';
+import { useConfirm } from '@/ui/components/feedback/use-confirm';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { Avatar } from '@/ui/components/media/avatar';
+
+import { type OwnProfile, removeProfile } from './profile-management';
+import { getProfileName } from './profile-name';
+import { useProfileMutation, useSwitchProfile } from './use-profiles';
+
+export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
+  const router = useRouter();
+  const confirm = useConfirm();
+  const { formatMessage } = useI18n();
+  const switchProfile = useSwitchProfile();
+  const removal = useProfileMutation(removeProfile);
+  const isActive = useActiveProfile()?.id === profile.id;
+  const name = getProfileName(profile, formatMessage);
+  const serviceCount = formatMessage('profiles.serviceCount', { count: profile.services.length });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: formatMessage('profiles.delete.title', { name }),
+      message: formatMessage('profiles.delete.message'),
+      confirmLabel: formatMessage('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    if (isActive) {
+      router.dismissAll();
+    }
+    removal.mutate(profile.id);
+  }
+
+  const menuItems = [
+    {
+      label: formatMessage('profiles.rename'),
+      onSelect: () => router.push({ pathname: '/profiles/edit', params: { profileId: profile.id } }),
+    },
+    { label: formatMessage('common.delete'), isDestructive: true, onSelect: () => void confirmDeletion() },
+  ];
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={40} tone={isActive ? 'accent' : 'neutral'} />}
+      title={name}
+      subtitle={isActive ? joinDetails([formatMessage('profiles.active'), serviceCount]) : serviceCount}
+      hasChevron={false}
+      isDisabled={removal.isPending}
+      control={
+        <MenuButton
+          variant="plain"
+          label={formatMessage('profiles.actions', { name })}
+          items={menuItems}
+          isLoading={removal.isPending}
+        />
+      }
+      onPress={isActive ? undefined : () => switchProfile(profile.id)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { Footnote } from '@/ui/components/lists/footnote';
+import { ListGroup } from '@/ui/components/lists/list-group';
+import { ListRow } from '@/ui/components/lists/list-row';
+import { IconTile } from '@/ui/components/status/icon-tile';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+
+import { ProfileRow } from './profile-row';
+import { useOwnProfiles } from './use-profiles';
+
+export function ProfilesScreen(): ReactNode {
+  const router = useRouter();
+  const { formatMessage } = useI18n();
+  const profiles = useOwnProfiles();
+
+  return (
+    <>
+      <ScreenHeader title={formatMessage('profiles.title')} />
+      <ScrollScreen>
+        <ListGroup>
+          {profiles?.map((profile) => (
+            <ProfileRow key={profile.id} profile={profile} />
+          ))}
+          <ListRow
+            leading={<IconTile icon={Plus} tone="accent" size={40} />}
+            title={formatMessage('profiles.add')}
+            titleColor="accent"
+            hasChevron={false}
+            onPress={() => router.push('/profiles/edit')}
+          />
+        </ListGroup>
+        <Footnote>{formatMessage('profiles.note')}</Footnote>
+      </ScrollScreen>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { defineMessages } from '../define-messages';
+
+export const profileMessages = defineMessages({
+  'profiles.title': { en: 'Profiles', fr: 'Profils', es: 'Perfiles', de: 'Profile' },
+  'profiles.defaultName': { en: 'My servers', fr: 'Mes serveurs', es: 'Mis servidores', de: 'Meine Server' },
+  'profiles.settingsRow': {
+    en: 'Switch or add a profile',
+    fr: 'Changer de profil ou en ajouter',
+    es: 'Cambia de perfil o añade otro',
+    de: 'Profil wechseln oder anlegen',
+  },
+  'profiles.menu': { en: 'Profile: {name}', fr: 'Profil : {name}', es: 'Perfil: {name}', de: 'Profil: {name}' },
+  'profiles.manage': {
+    en: 'Manage profiles',
+    fr: 'Gérer les profils',
+    es: 'Gestionar perfiles',
+    de: 'Profile verwalten',
+  },
+  'profiles.active': { en: 'In use', fr: 'Actif', es: 'En uso', de: 'Aktiv' },
+  'profiles.serviceCount': {
+    en: '{count, plural, =0 {No services yet} one {# service} other {# services}}',
+    fr: '{count, plural, =0 {Aucun service} one {# service} other {# services}}',
+    es: '{count, plural, =0 {Sin servicios} one {# servicio} other {# servicios}}',
+    de: '{count, plural, =0 {Keine Dienste} one {# Dienst} other {# Dienste}}',
+  },
+  'profiles.note': {
+    en: 'Each profile has its own services, routing rules, alerts and family. Use one for each home that you look after.',
+    fr: 'Chaque profil a ses propres services, règles de routage, alertes et famille. Créez-en un par foyer dont vous vous occupez.',
+    es: 'Cada perfil tiene sus propios servicios, reglas, alertas y familia. Usa uno para cada casa que administres.',
+    de: 'Jedes Profil hat eigene Dienste, Regeln, Meldungen und eine eigene Familie. Nutze eines für jedes Zuhause, das du betreust.',
+  },
+  'profiles.add': { en: 'Add a profile', fr: 'Ajouter un profil', es: 'Añadir un perfil', de: 'Profil hinzufügen' },
+  'profiles.rename': { en: 'Rename', fr: 'Renommer', es: 'Cambiar nombre', de: 'Umbenennen' },
+  'profiles.actions': {
+    en: 'Actions for {name}',
+    fr: 'Actions pour {name}',
+    es: 'Acciones de {name}',
+    de: 'Aktionen für {name}',
+  },
+  'profiles.name.required': {
+    en: 'Enter a name.',
+    fr: 'Saisissez un nom.',
+    es: 'Escribe un nombre.',
+    de: 'Gib einen Namen ein.',
+  },
+  'profiles.name.duplicate': {
+    en: 'Another profile has this name.',
+    fr: 'Un autre profil porte ce nom.',
+    es: 'Otro perfil ya tiene este nombre.',
+    de: 'Ein anderes Profil heißt schon so.',
+  },
+  'profiles.delete.title': {
+    en: 'Delete “{name}”?',
+    fr: 'Supprimer « {name} » ?',
+    es: '¿Eliminar «{name}»?',
+    de: '„{name}“ löschen?',
+  },
+  'profiles.delete.message': {
+    en: 'Its services, keys, rules and alerts are deleted from this device and any that sync with it. Nothing changes on your servers, so family members keep their access.',
+    fr: 'Ses services, clés, règles et alertes seront supprimés de cet appareil et de ceux synchronisés avec lui. Rien ne change sur vos serveurs : les membres de la famille gardent leur accès.',
+    es: 'Sus servicios, claves, reglas y alertas se eliminan de este dispositivo y de los sincronizados con él. Nada cambia en tus servidores, así que tu familia conserva el acceso.',
+    de: 'Seine Dienste, Schlüssel, Regeln und Meldungen werden von diesem und allen synchronisierten Geräten gelöscht. Auf deinen Servern ändert sich nichts, Familienmitglieder behalten also ihren Zugang.',
+  },
+});

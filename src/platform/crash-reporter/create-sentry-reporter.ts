@@ -1,0 +1,58 @@
+import type * as Sentry from '@sentry/react-native';
+import { limitAsync, noop } from 'es-toolkit';
+
+import type { CrashReporter } from './crash-reporter';
+import { SCREEN_BREADCRUMB_CATEGORY, scrubBreadcrumb, scrubEvent } from './scrub-event';
+
+type SentrySdk = Pick<typeof Sentry, 'init' | 'close' | 'captureException' | 'addBreadcrumb'>;
+type SentryTask = (sentry: SentrySdk) => unknown;
+
+// What the native SDKs record by themselves bypasses `beforeSend`, so they only store and send our events.
+const NATIVE_OPTIONS: Sentry.ReactNativeOptions = {
+  enableNativeCrashHandling: false,
+  enableNdk: false,
+  enableAppHangTracking: false,
+  enableWatchdogTerminationTracking: false,
+  enableAutoSessionTracking: false,
+  enableAutoPerformanceTracing: false,
+  enableCaptureFailedRequests: false,
+  enableAutoBreadcrumbTracking: false,
+  enableNetworkBreadcrumbs: false,
+  enableNetworkEventBreadcrumbs: false,
+};
+
+export function createSentryReporter(dsn: string, importSentry: () => Promise<SentrySdk>): CrashReporter {
+  let isEnabled = false;
+  const options: Sentry.ReactNativeOptions = {
+    ...NATIVE_OPTIONS,
+    dsn,
+    sendClientReports: false,
+    beforeBreadcrumb: scrubBreadcrumb,
+    beforeSend: (event, hint) => (isEnabled ? scrubEvent(event, hint) : null),
+  };
+  // One task at a time, so that `close` has finished before the next `init`.
+  const runTask = limitAsync(async (task: SentryTask) => task(await importSentry()), 1);
+
+  function enqueueTask(task: SentryTask): void {
+    runTask(task).catch(noop);
+  }
+
+  return {
+    setEnabled(shouldEnable) {
+      if (shouldEnable !== isEnabled) {
+        isEnabled = shouldEnable;
+        enqueueTask(shouldEnable ? (sentry) => sentry.init(options) : (sentry) => sentry.close());
+      }
+    },
+    reportError(error) {
+      if (isEnabled) {
+        enqueueTask((sentry) => sentry.captureException(error));
+      }
+    },
+    recordScreen(routePattern) {
+      if (isEnabled) {
+        enqueueTask((sentry) => sentry.addBreadcrumb({ category: SCREEN_BREADCRUMB_CATEGORY, message: routePattern }));
+      }
+    },
+  };
+}
