@@ -58,9 +58,12 @@ export function reloadActiveProfile(runtime: Runtime): Promise<void> {
 
 async function findOwnProfile({ database, store }: Runtime): Promise<Profile | undefined> {
   const { activeProfile } = store.getState();
-  return activeProfile && !activeProfile.isSample
-    ? activeProfile
-    : (await listProfiles(database)).find(({ isSample }) => !isSample);
+  if (activeProfile && !activeProfile.isSample) {
+    return activeProfile;
+  }
+  const previousProfileId = await readDeviceValue(database, 'profileIdBeforeSample');
+  const ownProfiles = (await listProfiles(database)).filter(({ isSample }) => !isSample);
+  return ownProfiles.find(({ id }) => id === previousProfileId) ?? ownProfiles[0];
 }
 
 /** Returns the profile that a new service belongs to, which is never the sample profile. */
@@ -75,6 +78,10 @@ export async function getOrCreateOwnProfile(runtime: Runtime): Promise<Profile> 
 }
 
 export async function enterSampleMode(runtime: Runtime): Promise<void> {
+  const { activeProfile } = runtime.store.getState();
+  if (activeProfile && !activeProfile.isSample) {
+    await writeDeviceValue(runtime.database, 'profileIdBeforeSample', activeProfile.id);
+  }
   await resetSampleProfile(runtime.database);
   await activateProfile(runtime, SAMPLE_PROFILE_ID);
 }

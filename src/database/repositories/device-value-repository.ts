@@ -20,6 +20,8 @@ interface DeviceValues {
   syncJournal: StoredJournal;
   syncOutcome: SyncOutcome;
   familyMode: FamilyMode;
+  /** The profile that was active when sample mode began. */
+  profileIdBeforeSample: string;
 }
 
 export async function readDeviceValue<Key extends keyof DeviceValues>(

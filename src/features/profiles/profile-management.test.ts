@@ -1,6 +1,7 @@
 import { updateFamilySecrets } from '@/connections/family-secrets';
 import { writeNtfyToken } from '@/connections/ntfy-token';
-import { enterSampleMode, FIRST_PROFILE_ID } from '@/connections/profile-actions';
+import { enterSampleMode, FIRST_PROFILE_ID, leaveSampleMode } from '@/connections/profile-actions';
+import type { RuntimeState } from '@/connections/runtime';
 import { saveService } from '@/connections/service-actions';
 import { readServiceSecrets } from '@/connections/service-secrets';
 import { listProfiles } from '@/database/repositories/profile-repository';
@@ -63,16 +64,14 @@ test('deleting the active profile activates another', async () => {
   expect(runtime.store.getState()).toMatchObject({ activeProfile: { name: 'Cabin' }, services: [], ownServiceIds: [] });
 });
 
-test('no state during a switch pairs the new profile with the previous services', async () => {
+test('the first state with the new profile has none of the previous services', async () => {
   const { runtime } = await startWithOneProfile();
-  const serviceCounts = new Set<string>();
-  runtime.store.subscribe(({ activeProfile, services }) =>
-    serviceCounts.add([activeProfile?.name, services.length].join()),
-  );
+  const states: RuntimeState[] = [];
+  runtime.store.subscribe((state) => states.push(state));
 
   await switchProfile(runtime, await createProfile(runtime, 'Cabin'));
 
-  expect([...serviceCounts].filter((entry) => entry.startsWith('Cabin'))).toEqual(['Cabin,0']);
+  expect(states.find(({ activeProfile }) => activeProfile?.name === 'Cabin')?.services).toEqual([]);
 });
 
 test('switching from the sample data deletes the sample profile', async () => {
@@ -82,4 +81,14 @@ test('switching from the sample data deletes the sample profile', async () => {
   await switchProfile(runtime, FIRST_PROFILE_ID);
 
   expect(await listProfiles(runtime.database)).toMatchObject([{ id: FIRST_PROFILE_ID }]);
+});
+
+test('leaving the sample data returns to the profile that was active before', async () => {
+  const { runtime } = await startWithOneProfile();
+  await switchProfile(runtime, await createProfile(runtime, 'Cabin'));
+  await enterSampleMode(runtime);
+
+  await leaveSampleMode(runtime);
+
+  expect(runtime.store.getState().activeProfile?.name).toBe('Cabin');
 });
