@@ -1,5 +1,4 @@
-import { Hono } from 'hono';
-import { createMiddleware } from 'hono/factory';
+import { Hono, type MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 
 import { requireFound } from '../http/responses';
@@ -16,9 +15,8 @@ const newUserSchema = z.object({
 
 const policySchema = z.looseObject({ AuthenticationProviderId: z.string(), PasswordResetProviderId: z.string() });
 
-const requireAdministrator = createMiddleware<JellyfinEnv>(async (context, next) =>
-  context.var.caller?.isAdmin === false ? context.body(null, 403) : next(),
-);
+const requireAdministrator: MiddlewareHandler<JellyfinEnv> = async (context, next) =>
+  context.var.caller?.isAdmin === false ? context.body(null, 403) : next();
 
 export function createUserRoutes(state: StackState): Hono<JellyfinEnv> {
   const routes = new Hono<JellyfinEnv>();
