@@ -45,6 +45,7 @@ export const containerInspectionSchema = z.object({
   Image: z.string(),
   RestartCount: z.number().default(0),
   State: z.object({
+    Status: z.string().optional(),
     Running: z.boolean(),
     Restarting: z.boolean(),
     ExitCode: z.number(),

@@ -51,6 +51,15 @@ test('pushes the outcome of an update and the shorter list of updates', async ()
   ]);
 });
 
+test('pushes an update job while its image is being pulled', async () => {
+  const { http } = await (await createCompanionFixture()).addDevice();
+  const { events } = await openLiveStream(http);
+
+  await runUpdate(http, 'jellyfin');
+
+  expect(events).toContainEqual({ type: 'updateJobs', jobs: [expect.objectContaining({ status: 'pulling' })] });
+});
+
 test('reports an unreachable Engine in the inventory', async () => {
   const engine = connectEngine(() => Promise.reject(new Error('ECONNREFUSED')));
   const { http } = await (await createCompanionFixture({ engine })).addDevice();

@@ -24,6 +24,8 @@ export interface JobContext {
   job: Readonly<JobRecord>;
   /** Applies `changes` to `job` and stores it. */
   saveProgress: (changes: Partial<JobRecord>) => Promise<void>;
+  /** Rejects on shutdown, which leaves the job to the next process. */
+  waitForEngine: () => Promise<void>;
   verificationDurationMs: number;
   /** Cancels only the pull. The later steps always run to the end. */
   shutdownSignal: AbortSignal;
@@ -75,13 +77,26 @@ async function commitUpdate({ engine, job, verificationDurationMs }: JobContext)
   }
 }
 
+/** `job` lacks the id when the creation's response was lost, or the process was killed before it stored the id. */
+async function findNewContainerId({ engine, job }: JobContext): Promise<string | undefined> {
+  if (job.newContainerId !== null) {
+    return job.newContainerId;
+  }
+  const container = await inspectContainer(engine.api, job.containerName).catch(ignoreNotFound);
+  const isUnstartedCopy = container?.State.Status === 'created' && container.Config.Image === job.image;
+  return isUnstartedCopy && container.Id !== job.containerId ? container.Id : undefined;
+}
+
 /** Reverts whichever steps have run. */
-async function restoreContainer({ engine: { api }, job }: JobContext, restorePoint: RestorePoint): Promise<void> {
+async function restoreContainer(context: JobContext, restorePoint: RestorePoint): Promise<void> {
+  const { job } = context;
+  const { api } = context.engine;
   // This comes first, so that the new container is kept when the old one no longer exists.
   const { Name, NetworkSettings } = await inspectContainer(api, job.containerId);
-  if (job.newContainerId !== null) {
-    await stopContainer(api, job.newContainerId).catch(ignoreNotFound);
-    await deleteContainer(api, job.newContainerId);
+  const newContainerId = await findNewContainerId(context);
+  if (newContainerId !== undefined) {
+    await stopContainer(api, newContainerId).catch(ignoreNotFound);
+    await deleteContainer(api, newContainerId);
   }
   if (Name !== job.containerName) {
     await renameContainer(api, job.containerId, job.containerName);
@@ -100,6 +115,8 @@ async function rollBackUpdate(context: JobContext, errorMessage: string): Promis
   if (restorePoint === null) {
     return { status: 'failed', errorMessage };
   }
+  // The failure may be a restart of the Engine, during which the rollback would fail too.
+  await context.waitForEngine();
   try {
     await restoreContainer(context, restorePoint);
     return { status: 'rolledBack', errorMessage };

@@ -62,6 +62,24 @@ async function startPausedUpdate() {
   return { ...owner, resumeUpdate };
 }
 
+/** Loses the response to the request for `path`, and refuses the next `refusalCount` requests. */
+function connectInterruptedEngine(path: string, refusalCount: number) {
+  const transport = createInProcessTransport(stack.services.docker.app);
+  let pendingRefusalCount = 0;
+  return connectEngine(async (request) => {
+    if (pendingRefusalCount > 0) {
+      pendingRefusalCount -= 1;
+      throw new Error('ECONNREFUSED');
+    }
+    const response = await transport(request);
+    if (request.url.includes(path)) {
+      pendingRefusalCount = refusalCount;
+      throw new Error('ECONNRESET');
+    }
+    return response;
+  });
+}
+
 /** Starts a companion whose database has a job that had replaced "web" when its process was killed. */
 async function recoverJob(status: JobRecord['status']) {
   const oldContainer = addOutdatedContainer({ id: 'old-id', status: 'exited', networks: {} });
@@ -99,6 +117,34 @@ test('reports a rollback in which the old container does not start', async () =>
   addOutdatedContainer({}, { failure: 'exit' });
 
   expect((await runUpdate((await connectOwner()).http, 'web')).status).toBe('rollbackFailed');
+});
+
+test('rolls back when the response to the creation is lost', async () => {
+  const { id } = addOutdatedContainer();
+  const { http } = await connectOwner({ engine: connectInterruptedEngine('/containers/create', 0) });
+
+  await runUpdate(http, 'web');
+
+  expect(stack.dockerEngine.containers).toMatchObject([{ id, name: 'web', status: 'running' }]);
+});
+
+test('rolls back once a restarting Engine is reachable again', async () => {
+  const { id } = addOutdatedContainer();
+  const { http } = await connectOwner({ engine: connectInterruptedEngine('/disconnect', 1) });
+
+  await runUpdate(http, 'web');
+
+  expect(stack.dockerEngine.containers).toMatchObject([{ id, name: 'web', status: 'running' }]);
+});
+
+test('keeps an old container that has never run when the update fails before the rename', async () => {
+  const { id } = addOutdatedContainer({ status: 'created' });
+  const { http } = await connectOwner({ engine: connectInterruptedEngine('/stop', 0) });
+
+  const job = await runUpdate(http, 'web');
+
+  expect(job.status).toBe('rolledBack');
+  expect(stack.dockerEngine.containers).toMatchObject([{ id, name: 'web' }]);
 });
 
 test('leaves a stopped container stopped', async () => {

@@ -43,7 +43,8 @@ export function createUpdateRunner(options: UpdateRunnerOptions): UpdateRunner {
       onJobChange();
     }
 
-    const completion = runProcedure({ engine, job, saveProgress, verificationDurationMs, shutdownSignal })
+    const context = { engine, job, saveProgress, waitForEngine, verificationDurationMs, shutdownSignal };
+    const completion = runProcedure(context)
       .then((outcome) => saveProgress({ ...outcome, finishedAtMs: Date.now() }))
       .catch((error: unknown) => logger.error({ err: error, jobId: job.id }, 'Update job is unfinished'))
       .finally(() => completionsByJob.delete(job));
@@ -56,7 +57,6 @@ export function createUpdateRunner(options: UpdateRunnerOptions): UpdateRunner {
     }
   }
 
-  /** After a reboot the companion can start before the Engine. */
   async function waitForEngine(): Promise<void> {
     while (!(await engine.isReachable())) {
       await delay(ENGINE_POLL_INTERVAL_MS, { signal: shutdownSignal });
@@ -71,11 +71,13 @@ export function createUpdateRunner(options: UpdateRunnerOptions): UpdateRunner {
       const insertion = saveJobRecord(database, job);
       runJob(job, (context) => insertion.then(() => performUpdate(context)));
       await insertion;
+      onJobChange();
       return toUpdateJob(job);
     },
     assertNotUpdating,
     async recoverJobs() {
       for (const job of await listUnfinishedRecords(database)) {
+        // After a reboot the companion can start before the Engine.
         runJob(job, (context) => waitForEngine().then(() => recoverUpdate(context)));
       }
     },
