@@ -40,3 +40,12 @@ test.each<[string, Partial<NetworkedContainer>, object]>([
     findServiceAddress({ container, topology: TOPOLOGY, serviceHost: 'nas.example', containerPort: 8080 }),
   ).toEqual(expectedAddress);
 });
+
+test('prefers the binding on serviceHost to one on another interface', () => {
+  const publishedPorts = ['198.51.100.7', '192.0.2.9'].flatMap((address) => publishPort(address).publishedPorts);
+  const container = createContainer({ publishedPorts });
+
+  const { url } = findServiceAddress({ container, topology: TOPOLOGY, serviceHost: '192.0.2.9', containerPort: 8080 });
+
+  expect(url).toBe('http://192.0.2.9:18080');
+});

@@ -51,7 +51,9 @@ export function findServiceAddress(query: AddressQuery): ServiceAddress {
 
   const bindings = publishedPorts.filter((port) => port.containerPort === containerPort);
   const isClientLocal = LOOPBACK_PATTERN.test(serviceHost);
-  const binding = bindings.find(({ hostAddress }) => isClientLocal || !LOOPBACK_PATTERN.test(hostAddress));
+  const binding =
+    bindings.find(({ hostAddress }) => [serviceHost, ...WILDCARD_ADDRESSES].includes(hostAddress)) ??
+    bindings.find(({ hostAddress }) => isClientLocal || !LOOPBACK_PATTERN.test(hostAddress));
   if (!binding) {
     return { addressProblem: bindings.length > 0 ? 'loopbackOnly' : 'noPublishedPort' };
   }
