@@ -23,10 +23,11 @@ export interface SyncStatus {
   companions: Service[];
 }
 
-async function readSyncStatus({ platform, database }: Runtime): Promise<SyncStatus> {
+async function readSyncStatus(runtime: Runtime): Promise<SyncStatus> {
+  const { database } = runtime;
   const services = await listServices(database);
   return {
-    backend: (await readSyncConfiguration(platform.secretStore))?.backend,
+    backend: (await readSyncConfiguration(runtime))?.backend,
     lastSyncedAtMs: (await readDeviceValue(database, 'syncOutcome'))?.lastSyncedAtMs,
     companions: services.filter((service) => hasCapability(service, 'syncStore') && !isSampleService(service)),
   };

@@ -54,6 +54,6 @@ export async function enableSync(runtime: Runtime, { backend, passphrase, replac
   const setUpStore = replacesBlob ? replaceBlob : joinStore;
   const key = await runWithSyncStore(runtime, backend, (store) => setUpStore(runtime, store, passphrase));
   await trustCurrentNetwork(runtime, backend);
-  await writeDeviceValue(database, 'syncOutcome', { lastSyncedAtMs: Date.now() });
   await writeSyncConfiguration(platform.secretStore, { backend, key });
+  await writeDeviceValue(database, 'syncOutcome', { lastSyncedAtMs: Date.now() });
 }

@@ -122,6 +122,18 @@ test('a service added to a profile that another device deleted is kept', async (
   expect([phone, tablet].map(listServiceNames)).toEqual([['Anime'], ['Anime']]);
 });
 
+test('a joining device keeps its companion when another device has deleted its own first profile', async () => {
+  const { store, phone, syncPhone } = await createSyncedPair();
+  await deleteProfile(phone.database, FIRST_PROFILE_ID);
+  await syncPhone();
+  const laptop = await startDevice();
+  await saveService(laptop, createServiceDraft('companion'));
+
+  await connectDevice(laptop, store);
+
+  expect(listServiceNames(laptop)).toEqual(['companion']);
+});
+
 test('secrets that the device has lost come back from the server', async () => {
   const { tablet, syncTablet } = await createSyncedPair();
   await deleteServiceSecrets(tablet.platform.secretStore, getServiceAt(tablet).secretRef);

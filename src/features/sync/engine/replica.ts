@@ -1,12 +1,14 @@
 import { isEmptyObject, omit } from 'es-toolkit';
 
+import { isCompanion } from '@/connections/companion-service';
 import type { Runtime } from '@/connections/runtime';
+import { listServices } from '@/database/repositories/service-repository';
 
 import type { RecordSet } from '../format/sync-document';
 import { createJournal, createRecord, detectChanges } from '../merge/detect-changes';
 import { mergeRecords, selectNewerRecords } from '../merge/merge-records';
 import { applyChanges, listDeviceRecords } from '../records/device-records';
-import type { DeviceRecord } from '../records/record-kind';
+import { type DeviceRecord, getRecordKey } from '../records/record-kind';
 import { readJournal, updateJournal, writeJournal } from './journal';
 import { runRecordTransaction, type TransactionContext } from './record-transaction';
 import { reloadAppState } from './reload-app-state';
@@ -30,6 +32,15 @@ function keepProfilesInUse(context: TransactionContext, deviceRecords: DeviceRec
   return { ...records, ...Object.fromEntries(keptProfiles) };
 }
 
+/** Every first profile has the same id, so its tombstone would delete the companion through which a device joins. */
+async function omitCompanionTombstones({ transaction }: TransactionContext, records: RecordSet): Promise<RecordSet> {
+  const tombstoneKeys = (await listServices(transaction))
+    .filter(isCompanion)
+    .map(({ profileId }) => getRecordKey('profile', profileId))
+    .filter((key) => records[key]?.value === null);
+  return omit(records, tombstoneKeys);
+}
+
 /** Dates the changes made on this device since the last call, without a request. Resolves to whether there were any. */
 export function recordLocalChanges(runtime: Runtime): Promise<boolean> {
   return runRecordTransaction(runtime, async (context) =>
@@ -45,8 +56,9 @@ export function prepareFirstSync(runtime: Runtime, remoteRecords: RecordSet): Pr
   return runRecordTransaction(runtime, async (context) => {
     const deviceRecords = await listDeviceRecords(context);
     const deviceKeys = new Set(deviceRecords.map(({ key }) => key));
+    const preferredRecords = await omitCompanionTombstones(context, remoteRecords);
     const yieldingRecords = deviceRecords
-      .filter(({ key }) => key in remoteRecords)
+      .filter(({ key }) => key in preferredRecords)
       .map(({ key, value }) => [key, { ...LOWEST_VERSION, value }] as const);
     const keptEntries = Object.entries(await readJournal(context)).filter(
       ([key, { digest }]) => digest === null || deviceKeys.has(key),

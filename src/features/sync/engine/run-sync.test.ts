@@ -35,6 +35,15 @@ test('the passphrase is not stored', async () => {
   expect([...platform.secrets.values()].join()).not.toContain(PASSPHRASE);
 });
 
+test('a reinstalled app receives nothing with the key that the secure store has kept', async () => {
+  const { platform, httpTransport } = await startSyncedPhone();
+  const reinstalledPhone = await startDevice(['Anime'], { httpTransport, secretStore: platform.secretStore });
+
+  await runSync(reinstalledPhone);
+
+  expect(listServiceNames(reinstalledPhone)).toEqual(['Anime']);
+});
+
 test('setup refuses a server that ignores preconditions, and uploads nothing', async () => {
   const { httpTransport, server } = createWebDavNetwork({ honoursPreconditions: false });
   const phone = await startDevice(['Films'], { httpTransport });
@@ -52,7 +61,7 @@ test('a wrong passphrase leaves sync off and the blob as it was', async () => {
   await expect(enableSync(tablet, OTHER_SETUP)).rejects.toMatchObject({ kind: 'wrongPassphrase' });
 
   expect(server.files.get(WEBDAV_BLOB_PATH)).toBe(blob);
-  await expect(readSyncConfiguration(tablet.platform.secretStore)).resolves.toBeUndefined();
+  await expect(readSyncConfiguration(tablet)).resolves.toBeUndefined();
 });
 
 test('after the blob is replaced, another device rejoins with its own services', async () => {

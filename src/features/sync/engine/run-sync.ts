@@ -12,7 +12,7 @@ import { readSyncConfiguration } from './sync-configuration';
 /** Syncs once with the configured server. Does nothing while sync is off or the app is in the background. */
 export async function runSync(runtime: Runtime): Promise<void> {
   const { platform, database } = runtime;
-  const configuration = await readSyncConfiguration(platform.secretStore);
+  const configuration = await readSyncConfiguration(runtime);
   if (!configuration || !platform.foregroundMonitor.isInForeground()) {
     return;
   }

@@ -1,6 +1,8 @@
 import type { BasicCredentials } from '@media-control/services/http/basic-auth';
 import { attemptAsync } from 'es-toolkit';
 
+import type { Runtime } from '@/connections/runtime';
+import { readDeviceValue } from '@/database/repositories/device-value-repository';
 import type { ServiceAddress } from '@/database/schema/services';
 import type { SecretStore } from '@/platform/secret-store/secret-store';
 
@@ -22,8 +24,12 @@ export interface SyncConfiguration {
 }
 
 /** An entry that cannot be decrypted, as after restoring a system backup, means that sync is off. */
-export async function readSyncConfiguration(store: SecretStore): Promise<SyncConfiguration | undefined> {
-  const [, json] = await attemptAsync(() => store.readSecret(SECRET_KEY));
+export async function readSyncConfiguration({ platform, database }: Runtime): Promise<SyncConfiguration | undefined> {
+  // The iOS keychain outlives the app. After a reinstall, the key would fetch every credential without a PIN or passphrase.
+  if ((await readDeviceValue(database, 'syncOutcome')) === undefined) {
+    return undefined;
+  }
+  const [, json] = await attemptAsync(() => platform.secretStore.readSecret(SECRET_KEY));
   return json === null ? undefined : (JSON.parse(json) as SyncConfiguration);
 }
 
