@@ -14,22 +14,18 @@ export function useLiveEvents(service: Service): boolean {
 
   function storeEvent(event: LiveEvent): void {
     switch (event.type) {
-      case 'inventory': {
+      case 'inventory':
         storePushedData(runtime, service, containersQuery, event.inventory);
-        return;
-      }
-      case 'updates': {
+        break;
+      case 'updates':
         storePushedData(runtime, service, containerUpdatesQuery, event.updates);
-        return;
-      }
-      case 'volumes': {
+        break;
+      case 'volumes':
         storePushedData(runtime, service, volumesQuery, event.volumes);
-        return;
-      }
-      case 'updateJobs': {
+        break;
+      case 'updateJobs':
         storePushedData(runtime, service, updateJobsQuery, event.jobs);
-        return;
-      }
+        break;
     }
   }
 

@@ -22,4 +22,6 @@ export interface Companion {
   listUpdateJobs(): Promise<UpdateJob[]>;
   /** Delivers each list again when it changes. Settles when `signal` aborts or the server ends the stream. */
   streamEvents(options: LiveEventStreamOptions): Promise<void>;
+  /** Invalidates the token of this device, and erases the credentials that it has shared for alerts. */
+  revokeDevice(): Promise<void>;
 }

@@ -66,6 +66,8 @@ export function createCompanion(getNowMs: () => number): Pick<Capabilities, 'con
       listVolumes: async () => VOLUMES,
       listVolumeSizes: async () => VOLUMES,
       listUpdateJobs: async () => jobStore.getState().jobs,
+      // The sample has no device token.
+      revokeDevice: () => Promise.resolve(),
       streamEvents: ({ signal, onOpen, onEvent }) =>
         new Promise((resolve) => {
           const unsubscribe = jobStore.subscribe(({ jobs }) => onEvent({ type: 'updateJobs', jobs }));

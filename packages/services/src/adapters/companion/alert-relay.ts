@@ -3,21 +3,21 @@ import {
   alertDeliveryListSchema,
   subscriptionResultSchema,
 } from '@media-control/companion-protocol/alert-relay';
-import { createEventDecoder, HEARTBEAT_INTERVAL_MS } from '@media-control/companion-protocol/events';
 
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';
-import { streamWithIdleTimeout } from '../../http/stream-with-idle-timeout';
 import type { AlertRelay } from '../../model/alerts';
-
-const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+import { streamEvents } from './event-stream';
 
 export function createAlertRelay(api: HttpClient): AlertRelay {
   return {
-    streamAlerts({ cursor, signal, onOpen, onDeliveries }) {
-      const onChunk = createEventDecoder(alertDeliveryListSchema, ({ deliveries }) => onDeliveries(deliveries));
-      const request = { path: ALERT_PATHS.stream, query: { cursor }, signal, onOpen, onChunk };
-      return streamWithIdleTimeout(api, request, IDLE_TIMEOUT_MS);
-    },
+    streamAlerts: ({ cursor, signal, onOpen, onDeliveries }) =>
+      streamEvents(api, alertDeliveryListSchema, {
+        path: ALERT_PATHS.stream,
+        query: { cursor },
+        signal,
+        onOpen,
+        onEvent: ({ deliveries }) => onDeliveries(deliveries),
+      }),
 
     async listAlerts({ cursor }) {
       const request = { path: ALERT_PATHS.alerts, query: { cursor } };

@@ -1,5 +1,5 @@
 import { discoverySchema } from '@media-control/companion-protocol/discovery';
-import { createEventDecoder, liveEventSchema } from '@media-control/companion-protocol/events';
+import { liveEventSchema } from '@media-control/companion-protocol/events';
 import { deviceSchema } from '@media-control/companion-protocol/pairing';
 import { API_PATHS } from '@media-control/companion-protocol/paths';
 import { updateJobListSchema } from '@media-control/companion-protocol/updates';
@@ -7,10 +7,10 @@ import { volumeListSchema, volumeSizeListSchema } from '@media-control/companion
 
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { Companion, LiveEventStreamOptions } from '../../model/companion';
+import { streamEvents } from './event-stream';
 
 export function streamLiveEvents(http: HttpClient, { signal, onOpen, onEvent }: LiveEventStreamOptions): Promise<void> {
-  const onChunk = createEventDecoder(liveEventSchema, onEvent);
-  return http.streamBody({ path: API_PATHS.events, signal, onOpen, onChunk });
+  return streamEvents(http, liveEventSchema, { path: API_PATHS.events, signal, onOpen, onEvent });
 }
 
 export function createCompanion(http: HttpClient): Companion {
@@ -22,5 +22,8 @@ export function createCompanion(http: HttpClient): Companion {
       (await http.requestJson(volumeSizeListSchema, { path: API_PATHS.volumeSizes, timeoutMs: LONG_TIMEOUT_MS })).sizes,
     listUpdateJobs: async () => (await http.requestJson(updateJobListSchema, { path: API_PATHS.updateJobs })).jobs,
     streamEvents: (options) => streamLiveEvents(http, options),
+    async revokeDevice() {
+      await http.sendRequest({ method: 'DELETE', path: API_PATHS.device });
+    },
   };
 }

@@ -3,7 +3,7 @@ import {
   MAX_STATS_CONTAINER_COUNT,
   statsListSchema,
 } from '@media-control/companion-protocol/containers';
-import { createEventDecoder, logEventSchema } from '@media-control/companion-protocol/events';
+import { logEventSchema } from '@media-control/companion-protocol/events';
 import {
   API_PATHS,
   type ContainerEndpoint,
@@ -19,6 +19,7 @@ import { pollTask } from '../../http/poll-task';
 import { ServiceError, type ServiceErrorReason } from '../../http/service-error';
 import type { ContainerHost, ContainerReference, ContainerStats } from '../../model/container-host';
 import { streamLiveEvents } from './companion';
+import { streamEvents } from './event-stream';
 
 const FAILURE_REASONS: Partial<Record<UpdateStatus, ServiceErrorReason>> = {
   failed: 'updateFailed',
@@ -61,12 +62,12 @@ export function createContainerHost(http: HttpClient): ContainerHost {
     listContainerUpdates: async () =>
       (await http.requestJson(updateListSchema, { path: API_PATHS.updates, timeoutMs: LONG_TIMEOUT_MS })).updates,
     streamLogs: ({ containerId, tailLineCount, signal, onOpen, onLines }) =>
-      http.streamBody({
+      streamEvents(http, logEventSchema, {
         path: getContainerEndpointPath(containerId, 'logs'),
         query: { tailLineCount },
         signal,
         onOpen,
-        onChunk: createEventDecoder(logEventSchema, ({ lines }) => onLines(lines)),
+        onEvent: ({ lines }) => onLines(lines),
       }),
     startContainer: (container) => sendAction(container, 'start'),
     stopContainer: (container) => sendAction(container, 'stop'),

@@ -1,0 +1,19 @@
+import { createEventDecoder, HEARTBEAT_INTERVAL_MS } from '@media-control/companion-protocol/events';
+import type { z } from 'zod';
+
+import type { HttpClient, StreamHandlers } from '../../http/http-client';
+import type { HttpRequest } from '../../http/http-request';
+import { streamWithIdleTimeout } from '../../http/stream-with-idle-timeout';
+
+const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+
+type EventStreamRequest<Event> = HttpRequest & Omit<StreamHandlers, 'onChunk'> & { onEvent: (event: Event) => void };
+
+/** Reads server-sent events. Rejects with `timeout` when two heartbeats in a row are missing. */
+export function streamEvents<Event>(
+  http: HttpClient,
+  schema: z.ZodType<Event>,
+  { onEvent, ...request }: EventStreamRequest<Event>,
+): Promise<void> {
+  return streamWithIdleTimeout(http, { ...request, onChunk: createEventDecoder(schema, onEvent) }, IDLE_TIMEOUT_MS);
+}
