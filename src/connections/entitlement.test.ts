@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
+import { createFakePlatform, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
+import { startTestRuntime } from '@test/start-test-runtime';
 
-import { getCachedEntitlement } from './entitlement';
+import { getCachedEntitlement, refreshEntitlement, saveEntitlement } from './entitlement';
 
 test.each([
   [7, 'pro'],
@@ -12,4 +13,12 @@ test.each([
   const cache = { entitlement: PRO_ENTITLEMENT, verifiedAtMs: 0 };
 
   expect(getCachedEntitlement(cache, dayCount * millisecondsInDay).tier).toBe(expectedTier);
+});
+
+test('a refresh that started before a purchase does not undo it', async () => {
+  const runtime = await startTestRuntime(createFakePlatform());
+
+  await Promise.all([refreshEntitlement(runtime), saveEntitlement(runtime, PRO_ENTITLEMENT)]);
+
+  expect(runtime.store.getState().entitlement).toEqual(PRO_ENTITLEMENT);
 });

@@ -44,6 +44,11 @@ export async function loadCachedEntitlement({ database, store }: Runtime): Promi
 }
 
 export async function refreshEntitlement(runtime: Runtime): Promise<void> {
+  const previousEntitlement = runtime.store.getState().entitlement;
   const [, entitlement] = await attemptAsync(() => runtime.platform.entitlementProvider.getEntitlement());
+  // Closing Android's payment sheet starts a refresh, whose answer can predate the purchase.
+  if (previousEntitlement.tier === 'free' && runtime.store.getState().entitlement.tier === 'pro') {
+    return;
+  }
   await (entitlement ? saveEntitlement(runtime, entitlement) : loadCachedEntitlement(runtime));
 }
