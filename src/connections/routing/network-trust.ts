@@ -1,4 +1,5 @@
-import { isLoopbackUrl } from '@media-control/services/http/service-url';
+import { ServiceError } from '@media-control/services/http/service-error';
+import { isLoopbackUrl, isPrivateUrl } from '@media-control/services/http/service-url';
 
 import type { Queryable } from '@/database/database';
 import { insertHomeNetwork, isHomeNetwork } from '@/database/repositories/profile-repository';
@@ -15,6 +16,21 @@ export interface NetworkTrust {
 /** On someone else's network, a local address whose probe checks no certificate may be a stranger's machine. */
 export function requiresTrustedNetwork(localUrl: string): boolean {
   return !localUrl.startsWith('https:') && !isLoopbackUrl(localUrl);
+}
+
+/** Like `requiresTrustedNetwork`, for a server that has one address, which can be private or public. */
+export function requiresHomeNetwork(url: string): boolean {
+  return isPrivateUrl(url) && requiresTrustedNetwork(url);
+}
+
+/** Rejects unless one of `profileIds` trusts the current network. */
+export async function assertHomeNetwork(networkTrust: NetworkTrust, profileIds: string[]): Promise<void> {
+  const trustResults = await Promise.all(profileIds.map((id) => networkTrust.isCurrentNetworkTrusted(id)));
+  if (!trustResults.includes(true)) {
+    throw new ServiceError('unreachable', 'The current network is not a home network', {
+      reason: 'unconfirmedNetwork',
+    });
+  }
 }
 
 export function createNetworkTrust(database: Queryable, networkMonitor: NetworkMonitor): NetworkTrust {

@@ -1,6 +1,9 @@
+import { writeNtfyToken } from '@/connections/ntfy-token';
+import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import { createI18n } from '@/i18n/create-i18n';
 import { enableAlerts } from '@test/alert-preferences';
 import { createConnectedPlatform } from '@test/connected-platform';
+import { HOME_NETWORK } from '@test/fakes/create-fake-platform';
 import { failFilmDownload } from '@test/fakes/fail-film-download';
 import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
@@ -34,6 +37,21 @@ test('keeps the scheduled digests when the calendar cannot be read', async () =>
 
   expect(expectedDigests).toContainEqual(expect.objectContaining({ title: 'Releases of the day' }));
   expect(notifications.scheduled).toEqual(expect.arrayContaining(expectedDigests));
+});
+
+test.each([
+  [1, HOME_NETWORK],
+  [0, { type: 'lan', name: 'Café' } as const],
+])('sends %i requests with a token to a plain-HTTP ntfy server on %j', async (expectedCount, network) => {
+  const ntfyUrl = 'http://ntfy.local';
+  const { platform, requests } = await createConnectedPlatform(['radarr']);
+  await enableAlerts(platform, { transport: 'ntfy', ntfyUrl, ntfyTopic: 'media' });
+  await writeNtfyToken(platform.secretStore, FIRST_PROFILE_ID, 'token');
+  platform.setNetwork(network);
+
+  await checkAlertsOnce(await startTestRuntime(platform), i18n);
+
+  expect(requests.filter(({ url }) => url.startsWith(ntfyUrl))).toHaveLength(expectedCount);
 });
 
 test('makes no request while alerts are off', async () => {

@@ -1,9 +1,11 @@
 import type { NtfyTarget } from '@media-control/companion-protocol/alert-relay';
 import { createNtfyTransport } from '@media-control/services/alerts/ntfy';
+import type { HttpTransport } from '@media-control/services/http/http-transport';
 import type { PushTransport } from '@media-control/services/model/alerts';
 
 import { readFromService } from '@/connections/call-service';
 import { readNtfyToken } from '@/connections/ntfy-token';
+import { assertHomeNetwork, requiresHomeNetwork } from '@/connections/routing/network-trust';
 import type { Runtime } from '@/connections/runtime';
 import { readAlertCursor } from '@/database/repositories/alert-settings-repository';
 
@@ -32,12 +34,22 @@ function createRoutedRelayTransport(runtime: Runtime, serviceId: string): PushTr
   };
 }
 
+/** On someone else's network, a private plain-HTTP address may be a stranger's, so it gets no token. */
+function createNtfyHttpTransport({ runtime, preferences }: AlertContext, { url, token }: NtfyTarget): HttpTransport {
+  return async (request) => {
+    if (token !== undefined && requiresHomeNetwork(url)) {
+      await assertHomeNetwork(runtime.networkTrust, [preferences.profileId]);
+    }
+    return runtime.platform.httpTransport(request);
+  };
+}
+
 async function selectChannel(context: AlertContext): Promise<PushChannel | undefined> {
   const { runtime, i18n, preferences, services } = context;
-  const { httpTransport, defaultRelay } = runtime.platform;
+  const { defaultRelay } = runtime.platform;
   if (preferences.transport === 'ntfy') {
     const target = await readNtfyTarget(context);
-    const transport = createNtfyTransport(httpTransport, target, describeTestAlert(i18n));
+    const transport = createNtfyTransport(createNtfyHttpTransport(context, target), target, describeTestAlert(i18n));
     return { transport, cursorScope: `${target.url}/${target.topic}` };
   }
   const relayService = findRelayService(services);

@@ -9,7 +9,7 @@ import { type Profile, profiles } from '@/database/schema/profiles';
 
 import { createRowStorage, type RecordStorage } from './record-kind';
 
-function isSyncedProfileId(profileId: string): boolean {
+export function isSyncedProfileId(profileId: string): boolean {
   return profileId !== SAMPLE_PROFILE_ID && profileId !== MEMBER_PROFILE_ID;
 }
 
