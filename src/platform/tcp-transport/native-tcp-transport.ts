@@ -4,7 +4,7 @@ import TcpSocket from 'react-native-tcp-socket';
 export const nativeTcpTransport: TcpTransport = ({ host, port, timeoutMs, onData, onClose }) =>
   new Promise((resolve, reject) => {
     const socket = new TcpSocket.Socket();
-    // On a socket that has ended, write throws, and on Android so do pause and resume.
+    // On a socket that has ended, write throws, and on Android so do pause, resume and setNoDelay.
     let openSocket: typeof socket | undefined;
 
     function closeSocket(): void {
@@ -29,9 +29,12 @@ export const nativeTcpTransport: TcpTransport = ({ host, port, timeoutMs, onData
 
     socket.on('data', (chunk) => onData(chunk.toString('base64')));
     socket.on('end', handleEnd).on('error', handleEnd).on('close', handleEnd);
-    socket.setNoDelay(true);
     socket.connect({ host, port, connectTimeout: timeoutMs }, () => {
-      openSocket = socket;
-      resolve(connection);
+      // Android can report the end of a connection before it reports the connection.
+      if (!socket.destroyed) {
+        openSocket = socket;
+        socket.setNoDelay(true);
+        resolve(connection);
+      }
     });
   });

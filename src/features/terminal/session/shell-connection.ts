@@ -96,32 +96,28 @@ export function openShellConnection({
       return;
     }
     switch (message.type) {
-      case 'socketWrite': {
+      case 'socketWrite':
         relay.write(message.base64);
-        return;
-      }
-      case 'socketDataProcessed': {
+        break;
+      case 'socketDataProcessed':
         relay.acknowledgeData(message.length);
-        return;
-      }
+        break;
       case 'hostKeyPresented':
-        return void checkHostKey(message.hostKey).catch(() => close('storageFailed'));
+        checkHostKey(message.hostKey).catch(() => close('storageFailed'));
+        break;
       case 'hostKeyVerified':
-        return void sendCredentials(message.hostKey).catch(() => close('storageFailed'));
-      case 'challenged': {
+        sendCredentials(message.hostKey).catch(() => close('storageFailed'));
+        break;
+      case 'challenged':
         onStateChange({ status: 'challenged', challenge: message.challenge });
-        return;
-      }
+        break;
       case 'shellOpened':
         wasConnected = true;
-        {
-          onStateChange({ status: 'connected', kind });
-          return;
-        }
-      case 'connectionEnded': {
+        onStateChange({ status: 'connected', kind });
+        break;
+      case 'connectionEnded':
         close(message.reason);
-        return;
-      }
+        break;
     }
   }
 

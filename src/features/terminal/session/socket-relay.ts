@@ -19,11 +19,17 @@ export interface SocketRelay {
 /** Connects the page to one socket, and stops reading from the socket while the page is behind. */
 export function createSocketRelay(postToPage: PostToPage): SocketRelay {
   let connection: TcpConnection | undefined;
-  let status: 'flowing' | 'paused' | 'closed' = 'flowing';
+  let status: 'opening' | 'flowing' | 'paused' | 'closed' = 'opening';
   let pendingLength = 0;
+  // Android reads the socket before it reports the connection, and the page ignores data before `socketOpened`.
+  const earlyChunks: string[] = [];
 
   function forwardData(base64: string): void {
     if (status === 'closed') {
+      return;
+    }
+    if (status === 'opening') {
+      earlyChunks.push(base64);
       return;
     }
     pendingLength += base64.length;
@@ -54,9 +60,11 @@ export function createSocketRelay(postToPage: PostToPage): SocketRelay {
     connection = await remoteShell.openConnection({ onData: forwardData, onClose: close });
     if (status === 'closed') {
       connection.close();
-    } else {
-      postToPage({ type: 'socketOpened', protocol: remoteShell.kind === 'ssh' ? 'ssh' : 'plain' });
+      return;
     }
+    status = 'flowing';
+    postToPage({ type: 'socketOpened', protocol: remoteShell.kind === 'ssh' ? 'ssh' : 'plain' });
+    earlyChunks.splice(0).forEach(forwardData);
   }
 
   return { open, acknowledgeData, close, write: (base64) => connection?.write(base64) };

@@ -64,22 +64,20 @@ export function createTerminalSession(runtime: Runtime): TerminalSession {
   function receiveMessage(json: string): void {
     const message = pageMessageSchema.parse(JSON.parse(json));
     switch (message.type) {
-      case 'ready': {
+      case 'ready':
         handlePageReady();
-        return;
-      }
-      case 'modifiersReleased': {
+        break;
+      case 'modifiersReleased':
         store.setState({ modifiers: NO_MODIFIERS });
-        return;
-      }
-      case 'selectionChanged': {
+        break;
+      case 'selectionChanged':
         store.setState({ hasSelection: message.hasSelection });
-        return;
-      }
+        break;
       case 'selectionCopied':
-        return void clipboard.writeText(message.text);
+        void clipboard.writeText(message.text);
+        break;
       default:
-        return connection?.handlePageMessage(message);
+        connection?.handlePageMessage(message);
     }
   }
 
