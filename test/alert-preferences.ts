@@ -1,7 +1,11 @@
 import { invariant } from 'es-toolkit';
 
+import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
+import type { Runtime } from '@/connections/runtime';
 import { DEFAULT_ALERT_PREFERENCES, writeAlertPreferences } from '@/database/repositories/alert-settings-repository';
 import type { AlertPreferences } from '@/database/schema/alerts';
+import type { AlertContext } from '@/features/alerts/delivery/alert-context';
+import { createI18n } from '@/i18n/create-i18n';
 import type { Platform } from '@/platform/platform';
 
 import { runEarlierLaunch } from './connected-platform';
@@ -22,4 +26,14 @@ export async function enableAlerts(platform: Platform, overrides: Partial<AlertP
   const notifications = createFakeNotifications();
   platform.notifications = notifications;
   return notifications;
+}
+
+/** The context of the first profile, with alerts through the relay. */
+export function createAlertContext(runtime: Runtime): AlertContext {
+  return {
+    runtime,
+    i18n: createI18n({ locale: 'en', languageTag: 'en-GB' }),
+    preferences: { ...DEFAULT_ALERT_PREFERENCES, profileId: FIRST_PROFILE_ID, transport: 'relay' },
+    services: runtime.store.getState().services,
+  };
 }

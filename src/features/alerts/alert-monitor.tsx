@@ -2,13 +2,14 @@ import { useRouter } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import { useRuntime, useRuntimeState } from '@/connections/runtime-context';
+import { useActiveProfile } from '@/connections/use-active-profile';
+import { useRole } from '@/connections/use-role';
 import { useConnectionSummary, useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { findRelayService } from './delivery/alert-services';
 import { type DeliveryStatus, monitorAlerts } from './delivery/monitor-alerts';
 import { useAlertPreferences } from './queries';
-import { useRole } from '@/connections/use-role';
 
 const INITIAL_STATUS: DeliveryStatus = { kind: 'connecting' };
 
@@ -41,11 +42,12 @@ export function AlertMonitor({ children }: { children: ReactNode }): ReactNode {
   const i18n = useI18n();
   const services = useServices();
   const preferences = useAlertPreferences();
+  const hasProfile = useActiveProfile() !== undefined;
   const isOwner = useRole() === 'owner';
   const isActive = useRuntimeState((state) => state.isInForeground) && isOwner;
   const relayRoute = useConnectionSummary(findRelayService(services)?.id ?? '')?.activeRoute;
   const [status, setStatus] = useState(INITIAL_STATUS);
-  useSystemNotifications(isOwner && preferences && preferences.transport !== 'off');
+  useSystemNotifications(hasProfile && isOwner && preferences && preferences.transport !== 'off');
 
   useEffect(() => {
     if (!preferences || !isActive) {

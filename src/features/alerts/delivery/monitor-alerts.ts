@@ -38,6 +38,7 @@ async function repeatUntilAborted(
 async function followChannel(context: AlertContext, channel: PushChannel, options: MonitorOptions): Promise<void> {
   const streamController = new AbortController();
   let status: DeliveryStatus = { kind: 'connecting' };
+  let unstoredDeliveries: PushDelivery[] = [];
 
   const runPoll = limitAsync(async () => {
     if (status.kind !== 'connecting' && !options.signal.aborted) {
@@ -45,8 +46,11 @@ async function followChannel(context: AlertContext, channel: PushChannel, option
     }
   }, 1);
 
-  const storeDeliveries = limitAsync(async (deliveries: PushDelivery[]) => {
-    await receiveDeliveries(context, channel, deliveries);
+  // Deliveries that could not be stored join the next batch, or its cursor would skip them.
+  const storeDeliveries = limitAsync(async (newDeliveries: PushDelivery[]) => {
+    const deliveries = [...unstoredDeliveries, ...newDeliveries];
+    const [error] = await attemptAsync(() => receiveDeliveries(context, channel, deliveries));
+    unstoredDeliveries = error === null ? [] : deliveries;
     if (deliveries.some(({ alert }) => !alert)) {
       void runPoll();
     }

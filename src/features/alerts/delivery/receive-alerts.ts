@@ -52,7 +52,8 @@ export async function receiveAlerts({ runtime, i18n, preferences }: AlertContext
 
   const { notifications } = runtime.platform;
   if ((await notifications.getPermission()) === 'granted') {
-    await Promise.all(createNotifications(newAlerts, i18n).map((item) => notifications.showNotification(item)));
+    // The alerts are in the inbox, so a notification that the system refuses does not fail the delivery.
+    await Promise.allSettled(createNotifications(newAlerts, i18n).map((item) => notifications.showNotification(item)));
   }
 }
 
