@@ -11,6 +11,7 @@ import { activateProfile, getOrCreateOwnProfile, reloadActiveProfile } from './p
 import { getServiceQueryKey } from './queries/query-cache';
 import type { Runtime } from './runtime';
 import { deleteServiceSecrets, readServiceSecrets, type ServiceSecrets, writeServiceSecrets } from './service-secrets';
+import { deleteSharedCredentials } from './shared-credentials';
 import { invalidateIndexQueries } from './title-index/index-cache';
 
 /** A service as the form has tested it. */
@@ -79,8 +80,9 @@ export async function saveService(
   return 'saved';
 }
 
-/** Removes a service from this device, with its secrets and cache. Nothing changes on the server. */
+/** Removes a service from this device, with its secrets and cache. */
 export async function removeService(runtime: Runtime, service: Service): Promise<void> {
+  await deleteSharedCredentials(runtime, service);
   await deleteServiceSecrets(runtime.platform.secretStore, service.secretRef);
   await deleteService(runtime.database, service.id);
   await reloadActiveProfile(runtime);

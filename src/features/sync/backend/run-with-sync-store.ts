@@ -1,10 +1,10 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
 import { createWebDavStore, type WebDavStore } from '@media-control/services/sync/webdav';
-import { invariant, noop } from 'es-toolkit';
+import { invariant } from 'es-toolkit';
 
-import { openServiceConnection } from '@/connections/open-service-connection';
 import type { Runtime } from '@/connections/runtime';
 import { createServiceHttpClient } from '@/connections/service-http-client';
+import { runWithTemporaryConnection } from '@/connections/temporary-connection';
 import { listServices } from '@/database/repositories/service-repository';
 import type { Platform } from '@/platform/platform';
 
@@ -17,7 +17,6 @@ export function openWebDavStore(platform: Platform, { address, username, passwor
   return createWebDavStore(createServiceHttpClient({ platform, address, secrets: {} }), { username, password });
 }
 
-/** Opens a connection of its own, because the pool has only those of the active profile. */
 async function runWithCompanionStore<Result>(
   runtime: Runtime,
   serviceId: string,
@@ -27,15 +26,10 @@ async function runWithCompanionStore<Result>(
   if (!service) {
     throw new SyncError('companionMissing', `Service ${serviceId} does not exist`);
   }
-  const connection = await openServiceConnection({ ...runtime, listServices: () => [service] }, service, noop);
-  try {
-    return await connection.runWithAdapter(({ syncStore }) => {
-      invariant(syncStore, `Service ${serviceId} lacks capability syncStore`);
-      return work(syncStore);
-    });
-  } finally {
-    connection.stop();
-  }
+  return runWithTemporaryConnection(runtime, service, ({ syncStore }) => {
+    invariant(syncStore, `Service ${serviceId} lacks capability syncStore`);
+    return work(syncStore);
+  });
 }
 
 export function runWithSyncStore<Result>(

@@ -1,0 +1,35 @@
+import { ALERT_PATHS } from '@media-control/companion-protocol/alert-relay';
+
+import { removeService } from '@/connections/service-actions';
+import { createAlertContext } from '@test/alert-preferences';
+import { COMPANION_URL, createPairedPlatform } from '@test/companion-platform';
+import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
+
+import { shareServices } from './relay-subscription';
+
+const DELETION_REQUEST = { method: 'DELETE', url: `${COMPANION_URL}${ALERT_PATHS.subscription}` };
+
+async function startSharingDevice() {
+  const { platform, requests, setReachable } = await createPairedPlatform({ savedTypes: ['radarr'] });
+  const runtime = await startTestRuntime(platform);
+  const relayService = getServiceAt(runtime, 1);
+  await shareServices(createAlertContext(runtime), relayService, [getServiceAt(runtime).id]);
+  return { runtime, relayService, requests, setReachable };
+}
+
+test('removing the companion makes it delete the shared credentials', async () => {
+  const { runtime, relayService, requests } = await startSharingDevice();
+
+  await removeService(runtime, relayService);
+
+  expect(requests).toContainEqual(expect.objectContaining(DELETION_REQUEST));
+});
+
+test('a companion that does not answer can be removed', async () => {
+  const { runtime, relayService, setReachable } = await startSharingDevice();
+  setReachable(COMPANION_URL, false);
+
+  await removeService(runtime, relayService);
+
+  expect(runtime.store.getState().services).toMatchObject([{ type: 'radarr' }]);
+});
