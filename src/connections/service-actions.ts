@@ -11,8 +11,8 @@ import { activateProfile, getOrCreateOwnProfile, reloadActiveProfile } from './p
 import { getServiceQueryKey } from './queries/query-cache';
 import type { Runtime } from './runtime';
 import { deleteServiceSecrets, readServiceSecrets, type ServiceSecrets, writeServiceSecrets } from './service-secrets';
-import { deleteSharedCredentials } from './shared-credentials';
 import { invalidateIndexQueries } from './title-index/index-cache';
+import { unpairCompanion } from './unpair-companion';
 
 /** A service as the form has tested it. */
 export interface ServiceDraft extends Pick<Service, 'type' | 'name' | 'addresses' | 'authKind' | 'instanceId'> {
@@ -82,7 +82,9 @@ export async function saveService(
 
 /** Removes a service from this device, with its secrets and cache. */
 export async function removeService(runtime: Runtime, service: Service): Promise<void> {
-  await deleteSharedCredentials(runtime, service);
+  if (isCompanion(service)) {
+    await unpairCompanion(runtime, service);
+  }
   await deleteServiceSecrets(runtime.platform.secretStore, service.secretRef);
   await deleteService(runtime.database, service.id);
   await reloadActiveProfile(runtime);

@@ -1,10 +1,12 @@
 import { intersection } from 'es-toolkit';
 
+import { isCompanion } from '@/connections/companion-service';
 import { activateProfile, reloadActiveProfile } from '@/connections/profile-actions';
 import { deleteProfileSecrets } from '@/connections/profile-secrets';
 import { MEMBER_PROFILE_ID } from '@/connections/role';
 import type { Runtime } from '@/connections/runtime';
 import { SAMPLE_PROFILE_ID } from '@/connections/sample-profile';
+import { unpairCompanion } from '@/connections/unpair-companion';
 import {
   deleteProfile,
   insertProfile,
@@ -54,6 +56,7 @@ export async function removeProfile(runtime: Runtime, profileId: string): Promis
   if (store.getState().activeProfile?.id === profileId) {
     await activateProfile(runtime, profiles.find(({ id }) => id !== profileId)?.id ?? null);
   }
+  await Promise.all(services.filter(isCompanion).map((service) => unpairCompanion(runtime, service)));
   // The rows are the only record of the secrets' keys, so they must outlive an interrupted deletion.
   await deleteProfileSecrets(platform.secretStore, profileId, services);
   await deleteProfile(database, profileId);

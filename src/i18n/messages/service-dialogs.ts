@@ -33,6 +33,12 @@ export const serviceDialogMessages = defineMessages({
     es: '¿Quitar {service}?',
     de: '{service} entfernen?',
   },
+  'serviceDialog.remove.companionMessage': {
+    en: 'This device will need a new code to pair again. Your containers keep running.',
+    fr: 'Il faudra un nouveau code pour associer à nouveau cet appareil. Vos conteneurs continuent de fonctionner.',
+    es: 'Necesitarás un código nuevo para volver a vincular este dispositivo. Tus contenedores siguen en marcha.',
+    de: 'Zum erneuten Koppeln braucht dieses Gerät einen neuen Code. Deine Container laufen weiter.',
+  },
   'serviceDialog.remove.message': {
     en: 'Its addresses and sign-in are deleted from this device. Nothing changes on the server.',
     fr: 'Ses adresses et ses identifiants seront supprimés de cet appareil. Rien ne change sur le serveur.',

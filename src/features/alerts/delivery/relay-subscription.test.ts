@@ -1,4 +1,4 @@
-import { ALERT_PATHS } from '@media-control/companion-protocol/alert-relay';
+import { API_PATHS } from '@media-control/companion-protocol/paths';
 
 import { removeService } from '@/connections/service-actions';
 import { createAlertContext } from '@test/alert-preferences';
@@ -7,7 +7,7 @@ import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
 
 import { shareServices } from './relay-subscription';
 
-const DELETION_REQUEST = { method: 'DELETE', url: `${COMPANION_URL}${ALERT_PATHS.subscription}` };
+const DELETION_REQUEST = { method: 'DELETE', url: `${COMPANION_URL}${API_PATHS.device}` };
 
 async function startSharingDevice() {
   const { platform, requests, setReachable } = await createPairedPlatform({ savedTypes: ['radarr'] });

@@ -1,7 +1,8 @@
 import { PAIRING_TOKEN_LIFETIME_MS } from '@media-control/companion-protocol/pairing';
 
 import { canAddService } from '@/connections/entitlement';
-import { renameService } from '@/connections/service-actions';
+import { removeService, renameService } from '@/connections/service-actions';
+import { removeProfile } from '@/features/profiles/profile-management';
 import { type CompanionPlatformOptions, createCompanionPlatform, readPairingCode } from '@test/companion-platform';
 import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
@@ -80,6 +81,33 @@ test('reconnects the saved companion when it is paired again after a revocation'
 
   expect(runtime.store.getState().services).toMatchObject([{ id, name: 'Atlas' }]);
   expect(await waitForConnection(runtime)).toMatchObject({ status: 'ok' });
+});
+
+test('revokes the previous device token when the companion is paired again', async () => {
+  const { runtime, code, companion } = await startDevice();
+  await pairCompanion(runtime, code, ['view', 'control']);
+
+  await pairCompanion(runtime, readPairingCode(await companion.createPairingCode()), ['view']);
+
+  expect(await companion.listDevices()).toMatchObject([{ permissions: ['view'] }]);
+});
+
+test('revokes the device when the companion is removed', async () => {
+  const { runtime, code, companion } = await startDevice();
+  const service = await pairCompanion(runtime, code, ['view']);
+
+  await removeService(runtime, service);
+
+  expect(await companion.listDevices()).toEqual([]);
+});
+
+test("revokes the device when the companion's profile is deleted", async () => {
+  const { runtime, code, companion } = await startDevice();
+  const { profileId } = await pairCompanion(runtime, code, ['view']);
+
+  await removeProfile(runtime, profileId);
+
+  expect(await companion.listDevices()).toEqual([]);
 });
 
 test.each([

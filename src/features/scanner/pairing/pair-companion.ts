@@ -13,6 +13,7 @@ import type { Runtime } from '@/connections/runtime';
 import { saveService, type ServiceDraft } from '@/connections/service-actions';
 import { createServiceHttpClient } from '@/connections/service-http-client';
 import { readServiceSecrets } from '@/connections/service-secrets';
+import { unpairCompanion } from '@/connections/unpair-companion';
 import { listServices } from '@/database/repositories/service-repository';
 import type { Service, ServiceAddress } from '@/database/schema/services';
 
@@ -68,6 +69,9 @@ export async function pairCompanion(runtime: Runtime, code: PairingCode, permiss
     secrets: { ...previousSecrets, credentials: { token: deviceToken } },
     isLocalAddressVerified: route === 'local',
   };
+  if (previousService) {
+    await unpairCompanion(runtime, previousService);
+  }
   await saveService(runtime, draft, previousService);
 
   const service = await findSavedCompanion(runtime, address);

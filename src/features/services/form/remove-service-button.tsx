@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { isCompanion } from '@/connections/companion-service';
 import { useRuntime } from '@/connections/runtime-context';
 import { removeService } from '@/connections/service-actions';
 import type { Service } from '@/database/schema/services';
@@ -27,7 +28,7 @@ export function RemoveServiceButton({ service, isDisabled, onConfirm }: RemoveSe
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: formatMessage('serviceDialog.remove.title', messageValues),
-      message: formatMessage('serviceDialog.remove.message'),
+      message: formatMessage(`serviceDialog.remove.${isCompanion(service) ? 'companionMessage' : 'message'}`),
       confirmLabel: formatMessage('common.remove'),
       isDestructive: true,
     });
