@@ -16,6 +16,8 @@ export type FamilySetup = typeof familySetups.$inferSelect;
 /** A user that the app created on a server. */
 export interface MemberAccount {
   accountId: string;
+  /** The server on which `accountId` is valid. Absent when the server states no id. */
+  instanceId?: string;
   /** Names the server after its service has been removed from the app. */
   serviceName: string;
   /** What the server last accepted. */

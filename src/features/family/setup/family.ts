@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { type FamilySecrets, readFamilySecrets } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';
 import { getProxyHeaders, readServiceSecrets } from '@/connections/service-secrets';
@@ -33,6 +35,17 @@ async function listProxiedServiceIds(secretStore: SecretStore, services: Service
   return serviceIds;
 }
 
+/** Seerr numbers its users, so after a service is pointed at another server an `accountId` can be someone else's. */
+function omitForeignAccounts(member: FamilyMember, services: Service[]): FamilyMember {
+  const replacedServiceIds = services
+    .filter(({ id, instanceId }) => {
+      const accountInstanceId = member.accounts[id]?.instanceId;
+      return instanceId !== null && accountInstanceId !== undefined && accountInstanceId !== instanceId;
+    })
+    .map(({ id }) => id);
+  return { ...member, accounts: omit(member.accounts, replacedServiceIds) };
+}
+
 /** Resolves to null until the family has been created. */
 export async function loadFamily({ database, platform, store }: Runtime): Promise<Family | null> {
   const { activeProfile, services } = store.getState();
@@ -43,11 +56,12 @@ export async function loadFamily({ database, platform, store }: Runtime): Promis
   const sharedServices = services.filter(
     (service) => isShareable(service) && setup.allowedServiceIds.includes(service.id),
   );
+  const members = await listFamilyMembers(database, setup.profileId);
   return {
     setup,
     sharedServices,
     isSample: activeProfile.isSample,
-    members: await listFamilyMembers(database, setup.profileId),
+    members: members.map((member) => omitForeignAccounts(member, services)),
     secrets: await readFamilySecrets(platform.secretStore, setup.profileId),
     proxiedServiceIds: await listProxiedServiceIds(platform.secretStore, sharedServices),
     rules: await listRoutingRules(database, setup.profileId),

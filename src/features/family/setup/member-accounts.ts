@@ -24,6 +24,10 @@ function updateSignIns(
   });
 }
 
+function deleteSignIn(runtime: Runtime, member: FamilyMember, serviceId: string): Promise<void> {
+  return updateSignIns(runtime, member, (signIns) => omit(signIns, [serviceId]));
+}
+
 /** Stores the result of each step at once, so that a second attempt continues where the first failed. */
 export async function provisionAccount(
   runtime: Runtime,
@@ -36,17 +40,21 @@ export async function provisionAccount(
   const password = base64urlnopad.encode(platform.cryptography.generateRandomBytes(PASSWORD_SIZE_BYTES));
   const identity = { memberId: member.id, name: member.name, password };
 
+  const existingAccount = member.accounts[service.id];
+  if (!existingAccount) {
+    // A sign-in without an account belongs to the server that `service` pointed at before.
+    await deleteSignIn(runtime, member, service.id);
+  }
   const { accountId } =
-    member.accounts[service.id] ??
-    (await writeToService(runtime, target, (accounts) => accounts.createAccount(identity)));
-  const account = { accountId, serviceName: service.name };
+    existingAccount ?? (await writeToService(runtime, target, (accounts) => accounts.createAccount(identity)));
+  const account = { accountId, instanceId: service.instanceId ?? undefined, serviceName: service.name };
   await setMemberAccount(database, member.id, service.id, account);
 
   const permissions = getExpectedPermissions(family, service);
   await writeToService(runtime, target, (accounts) => accounts.setPermissions({ ...permissions, accountId }));
   await setMemberAccount(database, member.id, service.id, { ...account, permissions });
 
-  if (!family.secrets.members[member.id]?.signIns[service.id]) {
+  if (!existingAccount || !family.secrets.members[member.id]?.signIns[service.id]) {
     const signIn = await writeToService(runtime, target, (accounts) =>
       accounts.issueSignIn({ ...identity, accountId }),
     );
@@ -60,7 +68,7 @@ export async function revokeAccount(runtime: Runtime, member: FamilyMember, serv
   if (account) {
     const target = { serviceId: service.id, capability: 'memberAccounts' } as const;
     await readFromService(runtime, target, (accounts) => accounts.deleteAccount(account));
-    await updateSignIns(runtime, member, (signIns) => omit(signIns, [service.id]));
+    await deleteSignIn(runtime, member, service.id);
     await setMemberAccount(runtime.database, member.id, service.id, undefined);
   }
 }

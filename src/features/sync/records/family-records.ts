@@ -16,6 +16,7 @@ export const familySetupSchema = z.object({
 
 const accountSchema = z.object({
   accountId: z.string(),
+  instanceId: z.string().optional(),
   serviceName: z.string(),
   permissions: z.object({ requiresApproval: z.boolean(), canChooseTarget: z.boolean() }).optional(),
 });
