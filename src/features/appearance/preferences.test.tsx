@@ -21,7 +21,7 @@ async function createPlatform(settings: Partial<Settings> = {}) {
 }
 
 async function setSwitch(name: string, value: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 afterEach(() => jest.restoreAllMocks());

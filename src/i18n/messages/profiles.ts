@@ -56,9 +56,9 @@ export const profileMessages = defineMessages({
     de: '„{name}“ löschen?',
   },
   'profiles.delete.message': {
-    en: 'Its services, keys, rules and alerts are deleted from this device and any that sync with it. Nothing changes on your servers, so family members keep their access.',
-    fr: 'Ses services, clés, règles et alertes seront supprimés de cet appareil et de ceux synchronisés avec lui. Rien ne change sur vos serveurs : les membres de la famille gardent leur accès.',
-    es: 'Sus servicios, claves, reglas y alertas se eliminan de este dispositivo y de los sincronizados con él. Nada cambia en tus servidores, así que tu familia conserva el acceso.',
-    de: 'Seine Dienste, Schlüssel, Regeln und Meldungen werden von diesem und allen synchronisierten Geräten gelöscht. Auf deinen Servern ändert sich nichts, Familienmitglieder behalten also ihren Zugang.',
+    en: 'Its services, keys, rules and alerts are deleted from this device and any that sync with it. Your media stays on your servers, and family members keep their access.',
+    fr: 'Ses services, clés, règles et alertes seront supprimés de cet appareil et de ceux synchronisés avec lui. Vos médias restent sur vos serveurs et les membres de la famille gardent leur accès.',
+    es: 'Sus servicios, claves, reglas y alertas se eliminan de este dispositivo y de los sincronizados con él. Tu contenido sigue en tus servidores y tu familia conserva el acceso.',
+    de: 'Seine Dienste, Schlüssel, Regeln und Meldungen werden von diesem und allen synchronisierten Geräten gelöscht. Deine Medien bleiben auf deinen Servern, und Familienmitglieder behalten ihren Zugang.',
   },
 });
