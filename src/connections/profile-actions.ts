@@ -5,6 +5,7 @@ import type { Profile } from '@/database/schema/profiles';
 import type { Service } from '@/database/schema/services';
 
 import { isCompanion } from './companion-service';
+import { deleteProfileSecrets } from './profile-secrets';
 import { removeOtherQueries, restoreCachedQueries } from './queries/query-cache';
 import { MEMBER_PROFILE_ID } from './role';
 import type { Runtime } from './runtime';
@@ -72,6 +73,8 @@ export async function getOrCreateOwnProfile(runtime: Runtime): Promise<Profile> 
   if (existingProfile) {
     return existingProfile;
   }
+  // The iOS keychain keeps the secrets of an earlier installation, whose first profile had the same id.
+  await deleteProfileSecrets(runtime.platform.secretStore, FIRST_PROFILE_ID, []);
   const profile = { id: FIRST_PROFILE_ID, name: null, isSample: false, createdAtMs: Date.now() };
   await insertProfile(runtime.database, profile);
   return profile;
