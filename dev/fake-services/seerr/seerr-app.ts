@@ -7,10 +7,10 @@ import { listRootFolders, QUALITY_PROFILES } from '../state/library';
 import type { StackState } from '../state/stack-state';
 import type { MediaType } from '../state/title';
 import { createAuthRoutes } from './auth-routes';
+import { createNotificationRoutes } from './notification-routes';
 import { createRequestRoutes } from './request-routes';
 import { listServers } from './servers';
 import { createTitleRoutes } from './title-routes';
-import { createNotificationRoutes } from './notification-routes';
 import { createUserRoutes } from './user-routes';
 
 const STATUS = {

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useRole } from '@/connections/use-role';
+import { AlertBell } from '@/features/alerts/inbox/alert-bell';
 import { FAMILY_MODE_DESTINATION, SETTINGS_DESTINATION } from '@/features/shell/destinations';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
@@ -10,7 +11,6 @@ import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { useViewerChoices } from './use-viewer-choices';
 import { ViewerPicker } from './viewer-picker';
-import { AlertBell } from '@/features/alerts/inbox/alert-bell';
 
 interface HomeHeaderProps {
   hasSpotlight: boolean;
