@@ -1,16 +1,18 @@
 import type { CapabilityName } from '@media-control/services/model/capabilities';
+import { invariant } from 'es-toolkit';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
 import { useServices } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
+import { COLLECTIONS } from '@/features/library/collections';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { listSectionServices } from './section-services';
-import { getCommandSection } from './sections';
+import { COMMAND_SECTIONS } from './sections';
 import { ServiceSwitcher } from './service-switcher';
 
 export interface CapabilityContentProps {
@@ -34,7 +36,9 @@ export function CapabilityScreen({ capability, Content }: CapabilityScreenProps)
   const { serviceId } = useLocalSearchParams<{ serviceId?: string }>();
   const services = listSectionServices(useServices(), capability);
   const service = services.find(({ id }) => id === serviceId) ?? services[0];
-  const { icon, titleId, noServiceId } = getCommandSection(capability);
+  const entry = [...COMMAND_SECTIONS, ...COLLECTIONS].find((candidate) => candidate.capability === capability);
+  invariant(entry, `Neither COMMAND_SECTIONS nor COLLECTIONS has an entry for capability ${capability}`);
+  const { icon, titleId, noServiceId } = entry;
   const title = formatMessage(titleId);
 
   if (!service) {

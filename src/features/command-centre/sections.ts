@@ -1,6 +1,3 @@
-import type { CapabilityName } from '@media-control/services/model/capabilities';
-import { invariant } from 'es-toolkit';
-
 import { containersSection } from '@/features/containers/containers-section';
 import { dnsSection } from '@/features/dns/dns-section';
 import { hostStatsSection } from '@/features/host-stats/host-stats-section';
@@ -25,9 +22,3 @@ export const COMMAND_SECTIONS: readonly CommandSection[] = [
   uptimeSection,
   terminalSection,
 ];
-
-export function getCommandSection(capability: CapabilityName): CommandSection {
-  const section = COMMAND_SECTIONS.find((candidate) => candidate.capability === capability);
-  invariant(section, `COMMAND_SECTIONS has no entry for capability ${capability}`);
-  return section;
-}

@@ -15,6 +15,7 @@ import { PosterGrid } from '@/ui/components/media/poster-grid';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { getCardState } from './card-state';
+import { CollectionLinks } from './collection-links';
 import { FilterChips } from './filter-chips';
 import { listGenres } from './filter-titles';
 import { LibraryCard } from './library-card';
@@ -47,6 +48,7 @@ export function LibraryGrid({ titles, isLoading, queueItems, refreshResults }: L
       renderCard={(title) => <LibraryCard title={title} sortOrder={sortOrder} {...getCardState(title, queueItems)} />}
       ListHeaderComponent={
         <View style={styles.header}>
+          <CollectionLinks />
           <SearchField placeholder={searchPlaceholder} value={selection.query} onChangeText={selection.setQuery} />
           <FilterChips
             filters={selection.filters}

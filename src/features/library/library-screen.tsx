@@ -6,6 +6,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
+import { CollectionLinks } from './collection-links';
 import { LibraryGrid } from './library-grid';
 import { EmptyLibraryMessage } from './library-messages';
 import { SortMenu } from './sort-menu';
@@ -26,6 +27,7 @@ export function LibraryScreen(): ReactNode {
         <LibraryGrid key={serviceIds.join()} {...library} />
       ) : (
         <ScrollScreen onRefresh={refreshQueries}>
+          <CollectionLinks />
           <EmptyLibraryMessage refreshResults={library.refreshResults} />
         </ScrollScreen>
       )}

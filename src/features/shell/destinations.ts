@@ -13,6 +13,7 @@ import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
+import { COLLECTIONS } from '@/features/library/collections';
 import type { MessageId } from '@/i18n/catalog';
 
 export interface Destination {
@@ -36,6 +37,14 @@ export const ENTERTAINMENT_DESTINATIONS: readonly Destination[] = [
   { routeName: '(home)', href: '/', labelId: 'shell.home', icon: House, isTab: true },
   { routeName: 'discover', href: '/discover', labelId: 'shell.discover', icon: Compass, isTab: true },
   { routeName: 'library', href: '/library', labelId: 'shell.library', icon: LibraryBig, isTab: true },
+  ...COLLECTIONS.map(({ path, titleId, icon, capability }) => ({
+    routeName: `${path}/index`,
+    href: `/${path}`,
+    labelId: titleId,
+    icon,
+    isTab: false,
+    capability,
+  })),
   {
     routeName: 'requests',
     href: '/requests',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useRole } from '@/connections/use-role';
 import { useSettings } from '@/connections/use-settings';
 import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
+import { COLLECTIONS } from '@/features/library/collections';
 
 import { SidebarLayout } from './sidebar-layout';
 import { StackNavigator } from './stack-navigator';
@@ -28,6 +29,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="requests" options={options.sidebarScreen} />
         <Stack.Screen name="calendar" options={options.sidebarScreen} />
         <Stack.Screen name="stats" options={options.sidebarScreen} />
+        {COLLECTIONS.map(({ path }) => (
+          <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
+        ))}
         {COMMAND_SECTIONS.filter(({ staysMounted }) => !staysMounted).map(({ path }) => (
           <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
         ))}
