@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Entitlement, EntitlementProvider, Offering } from '@/platform/entitlement/entitlement-provider';
 
 const OFFERINGS: Offering[] = [
@@ -15,6 +17,7 @@ export function createDevEntitlementProvider(initialTier: Entitlement['tier']): 
     getOfferings: () => Promise.resolve(OFFERINGS),
     getEntitlement: () => Promise.resolve(entitlement),
     restore: () => Promise.resolve(entitlement),
+    subscribeToPurchases: () => noop,
     openSubscriptionManagement: () => Promise.reject(new Error('The development store has no subscription page')),
     purchase(kind) {
       entitlement = { tier: 'pro', source: kind, expiresAtMs: null };

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, noop } from 'es-toolkit';
 
 import {
   readDeviceValue,
@@ -51,4 +51,14 @@ export async function refreshEntitlement(runtime: Runtime): Promise<void> {
     return;
   }
   await (entitlement ? saveEntitlement(runtime, entitlement) : loadCachedEntitlement(runtime));
+}
+
+/** Unlocks Pro as soon as the store approves a pending purchase. Returns the function that ends this. */
+export function startPurchaseMonitoring(runtime: Runtime): () => void {
+  return runtime.platform.entitlementProvider.subscribeToPurchases((entitlement) => {
+    // An event describes one purchase, so it must not replace the entitlement that another has granted.
+    if (entitlement.tier === 'pro' && runtime.store.getState().entitlement.tier === 'free') {
+      saveEntitlement(runtime, entitlement).catch(noop);
+    }
+  });
 }

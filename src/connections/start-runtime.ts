@@ -10,7 +10,7 @@ import type { Platform } from '@/platform/platform';
 import { createConnectionPool } from './connection-pool';
 import { startCrashReporting } from './crash-reporting';
 import { startDeviceMonitoring } from './device-monitoring';
-import { loadCachedEntitlement, refreshEntitlement } from './entitlement';
+import { loadCachedEntitlement, refreshEntitlement, startPurchaseMonitoring } from './entitlement';
 import { activateProfile, enterSampleMode } from './profile-actions';
 import { createQueryClient, refetchFailedQueries } from './queries/query-cache';
 import { createNetworkTrust } from './routing/network-trust';
@@ -82,6 +82,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     stop() {
       stopDeviceMonitoring();
       stopCrashReporting();
+      stopPurchaseMonitoring();
       runtime.connections.stopConnections();
       runtime.queryClient.clear();
     },
@@ -93,6 +94,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     : activateProfile(runtime, settings.activeProfileId));
   const stopDeviceMonitoring = startDeviceMonitoring(runtime);
   const stopCrashReporting = startCrashReporting(runtime);
+  const stopPurchaseMonitoring = startPurchaseMonitoring(runtime);
   void refreshEntitlement(runtime);
   return runtime;
 }

@@ -45,6 +45,7 @@ export function createFakeEntitlementProvider(initialEntitlement: Entitlement = 
     },
     restore: async () => entitlement,
     getEntitlement: async () => entitlement,
+    subscribeToPurchases: () => noop,
     openSubscriptionManagement: () => Promise.resolve(),
   };
 }

@@ -208,6 +208,16 @@ describe('finishing transactions', () => {
   });
 });
 
+test('subscribeToPurchases reports the verified entitlement of a purchase event', async () => {
+  const listener = jest.fn();
+  provider.subscribeToPurchases(listener);
+  await provider.getEntitlement();
+
+  iapClient.emitPurchase(LIFETIME_PURCHASE);
+
+  expect(listener.mock.calls).toEqual([[LIFETIME_ENTITLEMENT]]);
+});
+
 test('openSubscriptionManagement passes the product id to the store', async () => {
   await provider.openSubscriptionManagement('annual');
 

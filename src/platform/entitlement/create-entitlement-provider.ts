@@ -1,15 +1,19 @@
 import { minBy, noop, once } from 'es-toolkit';
 
-import type { Entitlement, EntitlementProvider, PurchaseResult } from './entitlement-provider';
+import type { Entitlement, EntitlementProvider, PurchaseListener, PurchaseResult } from './entitlement-provider';
 import { PRODUCT_IDS, PRODUCT_KINDS } from './products';
 import { requestPurchase } from './request-purchase';
 import type { IapClient, Store } from './store';
 
 export function createEntitlementProvider(iapClient: IapClient, loadStore: () => Promise<Store>): EntitlementProvider {
+  const purchaseListeners = new Set<PurchaseListener>();
   const initialiseStore = once(async () => {
     const store = await loadStore();
     // Renewals and approved pending purchases arrive as events too.
-    iapClient.purchaseUpdatedListener(() => void finishPurchases(store));
+    iapClient.purchaseUpdatedListener((purchase) => {
+      void finishPurchases(store);
+      purchaseListeners.forEach((listener) => listener(store.verifyPurchase(purchase)));
+    });
     return store;
   });
 
@@ -39,6 +43,11 @@ export function createEntitlementProvider(iapClient: IapClient, loadStore: () =>
 
   return {
     getEntitlement,
+
+    subscribeToPurchases(listener) {
+      purchaseListeners.add(listener);
+      return () => purchaseListeners.delete(listener);
+    },
 
     async getOfferings() {
       await connectToStore();

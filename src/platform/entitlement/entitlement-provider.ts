@@ -16,12 +16,16 @@ export interface Offering {
 export type PurchaseResult =
   { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' | 'refused' };
 
-/** The app store. Every method rejects when the store cannot be reached. */
+export type PurchaseListener = (entitlement: Entitlement) => void;
+
+/** The app store. Every request rejects when the store cannot be reached. */
 export interface EntitlementProvider {
   getOfferings(): Promise<Offering[]>;
   purchase(kind: ProductKind): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Calls `listener` with what each purchase event grants, such as a renewal or the approval of a pending payment. */
+  subscribeToPurchases(listener: PurchaseListener): () => void;
   /** Opens the store's page on which the user changes or cancels the subscription of `kind`. */
   openSubscriptionManagement(kind: ProductKind): Promise<void>;
 }
