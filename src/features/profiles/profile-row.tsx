@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useActiveProfile } from '@/connections/use-active-profile';
+import { useSyncStatus } from '@/features/sync/queries';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { MenuButton } from '@/ui/components/controls/menu-button';
@@ -9,6 +10,7 @@ import { useConfirm } from '@/ui/components/feedback/use-confirm';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Avatar } from '@/ui/components/media/avatar';
 
+import { getDeletionMessageId } from './deletion-message';
 import { type OwnProfile, removeProfile } from './profile-management';
 import { getProfileName } from './profile-name';
 import { useProfileMutation, useSwitchProfile } from './use-profiles';
@@ -19,6 +21,7 @@ export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
   const { formatMessage } = useI18n();
   const switchProfile = useSwitchProfile();
   const removal = useProfileMutation(removeProfile);
+  const syncBackend = useSyncStatus()?.backend;
   const isActive = useActiveProfile()?.id === profile.id;
   const name = getProfileName(profile, formatMessage);
   const serviceCount = formatMessage('profiles.serviceCount', { count: profile.services.length });
@@ -26,7 +29,7 @@ export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: formatMessage('profiles.delete.title', { name }),
-      message: formatMessage('profiles.delete.message'),
+      message: formatMessage(getDeletionMessageId(profile.services, syncBackend)),
       confirmLabel: formatMessage('common.delete'),
       isDestructive: true,
     });

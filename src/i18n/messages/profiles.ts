@@ -61,4 +61,10 @@ export const profileMessages = defineMessages({
     es: 'Sus servicios, claves, reglas y alertas se eliminan de este dispositivo y de los sincronizados con él. Tu contenido sigue en tus servidores y tu familia conserva el acceso.',
     de: 'Seine Dienste, Schlüssel, Regeln und Meldungen werden von diesem und allen synchronisierten Geräten gelöscht. Deine Medien bleiben auf deinen Servern, und Familienmitglieder behalten ihren Zugang.',
   },
+  'profiles.delete.stopsSync': {
+    en: 'This device syncs through this profile’s companion, so it stops syncing until you choose another server. The profile’s services, keys, rules and alerts are deleted here, but not yet on your other devices. Your media stays on your servers, and family members keep their access.',
+    fr: 'Cet appareil se synchronise via le compagnon de ce profil : sa synchro s’arrêtera jusqu’à ce que vous choisissiez un autre serveur. Les services, clés, règles et alertes du profil seront supprimés ici, mais pas encore sur vos autres appareils. Vos médias restent sur vos serveurs et les membres de la famille gardent leur accès.',
+    es: 'Este dispositivo se sincroniza a través del complemento de este perfil, así que dejará de hacerlo hasta que elijas otro servidor. Los servicios, claves, reglas y alertas del perfil se eliminan aquí, pero aún no en tus otros dispositivos. Tu contenido sigue en tus servidores y tu familia conserva el acceso.',
+    de: 'Dieses Gerät synchronisiert über den Companion dieses Profils und hört damit auf, bis du einen anderen Server wählst. Dienste, Schlüssel, Regeln und Meldungen des Profils werden hier gelöscht, auf deinen anderen Geräten aber noch nicht. Deine Medien bleiben auf deinen Servern, und Familienmitglieder behalten ihren Zugang.',
+  },
 });
