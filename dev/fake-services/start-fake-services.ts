@@ -43,7 +43,7 @@ export async function startFakeServices({
   const requestLog: RequestLogEntry[] = [];
   const servers = mapValues(services, (service) => createServiceServer(service, latencyMs, requestLog));
 
-  async function stop(): Promise<void> {
+  async function stopServers(): Promise<void> {
     await Promise.all(Object.values(servers).map((server) => server.close()));
   }
 
@@ -52,7 +52,7 @@ export async function startFakeServices({
       await servers[type].listen(ports?.[type] ?? 0);
     }
   } catch (error) {
-    await stop();
+    await stopServers();
     throw error;
   }
 
@@ -69,6 +69,6 @@ export async function startFakeServices({
     setAvailability: (type, availability) => {
       servers[type].setAvailability(availability);
     },
-    stop,
+    stop: stopServers,
   };
 }

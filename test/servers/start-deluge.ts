@@ -111,7 +111,7 @@ export async function startDeluge(): Promise<TorrentServer<{ password: string }>
     );
   }
 
-  async function stop(): Promise<void> {
+  async function stopDeluge(): Promise<void> {
     await Promise.all([daemon.stop(), webInterface.stop()]);
   }
 
@@ -122,6 +122,6 @@ export async function startDeluge(): Promise<TorrentServer<{ password: string }>
     addTorrent,
     findTorrent,
     restart: daemon.restart,
-    stop,
+    stop: stopDeluge,
   };
 }

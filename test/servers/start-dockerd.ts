@@ -65,7 +65,7 @@ export async function startDockerd(): Promise<Dockerd> {
     stopSignal: 'SIGTERM',
   });
 
-  async function stop(): Promise<void> {
+  async function stopDockerd(): Promise<void> {
     // The daemon mounts this for the first container on the host's network and never unmounts it.
     const hostNamespacePath = join(directory, 'exec/netns/default');
     try {
@@ -89,8 +89,8 @@ export async function startDockerd(): Promise<Dockerd> {
   try {
     await runDocker('import', await createBusyboxArchive(directory), BUSYBOX_IMAGE);
   } catch (error) {
-    await stop();
+    await stopDockerd();
     throw error;
   }
-  return { url, socketPath, runDocker, stop };
+  return { url, socketPath, runDocker, stop: stopDockerd };
 }

@@ -38,7 +38,7 @@ export function createEventStream(): EventStream {
     abortController.abort();
   }
 
-  function close(): void {
+  function closeStream(): void {
     if (!signal.aborted) {
       bodyController.close();
       stopSending();
@@ -51,7 +51,7 @@ export function createEventStream(): EventStream {
     }
     bodyController.enqueue(chunk);
     if ((bodyController.desiredSize ?? 0) < 0) {
-      close();
+      closeStream();
     }
   }
 
@@ -67,5 +67,5 @@ export function createEventStream(): EventStream {
     { highWaterMark: MAX_QUEUED_BYTES, size: (chunk) => chunk.byteLength },
   );
 
-  return { response: new Response(body, { headers: RESPONSE_HEADERS }), signal, sendChunk, close };
+  return { response: new Response(body, { headers: RESPONSE_HEADERS }), signal, sendChunk, close: closeStream };
 }

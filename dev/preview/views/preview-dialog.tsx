@@ -10,7 +10,7 @@ const ACTION_COLORS = { default: 'accent', cancel: 'text', destructive: 'danger'
 
 interface OpenDialog extends DialogOptions<string> {
   /** `actionId` is absent when the dialog is dismissed. */
-  close: (actionId?: string) => void;
+  closeDialog: (actionId?: string) => void;
 }
 
 const useDialogStore = create<{ dialog?: OpenDialog }>(() => ({}));
@@ -20,14 +20,14 @@ function hideDialog(): void {
 }
 
 export function showPreviewDialog<Id extends string>(options: DialogOptions<Id>): Promise<Id | undefined> {
-  useDialogStore.getState().dialog?.close();
+  useDialogStore.getState().dialog?.closeDialog();
 
   return new Promise((resolve) => {
-    function close(actionId?: string): void {
+    function closeDialog(actionId?: string): void {
       hideDialog();
       resolve(options.actions.find(({ id }) => id === actionId)?.id);
     }
-    useDialogStore.setState({ dialog: { ...options, close } });
+    useDialogStore.setState({ dialog: { ...options, closeDialog } });
   });
 }
 
@@ -39,14 +39,14 @@ export function PreviewDialogHost(): ReactNode {
     return null;
   }
   return (
-    <Modal transparent onRequestClose={() => dialog.close()}>
+    <Modal transparent onRequestClose={() => dialog.closeDialog()}>
       <View style={styles.backdrop}>
         <View role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
           <Text variant="headline">{dialog.title}</Text>
           {dialog.message !== undefined && <Text color="textSecondary">{dialog.message}</Text>}
           <View style={styles.actions}>
             {dialog.actions.map(({ id, label, style = 'default' }) => (
-              <Pressable key={id} role="button" style={styles.action} onPress={() => dialog.close(id)}>
+              <Pressable key={id} role="button" style={styles.action} onPress={() => dialog.closeDialog(id)}>
                 <Text variant="headline" color={ACTION_COLORS[style]} style={styles.actionLabel}>
                   {label}
                 </Text>

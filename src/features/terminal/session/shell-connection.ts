@@ -49,7 +49,7 @@ export function openShellConnection({
     }
   }
 
-  function close(reason: DisconnectReason): void {
+  function closeConnection(reason: DisconnectReason): void {
     endConnection({ status: 'disconnected', reason, wasConnected });
   }
 
@@ -103,10 +103,10 @@ export function openShellConnection({
         relay.acknowledgeData(message.length);
         break;
       case 'hostKeyPresented':
-        checkHostKey(message.hostKey).catch(() => close('storageFailed'));
+        checkHostKey(message.hostKey).catch(() => closeConnection('storageFailed'));
         break;
       case 'hostKeyVerified':
-        sendCredentials(message.hostKey).catch(() => close('storageFailed'));
+        sendCredentials(message.hostKey).catch(() => closeConnection('storageFailed'));
         break;
       case 'challenged':
         onStateChange({ status: 'challenged', challenge: message.challenge });
@@ -116,14 +116,14 @@ export function openShellConnection({
         onStateChange({ status: 'connected', kind });
         break;
       case 'connectionEnded':
-        close(message.reason);
+        closeConnection(message.reason);
         break;
     }
   }
 
   onStateChange({ status: 'connecting' });
   writeToService(runtime, { serviceId: service.id, capability: 'remoteShell' }, relayUntilEnded).catch(() =>
-    close('unreachable'),
+    closeConnection('unreachable'),
   );
-  return { handlePageMessage, close };
+  return { handlePageMessage, close: closeConnection };
 }

@@ -48,7 +48,7 @@ export function createSocketRelay(postToPage: PostToPage): SocketRelay {
     }
   }
 
-  function close(): void {
+  function closeSocket(): void {
     if (status !== 'closed') {
       status = 'closed';
       postToPage({ type: 'socketClosed' });
@@ -56,8 +56,8 @@ export function createSocketRelay(postToPage: PostToPage): SocketRelay {
     }
   }
 
-  async function open(remoteShell: RemoteShell): Promise<void> {
-    connection = await remoteShell.openConnection({ onData: forwardData, onClose: close });
+  async function openSocket(remoteShell: RemoteShell): Promise<void> {
+    connection = await remoteShell.openConnection({ onData: forwardData, onClose: closeSocket });
     if (status === 'closed') {
       connection.close();
       return;
@@ -67,5 +67,5 @@ export function createSocketRelay(postToPage: PostToPage): SocketRelay {
     earlyChunks.splice(0).forEach(forwardData);
   }
 
-  return { open, acknowledgeData, close, write: (base64) => connection?.write(base64) };
+  return { open: openSocket, acknowledgeData, close: closeSocket, write: (base64) => connection?.write(base64) };
 }
