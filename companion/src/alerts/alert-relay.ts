@@ -2,6 +2,7 @@ import { CHECK_INTERVAL_MS } from '@media-control/services/alerts/check-service'
 import type { Hono } from 'hono';
 import type { Logger } from 'pino';
 
+import { coalesceCalls } from '../coalesce-calls';
 import type { Database } from '../database/database';
 import type { DeviceEnv, PublicEnv } from '../http/app-env';
 import type { StreamRegistry } from '../http/stream-registry';
@@ -32,25 +33,12 @@ export function startAlertRelay(options: AlertRelayOptions & { streams: StreamRe
   const abortController = new AbortController();
   const { signal } = abortController;
 
-  /** Runs `work` once at a time, with at most one run waiting. The result settles when the last run has ended. */
-  function createJob(work: () => Promise<void>): () => Promise<void> {
-    let lastRun = Promise.resolve();
-    let isRunWaiting = false;
-
-    async function runWork(): Promise<void> {
-      isRunWaiting = false;
+  function createJob(runTask: () => Promise<void>): () => Promise<void> {
+    return coalesceCalls(async () => {
       if (!signal.aborted) {
-        await work().catch((error: unknown) => logger.error({ err: error }, 'Alert job failed'));
+        await runTask().catch((error: unknown) => logger.error({ err: error }, 'Alert job failed'));
       }
-    }
-
-    return () => {
-      if (!isRunWaiting) {
-        isRunWaiting = true;
-        lastRun = lastRun.then(runWork);
-      }
-      return lastRun;
-    };
+    });
   }
 
   const runForwarding = createJob(() => forwardPendingAlerts({ database, logger, ...createTransports() }, signal));

@@ -3,13 +3,13 @@ import { reconnectWithBackoff } from '@media-control/services/http/reconnect-wit
 import { isEqual } from 'es-toolkit';
 import type { Logger } from 'pino';
 
+import { coalesceCalls } from '../coalesce-calls';
 import { fetchInventory } from '../containers/inventory';
 import { listVolumes } from '../containers/volumes';
 import type { Database } from '../database/database';
 import type { Engine } from '../docker/engine';
 import type { UpdateChecker } from '../updates/update-checker';
 import { listRecentJobs } from '../updates/update-jobs';
-import { coalesceCalls } from './coalesce-calls';
 import { streamEngineChanges, type Topic } from './engine-events';
 
 // Uptimes and registries change without an event.
@@ -43,7 +43,7 @@ export function createLiveFeed({ database, engine, logger, updateChecker }: Live
     }
   }
 
-  function createRefresher(loadEvent: () => Promise<LiveEvent>): () => void {
+  function createRefresher(loadEvent: () => Promise<LiveEvent>): () => Promise<void> {
     return coalesceCalls(() =>
       loadEvent()
         .then(publishEvent)
@@ -51,7 +51,7 @@ export function createLiveFeed({ database, engine, logger, updateChecker }: Live
     );
   }
 
-  const refreshers: Record<Topic, () => void> = {
+  const refreshers: Record<Topic, () => Promise<void>> = {
     inventory: createRefresher(async () => ({ type: 'inventory', inventory: await fetchInventory(engine) })),
     volumes: createRefresher(async () => ({ type: 'volumes', volumes: await listVolumes(engine.api) })),
     updates: createRefresher(async () => ({ type: 'updates', updates: await updateChecker.listUpdates() })),
@@ -60,12 +60,12 @@ export function createLiveFeed({ database, engine, logger, updateChecker }: Live
 
   function refreshTopic(topic: Topic): void {
     if (listeners.size > 0) {
-      refreshers[topic]();
+      void refreshers[topic]();
     }
   }
 
   function refreshAllTopics(): void {
-    Object.values(refreshers).forEach((refresh) => refresh());
+    Object.values(refreshers).forEach((refresh) => void refresh());
   }
 
   function startWatching(): () => void {

@@ -1,10 +1,12 @@
 /**
  * Returns a function that starts `runTask` at once when it is idle. Any number of calls during a run cause one more run,
  * so a burst adds no delay to its first change and never loses its last. `runTask` must not reject.
+ * Each call resolves when the last run has ended.
  */
-export function coalesceCalls(runTask: () => Promise<void>): () => void {
+export function coalesceCalls(runTask: () => Promise<void>): () => Promise<void> {
   let isRunning = false;
   let isRequested = false;
+  let completion = Promise.resolve();
 
   async function runWhileRequested(): Promise<void> {
     isRunning = true;
@@ -18,7 +20,8 @@ export function coalesceCalls(runTask: () => Promise<void>): () => void {
   return () => {
     isRequested = true;
     if (!isRunning) {
-      void runWhileRequested();
+      completion = runWhileRequested();
     }
+    return completion;
   };
 }
