@@ -8,7 +8,7 @@ import { fetchContainer, fetchReference, followLog } from './container-hosts';
 export const STDOUT_TEXT = 'Prêt à servir ✓';
 export const STDERR_TEXT = 'Disk is slow';
 
-export interface TestContainerOptions {
+interface TestContainerOptions {
   name: string;
   hasTty?: boolean;
   stackName?: string;

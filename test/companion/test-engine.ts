@@ -1,6 +1,6 @@
 export const IMAGE_VOLUME_PATH = '/image-volume';
 
-export interface TestImage {
+interface TestImage {
   /** Becomes the image's environment variable VERSION. */
   version: number;
   /** `start`: the Engine cannot start its command. `exit`: the command exits at once with code 1. */

@@ -1,6 +1,6 @@
 import type { TcpRequest, TcpTransport } from '@media-control/services/http/tcp-transport';
 
-export interface FakeTcpPeer extends TcpRequest {
+interface FakeTcpPeer extends TcpRequest {
   /** What the client has written, in base64. */
   writes: string[];
   isPaused: boolean;

@@ -21,7 +21,7 @@ function formatDuration(durationMs: number): string {
   return `${Math.floor(hours / 24)} days`;
 }
 
-export function formatStatus({ status, exitCode, health, statusChangedAtMs }: FakeContainer, nowMs: number): string {
+function formatStatus({ status, exitCode, health, statusChangedAtMs }: FakeContainer, nowMs: number): string {
   const duration = formatDuration(nowMs - statusChangedAtMs);
   const healthText = health === 'starting' ? 'health: starting' : health;
   return {

@@ -24,7 +24,7 @@ export interface ServarrProduct {
   searchCommands: Record<string, (state: StackState, body: unknown) => SearchTarget[]>;
 }
 
-export interface SearchTarget {
+interface SearchTarget {
   title: LibraryTitle;
   videos: Video[];
 }

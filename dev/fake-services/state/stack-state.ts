@@ -105,7 +105,7 @@ export interface Release {
 }
 
 /** A running search, which grabs `release` at `endsAtMs`. */
-export interface Search {
+interface Search {
   release: Release;
   endsAtMs: number;
 }

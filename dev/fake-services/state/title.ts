@@ -62,7 +62,7 @@ export interface Video {
   file?: VideoFile;
 }
 
-export interface VideoFile {
+interface VideoFile {
   releaseName: string;
   resolution: Resolution;
   sizeBytes: number;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_STATS_CONTAINER_COUNT = 100;
-export const MAX_TAIL_LINE_COUNT = 10_000;
+const MAX_TAIL_LINE_COUNT = 10_000;
 
 /** An id or a name, by the Engine's rule for names. */
 export const containerIdSchema = z.string().regex(/^[a-zA-Z0-9][\w.-]{0,254}$/);

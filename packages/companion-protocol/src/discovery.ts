@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const discoveredServiceSchema = z.object({
+const discoveredServiceSchema = z.object({
   /** A service type such as `radarr`. It may be one that this version of the app lacks. */
   type: z.string(),
   containerId: z.string(),

@@ -9,7 +9,7 @@ const PREFIX = 'media-control-pair:';
 const FORMAT_VERSION = 1;
 const BODY_PATTERN = /^(\d+):([\w-]+)$/;
 
-export const pairingCodeSchema = z.object({
+const pairingCodeSchema = z.object({
   /** The companion's base URL. */
   url: z.string().regex(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/),
   /** The SHA-256 of its certificate in lower-case hex. Absent when the owner's proxy terminates TLS. */

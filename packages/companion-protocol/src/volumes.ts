@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const volumeSchema = z.object({
+const volumeSchema = z.object({
   name: z.string(),
   driver: z.string(),
   /** True when Docker generated the name. */

@@ -7,7 +7,7 @@ import { cachedQueries, type CachedQuery } from '../schema/cached-queries';
 const MODEL_VERSION = 1;
 
 /** How many parameter sets one service's query keeps, such as the titles that were opened last. */
-export const MAX_ROWS_PER_QUERY = 60;
+const MAX_ROWS_PER_QUERY = 60;
 
 export function listCachedQueries(database: Queryable, serviceIds: string[]): Promise<CachedQuery[]> {
   return database

@@ -1,4 +1,4 @@
-export interface ServerCertificate {
+interface ServerCertificate {
   /** SHA-256 of the leaf certificate's DER encoding, as 64 lower-case hexadecimal digits. */
   fingerprint: string;
   /** Whether the system trust store accepts the chain for the probed host name. */

@@ -89,7 +89,7 @@ export interface RequestRecord {
   createdAtMs: number;
 }
 
-export interface WatchRecord {
+interface WatchRecord {
   viewer: Viewer;
   video: Video;
   isPlayed: boolean;

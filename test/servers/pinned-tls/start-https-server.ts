@@ -7,7 +7,7 @@ import { TLSSocket } from 'node:tls';
 
 import type { TestCertificate } from '../certificate';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   host: string | undefined;
   serverName: TLSSocket['servername'];
   clientPort: number | undefined;

@@ -11,7 +11,7 @@ const CONVENTIONAL_TLS_PORTS = ['443', '8443', '8920', '9443'];
 const PRIVATE_IP_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
 const PRIVATE_DOMAIN_PATTERN = /\.(local|lan|home|internal|localdomain|localhost|home\.arpa|fritz\.box|ts\.net)$/;
 
-export type UrlProblem = 'malformed' | 'unsupportedScheme' | 'tooLong' | 'tlsRequired';
+type UrlProblem = 'malformed' | 'unsupportedScheme' | 'tooLong' | 'tlsRequired';
 
 type UrlRules = Pick<ServiceDefinition, 'pathSegments' | 'tls' | 'plainHttpPort'>;
 

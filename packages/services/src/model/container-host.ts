@@ -94,7 +94,7 @@ export interface LogStreamOptions extends ContainerReference {
   onLines: (lines: LogLine[]) => void;
 }
 
-export interface InventoryStreamOptions {
+interface InventoryStreamOptions {
   signal: AbortSignal;
   onOpen: () => void;
   onInventory: (inventory: ContainerInventory) => void;

@@ -12,7 +12,7 @@ export interface MemberSignIn {
   credentials: Credentials;
 }
 
-export interface MemberIdentity {
+interface MemberIdentity {
   /** Unique among all members. */
   memberId: string;
   name: string;

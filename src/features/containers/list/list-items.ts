@@ -4,7 +4,7 @@ import { type ContainerEntry, countEntries } from '../container-entry';
 
 export const CONTAINER_FILTERS = ['all', 'running', 'stopped', 'updates'] as const;
 
-export type ContainerFilter = (typeof CONTAINER_FILTERS)[number];
+type ContainerFilter = (typeof CONTAINER_FILTERS)[number];
 
 export interface ContainerSelection {
   filter: ContainerFilter;

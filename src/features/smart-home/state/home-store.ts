@@ -16,7 +16,7 @@ export interface PendingCommand {
   command: EntityCommand;
 }
 
-export interface HomeState {
+interface HomeState {
   rooms: Room[];
   /** Keeps its identity while only states change, so that the list is not laid out again. */
   placements: EntityPlacement[];

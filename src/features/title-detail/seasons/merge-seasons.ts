@@ -5,7 +5,7 @@ import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { TitleDownload } from '../records/title-downloads';
 
-export const SPECIALS_SEASON_NUMBER = 0;
+const SPECIALS_SEASON_NUMBER = 0;
 
 export interface Episode {
   key: string;

@@ -13,7 +13,7 @@ const VERTICAL_INSET = 8;
 const DOT_RADIUS = 3.5;
 const GRID_FRACTIONS = [1, 0.5, 0];
 
-export interface LineSeries {
+interface LineSeries {
   color: ColorName;
   /** From left to right. `position` is from 0 to 1. */
   points: { position: number; value: number }[];

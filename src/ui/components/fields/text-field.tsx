@@ -12,7 +12,7 @@ import { Text } from '../text';
 import { FieldError } from './field-error';
 import { TextInput } from './text-input';
 
-export interface TextFieldHandle {
+interface TextFieldHandle {
   focus: () => void;
 }
 

@@ -15,7 +15,7 @@ export interface SwipeAction extends MenuItem {
   tone: Tone;
 }
 
-export type AccessibilityActionProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+type AccessibilityActionProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 
 interface SwipeableRowProps {
   actions: readonly SwipeAction[];

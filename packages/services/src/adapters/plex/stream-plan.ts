@@ -4,7 +4,7 @@ import { MAX_H264_BIT_DEPTH, TARGET_FORMATS } from '../media-server/target-forma
 import { type Media, type Part, type Stream, STREAM_TYPES } from './schemas';
 
 /** With `segmented` the HLS manifest has the selected subtitle, and no other. */
-export type SubtitleMode = 'none' | 'segmented' | 'burn';
+type SubtitleMode = 'none' | 'segmented' | 'burn';
 
 interface StreamPlan extends Pick<PlaybackSource, 'method' | 'audioTracks' | 'subtitleTracks' | 'selection'> {
   subtitleMode: SubtitleMode;
