@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -18,7 +19,6 @@ import { useNativeViews } from '@/ui/native-views/native-views';
 
 import { ALERT_STYLES } from '../alert-styles';
 import type { AlertFieldsProps } from './alert-form';
-import { AlertTextField } from './alert-text-field';
 
 export function EventFields({ control }: AlertFieldsProps): ReactNode {
   const { formatMessage } = useI18n();
@@ -53,14 +53,15 @@ export function ThresholdFields({ control }: AlertFieldsProps): ReactNode {
     <Section title={formatMessage('alerts.event.threshold')}>
       <ListGroup>
         {THRESHOLD_METRICS.map((metric) => (
-          <AlertTextField
+          <ControlledTextField
             key={metric}
             control={control}
             name={`thresholds.${metric}`}
             label={formatMessage(`alerts.threshold.${metric}`)}
             inputMode="numeric"
             maxLength={3}
-            errorMessage={formatMessage('alerts.threshold.error', THRESHOLD_RANGES[metric])}
+            returnKeyType="done"
+            invalidMessage={formatMessage('alerts.threshold.error', THRESHOLD_RANGES[metric])}
           />
         ))}
       </ListGroup>

@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
+import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
 import { type AlertFieldsProps, TRANSPORTS } from './alert-form';
-import { AlertTextField } from './alert-text-field';
 
 export function TransportFields({ control }: AlertFieldsProps): ReactNode {
   const { formatMessage } = useI18n();
@@ -24,27 +24,30 @@ export function TransportFields({ control }: AlertFieldsProps): ReactNode {
       <Footnote>{formatMessage(`alerts.transport.${transport}.note`)}</Footnote>
       {transport === 'ntfy' && (
         <ListGroup>
-          <AlertTextField
+          <ControlledTextField
             control={control}
             name="ntfyUrl"
             label={formatMessage('alerts.ntfy.url')}
             placeholder="https://ntfy.example.com"
             inputMode="url"
-            errorMessage={formatMessage('alerts.ntfy.url.error')}
+            returnKeyType="done"
+            invalidMessage={formatMessage('alerts.ntfy.url.error')}
           />
-          <AlertTextField
+          <ControlledTextField
             control={control}
             name="ntfyTopic"
             label={formatMessage('alerts.ntfy.topic')}
-            errorMessage={formatMessage('alerts.ntfy.topic.error')}
+            returnKeyType="done"
+            invalidMessage={formatMessage('alerts.ntfy.topic.error')}
           />
-          <AlertTextField
+          <ControlledTextField
             control={control}
             name="ntfyToken"
             label={formatMessage('alerts.ntfy.token')}
             placeholder="tk_…"
             isSecret
-            errorMessage={formatMessage('alerts.ntfy.token.error')}
+            returnKeyType="done"
+            invalidMessage={formatMessage('alerts.ntfy.token.error')}
           />
         </ListGroup>
       )}

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
+import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -12,7 +13,6 @@ import { PickerRow } from '@/ui/components/lists/picker-row';
 import { convertGenreId } from '../genres';
 import { listGenreOptions, listLanguageOptions } from './condition-options';
 import { type RuleForm, YEAR_RANGE } from './rule-form';
-import { RuleTextField } from './rule-text-field';
 
 const MEDIA_TYPES: MediaType[] = ['movie', 'tv'];
 const YEAR_DIGIT_COUNT = 4;
@@ -54,12 +54,13 @@ export function ConditionFields({ control, setValue }: Pick<RuleForm, 'control' 
           value={language}
           onChange={setLanguage}
         />
-        <RuleTextField
+        <ControlledTextField
           control={control}
           name="minYear"
           label={formatMessage('routing.minYear')}
           placeholder={formatMessage('routing.anyYear')}
-          errorMessage={formatMessage('routing.minYear.error', YEAR_RANGE)}
+          returnKeyType="done"
+          invalidMessage={formatMessage('routing.minYear.error', YEAR_RANGE)}
           inputMode="numeric"
           maxLength={YEAR_DIGIT_COUNT}
         />

@@ -8,6 +8,7 @@ import { upsertRoutingRule } from '@/database/repositories/routing-rule-reposito
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
+import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { FieldError } from '@/ui/components/fields/field-error';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { FormScreen } from '@/ui/navigation/form-screen';
@@ -16,7 +17,6 @@ import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guar
 import { useRuleMutation } from '../use-routing-rules';
 import { ConditionFields } from './condition-fields';
 import { MAX_NAME_LENGTH, type RuleFormInput, type RuleFormOutput, ruleFormSchema } from './rule-form';
-import { RuleTextField } from './rule-text-field';
 import { TargetFields } from './target-fields';
 
 interface RuleEditorProps {
@@ -66,12 +66,13 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
         </>
       }
     >
-      <RuleTextField
+      <ControlledTextField
         control={control}
         name="name"
         label={formatMessage('routing.name')}
         placeholder={formatMessage('routing.name.placeholder')}
-        errorMessage={formatMessage('routing.name.error')}
+        returnKeyType="done"
+        invalidMessage={formatMessage('routing.name.error')}
         autoCapitalize="sentences"
         maxLength={MAX_NAME_LENGTH}
       />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { type FieldPathByValue, useController, useFormContext } from 'react-hook-form';
+import { type FieldPathByValue, useFormContext } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '@/ui/components/fields/text-field';
+import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
+import type { TextFieldProps } from '@/ui/components/fields/text-field';
 
 import type { ServiceFormValues } from './form-schema';
 
@@ -15,36 +16,17 @@ interface FormTextFieldProps extends TextFieldProps {
   dependentName?: TextFieldName;
 }
 
-/** A TextField bound to the service form. A validation error takes precedence over `errorMessage`. */
-export function FormTextField({
-  name,
-  nextName,
-  dependentName,
-  errorTitle,
-  errorMessage,
-  onBlur,
-  ...fieldProps
-}: FormTextFieldProps): ReactNode {
+/** A ControlledTextField of the enclosing service form. */
+export function FormTextField({ nextName, ...fieldProps }: FormTextFieldProps): ReactNode {
   const { control, setFocus } = useFormContext<ServiceFormValues>();
-  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
-  const { ref, value, onChange, onBlur: markAsTouched } = field;
 
   return (
-    <TextField
+    <ControlledTextField
+      control={control}
       autoComplete="off"
       returnKeyType={nextName ? 'next' : 'done'}
-      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onNext={nextName && (() => setFocus(nextName))}
       {...fieldProps}
-      ref={ref}
-      value={value}
-      errorTitle={fieldState.error ? undefined : errorTitle}
-      errorMessage={fieldState.error?.message ?? errorMessage}
-      onChangeText={onChange}
-      onSubmitEditing={nextName && (() => setFocus(nextName))}
-      onBlur={() => {
-        onBlur?.();
-        markAsTouched();
-      }}
     />
   );
 }
