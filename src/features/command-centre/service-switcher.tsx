@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 
@@ -8,14 +9,22 @@ import { ChipRow } from '@/ui/components/controls/chip-row';
 interface ServiceSwitcherProps {
   services: Service[];
   selectedId: string;
-  onSelect: (serviceId: string) => void;
 }
 
-export function ServiceSwitcher({ services, selectedId, onSelect }: ServiceSwitcherProps): ReactNode {
+/** Sets the route's `serviceId` parameter. */
+export function ServiceSwitcher({ services, selectedId }: ServiceSwitcherProps): ReactNode {
+  const router = useRouter();
+
   return (
     <ChipRow>
       {services.map(({ id, name }) => (
-        <Chip key={id} icon={Server} label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+        <Chip
+          key={id}
+          icon={Server}
+          label={name}
+          isSelected={id === selectedId}
+          onPress={() => router.setParams({ serviceId: id })}
+        />
       ))}
     </ChipRow>
   );

@@ -1,14 +1,13 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useServices } from '@/connections/use-services';
+import { NoServiceBody } from '@/features/command-centre/no-service-body';
 import { ServiceSwitcher } from '@/features/command-centre/service-switcher';
-import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
-import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { BackButton } from './back-button';
 import { TerminalPane } from './terminal-pane';
@@ -16,26 +15,17 @@ import { terminalSection } from './terminal-section';
 
 function NoSshService(): ReactNode {
   const { formatMessage } = useI18n();
-  const { capability, icon, titleId, noServiceId } = terminalSection;
 
   return (
     <>
-      <ScreenHeader title={formatMessage(titleId)} leading={<BackButton />} />
-      <ScrollScreen>
-        <NoServiceMessage
-          capability={capability}
-          icon={icon}
-          title={formatMessage('command.noService')}
-          message={formatMessage(noServiceId)}
-        />
-      </ScrollScreen>
+      <ScreenHeader title={formatMessage(terminalSection.titleId)} leading={<BackButton />} />
+      <NoServiceBody section={terminalSection} />
     </>
   );
 }
 
 /** A shell lives in its web view, so every service that has been opened keeps its pane. */
 export function TerminalScreen(): ReactNode {
-  const router = useRouter();
   const { serviceId } = useLocalSearchParams<{ serviceId?: string }>();
   const services = useServices('remoteShell');
   const selectedId = (services.find(({ id }) => id === serviceId) ?? services[0])?.id;
@@ -52,11 +42,7 @@ export function TerminalScreen(): ReactNode {
     <View style={styles.screen}>
       {services.length > 1 && (
         <View style={styles.switcher}>
-          <ServiceSwitcher
-            services={services}
-            selectedId={selectedId}
-            onSelect={(id) => router.setParams({ serviceId: id })}
-          />
+          <ServiceSwitcher services={services} selectedId={selectedId} />
         </View>
       )}
       <View style={styles.screen}>
