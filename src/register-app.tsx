@@ -4,8 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { AppRoot } from './app-root';
 import type { CreateDependencies } from './dependencies';
-
-const routeContext = require.context('./app', true, /\.tsx$/);
+import { routeContext } from './route-context';
 
 export function registerApp(createDependencies: CreateDependencies): void {
   void preventAutoHideAsync();

@@ -21,7 +21,7 @@ import type { LocalNotification, NotificationPermission, Notifications } from '.
 
 const channelId = 'alerts';
 
-// Without a handler, a notification that arrives in the foreground is dropped.
+// Decides how a notification that arrives in the foreground is presented.
 setNotificationHandler({
   handleNotification: () =>
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
