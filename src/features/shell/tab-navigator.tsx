@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useRef } from 'react';
 
+import { useRole } from '@/connections/use-role';
 import { useSettings } from '@/connections/use-settings';
 import { COMMAND_SECTIONS } from '@/features/command-centre/sections';
 import { IsInTabContext } from '@/ui/navigation/navigation-metrics';
@@ -31,10 +32,13 @@ export function TabNavigator(): ReactNode {
   const hasProfile = useSettings().activeProfileId !== null;
   const isWide = useIsWide();
   const blurTargetRef: BlurTargetRef = useRef(null);
+  // Back leads from the terminal to the tab that opened it. A member's history can hold tabs that are closed to them.
+  const backBehavior = useRole() === 'owner' ? 'history' : 'firstRoute';
 
   return (
     <IsInTabContext value={hasProfile}>
       <Tabs
+        backBehavior={backBehavior}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <TabScene blurTargetRef={blurTargetRef}>{children}</TabScene>}
         tabBar={(props) => hasProfile && !isWide && <TabBar {...props} blurTargetRef={blurTargetRef} />}

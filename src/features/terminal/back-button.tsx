@@ -14,7 +14,7 @@ export function BackButton(): ReactNode {
 
   return (
     !isWide && (
-      <IconButton icon={ChevronLeft} label={formatMessage('common.back')} onPress={() => router.navigate('/command')} />
+      <IconButton icon={ChevronLeft} label={formatMessage('common.back')} onPress={() => router.replace('/command')} />
     )
   );
 }

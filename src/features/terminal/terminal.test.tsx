@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createSamplePlatform, createServiceDraft } from '@test/connected-platform';
 import { SSH_KEY_PAIR } from '@test/fakes/create-fake-platform';
@@ -149,4 +150,23 @@ test('opens no shell beyond the free tier', async () => {
   await advanceTime(1_000);
 
   expect(page.receivedMessages.map(({ type }) => type)).not.toContain('socketOpened');
+});
+
+test('going back returns to the tab that opened the terminal', async () => {
+  const app = await renderApp({ platform: await createSamplePlatform(), initialUrl: '/command' });
+  await act(() => router.push('/terminal'));
+  await screen.findByText('Free space');
+
+  await act(() => router.back());
+
+  expect(app.getPathname()).toBe('/command');
+});
+
+test('the Back button leaves the terminal mounted', async () => {
+  await openSampleTerminal();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: /Command/, selected: true })).toBeOnTheScreen();
+  expect(screen.getByText('Free space', { includeHiddenElements: true })).toBeOnTheScreen();
 });
