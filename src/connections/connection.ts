@@ -9,6 +9,7 @@ export interface MediaEndpoint {
   headers: HttpHeaders;
   /** Whether a proxy in front of the service depends on `headers`. */
   hasProxyHeaders?: boolean;
+  getImageAuthorization?: Adapter['getImageAuthorization'];
 }
 
 export interface ConnectionSnapshot {

@@ -35,5 +35,14 @@ export function selectImageSource(state: RuntimeState, image: ImageReference): I
 
 /** Resolves `image` on its service's active route. */
 export function useImageSource(image: ImageReference | undefined): ImageSource | undefined {
-  return useRuntimeState((state) => image && selectImageSource(state, image));
+  const source = useRuntimeState((state) => image && selectImageSource(state, image));
+  // Selected separately, because a selector's result may not contain a new headers object on every call.
+  const authorization = useRuntimeState(({ connectionSnapshots }) =>
+    image?.kind === 'service'
+      ? connectionSnapshots[image.serviceId]?.mediaEndpoint?.getImageAuthorization?.(image.path)
+      : undefined,
+  );
+  return typeof source === 'object' && authorization !== undefined
+    ? { ...source, headers: { authorization, ...source.headers } }
+    : source;
 }

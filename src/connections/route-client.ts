@@ -53,6 +53,7 @@ export function createRouteClient(
   let mediaEndpoint = {
     baseUrl: address.url,
     headers: mergeHeaders(adapter.imageHeaders, proxyHeaders),
+    getImageAuthorization: adapter.getImageAuthorization,
     hasProxyHeaders: Object.keys(proxyHeaders).length > 0,
   };
 

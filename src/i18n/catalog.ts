@@ -4,6 +4,7 @@ import { alertSourceMessages } from './messages/alert-sources';
 import { alertMessages } from './messages/alerts';
 import { appearanceMessages } from './messages/appearance';
 import { backupMessages } from './messages/backup';
+import { bookMessages } from './messages/books';
 import { calendarMessages } from './messages/calendar';
 import { codeSignInMessages } from './messages/code-sign-in';
 import { commandCentreMessages } from './messages/command-centre';
@@ -31,12 +32,15 @@ import { familyModeMessages } from './messages/family-mode';
 import { genreMessages } from './messages/genres';
 import { homeMessages } from './messages/home';
 import { hostStatsMessages } from './messages/host-stats';
+import { indexersMessages } from './messages/indexers';
 import { libraryMessages } from './messages/library';
+import { musicMessages } from './messages/music';
 import { networkMessages } from './messages/network';
 import { networkServiceTypeMessages } from './messages/network-service-types';
 import { onboardingMessages } from './messages/onboarding';
 import { pairingMessages } from './messages/pairing';
 import { paywallMessages } from './messages/paywall';
+import { photoMessages } from './messages/photos';
 import { playerMessages } from './messages/player';
 import { privacyMessages } from './messages/privacy';
 import { profileMessages } from './messages/profiles';
@@ -63,6 +67,7 @@ import { smartHomeMessages } from './messages/smart-home';
 import { sshMessages } from './messages/ssh';
 import { statsMessages } from './messages/stats';
 import { storageMessages } from './messages/storage';
+import { subtitlesMessages } from './messages/subtitles';
 import { syncMessages } from './messages/sync';
 import { syncErrorMessages } from './messages/sync-errors';
 import { terminalMessages } from './messages/terminal';
@@ -72,6 +77,7 @@ import { titleTimelineMessages } from './messages/title-timeline';
 import { unitMessages } from './messages/units';
 import { uptimeMessages } from './messages/uptime';
 import { virtualMachineMessages } from './messages/virtual-machines';
+import { watchHistoryMessages } from './messages/watch-history';
 
 export const catalog = {
   ...alertMessages,
@@ -86,6 +92,10 @@ export const catalog = {
   ...driveDetailMessages,
   ...hostStatsMessages,
   ...uptimeMessages,
+  ...watchHistoryMessages,
+  ...subtitlesMessages,
+  ...musicMessages,
+  ...indexersMessages,
   ...smartHomeMessages,
   ...commonMessages,
   ...companionMessages,
@@ -133,6 +143,8 @@ export const catalog = {
   ...privacyMessages,
   ...aboutMessages,
   ...paywallMessages,
+  ...bookMessages,
+  ...photoMessages,
   ...playerMessages,
   ...calendarMessages,
   ...statsMessages,

@@ -1,10 +1,12 @@
 import type { Capabilities } from '@media-control/services/model/capabilities';
 import type { Adapter } from '@media-control/services/model/service-definition';
 
+import { createBookLibrary } from './capabilities/book-library';
 import { createDownloadClient } from './capabilities/download-client';
 import { createLibraryManager } from './capabilities/library-manager';
 import { createMediaServer } from './capabilities/media-server';
 import { createMemberAccounts } from './capabilities/member-accounts';
+import { createPhotoLibrary } from './capabilities/photo-library';
 import { createSeerr } from './capabilities/seerr';
 import { createInitialState } from './create-initial-state';
 import { createAlertRelay } from './infrastructure/alert-relay';
@@ -17,18 +19,29 @@ import { createRemoteShell } from './infrastructure/shell/remote-shell';
 import { createSmartHome } from './infrastructure/smart-home';
 import { CLUSTER_STORAGE, createStorageHost, NAS_HOST, NAS_STORAGE } from './infrastructure/storage-host';
 import { createUptimeMonitor } from './infrastructure/uptime-monitor';
+import { createIndexerManager } from './media-tools/indexer-manager';
+import { createMusicManager } from './media-tools/music-manager';
+import { createSubtitleManager } from './media-tools/subtitle-manager';
+import { createWatchTracker } from './media-tools/watch-tracker';
 import { advanceState } from './pipeline/advance-state';
 import {
   ADGUARD_HOME,
+  AUDIOBOOKSHELF,
+  BAZARR,
   COMPANION,
   HOME_ASSISTANT,
+  IMMICH,
   JELLYFIN,
+  KOMGA,
+  LIDARR,
   NETDATA,
   PIHOLE,
+  PROWLARR,
   PROXMOX,
   QBITTORRENT,
   SEERR,
   SSH,
+  TAUTULLI,
   TRANSMISSION,
   TRUENAS,
   UNIFI,
@@ -58,10 +71,12 @@ export function createSampleAdapters({ getNowMs, getMemberName }: SampleContext)
     adapters.set(service.id, { ...capabilities, testConnection: async () => ({}) });
   }
 
-  addAdapter(JELLYFIN, { mediaServer: createMediaServer(getState), memberAccounts: createMemberAccounts() });
+  const mediaServer = createMediaServer(getState);
+  addAdapter(JELLYFIN, { mediaServer, memberAccounts: createMemberAccounts() });
   addAdapter(SEERR, createSeerr(getState, getMemberName));
   for (const manager of MANAGERS) {
-    addAdapter(manager.service, { libraryManager: createLibraryManager(getState, manager) });
+    const libraryManager = createLibraryManager(getState, manager);
+    addAdapter(manager.service, { libraryManager, downloadTracker: libraryManager });
   }
   for (const client of [QBITTORRENT, TRANSMISSION]) {
     addAdapter(client, { downloadClient: createDownloadClient(getState, client.id) });
@@ -83,6 +98,13 @@ export function createSampleAdapters({ getNowMs, getMemberName }: SampleContext)
   addAdapter(PIHOLE, { dnsBlocker: createDnsBlocker(getNowMs, PRIMARY_DNS_STATS) });
   addAdapter(ADGUARD_HOME, { dnsBlocker: createDnsBlocker(getNowMs, SECONDARY_DNS_STATS) });
   addAdapter(UNIFI, { networkController: createNetworkController(getNowMs) });
+  addAdapter(LIDARR, createMusicManager(getNowMs));
+  addAdapter(PROWLARR, { indexerManager: createIndexerManager(getNowMs) });
+  addAdapter(BAZARR, { subtitleManager: createSubtitleManager() });
+  addAdapter(TAUTULLI, { watchTracker: createWatchTracker(getNowMs, mediaServer) });
   addAdapter(SSH, { remoteShell: createRemoteShell() });
+  addAdapter(AUDIOBOOKSHELF, { bookLibrary: createBookLibrary('audiobooks') });
+  addAdapter(KOMGA, { bookLibrary: createBookLibrary('comics') });
+  addAdapter(IMMICH, { photoLibrary: createPhotoLibrary(getNowMs) });
   return adapters;
 }

@@ -27,7 +27,18 @@ export const TRUENAS: SampleService = { id: 'sample-truenas', type: 'truenas', n
 export const PIHOLE: SampleService = { id: 'sample-pihole', type: 'pihole', name: 'Pi-hole' };
 export const ADGUARD_HOME: SampleService = { id: 'sample-adguard-home', type: 'adguard-home', name: 'AdGuard' };
 export const UNIFI: SampleService = { id: 'sample-unifi', type: 'unifi', name: 'UniFi' };
+export const LIDARR: SampleService = { id: 'sample-lidarr', type: 'lidarr', name: 'Lidarr' };
+export const PROWLARR: SampleService = { id: 'sample-prowlarr', type: 'prowlarr', name: 'Prowlarr' };
+export const BAZARR: SampleService = { id: 'sample-bazarr', type: 'bazarr', name: 'Bazarr' };
+export const TAUTULLI: SampleService = { id: 'sample-tautulli', type: 'tautulli', name: 'Tautulli' };
 export const SSH: SampleService = { id: 'sample-ssh', type: 'ssh', name: 'atlas' };
+export const AUDIOBOOKSHELF: SampleService = {
+  id: 'sample-audiobookshelf',
+  type: 'audiobookshelf',
+  name: 'Audiobookshelf',
+};
+export const KOMGA: SampleService = { id: 'sample-komga', type: 'komga', name: 'Komga' };
+export const IMMICH: SampleService = { id: 'sample-immich', type: 'immich', name: 'Immich' };
 
 export const SAMPLE_SERVICES = [
   JELLYFIN,
@@ -47,5 +58,12 @@ export const SAMPLE_SERVICES = [
   PIHOLE,
   ADGUARD_HOME,
   UNIFI,
+  LIDARR,
+  PROWLARR,
+  BAZARR,
+  TAUTULLI,
   SSH,
+  AUDIOBOOKSHELF,
+  KOMGA,
+  IMMICH,
 ];

@@ -1,6 +1,7 @@
 import { parseImageReference } from '../docker/image-reference';
 import {
   BAZARR_FILE,
+  JACKETT_FILE,
   SABNZBD_FILE,
   SEERR_FILE,
   SERVARR_FILE,
@@ -50,6 +51,7 @@ export const KNOWN_SERVICES: KnownService[] = [
   defineServarr('sonarr', 8989),
   defineServarr('lidarr', 8686),
   defineServarr('prowlarr', 9696),
+  { type: 'jackett', defaultPort: 9117, settingsFile: JACKETT_FILE },
   { type: 'bazarr', defaultPort: 6767, settingsFile: BAZARR_FILE },
   { type: 'tautulli', defaultPort: 8181, settingsFile: TAUTULLI_FILE },
   { type: 'qbittorrent', defaultPort: 8080, variableNames: { port: 'WEBUI_PORT' } },
@@ -64,6 +66,12 @@ export const KNOWN_SERVICES: KnownService[] = [
   { type: 'sabnzbd', defaultPort: 8080, settingsFile: SABNZBD_FILE },
   { type: 'nzbget', defaultPort: 6789 },
   { type: 'aria2', imageNames: ['aria2', 'aria2-pro'], defaultPort: 6800 },
+  { type: 'audiobookshelf', defaultPort: 80, variableNames: { port: 'PORT' } },
+  { type: 'komga', defaultPort: 25600, variableNames: { port: 'SERVER_PORT' } },
+  { type: 'kavita', defaultPort: 5000 },
+  // In LinuxServer's image, port 8080 is the desktop and 8081 the Content server.
+  { type: 'calibre', defaultPort: 8081 },
+  { type: 'immich', imageNames: ['immich-server'], defaultPort: 2283, variableNames: { port: 'IMMICH_PORT' } },
   { type: 'portainer', imageNames: ['portainer-ce', 'portainer-ee'], defaultPort: 9443, usesTls: true },
   { type: 'komodo', imageNames: ['komodo-core'], defaultPort: 9120 },
   { type: 'scrutiny', defaultPort: 8080 },

@@ -2,20 +2,29 @@ import { keyBy } from 'es-toolkit';
 
 import { adguardHomeDefinition } from './adapters/adguard-home/definition';
 import { aria2Definition } from './adapters/aria2/definition';
+import { audiobookshelfDefinition } from './adapters/audiobookshelf/definition';
+import { bazarrDefinition } from './adapters/bazarr/definition';
+import { calibreDefinition } from './adapters/calibre/definition';
 import { companionDefinition } from './adapters/companion/definition';
 import { delugeDefinition } from './adapters/deluge/definition';
 import { dockerDefinition, podmanDefinition } from './adapters/docker/definition';
 import { embyDefinition } from './adapters/emby/definition';
 import { glancesDefinition } from './adapters/glances/definition';
 import { homeAssistantDefinition } from './adapters/home-assistant/definition';
+import { immichDefinition } from './adapters/immich/definition';
+import { jackettDefinition } from './adapters/jackett/definition';
 import { jellyfinDefinition } from './adapters/jellyfin/definition';
+import { kavitaDefinition } from './adapters/kavita/definition';
+import { komgaDefinition } from './adapters/komga/definition';
 import { komodoDefinition } from './adapters/komodo/definition';
+import { lidarrDefinition } from './adapters/lidarr/definition';
 import { netdataDefinition } from './adapters/netdata/definition';
 import { nzbgetDefinition } from './adapters/nzbget/definition';
 import { opnsenseDefinition } from './adapters/opnsense/definition';
 import { piholeDefinition } from './adapters/pihole/definition';
 import { plexDefinition } from './adapters/plex/definition';
 import { portainerDefinition } from './adapters/portainer/definition';
+import { prowlarrDefinition } from './adapters/prowlarr/definition';
 import { proxmoxDefinition } from './adapters/proxmox/definition';
 import { qbittorrentDefinition } from './adapters/qbittorrent/definition';
 import { radarrDefinition } from './adapters/radarr/definition';
@@ -26,6 +35,7 @@ import { sonarrDefinition } from './adapters/sonarr/definition';
 import { sshDefinition } from './adapters/ssh/definition';
 import { synologyDefinition } from './adapters/synology/definition';
 import { tailscaleDefinition } from './adapters/tailscale/definition';
+import { tautulliDefinition } from './adapters/tautulli/definition';
 import { technitiumDefinition } from './adapters/technitium/definition';
 import { transmissionDefinition } from './adapters/transmission/definition';
 import { truenasDefinition } from './adapters/truenas/definition';
@@ -44,12 +54,22 @@ export const SERVICE_DEFINITIONS = [
   jellyseerrDefinition,
   radarrDefinition,
   sonarrDefinition,
+  lidarrDefinition,
   qbittorrentDefinition,
   transmissionDefinition,
   delugeDefinition,
   sabnzbdDefinition,
   nzbgetDefinition,
   aria2Definition,
+  prowlarrDefinition,
+  jackettDefinition,
+  bazarrDefinition,
+  tautulliDefinition,
+  audiobookshelfDefinition,
+  komgaDefinition,
+  kavitaDefinition,
+  calibreDefinition,
+  immichDefinition,
   companionDefinition,
   dockerDefinition,
   podmanDefinition,

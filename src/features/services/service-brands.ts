@@ -1,9 +1,11 @@
 import type { ServiceType } from '@media-control/services/registry';
 import adguardGlyph from 'simple-icons/icons/adguard.svg';
+import audiobookshelfGlyph from 'simple-icons/icons/audiobookshelf.svg';
 import delugeGlyph from 'simple-icons/icons/deluge.svg';
 import dockerGlyph from 'simple-icons/icons/docker.svg';
 import embyGlyph from 'simple-icons/icons/emby.svg';
 import homeAssistantGlyph from 'simple-icons/icons/homeassistant.svg';
+import immichGlyph from 'simple-icons/icons/immich.svg';
 import jellyfinGlyph from 'simple-icons/icons/jellyfin.svg';
 import netdataGlyph from 'simple-icons/icons/netdata.svg';
 import opnsenseGlyph from 'simple-icons/icons/opnsense.svg';
@@ -39,12 +41,22 @@ export const SERVICE_BRANDS: Record<ServiceType, ServiceBrand> = {
   jellyseerr: { background: '#A23DD4', foreground: WHITE, monogram: 'J' },
   radarr: { background: '#FFCB3D', foreground: '#24292E', glyph: radarrGlyph },
   sonarr: { background: '#2596BE', foreground: WHITE, glyph: sonarrGlyph },
+  lidarr: { background: '#00804A', foreground: WHITE, monogram: 'L' },
+  prowlarr: { background: '#C65200', foreground: WHITE, monogram: 'P' },
+  jackett: { background: '#3A3F47', foreground: WHITE, monogram: 'J' },
+  bazarr: { background: '#8A36A8', foreground: WHITE, monogram: 'B' },
+  tautulli: { background: '#E5A00D', foreground: '#1F1F1F', monogram: 'T' },
   qbittorrent: { background: '#2F67BA', foreground: WHITE, glyph: qbittorrentGlyph },
   transmission: { background: '#D70008', foreground: WHITE, glyph: transmissionGlyph },
   deluge: { background: '#094491', foreground: WHITE, glyph: delugeGlyph },
   sabnzbd: { background: '#FFB300', foreground: '#1F1F1F', monogram: 'S' },
   nzbget: { background: '#2E8B22', foreground: WHITE, monogram: 'N' },
   aria2: { background: '#3A4654', foreground: WHITE, monogram: 'A' },
+  audiobookshelf: { background: '#82612C', foreground: WHITE, glyph: audiobookshelfGlyph },
+  komga: { background: '#005ED3', foreground: WHITE, monogram: 'K' },
+  kavita: { background: '#4AC694', foreground: '#12301D', monogram: 'K' },
+  calibre: { background: '#7A4A2B', foreground: WHITE, monogram: 'C' },
+  immich: { background: '#4250AF', foreground: WHITE, glyph: immichGlyph },
   companion: { background: '#1F7BF0', foreground: WHITE, glyph: companionGlyph },
   docker: { background: '#1D63ED', foreground: WHITE, glyph: dockerGlyph },
   podman: { background: '#892CA0', foreground: WHITE, glyph: podmanGlyph },

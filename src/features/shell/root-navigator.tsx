@@ -23,6 +23,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="downloads/add" options={options.sheet} />
         <Stack.Screen name="downloads/details" options={options.sheet} />
         <Stack.Screen name="downloads/speed-limit" options={options.sheet} />
+        <Stack.Screen name="music/artist" />
         <Stack.Screen name="doctor/index" />
         <Stack.Screen name="doctor/review" options={options.sheet} />
         <Stack.Screen name="doctor/import" options={options.modal} />
@@ -32,6 +33,9 @@ export function RootNavigator(): ReactNode {
         {COLLECTIONS.map(({ path }) => (
           <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
         ))}
+        <Stack.Screen name="books/details" />
+        <Stack.Screen name="photos/album" />
+        <Stack.Screen name="photos/viewer" options={options.player} />
         {COMMAND_SECTIONS.filter(({ staysMounted }) => !staysMounted).map(({ path }) => (
           <Stack.Screen key={path} name={`${path}/index`} options={options.sidebarScreen} />
         ))}

@@ -8,11 +8,13 @@ import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { Sidebar } from './sidebar';
 
+const FULL_SCREEN_PATHS = ['/player', '/photos/viewer'];
+
 /** Shows the sidebar on a wide window. `children` keep their position in the tree, so a resize does not remount them. */
 export function SidebarLayout({ isEnabled, children }: { isEnabled: boolean; children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   // On Android a full-screen modal covers only its own stack.
-  const isFullScreen = usePathname() === '/player';
+  const isFullScreen = FULL_SCREEN_PATHS.includes(usePathname());
   const hasSidebar = useIsWide() && isEnabled && !isFullScreen;
 
   return (

@@ -12,6 +12,9 @@ export type ServiceCategory =
   | 'requestManager'
   | 'libraryManager'
   | 'downloadClient'
+  | 'mediaTool'
+  | 'bookLibrary'
+  | 'photoLibrary'
   | 'containerHost'
   | 'server'
   | 'dnsBlocker'
@@ -64,6 +67,8 @@ interface AdapterCore {
   testConnection(): Promise<{ version?: string }>;
   /** The headers that the service's images need, apart from those of a proxy. */
   imageHeaders?: HttpHeaders;
+  /** The Authorization header of an image, where it depends on the image's path. */
+  getImageAuthorization?: (path: string) => string | undefined;
   /** Closes the sockets that the adapter keeps between calls. A later call opens new ones. */
   closeSockets?(): void;
 }

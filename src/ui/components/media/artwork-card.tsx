@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Pressable } from '../controls/pressable';
+import type { IconComponent } from '../icon';
 import { joinLabels } from '../join-labels';
 import { Text } from '../text';
 import { Artwork } from './artwork';
@@ -15,6 +16,7 @@ export interface CardContentProps {
   title: string;
   subtitle?: string;
   badge?: CardBadge;
+  placeholderIcon?: IconComponent;
   onPress: () => void;
 }
 
@@ -25,10 +27,19 @@ interface ArtworkCardProps extends CardContentProps {
 }
 
 /** The layout of PosterCard and BackdropCard. It takes the width of its parent. */
-export function ArtworkCard({ shape, source, title, subtitle, badge, onPress, children }: ArtworkCardProps): ReactNode {
+export function ArtworkCard({
+  shape,
+  source,
+  title,
+  subtitle,
+  badge,
+  placeholderIcon,
+  onPress,
+  children,
+}: ArtworkCardProps): ReactNode {
   return (
     <Pressable aria-label={joinLabels([title, subtitle, badge?.label])} onPress={() => onPress()} style={styles.card}>
-      <Artwork shape={shape} source={source} title={title} style={styles.artwork}>
+      <Artwork shape={shape} source={source} title={title} placeholderIcon={placeholderIcon} style={styles.artwork}>
         {children}
         {badge && <CornerBadge badge={badge} />}
       </Artwork>

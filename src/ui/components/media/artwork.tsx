@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { radii } from '../../theme/tokens';
-import { Icon } from '../icon';
+import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
 import { ASPECT_RATIOS, type CardShape } from './card-layout';
 import { type ArtworkSource, CoverImage } from './cover-image';
@@ -19,13 +19,22 @@ interface ArtworkProps {
   width?: number;
   /** Shown on the placeholder. */
   title?: string;
+  placeholderIcon?: IconComponent;
   style?: ViewProps['style'];
   /** Drawn over the image. */
   children?: ReactNode;
 }
 
 /** The image is hidden from screen readers: the adjacent text names the title. */
-export function Artwork({ source, shape, width, title, style, children }: ArtworkProps): ReactNode {
+export function Artwork({
+  source,
+  shape,
+  width,
+  title,
+  placeholderIcon = Clapperboard,
+  style,
+  children,
+}: ArtworkProps): ReactNode {
   const isThumbnail = width !== undefined && width <= MAX_THUMBNAIL_WIDTH;
   const shapeStyle =
     shape === 'fill'
@@ -33,7 +42,7 @@ export function Artwork({ source, shape, width, title, style, children }: Artwor
       : styles.card(ASPECT_RATIOS[shape], radii[isThumbnail ? 'thumbnail' : shape], width ?? '100%');
   const placeholder = (
     <View style={styles.placeholder}>
-      <Icon icon={Clapperboard} size={isThumbnail ? 18 : 26} strokeWidth={1.5} color="textSecondary" />
+      <Icon icon={placeholderIcon} size={isThumbnail ? 18 : 26} strokeWidth={1.5} color="textSecondary" />
       {!isThumbnail && title !== undefined && (
         <Text variant="footnoteStrong" color="textSecondary" align="center" numberOfLines={3} allowFontScaling={false}>
           {title}

@@ -1,4 +1,4 @@
-import type { ImageSource } from 'expo-image';
+import type { ImageProps, ImageSource } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 
 import { useNativeViews } from '../../native-views/native-views';
@@ -7,17 +7,16 @@ import { durationsMs } from '../../theme/tokens';
 /** A remote image, or the module id of a bundled one. */
 export type ArtworkSource = ImageSource | number;
 
-interface CoverImageProps {
+interface CoverImageProps extends Pick<ImageProps, 'allowDownscaling' | 'blurRadius' | 'contentFit'> {
   source: ArtworkSource | undefined;
   /** Shown when `source` is undefined or fails to load. */
   fallback: ReactNode;
-  blurRadius?: number;
 }
 
 const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 /** An image that covers its parent. */
-export function CoverImage({ source, fallback, blurRadius }: CoverImageProps): ReactNode {
+export function CoverImage({ source, fallback, ...imageProps }: CoverImageProps): ReactNode {
   const { Image } = useNativeViews();
   // A flag would carry the failure over to the next item of a recycled cell, and to another URI of the same image.
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
@@ -33,7 +32,7 @@ export function CoverImage({ source, fallback, blurRadius }: CoverImageProps): R
       source={source}
       recyclingKey={cacheKey ?? uri}
       contentFit="cover"
-      blurRadius={blurRadius}
+      {...imageProps}
       cachePolicy="memory-disk"
       transition={durationsMs.short}
       onError={() => setFailedRequestKey(requestKey)}

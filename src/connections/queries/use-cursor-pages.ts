@@ -1,0 +1,63 @@
+import type { CursorPage, PageOptions } from '@media-control/services/model/cursor-page';
+import { isEqual, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+
+import type { Runtime } from '../runtime';
+import { useRuntime } from '../runtime-context';
+import type { QueryTarget, ServiceQuery } from './service-query';
+import { type ServiceResult, useServiceQuery, useTargetQueries } from './use-service-query';
+
+export interface CursorPages<Item> {
+  items: Item[];
+  firstPage: ServiceResult<CursorPage<Item>>;
+  /** The first page that is loading or has failed. */
+  pendingPage?: ServiceResult<unknown>;
+  /** Absent after the last page, and until the latest page has loaded. */
+  loadNextPage?: () => void;
+}
+
+/** The cursors of the pages after the first that are in memory. */
+function listCachedCursors<Parameters extends PageOptions, Item>(
+  runtime: Runtime,
+  query: ServiceQuery<Parameters, CursorPage<Item>>,
+  { service, parameters }: QueryTarget<Parameters>,
+): string[] {
+  function getCachedPage(cursor?: string): CursorPage<Item> | undefined {
+    const { queryKey } = query.getOptions(runtime, { service, parameters: { ...parameters, cursor } });
+    return runtime.queryClient.getQueryData(queryKey);
+  }
+
+  const cursors: string[] = [];
+  let cursor = getCachedPage()?.nextCursor;
+  while (cursor !== undefined && !cursors.includes(cursor) && getCachedPage(cursor)) {
+    cursors.push(cursor);
+    cursor = getCachedPage(cursor)?.nextCursor;
+  }
+  return cursors;
+}
+
+/** Reads a list page by page. It starts with the pages that another screen has already loaded. */
+export function useCursorPages<Parameters extends PageOptions, Item extends { id: string }>(
+  query: ServiceQuery<Parameters, CursorPage<Item>>,
+  target: QueryTarget<NoInfer<Parameters>>,
+): CursorPages<Item> {
+  const runtime = useRuntime();
+  const { service, parameters } = target;
+  const [paging, setPaging] = useState(() => ({ parameters, cursors: listCachedCursors(runtime, query, target) }));
+  const cursors = isEqual(paging.parameters, parameters) ? paging.cursors : [];
+
+  const firstPage = useServiceQuery(query, target);
+  const laterTargets = cursors.map((cursor) => ({ service, parameters: { ...parameters, cursor } }));
+  const pages = [firstPage, ...useTargetQueries(query, laterTargets)];
+  const items = pages.flatMap(({ data }) => data?.items ?? []);
+  const nextCursor = pages.at(-1)?.data?.nextCursor;
+
+  return {
+    // An item that is added between two reads pushes another onto the next page as well.
+    items: uniqBy(items, ({ id }) => id),
+    firstPage,
+    pendingPage: pages.find(({ data }) => data === undefined),
+    loadNextPage:
+      nextCursor === undefined ? undefined : () => setPaging({ parameters, cursors: [...cursors, nextCursor] }),
+  };
+}

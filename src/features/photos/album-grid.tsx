@@ -1,0 +1,64 @@
+import type { PhotoAlbum } from '@media-control/services/model/photo-library';
+import { useRouter } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+
+import { useImageSource } from '@/connections/image-source';
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import type { Service } from '@/database/schema/services';
+import { QueryView } from '@/features/service-state/query-view';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { BackdropCard } from '@/ui/components/media/backdrop-card';
+import { PosterGridSkeleton } from '@/ui/components/media/card-skeletons';
+import { PosterGrid } from '@/ui/components/media/poster-grid';
+import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+
+import { GridHeader } from './grid-header';
+import { photoAlbumsQuery } from './queries';
+
+export function AlbumGrid({ service, header }: { service: Service; header: ReactNode }): ReactNode {
+  const { formatMessage } = useI18n();
+  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
+  const result = useServiceQuery(photoAlbumsQuery, { service, parameters: {} });
+
+  return (
+    <PosterGrid
+      {...scrollProps}
+      shape="backdrop"
+      items={result.data ?? []}
+      getKey={({ id }) => id}
+      renderCard={(album) => <AlbumCard serviceId={service.id} album={album} />}
+      ListHeaderComponent={<GridHeader result={result}>{header}</GridHeader>}
+      ListEmptyComponent={
+        <QueryView result={result} errorLayout="card" skeleton={<PosterGridSkeleton shape="backdrop" />}>
+          {() => (
+            <StateMessage
+              layout="card"
+              icon={Images}
+              title={formatMessage('photos.noAlbums.title')}
+              message={formatMessage('photos.noAlbums.message', { service: service.name })}
+            />
+          )}
+        </QueryView>
+      }
+    />
+  );
+}
+
+function AlbumCard({ serviceId, album }: { serviceId: string; album: PhotoAlbum }): ReactNode {
+  const { formatMessage } = useI18n();
+  const router = useRouter();
+  const source = useImageSource(album.cover);
+
+  return (
+    <BackdropCard
+      source={source}
+      placeholderIcon={Images}
+      title={album.name}
+      subtitle={formatMessage('photos.itemCount', { count: album.itemCount })}
+      onPress={() => router.push({ pathname: '/photos/album', params: { serviceId, albumId: album.id } })}
+    />
+  );
+}
