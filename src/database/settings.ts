@@ -1,4 +1,4 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 
 export type LibrarySortOrder = 'recentlyAdded' | 'name' | 'year' | 'rating' | 'size';
 
@@ -27,7 +27,7 @@ export interface Settings {
   isAppLockEnabled: boolean;
   isCrashReportingEnabled: boolean;
   librarySortOrder: LibrarySortOrder;
-  hiddenCalendarKinds: CalendarEntry['kind'][];
+  hiddenCalendarKinds: ScheduledRelease['kind'][];
   /** By service id, the options with which a title was last added to that library manager. */
   lastAddOptions: Record<string, AddOptions>;
   terminalFontSize: number;

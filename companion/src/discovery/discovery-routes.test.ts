@@ -59,6 +59,12 @@ test.each([
     expectedUrl: 'http://nas.example:8686',
   },
   {
+    image: 'linuxserver/jackett',
+    path: '/config/Jackett/ServerConfig.json',
+    text: JSON.stringify({ Port: 9117, APIKey: API_KEY, BasePathOverride: null }),
+    expectedUrl: 'http://nas.example:9117',
+  },
+  {
     image: 'linuxserver/bazarr',
     path: '/config/config/config.yaml',
     text: `---\nauth:\n  apikey: ${API_KEY}\ngeneral:\n  base_url: ''\n  port: 6767\nradarr:\n  apikey: other\n`,

@@ -48,6 +48,20 @@ export const BAZARR_FILE: SettingsFile = {
   },
 };
 
+const jackettSchema = z.object({
+  APIKey: optionalTextSchema,
+  BasePathOverride: optionalTextSchema,
+  Port: optionalPortSchema,
+});
+
+export const JACKETT_FILE: SettingsFile = {
+  paths: ['/config/Jackett/ServerConfig.json', '/config/ServerConfig.json'],
+  parseSettings(text) {
+    const settings = jackettSchema.parse(JSON.parse(text));
+    return { apiKey: settings.APIKey, urlBase: settings.BasePathOverride, port: settings.Port };
+  },
+};
+
 const sabnzbdSchema = z.object({
   misc: z.object({ api_key: optionalTextSchema, url_base: optionalTextSchema, port: optionalPortSchema }),
 });

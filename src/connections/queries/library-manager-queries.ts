@@ -9,8 +9,9 @@ const liveQuery = { capability, staleTimeMs: STALE_TIME_MS.live } as const;
 const configurationQuery = { capability, staleTimeMs: STALE_TIME_MS.long, isKeptAfterWrite: true } as const;
 
 export const queueItemsQuery = defineServiceQuery({
-  ...liveQuery,
   name: 'queueItems',
+  capability: 'downloadTracker',
+  staleTimeMs: STALE_TIME_MS.live,
   read: async (manager, _parameters, { database, serviceId }) =>
     trackDownloadProgress(database, serviceId, await manager.listQueueItems()),
 });

@@ -20,7 +20,7 @@ const VIEW_NAMES = ['month', 'agenda'] as const;
 
 export function CalendarScreen(): ReactNode {
   const { formatMessage } = useI18n();
-  const hasManager = useServices('libraryManager').length > 0;
+  const hasManager = [...useServices('libraryManager'), ...useServices('musicManager')].length > 0;
 
   return (
     <>

@@ -1,27 +1,29 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { xor } from 'es-toolkit';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
 
+import { useServices } from '@/connections/use-services';
 import { useSettings, useUpdateSettings } from '@/connections/use-settings';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { MenuButton } from '@/ui/components/controls/menu-button';
 import { Banner } from '@/ui/components/feedback/banner';
 
-const KINDS: CalendarEntry['kind'][] = ['episode', 'cinema', 'digital', 'disc'];
+const VIDEO_KINDS: ScheduledRelease['kind'][] = ['episode', 'cinema', 'digital', 'disc'];
 
 export function KindFilterMenu(): ReactNode {
   const { formatMessage } = useI18n();
   const { hiddenCalendarKinds } = useSettings();
   const updateSettings = useUpdateSettings();
+  const kinds = useServices('musicManager').length > 0 ? VIDEO_KINDS.concat('album') : VIDEO_KINDS;
 
   return (
     <MenuButton
       icon={ListFilter}
       color={hiddenCalendarKinds.length > 0 ? 'accent' : undefined}
       label={formatMessage('calendar.filter')}
-      items={KINDS.map((kind) => ({
+      items={kinds.map((kind) => ({
         label: formatMessage(`calendar.kind.${kind}`),
         isSelected: !hiddenCalendarKinds.includes(kind),
         onSelect: () => void updateSettings({ hiddenCalendarKinds: xor(hiddenCalendarKinds, [kind]) }),

@@ -1,12 +1,15 @@
 import { containersSection } from '@/features/containers/containers-section';
 import { dnsSection } from '@/features/dns/dns-section';
 import { hostStatsSection } from '@/features/host-stats/host-stats-section';
+import { indexersSection } from '@/features/indexers/indexers-section';
 import { networkSection } from '@/features/network/network-section';
 import { smartHomeSection } from '@/features/smart-home/smart-home-section';
 import { storageSection } from '@/features/storage/storage-section';
+import { subtitlesSection } from '@/features/subtitles/subtitles-section';
 import { terminalSection } from '@/features/terminal/terminal-section';
 import { uptimeSection } from '@/features/uptime/uptime-section';
 import { virtualMachinesSection } from '@/features/virtual-machines/virtual-machines-section';
+import { watchHistorySection } from '@/features/watch-history/watch-history-section';
 
 import type { CommandSection } from './command-section';
 
@@ -21,4 +24,7 @@ export const COMMAND_SECTIONS: readonly CommandSection[] = [
   hostStatsSection,
   uptimeSection,
   terminalSection,
+  indexersSection,
+  subtitlesSection,
+  watchHistorySection,
 ];

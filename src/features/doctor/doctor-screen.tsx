@@ -4,6 +4,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { downloadsQuery } from '@/connections/queries/download-client-queries';
+import { indexersQuery } from '@/connections/queries/indexer-manager-queries';
 import { queueItemsQuery } from '@/connections/queries/library-manager-queries';
 import { STALE_TIME_MS } from '@/connections/queries/service-query';
 import { useRefresh } from '@/connections/queries/use-refresh';
@@ -64,7 +65,11 @@ function CheckResult({ results }: { results: ServiceResult<unknown>[] }): ReactN
 export function DoctorScreen(): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
-  const results = [...useServiceQueries(downloadsQuery, {}), ...useServiceQueries(queueItemsQuery, {})];
+  const results = [
+    ...useServiceQueries(downloadsQuery, {}),
+    ...useServiceQueries(queueItemsQuery, {}),
+    ...useServiceQueries(indexersQuery, {}),
+  ];
 
   return (
     <>

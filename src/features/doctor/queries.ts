@@ -1,7 +1,10 @@
 import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
 
-const capability = 'libraryManager';
-const diagnosticQuery = { capability, staleTimeMs: STALE_TIME_MS.short, isKeptAfterWrite: true } as const;
+const diagnosticQuery = {
+  capability: 'downloadTracker',
+  staleTimeMs: STALE_TIME_MS.short,
+  isKeptAfterWrite: true,
+} as const;
 
 export const healthIssuesQuery = defineServiceQuery({
   ...diagnosticQuery,
@@ -23,7 +26,7 @@ export const configuredClientsQuery = defineServiceQuery({
 
 export const importCandidatesQuery = defineServiceQuery({
   name: 'importCandidates',
-  capability,
+  capability: 'libraryManager',
   staleTimeMs: STALE_TIME_MS.live,
   isKeptAfterWrite: true,
   read: (manager, options: { downloadId: string }) => manager.listImportCandidates(options),

@@ -10,7 +10,15 @@ export const POSTER_WIDTH = 46;
 
 export function DownloadPoster({ entry }: { entry: EntryContent }): ReactNode {
   const title = useEntryTitle(entry);
-  return <TitleArtwork image={title?.poster} shape="poster" width={POSTER_WIDTH} style={styles.poster} />;
+  const album = entry.queueItem?.album;
+  return (
+    <TitleArtwork
+      image={album?.cover ?? title?.poster}
+      shape={album ? 'square' : 'poster'}
+      width={POSTER_WIDTH}
+      style={styles.poster}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -42,7 +42,7 @@ export const SHORTCUTS: readonly Shortcut[] = [
     icon: Stethoscope,
     labelId: 'doctor.shortcut',
     countTone: 'warning',
-    capabilities: ['downloadClient', 'libraryManager'],
+    capabilities: ['downloadClient', 'downloadTracker'],
   },
   {
     id: 'requests',
@@ -58,7 +58,7 @@ export const SHORTCUTS: readonly Shortcut[] = [
     href: '/calendar',
     icon: Calendar,
     labelId: 'shell.calendar',
-    capabilities: ['libraryManager'],
+    capabilities: ['libraryManager', 'musicManager'],
   },
   {
     id: 'stats',

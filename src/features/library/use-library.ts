@@ -1,11 +1,12 @@
 import type { QueueItem } from '@media-control/services/model/library-manager';
 
 import { queueItemsQuery } from '@/connections/queries/library-manager-queries';
-import { type ServiceResult, useServiceQueries } from '@/connections/queries/use-service-query';
+import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
 import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 import type { IndexRefresh } from '@/connections/title-index/refresh-queries';
 import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import { useIndexedTitles } from '@/connections/title-index/use-indexed-titles';
+import { useServices } from '@/connections/use-services';
 
 const QUEUE_POLL_INTERVAL_MS = 5_000;
 
@@ -19,7 +20,8 @@ export interface Library {
 
 export function useLibrary(): Library {
   const { titles, isReading } = useIndexedTitles();
-  const queueResults = useServiceQueries(queueItemsQuery, {}, { pollIntervalMs: QUEUE_POLL_INTERVAL_MS });
+  const targets = useServices('libraryManager').map((service) => ({ service, parameters: {} }));
+  const queueResults = useTargetQueries(queueItemsQuery, targets, { pollIntervalMs: QUEUE_POLL_INTERVAL_MS });
   const refreshResults = useIndexRefresh(queueResults);
 
   return {

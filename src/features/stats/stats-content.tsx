@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useServices } from '@/connections/use-services';
 import { ServiceBanner } from '@/features/service-state/service-banner';
+import { ViewerTotalsCard } from '@/features/watch-history/viewer-totals-card';
 import { useI18n } from '@/i18n/use-i18n';
 import { Columns } from '@/ui/components/layout/columns';
 
@@ -19,6 +21,9 @@ export function StatsContent({ viewerName }: { viewerName?: string }): ReactNode
   const i18n = useI18n();
   const taste = useTasteProfile();
   const library = useLibraryFigures();
+  const viewerTotals = useServices('watchTracker').map((service) => (
+    <ViewerTotalsCard key={service.id} service={service} />
+  ));
   const tasteCharts = createTasteCharts(taste.figures, i18n);
   const libraryCharts = createLibraryCharts(library.figures, i18n);
   // Whether a message about the taste is a card or fills the screen is known only once the library has loaded.
@@ -40,6 +45,7 @@ export function StatsContent({ viewerName }: { viewerName?: string }): ReactNode
           }
           secondary={
             <>
+              {viewerTotals}
               <TopPeopleCard people={taste.figures.topPeople} />
               <StatsChart content={libraryCharts.genres} state={library.state} />
               <StatsChart content={libraryCharts.years} state={library.state} />
@@ -47,7 +53,10 @@ export function StatsContent({ viewerName }: { viewerName?: string }): ReactNode
           }
         />
       ) : (
-        <TasteSummary layout="screen" state={summaryState} profile={taste.figures} />
+        <>
+          {viewerTotals}
+          <TasteSummary layout="screen" state={summaryState} profile={taste.figures} />
+        </>
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ServiceBanner } from '@/features/service-state/service-banner';
+import { TitleSubtitles } from '@/features/subtitles/title-subtitles';
 
 import { TitleActions } from './actions/title-actions';
 import { SeasonsSection } from './seasons/seasons-section';
@@ -45,7 +46,12 @@ export function TitleContent({
       {title.mediaType === 'tv' && <SeasonsSection records={records} status={progress?.status} />}
     </>
   );
-  const servers = <ServersSection records={records} />;
+  const servers = (
+    <>
+      <ServersSection records={records} />
+      <TitleSubtitles records={records.managerRecords} />
+    </>
+  );
   const cast = <CastSection credits={credits} />;
   const history = <HistorySection records={records.managerRecords} />;
 

@@ -1,7 +1,6 @@
 import type { Monitor } from '@media-control/services/model/uptime-monitor';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
@@ -13,13 +12,11 @@ import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Card } from '@/ui/components/layout/card';
 import { SectionHeader } from '@/ui/components/layout/section-header';
-import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
-import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { KeyFigure } from '@/ui/components/status/key-figure';
 import { SegmentBar } from '@/ui/components/status/segment-bar';
+import { ListScreen } from '@/ui/navigation/list-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
-import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { listStatusTones, sortMonitors, summariseMonitors } from './describe-monitors';
 import { MonitorRow } from './monitor-row';
@@ -32,7 +29,6 @@ export function UptimeScreen(): ReactNode {
 function UptimeContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
-  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
   const result = useServiceQuery(
     monitorsQuery,
     { service, parameters: {} },
@@ -40,46 +36,35 @@ function UptimeContent({ service, title, switcher }: CapabilityContentProps): Re
   );
   const monitors = sortMonitors(result.data ?? []);
 
-  const header = (
-    <View style={styles.header}>
-      {switcher}
-      <QueryView
-        result={result}
-        skeleton={<ListSkeleton leading="tile" rowCount={6} />}
-        empty={
-          <StateMessage
-            icon={HeartPulse}
-            title={formatMessage('uptime.empty.title')}
-            message={formatMessage('uptime.empty.message', { service: service.name })}
-          />
-        }
-      >
-        {() => (
-          <>
-            <ServiceBanner results={[result]} />
-            <UptimeSummary monitors={monitors} />
-          </>
-        )}
-      </QueryView>
-    </View>
-  );
-
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
-      <RecyclingList
-        {...scrollProps}
-        data={monitors}
-        // A row's corners depend on its index, and a change of index alone does not render it again.
-        extraData={monitors}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <ListGroupCell isFirst={index === 0} isLast={index === monitors.length - 1}>
-            <MonitorRow monitor={item} />
-          </ListGroupCell>
-        )}
-      />
+      <ListScreen
+        items={monitors}
+        getKey={({ id }) => id}
+        renderRow={(monitor) => <MonitorRow monitor={monitor} />}
+        onRefresh={refreshQueries}
+      >
+        {switcher}
+        <QueryView
+          result={result}
+          skeleton={<ListSkeleton leading="tile" rowCount={6} />}
+          empty={
+            <StateMessage
+              icon={HeartPulse}
+              title={formatMessage('uptime.empty.title')}
+              message={formatMessage('uptime.empty.message', { service: service.name })}
+            />
+          }
+        >
+          {() => (
+            <>
+              <ServiceBanner results={[result]} />
+              <UptimeSummary monitors={monitors} />
+            </>
+          )}
+        </QueryView>
+      </ListScreen>
     </>
   );
 }
@@ -104,6 +89,5 @@ function UptimeSummary({ monitors }: { monitors: Monitor[] }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.md, paddingBottom: theme.spacing.sm },
   summary: { gap: theme.spacing.md, marginBottom: theme.spacing.xs },
 }));

@@ -80,6 +80,9 @@ export const serviceTypeMessages = defineMessages({
     de: 'Findet und ordnet Filme',
   },
   'service.radarr.help': SERVARR_HELP,
+  'service.lidarr.help': SERVARR_HELP,
+  'service.prowlarr.help': SERVARR_HELP,
+  'service.bazarr.help': SERVARR_HELP,
   'service.sonarr.description': {
     en: 'Finds and organises series',
     fr: 'Trouve et classe les séries',

@@ -17,6 +17,7 @@ export const radii = {
   thumbnail: 6,
   poster: 10,
   backdrop: 12,
+  square: 12,
   card: 20,
   sheet: 32,
   pill: 999,

@@ -1,3 +1,4 @@
+import type { Album } from './album';
 import type { DownloadState } from './download-client';
 import type { ManagerDiagnostics, ManualImporter } from './manager-maintenance';
 import type { EpisodeNumber, MediaFile, StoredTitle, Title, TitleIdentity } from './title';
@@ -78,6 +79,8 @@ export interface QueueItem {
   releaseName: string;
   /** Absent when the manager could not match the download to a title. */
   title?: StoredTitle;
+  /** A music manager's match, in place of `title`. */
+  album?: Album;
   episodes: EpisodeNumber[];
   quality?: string;
   sizeBytes: number;
@@ -90,6 +93,10 @@ export interface QueueItem {
   lastProgressAtMs?: number;
   /** The manager's status messages, always in English, then its report of the client's state, in the server's language. */
   problemMessages: string[];
+}
+
+export function isQueueItemMatched({ title, album }: QueueItem): boolean {
+  return title !== undefined || album !== undefined;
 }
 
 export type CalendarEntry = { id: string; title: StoredTitle; hasFile: boolean } & (
@@ -133,6 +140,10 @@ export interface Release {
   rejections: string[];
 }
 
+/** A release that a library manager may not have assessed. */
+export type ReleaseFacts = Pick<Release, 'indexerName' | 'name' | 'protocol' | 'sizeBytes'> &
+  Partial<Omit<Release, 'indexerId'>>;
+
 export interface QueueItemRemoval {
   queueItemId: string;
   /** Also removes the download from its client, with its data. */
@@ -141,7 +152,14 @@ export interface QueueItemRemoval {
   shouldBlocklist?: boolean;
 }
 
-export interface LibraryManager extends ManagerDiagnostics, ManualImporter, AlertPublisher, DownloadOutcomeSource {
+/** What Downloads and Doctor need from a manager of any kind of media. */
+export interface DownloadTracker extends ManagerDiagnostics {
+  listQueueItems(): Promise<QueueItem[]>;
+  /** Stops tracking a download. It stays in its client, with its data, unless `shouldDeleteFiles` is set. */
+  removeQueueItem(removal: QueueItemRemoval): Promise<void>;
+}
+
+export interface LibraryManager extends DownloadTracker, ManualImporter, AlertPublisher, DownloadOutcomeSource {
   /** Every title, without `overview`. */
   listTitles(): Promise<ManagedTitle[]>;
   /** Null when the manager does not hold the title, or when `identity` lacks the id by which the manager filters. */
@@ -150,9 +168,6 @@ export interface LibraryManager extends ManagerDiagnostics, ManualImporter, Aler
   listEpisodes(options: { itemId: string }): Promise<ManagedEpisode[]>;
   /** Newest first. */
   listHistory(options: { itemId: string }): Promise<HistoryEvent[]>;
-  listQueueItems(): Promise<QueueItem[]>;
-  /** Stops tracking a download. It stays in its client, with its data, unless `shouldDeleteFiles` is set. */
-  removeQueueItem(removal: QueueItemRemoval): Promise<void>;
   listCalendarEntries(range: DateRange): Promise<CalendarEntry[]>;
   listQualityProfiles(): Promise<QualityProfile[]>;
   listRootFolders(): Promise<RootFolder[]>;

@@ -1,15 +1,15 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { groupBy } from 'es-toolkit';
 
 import { getEntryDate, getEntryKey } from '../entries/merge-entries';
 
 export type AgendaItem = { key: string } & (
   | { kind: 'day'; date: string; entryCount: number }
-  | { kind: 'entry'; entry: CalendarEntry; isFirst: boolean; isLast: boolean }
+  | { kind: 'entry'; entry: ScheduledRelease; isFirst: boolean; isLast: boolean }
 );
 
 /** Flattens the days from `today` on into a header and its entries each. `entries` must be sorted by date. */
-export function listAgendaItems(entries: CalendarEntry[], today: string): AgendaItem[] {
+export function listAgendaItems(entries: ScheduledRelease[], today: string): AgendaItem[] {
   return Object.entries(groupBy(entries, getEntryDate))
     .filter(([date]) => date >= today)
     .flatMap(([date, dayEntries]): AgendaItem[] => [

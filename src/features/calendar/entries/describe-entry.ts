@@ -1,4 +1,4 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import type { I18n } from '@/i18n/create-i18n';
@@ -17,8 +17,11 @@ export function formatDay(date: string, { today, format }: { today: string; form
   return messageId ? i18n.formatMessage(messageId) : i18n.formatCalendarDate(date, format);
 }
 
-/** "S2 E6 · Nightside" or "Digital release" */
-export function formatRelease(entry: CalendarEntry, i18n: I18n): string {
+/** "S2 E6 · Nightside", "Digital release" or an album's artist. */
+export function formatRelease(entry: ScheduledRelease, i18n: I18n): string {
+  if (entry.kind === 'album') {
+    return entry.album.artistName ?? '';
+  }
   if (entry.kind !== 'episode') {
     return i18n.formatMessage(`calendar.release.${entry.kind}`);
   }
@@ -27,7 +30,7 @@ export function formatRelease(entry: CalendarEntry, i18n: I18n): string {
 }
 
 /** "Today · S2 E6" or "11 Jan · Cinema" */
-export function formatUpcomingDetails(entry: CalendarEntry, nowMs: number, i18n: I18n): string {
+export function formatUpcomingDetails(entry: ScheduledRelease, nowMs: number, i18n: I18n): string {
   return joinDetails([
     formatDay(getEntryDate(entry), { today: toCalendarDate(nowMs), format: 'dayMonth' }, i18n),
     entry.kind === 'episode'
@@ -37,6 +40,6 @@ export function formatUpcomingDetails(entry: CalendarEntry, nowMs: number, i18n:
 }
 
 /** A cinema date brings no file, and a release of today may still be on its way. */
-export function isEntryMissing(entry: CalendarEntry, today: string): boolean {
+export function isEntryMissing(entry: ScheduledRelease, today: string): boolean {
   return !entry.hasFile && entry.kind !== 'cinema' && getEntryDate(entry) < today;
 }

@@ -1,40 +1,45 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
+import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Disc from 'lucide-react-native/icons/disc-3';
+import Music from 'lucide-react-native/icons/music';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
 
-import { TitleArtwork } from '@/features/titles/title-artwork';
+import { getArtistHref } from '@/features/music/artist-link';
 import { useOpenTitle } from '@/features/titles/use-open-title';
 import { useI18n } from '@/i18n/use-i18n';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge } from '@/ui/components/status/badge';
 
 import { formatRelease, isEntryMissing } from './describe-entry';
+import { EntryArtwork } from './entry-artwork';
+import { getEntryName } from './merge-entries';
 
-const KIND_ICONS = { episode: Tv, cinema: Ticket, digital: CloudDownload, disc: Disc };
+const KIND_ICONS = { episode: Tv, cinema: Ticket, digital: CloudDownload, disc: Disc, album: Music };
 
 interface EntryProps {
-  entry: CalendarEntry;
+  entry: ScheduledRelease;
   today: string;
 }
 
 export function EntryRow({ entry, today }: EntryProps): ReactNode {
   const i18n = useI18n();
+  const router = useRouter();
   const openTitle = useOpenTitle();
 
   return (
     <ListRow
-      leading={<TitleArtwork image={entry.title.poster} shape="poster" width={40} />}
-      title={entry.title.name}
+      leading={<EntryArtwork entry={entry} width={40} />}
+      title={getEntryName(entry)}
       subtitle={formatRelease(entry, i18n)}
       subtitleIcon={KIND_ICONS[entry.kind]}
       trailing={<EntryBadge entry={entry} today={today} />}
       hasChevron={false}
-      onPress={() => openTitle(entry.title)}
+      onPress={() => (entry.kind === 'album' ? router.push(getArtistHref(entry.album)) : openTitle(entry.title))}
     />
   );
 }

@@ -1,27 +1,34 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { getTitleKey } from '@media-control/services/model/title';
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import { toCalendarDate } from '../dates';
 
 /** Returns `YYYY-MM-DD` in the device's time zone. */
-export function getEntryDate(entry: CalendarEntry): string {
+export function getEntryDate(entry: ScheduledRelease): string {
   return entry.kind === 'episode' ? toCalendarDate(entry.airsAtMs) : entry.date;
 }
 
+export function getEntryName(entry: ScheduledRelease): string {
+  return entry.kind === 'album' ? entry.album.name : entry.title.name;
+}
+
 /** Equal for the same release on different instances. */
-export function getEntryKey(entry: CalendarEntry): string {
+export function getEntryKey(entry: ScheduledRelease): string {
+  if (entry.kind === 'album') {
+    return [entry.kind, entry.album.artistName, entry.album.name, entry.date].join(':');
+  }
   const release = entry.kind === 'episode' ? [entry.episode.seasonNumber, entry.episode.episodeNumber] : [entry.date];
   return [getTitleKey(entry.title), entry.kind, ...release].join(':');
 }
 
 /** Lists each release once, soonest first and a day's films before its episodes. A copy that has a file wins. */
-export function mergeCalendarEntries(lists: CalendarEntry[][]): CalendarEntry[] {
+export function mergeCalendarEntries<Entry extends ScheduledRelease>(lists: Entry[][]): Entry[] {
   const entriesWithFileFirst = sortBy(lists.flat(), [({ hasFile }) => !hasFile]);
   return sortBy(uniqBy(entriesWithFileFirst, getEntryKey), [
     getEntryDate,
     (entry) => (entry.kind === 'episode' ? entry.airsAtMs : -Infinity),
-    ({ title }) => title.name,
+    getEntryName,
     (entry) => (entry.kind === 'episode' ? entry.episode.episodeNumber : 0),
   ]);
 }

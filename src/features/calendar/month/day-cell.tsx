@@ -1,4 +1,4 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ const MAX_FONT_SCALE = 1.3;
 interface DayCellProps {
   date: string;
   today: string;
-  entries: CalendarEntry[];
+  entries: ScheduledRelease[];
   isSelected: boolean;
   onPress: () => void;
 }

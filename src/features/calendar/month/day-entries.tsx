@@ -1,4 +1,4 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
@@ -15,7 +15,7 @@ import type { DateSelection } from './date-selection';
 
 interface DayEntriesProps extends Omit<DateSelection, 'selectedDate'> {
   state: FeedState;
-  entries: CalendarEntry[];
+  entries: ScheduledRelease[];
   /** Offered on a day without entries. */
   nextReleaseDate?: string;
 }

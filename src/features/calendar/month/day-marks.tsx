@@ -1,13 +1,13 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { TitleArtwork } from '@/features/titles/title-artwork';
 import { Text } from '@/ui/components/text';
 import type { ColorName } from '@/ui/theme/themes';
 
 import { isEntryMissing } from '../entries/describe-entry';
+import { EntryArtwork } from '../entries/entry-artwork';
 import { getEntryKey } from '../entries/merge-entries';
 
 const MAX_DOT_COUNT = 4;
@@ -15,14 +15,14 @@ const DOT_SIZE = 5;
 const POSTER_SLOT_COUNT = 2;
 const POSTER_WIDTH = 28;
 
-function getDotColor(entry: CalendarEntry, today: string): ColorName {
+function getDotColor(entry: ScheduledRelease, today: string): ColorName {
   if (entry.hasFile) {
     return 'success';
   }
   return isEntryMissing(entry, today) ? 'warning' : 'accent';
 }
 
-export function DayDots({ entries, today }: { entries: CalendarEntry[]; today: string }): ReactNode {
+export function DayDots({ entries, today }: { entries: ScheduledRelease[]; today: string }): ReactNode {
   return (
     <View style={styles.dots}>
       {entries.slice(0, MAX_DOT_COUNT).map((entry) => (
@@ -33,13 +33,13 @@ export function DayDots({ entries, today }: { entries: CalendarEntry[]; today: s
 }
 
 /** When the posters do not fit, the last slot counts the remaining entries. */
-export function DayPosters({ entries }: { entries: CalendarEntry[] }): ReactNode {
+export function DayPosters({ entries }: { entries: ScheduledRelease[] }): ReactNode {
   const posterCount = entries.length > POSTER_SLOT_COUNT ? POSTER_SLOT_COUNT - 1 : entries.length;
 
   return (
     <View style={styles.posters}>
       {entries.slice(0, posterCount).map((entry) => (
-        <TitleArtwork key={getEntryKey(entry)} image={entry.title.poster} shape="poster" width={POSTER_WIDTH} />
+        <EntryArtwork key={getEntryKey(entry)} entry={entry} width={POSTER_WIDTH} />
       ))}
       {entries.length > posterCount && (
         <View style={styles.remainder}>
@@ -59,9 +59,16 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors[color],
   }),
-  posters: { flexDirection: 'row', gap: 3, height: POSTER_WIDTH * 1.5, marginVertical: theme.spacing.xs },
+  posters: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    height: POSTER_WIDTH * 1.5,
+    marginVertical: theme.spacing.xs,
+  },
   remainder: {
     width: POSTER_WIDTH,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: theme.radii.thumbnail,

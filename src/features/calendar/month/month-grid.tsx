@@ -1,4 +1,4 @@
-import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import type { Day } from 'date-fns';
 import { groupBy } from 'es-toolkit';
 import { useCalendars, Weekday } from 'expo-localization';
@@ -22,7 +22,7 @@ function useFirstWeekday(): Day {
   return ((firstWeekday ?? Weekday.MONDAY) - 1) as Day;
 }
 
-export function MonthGrid({ entries, ...selection }: DateSelection & { entries: CalendarEntry[] }): ReactNode {
+export function MonthGrid({ entries, ...selection }: DateSelection & { entries: ScheduledRelease[] }): ReactNode {
   const { formatCalendarDate } = useI18n();
   const { today, selectedDate, onSelectDate } = selection;
   const month = getMonthRange(selectedDate);

@@ -20,6 +20,7 @@ export const CAUSE_STATES: Record<Cause, 'stalled' | 'importBlocked' | 'failed'>
   storageOffline: 'failed',
   clientUnreachable: 'failed',
   indexersFailing: 'failed',
+  indexerDown: 'failed',
   missingCategory: 'importBlocked',
   unsafeFile: 'importBlocked',
   wrongPath: 'importBlocked',
@@ -40,4 +41,5 @@ export const SHARED_CAUSE_ICONS: Partial<Record<Cause, IconComponent>> = {
   allTorrentsStalled: WifiOff,
   clientUnreachable: Unplug,
   indexersFailing: SearchX,
+  indexerDown: SearchX,
 };

@@ -1,8 +1,14 @@
 import { getServiceDefinition } from '@media-control/services/registry';
-import type { ClientSnapshot, ManagerSnapshot, StackSnapshot } from '@media-control/services/rules/doctor/snapshot';
+import type {
+  ClientSnapshot,
+  IndexerManagerSnapshot,
+  ManagerSnapshot,
+  StackSnapshot,
+} from '@media-control/services/rules/doctor/snapshot';
 import type { QueryKey } from '@tanstack/react-query';
 
 import { clientStatusQuery, downloadsQuery } from '@/connections/queries/download-client-queries';
+import { indexersQuery } from '@/connections/queries/indexer-manager-queries';
 import { queueItemsQuery } from '@/connections/queries/library-manager-queries';
 import type { ServiceQuery } from '@/connections/queries/service-query';
 import type { Runtime } from '@/connections/runtime';
@@ -18,7 +24,13 @@ type InputQuery = Pick<ServiceQuery<object, unknown>, 'capability'> & {
 };
 
 const REQUIRED_QUERIES: InputQuery[] = [downloadsQuery, queueItemsQuery];
-const OPTIONAL_QUERIES: InputQuery[] = [clientStatusQuery, healthIssuesQuery, diskSpacesQuery, configuredClientsQuery];
+const OPTIONAL_QUERIES: InputQuery[] = [
+  clientStatusQuery,
+  healthIssuesQuery,
+  diskSpacesQuery,
+  configuredClientsQuery,
+  indexersQuery,
+];
 
 function listQueryOptions(runtime: Runtime, service: Service, queries: InputQuery[]): { queryKey: QueryKey }[] {
   return queries
@@ -79,11 +91,17 @@ function getManagerSnapshot(runtime: Runtime, service: Service): ManagerSnapshot
   );
 }
 
+function getIndexerManagerSnapshot(runtime: Runtime, service: Service): IndexerManagerSnapshot | undefined {
+  const result = getCachedResult(runtime, service, indexersQuery);
+  return result && { serviceId: service.id, indexers: result.data };
+}
+
 /** Assembles the snapshot from the query cache, without a request. */
 export function getStackSnapshot(runtime: Runtime): StackSnapshot {
   const { services } = runtime.store.getState();
   return {
     clients: services.flatMap((service) => getClientSnapshot(runtime, service) ?? []),
     managers: services.flatMap((service) => getManagerSnapshot(runtime, service) ?? []),
+    indexerManagers: services.flatMap((service) => getIndexerManagerSnapshot(runtime, service) ?? []),
   };
 }

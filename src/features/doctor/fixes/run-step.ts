@@ -27,16 +27,29 @@ async function listSearchParts(manager: LibraryManager, { itemId, episodes }: Se
   return seasonNumbers.map((seasonNumber) => ({ kind: 'season', itemId, seasonNumber }));
 }
 
-async function runManagerStep(manager: LibraryManager, step: ManagerStep, importFiles: ImportFile[]): Promise<void> {
+async function searchTitle(manager: LibraryManager, step: SearchStep): Promise<void> {
+  for (const part of await listSearchParts(manager, step)) {
+    await manager.startAutomaticSearch(part);
+  }
+}
+
+function runManagerStep(runtime: Runtime, step: ManagerStep, importFiles: ImportFile[]): Promise<void> {
+  const { serviceId } = step;
   switch (step.action) {
     case 'removeFromQueue':
-      return manager.removeQueueItem(step);
+      return writeToService(runtime, { serviceId, capability: 'downloadTracker' }, (tracker) =>
+        tracker.removeQueueItem(step),
+      );
     case 'importManually':
-      return manager.importFiles({ downloadId: step.downloadId, files: importFiles });
+      return writeToService(runtime, { serviceId, capability: 'libraryManager' }, (manager) =>
+        manager.importFiles({ downloadId: step.downloadId, files: importFiles }),
+      );
     case 'searchAgain':
-      for (const part of await listSearchParts(manager, step)) {
-        await manager.startAutomaticSearch(part);
-      }
+      return step.isAlbum
+        ? writeToService(runtime, { serviceId, capability: 'musicManager' }, (manager) =>
+            manager.startAutomaticSearch({ kind: 'album', id: step.itemId }),
+          )
+        : writeToService(runtime, { serviceId, capability: 'libraryManager' }, (manager) => searchTitle(manager, step));
   }
 }
 
@@ -55,7 +68,5 @@ export function runStep(runtime: Runtime, step: FixStep, importFiles: ImportFile
   const { serviceId } = step;
   return 'downloadIds' in step
     ? writeToService(runtime, { serviceId, capability: 'downloadClient' }, (client) => runClientStep(client, step))
-    : writeToService(runtime, { serviceId, capability: 'libraryManager' }, (manager) =>
-        runManagerStep(manager, step, importFiles),
-      );
+    : runManagerStep(runtime, step, importFiles);
 }

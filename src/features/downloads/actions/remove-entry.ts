@@ -7,7 +7,7 @@ import type { Runtime } from '@/connections/runtime';
 import type { DownloadEntry } from '../entries/download-entry';
 
 function removeQueueItem(runtime: Runtime, { id, serviceId }: QueueItem, shouldDeleteFiles: boolean): Promise<void> {
-  return writeToService(runtime, { serviceId, capability: 'libraryManager' }, (manager) =>
+  return writeToService(runtime, { serviceId, capability: 'downloadTracker' }, (manager) =>
     manager.removeQueueItem({ queueItemId: id, shouldDeleteFiles }),
   );
 }

@@ -36,6 +36,10 @@ export function describeContent(
   { queueItem, download, releaseName }: EntryContent,
   i18n: I18n,
 ): { name: string; details: string } {
+  if (queueItem?.album) {
+    const { album, quality } = queueItem;
+    return { name: album.name, details: joinDetails([album.artistName, quality]) };
+  }
   if (queueItem?.title) {
     const { title, episodes, quality } = queueItem;
     const episodeCount =

@@ -1,5 +1,5 @@
 import type { DownloadItem, DownloadState } from '@media-control/services/model/download-client';
-import type { QueueItem } from '@media-control/services/model/library-manager';
+import { isQueueItemMatched, type QueueItem } from '@media-control/services/model/library-manager';
 import { isDownloadFinished } from '@media-control/services/rules/download-progress';
 import { isDownloadStalled, isQueueItemStalled } from '@media-control/services/rules/download-stall';
 import { sortBy } from 'es-toolkit';
@@ -29,7 +29,9 @@ function getJoinedState(download: DownloadItem, queueItem: QueueItem | undefined
 /** Managers that share a category list each other's downloads without a title, so an item with a title wins. */
 function indexQueueItems(queueResults: ServiceResult<QueueItem[]>[]): Map<string | undefined, QueueItem> {
   const queueItems = queueResults.flatMap(({ data = [] }) => data);
-  return new Map(sortBy(queueItems, [({ title }) => (title ? 1 : 0)]).map((item) => [item.downloadId, item]));
+  return new Map(
+    sortBy(queueItems, [(item) => Number(isQueueItemMatched(item))]).map((item) => [item.downloadId, item]),
+  );
 }
 
 function createManagerEntry(service: Service, queueItem: QueueItem, readAtMs: number): DownloadEntry {

@@ -1,5 +1,6 @@
+import { isQueueItemMatched } from '@media-control/services/model/library-manager';
 import type { Title } from '@media-control/services/model/title';
-import { parseReleaseName } from '@media-control/services/rules/release-name';
+import { type ParsedReleaseName, parseReleaseName } from '@media-control/services/rules/release-name';
 import { useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '@/connections/runtime-context';
@@ -11,18 +12,24 @@ import { listEntriesByName } from '@/database/repositories/index-entry-repositor
 import type { EntryContent } from './download-entry';
 import { matchTitle } from './match-title';
 
-/** An imported download has left its manager's queue, so its title is looked up by name in the title index. */
-export function useEntryTitle({ queueItem, releaseName }: EntryContent): Title | undefined {
+/** Looks `release` up in the title index. */
+export function useTitleByName(release: ParsedReleaseName, { isEnabled = true } = {}): Title | undefined {
   const { database } = useRuntime();
   const services = useIndexedServices();
-  const release = parseReleaseName(releaseName);
   const searchText = normaliseSearchText(release.name);
 
   const { data: entriesByService = [] } = useQuery({
     queryKey: getIndexQueryKey(services, 'entriesByName', searchText),
     queryFn: () => Promise.all(services.map((service) => listEntriesByName(database, service, searchText))),
-    enabled: !queueItem?.title,
+    enabled: isEnabled,
     staleTime: Infinity,
   });
-  return queueItem?.title ?? matchTitle(release, entriesByService.flat());
+  return matchTitle(release, entriesByService.flat());
+}
+
+/** An imported download has left its manager's queue, so its title is looked up by name in the title index. */
+export function useEntryTitle({ queueItem, releaseName }: EntryContent): Title | undefined {
+  const isMatched = queueItem !== undefined && isQueueItemMatched(queueItem);
+  const indexedTitle = useTitleByName(parseReleaseName(releaseName), { isEnabled: !isMatched });
+  return isMatched ? queueItem.title : indexedTitle;
 }

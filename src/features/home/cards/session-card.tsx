@@ -5,6 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 
 import { useImageSource } from '@/connections/image-source';
+import { useServices } from '@/connections/use-services';
 import { formatItemNumber } from '@/features/titles/format-item-number';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
@@ -24,6 +25,11 @@ export function SessionCard({ session }: { session: PlaybackSession }): ReactNod
   const router = useRouter();
   const i18n = useI18n();
   const source = useImageSource(item.thumbnail);
+  // Title Detail cannot read a title from a watch tracker.
+  const isFromTracker = useServices('watchTracker').some(({ id }) => id === item.serviceId);
+  const href = isFromTracker
+    ? { pathname: '/watch-history', params: { serviceId: item.serviceId } }
+    : getPlayableItemHref(item);
 
   return (
     <BackdropCard
@@ -36,7 +42,7 @@ export function SessionCard({ session }: { session: PlaybackSession }): ReactNod
         isLabelVisible: true,
       }}
       progress={getWatchProgress(item)}
-      onPress={() => router.push(getPlayableItemHref(item))}
+      onPress={() => router.push(href)}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { CalendarEntry } from '@media-control/services/model/library-manager';
+import type { PlaybackSession } from '@media-control/services/model/media-server';
 import type { TitleIdentity } from '@media-control/services/model/title';
 import { orderBy, uniq } from 'es-toolkit';
 import * as fc from 'fast-check';
@@ -12,6 +13,7 @@ import {
   mergeRecentlyAdded,
   mergeRequests,
   mergeResumeItems,
+  mergeSessions,
   mergeUnwatched,
 } from './merge-rows';
 
@@ -149,5 +151,22 @@ describe('Coming Soon', () => {
 
   test('leaves out a release that is already in the library', () => {
     expect(mergeComingSoon([[createRelease('2027-01-12', { hasFile: true })]], NOW_MS)).toEqual([]);
+  });
+});
+
+describe('mergeSessions', () => {
+  function createSession(serviceId: string, itemId: string): PlaybackSession {
+    const item = createPlayableItem({ serviceId, itemId });
+    return { id: '27', item, viewerName: 'Sam', deviceName: 'TV', isPaused: false, playMethod: 'directPlay' };
+  }
+
+  test("keeps only the media server's copy of a session that a tracker repeats", () => {
+    const serverSession = createSession('plex', '153');
+
+    expect(mergeSessions([[serverSession], [createSession('tautulli', '153')]])).toEqual([serverSession]);
+  });
+
+  test('keeps sessions that have the same id but different items', () => {
+    expect(mergeSessions([[createSession('plex', '153')], [createSession('tautulli', '9')]])).toHaveLength(2);
   });
 });

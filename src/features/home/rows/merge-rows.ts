@@ -1,8 +1,8 @@
 import type { CalendarEntry } from '@media-control/services/model/library-manager';
-import type { LibraryTitle, PlayableItem } from '@media-control/services/model/media-server';
+import type { LibraryTitle, PlayableItem, PlaybackSession } from '@media-control/services/model/media-server';
 import type { MediaRequest } from '@media-control/services/model/request-manager';
 import { isSameTitle, type StoredTitle } from '@media-control/services/model/title';
-import { compact, orderBy, uniqWith, zip } from 'es-toolkit';
+import { compact, orderBy, uniqBy, uniqWith, zip } from 'es-toolkit';
 
 import { toCalendarDate } from '@/features/calendar/dates';
 import { getEntryDate, mergeCalendarEntries } from '@/features/calendar/entries/merge-entries';
@@ -28,6 +28,11 @@ function interleaveLists<Item extends object>(lists: Item[][]): Item[] {
 export function mergeResumeItems(lists: PlayableItem[][]): PlayableItem[] {
   const items = orderBy(lists.flat(), [({ lastPlayedAtMs = 0 }) => lastPlayedAtMs], ['desc']);
   return uniqWith(items, isSamePlayableTitle);
+}
+
+/** A watch tracker repeats the sessions of its media server. The copy in the earlier list wins. */
+export function mergeSessions(lists: PlaybackSession[][]): PlaybackSession[] {
+  return uniqBy(lists.flat(), ({ id, item }) => `${id}/${item.itemId}`);
 }
 
 export function mergeNextUp(lists: PlayableItem[][]): PlayableItem[] {

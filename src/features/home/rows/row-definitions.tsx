@@ -24,6 +24,7 @@ import {
   mergeRecentlyAdded,
   mergeRequests,
   mergeResumeItems,
+  mergeSessions,
   mergeUnwatched,
 } from './merge-rows';
 import type { HomeRowId } from './row-ids';
@@ -78,7 +79,7 @@ export const HOME_ROWS = {
     query: sessionsQuery,
     pollIntervalMs: SESSION_POLL_INTERVAL_MS,
     isLive: true,
-    mergeLists: (lists) => lists.flat(),
+    mergeLists: mergeSessions,
     getKey: ({ id, item }) => `${item.serviceId}/${id}`,
     renderCard: (session) => <SessionCard session={session} />,
   }),

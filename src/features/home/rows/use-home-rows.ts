@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { QueryTarget } from '@/connections/queries/service-query';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
+import { trackedSessionsQuery } from '@/connections/queries/watch-tracker-queries';
 import { useRole } from '@/connections/use-role';
 import { useServices } from '@/connections/use-services';
 import { useNowMs } from '@/ui/use-now-ms';
@@ -26,7 +27,11 @@ interface RowOptions {
   nowMs: number;
 }
 
-function useRowContent<Item>(row: RowDefinition<Item>, { layout, isEnabled, nowMs }: RowOptions): RowContent<Item> {
+function useRowContent<Item>(
+  row: RowDefinition<Item>,
+  { layout, isEnabled, nowMs }: RowOptions,
+  extraResults: ServiceResult<Item[]>[] = [],
+): RowContent<Item> {
   const { query, limits, pollIntervalMs } = row;
   const capableServices = useServices(query.capability);
   const services = isEnabled ? capableServices : [];
@@ -36,7 +41,9 @@ function useRowContent<Item>(row: RowDefinition<Item>, { layout, isEnabled, nowM
   const ownResults = useTargetQueries(query, createTargets(limits?.[layout]), { pollIntervalMs });
   // A grid shows the shelf's shorter list until its own has loaded, and when it cannot load.
   const shelfResults = useTargetQueries(query, layout === 'grid' ? createTargets(limits?.shelf) : []);
-  const results = ownResults.map((result, index) => (result.data ? result : (shelfResults[index] ?? result)));
+  const results = ownResults
+    .map((result, index) => (result.data ? result : (shelfResults[index] ?? result)))
+    .concat(extraResults);
 
   const lists = compact(results.map(({ data, error }) => (row.isLive && error ? undefined : data)));
   const cards = row.mergeLists(lists, nowMs).map((item) => ({ key: row.getKey(item), element: row.renderCard(item) }));
@@ -49,10 +56,16 @@ export function useHomeRows(rowIds: readonly HomeRowId[], layout: RowLayout): Ho
   // Now Playing shows what other people are watching.
   const enabledRowIds = useRole() === 'owner' ? rowIds : without(rowIds, 'nowPlaying');
   const getOptions = (rowId: HomeRowId): RowOptions => ({ layout, nowMs, isEnabled: enabledRowIds.includes(rowId) });
+  const trackerTargets = useServices('watchTracker').map((service) => ({ service, parameters: {} }));
+  const trackerResults = useTargetQueries(
+    trackedSessionsQuery,
+    enabledRowIds.includes('nowPlaying') ? trackerTargets : [],
+    { pollIntervalMs: HOME_ROWS.nowPlaying.pollIntervalMs },
+  );
 
   return {
     continueWatching: useRowContent(HOME_ROWS.continueWatching, getOptions('continueWatching')),
-    nowPlaying: useRowContent(HOME_ROWS.nowPlaying, getOptions('nowPlaying')),
+    nowPlaying: useRowContent(HOME_ROWS.nowPlaying, getOptions('nowPlaying'), trackerResults),
     nextUp: useRowContent(HOME_ROWS.nextUp, getOptions('nextUp')),
     recentlyAdded: useRowContent(HOME_ROWS.recentlyAdded, getOptions('recentlyAdded')),
     unwatched: useRowContent(HOME_ROWS.unwatched, getOptions('unwatched')),

@@ -25,7 +25,7 @@ const syncedSettingsSchema = z.strictObject({
   shortcutLayout: layoutSchema,
   homeRowLayout: layoutSchema,
   librarySortOrder: z.enum(['recentlyAdded', 'name', 'year', 'rating', 'size']),
-  hiddenCalendarKinds: z.array(z.enum(['episode', 'cinema', 'digital', 'disc'])),
+  hiddenCalendarKinds: z.array(z.enum(['episode', 'cinema', 'digital', 'disc', 'album'])),
   lastAddOptions: z.record(z.string(), z.object({ rootFolderPath: z.string(), qualityProfileId: z.int() })),
 }) satisfies z.ZodType<Omit<Settings, DeviceSetting>>;
 

@@ -1,4 +1,4 @@
-import type { Release } from '@media-control/services/model/library-manager';
+import type { ReleaseFacts } from '@media-control/services/model/library-manager';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,9 @@ import type { ColorName } from '@/ui/theme/themes';
 const MIN_RELIABLE_SEEDER_COUNT = 5;
 
 interface ReleaseRowProps {
-  release: Release;
+  release: ReleaseFacts;
+  /** Defaults to the quality. */
+  heading?: string;
   nowMs: number;
   control: ReactNode;
 }
@@ -26,20 +28,20 @@ function getSeederColor(seederCount: number): ColorName {
   return seederCount < MIN_RELIABLE_SEEDER_COUNT ? 'warning' : 'success';
 }
 
-export function ReleaseRow({ release, nowMs, control }: ReleaseRowProps): ReactNode {
-  const { seederCount, publishedAtMs, customFormatScore } = release;
+export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps): ReactNode {
+  const { seederCount, publishedAtMs, customFormatScore = 0, languages = [], rejections = [] } = release;
   const { formatMessage, formatBytes, formatAge } = useI18n();
   const details = joinDetails([
     release.indexerName,
     publishedAtMs === undefined ? undefined : formatAge(publishedAtMs, nowMs),
-    release.languages.join(', '),
+    languages.join(', '),
   ]);
 
   return (
     <View style={styles.row}>
       <View accessible style={styles.body}>
         <View style={styles.heading}>
-          <Text variant="headline">{release.quality ?? release.indexerName}</Text>
+          <Text variant="headline">{heading ?? release.quality ?? release.indexerName}</Text>
           <Badge label={formatBytes(release.sizeBytes)} />
           {customFormatScore !== 0 && (
             <Text
@@ -62,7 +64,7 @@ export function ReleaseRow({ release, nowMs, control }: ReleaseRowProps): ReactN
           </Text>
           {` · ${details}`}
         </Text>
-        {release.rejections.map((rejection, index) => (
+        {rejections.map((rejection, index) => (
           <View key={index} style={styles.rejection}>
             <Icon icon={TriangleAlert} size={16} color="warning" />
             <Text variant="caption" color="warning" style={styles.wrappedText}>

@@ -1,12 +1,12 @@
-import type { Release } from '@media-control/services/model/library-manager';
+import type { ReleaseFacts } from '@media-control/services/model/library-manager';
 import { sortBy } from 'es-toolkit';
 
 export const RELEASE_ORDERS = ['rank', 'seeders', 'largest', 'smallest', 'newest'] as const;
 
 export type ReleaseOrder = (typeof RELEASE_ORDERS)[number];
 
-const SORT_KEYS: Record<ReleaseOrder, (release: Release) => number> = {
-  rank: ({ rejections }) => Number(rejections.length > 0),
+const SORT_KEYS: Record<ReleaseOrder, (release: ReleaseFacts) => number> = {
+  rank: ({ rejections = [] }) => Number(rejections.length > 0),
   seeders: ({ seederCount = 0 }) => -seederCount,
   largest: ({ sizeBytes }) => -sizeBytes,
   smallest: ({ sizeBytes }) => sizeBytes,
@@ -14,6 +14,6 @@ const SORT_KEYS: Record<ReleaseOrder, (release: Release) => number> = {
 };
 
 /** Equal releases keep the order of `releases`, which is the manager's own ranking. */
-export function sortReleases(releases: Release[], order: ReleaseOrder): Release[] {
+export function sortReleases<Item extends ReleaseFacts>(releases: Item[], order: ReleaseOrder): Item[] {
   return sortBy(releases, [SORT_KEYS[order]]);
 }

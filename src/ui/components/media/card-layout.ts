@@ -1,13 +1,13 @@
 import { spacing } from '../../theme/tokens';
 
-export type CardShape = 'poster' | 'backdrop';
+export type CardShape = 'poster' | 'backdrop' | 'square';
 
-export const ASPECT_RATIOS: Record<CardShape, number> = { poster: 2 / 3, backdrop: 16 / 9 };
+export const ASPECT_RATIOS: Record<CardShape, number> = { poster: 2 / 3, backdrop: 16 / 9, square: 1 };
 export const CARD_GAP = spacing.md;
 
 export const PREFERRED_CARD_WIDTHS = {
-  compact: { poster: 108, backdrop: 220 },
-  wide: { poster: 124, backdrop: 248 },
+  compact: { poster: 108, backdrop: 220, square: 108 },
+  wide: { poster: 124, backdrop: 248, square: 148 },
 } as const;
 
 /** A grid may shrink its cards, and a backdrop's caption needs about as much width as it has on a shelf. */

@@ -9,16 +9,18 @@ export const radarrDefinition = defineService({
   category: 'libraryManager',
   defaultPort: 7878,
   authKinds: ['apiKey'],
-  capabilities: ['libraryManager'],
+  capabilities: ['libraryManager', 'downloadTracker'],
   mediaType: 'movie',
   pathSegments: [...SERVARR_PATH_SEGMENTS, 'movie', 'add', 'collections', 'calendar', 'activity', 'wanted'],
   probeIdentity: probeServarrIdentity,
   createAdapter(context) {
     const api = createServarrApi(context, '/api/v3');
+    const libraryManager = createRadarrLibraryManager(api);
     return {
       testConnection: () => testServarrConnection(api, 'Radarr'),
       imageHeaders: api.authHeaders,
-      libraryManager: createRadarrLibraryManager(api),
+      libraryManager,
+      downloadTracker: libraryManager,
     };
   },
 });

@@ -2,6 +2,7 @@ import { compact, groupBy, sortBy, uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { QueryParameters } from '../../http/query-string';
+import type { Album } from '../../model/album';
 import type { QueueItem } from '../../model/library-manager';
 import type { EpisodeNumber, StoredTitle } from '../../model/title';
 import type { ServarrApi } from './api';
@@ -18,7 +19,8 @@ export interface QueueOptions<Row> {
   recordSchema: z.ZodType<Row>;
   /** The product's parameters that embed titles and include unmatched downloads. */
   query: QueryParameters;
-  getTitle: (record: Row) => StoredTitle | undefined;
+  getTitle?: (record: Row) => StoredTitle | undefined;
+  getAlbum?: (record: Row) => Album | undefined;
 }
 
 /** A release that the manager is holding back has no `downloadId`. */
@@ -40,12 +42,12 @@ function groupByDownload<Row extends QueueRecord>(records: Row[]): { record: Row
 
 export async function listQueueItems<Row extends QueueRecord>(
   api: ServarrApi,
-  { recordSchema, query, getTitle }: QueueOptions<Row>,
+  { recordSchema, query, getTitle, getAlbum }: QueueOptions<Row>,
 ): Promise<QueueItem[]> {
   const records = await listPagedRecords(api, recordSchema, { path: '/queue', query: { ...SORT_QUERY, ...query } });
 
   return groupByDownload(records).map(({ record, episodes }) => {
-    const title = getTitle(record);
+    const title = getTitle?.(record);
     return {
       id: String(record.id),
       serviceId: api.serviceId,
@@ -53,6 +55,7 @@ export async function listQueueItems<Row extends QueueRecord>(
       downloadClientName: record.downloadClient,
       releaseName: record.title ?? title?.name ?? '',
       title,
+      album: getAlbum?.(record),
       episodes,
       quality: record.quality,
       sizeBytes: record.size,

@@ -9,16 +9,18 @@ export const sonarrDefinition = defineService({
   category: 'libraryManager',
   defaultPort: 8989,
   authKinds: ['apiKey'],
-  capabilities: ['libraryManager'],
+  capabilities: ['libraryManager', 'downloadTracker'],
   mediaType: 'tv',
   pathSegments: [...SERVARR_PATH_SEGMENTS, 'series', 'add', 'calendar', 'activity', 'wanted'],
   probeIdentity: probeServarrIdentity,
   createAdapter(context) {
     const api = createServarrApi(context, '/api/v3');
+    const libraryManager = createSonarrLibraryManager(api);
     return {
       testConnection: () => testServarrConnection(api, 'Sonarr'),
       imageHeaders: api.authHeaders,
-      libraryManager: createSonarrLibraryManager(api),
+      libraryManager,
+      downloadTracker: libraryManager,
     };
   },
 });

@@ -1,4 +1,4 @@
-import { compact, invariant } from 'es-toolkit';
+import { compact, invariant, without } from 'es-toolkit';
 
 import { detectMissingCategory } from './category-rule';
 import { detectAllTorrentsStalled, detectDiskFull, detectStorageOffline } from './client-rules';
@@ -14,12 +14,14 @@ import {
   detectUnsafeFile,
   detectWrongPath,
 } from './import-rules';
+import { diagnoseIndexers, isEveryIndexerFailing } from './indexer-rules';
 import {
   detectClientUnreachable,
   detectIndexersFailing,
   detectLibraryDiskFull,
   detectQueueStalled,
 } from './manager-rules';
+import { redactDiagnosis } from './redact-diagnosis';
 import { type DownloadContext, listDownloadContexts, type ManagerSnapshot, type StackSnapshot } from './snapshot';
 import { detectNoMetadata, detectNoSeeds, detectOtherStall, detectStallWithoutClient, isStalled } from './stall-rules';
 
@@ -64,16 +66,23 @@ function createSharedDiagnosis(result: SharedRuleResult, serviceId: string, mana
   return { ...result, key: `${result.cause}:${serviceId}`, serviceId, managerId };
 }
 
-function diagnoseServices({ clients, managers }: StackSnapshot, contexts: DownloadContext[]): Diagnosis[] {
+function diagnoseServices(
+  { clients, managers, indexerManagers = [] }: StackSnapshot,
+  contexts: DownloadContext[],
+): Diagnosis[] {
   const clientDiagnoses = clients.flatMap((client) =>
     CLIENT_RULES.flatMap((rule) => rule(client) ?? []).map((result) => createSharedDiagnosis(result, client.serviceId)),
   );
+  // An indexer manager's complete outage is also reported by every manager that searches through it.
+  const managerRules = indexerManagers.some(isEveryIndexerFailing)
+    ? without(MANAGER_RULES, detectIndexersFailing)
+    : MANAGER_RULES;
   const managerDiagnoses = managers.flatMap((manager) =>
-    MANAGER_RULES.flatMap((rule) => rule(manager, contexts) ?? []).map((result) =>
-      createSharedDiagnosis(result, manager.serviceId, manager.serviceId),
-    ),
+    managerRules
+      .flatMap((rule) => rule(manager, contexts) ?? [])
+      .map((result) => createSharedDiagnosis(result, manager.serviceId, manager.serviceId)),
   );
-  return [...clientDiagnoses, ...managerDiagnoses];
+  return [...clientDiagnoses, ...managerDiagnoses, ...compact(indexerManagers.map(diagnoseIndexers))];
 }
 
 /** Names no service, so that it is the same while only the manager can be read. */
@@ -115,5 +124,5 @@ export function diagnoseStack(snapshot: StackSnapshot): Diagnosis[] {
   const downloadDiagnoses = contexts
     .filter(({ downloadId }) => !explainedIds.has(downloadId))
     .map((context) => diagnoseDownload(context, snapshot.managers));
-  return [...sharedDiagnoses, ...compact(downloadDiagnoses)];
+  return [...sharedDiagnoses, ...compact(downloadDiagnoses)].map(redactDiagnosis);
 }

@@ -4,7 +4,13 @@ import type { DownloadContext, ManagerSnapshot } from './snapshot';
 
 /** A cause that belongs to a service. It is reported once, however many downloads it stops. */
 export type SharedCause =
-  'diskFull' | 'storageOffline' | 'allTorrentsStalled' | 'libraryDiskFull' | 'clientUnreachable' | 'indexersFailing';
+  | 'diskFull'
+  | 'storageOffline'
+  | 'allTorrentsStalled'
+  | 'libraryDiskFull'
+  | 'clientUnreachable'
+  | 'indexersFailing'
+  | 'indexerDown';
 
 export type DownloadCause =
   | 'noSeeds'
@@ -45,7 +51,7 @@ export type ClientStep = { serviceId: string; downloadIds: string[] } & (
 
 export type ManagerStep = { serviceId: string } & (
   | { action: 'removeFromQueue'; queueItemId: string; shouldDeleteFiles: boolean; shouldBlocklist: boolean }
-  | { action: 'searchAgain'; itemId: string; episodes: EpisodeNumber[] }
+  | { action: 'searchAgain'; itemId: string; episodes: EpisodeNumber[]; isAlbum?: boolean }
   | { action: 'importManually'; downloadId: string }
 );
 

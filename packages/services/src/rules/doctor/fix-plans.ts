@@ -31,16 +31,18 @@ export function planRemoval(
 /** Blocklists the release and searches for another. Undefined when no manager has matched it to a title. */
 export function planReplacement(context: DownloadContext): FixStep[] | undefined {
   const { manager, queueItem } = context;
-  if (!manager || !queueItem?.title) {
+  const { title, album, episodes = [] } = queueItem ?? {};
+  const target = album ? { itemId: album.id, isAlbum: true } : title && { itemId: title.itemId };
+  if (!manager || !target) {
     return undefined;
   }
-  const { title, episodes } = queueItem;
   return [
     ...planRemoval(context, { shouldBlocklist: true }),
-    { action: 'searchAgain', serviceId: manager.serviceId, itemId: title.itemId, episodes },
+    { action: 'searchAgain', serviceId: manager.serviceId, ...target, episodes },
   ];
 }
 
+/** Empty unless the manager holds films or series, to which the app can match files. */
 export function planManualImport({ manager, downloadId }: DownloadContext): FixStep[] {
-  return manager ? [{ action: 'importManually', serviceId: manager.serviceId, downloadId }] : [];
+  return manager?.mediaType ? [{ action: 'importManually', serviceId: manager.serviceId, downloadId }] : [];
 }

@@ -1,5 +1,6 @@
 import type { DownloadClientStatus, DownloadFeature, DownloadItem } from '../../model/download-client';
-import type { QueueItem } from '../../model/library-manager';
+import type { Indexer } from '../../model/indexer-manager';
+import { isQueueItemMatched, type QueueItem } from '../../model/library-manager';
 import type { ConfiguredClient, DiskSpace, HealthIssue } from '../../model/manager-maintenance';
 import type { MediaType } from '../../model/title';
 
@@ -24,10 +25,16 @@ export interface ManagerSnapshot {
   configuredClients?: ConfiguredClient[];
 }
 
+export interface IndexerManagerSnapshot {
+  serviceId: string;
+  indexers: Indexer[];
+}
+
 /** A service that could not be read is left out, and so is an optional field that could not be read. */
 export interface StackSnapshot {
   clients: ClientSnapshot[];
   managers: ManagerSnapshot[];
+  indexerManagers?: IndexerManagerSnapshot[];
 }
 
 export interface ClientDownload {
@@ -52,8 +59,8 @@ function indexTrackedDownloads(managers: ManagerSnapshot[]): Map<string, Tracked
   const trackedDownloads = new Map<string, TrackedDownload>();
   for (const manager of managers) {
     for (const queueItem of manager.queueItems) {
-      const { downloadId, title } = queueItem;
-      if (downloadId !== undefined && (title || !trackedDownloads.has(downloadId))) {
+      const { downloadId } = queueItem;
+      if (downloadId !== undefined && (isQueueItemMatched(queueItem) || !trackedDownloads.has(downloadId))) {
         trackedDownloads.set(downloadId, { manager, queueItem });
       }
     }

@@ -1,0 +1,71 @@
+import { invariant } from 'es-toolkit';
+
+import { connectFakeServer, type ConnectionOptions } from '@test/adapters/connect-fake-server';
+import { createFakeBazarr } from '@test/fakes/media-tools/fake-bazarr';
+
+import { bazarrDefinition } from './definition';
+
+function connectBazarr(options?: ConnectionOptions) {
+  return connectFakeServer(bazarrDefinition, createFakeBazarr(), options);
+}
+
+function connectManager() {
+  const { subtitleManager } = connectBazarr().adapter;
+  invariant(subtitleManager, 'The adapter has no subtitleManager');
+  return subtitleManager;
+}
+
+async function listAfterFetch(subtitleIndex: number) {
+  const manager = connectManager();
+  const subtitle = (await manager.listMissingSubtitles()).subtitles[subtitleIndex];
+  invariant(subtitle, `No subtitle has index ${subtitleIndex}`);
+  await manager.fetchSubtitle(subtitle);
+  return manager.listMissingSubtitles();
+}
+
+test('is recognised without a key', async () => {
+  expect(await bazarrDefinition.probeIdentity(connectBazarr().http)).toEqual({});
+});
+
+test('reports the version', async () => {
+  expect(await connectBazarr().adapter.testConnection()).toEqual({ version: '1.6.3' });
+});
+
+test('reports a wrong key', async () => {
+  const { adapter } = connectBazarr({ credentials: { apiKey: 'wrong' } });
+
+  await expect(adapter.testConnection()).rejects.toMatchObject({ kind: 'unauthorised' });
+});
+
+test('lists each missing language of each video', async () => {
+  expect(await connectManager().listMissingSubtitles()).toMatchObject({
+    movieCount: 1,
+    episodeCount: 1,
+    subtitles: [
+      { titleName: 'Rootcellar', languageCode: 'fr', isForced: false },
+      { titleName: 'Rootcellar', languageCode: 'fr', isForced: true },
+      { titleName: 'Whorl', episode: { seasonNumber: 2, episodeNumber: 10 } },
+    ],
+  });
+});
+
+test.each([
+  ['a film', { mediaType: 'movie', imdbId: 'tt500' }, 2],
+  ['a series', { mediaType: 'tv', tvdbId: 800 }, 1],
+  ["a film with another instance's id", { mediaType: 'movie', imdbId: 'tt999' }, 0],
+  ["a series with another instance's id", { mediaType: 'tv', tvdbId: 999 }, 0],
+] as const)('lists the missing subtitles of %s', async (_, identity, expectedCount) => {
+  const subtitles = await connectManager().listMissingSubtitlesOfTitle({ identity, managerItemIds: ['5', '8'] });
+
+  expect(subtitles).toHaveLength(expectedCount);
+});
+
+test("fetches only the chosen variant of a film's subtitle", async () => {
+  const { subtitles } = await listAfterFetch(1);
+
+  expect(subtitles).toMatchObject([{ titleName: 'Rootcellar', isForced: false }, { titleName: 'Whorl' }]);
+});
+
+test("fetches an episode's subtitle", async () => {
+  expect(await listAfterFetch(2)).toMatchObject({ movieCount: 1, episodeCount: 0 });
+});

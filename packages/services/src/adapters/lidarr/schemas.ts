@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { makeOptional, makeOptionalList, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import { countSchema, flagSchema, queueRecordSchema } from '../servarr/schemas';
+
+/** Maps Lidarr's own states to those of Radarr and Sonarr. */
+const STATE_ALIASES = new Map<unknown, string>([
+  ['downloadFailed', 'failed'],
+  ['downloadFailedPending', 'failedPending'],
+  ['importFailed', 'importBlocked'],
+]);
+
+const imageListSchema = makeOptionalList(
+  z.object({ coverType: z.string(), extension: z.string().min(1).catch('.jpg') }),
+);
+
+export const artistSchema = z.object({
+  id: z.number(),
+  artistName: z.string(),
+  genres: makeOptionalList(z.string()),
+  monitored: flagSchema,
+  images: imageListSchema,
+  statistics: makeOptional(
+    z.object({
+      albumCount: countSchema,
+      trackCount: countSchema,
+      trackFileCount: countSchema,
+      sizeOnDisk: countSchema,
+    }),
+  ),
+});
+export type ArtistResource = z.infer<typeof artistSchema>;
+
+const embeddedArtistSchema = makeOptional(z.object({ artistName: z.string() }));
+
+export const albumSchema = z.object({
+  id: z.number(),
+  artistId: z.number(),
+  artist: embeddedArtistSchema,
+  title: z.string(),
+  releaseDate: optionalTextSchema,
+  monitored: flagSchema,
+  images: imageListSchema,
+  statistics: makeOptional(z.object({ totalTrackCount: countSchema, trackFileCount: countSchema })),
+});
+export type AlbumResource = z.infer<typeof albumSchema>;
+
+export const albumQueueRecordSchema = queueRecordSchema.extend({
+  artist: embeddedArtistSchema,
+  album: makeOptional(albumSchema),
+  trackedDownloadState: makeOptional(
+    z.preprocess((state) => STATE_ALIASES.get(state) ?? state, queueRecordSchema.shape.trackedDownloadState),
+  ),
+});

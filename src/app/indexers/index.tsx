@@ -1,0 +1,1 @@
+export { IndexersScreen as default } from '@/features/indexers/indexers-screen';

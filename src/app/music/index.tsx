@@ -1,0 +1,1 @@
+export { MusicScreen as default } from '@/features/music/music-screen';

@@ -1,0 +1,1 @@
+export { SubtitlesScreen as default } from '@/features/subtitles/subtitles-screen';

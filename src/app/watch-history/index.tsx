@@ -1,0 +1,1 @@
+export { WatchHistoryScreen as default } from '@/features/watch-history/watch-history-screen';

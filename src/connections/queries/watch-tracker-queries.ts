@@ -1,0 +1,28 @@
+import { defineServiceQuery, STALE_TIME_MS } from './service-query';
+
+const capability = 'watchTracker';
+
+export const TRACKED_SESSION_POLL_INTERVAL_MS = 10_000;
+
+export const trackedSessionsQuery = defineServiceQuery({
+  name: 'trackedSessions',
+  capability,
+  staleTimeMs: STALE_TIME_MS.live,
+  read: (tracker) => tracker.listSessions(),
+});
+
+export const recentPlaysQuery = defineServiceQuery({
+  name: 'recentPlays',
+  capability,
+  staleTimeMs: STALE_TIME_MS.short,
+  isPersisted: true,
+  read: (tracker) => tracker.listRecentPlays(),
+});
+
+export const viewerTotalsQuery = defineServiceQuery({
+  name: 'viewerTotals',
+  capability,
+  staleTimeMs: STALE_TIME_MS.long,
+  isPersisted: true,
+  read: (tracker, options: { dayCount: number }) => tracker.listViewerTotals(options),
+});

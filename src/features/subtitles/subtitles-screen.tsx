@@ -1,0 +1,86 @@
+import type { MissingSubtitleList } from '@media-control/services/model/subtitle-manager';
+import Captions from 'lucide-react-native/icons/captions';
+import type { ReactNode } from 'react';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
+import type { Service } from '@/database/schema/services';
+import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { QueryView } from '@/features/service-state/query-view';
+import { ServiceBanner } from '@/features/service-state/service-banner';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { SectionHeader } from '@/ui/components/layout/section-header';
+import { StatGroup } from '@/ui/components/layout/stat-group';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { ListScreen } from '@/ui/navigation/list-screen';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+
+import { missingSubtitlesQuery, SUBTITLE_POLL_INTERVAL_MS } from './queries';
+import { SubtitleRow } from './subtitle-row';
+
+export function SubtitlesScreen(): ReactNode {
+  return <CapabilityScreen capability="subtitleManager" Content={SubtitlesContent} />;
+}
+
+function SubtitlesContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
+  const { refreshQueries } = useRefresh();
+  const result = useServiceQuery(
+    missingSubtitlesQuery,
+    { service, parameters: {} },
+    { pollIntervalMs: SUBTITLE_POLL_INTERVAL_MS },
+  );
+  // The rows take their posters from the title index.
+  useIndexRefresh([]);
+
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
+      <ListScreen
+        items={result.data?.subtitles ?? []}
+        getKey={({ id }) => id}
+        renderRow={(subtitle) => <SubtitleRow service={service} subtitle={subtitle} />}
+        onRefresh={refreshQueries}
+      >
+        {switcher}
+        <QueryView result={result} skeleton={<ListSkeleton rowCount={6} />}>
+          {(list) => (
+            <>
+              <ServiceBanner results={[result]} />
+              <ListSummary service={service} list={list} />
+            </>
+          )}
+        </QueryView>
+      </ListScreen>
+    </>
+  );
+}
+
+function ListSummary({ service, list }: { service: Service; list: MissingSubtitleList }): ReactNode {
+  const { formatMessage, formatNumber } = useI18n();
+
+  if (list.subtitles.length === 0) {
+    return (
+      <StateMessage
+        icon={Captions}
+        tone="success"
+        title={formatMessage('subtitles.empty.title')}
+        message={formatMessage('subtitles.empty.message', { service: service.name })}
+      />
+    );
+  }
+  return (
+    <>
+      <StatGroup
+        stats={[
+          { label: formatMessage('subtitles.films'), value: formatNumber(list.movieCount) },
+          { label: formatMessage('subtitles.episodes'), value: formatNumber(list.episodeCount) },
+        ]}
+      />
+      <WriteBlockNote service={service} />
+      <SectionHeader title={formatMessage('subtitles.missing')} detail={formatMessage('subtitles.latest')} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+
+import { useRefresh } from '@/connections/queries/use-refresh';
+import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { recentPlaysQuery } from '@/connections/queries/watch-tracker-queries';
+import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { QueryView } from '@/features/service-state/query-view';
+import { ServiceBanner } from '@/features/service-state/service-banner';
+import { joinDetails } from '@/i18n/join-details';
+import { useI18n } from '@/i18n/use-i18n';
+import { StateMessage } from '@/ui/components/feedback/state-message';
+import { SectionHeader } from '@/ui/components/layout/section-header';
+import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { ListScreen } from '@/ui/navigation/list-screen';
+import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { useNowMs } from '@/ui/use-now-ms';
+
+import { PlaybackRow } from './playback-row';
+import { SessionList } from './session-list';
+import { ViewerTotalsCard } from './viewer-totals-card';
+
+const POLL_INTERVAL_MS = 60_000;
+
+export function WatchHistoryScreen(): ReactNode {
+  return <CapabilityScreen capability="watchTracker" Content={WatchHistoryContent} />;
+}
+
+function WatchHistoryContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
+  const { formatMessage, formatAge } = useI18n();
+  const { refreshQueries } = useRefresh();
+  const nowMs = useNowMs();
+  const result = useServiceQuery(recentPlaysQuery, { service, parameters: {} }, { pollIntervalMs: POLL_INTERVAL_MS });
+
+  return (
+    <>
+      <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
+      <ListScreen
+        items={result.data ?? []}
+        getKey={({ id }) => id}
+        renderRow={({ item, viewerName, deviceName, endedAtMs, progress }) => (
+          <PlaybackRow
+            item={item}
+            progress={item.isPlayed ? undefined : progress}
+            subtitle={joinDetails([viewerName, deviceName, formatAge(endedAtMs, nowMs)])}
+          />
+        )}
+        onRefresh={refreshQueries}
+      >
+        {switcher}
+        <QueryView result={result} skeleton={<ListSkeleton leading="tile" rowCount={6} />}>
+          {(plays) => (
+            <>
+              <ServiceBanner results={[result]} />
+              <SessionList service={service} />
+              <ViewerTotalsCard service={service} />
+              {plays.length > 0 ? (
+                <SectionHeader title={formatMessage('watchHistory.recent')} />
+              ) : (
+                <StateMessage
+                  icon={History}
+                  title={formatMessage('watchHistory.empty.title')}
+                  message={formatMessage('watchHistory.empty.message', { service: service.name })}
+                />
+              )}
+            </>
+          )}
+        </QueryView>
+      </ListScreen>
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { defineMessages } from '../define-messages';
+
+export const musicMessages = defineMessages({
+  'service.lidarr.description': {
+    en: 'Finds and organises music',
+    fr: 'Trouve et classe la musique',
+    es: 'Busca y organiza música',
+    de: 'Findet und ordnet Musik',
+  },
+  'music.title': { en: 'Music', fr: 'Musique', es: 'Música', de: 'Musik' },
+  'music.noService': {
+    en: 'Add Lidarr to follow your artists and find their albums.',
+    fr: 'Ajoutez Lidarr pour suivre vos artistes et trouver leurs albums.',
+    es: 'Añade Lidarr para seguir a tus artistas y encontrar sus álbumes.',
+    de: 'Füge Lidarr hinzu, um deinen Künstlern zu folgen und ihre Alben zu finden.',
+  },
+  'music.search': {
+    en: 'Search {count, plural, one {# artist} other {# artists}}',
+    fr: 'Chercher parmi {count, plural, one {# artiste} other {# artistes}}',
+    es: 'Buscar en {count, plural, one {# artista} other {# artistas}}',
+    de: '{count, plural, one {# Künstler} other {# Künstler}} durchsuchen',
+  },
+  'music.incomplete': { en: 'Incomplete', fr: 'Incomplets', es: 'Incompletos', de: 'Unvollständig' },
+  'music.albumCount': {
+    en: '{count, plural, one {# album} other {# albums}}',
+    fr: '{count, plural, one {# album} other {# albums}}',
+    es: '{count, plural, one {# álbum} other {# álbumes}}',
+    de: '{count, plural, one {# Album} other {# Alben}}',
+  },
+  'music.trackCount': {
+    en: '{count, plural, one {# track} other {# tracks}}',
+    fr: '{count, plural, one {# piste} other {# pistes}}',
+    es: '{count, plural, one {# pista} other {# pistas}}',
+    de: '{count, plural, one {# Titel} other {# Titel}}',
+  },
+  'music.trackProgress': {
+    en: '{fileCount, number} of {count, plural, one {# track} other {# tracks}}',
+    fr: '{fileCount, number} sur {count, plural, one {# piste} other {# pistes}}',
+    es: '{fileCount, number} de {count, plural, one {# pista} other {# pistas}}',
+    de: '{fileCount, number} von {count, plural, one {# Titel} other {# Titeln}}',
+  },
+  'music.releaseDate': { en: 'Out on {date}', fr: 'Sortie le {date}', es: 'Sale el {date}', de: 'Erscheint am {date}' },
+  'music.monitored': { en: 'Monitored', fr: 'Surveillé', es: 'En seguimiento', de: 'Überwacht' },
+  'music.monitoredHint': {
+    en: 'Albums download when they appear',
+    fr: 'Les albums sont téléchargés dès leur sortie',
+    es: 'Los álbumes se descargan cuando aparecen',
+    de: 'Alben werden geladen, sobald sie erscheinen',
+  },
+  'music.monitor': { en: 'Monitor {name}', fr: 'Surveiller {name}', es: 'Seguir {name}', de: '{name} überwachen' },
+  'music.unmonitor': {
+    en: 'Stop monitoring {name}',
+    fr: 'Ne plus surveiller {name}',
+    es: 'Dejar de seguir {name}',
+    de: '{name} nicht mehr überwachen',
+  },
+  'music.searchFor': {
+    en: 'Search for {name}',
+    fr: 'Rechercher {name}',
+    es: 'Buscar {name}',
+    de: 'Nach {name} suchen',
+  },
+  'music.searchMissing': {
+    en: 'Search for missing albums',
+    fr: 'Chercher les albums manquants',
+    es: 'Buscar los álbumes que faltan',
+    de: 'Fehlende Alben suchen',
+  },
+  'music.searchStarted.title': {
+    en: 'Searching for {name}',
+    fr: 'Recherche de {name}',
+    es: 'Buscando {name}',
+    de: 'Suche nach {name} läuft',
+  },
+  'music.searchStarted.message': {
+    en: 'Whatever is found appears in Downloads.',
+    fr: 'Les résultats apparaîtront dans Téléchargements.',
+    es: 'Lo que se encuentre aparecerá en Descargas.',
+    de: 'Treffer erscheinen unter Downloads.',
+  },
+  'music.empty.title': {
+    en: 'No artists yet',
+    fr: 'Aucun artiste',
+    es: 'Aún no hay artistas',
+    de: 'Noch keine Künstler',
+  },
+  'music.empty.message': {
+    en: 'Add an artist in {service} to see their albums here.',
+    fr: 'Ajoutez un artiste dans {service} pour voir ses albums ici.',
+    es: 'Añade un artista en {service} para ver aquí sus álbumes.',
+    de: 'Füge in {service} Künstler hinzu, um hier ihre Alben zu sehen.',
+  },
+  'music.noMatch.title': {
+    en: 'No matching artists',
+    fr: 'Aucun artiste correspondant',
+    es: 'Ningún artista coincide',
+    de: 'Keine passenden Künstler',
+  },
+  'music.noMatch.message': {
+    en: 'Check the spelling, or change the filter.',
+    fr: 'Vérifiez l’orthographe ou changez de filtre.',
+    es: 'Revisa la ortografía o cambia el filtro.',
+    de: 'Prüfe die Schreibweise oder ändere den Filter.',
+  },
+  'music.noAlbums.title': { en: 'No albums', fr: 'Aucun album', es: 'No hay álbumes', de: 'Keine Alben' },
+  'music.noAlbums.message': {
+    en: 'The artist’s metadata profile in {service} decides which kinds are listed.',
+    fr: 'Le profil de métadonnées de l’artiste dans {service} détermine les types affichés.',
+    es: 'El perfil de metadatos del artista en {service} decide qué tipos aparecen.',
+    de: 'Das Metadatenprofil in {service} bestimmt, welche Arten erscheinen.',
+  },
+  'calendar.kind.album': { en: 'Albums', fr: 'Albums', es: 'Álbumes', de: 'Alben' },
+});

@@ -1,0 +1,78 @@
+import type { Album } from '@media-control/services/model/album';
+import type { ImageReference } from '@media-control/services/model/image';
+import type { Artist } from '@media-control/services/model/music-manager';
+import { addDays, lightFormat } from 'date-fns';
+import { kebabCase } from 'es-toolkit';
+
+import { LIDARR } from '../sample-services';
+
+export type SceneArtist = Pick<Artist, 'id' | 'name' | 'genres' | 'portrait' | 'isMonitored'>;
+
+type AlbumRow = [name: string, artworkSlug: string, releaseOffsetDays: number, trackCount: number, fileCount: number];
+
+const ARTISTS: { name: string; genres: string[]; albums: [AlbumRow, ...AlbumRow[]] }[] = [
+  {
+    name: 'Amber Static',
+    genres: ['Synthwave', 'Electronic'],
+    albums: [
+      ['Night Arterial', 'redline-midnight', -420, 11, 11],
+      ['Corona', 'the-aphelion-hour', 19, 9, 0],
+      ['Last Orders', 'five-after-midnight', -1300, 10, 0],
+      ['Wet Neon', 'rain-on-calder-street', -2200, 12, 12],
+    ],
+  },
+  {
+    name: 'Dune Radio',
+    genres: ['Desert rock'],
+    albums: [
+      ['High Noon Hum', 'nine-miles-to-mercy', -800, 8, 8],
+      ['Salt Flats', 'la-sal-y-la-sed', -1900, 10, 10],
+    ],
+  },
+  {
+    name: 'Hana Mizuno',
+    genres: ['City pop'],
+    albums: [
+      ['Coast Line', 'last-train-to-umibe', -240, 10, 10],
+      ['Vermilion', 'fox-of-the-thousand-gates', -1100, 12, 7],
+    ],
+  },
+  { name: 'Low Orbit', genres: ['Post-rock'], albums: [['Debris Field', 'ringfall', -610, 7, 7]] },
+  { name: 'Marin Vale', genres: ['Ambient'], albums: [['Pelagic', 'fathom-song', -950, 6, 6]] },
+  { name: 'Paper Suns', genres: ['Dream pop'], albums: [['Updraught', 'a-thousand-small-fires', -330, 11, 11]] },
+  { name: 'The Keepers', genres: ['Folk'], albums: [['Slack Water', 'the-skerry-light', -1500, 13, 13]] },
+  { name: 'Tembo Trio', genres: ['Jazz'], albums: [['Long Grass', 'wild-meridian', -700, 8, 0]] },
+  { name: 'Zoë Lido', genres: ['Indie pop'], albums: [['Shallow End', 'the-deep-end-of-august', -180, 10, 10]] },
+];
+
+/** A backdrop has no lettering, so its centre serves as a cover. */
+function getArtwork(slug: string): ImageReference {
+  return { kind: 'bundled', name: `backdrops/${slug}` };
+}
+
+export function createArtists(): SceneArtist[] {
+  return ARTISTS.map(({ name, genres, albums: [[, artworkSlug]] }) => ({
+    id: kebabCase(name),
+    name,
+    genres,
+    portrait: getArtwork(artworkSlug),
+    isMonitored: true,
+  }));
+}
+
+export function createAlbums(nowMs: number): Album[] {
+  return ARTISTS.flatMap((artist) =>
+    artist.albums.map(([name, artworkSlug, releaseOffsetDays, trackCount, fileCount]) => ({
+      id: kebabCase(name),
+      serviceId: LIDARR.id,
+      artistId: kebabCase(artist.name),
+      artistName: artist.name,
+      name,
+      releaseDate: lightFormat(addDays(nowMs, releaseOffsetDays), 'yyyy-MM-dd'),
+      cover: getArtwork(artworkSlug),
+      isMonitored: true,
+      trackCount,
+      fileCount,
+    })),
+  );
+}

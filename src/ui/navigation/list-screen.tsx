@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ListGroupCell } from '../components/lists/list-group-cell';
+import { RecyclingList } from '../components/lists/recycling-list';
+import { type ScreenScrollOptions, useScreenScrollProps } from './use-screen-scroll-props';
+
+interface ListScreenProps<Item> extends Pick<ScreenScrollOptions, 'onRefresh'> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  /** Scrolls with the rows, above them. */
+  children: ReactNode;
+}
+
+/** A screen's body that ends in one card of recycled rows. */
+export function ListScreen<Item>({ items, getKey, renderRow, onRefresh, children }: ListScreenProps<Item>): ReactNode {
+  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh });
+
+  return (
+    <RecyclingList
+      {...scrollProps}
+      data={items}
+      // A row's corners depend on its index, and a change of index alone does not render it again.
+      extraData={items}
+      keyExtractor={getKey}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      renderItem={({ item, index }) => (
+        <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </ListGroupCell>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: { gap: theme.spacing.md, paddingBottom: theme.spacing.sm },
+}));
