@@ -1,3 +1,5 @@
+const babelJestPath = require.resolve('babel-jest', { paths: [require.resolve('jest-expo')] });
+
 const pathAliases = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
@@ -44,6 +46,15 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
+    // The preset names no engine, so it would compile to the slower ES5 instead of what the phones run.
+    transform: {
+      '\\.[jt]sx?$': [
+        babelJestPath,
+        { babelrc: false, caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+      ],
+    },
+    // A global is slow to look up in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${untranspiledScreenPackages.join('|')}))`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -61,4 +72,6 @@ function createScreenProject(platform) {
 
 module.exports = {
   projects: [logicProject, createScreenProject('ios'), createScreenProject('android')],
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
 };
