@@ -4,7 +4,7 @@ import type { Database } from './database';
 import bundledMigrations from './migrations/statements.json';
 
 /** Applies the pending migrations in one transaction. SQLite's `user_version` counts the applied ones. */
-export async function applyMigrations(database: Database, migrations: string[][] = bundledMigrations): Promise<void> {
+export async function applyMigrations(database: Database, migrations = bundledMigrations): Promise<void> {
   const [appliedCount] = await database.get<[number]>(sql`PRAGMA user_version`);
   if (appliedCount > migrations.length) {
     throw new RangeError(`The database has user_version ${appliedCount}; this build knows ${migrations.length}`);

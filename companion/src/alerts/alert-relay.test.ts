@@ -10,8 +10,8 @@ import { createInProcessCompanion } from '@dev/companion/in-process-companion';
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { createWebhookRequest } from '@test/companion/webhook-request';
 import { createRadarrWebhook, createSonarrWebhook, createSubscription, SEERR_WEBHOOK } from '@test/factories/alerts';
-import { createFakeStackTransport, mapServicesByOrigin } from '@test/fakes/fake-stack-transport';
 import { failFilmDownload } from '@test/fakes/fail-film-download';
+import { createFakeStackTransport, mapServicesByOrigin } from '@test/fakes/fake-stack-transport';
 import { createServerGroup } from '@test/servers/server-group';
 
 import { IN_MEMORY_PATH, openDatabase } from '../database/database';

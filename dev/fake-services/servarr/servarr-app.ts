@@ -13,12 +13,12 @@ import { serialiseQualityProfile } from './common-resources';
 import { createDiagnosticRoutes } from './diagnostic-routes';
 import { createHistoryRoutes } from './history-routes';
 import { createManualImportRoutes } from './manual-import';
+import { createNotificationRoutes } from './notification-routes';
 import { createQueueRoutes } from './queue-routes';
 import { createReleaseRoutes } from './release-routes';
 import type { ServarrProduct } from './servarr-product';
 import { createTitleRoutes } from './title-routes';
 import { getLibraryTitle } from './title-settings';
-import { createNotificationRoutes } from './notification-routes';
 
 const COVER_FILE_PATTERN = /^(poster|fanart)(-\d+)?\.jpg$/;
 

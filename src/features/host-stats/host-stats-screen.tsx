@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import Activity from 'lucide-react-native/icons/activity';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
@@ -13,6 +14,7 @@ import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Card } from '@/ui/components/layout/card';
 import { Grid } from '@/ui/components/layout/grid';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { StatGroup } from '@/ui/components/layout/stat-group';
@@ -26,8 +28,6 @@ import { listHostCharts } from './host-charts';
 import type { SampledHost } from './host-samples';
 import { HOST_POLL_INTERVAL_MS, hostsQuery } from './queries';
 import { useHostSamples } from './use-host-samples';
-import { StyleSheet } from 'react-native-unistyles';
-import { Card } from '@/ui/components/layout/card';
 
 const MIN_CHART_WIDTH = 360;
 const MAX_COLUMN_COUNT = 2;

@@ -18,6 +18,7 @@ import { deleteTitleFiles, deleteTitleRecord, monitorVideos } from '../pipeline/
 import type { Manager } from '../scene/managers';
 import { findTitleRecord, getProfile, listTrackedDownloads } from '../state/selectors';
 import type { GetState, SampleState, TitleRecord } from '../state/state';
+import { createAlertPublisher } from './alert-publisher';
 import { createCalendar } from './library-manager-calendar';
 import {
   toLookupTitle,
@@ -28,7 +29,6 @@ import {
   toRelease,
 } from './library-manager-mapping';
 import { createManagerMaintenance } from './manager-maintenance';
-import { createAlertPublisher } from './alert-publisher';
 
 function selectPartVideos(part: TitlePart): Video[] {
   const title = getTitleBySlug(part.itemId);

@@ -19,6 +19,7 @@ import { SCENE_MOVIE_DATES } from '../scene/schedule';
 import { ALEX } from '../scene/viewers';
 import { getProfile } from '../state/selectors';
 import { allocateId, type GetState, type RequestRecord, type SampleState } from '../state/state';
+import { createAlertPublisher } from './alert-publisher';
 import {
   getAvailability,
   toCatalogTitle,
@@ -27,7 +28,6 @@ import {
   toMediaRequests,
   toRequestTarget,
 } from './request-manager-mapping';
-import { createAlertPublisher } from './alert-publisher';
 
 const PAGE_SIZE = 20;
 

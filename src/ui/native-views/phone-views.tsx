@@ -4,8 +4,8 @@ import { AccessibilityInfo, Appearance } from 'react-native';
 import type { NativeViews } from './native-views';
 import { PhoneMenu } from './phone-menu';
 import { PhoneSwitch } from './phone-switch';
-import { showPhoneDialog } from './show-phone-dialog';
 import { PhoneTimePicker } from './phone-time-picker';
+import { showPhoneDialog } from './show-phone-dialog';
 
 const COLOR_SCHEMES = { system: 'auto', light: 'light', dark: 'dark', black: 'dark' } as const;
 

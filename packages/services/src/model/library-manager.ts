@@ -1,8 +1,8 @@
 import type { Album } from './album';
+import type { AlertPublisher, DownloadOutcomeSource } from './alerts';
 import type { DownloadState } from './download-client';
 import type { ManagerDiagnostics, ManualImporter } from './manager-maintenance';
 import type { EpisodeNumber, MediaFile, StoredTitle, Title, TitleIdentity } from './title';
-import type { AlertPublisher, DownloadOutcomeSource } from './alerts';
 
 export interface QualityProfile {
   id: number;

@@ -1,6 +1,6 @@
+import type { AlertPublisher } from './alerts';
 import type { QualityProfile } from './library-manager';
 import type { Credit, MediaType, Title } from './title';
-import type { AlertPublisher } from './alerts';
 
 export type Availability = 'notRequested' | 'pending' | 'processing' | 'partlyAvailable' | 'available' | 'blocklisted';
 

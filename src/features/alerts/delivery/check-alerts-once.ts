@@ -1,3 +1,4 @@
+import { selectRole } from '@/connections/role';
 import type { Runtime } from '@/connections/runtime';
 import { readAlertPreferences } from '@/database/repositories/alert-settings-repository';
 import type { I18n } from '@/i18n/create-i18n';
@@ -7,7 +8,6 @@ import type { AlertContext } from './alert-context';
 import { openPushChannel } from './open-push-channel';
 import { pollServices } from './poll-services';
 import { receiveDeliveries } from './receive-alerts';
-import { selectRole } from '@/connections/role';
 
 async function fetchAlerts(context: AlertContext): Promise<void> {
   const channel = await openPushChannel(context);

@@ -16,11 +16,11 @@ function ThemeSwatch({ colors }: Pick<Theme, 'colors'>): ReactNode {
   return (
     <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox="0 0 56 56">
       <Rect width={56} height={56} fill={colors.background} />
-      <Rect x={8} y={9} width={24} height={5} rx={2.5} fill={colors.text} />
-      <Rect x={8} y={19} width={38} height={15} rx={5} fill={colors.surfaceFloating} />
+      <Rect transform="translate(8 9)" width={24} height={5} rx={2.5} fill={colors.text} />
+      <Rect transform="translate(8 19)" width={38} height={15} rx={5} fill={colors.surfaceFloating} />
       <Circle cx={16} cy={26.5} r={3.5} fill={colors.accent} />
-      <Rect x={23} y={25} width={18} height={3} rx={1.5} fill={colors.textSecondary} />
-      <Rect x={8} y={38} width={38} height={8} rx={4} fill={colors.accent} />
+      <Rect transform="translate(23 25)" width={18} height={3} rx={1.5} fill={colors.textSecondary} />
+      <Rect transform="translate(8 38)" width={38} height={8} rx={4} fill={colors.accent} />
     </Svg>
   );
 }

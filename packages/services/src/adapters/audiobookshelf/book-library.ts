@@ -51,7 +51,9 @@ export function createBookLibrary(http: HttpClient, serviceId: string): BookLibr
     },
     async setFinished({ bookId, isFinished }) {
       const path = `/api/me/progress/${encodeURIComponent(bookId)}`;
-      await http.sendRequest({ method: 'PATCH', path, json: { isFinished } });
+      // Clearing `isFinished` resets `currentTime` on the server, but not `ebookProgress`.
+      const json = isFinished ? { isFinished } : { isFinished, ebookProgress: 0 };
+      await http.sendRequest({ method: 'PATCH', path, json });
     },
   };
 }

@@ -1,4 +1,5 @@
 import { refinePermissionError } from '../../http/refine-permission-error';
+import { ServiceError } from '../../http/service-error';
 import { defineService } from '../../model/service-definition';
 import { createBookLibrary } from './book-library';
 import { statusSchema, userSchema } from './schemas';
@@ -20,6 +21,10 @@ export const audiobookshelfDefinition = defineService({
     const api = http.withDefaults({ headers, refineError: refinePermissionError });
     return {
       testConnection: async () => {
+        if (http.isAuthorizationHeaderInUse) {
+          const message = 'apiKey needs the Authorization header, which the proxy uses';
+          throw new ServiceError('rejected', message, { reason: 'authorizationHeaderInUse' });
+        }
         await api.requestJson(userSchema, { path: '/api/me' });
         const { serverVersion } = await http.requestJson(statusSchema, { path: '/status' });
         return { version: serverVersion };

@@ -1,7 +1,9 @@
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';
+import { createAlertPublisher } from '../servarr/alert-publisher';
 import type { ServarrApi } from '../servarr/api';
 import { createDiagnostics } from '../servarr/diagnostics';
+import { createDownloadOutcomeSource } from '../servarr/download-outcomes';
 import { mapHistoryEvents } from '../servarr/history';
 import { createSharedMethods, listUnpagedRows, searchReleases, startCommand } from '../servarr/library-manager';
 import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
@@ -10,8 +12,6 @@ import { listQueueItems } from '../servarr/queue';
 import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, listMovieHistory, lookUpMovies } from './api';
 import { mapCalendarEntries, mapLookupTitle, mapManagedTitle, mapStoredTitle, mapTitleDetail } from './mapping';
 import { movieImportRecordSchema, movieQueueRecordSchema, slimMovieSchema } from './schemas';
-import { createAlertPublisher } from '../servarr/alert-publisher';
-import { createDownloadOutcomeSource } from '../servarr/download-outcomes';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tmdb', 'imdb']);

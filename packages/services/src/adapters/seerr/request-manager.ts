@@ -2,6 +2,7 @@ import { readAllPages, type RowPage } from '../../http/paging';
 import { ServiceError } from '../../http/service-error';
 import type { MediaRequest, RequestManager } from '../../model/request-manager';
 import { parseJson } from '../../parsing/parse-json';
+import { createAlertPublisher } from './alert-publisher';
 import { fetchPublicSettings, type SeerrApi } from './api';
 import { createCatalogMethods } from './catalog';
 import { createErrorRefiner } from './errors';
@@ -9,7 +10,6 @@ import { type MappingContext, mapRequest } from './mapping';
 import { canManageRequests, mapPermissions } from './permissions';
 import { listRequestTargets } from './request-targets';
 import { requestCountSchema, requestPageSchema, requestWithMediaSchema } from './schemas';
-import { createAlertPublisher } from './alert-publisher';
 
 const REQUESTS_PATH = '/api/v1/request';
 const PAGE_SIZE = 100;

@@ -8,7 +8,7 @@ test.each([
   const { manager, requests } = connectManager(type);
 
   expect(await manager.addAlertConnection?.(WEBHOOK_TARGET)).toBe('created');
-  expect(JSON.parse(requests.at(-1)?.body ?? '')).toMatchObject({
+  expect(JSON.parse(String(requests.at(-1)?.body))).toMatchObject({
     ...expectedFlags,
     fields: expect.arrayContaining([{ name: 'password', value: WEBHOOK_TARGET.password }]),
   });

@@ -2,8 +2,10 @@ import { sortBy } from 'es-toolkit';
 
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';
+import { createAlertPublisher } from '../servarr/alert-publisher';
 import type { ServarrApi } from '../servarr/api';
 import { createDiagnostics } from '../servarr/diagnostics';
+import { createDownloadOutcomeSource } from '../servarr/download-outcomes';
 import { mapHistoryEvents } from '../servarr/history';
 import { createSharedMethods, listUnpagedRows } from '../servarr/library-manager';
 import { formatLookupTerm, requireLookupTitle } from '../servarr/lookup';
@@ -29,8 +31,6 @@ import {
 import { setPartMonitored } from './monitoring';
 import { listPartReleases, startPartSearch } from './release-search';
 import { episodeSchema, seriesImportRecordSchema, seriesQueueRecordSchema, slimSeriesSchema } from './schemas';
-import { createAlertPublisher } from '../servarr/alert-publisher';
-import { createDownloadOutcomeSource } from '../servarr/download-outcomes';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tvdb', 'tmdb', 'imdb']);
