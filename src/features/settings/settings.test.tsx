@@ -58,7 +58,7 @@ test('a language applies at once', async () => {
   await pressButton('Theme, icon and layout');
   await selectMenuItem('Language, System', 'Deutsch');
 
-  expect(await screen.findByRole('heading', { name: 'Darstellung' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Sprache, Deutsch' })).toBeOnTheScreen();
 });
 
 test('the theme is kept after a restart', async () => {
