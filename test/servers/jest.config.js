@@ -7,6 +7,7 @@ module.exports = {
   roots: ['<rootDir>/test/servers'],
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/servers.ts'],
   testTimeout: 90_000,
   // The suites mostly wait for servers, so they overlap well even on two cores.
   maxWorkers: 3,

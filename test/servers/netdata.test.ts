@@ -18,10 +18,12 @@ let host: Host | undefined;
 beforeAll(async () => {
   ({ url } = await addServer(startNetdata()));
   adapter = createNodeAdapter(netdataDefinition, { url });
-  // The load is collected every 5 s, and so is the last chart to get a value.
+  // A new agent's charts get their first values one after the other.
   host = await waitUntil(
     async () => (await adapter.hostMonitor?.listHosts())?.[0],
-    (candidate) => candidate?.loadAverage !== undefined && candidate.sample.cpuFraction !== undefined,
+    (candidate) =>
+      candidate?.loadAverage !== undefined &&
+      [candidate.uptimeSec, candidate.memoryTotalBytes, candidate.sample.cpuFraction].every(Boolean),
   );
 });
 

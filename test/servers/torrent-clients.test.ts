@@ -50,6 +50,7 @@ describe.each(TORRENT_CLIENTS)('$definition.displayName', (torrentClient) => {
     const { server, client, addTorrent } = await connectClient(torrentClient);
 
     const { infoHash, content } = await addTorrent(createTorrentFixture({ progress: 0.4 }));
+    await waitForDownload(client, infoHash, (download) => Number(download?.progress) > 0.395);
 
     expect(await waitForState(client, infoHash, 'downloading')).toMatchObject({
       sizeBytes: content.length,
@@ -182,6 +183,8 @@ describe.each(FULL_FEATURED_CLIENTS)('optional features of $definition.displayNa
 
     await client.recheckDownload?.({ downloadId: infoHash });
 
+    // Deluge updates the state before the progress.
+    await waitForDownload(client, infoHash, (download) => download?.progress === 1);
     expect(await waitForState(client, infoHash, 'seeding')).toMatchObject({ progress: 1 });
   });
 

@@ -47,7 +47,8 @@ export function createHostMonitor(api: NetdataApi): HostMonitor {
       api.readChart('system.net', timeWindow),
       api.readCpuTemperature(timeWindow),
     ]);
-    return { cpu, memory, network, temperature };
+    // An agent that has just started reports a row of zeros.
+    return { cpu, memory: memory.filter((row) => sumDimensions(row) > 0), network, temperature };
   }
 
   return {
