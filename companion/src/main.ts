@@ -1,5 +1,5 @@
-#!/usr/bin/env -S node --optimize-for-size --max-opt=1 --v8-pool-size=1
-// The server waits on I/O, so these flags trade speed for memory: a small heap, no optimising compiler, one V8 worker.
+#!/usr/bin/env -S node --optimize-for-size --max-opt=0 --v8-pool-size=1
+// The server waits on I/O, so these flags trade speed for memory: a small heap, only the interpreter, one V8 worker.
 
 import { DEFAULT_PERMISSIONS, PERMISSIONS } from '@media-control/companion-protocol/permissions';
 
