@@ -18,11 +18,11 @@ function selectPrimaryId(tableName: string): SQL {
   return sql.raw(`iif(${tableName}.entry ->> 'mediaType' = 'tv', ${tableName}.tvdb_id, ${tableName}.tmdb_id)`);
 }
 
-/** The entries that have a file. An entry without the primary id takes it from an entry that shares another id. */
+/** An entry without the primary id takes it from an entry that shares another id. */
 function selectCopies(scopes: IndexScope[]): SQL {
   return sql`
     select entry ->> 'mediaType' as media_type, entry ->> 'year' as year, entry -> 'genres' as genres,
-      entry ->> 'fileStatus' is null as is_on_media_server,
+      entry ->> 'fileStatus' as file_status,
       coalesce(
         ${selectPrimaryId('index_entries')},
         (select max(${selectPrimaryId('other')}) from ${indexEntries} as other
@@ -33,20 +33,21 @@ function selectCopies(scopes: IndexScope[]): SQL {
         'tmdb:' || tmdb_id, imdb_id, service_id || ':' || item_id
       ) as title_key
     from ${indexEntries}
-    where ${or(...scopes.map(matchScope)) ?? sql`false`}
-      and coalesce(entry ->> 'fileStatus', 'complete') in ('complete', 'partial')`;
+    where ${or(...scopes.map(matchScope)) ?? sql`false`}`;
 }
 
-/** Counts inside SQLite, which is faster than loading the entries and runs off the JavaScript thread. */
+/** Counts the titles that have a file. SQLite is faster at it than loading the entries, and runs off the JS thread. */
 export async function countStoredTitles(database: Queryable, scopes: IndexScope[]): Promise<TitleCounts> {
   // Unless `copies` is materialised, SQLite sorts whole entries and parses each one twice.
-  // It takes a group's bare columns from the row that supplies max(), so a media server's details win.
+  // It takes a group's bare columns from the row that supplies max(), so a media server's row, with no file_status, wins.
   const rows = await database.values<[dimension: Dimension, value: string, count: number]>(sql`
     with copies as materialized (${selectCopies(scopes)}),
-      titles as (select media_type, year, genres, max(is_on_media_server) from copies group by title_key, media_type)
+      titles as (select media_type, year, genres, max(file_status is null) from copies
+        where coalesce(file_status, 'complete') in ('complete', 'partial') group by title_key, media_type),
+      genre_lists as (select genres, count(*) as title_count from titles group by genres)
     select 'mediaType', media_type, count(*) from titles group by media_type
     union all select 'year', cast(year as text), count(*) from titles where year > 0 group by year
-    union all select 'genre', value, count(*) from titles, json_each(genres) group by value`);
+    union all select 'genre', value, sum(title_count) from genre_lists, json_each(genres) group by value`);
 
   const listCounts = (expectedDimension: Dimension): [string, number][] =>
     rows.filter(([dimension]) => dimension === expectedDimension).map(([, value, count]) => [value, count]);
