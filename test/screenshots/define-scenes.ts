@@ -5,13 +5,16 @@ import { kebabCase } from 'es-toolkit';
 import type { AppLaunchOptions } from '@test/browser/preview-app';
 
 import { test } from './scene-fixtures';
-import { runSteps, type Step, waitForContent, waitForPaint } from './steps';
+import { addStandaloneFake, type StandaloneFake } from './standalone-fake';
+import { runSteps, type Step, type StepContext, waitForContent, waitForPaint } from './steps';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-/** One state of one screen. `seed` defaults to sample mode. */
+/** One state of one screen. `seed` defaults to sample mode, unless there is a `standaloneFake`. */
 export interface Scene extends AppLaunchOptions {
-  /** Run before the app is launched. */
+  /** Saved as a service before `setup`. */
+  standaloneFake?: StandaloneFake;
+  /** Run before `url` is opened. */
   setup?: Step[];
   steps?: Step[];
   /** The scene keeps a skeleton or an open request, so the capture waits for neither. */
@@ -20,7 +23,8 @@ export interface Scene extends AppLaunchOptions {
 
 /** Captures each scene as `screenshots/<feature>/<scene>.<device>.<colour scheme>.png`. */
 export function defineScenes(feature: string, scenes: Record<string, Scene>): void {
-  for (const [key, { url, seed = 'sample', tier, setup = [], steps = [], isLoading }] of Object.entries(scenes)) {
+  for (const [key, scene] of Object.entries(scenes)) {
+    const { url, standaloneFake, seed = standaloneFake ? null : 'sample', tier, setup = [], steps = [] } = scene;
     const name = `${feature}/${kebabCase(key)}`;
 
     test(name, async ({ app, page, fakeServices, servers, formatMessage, device, pendingRequests }, { project }) => {
@@ -28,14 +32,25 @@ export function defineScenes(feature: string, scenes: Record<string, Scene>): vo
         await app.launch({ url: launchUrl, seed, tier });
         await page.locator('#root [role]').first().waitFor({ state: 'attached' });
       };
-      const context = { page, fakeServices, servers, formatMessage, pendingRequests, launchApp };
+      const context: StepContext = {
+        page,
+        fakeServices,
+        servers,
+        formatMessage,
+        pendingRequests,
+        standaloneServer: { availability: 'available' },
+        launchApp,
+      };
+      if (standaloneFake) {
+        await addStandaloneFake(standaloneFake, context);
+      }
       await runSteps(setup, context);
       await launchApp();
       await runSteps(steps, context);
       // A pointer left over a control would show its hover state.
       await page.mouse.move(0, 0);
 
-      if (!isLoading) {
+      if (!scene.isLoading) {
         await waitForContent(context);
       }
 

@@ -17,6 +17,8 @@ export interface StepContext extends Pick<Fixtures, 'fakeServices' | 'servers'> 
   page: Page;
   formatMessage: FormatMessage;
   pendingRequests: Set<Request>;
+  /** The server of the scene's `standaloneFake`. */
+  standaloneServer: { availability: Availability };
   /** `url` defaults to the scene's. */
   launchApp: (url?: string) => Promise<void>;
 }
@@ -93,9 +95,12 @@ export function relaunchApp(url?: string): Step {
   return ({ launchApp }) => launchApp(url);
 }
 
-/** `types` defaults to every fake service. */
+/** `types` defaults to every fake service, including the scene's standalone fake. */
 export function setAvailability(availability: Availability, types?: FakeServiceType[]): Step {
-  return ({ fakeServices }) => {
+  return ({ fakeServices, standaloneServer }) => {
+    if (types === undefined) {
+      standaloneServer.availability = availability;
+    }
     for (const type of types ?? Object.values(fakeServices.services).map((service) => service.type)) {
       fakeServices.setAvailability(type, availability);
     }

@@ -2,11 +2,10 @@ import { createFakeUnraid } from '@test/fakes/fake-unraid';
 import { createFakeUptimeKuma } from '@test/fakes/fake-uptime-kuma';
 
 import { defineScenes } from '../define-scenes';
-import { createServerScene } from '../server-steps';
-import { pressControl } from '../steps';
+import { type StandaloneFake } from '../standalone-fake';
+import { pressControl, setAvailability } from '../steps';
 
-const unraid = { type: 'unraid', createServer: createFakeUnraid } as const;
-const uptimeKuma = { type: 'uptime-kuma', createServer: createFakeUptimeKuma, url: '/uptime' } as const;
+const unraid: StandaloneFake = { type: 'unraid', createFake: createFakeUnraid };
 
 defineScenes('command-centre', {
   overview: { url: '/command' },
@@ -14,8 +13,13 @@ defineScenes('command-centre', {
   hostStats: { url: '/command', steps: [pressControl(/^atlas/)] },
   hostStatsNoService: { url: '/host-stats', seed: ['radarr'] },
   uptime: { url: '/uptime' },
-  loading: createServerScene({ ...unraid, url: '/command', availability: 'hanging' }),
-  error: createServerScene({ ...unraid, url: '/command', availability: 'refusing' }),
-  hostStatsLoading: createServerScene({ ...unraid, url: '/host-stats', availability: 'hanging' }),
-  uptimeEmpty: createServerScene(uptimeKuma),
+  loading: { url: '/command', standaloneFake: unraid, setup: [setAvailability('hanging')], isLoading: true },
+  error: { url: '/command', standaloneFake: unraid, setup: [setAvailability('refusing')] },
+  hostStatsLoading: {
+    url: '/host-stats',
+    standaloneFake: unraid,
+    setup: [setAvailability('hanging')],
+    isLoading: true,
+  },
+  uptimeEmpty: { url: '/uptime', standaloneFake: { type: 'uptime-kuma', createFake: createFakeUptimeKuma } },
 });

@@ -1,17 +1,11 @@
 import { createFakePihole } from '@test/fakes/dns/fake-pihole';
 
 import { defineScenes } from '../define-scenes';
-import {
-  addStandaloneFake,
-  overrideRoutes,
-  reopenWithoutStandaloneFake,
-  sendNoResponse,
-  sendServerError,
-} from '../standalone-fake-steps';
-import { pressControl, revealText } from '../steps';
+import { sendServerError, type StandaloneFake } from '../standalone-fake';
+import { pressControl, reopenOffline, revealText, setAvailability } from '../steps';
 
 const url = '/dns';
-const DATA_PATHS = ['/api/dns/blocking', '/api/stats/*', '/api/history'];
+const standaloneFake: StandaloneFake = { type: 'pihole', createFake: createFakePihole };
 const EMPTY_STATS = {
   queries: { total: 0, blocked: 0 },
   clients: { active: 0 },
@@ -19,6 +13,8 @@ const EMPTY_STATS = {
   history: [],
   domains: [],
 };
+
+const sendEmptyStats = () => Response.json(EMPTY_STATS);
 
 defineScenes('dns', {
   blocking: { url },
@@ -32,27 +28,23 @@ defineScenes('dns', {
   pauseAllMenu: { url, steps: [pressControl('dns.all.pause')] },
   empty: {
     url,
-    seed: ['jellyfin'],
-    steps: addStandaloneFake(
-      createFakePihole(),
-      overrideRoutes(['/api/stats/*', '/api/history'], () => Response.json(EMPTY_STATS)),
-    ),
+    standaloneFake: {
+      ...standaloneFake,
+      overrides: { '/api/stats/*': sendEmptyStats, '/api/history': sendEmptyStats },
+    },
   },
-  loading: {
-    url,
-    seed: ['jellyfin'],
-    steps: addStandaloneFake(createFakePihole(), overrideRoutes(DATA_PATHS, sendNoResponse)),
-    isLoading: true,
-  },
+  loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: {
     url,
-    seed: ['jellyfin'],
-    steps: addStandaloneFake(createFakePihole(), overrideRoutes(DATA_PATHS, sendServerError)),
+    standaloneFake: {
+      ...standaloneFake,
+      overrides: {
+        '/api/dns/blocking': sendServerError,
+        '/api/stats/*': sendServerError,
+        '/api/history': sendServerError,
+      },
+    },
   },
-  offline: {
-    url,
-    seed: ['jellyfin'],
-    steps: [...addStandaloneFake(createFakePihole()), ...reopenWithoutStandaloneFake()],
-  },
+  offline: { url, standaloneFake, steps: reopenOffline() },
   noService: { url, seed: ['jellyfin'] },
 });

@@ -1,20 +1,12 @@
 import { createFakeUnifi } from '@test/fakes/network/fake-unifi';
 
 import { defineScenes } from '../define-scenes';
-import {
-  addStandaloneFake,
-  overrideRoutes,
-  reopenWithoutStandaloneFake,
-  sendNoResponse,
-  sendServerError,
-} from '../standalone-fake-steps';
-import { enterQuery, pressControl, revealText, type Step } from '../steps';
+import { sendServerError, type StandaloneFake } from '../standalone-fake';
+import { enterQuery, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
 
 const url = '/network';
-
-function addUnifi(sendSites: () => Response | Promise<Response>): Step[] {
-  return addStandaloneFake(createFakeUnifi(), overrideRoutes(['/proxy/network/integration/v1/sites'], sendSites));
-}
+const standaloneFake: StandaloneFake = { type: 'unifi', createFake: createFakeUnifi };
+const SITES_PATH = '/proxy/network/integration/v1/sites';
 
 defineScenes('network', {
   list: { url },
@@ -23,13 +15,15 @@ defineScenes('network', {
   details: { url, steps: [enterQuery('doorbell'), pressControl(/^Doorbell/), revealText('network.fact.signal')] },
   overview: { url: '/command', steps: [revealText(/^UniFi/)] },
   fixedAddressForm: { url: '/services/add/tailscale' },
-  empty: { url, seed: ['jellyfin'], steps: addUnifi(() => Response.json({ totalCount: 0, data: [] })) },
-  loading: { url, seed: ['jellyfin'], steps: addUnifi(sendNoResponse), isLoading: true },
-  error: { url, seed: ['jellyfin'], steps: addUnifi(sendServerError) },
-  offline: {
+  empty: {
     url,
-    seed: ['jellyfin'],
-    steps: [...addStandaloneFake(createFakeUnifi()), ...reopenWithoutStandaloneFake()],
+    standaloneFake: {
+      ...standaloneFake,
+      overrides: { [SITES_PATH]: () => Response.json({ totalCount: 0, data: [] }) },
+    },
   },
+  loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
+  error: { url, standaloneFake: { ...standaloneFake, overrides: { [SITES_PATH]: sendServerError } } },
+  offline: { url, standaloneFake, steps: reopenOffline() },
   noService: { url, seed: ['jellyfin'] },
 });

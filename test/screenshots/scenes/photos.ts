@@ -1,11 +1,11 @@
 import { createFakeImmich } from '@test/fakes/fake-immich';
 
 import { defineScenes } from '../define-scenes';
-import { createServerScene } from '../server-steps';
-import { pressControl, revealText } from '../steps';
+import { type StandaloneFake } from '../standalone-fake';
+import { pressControl, reopenOffline, setAvailability } from '../steps';
 
 const url = '/photos';
-const server = { type: 'immich', createServer: createFakeImmich, url } as const;
+const standaloneFake: StandaloneFake = { type: 'immich', createFake: createFakeImmich };
 
 defineScenes('photos', {
   timeline: { url },
@@ -13,8 +13,8 @@ defineScenes('photos', {
   album: { url, steps: [pressControl('photos.view.albums'), pressControl(/^Kyoto/)] },
   viewer: { url, steps: [pressControl(/Lisbon/)] },
   noService: { url, seed: ['radarr'] },
-  empty: createServerScene({ ...server, createServer: () => createFakeImmich({ assetCount: 0 }) }),
-  loading: createServerScene({ ...server, availability: 'hanging' }),
-  error: createServerScene({ ...server, availability: 'refusing' }),
-  offline: createServerScene({ ...server, isReopenedOffline: true, steps: [revealText(/2027/)] }),
+  empty: { url, standaloneFake: { ...standaloneFake, createFake: () => createFakeImmich({ assetCount: 0 }) } },
+  loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
+  error: { url, standaloneFake, setup: [setAvailability('refusing')] },
+  offline: { url, standaloneFake, steps: reopenOffline() },
 });

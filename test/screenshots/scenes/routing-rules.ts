@@ -1,32 +1,25 @@
-import { Hono } from 'hono';
-
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 
-import { defineScenes } from '../define-scenes';
-import { createServerScene } from '../server-steps';
+import { defineScenes, type Scene } from '../define-scenes';
 import { fillField, pressControl, relaunchApp, revealText, waitForDuration } from '../steps';
 
 const url = '/routing-rules';
 
 const SERVER_LIST_STALE_TIME_MS = 30_000;
 
-function createFlaggedRuleScene() {
+function createFlaggedRuleScene(): Scene {
   let hasServers = true;
-  const createServer = () => {
-    hasServers = true;
-    const { app, credentials } = createFakeStack().services.seerr;
-    const overrides = new Hono().get('/api/v1/service/radarr', async (context, next) =>
-      hasServers ? next() : context.json([]),
-    );
-    return { credentials, app: overrides.route('/', app) };
+  const setHasServers = (value: boolean) => () => {
+    hasServers = value;
   };
-  const removeServers = () => {
-    hasServers = false;
-  };
-  return createServerScene({
-    type: 'seerr',
-    createServer,
+  return {
     url,
+    standaloneFake: {
+      type: 'seerr',
+      createFake: () => createFakeStack().services.seerr,
+      overrides: { '/api/v1/service/radarr': async (context, next) => (hasServers ? next() : context.json([])) },
+    },
+    setup: [setHasServers(true)],
     steps: [
       pressControl('routing.add'),
       fillField('routing.name', 'Anime'),
@@ -34,12 +27,12 @@ function createFlaggedRuleScene() {
       pressControl(/^Anime/),
       pressControl('common.save'),
       revealText('routing.orderHint'),
-      removeServers,
+      setHasServers(false),
       waitForDuration(SERVER_LIST_STALE_TIME_MS),
       relaunchApp(url),
       revealText('routing.serverMissing'),
     ],
-  });
+  };
 }
 
 defineScenes('routing-rules', {

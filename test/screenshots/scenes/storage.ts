@@ -1,12 +1,12 @@
 import { createFakeUnraid } from '@test/fakes/fake-unraid';
 
 import { defineScenes } from '../define-scenes';
-import { createServerScene } from '../server-steps';
-import { fillField, pressControl, revealText } from '../steps';
+import { type StandaloneFake } from '../standalone-fake';
+import { fillField, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
 
 const nasUrl = '/storage?serviceId=sample-truenas';
 const clusterUrl = '/storage?serviceId=sample-proxmox';
-const unraid = { type: 'unraid', createServer: createFakeUnraid, url: '/storage' } as const;
+const standaloneFake: StandaloneFake = { type: 'unraid', createFake: createFakeUnraid };
 
 defineScenes('storage', {
   pools: { url: nasUrl },
@@ -18,9 +18,9 @@ defineScenes('storage', {
     url: '/services/add/truenas',
     steps: [fillField('serviceForm.address.local', 'http://127.0.0.1'), pressControl('serviceForm.test')],
   },
-  degraded: createServerScene(unraid),
-  loading: createServerScene({ ...unraid, availability: 'hanging' }),
-  error: createServerScene({ ...unraid, availability: 'refusing' }),
-  offline: createServerScene({ ...unraid, steps: [revealText(/^parity$/)], isReopenedOffline: true }),
+  degraded: { url: '/storage', standaloneFake },
+  loading: { url: '/storage', standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
+  error: { url: '/storage', standaloneFake, setup: [setAvailability('refusing')] },
+  offline: { url: '/storage', standaloneFake, steps: reopenOffline() },
   noService: { url: '/storage', seed: ['radarr'] },
 });

@@ -1,9 +1,7 @@
-import { Hono } from 'hono';
-
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 
 import { defineScenes } from '../define-scenes';
-import { createServerScene } from '../server-steps';
+import { type StandaloneFake } from '../standalone-fake';
 import { pressControl, relaunchApp, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
 
 function getTitleUrl(mediaType: 'movie' | 'tv', tmdbId: number): string {
@@ -17,10 +15,11 @@ const fakeFilmUrl = getTitleUrl('movie', 900021);
 
 const openReleaseSearch = [pressControl('manage.open'), pressControl('manage.chooseRelease')];
 
-function createRadarrWithoutReleases() {
-  const { app, credentials } = createFakeStack().services.radarr;
-  return { credentials, app: new Hono().get('/api/v3/release', (context) => context.json([])).route('/', app) };
-}
+const radarrWithoutReleases: StandaloneFake = {
+  type: 'radarr',
+  createFake: () => createFakeStack().services.radarr,
+  overrides: { '/api/v3/release': (context) => context.json([]) },
+};
 
 defineScenes('title', {
   downloading: { url: downloadingFilmUrl },
@@ -54,12 +53,11 @@ defineScenes('title', {
     steps: [waitForContent, setAvailability('hanging'), ...openReleaseSearch, revealText('releases.slow.title')],
     isLoading: true,
   },
-  releasesEmpty: createServerScene({
-    type: 'radarr',
-    createServer: createRadarrWithoutReleases,
+  releasesEmpty: {
     url: fakeLibraryFilmUrl,
+    standaloneFake: radarrWithoutReleases,
     steps: [...openReleaseSearch, revealText('releases.empty.title')],
-  }),
+  },
   progressUnknown: { url: getTitleUrl('movie', 900017), seed: ['radarr', 'jellyfin'], steps: reopenOffline() },
   trueBlack: {
     url: '/settings/appearance',

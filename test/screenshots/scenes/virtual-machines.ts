@@ -2,11 +2,11 @@ import { createFakeProxmox } from '@test/fakes/fake-proxmox';
 import { createFakeUnraid } from '@test/fakes/fake-unraid';
 
 import { defineScenes } from '../define-scenes';
-import { createServerScene } from '../server-steps';
-import { pressControl, revealText } from '../steps';
+import { type StandaloneFake } from '../standalone-fake';
+import { pressControl, reopenOffline, revealText, setAvailability } from '../steps';
 
 const url = '/virtual-machines';
-const proxmox = { type: 'proxmox', createServer: createFakeProxmox, url } as const;
+const standaloneFake: StandaloneFake = { type: 'proxmox', createFake: createFakeProxmox };
 
 defineScenes('virtual-machines', {
   list: { url },
@@ -14,23 +14,28 @@ defineScenes('virtual-machines', {
     url,
     steps: [pressControl(['machines.menu', { name: 'nextcloud' }]), pressControl('machines.shutDown.label')],
   },
-  powerOffWarning: createServerScene({
-    type: 'unraid',
-    createServer: createFakeUnraid,
+  powerOffWarning: {
     url,
+    standaloneFake: { type: 'unraid', createFake: createFakeUnraid },
     steps: [pressControl(['machines.menu', { name: 'Windows' }]), pressControl('machines.shutDown.label')],
-  }),
-  failedTask: createServerScene({
-    ...proxmox,
-    createServer: () => createFakeProxmox({ taskExitStatus: "storage 'backups' is not online" }),
+  },
+  failedTask: {
+    url,
+    standaloneFake: {
+      ...standaloneFake,
+      createFake: () => createFakeProxmox({ taskExitStatus: "storage 'backups' is not online" }),
+    },
     steps: [pressControl(/\bdns\b/), revealText('machines.start.failed')],
-  }),
-  readOnly: createServerScene({
-    ...proxmox,
-    createServer: () => createFakeProxmox({ permissions: { '/vms': { 'VM.Audit': 1 } } }),
-  }),
-  loading: createServerScene({ ...proxmox, availability: 'hanging' }),
-  error: createServerScene({ ...proxmox, availability: 'refusing' }),
-  offline: createServerScene({ ...proxmox, steps: [revealText(/^web$/)], isReopenedOffline: true }),
+  },
+  readOnly: {
+    url,
+    standaloneFake: {
+      ...standaloneFake,
+      createFake: () => createFakeProxmox({ permissions: { '/vms': { 'VM.Audit': 1 } } }),
+    },
+  },
+  loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
+  error: { url, standaloneFake, setup: [setAvailability('refusing')] },
+  offline: { url, standaloneFake, steps: reopenOffline() },
   noService: { url, seed: ['radarr'] },
 });

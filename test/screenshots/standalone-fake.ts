@@ -1,0 +1,52 @@
+import { getRequestListener } from '@hono/node-server';
+import { CREDENTIAL_FIELDS, type Credentials } from '@media-control/services/model/service-definition';
+import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
+import { type Handler, Hono } from 'hono';
+
+import { enterAddressOfHandler } from './service-form-steps';
+import { fillField, pressControl, relaunchApp, revealText, runSteps, type StepContext } from './steps';
+
+/** A fake service that runs outside the fake stack. */
+export interface StandaloneFake {
+  type: ServiceType;
+  createFake: () => { app: Hono; credentials: Credentials };
+  /** Handlers of GET requests by path, which run before the fake's own. */
+  overrides?: Record<string, Handler>;
+}
+
+/** Serves a new instance of the fake on loopback, and saves it through the service form. */
+export async function addStandaloneFake(
+  { type, createFake, overrides = {} }: StandaloneFake,
+  context: StepContext,
+): Promise<void> {
+  const { displayName, authKinds } = getServiceDefinition(type);
+  const { app, credentials } = createFake();
+  const routes = new Hono();
+  for (const [path, handleRequest] of Object.entries(overrides)) {
+    routes.get(path, handleRequest);
+  }
+  const listener = getRequestListener(routes.route('/', app).fetch, { overrideGlobalObjects: false });
+
+  await runSteps(
+    [
+      relaunchApp(`/services/add/${type}`),
+      enterAddressOfHandler((request, response) => {
+        if (context.standaloneServer.availability === 'available') {
+          void listener(request, response);
+        } else if (context.standaloneServer.availability === 'refusing') {
+          request.destroy();
+        }
+      }),
+      ...CREDENTIAL_FIELDS[authKinds[0]].map((field) =>
+        fillField(`serviceForm.credential.${field}`, credentials[field] ?? ''),
+      ),
+      pressControl('common.save'),
+      revealText(['serviceForm.saved', { service: displayName }]),
+    ],
+    context,
+  );
+}
+
+export function sendServerError(): Response {
+  return new Response(null, { status: 500 });
+}
