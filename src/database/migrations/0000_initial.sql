@@ -10,6 +10,7 @@ CREATE TABLE `alert_preferences` (
 	`transport` text NOT NULL,
 	`ntfy_url` text NOT NULL,
 	`ntfy_topic` text NOT NULL,
+	`secret_ref` text,
 	`events` text NOT NULL,
 	`thresholds` text NOT NULL,
 	`is_digest_enabled` integer NOT NULL,
@@ -73,6 +74,7 @@ CREATE TABLE `family_members` (
 	`profile_id` text NOT NULL,
 	`name` text NOT NULL,
 	`accounts` text NOT NULL,
+	`secret_ref` text,
 	`created_at_ms` integer NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -81,6 +83,7 @@ CREATE TABLE `family_setups` (
 	`profile_id` text PRIMARY KEY NOT NULL,
 	`allowed_service_ids` text NOT NULL,
 	`requires_approval` integer NOT NULL,
+	`secret_ref` text,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -12,6 +12,8 @@ export const alertPreferences = sqliteTable('alert_preferences', {
   transport: text({ enum: ['off', 'relay', 'ntfy'] }).notNull(),
   ntfyUrl: text().notNull(),
   ntfyTopic: text().notNull(),
+  /** Names the secure store's entry of the ntfy token. Null without a token. */
+  secretRef: text(),
   events: text({ mode: 'json' }).$type<AlertEvent[]>().notNull(),
   thresholds: text({ mode: 'json' }).$type<Thresholds>().notNull(),
   isDigestEnabled: integer({ mode: 'boolean' }).notNull(),

@@ -9,6 +9,8 @@ export const familySetups = sqliteTable('family_setups', {
     .references(() => profiles.id, { onDelete: 'cascade' }),
   allowedServiceIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   requiresApproval: integer({ mode: 'boolean' }).notNull(),
+  /** Names the secure store's entry of the PIN's hash. */
+  secretRef: text(),
 });
 
 export type FamilySetup = typeof familySetups.$inferSelect;
@@ -32,6 +34,8 @@ export const familyMembers = sqliteTable('family_members', {
   name: text().notNull(),
   /** By service id. */
   accounts: text({ mode: 'json' }).$type<Record<string, MemberAccount>>().notNull(),
+  /** Names the secure store's entry of the member's sign-ins and proxy secrets. */
+  secretRef: text(),
   createdAtMs: integer().notNull(),
 });
 
