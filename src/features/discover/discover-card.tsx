@@ -11,7 +11,7 @@ import type { DiscoverTitle } from './discover-title';
 export function DiscoverCard({ title }: { title: DiscoverTitle }): ReactNode {
   const { formatMessage } = useI18n();
   const badge = describeAvailability(title.availability, formatMessage);
-  const subtitle = joinDetails([title.year, badge?.label ?? formatMessage(`requests.mediaType.${title.mediaType}`)]);
+  const subtitle = joinDetails([title.year, badge?.label ?? formatMessage(`mediaType.${title.mediaType}`)]);
 
   return <TitlePosterCard title={title} subtitle={subtitle} badge={badge && omit(badge, ['label'])} />;
 }

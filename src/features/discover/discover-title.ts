@@ -1,16 +1,17 @@
 import type { LookupTitle } from '@media-control/services/model/library-manager';
 import type { CatalogTitle, Page } from '@media-control/services/model/request-manager';
 import type { Title, TitleIdentity } from '@media-control/services/model/title';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import type { TitleAvailability } from '@/features/requests/availability';
+import { interleaveLists } from '@/features/titles/interleave-lists';
 
 export interface DiscoverTitle extends Title {
   availability: TitleAvailability;
 }
 
 /** Unique among the titles of one kind of service. Sonarr always reports a TVDB id, and the others a TMDB id. */
-export function getTitleKey({ mediaType, tmdbId, tvdbId }: TitleIdentity): string {
+export function getDiscoverTitleKey({ mediaType, tmdbId, tvdbId }: TitleIdentity): string {
   return [mediaType, tvdbId ?? tmdbId].join('/');
 }
 
@@ -18,18 +19,17 @@ export function getTitleKey({ mediaType, tmdbId, tvdbId }: TitleIdentity): strin
 export function mergePages(pages: Page<CatalogTitle>[]): DiscoverTitle[] {
   return uniqBy(
     pages.flatMap(({ items }) => items),
-    getTitleKey,
+    getDiscoverTitleKey,
   );
 }
 
 /** Interleaves the managers' results, so that each one's best match is near the top, and lists each title once. */
 export function mergeLookupResults(titleLists: LookupTitle[][]): DiscoverTitle[] {
-  const rankedTitles = titleLists.flatMap((titles) => titles.map((title, rank) => ({ title, rank })));
-  const titles = sortBy(rankedTitles, ['rank']).map(({ title }) => title);
-  const addedKeys = new Set(titles.filter(({ isAdded }) => isAdded).map(getTitleKey));
+  const titles = interleaveLists(titleLists);
+  const addedKeys = new Set(titles.filter(({ isAdded }) => isAdded).map(getDiscoverTitleKey));
 
-  return uniqBy(titles, getTitleKey).map((title) => ({
+  return uniqBy(titles, getDiscoverTitleKey).map((title) => ({
     ...title,
-    availability: addedKeys.has(getTitleKey(title)) ? 'added' : 'notRequested',
+    availability: addedKeys.has(getDiscoverTitleKey(title)) ? 'added' : 'notRequested',
   }));
 }

@@ -14,7 +14,7 @@ import { PosterGrid } from '@/ui/components/media/poster-grid';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { DiscoverCard } from './discover-card';
-import { type DiscoverTitle, getTitleKey } from './discover-title';
+import { type DiscoverTitle, getDiscoverTitleKey } from './discover-title';
 import type { TitleList } from './use-title-pages';
 
 interface TitleGridProps {
@@ -45,7 +45,7 @@ export function TitleGrid({ list, header, empty }: TitleGridProps): ReactNode {
       ref={gridRef}
       keyboardDismissMode="on-drag"
       items={titles}
-      getKey={getTitleKey}
+      getKey={getDiscoverTitleKey}
       renderCard={(title) => <DiscoverCard title={title} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

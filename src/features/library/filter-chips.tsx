@@ -37,7 +37,7 @@ export function FilterChips({ filters, genres, onChange }: FilterChipsProps): Re
       {MEDIA_TYPES.map((mediaType) => (
         <Chip
           key={mediaType}
-          label={formatMessage(`library.filter.${mediaType}`)}
+          label={formatMessage(`mediaType.plural.${mediaType}`)}
           isSelected={filters.mediaType === mediaType}
           onPress={() => onChange({ ...filters, mediaType: filters.mediaType === mediaType ? undefined : mediaType })}
         />

@@ -35,10 +35,7 @@ const STATUS_STYLES: Record<CardStatus, Pick<CardBadge, 'icon' | 'tone'> & { lab
 /** Shows the value by which the grid is sorted, or else the year. */
 function formatDetail({ year, rating, sizeBytes }: IndexedTitle, sortOrder: LibrarySortOrder, i18n: I18n): string {
   if (sortOrder === 'rating' && rating !== undefined) {
-    return joinDetails([
-      year,
-      `★ ${i18n.formatNumber(rating, { minimumFractionDigits: 1, maximumFractionDigits: 1 })}`,
-    ]);
+    return joinDetails([year, `★ ${i18n.formatRating(rating)}`]);
   }
   return joinDetails([year, sortOrder === 'size' && sizeBytes > 0 ? i18n.formatBytes(sizeBytes) : undefined]);
 }

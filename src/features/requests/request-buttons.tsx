@@ -4,13 +4,13 @@ import { Button } from '@/ui/components/controls/button';
 import { ButtonRow } from '@/ui/components/controls/button-row';
 import { joinLabels } from '@/ui/components/join-labels';
 
-import type { RequestAction } from './use-request-actions';
+import type { CommandAction } from './use-request-actions';
 
 const MAX_BUTTON_COUNT = 2;
 
 interface RequestButtonsProps {
   /** The most important first. */
-  actions: RequestAction[];
+  actions: CommandAction[];
   /** Distinguishes the buttons of several requests for a screen reader. */
   titleName?: string;
 }

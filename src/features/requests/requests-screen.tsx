@@ -68,7 +68,7 @@ function ListPlaceholder({ state }: { state: FeedState }): ReactNode {
           title={formatMessage('requests.empty.title')}
           message={formatMessage('requests.empty.message')}
           action={{
-            label: formatMessage('requests.findTitle'),
+            label: formatMessage('library.empty.action'),
             icon: Search,
             onPress: () => router.dismissTo('/discover'),
           }}

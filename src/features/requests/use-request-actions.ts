@@ -17,7 +17,7 @@ import type { SwipeAction } from '@/ui/components/lists/swipeable-row';
 import { applyCommand, listAllowedCommands, type RequestCommand } from './request-commands';
 import { useRequestTitle } from './use-request-title';
 
-export interface RequestAction extends SwipeAction {
+export interface CommandAction extends SwipeAction {
   command: RequestCommand;
   isRunning: boolean;
 }
@@ -36,7 +36,7 @@ const COMMAND_STYLES: Record<RequestCommand, Pick<SwipeAction, 'icon' | 'tone' |
 };
 
 /** The commands that the signed-in user may run on `request`. Declining and cancelling ask first. */
-export function useRequestActions(service: Service, request: MediaRequest): RequestAction[] {
+export function useRequestActions(service: Service, request: MediaRequest): CommandAction[] {
   const runtime = useRuntime();
   const role = useRole();
   const confirm = useConfirm();

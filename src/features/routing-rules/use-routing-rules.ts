@@ -5,8 +5,7 @@ import { useActiveProfile } from '@/connections/use-active-profile';
 import type { Database } from '@/database/database';
 import { listRoutingRules } from '@/database/repositories/routing-rule-repository';
 import type { RoutingRule } from '@/database/schema/routing-rules';
-import { useI18n } from '@/i18n/use-i18n';
-import { showToast } from '@/ui/components/feedback/show-toast';
+import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 
 const QUERY_NAME = 'routingRules';
 
@@ -29,16 +28,11 @@ export function useRuleMutation<Variables>(
   write: (database: Database, variables: Variables) => Promise<void>,
 ): UseMutationResult<void, Error, Variables> {
   const { database, queryClient } = useRuntime();
-  const { formatMessage } = useI18n();
+  const showStorageError = useShowStorageError();
 
   return useMutation({
     mutationFn: (variables: Variables) => write(database, variables),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_NAME] }),
-    onError: () =>
-      showToast({
-        kind: 'error',
-        title: formatMessage('routing.writeError.title'),
-        message: formatMessage('routing.writeError.message'),
-      }),
+    onError: showStorageError,
   });
 }

@@ -6,12 +6,12 @@ import {
 } from '@test/factories/title-records';
 
 import type { TitleRecords } from './records/title-records';
-import { type Availability, getAvailability } from './title-availability';
+import { getAvailability, type StoredAvailability } from './title-availability';
 
 const partlyAvailableRecord = createCatalogRecord({ availability: 'partlyAvailable' });
 const completeRecord = createManagerRecord({ title: { fileStatus: 'complete' } });
 
-test.each<[string, Availability | undefined, Partial<TitleRecords>]>([
+test.each<[string, StoredAvailability | undefined, Partial<TitleRecords>]>([
   ['only the catalogue knows', undefined, { catalogRecord: createCatalogRecord() }],
   ['a media server holds', 'available', { libraryRecords: [createLibraryRecord()] }],
   ['a manager holds without a file', 'missing', { managerRecords: [createManagerRecord()] }],

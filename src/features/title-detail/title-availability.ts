@@ -1,6 +1,6 @@
 import { hasAnyFile, type TitleRecords } from './records/title-records';
 
-export type Availability = 'available' | 'partlyAvailable' | 'missing' | 'blocklisted';
+export type StoredAvailability = 'available' | 'partlyAvailable' | 'missing' | 'blocklisted';
 
 /** The request manager calls a series partly available also when only unaired episodes are absent. */
 function hasAbsentEpisodes({ catalogRecord, managerRecords }: TitleRecords): boolean {
@@ -15,7 +15,7 @@ function hasAbsentEpisodes({ catalogRecord, managerRecords }: TitleRecords): boo
 }
 
 /** The status of a title that is not in progress. Undefined when no service holds it. */
-export function getAvailability(records: TitleRecords): Availability | undefined {
+export function getAvailability(records: TitleRecords): StoredAvailability | undefined {
   const catalogAvailability = records.catalogRecord?.title.availability;
 
   if (hasAbsentEpisodes(records)) {

@@ -50,8 +50,8 @@ export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: B
 }
 
 function RatingBadge({ rating }: { rating: number }): ReactNode {
-  const { formatMessage, formatNumber } = useI18n();
-  const label = formatNumber(rating, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const { formatMessage, formatRating } = useI18n();
+  const label = formatRating(rating);
 
   return (
     <View accessible role="img" aria-label={formatMessage('title.rating', { rating: label })}>

@@ -14,6 +14,8 @@ import type { FormatMessage, MessageId } from '../catalog';
 export interface DurationFormatters {
   /** "2 h 19 min", "4 min" or "3 d 4 h". Never shows seconds. */
   formatDuration: (durationSec: number) => string;
+  /** "21 min left" */
+  formatTimeLeft: (durationSec: number) => string;
   /** "20 minutes ago" */
   formatAge: (instantMs: number, nowMs: number) => string;
 }
@@ -57,6 +59,10 @@ export function createDurationFormatters(formatMessage: FormatMessage): Duration
       .join(' ');
   }
 
+  function formatTimeLeft(durationSec: number): string {
+    return formatMessage('units.timeLeft', { duration: formatDuration(durationSec) });
+  }
+
   function formatAge(instantMs: number, nowMs: number): string {
     const ageSec = (nowMs - instantMs) / millisecondsInSecond;
     const unit = AGE_UNITS.find(({ durationSec }) => ageSec >= durationSec);
@@ -65,5 +71,5 @@ export function createDurationFormatters(formatMessage: FormatMessage): Duration
       : formatMessage('units.justNow');
   }
 
-  return { formatDuration, formatAge };
+  return { formatDuration, formatTimeLeft, formatAge };
 }

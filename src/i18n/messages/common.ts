@@ -1,6 +1,12 @@
 import { defineMessages } from '../define-messages';
 
 export const commonMessages = defineMessages({
+  'common.actionsFor': {
+    en: 'Actions for {name}',
+    fr: 'Actions pour {name}',
+    es: 'Acciones para {name}',
+    de: 'Aktionen für {name}',
+  },
   'common.add': { en: 'Add', fr: 'Ajouter', es: 'Añadir', de: 'Hinzufügen' },
   'common.all': { en: 'All', fr: 'Tout', es: 'Todo', de: 'Alle' },
   'common.back': { en: 'Back', fr: 'Retour', es: 'Atrás', de: 'Zurück' },

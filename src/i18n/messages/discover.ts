@@ -7,9 +7,6 @@ export const discoverMessages = defineMessages({
     es: 'Buscar películas y series',
     de: 'Filme und Serien suchen',
   },
-  'discover.filter.all': { en: 'All', fr: 'Tout', es: 'Todo', de: 'Alle' },
-  'discover.filter.movie': { en: 'Films', fr: 'Films', es: 'Películas', de: 'Filme' },
-  'discover.filter.tv': { en: 'Series', fr: 'Séries', es: 'Series', de: 'Serien' },
   'discover.feed.trending': { en: 'Trending', fr: 'Tendances', es: 'Tendencias', de: 'Im Trend' },
   'discover.feed.popularMovies': {
     en: 'Popular Films',
@@ -27,15 +24,9 @@ export const discoverMessages = defineMessages({
     en: 'Upcoming Films',
     fr: 'Prochaines sorties',
     es: 'Próximos estrenos',
-    de: 'Kommende Filme',
+    de: 'Bald im Kino',
   },
   'discover.rank': { en: 'No. {rank}', fr: 'Nº {rank}', es: 'N.º {rank}', de: 'Platz {rank}' },
-  'discover.rating': {
-    en: '★ {rating, number, ::.0}',
-    fr: '★ {rating, number, ::.0}',
-    es: '★ {rating, number, ::.0}',
-    de: '★ {rating, number, ::.0}',
-  },
   'discover.requestTitle': {
     en: 'Request {title}',
     fr: 'Demander {title}',
@@ -52,7 +43,7 @@ export const discoverMessages = defineMessages({
     en: 'Check the spelling, use fewer words or try the original title.',
     fr: 'Vérifiez l’orthographe, utilisez moins de mots ou essayez le titre original.',
     es: 'Revisa la ortografía, usa menos palabras o prueba con el título original.',
-    de: 'Prüfe die Schreibweise, nimm weniger Wörter oder versuche den Originaltitel.',
+    de: 'Prüfe die Schreibweise, verwende weniger Wörter oder probiere den Originaltitel.',
   },
   'discover.emptyFeed.title': {
     en: 'No suggestions right now',

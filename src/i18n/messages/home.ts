@@ -7,7 +7,7 @@ export const homeMessages = defineMessages({
   'home.row.recentlyAdded': {
     en: 'Recently Added',
     fr: 'Ajouts récents',
-    es: 'Añadido hace poco',
+    es: 'Añadido recientemente',
     de: 'Zuletzt hinzugefügt',
   },
   'home.row.unwatched': { en: 'Unwatched', fr: 'Non vus', es: 'Sin ver', de: 'Ungesehen' },
@@ -17,7 +17,7 @@ export const homeMessages = defineMessages({
   'home.spotlight.next': { en: 'Next title', fr: 'Titre suivant', es: 'Título siguiente', de: 'Nächster Titel' },
   'home.viewer': {
     en: 'Watching as {name}',
-    fr: 'Spectateur : {name}',
+    fr: 'Vous regardez en tant que {name}',
     es: 'Viendo como {name}',
     de: 'Du schaust als {name}',
   },
@@ -27,8 +27,7 @@ export const homeMessages = defineMessages({
     es: '{count, plural, =0 {Solicitudes} one {# solicitud} other {# solicitudes}}',
     de: '{count, plural, =0 {Anfragen} one {# Anfrage} other {# Anfragen}}',
   },
-  'home.shortcut.stats': { en: 'Stats', fr: 'Stats', es: 'Datos', de: 'Statistik' },
-  'home.timeLeft': { en: '{duration} left', fr: 'Encore {duration}', es: 'Quedan {duration}', de: 'Noch {duration}' },
+  'home.shortcut.stats': { en: 'Stats', fr: 'Stats', es: 'Estadísticas', de: 'Statistik' },
   'home.session.paused': { en: 'Paused', fr: 'En pause', es: 'En pausa', de: 'Pausiert' },
   'home.session.directPlay': {
     en: 'Direct play',
@@ -46,7 +45,7 @@ export const homeMessages = defineMessages({
   'home.sample.title': {
     en: 'This is sample data',
     fr: 'Données d’exemple',
-    es: 'Son datos de ejemplo',
+    es: 'Datos de ejemplo',
     de: 'Das sind Beispieldaten',
   },
   'home.sample.message': {
@@ -95,7 +94,7 @@ export const homeMessages = defineMessages({
     en: 'Find something to watch',
     fr: 'Trouver quoi regarder',
     es: 'Buscar algo que ver',
-    de: 'Etwas zum Schauen finden',
+    de: 'Etwas zum Ansehen finden',
   },
   'home.emptyRow.title': {
     en: 'Nothing here right now',

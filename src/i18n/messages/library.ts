@@ -18,8 +18,6 @@ export const libraryMessages = defineMessages({
   'library.sort.year': { en: 'Year', fr: 'Année', es: 'Año', de: 'Jahr' },
   'library.sort.rating': { en: 'Rating', fr: 'Note', es: 'Valoración', de: 'Bewertung' },
   'library.sort.size': { en: 'Size', fr: 'Taille', es: 'Tamaño', de: 'Größe' },
-  'library.filter.movie': { en: 'Films', fr: 'Films', es: 'Películas', de: 'Filme' },
-  'library.filter.tv': { en: 'Series', fr: 'Séries', es: 'Series', de: 'Serien' },
   'library.filter.isUnwatched': { en: 'Unwatched', fr: 'Non vus', es: 'Sin ver', de: 'Ungesehen' },
   'library.filter.isMissing': { en: 'Missing', fr: 'Manquants', es: 'Faltan', de: 'Fehlend' },
   'library.filter.isMonitored': { en: 'Monitored', fr: 'Surveillés', es: 'Supervisados', de: 'Überwacht' },

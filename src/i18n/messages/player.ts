@@ -147,7 +147,7 @@ export const playerMessages = defineMessages({
     en: 'The sample clip is inside this app, where a Chromecast cannot reach it. Add your own media server to cast.',
     fr: 'L’extrait de démonstration est dans l’app, hors de portée d’un Chromecast. Ajoutez votre serveur multimédia pour diffuser.',
     es: 'El vídeo de ejemplo está dentro de la app y un Chromecast no puede acceder a él. Añade tu propio servidor multimedia.',
-    de: 'Der Beispielclip steckt in der App, wo ein Chromecast ihn nicht erreicht. Füge zum Streamen deinen Medienserver hinzu.',
+    de: 'Der Beispielclip ist Teil der App und für einen Chromecast nicht erreichbar. Füge zum Streamen deinen Medienserver hinzu.',
   },
   'player.failed.title': {
     en: 'This video won’t play',

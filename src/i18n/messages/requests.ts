@@ -12,12 +12,6 @@ export const requestMessages = defineMessages({
   'availability.partlyAvailable': { en: 'Incomplete', fr: 'Incomplet', es: 'Incompleta', de: 'Teilweise' },
   'availability.available': { en: 'In library', fr: 'Disponible', es: 'Disponible', de: 'Verfügbar' },
   'availability.blocklisted': { en: 'Blocked', fr: 'Bloqué', es: 'Bloqueada', de: 'Gesperrt' },
-  'requests.actions': {
-    en: 'Actions for {title}',
-    fr: 'Actions pour {title}',
-    es: 'Acciones para {title}',
-    de: 'Aktionen für {title}',
-  },
   'requests.filter.pending': { en: 'Pending', fr: 'En attente', es: 'Pendientes', de: 'Offen' },
   'requests.filter.approved': { en: 'Approved', fr: 'Approuvées', es: 'Aprobadas', de: 'Freigegeben' },
   'requests.filter.available': { en: 'Available', fr: 'Disponibles', es: 'Disponibles', de: 'Verfügbar' },
@@ -47,8 +41,6 @@ export const requestMessages = defineMessages({
     es: 'Serie solicitada',
     de: 'Angefragte Serie',
   },
-  'requests.mediaType.movie': { en: 'Film', fr: 'Film', es: 'Película', de: 'Film' },
-  'requests.mediaType.tv': { en: 'Series', fr: 'Série', es: 'Serie', de: 'Serie' },
   'requests.4k': { en: '4K', fr: '4K', es: '4K', de: '4K' },
   'requests.seasons': {
     en: '{count, plural, one {Season} other {Seasons}} {numbers}',
@@ -113,7 +105,6 @@ export const requestMessages = defineMessages({
     de: 'Anfrage {status, select, pending {zurückgezogen} other {entfernt}}',
   },
   'requests.keep': { en: 'Keep it', fr: 'La garder', es: 'Conservarla', de: 'Behalten' },
-  'requests.findTitle': { en: 'Find a title', fr: 'Trouver un titre', es: 'Buscar un título', de: 'Titel finden' },
   'requests.showAll': {
     en: 'Show all requests',
     fr: 'Voir toutes les demandes',
@@ -130,7 +121,7 @@ export const requestMessages = defineMessages({
     en: 'Films and series that you or your household ask for appear here.',
     fr: 'Les films et séries que vous ou vos proches demandez apparaissent ici.',
     es: 'Aquí aparecen las películas y series que se piden en casa.',
-    de: 'Hier erscheinen Filme und Serien, die du oder dein Haushalt anfragen.',
+    de: 'Hier erscheinen Filme und Serien, die in deinem Haushalt angefragt werden.',
   },
   'requests.noMatch.title': {
     en: '{status, select, pending {All caught up} other {Nothing here}}',
@@ -154,6 +145,6 @@ export const requestMessages = defineMessages({
     en: 'Connect Seerr, Overseerr or Jellyseerr to see what your household asks for, and approve it with a tap.',
     fr: 'Connectez Seerr, Overseerr ou Jellyseerr pour voir les demandes de vos proches et les approuver d’un geste.',
     es: 'Conecta Seerr, Overseerr o Jellyseerr para ver qué se pide en casa y aprobarlo con un toque.',
-    de: 'Verbinde Seerr, Overseerr oder Jellyseerr, um die Wünsche deines Haushalts zu sehen und mit einem Tipp freizugeben.',
+    de: 'Verbinde Seerr, Overseerr oder Jellyseerr, um die Wünsche deines Haushalts zu sehen und mit einem Fingertipp freizugeben.',
   },
 });

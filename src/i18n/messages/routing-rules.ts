@@ -5,12 +5,6 @@ export const routingRuleMessages = defineMessages({
   'routing.add': { en: 'Add a rule', fr: 'Ajouter une règle', es: 'Añadir una regla', de: 'Regel hinzufügen' },
   'routing.newRule': { en: 'New rule', fr: 'Nouvelle règle', es: 'Nueva regla', de: 'Neue Regel' },
   'routing.editRule': { en: 'Edit rule', fr: 'Modifier la règle', es: 'Editar regla', de: 'Regel bearbeiten' },
-  'routing.actions': {
-    en: 'Actions for {name}',
-    fr: 'Actions pour {name}',
-    es: 'Acciones para {name}',
-    de: 'Aktionen für {name}',
-  },
   'routing.introduction.title': {
     en: 'The right server, every time',
     fr: 'Le bon serveur, à chaque fois',
@@ -108,18 +102,6 @@ export const routingRuleMessages = defineMessages({
     es: 'Las solicitudes ya enviadas no cambian.',
     de: 'Bereits gesendete Anfragen bleiben, wo sie sind.',
   },
-  'routing.writeError.title': {
-    en: 'The change wasn’t saved',
-    fr: 'La modification n’a pas été enregistrée',
-    es: 'No se ha guardado el cambio',
-    de: 'Die Änderung wurde nicht gespeichert',
-  },
-  'routing.writeError.message': {
-    en: 'Free up some space on this device, then try again.',
-    fr: 'Libérez de l’espace sur cet appareil, puis réessayez.',
-    es: 'Libera espacio en este dispositivo y vuelve a intentarlo.',
-    de: 'Gib Speicher auf diesem Gerät frei und versuche es erneut.',
-  },
   'routing.name': { en: 'Name', fr: 'Nom', es: 'Nombre', de: 'Name' },
   'routing.name.placeholder': {
     en: 'For example, Family films',
@@ -135,8 +117,6 @@ export const routingRuleMessages = defineMessages({
   },
   'routing.conditions': { en: 'Applies to', fr: 'S’applique à', es: 'Se aplica a', de: 'Gilt für' },
   'routing.mediaType': { en: 'Type', fr: 'Type', es: 'Tipo', de: 'Art' },
-  'routing.mediaType.movie': { en: 'Films', fr: 'Films', es: 'Películas', de: 'Filme' },
-  'routing.mediaType.tv': { en: 'Series', fr: 'Séries', es: 'Series', de: 'Serien' },
   'routing.genre': { en: 'Genre', fr: 'Genre', es: 'Género', de: 'Genre' },
   'routing.anyGenre': { en: 'Any', fr: 'Tous', es: 'Cualquiera', de: 'Alle' },
   'routing.language': { en: 'Original language', fr: 'Langue originale', es: 'Idioma original', de: 'Originalsprache' },
@@ -147,7 +127,7 @@ export const routingRuleMessages = defineMessages({
     es: 'Estreno a partir de',
     de: 'Erschienen ab',
   },
-  'routing.anyYear': { en: 'Any year', fr: 'Toutes les années', es: 'Cualquier año', de: 'Jedes Jahr' },
+  'routing.anyYear': { en: 'Any year', fr: 'Toutes les années', es: 'Cualquier año', de: 'Alle Jahre' },
   'routing.minYear.error': {
     en: 'Enter a year from {min} to {max}, or leave it empty.',
     fr: 'Saisissez une année entre {min} et {max}, ou laissez le champ vide.',
@@ -158,7 +138,7 @@ export const routingRuleMessages = defineMessages({
     en: 'Anime is Japanese animation, and anything else tagged as anime. For every animated title, choose Animation.',
     fr: 'Anime désigne l’animation japonaise et tout titre étiqueté comme tel. Pour tous les titres animés, choisissez Animation.',
     es: 'Anime es la animación japonesa y todo lo etiquetado como tal. Para cualquier título animado, elige Animación.',
-    de: 'Anime meint japanische Animation und alles, was so markiert ist. Für alle animierten Titel wähle Animation.',
+    de: 'Anime umfasst japanische Animation und alles, was so markiert ist. Für alle animierten Titel wähle Animation.',
   },
   'routing.target': { en: 'Send to', fr: 'Envoyer à', es: 'Enviar a', de: 'Senden an' },
   'routing.target.error': {

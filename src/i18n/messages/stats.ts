@@ -50,12 +50,12 @@ export const statsMessages = defineMessages({
     es: '{count, plural, one {Serie} other {Series}}',
     de: '{count, plural, one {Serie} other {Serien}}',
   },
-  'stats.watched': { en: 'Watched', fr: 'De visionnage', es: 'Vistas', de: 'Gesehen' },
+  'stats.watched': { en: 'Watched', fr: 'Visionnage', es: 'Tiempo visto', de: 'Gesehen' },
   'stats.topGenres': { en: 'Top genres', fr: 'Genres préférés', es: 'Géneros favoritos', de: 'Lieblingsgenres' },
   'stats.shareOfWatchTime': {
     en: 'Share of watch time',
     fr: 'Part du temps passé',
-    es: 'Del tiempo visto',
+    es: 'Parte del tiempo total',
     de: 'Anteil der Sehzeit',
   },
   'stats.topPeople': {
@@ -95,8 +95,8 @@ export const statsMessages = defineMessages({
   'stats.decade': { en: '{digits}s', fr: '’{digits}', es: '’{digits}', de: '{digits}er' },
   'stats.noHistory.title': {
     en: 'Nothing watched yet',
-    fr: 'Rien de vu pour l’instant',
-    es: 'Aún no hay nada visto',
+    fr: 'Aucun visionnage pour l’instant',
+    es: 'Aún no se ha visto nada',
     de: 'Noch nichts gesehen',
   },
   'stats.noHistory.message': {
@@ -104,12 +104,6 @@ export const statsMessages = defineMessages({
     fr: 'Genres, artistes et décennies préférés apparaîtront dès le premier film ou épisode.',
     es: 'Los géneros, artistas y décadas favoritos aparecen tras la primera película o episodio.',
     de: 'Lieblingsgenres, Personen und Jahrzehnte erscheinen nach dem ersten Film oder der ersten Folge.',
-  },
-  'stats.noHistory.action': {
-    en: 'Find something to watch',
-    fr: 'Trouver quoi regarder',
-    es: 'Buscar algo para ver',
-    de: 'Etwas zum Ansehen finden',
   },
   'stats.noService.title': {
     en: 'Find out what you really watch',

@@ -11,6 +11,10 @@ export const titleDetailMessages = defineMessages({
   'title.action.request4k': { en: 'Request 4K', fr: 'Demander en 4K', es: 'Solicitar en 4K', de: 'In 4K anfragen' },
   'title.action.add': { en: 'Add', fr: 'Ajouter', es: 'Añadir', de: 'Hinzufügen' },
   'title.action.addCopy': { en: 'Add a copy', fr: 'Ajouter une copie', es: 'Añadir una copia', de: 'Kopie hinzufügen' },
+  'mediaType.movie': { en: 'Film', fr: 'Film', es: 'Película', de: 'Film' },
+  'mediaType.tv': { en: 'Series', fr: 'Série', es: 'Serie', de: 'Serie' },
+  'mediaType.plural.movie': { en: 'Films', fr: 'Films', es: 'Películas', de: 'Filme' },
+  'mediaType.plural.tv': { en: 'Series', fr: 'Séries', es: 'Series', de: 'Serien' },
   'title.markWatched': {
     en: 'Mark watched',
     fr: 'Marquer comme vu',
@@ -50,7 +54,6 @@ export const titleDetailMessages = defineMessages({
     es: '{count, number} sin ver',
     de: '{count, number} ungesehen',
   },
-  'title.timeLeft': { en: '{duration} left', fr: 'Encore {duration}', es: 'Quedan {duration}', de: 'Noch {duration}' },
   'title.rating': {
     en: 'Rated {rating} out of 10',
     fr: 'Noté {rating} sur 10',
@@ -66,10 +69,10 @@ export const titleDetailMessages = defineMessages({
   'title.cast': { en: 'Cast', fr: 'Distribution', es: 'Reparto', de: 'Besetzung' },
   'title.showMore': { en: 'Show more', fr: 'Afficher plus', es: 'Mostrar más', de: 'Mehr anzeigen' },
   'title.servers': { en: 'On your servers', fr: 'Sur vos serveurs', es: 'En tus servidores', de: 'Auf deinen Servern' },
-  'title.servers.audio': { en: 'Audio', fr: 'Audio', es: 'Audio', de: 'Ton' },
+  'title.servers.audio': { en: 'Audio', fr: 'Audio', es: 'Audio', de: 'Audio' },
   'title.servers.subtitles': { en: 'Subtitles', fr: 'Sous-titres', es: 'Subtítulos', de: 'Untertitel' },
   'title.servers.video': { en: 'Video', fr: 'Vidéo', es: 'Vídeo', de: 'Video' },
-  'title.servers.path': { en: 'Location', fr: 'Emplacement', es: 'Ubicación', de: 'Speicherort' },
+  'title.servers.path': { en: 'Location', fr: 'Chemin', es: 'Ubicación', de: 'Speicherort' },
   'title.monitored': { en: 'Monitored', fr: 'Surveillé', es: 'Supervisado', de: 'Überwacht' },
   'title.unmonitored': { en: 'Not monitored', fr: 'Non surveillé', es: 'Sin supervisar', de: 'Nicht überwacht' },
   'title.files.complete': { en: 'Downloaded', fr: 'Téléchargé', es: 'Descargado', de: 'Geladen' },
@@ -102,13 +105,7 @@ export const titleDetailMessages = defineMessages({
     en: 'Not aired yet',
     fr: 'Pas encore diffusé',
     es: 'Sin emitir',
-    de: 'Noch nicht gesendet',
-  },
-  'title.partActions': {
-    en: 'Actions for {name}',
-    fr: 'Actions pour {name}',
-    es: 'Acciones para {name}',
-    de: 'Aktionen für {name}',
+    de: 'Noch nicht ausgestrahlt',
   },
   'title.history': { en: 'History', fr: 'Historique', es: 'Historial', de: 'Verlauf' },
   'title.history.grabbed': {
@@ -154,5 +151,5 @@ export const titleDetailMessages = defineMessages({
     es: 'Ninguno de tus servicios conoce este título. Puede que se haya eliminado.',
     de: 'Keiner deiner Dienste kennt diesen Titel. Vielleicht wurde er entfernt.',
   },
-  'title.notFound.action': { en: 'Go back', fr: 'Revenir en arrière', es: 'Volver', de: 'Zurückgehen' },
+  'title.notFound.action': { en: 'Go back', fr: 'Revenir en arrière', es: 'Volver', de: 'Zurück' },
 });

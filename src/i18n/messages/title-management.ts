@@ -11,7 +11,7 @@ export const titleManagementMessages = defineMessages({
   'manage.monitored': { en: 'Monitored', fr: 'Surveillé', es: 'Supervisado', de: 'Überwacht' },
   'manage.monitored.hint': {
     en: 'Download new and better releases',
-    fr: 'Télécharger les nouvelles et meilleures versions',
+    fr: 'Télécharger les nouveautés et les meilleures versions',
     es: 'Descargar versiones nuevas y mejores',
     de: 'Neue und bessere Releases laden',
   },
@@ -160,7 +160,7 @@ export const titleManagementMessages = defineMessages({
     en: 'Your indexers have nothing yet. Try later, or check the indexers in {service}.',
     fr: 'Vos indexeurs n’ont encore rien. Réessayez plus tard ou vérifiez-les dans {service}.',
     es: 'Tus indexadores aún no tienen nada. Prueba más tarde o revísalos en {service}.',
-    de: 'Deine Indexer haben noch nichts. Versuch es später oder prüfe sie in {service}.',
+    de: 'Deine Indexer haben noch nichts. Versuche es später oder prüfe sie in {service}.',
   },
   'releases.sort': { en: 'Sort', fr: 'Trier', es: 'Ordenar', de: 'Sortieren' },
   'releases.sort.rank': { en: 'Best match', fr: 'Pertinence', es: 'Más adecuadas', de: 'Beste Treffer' },

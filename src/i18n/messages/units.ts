@@ -33,6 +33,7 @@ export const unitMessages = defineMessages({
     es: '{count, number} d',
     de: '{count, number} Tg.',
   },
+  'units.timeLeft': { en: '{duration} left', fr: 'Encore {duration}', es: 'Quedan {duration}', de: 'Noch {duration}' },
   'units.episodeNumber': {
     en: 'S{seasonNumber} E{episodeNumber}',
     fr: 'S{seasonNumber} É{episodeNumber}',

@@ -6,7 +6,7 @@ const url = '/discover';
 defineScenes('discover', {
   feeds: { url },
   feedGrid: { url: '/discover/trending' },
-  results: { url: '/discover?query=the', steps: [revealText('discover.filter.movie')] },
+  results: { url: '/discover?query=the', steps: [revealText('mediaType.plural.movie')] },
   noMatch: { url, steps: [enterQuery('zzz'), revealText(['discover.noMatch.title', { query: 'zzz' }])] },
   searchOnly: { url, seed: ['radarr', 'sonarr'] },
   loading: { url, seed: ['seerr'], setup: [setAvailability('hanging')], isLoading: true },

@@ -2,7 +2,7 @@ import { defineScenes } from '../define-scenes';
 import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
 
 const url = '/library';
-const filterSeries = [waitForContent, pressControl('library.filter.tv')];
+const filterSeries = [waitForContent, pressControl('mediaType.plural.tv')];
 
 defineScenes('library', {
   grid: { url },

@@ -42,7 +42,7 @@ defineScenes('title', {
   releases: {
     url: seriesUrl,
     steps: [
-      pressControl(['title.partActions', { name: 'The Cape' }]),
+      pressControl(['common.actionsFor', { name: 'The Cape' }]),
       pressControl('manage.chooseRelease'),
       revealText(/AURORA/),
     ],

@@ -14,7 +14,7 @@ import { ShelfSkeleton } from '@/ui/components/media/card-skeletons';
 import { Shelf } from '@/ui/components/media/shelf';
 
 import { DiscoverCard } from '../discover-card';
-import { type DiscoverTitle, getTitleKey } from '../discover-title';
+import { type DiscoverTitle, getDiscoverTitleKey } from '../discover-title';
 import { feedPageQuery } from '../queries';
 import { type TitleList, useTitlePages } from '../use-title-pages';
 import { EmptyFeedMessage, SearchOnlyMessage } from './feed-messages';
@@ -75,7 +75,12 @@ function PosterShelf({ titles }: { titles: DiscoverTitle[] }): ReactNode {
   return titles.length === 0 ? (
     <ShelfSkeleton shape="poster" />
   ) : (
-    <Shelf shape="poster" items={titles} getKey={getTitleKey} renderCard={(title) => <DiscoverCard title={title} />} />
+    <Shelf
+      shape="poster"
+      items={titles}
+      getKey={getDiscoverTitleKey}
+      renderCard={(title) => <DiscoverCard title={title} />}
+    />
   );
 }
 

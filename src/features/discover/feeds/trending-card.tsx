@@ -22,13 +22,13 @@ import { RequestShortcut } from './request-shortcut';
 export const TRENDING_CARD_HEIGHT = 300;
 
 export function TrendingCard({ title, rank }: { title: DiscoverTitle; rank: number }): ReactNode {
-  const { formatMessage } = useI18n();
+  const { formatMessage, formatRating } = useI18n();
   const isWide = useIsWide();
   const openTitle = useOpenTitle();
   const { name, year, mediaType, rating, overview } = title;
   const badge = describeAvailability(title.availability, formatMessage);
   const rankLabel = formatMessage('discover.rank', { rank });
-  const details = joinDetails([year, formatMessage(`requests.mediaType.${mediaType}`)]);
+  const details = joinDetails([year, formatMessage(`mediaType.${mediaType}`)]);
 
   return (
     <>
@@ -53,7 +53,7 @@ export function TrendingCard({ title, rank }: { title: DiscoverTitle; rank: numb
             {name}
           </Text>
           <Text variant="captionStrong" color="onArtwork">
-            {joinDetails([details, rating ? formatMessage('discover.rating', { rating }) : undefined])}
+            {joinDetails([details, rating ? `★ ${formatRating(rating)}` : undefined])}
           </Text>
           {overview !== undefined && (
             <Text variant="caption" color="onArtworkSecondary" numberOfLines={2}>

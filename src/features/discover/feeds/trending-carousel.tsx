@@ -9,7 +9,7 @@ import { CARD_GAP } from '@/ui/components/media/card-layout';
 import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { useScreenInset } from '@/ui/theme/use-screen-inset';
 
-import { type DiscoverTitle, getTitleKey } from '../discover-title';
+import { type DiscoverTitle, getDiscoverTitleKey } from '../discover-title';
 import { TRENDING_CARD_HEIGHT, TrendingCard } from './trending-card';
 
 const MAX_TITLE_COUNT = 10;
@@ -42,7 +42,7 @@ export function TrendingCarousel({ titles }: { titles: DiscoverTitle[] }): React
       initialNumToRender={visibleCardCount}
       windowSize={MOUNTED_VIEWPORT_COUNT}
       data={titles.slice(0, MAX_TITLE_COUNT)}
-      keyExtractor={getTitleKey}
+      keyExtractor={getDiscoverTitleKey}
       renderItem={({ item, index }) => (
         <View style={{ width: cardWidth, marginLeft: index === 0 ? 0 : CARD_GAP }}>
           <TrendingCard title={item} rank={index + 1} />

@@ -22,7 +22,7 @@ export function MediaTypeChips({ value, onChange }: MediaTypeChipsProps): ReactN
       {FILTERS.map((filter) => (
         <Chip
           key={filter}
-          label={formatMessage(`discover.filter.${filter}`)}
+          label={formatMessage(filter === 'all' ? 'common.all' : `mediaType.plural.${filter}`)}
           isSelected={filter === value}
           onPress={() => onChange(filter)}
         />

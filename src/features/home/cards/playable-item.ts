@@ -27,8 +27,7 @@ function formatRemainingTime({ positionSec, durationSec }: PlayableItem, i18n: I
   if (!durationSec) {
     return undefined;
   }
-  const duration = i18n.formatDuration(durationSec - positionSec);
-  return positionSec > 0 ? i18n.formatMessage('home.timeLeft', { duration }) : duration;
+  return positionSec > 0 ? i18n.formatTimeLeft(durationSec - positionSec) : i18n.formatDuration(durationSec);
 }
 
 /** "S2 E3 · Nightside · 21 min left" */

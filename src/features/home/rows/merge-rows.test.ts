@@ -9,9 +9,9 @@ import { createMediaRequest } from '@test/factories/title-records';
 
 import {
   mergeComingSoon,
+  mergeLatestRequests,
   mergeNextUp,
   mergeRecentlyAdded,
-  mergeRequests,
   mergeResumeItems,
   mergeSessions,
   mergeUnwatched,
@@ -107,7 +107,9 @@ describe('Requests', () => {
   test('lists every title exactly once', async () => {
     await fc.assert(
       fc.property(requestLists, (lists) => {
-        expect(mergeRequests(lists).map(getIdentityKey).sort()).toEqual(uniq(lists.flat().map(getIdentityKey)).sort());
+        expect(mergeLatestRequests(lists).map(getIdentityKey).sort()).toEqual(
+          uniq(lists.flat().map(getIdentityKey)).sort(),
+        );
       }),
     );
   });
@@ -115,7 +117,7 @@ describe('Requests', () => {
   test('keeps the newest request for a title', () => {
     const newerRequest = createMediaRequest({ createdAtMs: 2 });
 
-    expect(mergeRequests([[createMediaRequest({ createdAtMs: 1 })], [newerRequest]])).toEqual([newerRequest]);
+    expect(mergeLatestRequests([[createMediaRequest({ createdAtMs: 1 })], [newerRequest]])).toEqual([newerRequest]);
   });
 });
 

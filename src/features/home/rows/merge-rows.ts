@@ -2,10 +2,11 @@ import type { CalendarEntry } from '@media-control/services/model/library-manage
 import type { LibraryTitle, PlayableItem, PlaybackSession } from '@media-control/services/model/media-server';
 import type { MediaRequest } from '@media-control/services/model/request-manager';
 import { isSameTitle, type StoredTitle } from '@media-control/services/model/title';
-import { compact, orderBy, uniqBy, uniqWith, zip } from 'es-toolkit';
+import { orderBy, uniqBy, uniqWith } from 'es-toolkit';
 
 import { toCalendarDate } from '@/features/calendar/dates';
 import { getEntryDate, mergeCalendarEntries } from '@/features/calendar/entries/merge-entries';
+import { interleaveLists } from '@/features/titles/interleave-lists';
 
 import { getMediaType } from '../cards/playable-item';
 
@@ -18,11 +19,6 @@ function isSamePlayableTitle(first: PlayableItem, second: PlayableItem): boolean
   return first.serviceId === second.serviceId
     ? first.titleItemId === second.titleItemId
     : first.titleName === second.titleName && getMediaType(first) === getMediaType(second);
-}
-
-/** Takes one item from each of `lists` in turn, which keeps each server's own ranking. */
-function interleaveLists<Item extends object>(lists: Item[][]): Item[] {
-  return lists.length === 0 ? [] : compact(zip(...lists).flat());
 }
 
 export function mergeResumeItems(lists: PlayableItem[][]): PlayableItem[] {
@@ -49,7 +45,7 @@ export function mergeUnwatched(lists: LibraryTitle[][]): LibraryTitle[] {
 }
 
 /** Returns the newest request for each title, newest first. */
-export function mergeRequests(lists: MediaRequest[][]): MediaRequest[] {
+export function mergeLatestRequests(lists: MediaRequest[][]): MediaRequest[] {
   return uniqWith(orderBy(lists.flat(), ['createdAtMs'], ['desc']), isSameTitle);
 }
 

@@ -20,9 +20,9 @@ import { UpcomingCard } from '../cards/upcoming-card';
 import { upcomingEntriesQuery } from '../queries';
 import {
   mergeComingSoon,
+  mergeLatestRequests,
   mergeNextUp,
   mergeRecentlyAdded,
-  mergeRequests,
   mergeResumeItems,
   mergeSessions,
   mergeUnwatched,
@@ -118,7 +118,7 @@ export const HOME_ROWS = {
     query: requestsQuery,
     limits: REQUEST_LIMITS,
     pollIntervalMs: ARRIVAL_POLL_INTERVAL_MS,
-    mergeLists: mergeRequests,
+    mergeLists: mergeLatestRequests,
     getKey: ({ serviceId, id }) => `${serviceId}/${id}`,
     renderCard: (request) => <RequestCard request={request} />,
   }),

@@ -32,7 +32,7 @@ export function PlayerControls({ onVideoInsetChange }: PlayerControlsProps): Rea
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
   const isBuffering = usePlaybackState((state) => state.isBuffering);
   const { isVisible, showControls, hideControls } = useControlsVisibility({
-    isHeld: isScrubbing || pickerName !== undefined,
+    isInteracting: isScrubbing || pickerName !== undefined,
   });
   const { top, bottom, left, right } = margins;
 

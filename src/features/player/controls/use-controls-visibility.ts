@@ -21,14 +21,14 @@ function useIsScreenReaderEnabled(): boolean {
   return isEnabled;
 }
 
-/** The controls hide by themselves only while a video plays on this device, and never while `isHeld`. */
-export function useControlsVisibility({ isHeld }: { isHeld: boolean }): ControlsVisibility {
+/** The controls hide by themselves only while a video plays on this device, and never while `isInteracting`. */
+export function useControlsVisibility({ isInteracting }: { isInteracting: boolean }): ControlsVisibility {
   const hasPicture = usePlaybackState(hasLocalPicture);
   const isPaused = usePlaybackState((state) => state.isPaused);
   // Each call stores a new object, which restarts the effect's timer.
   const [request, setRequest] = useState({ isVisible: true });
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const canHide = hasPicture && !isPaused && !isHeld && !isScreenReaderEnabled;
+  const canHide = hasPicture && !isPaused && !isInteracting && !isScreenReaderEnabled;
 
   useEffect(() => {
     if (!request.isVisible || !canHide) {

@@ -16,12 +16,11 @@ interface AddFormProps {
   heading: string;
   title: LookupTitle;
   managers: Service[];
-  /** The ids of the managers that already hold the title. */
-  holderIds: string[];
+  managerIdsWithTitle: string[];
   initialService: Service;
 }
 
-export function AddForm({ heading, title, managers, holderIds, initialService }: AddFormProps): ReactNode {
+export function AddForm({ heading, title, managers, managerIdsWithTitle, initialService }: AddFormProps): ReactNode {
   const { formatMessage } = useI18n();
   const [serviceId, setServiceId] = useState(initialService.id);
   const [excludedSeasonNumbers, setExcludedSeasonNumbers] = useState<number[]>([]);
@@ -50,7 +49,7 @@ export function AddForm({ heading, title, managers, holderIds, initialService }:
   }
 
   function findSubmitBlock(): SubmitBlock | undefined {
-    if (holderIds.includes(service.id)) {
+    if (managerIdsWithTitle.includes(service.id)) {
       return 'alreadyAdded';
     }
     return isLoaded && !options ? 'notConfigured' : undefined;

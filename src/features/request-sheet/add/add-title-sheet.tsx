@@ -30,9 +30,9 @@ export function AddTitleSheet({ identity }: { identity: TitleIdentity }): ReactN
     managedTitleQuery,
     parameters ? managers.map((service) => ({ service, parameters })) : [],
   );
-  const holderIds = managedResults.filter(({ data }) => data).map(({ service }) => service.id);
+  const managerIdsWithTitle = managedResults.filter(({ data }) => data).map(({ service }) => service.id);
   const initialService = useRuntimeState((state) => {
-    const candidates = managers.filter(({ id }) => !holderIds.includes(id));
+    const candidates = managers.filter(({ id }) => !managerIdsWithTitle.includes(id));
     return candidates.find(({ id }) => !selectWriteBlock(state, id)) ?? candidates[0] ?? managers[0];
   });
   const heading = formatMessage('requestSheet.add.heading', { mediaType });
@@ -43,7 +43,7 @@ export function AddTitleSheet({ identity }: { identity: TitleIdentity }): ReactN
         heading={heading}
         title={title}
         managers={managers}
-        holderIds={holderIds}
+        managerIdsWithTitle={managerIdsWithTitle}
         initialService={initialService}
       />
     );

@@ -13,9 +13,9 @@ import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
+import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { CARD_GAP } from '@/ui/components/media/card-layout';
-import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { useScreenInset } from '@/ui/theme/use-screen-inset';
 
@@ -23,7 +23,7 @@ import { createListItems, type ListItem, type RequestItem } from './list-items';
 import { RequestRow } from './request-row';
 import { StatusChips } from './status-chips';
 
-const MIN_COLUMN_WIDTH = 380;
+const MIN_COLUMN_WIDTH = 340;
 // FlashList has no column gap, so each cell has half of it on both sides, taken out of the screen inset.
 const CELL_PADDING = CARD_GAP / 2;
 
@@ -39,7 +39,7 @@ export function RequestList({ items, results }: RequestListProps): ReactNode {
   useScrollToTop(listRef);
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
   const paddingHorizontal = useScreenInset() - CELL_PADDING;
-  const columnCount = Math.max(1, Math.floor(useScreenWidth() / MIN_COLUMN_WIDTH));
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
 
   return (
     <RecyclingList

@@ -34,7 +34,7 @@ export function RequestRow({ service, request }: Pick<RequestItem, 'service' | '
               <View style={styles.menu}>
                 <MenuButton
                   variant="plain"
-                  label={formatMessage('requests.actions', { title: title.name })}
+                  label={formatMessage('common.actionsFor', { name: title.name })}
                   items={actions}
                 />
               </View>

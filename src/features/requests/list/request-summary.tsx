@@ -31,7 +31,7 @@ export function RequestSummary({ service, request, title, isLoading }: RequestSu
   const details = compact([
     title.year,
     seasons.length === 0
-      ? formatMessage(`requests.mediaType.${mediaType}`)
+      ? formatMessage(`mediaType.${mediaType}`)
       : formatMessage('requests.seasons', { count: seasons.length, numbers: formatNumberRanges(seasons) }),
     is4k && formatMessage('requests.4k'),
     hasSeveralManagers && service.name,

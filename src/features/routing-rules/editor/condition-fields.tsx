@@ -37,7 +37,7 @@ export function ConditionFields({ control, setValue }: Pick<RuleForm, 'control' 
     <Section title={formatMessage('routing.conditions')}>
       <SegmentedControl
         label={formatMessage('routing.mediaType')}
-        options={MEDIA_TYPES.map((value) => ({ value, label: formatMessage(`routing.mediaType.${value}`) }))}
+        options={MEDIA_TYPES.map((value) => ({ value, label: formatMessage(`mediaType.plural.${value}`) }))}
         value={mediaType}
         onChange={changeMediaType}
       />

@@ -35,7 +35,7 @@ export function DefaultTargets({ service, targetsByMediaType }: DefaultTargetsPr
           <ListRow
             key={mediaType}
             leading={<IconTile icon={icon} />}
-            title={formatMessage(`routing.mediaType.${mediaType}`)}
+            title={formatMessage(`mediaType.plural.${mediaType}`)}
             value={
               findDefaultTarget(targetsByMediaType[mediaType], { is4k: false })?.name ?? formatMessage('common.notSet')
             }

@@ -15,7 +15,7 @@ export function describeConditions(
   const genre = findGenre(genreId);
   return joinDetails(
     compact([
-      formatMessage(`routing.mediaType.${mediaType}`),
+      formatMessage(`mediaType.plural.${mediaType}`),
       genre && formatMessage(genre.messageId),
       language !== null && upperFirst(formatLanguage(language, locale)),
       minYear !== null && formatMessage('routing.fromYear', { year: minYear }),

@@ -30,7 +30,7 @@ export function RuleMenu({ rule, items = [] }: { rule: RoutingRule; items?: Menu
   return (
     <MenuButton
       variant="plain"
-      label={formatMessage('routing.actions', { name: rule.name })}
+      label={formatMessage('common.actionsFor', { name: rule.name })}
       items={[
         ...items,
         { label: formatMessage('common.delete'), isDestructive: true, onSelect: () => void confirmDeletion() },

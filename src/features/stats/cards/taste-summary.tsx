@@ -54,7 +54,7 @@ export function TasteSummary({ state, profile, viewerName, layout }: TasteSummar
           tone="accent"
           title={formatMessage('stats.noHistory.title')}
           message={formatMessage('stats.noHistory.message')}
-          action={{ label: formatMessage('stats.noHistory.action'), onPress: () => router.dismissTo('/library') }}
+          action={{ label: formatMessage('home.empty.action'), onPress: () => router.dismissTo('/library') }}
         />
       );
   }

@@ -16,15 +16,15 @@ export interface RequestAction {
 function getRequestKind({ mediaType }: TitleIdentity, records: TitleRecords): RequestAction['kind'] | undefined {
   const catalogTitle = records.catalogRecord?.title;
   // The request manager learns of a title that was added elsewhere only at its next scan.
-  const isHeld = hasAnyFile(records) || records.managerRecords.some(({ title }) => title.isMonitored);
+  const isStoredOrMonitored = hasAnyFile(records) || records.managerRecords.some(({ title }) => title.isMonitored);
 
   if (catalogTitle && !isTitleRequestable(catalogTitle, { is4k: false })) {
     return undefined;
   }
   if (mediaType === 'movie' || !catalogTitle) {
-    return isHeld ? undefined : 'request';
+    return isStoredOrMonitored ? undefined : 'request';
   }
-  return isHeld || catalogTitle.availability !== 'notRequested' ? 'requestSeasons' : 'request';
+  return isStoredOrMonitored || catalogTitle.availability !== 'notRequested' ? 'requestSeasons' : 'request';
 }
 
 function listAddActions(records: TitleRecords): RequestAction[] {

@@ -48,7 +48,7 @@ function BaseEpisodeMenu({
   playbackItems,
 }: Omit<EpisodeMenuProps, 'libraryRecord'> & { playbackItems: MenuItem[] }): ReactNode {
   const { formatMessage, formatEpisodeNumber } = useI18n();
-  const label = formatMessage('title.partActions', { name });
+  const label = formatMessage('common.actionsFor', { name });
 
   if (!managerRecord || !managedEpisode) {
     return <MenuButton label={label} variant="plain" items={playbackItems} />;

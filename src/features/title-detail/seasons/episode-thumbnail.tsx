@@ -6,13 +6,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { getWatchProgress } from '@/features/home/cards/playable-item';
 import { getPlayerHref } from '@/features/titles/player-link';
 import { TitleArtwork } from '@/features/titles/title-artwork';
 import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
+import { ArtworkProgress } from '@/ui/components/media/artwork-progress';
 import { CornerBadge } from '@/ui/components/media/corner-badge';
 import { PlayBadge } from '@/ui/components/media/play-badge';
-import { ProgressBar } from '@/ui/components/status/progress-bar';
 
 interface EpisodeThumbnailProps {
   item: PlayableItem | undefined;
@@ -34,7 +35,7 @@ export function EpisodeThumbnail({ item, name, seriesBackdrop }: EpisodeThumbnai
     );
   }
   const label = formatMessage('title.watched');
-  const progress = item.durationSec ? item.positionSec / item.durationSec : 0;
+  const progress = getWatchProgress(item);
 
   return (
     <Pressable
@@ -45,11 +46,7 @@ export function EpisodeThumbnail({ item, name, seriesBackdrop }: EpisodeThumbnai
       <TitleArtwork shape="backdrop" image={item.thumbnail}>
         <PlayBadge />
         {item.isPlayed && <CornerBadge badge={{ icon: Check, tone: 'success', label }} />}
-        {progress > 0 && (
-          <View aria-hidden style={styles.progress}>
-            <ProgressBar label={label} progress={progress} isOverArtwork />
-          </View>
-        )}
+        {progress !== undefined && <ArtworkProgress label={name} progress={progress} />}
       </TitleArtwork>
     </Pressable>
   );
@@ -58,5 +55,4 @@ export function EpisodeThumbnail({ item, name, seriesBackdrop }: EpisodeThumbnai
 const styles = StyleSheet.create((theme) => ({
   thumbnail: { width: '34%', maxWidth: 140, borderRadius: theme.radii.backdrop },
   dimmed: { opacity: theme.opacities.disabled },
-  progress: { position: 'absolute', left: theme.spacing.sm, right: theme.spacing.sm, bottom: 6 },
 }));

@@ -46,7 +46,7 @@ export function SeasonHeader({ season, managerRecord }: SeasonHeaderProps): Reac
       </View>
       {managerRecord && managedSeason && (
         <TitlePartMenu
-          label={formatMessage('title.partActions', { name })}
+          label={formatMessage('common.actionsFor', { name })}
           service={managerRecord.service}
           part={{ kind: 'season', itemId: managerRecord.title.itemId, seasonNumber }}
           partName={joinDetails([managerRecord.title.name, name])}

@@ -28,9 +28,7 @@ export function DownloadDetails({ download, tone }: { download: TitleDownload; t
           ])}
         </Text>
         <Text variant="caption" color="textSecondary" isTabular>
-          {isActive && etaSec !== undefined
-            ? i18n.formatMessage('title.timeLeft', { duration: i18n.formatDuration(etaSec) })
-            : i18n.formatPercent(progress)}
+          {isActive && etaSec !== undefined ? i18n.formatTimeLeft(etaSec) : i18n.formatPercent(progress)}
         </Text>
       </View>
     </>

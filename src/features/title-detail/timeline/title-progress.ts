@@ -68,11 +68,11 @@ function findDownloadProgress(records: TitleRecords, nowMs: number): TitleProgre
   const candidates = records.managerRecords.flatMap((managerRecord) =>
     managerRecord.downloads.map((download) => ({ managerRecord, download })),
   );
-  const followed = minBy(candidates, ({ download }) => DOWNLOAD_STATUSES[download.state].rank);
-  if (followed) {
-    const grabEvent = findGrabEvent(followed.managerRecord, followed.download.downloadId);
-    const request = findApprovedRequest(records, followed.download.episodes);
-    return { ...followed, status: getDownloadStatus(followed.download), request, grabEvent };
+  const primary = minBy(candidates, ({ download }) => DOWNLOAD_STATUSES[download.state].rank);
+  if (primary) {
+    const grabEvent = findGrabEvent(primary.managerRecord, primary.download.downloadId);
+    const request = findApprovedRequest(records, primary.download.episodes);
+    return { ...primary, status: getDownloadStatus(primary.download), request, grabEvent };
   }
 
   const managerRecord = records.managerRecords.find(
