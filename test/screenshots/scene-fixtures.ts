@@ -5,6 +5,9 @@ import type { FormatMessage } from '@/i18n/catalog';
 import { createI18n } from '@/i18n/create-i18n';
 import { test as baseTest } from '@test/browser/fixtures';
 
+import { openScene, type Scene } from './scene';
+import type { StepContext } from './steps';
+
 const LANGUAGE_TAGS = { en: 'en-GB', de: 'de-DE' };
 
 export interface Device {
@@ -15,13 +18,18 @@ export interface Device {
   colorSchemes: ('dark' | 'light')[];
 }
 
+interface TestFixtures {
+  pendingRequests: Set<Request>;
+  openScene: (scene: Scene) => Promise<StepContext>;
+}
+
 interface WorkerFixtures {
   device: Device;
   formatMessage: FormatMessage;
   sharedPage: Page;
 }
 
-export const test = baseTest.extend<{ pendingRequests: Set<Request> }, WorkerFixtures>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   device: [({}) => invariant(false, 'The project must set the device option'), { scope: 'worker', option: true }],
 
   formatMessage: [
@@ -70,4 +78,7 @@ export const test = baseTest.extend<{ pendingRequests: Set<Request> }, WorkerFix
     await use(requests);
     page.off('request', addRequest).off('requestfinished', deleteRequest).off('requestfailed', deleteRequest);
   },
+
+  openScene: ({ app, page, fakeServices, servers, formatMessage, pendingRequests }, use) =>
+    use((scene) => openScene(scene, { app, page, fakeServices, servers, formatMessage, pendingRequests })),
 });

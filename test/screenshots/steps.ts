@@ -28,7 +28,7 @@ export type Step = (context: StepContext) => Promise<void> | void;
 /** A message, a message with its values, or a pattern for text that is not translated, such as a title. */
 export type Label = MessageId | [MessageId, MessageValues] | RegExp;
 
-function createPattern({ formatMessage }: StepContext, label: Label, extent: 'whole' | 'prefix'): RegExp {
+export function createPattern({ formatMessage }: StepContext, label: Label, extent: 'whole' | 'prefix'): RegExp {
   if (label instanceof RegExp) {
     return label;
   }
@@ -130,12 +130,16 @@ export function waitForPaint({ page }: StepContext): Promise<void> {
   });
 }
 
+/** The open sheet or modal, or else the whole page. */
+export function getTopScreen(page: Page): Locator {
+  return page.locator('body').or(page.getByRole('dialog')).last();
+}
+
 /** Waits until there is no skeleton and no open request, and no further image appears. */
 export function waitForContent(context: StepContext): Promise<void> {
   const { page, formatMessage, pendingRequests } = context;
   // A screen beneath a sheet or modal has no focus, so it does not load.
-  const topScreen = page.locator('body').or(page.getByRole('dialog')).last();
-  const skeletons = topScreen.getByRole('progressbar', { name: formatMessage('common.loading'), exact: true });
+  const skeletons = getTopScreen(page).getByRole('progressbar', { name: formatMessage('common.loading'), exact: true });
   return expect(async () => {
     await waitForPaint(context);
     expect(await skeletons.count(), 'Skeleton count').toBe(0);

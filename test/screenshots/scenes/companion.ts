@@ -1,5 +1,6 @@
 import { controlCompanion, pairWithCompanion } from '../companion-steps';
-import { defineScenes, type Scene } from '../define-scenes';
+import { defineScenes } from '../define-scenes';
+import type { Scene } from '../scene';
 import { pressControl, relaunchApp, revealText, type Step } from '../steps';
 
 const revokeDevices = controlCompanion(async ({ listDevices, revokeDevice }) =>

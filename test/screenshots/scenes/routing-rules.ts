@@ -1,6 +1,7 @@
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 
-import { defineScenes, type Scene } from '../define-scenes';
+import { defineScenes } from '../define-scenes';
+import type { Scene } from '../scene';
 import { fillField, pressControl, relaunchApp, revealText, waitForDuration } from '../steps';
 
 const url = '/routing-rules';
