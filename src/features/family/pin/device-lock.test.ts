@@ -1,6 +1,8 @@
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
+import { startTestRuntime } from '@test/start-test-runtime';
 
-import { attemptUnlock, createDeviceLock, LOCKOUT_DURATION_MS, readLockStatus } from './device-lock';
+import { joinFamily } from '../member/membership';
+import { attemptUnlock, LOCKOUT_DURATION_MS, readLockStatus } from './device-lock';
 import { hashPin } from './pin-hash';
 
 const PIN = '2580';
@@ -8,54 +10,73 @@ const PIN = '2580';
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T10:00Z') }));
 afterEach(() => jest.useRealTimers());
 
-async function createLockedPlatform({ failureCount }: { failureCount: number }) {
-  const platform = createFakePlatform();
-  await createDeviceLock(platform.secretStore, await hashPin(platform.cryptography, PIN));
+async function startLockedDevice({ failureCount }: { failureCount: number }) {
+  const runtime = await startTestRuntime(createFakePlatform());
+  const pinHash = await hashPin(runtime.platform.cryptography, PIN);
+  await joinFamily(runtime, { memberName: 'Nora', isSample: false, services: [], pinHash });
   for (let index = 0; index < failureCount; index += 1) {
-    await attemptUnlock(platform, '0000');
+    await attemptUnlock(runtime, '0000');
   }
-  return platform;
+  return runtime;
 }
 
 test('accepts the PIN after four failures', async () => {
-  const platform = await createLockedPlatform({ failureCount: 4 });
+  const runtime = await startLockedDevice({ failureCount: 4 });
 
-  expect(await attemptUnlock(platform, PIN)).toBe(true);
+  expect(await attemptUnlock(runtime, PIN)).toBe(true);
 });
 
 test('refuses the PIN for five minutes after five failures', async () => {
-  const platform = await createLockedPlatform({ failureCount: 5 });
+  const runtime = await startLockedDevice({ failureCount: 5 });
 
   jest.advanceTimersByTime(5 * 60_000 - 1);
 
-  expect(await attemptUnlock(platform, PIN)).toBe(false);
+  expect(await attemptUnlock(runtime, PIN)).toBe(false);
 });
 
 test('allows five more attempts after a lockout', async () => {
-  const platform = await createLockedPlatform({ failureCount: 5 });
+  const runtime = await startLockedDevice({ failureCount: 5 });
 
   jest.advanceTimersByTime(5 * 60_000);
 
-  expect(await readLockStatus(platform.secretStore)).toEqual({ failureCount: 0, remainingAttemptCount: 5 });
+  expect(await readLockStatus(runtime)).toEqual({ failureCount: 0, remainingAttemptCount: 5 });
 });
 
 test('setting the clock back does not lengthen a lockout beyond its duration', async () => {
-  const platform = await createLockedPlatform({ failureCount: 5 });
+  const runtime = await startLockedDevice({ failureCount: 5 });
 
   jest.setSystemTime(new Date('2026-01-01T00:00Z'));
 
-  expect(await readLockStatus(platform.secretStore)).toMatchObject({ lockedUntilMs: Date.now() + LOCKOUT_DURATION_MS });
+  expect(await readLockStatus(runtime)).toMatchObject({ lockedUntilMs: Date.now() + LOCKOUT_DURATION_MS });
+});
+
+test('setting the clock forward does not end a lockout', async () => {
+  const runtime = await startLockedDevice({ failureCount: 5 });
+
+  jest.setSystemTime(new Date('2028-01-01T00:00Z'));
+
+  expect(await attemptUnlock(runtime, PIN)).toBe(false);
+});
+
+test.each([
+  [5 * 60_000 - 1, false],
+  [5 * 60_000, true],
+])('%i ms after the monotonic clock restarts during a lockout, the PIN is accepted: %s', async (uptimeMs, expected) => {
+  jest.advanceTimersByTime(60 * 60_000);
+  const runtime = await startLockedDevice({ failureCount: 5 });
+
+  jest.spyOn(performance, 'now').mockReturnValue(uptimeMs);
+
+  expect(await attemptUnlock(runtime, PIN)).toBe(expected);
 });
 
 test('counts an attempt whose check was interrupted', async () => {
-  const { secretStore, cryptography } = await createLockedPlatform({ failureCount: 0 });
-  const failingCryptography = { ...cryptography, computeArgon2id: () => Promise.reject(new Error('Interrupted')) };
+  const runtime = await startLockedDevice({ failureCount: 0 });
+  jest.spyOn(runtime.platform.cryptography, 'computeArgon2id').mockRejectedValueOnce(new Error('Interrupted'));
 
-  await expect(attemptUnlock({ secretStore, cryptography: failingCryptography }, '0000')).rejects.toThrow(
-    'Interrupted',
-  );
+  await expect(attemptUnlock(runtime, '0000')).rejects.toThrow('Interrupted');
 
-  expect(await readLockStatus(secretStore)).toMatchObject({ failureCount: 1 });
+  expect(await readLockStatus(runtime)).toMatchObject({ failureCount: 1 });
 });
 
 test('hashes one PIN differently each time', async () => {
