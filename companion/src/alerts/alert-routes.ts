@@ -7,6 +7,7 @@ import {
   type SubscriptionResult,
 } from '@media-control/companion-protocol/alert-relay';
 import type { PushDelivery } from '@media-control/services/model/alerts';
+import { chunk } from 'es-toolkit';
 import { Hono } from 'hono';
 
 import type { Database } from '../database/database';
@@ -20,6 +21,9 @@ import { deleteSubscription, saveSubscription } from './subscriptions';
 import type { Watcher } from './watcher';
 import { getOrCreateWebhook } from './webhook-routes';
 
+/** An event is one line, and the app refuses a line over 1 MB. */
+const MAX_DELIVERIES_PER_EVENT = 500;
+
 interface AlertRouteOptions {
   database: Database;
   streams: StreamRegistry;
@@ -30,8 +34,8 @@ interface AlertRouteOptions {
 }
 
 function encodeDeliveries(deliveries: PushDelivery[]): Uint8Array {
-  const event = { type: 'alerts', deliveries };
-  return encodeEvent(event);
+  const events = chunk(deliveries, MAX_DELIVERIES_PER_EVENT).map((batch) => ({ type: 'alerts', deliveries: batch }));
+  return Buffer.concat(events.map(encodeEvent));
 }
 
 export function createAlertRoutes(options: AlertRouteOptions): Hono<DeviceEnv> {

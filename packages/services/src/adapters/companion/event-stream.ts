@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { HttpClient, StreamHandlers } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';
 import { streamWithIdleTimeout } from '../../http/stream-with-idle-timeout';
+import { createLineSplitter } from '../../parsing/line-splitter';
 
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
 
@@ -15,5 +16,14 @@ export function streamEvents<Event>(
   schema: z.ZodType<Event>,
   { onEvent, ...request }: EventStreamRequest<Event>,
 ): Promise<void> {
-  return streamWithIdleTimeout(http, { ...request, onChunk: createEventDecoder(schema, onEvent) }, IDLE_TIMEOUT_MS);
+  const lineSplitter = createLineSplitter();
+  const decodeChunk = createEventDecoder(schema, onEvent);
+
+  function onChunk(chunk: Uint8Array): void {
+    // Throws for a line over `MAX_LINE_LENGTH`, which the event decoder would buffer without a limit.
+    lineSplitter.pushChunk(chunk);
+    decodeChunk(chunk);
+  }
+
+  return streamWithIdleTimeout(http, { ...request, onChunk }, IDLE_TIMEOUT_MS);
 }
