@@ -80,10 +80,10 @@ export const alertSettingsMessages = defineMessages({
   'alerts.events': { en: 'Tell me about', fr: 'Événements', es: 'Avisarme de', de: 'Ereignisse' },
   'alerts.event.import': { en: 'Imports', fr: 'Imports', es: 'Importaciones', de: 'Importe' },
   'alerts.event.import.detail': {
-    en: 'A film or episode is ready',
-    fr: 'Un film ou un épisode est prêt',
-    es: 'Llega una película o un episodio',
-    de: 'Ein Film oder eine Folge ist da',
+    en: 'A film, episode or album is ready',
+    fr: 'Un film, un épisode ou un album est prêt',
+    es: 'Llega una película, un episodio o un álbum',
+    de: 'Ein Film, eine Folge oder ein Album ist da',
   },
   'alerts.event.failure': { en: 'Failures', fr: 'Échecs', es: 'Fallos', de: 'Fehler' },
   'alerts.event.failure.detail': {

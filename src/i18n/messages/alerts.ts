@@ -49,10 +49,10 @@ export const alertMessages = defineMessages({
     de: 'Meldungen einrichten',
   },
   'alerts.summary.import': {
-    en: 'Ready to watch',
-    fr: 'Prêt à regarder',
-    es: 'Ya se puede ver',
-    de: 'Bereit zum Ansehen',
+    en: 'Now in your library',
+    fr: 'Dans votre bibliothèque',
+    es: 'Ya en tu biblioteca',
+    de: 'Jetzt in deiner Mediathek',
   },
   'alerts.summary.downloadFailed': {
     en: 'Download failed',

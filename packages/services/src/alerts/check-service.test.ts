@@ -1,9 +1,12 @@
 import { ALERT_EVENTS } from '@media-control/companion-protocol/alerts';
 
+import { connectFakeServer } from '@test/adapters/connect-fake-server';
 import { connectSeerr, UNREQUESTED_MOVIE } from '@test/adapters/seerr';
 import { connectManager, NOW_MS } from '@test/adapters/servarr';
 import { THRESHOLDS } from '@test/factories/alerts';
+import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
 
+import { lidarrDefinition } from '../adapters/lidarr/definition';
 import { type CheckOptions, checkService, INITIAL_WATCH_STATE } from './check-service';
 
 const OPTIONS: CheckOptions = {
@@ -33,6 +36,16 @@ test('lists the imports of all series with their episodes', async () => {
     media: { mediaType: 'tv', tvdbId: expect.any(Number) },
     episodes: [{ seasonNumber: expect.any(Number) }],
   });
+});
+
+test.each(['import', 'failure'] as const)("reports a music manager's %s under the album's name", async (event) => {
+  const lidarr = createFakeLidarr({ queueRecord: { trackedDownloadState: 'downloadFailed' } });
+  const { adapter } = connectFakeServer(lidarrDefinition, lidarr);
+  const state = { ...INITIAL_WATCH_STATE, checkedAtMs: NOW_MS };
+
+  const { alerts } = await checkService(adapter, { ...OPTIONS, events: [event], state });
+
+  expect(alerts).toMatchObject([{ event, title: 'Slack Water' }]);
 });
 
 test('reports a request that was made since the last check', async () => {

@@ -2,7 +2,7 @@ import type { AlertEvent, AlertOf, Thresholds } from '@media-control/companion-p
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Capabilities, CapabilityName } from '../model/capabilities';
-import type { LibraryManager } from '../model/library-manager';
+import type { DownloadTracker } from '../model/library-manager';
 import type { MediaRequest, RequestManager } from '../model/request-manager';
 import { createDownloadAlert, createRequestAlert, listQueueFailures } from '../rules/alerts/media-alerts';
 import { evaluateThresholds, listReadings, type Reading } from '../rules/alerts/thresholds';
@@ -10,7 +10,7 @@ import { evaluateThresholds, listReadings, type Reading } from '../rules/alerts/
 export const CHECK_INTERVAL_MS = 60_000;
 
 export const WATCHED_CAPABILITIES: CapabilityName[] = [
-  'libraryManager',
+  'downloadTracker',
   'requestManager',
   'hostMonitor',
   'storageHost',
@@ -45,7 +45,7 @@ function getSinceMs({ state, nowMs }: CheckOptions): number {
   return Math.max((state.checkedAtMs ?? nowMs) - CLOCK_SKEW_MS, nowMs - millisecondsInDay);
 }
 
-async function listDownloadAlerts(manager: LibraryManager, options: CheckOptions): Promise<EventAlert[]> {
+async function listDownloadAlerts(manager: DownloadTracker, options: CheckOptions): Promise<EventAlert[]> {
   const { serviceId, events, nowMs } = options;
   const needsQueue = events.includes('failure');
   const needsHistory = needsQueue || events.includes('import');
@@ -80,7 +80,7 @@ export async function checkService(
 ): Promise<{ alerts: EventAlert[]; state: WatchState }> {
   const { serviceId, events, thresholds, observer, state, nowMs } = options;
   const [downloadAlerts, requestAlerts, readings] = await Promise.all([
-    adapter.libraryManager ? listDownloadAlerts(adapter.libraryManager, options) : [],
+    adapter.downloadTracker ? listDownloadAlerts(adapter.downloadTracker, options) : [],
     adapter.requestManager ? listRequestAlerts(adapter.requestManager, options) : [],
     events.includes('threshold') ? fetchReadings(adapter) : [],
   ]);

@@ -152,14 +152,14 @@ export interface QueueItemRemoval {
   shouldBlocklist?: boolean;
 }
 
-/** What Downloads and Doctor need from a manager of any kind of media. */
-export interface DownloadTracker extends ManagerDiagnostics {
+/** What Downloads, Doctor and alerts need from a manager of any kind of media. */
+export interface DownloadTracker extends ManagerDiagnostics, DownloadOutcomeSource {
   listQueueItems(): Promise<QueueItem[]>;
   /** Stops tracking a download. It stays in its client, with its data, unless `shouldDeleteFiles` is set. */
   removeQueueItem(removal: QueueItemRemoval): Promise<void>;
 }
 
-export interface LibraryManager extends DownloadTracker, ManualImporter, AlertPublisher, DownloadOutcomeSource {
+export interface LibraryManager extends DownloadTracker, ManualImporter, AlertPublisher {
   /** Every title, without `overview`. */
   listTitles(): Promise<ManagedTitle[]>;
   /** Null when the manager does not hold the title, or when `identity` lacks the id by which the manager filters. */

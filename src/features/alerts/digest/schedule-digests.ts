@@ -1,11 +1,15 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
+import { listAlbumEntries, type ScheduledRelease } from '@media-control/services/model/calendar';
+import type { DateRange } from '@media-control/services/model/library-manager';
 import { addDays } from 'date-fns';
 
 import { readFromService } from '@/connections/call-service';
+import type { Runtime } from '@/connections/runtime';
 import { hasCapability } from '@/connections/use-services';
 import { addAlerts, deleteScheduledDigests, listAlerts } from '@/database/repositories/alert-repository';
+import type { Service } from '@/database/schema/services';
 import { toCalendarDate } from '@/features/calendar/dates';
-import { getEntryDate, mergeCalendarEntries } from '@/features/calendar/entries/merge-entries';
+import { getEntryDate, getEntryName, mergeCalendarEntries } from '@/features/calendar/entries/merge-entries';
 
 import type { AlertContext } from '../delivery/alert-context';
 import { createNotification } from '../describe-alert';
@@ -15,6 +19,21 @@ import { type DatedRelease, planDigests } from './plan-digests';
 /** Digests keep firing for this long when the app does not run. */
 const SCHEDULED_DAY_COUNT = 14;
 
+async function fetchCalendar(runtime: Runtime, service: Service, range: DateRange): Promise<ScheduledRelease[]> {
+  const serviceId = service.id;
+  if (hasCapability(service, 'libraryManager')) {
+    return readFromService(runtime, { serviceId, capability: 'libraryManager' }, (manager) =>
+      manager.listCalendarEntries(range),
+    );
+  }
+  if (hasCapability(service, 'musicManager')) {
+    return readFromService(runtime, { serviceId, capability: 'musicManager' }, async (manager) =>
+      listAlbumEntries(await manager.listScheduledAlbums(range)),
+    );
+  }
+  return [];
+}
+
 /** When a manager does not answer, the releases of `storedDigests` are kept. */
 async function fetchReleases(
   { runtime, services }: AlertContext,
@@ -22,19 +41,12 @@ async function fetchReleases(
 ): Promise<DatedRelease[]> {
   const nowMs = Date.now();
   const range = { startDate: toCalendarDate(nowMs), endDate: toCalendarDate(addDays(nowMs, SCHEDULED_DAY_COUNT)) };
-  const capability = 'libraryManager';
-  const results = await Promise.allSettled(
-    services
-      .filter((service) => hasCapability(service, capability))
-      .map(({ id }) =>
-        readFromService(runtime, { serviceId: id, capability }, (manager) => manager.listCalendarEntries(range)),
-      ),
-  );
+  const results = await Promise.allSettled(services.map((service) => fetchCalendar(runtime, service, range)));
 
   const entries = mergeCalendarEntries(results.map((result) => (result.status === 'fulfilled' ? result.value : [])));
   const keptDigests = results.some(({ status }) => status === 'rejected') ? storedDigests : [];
   return [
-    ...entries.map((entry) => ({ date: getEntryDate(entry), name: entry.title.name })),
+    ...entries.map((entry) => ({ date: getEntryDate(entry), name: getEntryName(entry) })),
     ...keptDigests.flatMap(({ occurredAtMs, releaseNames }) =>
       releaseNames.map((name) => ({ date: toCalendarDate(occurredAtMs), name })),
     ),

@@ -12,7 +12,12 @@ import {
 import type { ServarrApi } from './api';
 import { episodeNumberSchema, historyRecordSchema } from './schemas';
 
-const KIND_BY_HISTORY_EVENT = { downloadFolderImported: 'imported', downloadFailed: 'downloadFailed' } as const;
+const KIND_BY_HISTORY_EVENT = {
+  downloadFolderImported: 'imported',
+  // Lidarr's name for the same event.
+  downloadImported: 'imported',
+  downloadFailed: 'downloadFailed',
+} as const;
 // A webhook's `Download` event means that the download was imported.
 const KIND_BY_WEBHOOK_EVENT = { Download: 'imported', ManualInteractionRequired: 'importBlocked' } as const;
 
@@ -21,7 +26,8 @@ const subjectSchema = z.object({ movie: makeOptional(titleSchema), series: makeO
 
 const outcomeRecordSchema = historyRecordSchema.extend({
   ...subjectSchema.shape,
-  eventType: z.enum(['downloadFolderImported', 'downloadFailed']),
+  album: makeOptional(titleSchema),
+  eventType: z.enum(['downloadFolderImported', 'downloadImported', 'downloadFailed']),
 });
 
 const webhookSchema = subjectSchema.extend({
@@ -33,11 +39,11 @@ const webhookSchema = subjectSchema.extend({
 
 function mapSubject(
   { movie, series }: z.infer<typeof subjectSchema>,
-  releaseName: string,
+  fallbackTitle: string,
 ): Omit<MediaSubject, 'episodes'> {
   const record = movie ?? series;
   if (!record) {
-    return { title: releaseName };
+    return { title: fallbackTitle };
   }
   const { title, tmdbId, tvdbId } = record;
   return { title, media: { mediaType: movie ? 'movie' : 'tv', tmdbId, tvdbId } };
@@ -66,7 +72,7 @@ export function createDownloadOutcomeSource(api: ServarrApi, embedQuery: QueryPa
       const query = { ...embedQuery, date: new Date(sinceMs).toISOString() };
       const records = await api.requestJson(makeRowList(outcomeRecordSchema), { path: '/history/since', query });
       return records.map((record) => ({
-        ...mapSubject(record, record.sourceTitle),
+        ...mapSubject(record, record.album?.title ?? record.sourceTitle),
         kind: KIND_BY_HISTORY_EVENT[record.eventType],
         downloadKey: record.downloadId ?? String(record.id),
         episodes: record.episode ? [record.episode] : [],

@@ -22,14 +22,14 @@ export function createDownloadAlert(serviceId: string, outcome: DownloadOutcome)
 
 /** No webhook reports a failed download, and a blocked import never reaches the history. */
 export function listQueueFailures(queueItems: QueueItem[], nowMs: number): DownloadOutcome[] {
-  return queueItems.flatMap(({ state, downloadId, releaseName, title, episodes }) => {
+  return queueItems.flatMap(({ state, downloadId, releaseName, title, album, episodes }) => {
     if (state !== 'failed' && state !== 'importBlocked') {
       return [];
     }
     return {
       kind: state === 'failed' ? 'downloadFailed' : state,
       downloadKey: downloadId ?? releaseName,
-      title: title?.name ?? releaseName,
+      title: (title ?? album)?.name ?? releaseName,
       media: title && { mediaType: title.mediaType, tmdbId: title.tmdbId, tvdbId: title.tvdbId },
       episodes,
       occurredAtMs: nowMs,
