@@ -38,7 +38,11 @@ async function watchService(type: 'radarr' | 'sonarr' | 'seerr', options: WatchO
   const stack = createFakeStack({ getNowMs: () => startedAtMs });
   const { permissions = ['alerts'], credentials = stack.services[type].credentials, ...overrides } = options;
   const ntfyMessages: unknown[] = [];
-  const ntfyApp = new Hono().post('/', async (context) => context.json(ntfyMessages.push(await context.req.json())));
+  const ntfyApp = new Hono().post('/', async (context) =>
+    context.req.header('authorization') === undefined
+      ? context.json(ntfyMessages.push(await context.req.json()))
+      : context.body(null, 401),
+  );
   const network = createFakeStackTransport({ ...mapServicesByOrigin(stack.services), [NTFY.url]: { app: ntfyApp } });
   const database = await openDatabase(IN_MEMORY_PATH);
   const companion = await addServer(createInProcessCompanion({ stack, database, createTransports: () => network }));
@@ -124,6 +128,17 @@ test('forwards an alert when ntfy is back', async () => {
   await jest.advanceTimersByTimeAsync(2 * CHECK_INTERVAL_MS);
 
   expect(ntfyMessages).toMatchObject([{ title: 'Film 1', message: 'Ready' }]);
+});
+
+test('does not send a token that ntfy has refused again', async () => {
+  const { postWebhook, network } = await watchService('sonarr', { ntfy: { ...NTFY, token: 'wrong' } });
+  await postWebhook(createSonarrWebhook(1));
+  await jest.advanceTimersByTimeAsync(1);
+
+  await postWebhook(createRadarrWebhook());
+  await jest.advanceTimersByTimeAsync(CHECK_INTERVAL_MS);
+
+  expect(network.requests.filter(({ url }) => url.startsWith(NTFY.url))).toHaveLength(1);
 });
 
 test('reports a failed download once', async () => {

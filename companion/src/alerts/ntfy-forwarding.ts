@@ -1,4 +1,3 @@
-import type { AlertSubscription } from '@media-control/companion-protocol/alert-relay';
 import { getSummaryKey, type RelayAlert } from '@media-control/companion-protocol/alerts';
 import { publishAlert } from '@media-control/services/alerts/ntfy';
 import type { HttpTransport } from '@media-control/services/http/http-transport';
@@ -8,8 +7,9 @@ import { compact } from 'es-toolkit';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/database';
-import { alerts, alertSubscriptions } from '../database/schema';
+import { alerts } from '../database/schema';
 import { getErrorMessage } from '../error-message';
+import { findSubscription, saveSubscription } from './subscriptions';
 
 interface ForwardingOptions {
   database: Database;
@@ -39,18 +39,33 @@ function isTemporaryFailure(error: unknown): boolean {
   );
 }
 
+/** ntfy blocks an address after repeated refusals, so forwarding stops until the device sends its settings again. */
+async function deleteRefusedTarget(database: Database, deviceId: string, refusedToken?: string): Promise<void> {
+  const subscription = await findSubscription(database, deviceId);
+  if (subscription && subscription.ntfy?.token === refusedToken) {
+    await saveSubscription(database, deviceId, { ...subscription, ntfy: undefined });
+  }
+}
+
 /** Resolves to false when the alert is to be sent again later. */
 async function forwardAlert(
-  { logger, transport }: ForwardingOptions,
-  ntfy: NonNullable<AlertSubscription['ntfy']>,
+  { database, logger, transport }: ForwardingOptions,
+  deviceId: string,
   alert: RelayAlert,
 ): Promise<boolean> {
+  const ntfy = (await findSubscription(database, deviceId))?.ntfy;
+  if (!ntfy) {
+    return true;
+  }
   const body = compact([ntfy.summaries[getSummaryKey(alert)], formatDetail(alert)]).join(' · ');
   try {
     await publishAlert(transport, ntfy, { alert, text: { title: alert.title, body } });
     return true;
   } catch (error) {
     logger.warn({ reason: getErrorMessage(error) }, 'Forwarding to ntfy failed');
+    if (toServiceError(error).details.status === 401) {
+      await deleteRefusedTarget(database, deviceId, ntfy.token);
+    }
     return !isTemporaryFailure(error);
   }
 }
@@ -60,9 +75,8 @@ export async function forwardPendingAlerts(options: ForwardingOptions, signal: A
   const { database } = options;
   const { cursor, deviceId, alert } = alerts;
   const rows = await database
-    .select({ cursor, deviceId, alert, subscription: alertSubscriptions.subscription })
+    .select({ cursor, deviceId, alert })
     .from(alerts)
-    .leftJoin(alertSubscriptions, eq(alertSubscriptions.deviceId, deviceId))
     .where(eq(alerts.needsForwarding, true))
     .orderBy(cursor);
   const blockedDeviceIds = new Set<string>();
@@ -71,11 +85,10 @@ export async function forwardPendingAlerts(options: ForwardingOptions, signal: A
     if (signal.aborted || blockedDeviceIds.has(row.deviceId)) {
       continue;
     }
-    const ntfy = row.subscription?.ntfy;
-    if (ntfy && !(await forwardAlert(options, ntfy, row.alert))) {
-      blockedDeviceIds.add(row.deviceId);
-    } else {
+    if (await forwardAlert(options, row.deviceId, row.alert)) {
       await database.update(alerts).set({ needsForwarding: false }).where(eq(cursor, row.cursor));
+    } else {
+      blockedDeviceIds.add(row.deviceId);
     }
   }
 }

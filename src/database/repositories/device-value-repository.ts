@@ -19,9 +19,13 @@ interface DeviceValues {
   verifiedEntitlement: VerifiedEntitlement;
   syncJournal: StoredJournal;
   syncOutcome: SyncOutcome;
+  /** Names the secure store's entry of the sync configuration. Absent while sync is off. */
+  syncSecretRef: string;
   familyMode: FamilyMode;
   /** The profile that was active when sample mode began. */
   profileIdBeforeSample: string;
+  /** By profile id, the `updatedAtMs` of the alert preferences whose token the ntfy server refused. */
+  ntfyRefusals: Record<string, number>;
 }
 
 export async function readDeviceValue<Key extends keyof DeviceValues>(

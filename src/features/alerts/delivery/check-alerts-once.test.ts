@@ -1,10 +1,13 @@
-import { writeNtfyToken } from '@/connections/ntfy-token';
-import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
+import { addDays } from 'date-fns';
+
+import { toCalendarDate } from '@/features/calendar/dates';
 import { createI18n } from '@/i18n/create-i18n';
-import { enableAlerts } from '@test/alert-preferences';
-import { createConnectedPlatform } from '@test/connected-platform';
+import { enableAlerts, saveNtfyPreferences } from '@test/alert-preferences';
+import { createConnectedPlatform, runEarlierLaunch } from '@test/connected-platform';
 import { HOME_NETWORK } from '@test/fakes/create-fake-platform';
 import { failFilmDownload } from '@test/fakes/fail-film-download';
+import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
+import { createSingleServicePlatform } from '@test/single-service-platform';
 import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
 import { checkAlertsOnce } from './check-alerts-once';
@@ -39,14 +42,53 @@ test('keeps the scheduled digests when the calendar cannot be read', async () =>
   expect(notifications.scheduled).toEqual(expect.arrayContaining(expectedDigests));
 });
 
+test("names a music manager's album in the digest", async () => {
+  const lidarr = createFakeLidarr({ releaseDate: toCalendarDate(addDays(Date.now(), 2)) });
+  const { platform } = await createSingleServicePlatform('lidarr', lidarr);
+  const notifications = await enableAlerts(platform);
+
+  await checkAlertsOnce(await startTestRuntime(platform), i18n);
+
+  expect(notifications.scheduled).toMatchObject([{ body: 'Slack Water' }]);
+});
+
+describe('after ntfy has refused the token', () => {
+  const preferences = { transport: 'ntfy', ntfyUrl: 'https://ntfy.test', ntfyTopic: 'media' } as const;
+
+  async function createRefusedPlatform() {
+    const fetch = jest.fn(() => new Response(null, { status: 401 }));
+    const extraServers = { [preferences.ntfyUrl]: { app: { fetch } } };
+    const { platform } = await createConnectedPlatform(['radarr'], { extraServers });
+    await runEarlierLaunch(platform, (runtime) => saveNtfyPreferences(runtime, preferences));
+    await runEarlierLaunch(platform, (runtime) => checkAlertsOnce(runtime, i18n));
+    return { platform, fetch };
+  }
+
+  test('a later launch does not send it', async () => {
+    const { platform, fetch } = await createRefusedPlatform();
+
+    await checkAlertsOnce(await startTestRuntime(platform), i18n);
+
+    expect(fetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('saving the preferences allows another attempt', async () => {
+    const { platform, fetch } = await createRefusedPlatform();
+
+    await enableAlerts(platform, { ...preferences, updatedAtMs: Date.now() + 1 });
+    await checkAlertsOnce(await startTestRuntime(platform), i18n);
+
+    expect(fetch).toHaveBeenCalledTimes(2);
+  });
+});
+
 test.each([
   [1, HOME_NETWORK],
   [0, { type: 'lan', name: 'Café' } as const],
 ])('sends %i requests with a token to a plain-HTTP ntfy server on %j', async (expectedCount, network) => {
   const ntfyUrl = 'http://ntfy.local';
   const { platform, requests } = await createConnectedPlatform(['radarr']);
-  await enableAlerts(platform, { transport: 'ntfy', ntfyUrl, ntfyTopic: 'media' });
-  await writeNtfyToken(platform.secretStore, FIRST_PROFILE_ID, 'token');
+  await runEarlierLaunch(platform, (runtime) => saveNtfyPreferences(runtime, { ntfyUrl }));
   platform.setNetwork(network);
 
   await checkAlertsOnce(await startTestRuntime(platform), i18n);

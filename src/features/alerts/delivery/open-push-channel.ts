@@ -1,17 +1,16 @@
 import type { NtfyTarget } from '@media-control/companion-protocol/alert-relay';
 import { createNtfyTransport } from '@media-control/services/alerts/ntfy';
-import type { HttpTransport } from '@media-control/services/http/http-transport';
 import type { PushTransport } from '@media-control/services/model/alerts';
 
 import { readFromService } from '@/connections/call-service';
 import { readNtfyToken } from '@/connections/ntfy-token';
-import { assertHomeNetwork, requiresHomeNetwork } from '@/connections/routing/network-trust';
 import type { Runtime } from '@/connections/runtime';
 import { readAlertCursor } from '@/database/repositories/alert-settings-repository';
 
 import { describeTestAlert } from '../describe-alert';
 import type { AlertContext } from './alert-context';
 import { findRelayService } from './alert-services';
+import { createNtfyHttpTransport } from './ntfy-http-transport';
 
 export interface PushChannel {
   transport: PushTransport;
@@ -20,7 +19,7 @@ export interface PushChannel {
 }
 
 export async function readNtfyTarget({ runtime, preferences }: AlertContext): Promise<NtfyTarget> {
-  const token = await readNtfyToken(runtime.platform.secretStore, preferences.profileId);
+  const token = await readNtfyToken(runtime.platform.secretStore, preferences);
   return { url: preferences.ntfyUrl, topic: preferences.ntfyTopic, token };
 }
 
@@ -31,16 +30,6 @@ function createRoutedRelayTransport(runtime: Runtime, serviceId: string): PushTr
     streamAlerts: (options) => readFromService(runtime, target, (relay) => relay.streamAlerts(options)),
     listAlerts: (options) => readFromService(runtime, target, (relay) => relay.listAlerts(options)),
     sendTestAlert: () => readFromService(runtime, target, (relay) => relay.sendTestAlert()),
-  };
-}
-
-/** On someone else's network, a private plain-HTTP address may be a stranger's, so it gets no token. */
-function createNtfyHttpTransport({ runtime, preferences }: AlertContext, { url, token }: NtfyTarget): HttpTransport {
-  return async (request) => {
-    if (token !== undefined && requiresHomeNetwork(url)) {
-      await assertHomeNetwork(runtime.networkTrust, [preferences.profileId]);
-    }
-    return runtime.platform.httpTransport(request);
   };
 }
 

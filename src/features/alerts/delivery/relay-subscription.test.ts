@@ -1,9 +1,10 @@
 import { API_PATHS } from '@media-control/companion-protocol/paths';
 
-import { removeService } from '@/connections/service-actions';
+import { removeService, saveService } from '@/connections/service-actions';
 import { createAlertContext } from '@test/alert-preferences';
 import { COMPANION_URL, createPairedPlatform } from '@test/companion-platform';
-import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
+import { createServiceDraft } from '@test/connected-platform';
+import { getServiceAt, startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
 import { shareServices } from './relay-subscription';
 
@@ -32,4 +33,15 @@ test('a companion that does not answer can be removed', async () => {
   await removeService(runtime, relayService);
 
   expect(runtime.store.getState().services).toMatchObject([{ type: 'radarr' }]);
+});
+
+test('a credential that its service has refused is not given to the companion', async () => {
+  const { runtime, relayService } = await startSharingDevice();
+  const draft = createServiceDraft('radarr', { secrets: { credentials: { apiKey: 'wrong' } } });
+  await saveService(runtime, { ...draft, addresses: getServiceAt(runtime).addresses }, getServiceAt(runtime));
+  await waitForConnection(runtime, ({ status }) => status === 'unauthorised');
+
+  const result = await shareServices(createAlertContext(runtime), relayService, [getServiceAt(runtime).id]);
+
+  expect(result.services).toEqual([]);
 });

@@ -33,8 +33,12 @@ function getSubscriptionVersion(
     : [context.preferences.updatedAtMs, context.i18n.locale, ...secretRefs].join();
 }
 
-async function readWatchedService({ platform }: Runtime, service: Service): Promise<WatchedService | undefined> {
+/** Undefined for a service that has refused its credential, which the companion would send again. */
+async function readWatchedService({ platform, store }: Runtime, service: Service): Promise<WatchedService | undefined> {
   const { id, type, addresses, secretRef } = service;
+  if (store.getState().connectionSnapshots[id]?.summary.status === 'unauthorised') {
+    return undefined;
+  }
   const address = addresses.local ?? addresses.remote;
   const secrets = await readServiceSecrets(platform.secretStore, secretRef);
   return (
