@@ -107,6 +107,20 @@ describe('the owner', () => {
     expect(stack.state.addedUsers).toEqual({ jellyfin: [], seerr: [] });
   });
 
+  test.each([
+    ['button', 'Create invite', '/family/add-member'],
+    ['button', 'Remove from family', '/family/member'],
+    ['switch', /approv/i, '/family'],
+  ] as const)('cannot use the %s %s while Seerr is offline', async (role, name, path) => {
+    const { platform, setReachable } = await createConnectedPlatform(['seerr']);
+    const { member } = await storeFamily(platform);
+    setReachable('http://seerr.test', false);
+
+    await renderApp({ platform, initialUrl: `${path}?memberId=${member.id}`, routeOverrides: EMPTY_HOME });
+
+    expect(await screen.findByRole(role, { name, disabled: true })).toBeOnTheScreen();
+  });
+
   test('cannot lock their own device with the family PIN', async () => {
     const { platform } = await createConnectedPlatform(['jellyfin']);
     const { member } = await storeFamily(platform);

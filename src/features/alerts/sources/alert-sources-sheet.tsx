@@ -3,10 +3,12 @@ import { xor } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useRuntime } from '@/connections/runtime-context';
+import { useRuntime, useRuntimeState } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
+import { selectWriteBlock } from '@/connections/write-gate';
 import type { AlertPreferences } from '@/database/schema/alerts';
 import { useShowWriteError } from '@/features/service-state/use-show-write-error';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { ServiceLogo } from '@/features/services/service-logo';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
@@ -43,6 +45,8 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
   const selectedIds = chosenIds ?? (sharedIds.length > 0 ? sharedIds : candidates.map(({ id }) => id));
   const selectedServices = candidates.filter(({ id }) => selectedIds.includes(id));
   const isRevoking = selectedServices.length === 0 && sharedIds.length > 0;
+  const recipients = relayService ? [relayService] : selectedServices;
+  const blockedService = useRuntimeState((state) => recipients.find(({ id }) => selectWriteBlock(state, id)));
   const destination = relayService ? 'relay' : 'ntfy';
   const title = formatMessage('alerts.sources');
 
@@ -66,7 +70,7 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
           variant={isRevoking ? 'destructive' : 'primary'}
           label={formatMessage(isRevoking ? 'alerts.sources.revoke' : `alerts.sources.${destination}.action`)}
           isLoading={connect.isPending}
-          isDisabled={selectedServices.length === 0 && !isRevoking}
+          isDisabled={blockedService !== undefined || (selectedServices.length === 0 && !isRevoking)}
           onPress={() => connect.mutate(undefined, { onSuccess: isRevoking ? () => router.back() : undefined })}
         />
       }
@@ -86,6 +90,7 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
           />
         ))}
       </ListGroup>
+      {blockedService && <WriteBlockNote service={blockedService} />}
     </Sheet>
   );
 }

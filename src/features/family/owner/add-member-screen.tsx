@@ -6,6 +6,8 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
+import { selectWriteBlock } from '@/connections/write-gate';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { MAX_NAME_LENGTH } from '@/features/services/form/form-schema';
 import { FormTextField } from '@/features/services/form/form-text-field';
 import { readProxySecrets } from '@/features/services/form/form-values';
@@ -47,11 +49,15 @@ function MemberForm({ family }: { family: Family }): ReactNode {
     reconciliation.mutate(undefined, { onSettled: () => router.replace(getMemberHref(memberId)) });
   });
   const submitForm = form.handleSubmit(({ name, proxy }) => addition.mutate({ name, proxy: readProxySecrets(proxy) }));
+  const blockedService = useRuntimeState((state) =>
+    family.sharedServices.filter(hasManagedAccounts).find(({ id }) => selectWriteBlock(state, id)),
+  );
 
   const createButton = (
     <Button
       label={formatMessage('family.member.create')}
       isLoading={addition.isPending || addition.isSuccess}
+      isDisabled={blockedService !== undefined}
       onPress={() => void submitForm()}
     />
   );
@@ -80,6 +86,7 @@ function MemberForm({ family }: { family: Family }): ReactNode {
                 />
               ))}
             </ListGroup>
+            {blockedService && <WriteBlockNote service={blockedService} />}
           </Section>
         )}
         {family.proxiedServiceIds.length > 0 && (

@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
 import { hasCapability } from '@/connections/use-services';
+import { selectWriteBlock } from '@/connections/write-gate';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -24,17 +26,19 @@ export function ControlsSection({ family }: { family: Family }): ReactNode {
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
   const change = useFamilyMutation(changeFamilySetup);
   const setup = change.isPending ? { ...family.setup, ...change.variables } : family.setup;
+  const requestManagers = family.sharedServices.filter((service) => hasCapability(service, 'requestManager'));
+  const blockedService = useRuntimeState((state) => requestManagers.find(({ id }) => selectWriteBlock(state, id)));
 
   return (
     <Section title={formatMessage('family.controls')}>
       <ListGroup>
-        {family.sharedServices.some((service) => hasCapability(service, 'requestManager')) && (
+        {requestManagers.length > 0 && (
           <SwitchRow
             leading={<IconTile icon={Inbox} size={40} />}
             title={formatMessage('family.approval')}
             subtitle={formatMessage(setup.requiresApproval ? 'family.approval.on' : 'family.approval.off')}
             value={setup.requiresApproval}
-            isDisabled={!isUnlocked}
+            isDisabled={!isUnlocked || blockedService !== undefined}
             onValueChange={(requiresApproval) => change.mutate({ requiresApproval })}
           />
         )}
@@ -45,6 +49,7 @@ export function ControlsSection({ family }: { family: Family }): ReactNode {
           onPress={() => router.push(isUnlocked ? '/family/pin' : PAYWALL_HREF)}
         />
       </ListGroup>
+      {isUnlocked && blockedService && <WriteBlockNote service={blockedService} />}
     </Section>
   );
 }

@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useRuntimeState } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { showToast } from '@/ui/components/feedback/show-toast';
@@ -19,6 +21,11 @@ export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
   const { formatMessage } = useI18n();
   const services = useServices();
   const { name } = member;
+  const accountServices = services.filter(({ id }) => id in member.accounts);
+  // While any server answers, revoking the access there is better than waiting for the others.
+  const offlineService = useRuntimeState(({ connectionSnapshots }) =>
+    accountServices.every(({ id }) => connectionSnapshots[id]?.summary.error) ? accountServices[0] : undefined,
+  );
   const removal = useFamilyMutation(removeMember, () => {
     router.dismissTo('/family');
     showToast({ kind: 'success', title: formatMessage('family.member.removed', { name }) });
@@ -37,11 +44,15 @@ export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
   }
 
   return (
-    <Button
-      variant="destructive"
-      label={formatMessage('family.member.remove')}
-      isLoading={removal.isPending}
-      onPress={() => void confirmAndRemove()}
-    />
+    <>
+      <Button
+        variant="destructive"
+        label={formatMessage('family.member.remove')}
+        isLoading={removal.isPending}
+        isDisabled={offlineService !== undefined}
+        onPress={() => void confirmAndRemove()}
+      />
+      {offlineService && <WriteBlockNote service={offlineService} />}
+    </>
   );
 }
