@@ -5,6 +5,8 @@ import type { Runtime } from '@/connections/runtime';
 import { DEFAULT_ALERT_PREFERENCES, writeAlertPreferences } from '@/database/repositories/alert-settings-repository';
 import type { AlertPreferences } from '@/database/schema/alerts';
 import type { AlertContext } from '@/features/alerts/delivery/alert-context';
+import type { AlertFormOutput } from '@/features/alerts/settings/alert-form';
+import { saveAlertPreferences } from '@/features/alerts/settings/save-preferences';
 import { createI18n } from '@/i18n/create-i18n';
 import type { Platform } from '@/platform/platform';
 
@@ -26,6 +28,18 @@ export async function enableAlerts(platform: Platform, overrides: Partial<AlertP
   const notifications = createFakeNotifications();
   platform.notifications = notifications;
   return notifications;
+}
+
+/** Turns alerts through ntfy on for the first profile, as the form does. */
+export function saveNtfyPreferences(runtime: Runtime, overrides: Partial<AlertFormOutput> = {}) {
+  return saveAlertPreferences(runtime, FIRST_PROFILE_ID, {
+    ...DEFAULT_ALERT_PREFERENCES,
+    transport: 'ntfy',
+    ntfyUrl: 'http://ntfy.local',
+    ntfyTopic: 'my-topic',
+    ntfyToken: 'ntfy-token',
+    ...overrides,
+  });
 }
 
 /** The context of the first profile, with alerts through the relay. */

@@ -12,10 +12,11 @@ import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } fr
 import { createFakeStackTransport, type FakeServer, mapServicesByOrigin } from './fakes/fake-stack-transport';
 
 /** Runs `work` in an earlier launch of the app, which leaves its database and secure store behind on `platform`. */
-export async function runEarlierLaunch(platform: Platform, work: (runtime: Runtime) => Promise<unknown>) {
+export async function runEarlierLaunch<Result>(platform: Platform, work: (runtime: Runtime) => Promise<Result>) {
   const runtime = await startRuntime(platform);
-  await work(runtime);
+  const result = await work(runtime);
   runtime.stop();
+  return result;
 }
 
 export function createServiceDraft(type: ServiceType, overrides: Partial<ServiceDraft> = {}): ServiceDraft {

@@ -1,8 +1,9 @@
 import type { MemberSignIn } from '@media-control/services/model/member-accounts';
-import { attemptAsync } from 'es-toolkit';
 
+import type { FamilyMember, FamilySetup } from '@/database/schema/family';
 import type { SecretStore } from '@/platform/secret-store/secret-store';
 
+import { findSecretEntry } from './secret-entries';
 import type { ProxySecrets } from './service-secrets';
 
 /** Both values are in base64url. */
@@ -18,28 +19,13 @@ export interface MemberSecrets {
   signIns: Record<string, MemberSignIn>;
 }
 
-/** The part of an owner's family that lives in the secure store. */
-export interface FamilySecrets {
-  pinHash?: PinHash;
-  /** By member id. */
-  members: Record<string, MemberSecrets>;
+export async function readPinHash(store: SecretStore, { secretRef }: FamilySetup): Promise<PinHash | undefined> {
+  return (await findSecretEntry(store, secretRef)) as PinHash | undefined;
 }
 
-export function getFamilySecretsKey(profileId: string): string {
-  return `family.${profileId}`;
-}
-
-/** The result is empty when the secrets are gone or cannot be decrypted, as after restoring a device backup. */
-export async function readFamilySecrets(store: SecretStore, profileId: string): Promise<FamilySecrets> {
-  const [, json] = await attemptAsync(() => store.readSecret(getFamilySecretsKey(profileId)));
-  return json === null ? { members: {} } : (JSON.parse(json) as FamilySecrets);
-}
-
-export async function updateFamilySecrets(
+export async function readMemberSecrets(
   store: SecretStore,
-  profileId: string,
-  getNewSecrets: (secrets: FamilySecrets) => FamilySecrets,
-): Promise<void> {
-  const secrets = getNewSecrets(await readFamilySecrets(store, profileId));
-  await store.writeSecret(getFamilySecretsKey(profileId), JSON.stringify(secrets));
+  { secretRef }: FamilyMember,
+): Promise<MemberSecrets | undefined> {
+  return (await findSecretEntry(store, secretRef)) as MemberSecrets | undefined;
 }

@@ -1,7 +1,7 @@
 import type { SessionStore } from '@media-control/services/http/session';
 import { invariant, isEqual, noop } from 'es-toolkit';
 
-import type { Queryable } from '@/database/database';
+import type { Database } from '@/database/database';
 import { updateConnectionRecord } from '@/database/repositories/service-repository';
 import type { Service } from '@/database/schema/services';
 import type { Platform } from '@/platform/platform';
@@ -14,7 +14,7 @@ import { readServiceSecrets, updateStoredSession } from './service-secrets';
 
 export interface ServiceConnectionContext extends RouteClientContext {
   platform: Platform;
-  database: Queryable;
+  database: Database;
 }
 
 function getConnectionRecord(state: ConnectionState): Pick<Service, 'refusedRoutes' | 'lastOkAtMs'> {
@@ -36,8 +36,10 @@ export async function openServiceConnection(
     readSession: () => session,
     writeSession(newSession) {
       session = newSession;
-      // A failed write only costs a login at the next launch.
-      updateStoredSession(platform.secretStore, service.secretRef, newSession).catch(noop);
+      // The lock keeps the write from recreating an entry that is being deleted. A failure only costs a later login.
+      database
+        .runExclusively(() => updateStoredSession(platform.secretStore, service.secretRef, newSession))
+        .catch(noop);
     },
   };
 

@@ -1,3 +1,4 @@
+import type { Queryable } from '@/database/database';
 import { readDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deleteProfile, insertProfile, listProfiles } from '@/database/repositories/profile-repository';
 import { listServices } from '@/database/repositories/service-repository';
@@ -5,7 +6,6 @@ import type { Profile } from '@/database/schema/profiles';
 import type { Service } from '@/database/schema/services';
 
 import { isCompanion } from './companion-service';
-import { deleteProfileSecrets } from './profile-secrets';
 import { removeOtherQueries, restoreCachedQueries } from './queries/query-cache';
 import { MEMBER_PROFILE_ID } from './role';
 import type { Runtime } from './runtime';
@@ -57,8 +57,8 @@ export function reloadActiveProfile(runtime: Runtime): Promise<void> {
   return runtime.runProfileLoad(() => loadProfile(runtime, runtime.store.getState().settings.activeProfileId));
 }
 
-async function findOwnProfile({ database, store }: Runtime): Promise<Profile | undefined> {
-  const { activeProfile } = store.getState();
+async function findOwnProfile(runtime: Runtime, database: Queryable = runtime.database): Promise<Profile | undefined> {
+  const { activeProfile } = runtime.store.getState();
   if (activeProfile && !activeProfile.isSample) {
     return activeProfile;
   }
@@ -68,15 +68,16 @@ async function findOwnProfile({ database, store }: Runtime): Promise<Profile | u
 }
 
 /** Returns the profile that a new service belongs to, which is never the sample profile. */
-export async function getOrCreateOwnProfile(runtime: Runtime): Promise<Profile> {
-  const existingProfile = await findOwnProfile(runtime);
+export async function getOrCreateOwnProfile(
+  runtime: Runtime,
+  database: Queryable = runtime.database,
+): Promise<Profile> {
+  const existingProfile = await findOwnProfile(runtime, database);
   if (existingProfile) {
     return existingProfile;
   }
-  // The iOS keychain keeps the secrets of an earlier installation, whose first profile had the same id.
-  await deleteProfileSecrets(runtime.platform.secretStore, FIRST_PROFILE_ID, []);
   const profile = { id: FIRST_PROFILE_ID, name: null, isSample: false, createdAtMs: Date.now() };
-  await insertProfile(runtime.database, profile);
+  await insertProfile(database, profile);
   return profile;
 }
 
@@ -93,4 +94,20 @@ export async function enterSampleMode(runtime: Runtime): Promise<void> {
 export async function leaveSampleMode(runtime: Runtime): Promise<void> {
   await activateProfile(runtime, (await findOwnProfile(runtime))?.id ?? null);
   await deleteProfile(runtime.database, SAMPLE_PROFILE_ID);
+}
+
+/**
+ * Activates the profile of the previous launch. If that launch was killed between a change of the profiles and their
+ * activation, the stored id is null or stale, and the profile of the oldest service is used instead of Onboarding.
+ */
+export async function activateInitialProfile(runtime: Runtime): Promise<void> {
+  const { activeProfileId } = runtime.store.getState().settings;
+  await (activeProfileId === SAMPLE_PROFILE_ID ? enterSampleMode(runtime) : activateProfile(runtime, activeProfileId));
+  if (runtime.store.getState().activeProfile) {
+    return;
+  }
+  const oldestService = (await listServices(runtime.database)).find((service) => !isSampleService(service));
+  if (oldestService) {
+    await activateProfile(runtime, oldestService.profileId);
+  }
 }

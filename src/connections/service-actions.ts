@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import type { Queryable } from '@/database/database';
 import { deleteCachedQueries } from '@/database/repositories/cached-query-repository';
 import { deleteServiceEntries } from '@/database/repositories/index-entry-repository';
 import { deleteService, updateService, upsertService } from '@/database/repositories/service-repository';
@@ -10,7 +11,8 @@ import { canAddService } from './entitlement';
 import { activateProfile, getOrCreateOwnProfile, reloadActiveProfile } from './profile-actions';
 import { getServiceQueryKey } from './queries/query-cache';
 import type { Runtime } from './runtime';
-import { deleteServiceSecrets, readServiceSecrets, type ServiceSecrets, writeServiceSecrets } from './service-secrets';
+import { runSecretTransaction } from './secret-entries';
+import { readServiceSecrets, type ServiceSecrets } from './service-secrets';
 import { invalidateIndexQueries } from './title-index/index-cache';
 import { unpairCompanion } from './unpair-companion';
 
@@ -30,9 +32,14 @@ async function isSameAccount({ platform }: Runtime, service: Service, draft: Ser
 }
 
 /** Another account has other watch states, and another server gives the same item ids to other titles. */
+export async function deleteCachedRows(database: Queryable, serviceId: string): Promise<void> {
+  await deleteCachedQueries(database, serviceId);
+  await deleteServiceEntries(database, serviceId);
+}
+
+/** Follows the commit of another account: drops the results in memory, and those that the old connection stored since. */
 export async function clearServiceCache(runtime: Runtime, serviceId: string): Promise<void> {
-  await deleteCachedQueries(runtime.database, serviceId);
-  await deleteServiceEntries(runtime.database, serviceId);
+  await deleteCachedRows(runtime.database, serviceId);
   await invalidateIndexQueries(runtime);
   void runtime.queryClient.resetQueries({ queryKey: getServiceQueryKey(serviceId) });
 }
@@ -43,39 +50,39 @@ export async function saveService(
   draft: ServiceDraft,
   editedService?: Service,
 ): Promise<'saved' | 'limitReached'> {
-  const { platform, database, networkTrust, store } = runtime;
+  const { platform, networkTrust, store } = runtime;
   if (!editedService && !isCompanion(draft) && !canAddService(store.getState())) {
     return 'limitReached';
   }
 
   const { secrets, isLocalAddressVerified, refusedRoutes = [], ...fields } = draft;
   const keepsAccount = editedService !== undefined && (await isSameAccount(runtime, editedService, draft));
-  const profileId = editedService?.profileId ?? (await getOrCreateOwnProfile(runtime)).id;
-  // With a new secretRef, an interrupted save leaves the old addresses paired with the old secrets.
-  const secretRef = platform.generateUuid();
-  await writeServiceSecrets(platform.secretStore, secretRef, secrets);
-  await upsertService(database, {
-    ...fields,
-    id: editedService?.id ?? platform.generateUuid(),
-    profileId,
-    secretRef,
-    // Another credential may not be allowed to read the chosen viewer's watch state.
-    viewerId: keepsAccount ? editedService.viewerId : null,
-    refusedRoutes,
-    createdAtMs: editedService?.createdAtMs ?? Date.now(),
+  const savedProfileId = await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    const profileId = editedService?.profileId ?? (await getOrCreateOwnProfile(runtime, transaction)).id;
+    await upsertService(transaction, {
+      ...fields,
+      id: editedService?.id ?? platform.generateUuid(),
+      profileId,
+      secretRef: await createSecretEntry(secrets),
+      // Another credential may not be allowed to read the chosen viewer's watch state.
+      viewerId: keepsAccount ? editedService.viewerId : null,
+      refusedRoutes,
+      createdAtMs: editedService?.createdAtMs ?? Date.now(),
+    });
+    if (isLocalAddressVerified) {
+      await networkTrust.trustCurrentNetwork(profileId, transaction);
+    }
+    if (editedService && !keepsAccount) {
+      await deleteCachedRows(transaction, editedService.id);
+    }
+    return profileId;
   });
-  if (isLocalAddressVerified) {
-    await networkTrust.trustCurrentNetwork(profileId);
-  }
 
-  await activateProfile(runtime, store.getState().settings.activeProfileId ?? profileId);
+  await activateProfile(runtime, store.getState().settings.activeProfileId ?? savedProfileId);
   if (keepsAccount) {
     void runtime.queryClient.invalidateQueries({ queryKey: getServiceQueryKey(editedService.id) });
   } else if (editedService) {
     await clearServiceCache(runtime, editedService.id);
-  }
-  if (editedService) {
-    await deleteServiceSecrets(platform.secretStore, editedService.secretRef);
   }
   return 'saved';
 }
@@ -85,8 +92,7 @@ export async function removeService(runtime: Runtime, service: Service): Promise
   if (isCompanion(service)) {
     await unpairCompanion(runtime, service);
   }
-  await deleteServiceSecrets(runtime.platform.secretStore, service.secretRef);
-  await deleteService(runtime.database, service.id);
+  await runSecretTransaction(runtime, ({ transaction }) => deleteService(transaction, service.id));
   await reloadActiveProfile(runtime);
 }
 

@@ -1,9 +1,10 @@
 import { type BasicCredentials, formatBasicAuthorization } from '@media-control/services/http/basic-auth';
 import type { HttpHeaders } from '@media-control/services/http/http-transport';
 import type { Credentials } from '@media-control/services/model/service-definition';
-import { attemptAsync } from 'es-toolkit';
 
 import type { SecretStore } from '@/platform/secret-store/secret-store';
+
+import { findSecretEntry, overwriteSecretEntry } from './secret-entries';
 
 export interface ProxySecrets {
   customHeaders?: HttpHeaders;
@@ -19,30 +20,17 @@ export interface ServiceSecrets extends ProxySecrets {
   session?: string;
 }
 
-function getSecretKey(secretRef: string): string {
-  return `service.${secretRef}`;
-}
-
 /** Resolves to undefined when the secrets are gone or cannot be decrypted, as after restoring a device backup. */
 export async function readServiceSecrets(store: SecretStore, secretRef: string): Promise<ServiceSecrets | undefined> {
-  const [, json] = await attemptAsync(() => store.readSecret(getSecretKey(secretRef)));
-  return json === null ? undefined : (JSON.parse(json) as ServiceSecrets);
-}
-
-export function writeServiceSecrets(store: SecretStore, secretRef: string, secrets: ServiceSecrets): Promise<void> {
-  return store.writeSecret(getSecretKey(secretRef), JSON.stringify(secrets));
+  return (await findSecretEntry(store, secretRef)) as ServiceSecrets | undefined;
 }
 
 /** Does nothing when the secrets were deleted while the login was under way. */
 export async function updateStoredSession(store: SecretStore, secretRef: string, session: string): Promise<void> {
   const secrets = await readServiceSecrets(store, secretRef);
   if (secrets) {
-    await writeServiceSecrets(store, secretRef, { ...secrets, session });
+    await overwriteSecretEntry(store, secretRef, { ...secrets, session });
   }
-}
-
-export function deleteServiceSecrets(store: SecretStore, secretRef: string): Promise<void> {
-  return store.deleteSecret(getSecretKey(secretRef));
 }
 
 export function getProxyHeaders({ customHeaders, proxyCredentials }: ProxySecrets): HttpHeaders {

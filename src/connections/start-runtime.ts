@@ -11,11 +11,11 @@ import { createConnectionPool } from './connection-pool';
 import { startCrashReporting } from './crash-reporting';
 import { startDeviceMonitoring } from './device-monitoring';
 import { loadCachedEntitlement, refreshEntitlement, startPurchaseMonitoring } from './entitlement';
-import { activateProfile, enterSampleMode } from './profile-actions';
+import { activateInitialProfile } from './profile-actions';
 import { createQueryClient, refetchFailedQueries } from './queries/query-cache';
 import { createNetworkTrust } from './routing/network-trust';
 import type { Runtime, RuntimeState } from './runtime';
-import { SAMPLE_PROFILE_ID } from './sample-profile';
+import { deleteOrphanedSecrets } from './secret-entries';
 import { sendStoredPositions } from './watch-progress';
 
 const DEVICE_ID_KEY = 'device-id';
@@ -89,9 +89,8 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
   };
 
   await loadCachedEntitlement(runtime);
-  await (settings.activeProfileId === SAMPLE_PROFILE_ID
-    ? enterSampleMode(runtime)
-    : activateProfile(runtime, settings.activeProfileId));
+  await deleteOrphanedSecrets(runtime);
+  await activateInitialProfile(runtime);
   const stopDeviceMonitoring = startDeviceMonitoring(runtime);
   const stopCrashReporting = startCrashReporting(runtime);
   const stopPurchaseMonitoring = startPurchaseMonitoring(runtime);

@@ -13,6 +13,8 @@ export type Queryable = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 export interface Database extends Queryable {
   /** Every other statement waits until `work` ends, so `work` must use `transaction` and not the database. */
   runTransaction<Result>(work: (transaction: Queryable) => Promise<Result>): Promise<Result>;
+  /** Like `runTransaction`, for `work` that needs the lock but no rollback. */
+  runExclusively<Result>(work: (lockedDatabase: Queryable) => Promise<Result>): Promise<Result>;
   /** Reports each insert, update and delete, apart from cascades. Returns the function that unsubscribes. */
   subscribeToWrites(listener: WriteListener): () => void;
 }
@@ -46,10 +48,11 @@ export function createDatabase(executePlatformSql: ExecuteSql): Database {
   }
 
   // There is one connection: a statement that ran during another caller's transaction would become part of it.
-  const runExclusively = limitAsync(<Result>(work: () => Promise<Result>) => work(), 1);
+  const runWithLock = limitAsync(<Result>(work: () => Promise<Result>) => work(), 1);
   const unlockedDatabase = createQueryable(executeSql);
-  const lockingDatabase = createQueryable((sql, parameters) => runExclusively(() => executeSql(sql, parameters)));
+  const lockingDatabase = createQueryable((sql, parameters) => runWithLock(() => executeSql(sql, parameters)));
 
-  const runTransaction: Database['runTransaction'] = (work) => runExclusively(() => unlockedDatabase.transaction(work));
-  return Object.assign(lockingDatabase, { runTransaction, subscribeToWrites });
+  const runTransaction: Database['runTransaction'] = (work) => runWithLock(() => unlockedDatabase.transaction(work));
+  const runExclusively: Database['runExclusively'] = (work) => runWithLock(() => work(unlockedDatabase));
+  return Object.assign(lockingDatabase, { runTransaction, runExclusively, subscribeToWrites });
 }

@@ -7,4 +7,6 @@ export interface FamilyMode {
   serviceIds: string[];
   /** The profile that was active before. Null stands for Onboarding. */
   previousProfileId: string | null;
+  /** Names the secure store's entry of the PIN that ends family mode. */
+  secretRef: string;
 }

@@ -9,7 +9,7 @@ import type { NetworkMonitor } from '@/platform/network-monitor/network-monitor'
 export interface NetworkTrust {
   isCurrentNetworkTrusted(profileId: string): Promise<boolean>;
   /** Saves a named network as a home network. One without a name is trusted until `forgetUnnamedNetwork`. */
-  trustCurrentNetwork(profileId: string): Promise<void>;
+  trustCurrentNetwork(profileId: string, transaction?: Queryable): Promise<void>;
   forgetUnnamedNetwork(): void;
 }
 
@@ -44,10 +44,10 @@ export function createNetworkTrust(database: Queryable, networkMonitor: NetworkM
       }
       return network.type === 'cellular' || profileIdsOnUnnamedNetwork.has(profileId);
     },
-    async trustCurrentNetwork(profileId) {
+    async trustCurrentNetwork(profileId, transaction = database) {
       const network = await networkMonitor.getNetwork();
       if (network.type === 'lan' && network.name !== null) {
-        await insertHomeNetwork(database, profileId, network.name);
+        await insertHomeNetwork(transaction, profileId, network.name);
       } else {
         profileIdsOnUnnamedNetwork.add(profileId);
       }

@@ -17,6 +17,7 @@ export const DEFAULT_ALERT_PREFERENCES: Omit<AlertPreferences, 'profileId'> = {
   transport: 'off',
   ntfyUrl: '',
   ntfyTopic: '',
+  secretRef: null,
   events: [...ALERT_EVENTS],
   thresholds: { cpu: 90, disk: 90, temperature: 80 },
   isDigestEnabled: true,

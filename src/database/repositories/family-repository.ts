@@ -9,8 +9,16 @@ export async function findFamilySetup(database: Queryable, profileId: string): P
   return setup;
 }
 
-export async function upsertFamilySetup(database: Queryable, setup: FamilySetup): Promise<void> {
-  await database.insert(familySetups).values(setup).onConflictDoUpdate({ target: familySetups.profileId, set: setup });
+export async function insertFamilySetup(database: Queryable, setup: FamilySetup): Promise<void> {
+  await database.insert(familySetups).values(setup);
+}
+
+export async function updateFamilySetup(
+  database: Queryable,
+  profileId: string,
+  changes: Partial<FamilySetup>,
+): Promise<void> {
+  await database.update(familySetups).set(changes).where(eq(familySetups.profileId, profileId));
 }
 
 /** Oldest first. */
@@ -26,6 +34,19 @@ export async function insertFamilyMember(database: Queryable, member: FamilyMemb
   await database.insert(familyMembers).values(member);
 }
 
+export async function findFamilyMember(database: Queryable, memberId: string): Promise<FamilyMember | undefined> {
+  const [member] = await database.select().from(familyMembers).where(eq(familyMembers.id, memberId));
+  return member;
+}
+
+export async function updateFamilyMember(
+  database: Queryable,
+  memberId: string,
+  changes: Partial<FamilyMember>,
+): Promise<void> {
+  await database.update(familyMembers).set(changes).where(eq(familyMembers.id, memberId));
+}
+
 /** An undefined `account` deletes the entry of `serviceId`. */
 export async function setMemberAccount(
   database: Queryable,
@@ -33,11 +54,10 @@ export async function setMemberAccount(
   serviceId: string,
   account: MemberAccount | undefined,
 ): Promise<void> {
-  const isMember = eq(familyMembers.id, memberId);
-  const [member] = await database.select().from(familyMembers).where(isMember);
+  const member = await findFamilyMember(database, memberId);
   const otherAccounts = omit(member?.accounts ?? {}, [serviceId]);
   const accounts = account ? { ...otherAccounts, [serviceId]: account } : otherAccounts;
-  await database.update(familyMembers).set({ accounts }).where(isMember);
+  await updateFamilyMember(database, memberId, { accounts });
 }
 
 export async function deleteFamilyMember(database: Queryable, memberId: string): Promise<void> {

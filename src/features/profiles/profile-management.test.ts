@@ -1,10 +1,10 @@
-import { updateFamilySecrets } from '@/connections/family-secrets';
-import { writeNtfyToken } from '@/connections/ntfy-token';
 import { enterSampleMode, FIRST_PROFILE_ID, leaveSampleMode } from '@/connections/profile-actions';
 import type { RuntimeState } from '@/connections/runtime';
 import { saveService } from '@/connections/service-actions';
 import { readServiceSecrets } from '@/connections/service-secrets';
 import { listProfiles } from '@/database/repositories/profile-repository';
+import { setFamilyPin } from '@/features/family/setup/family-actions';
+import { saveNtfyPreferences } from '@test/alert-preferences';
 import { createConnectedPlatform, createServiceDraft } from '@test/connected-platform';
 import { PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
 import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
@@ -18,8 +18,8 @@ async function startWithOneProfile() {
 
 test('deleting a profile deletes its service, ntfy and family secrets', async () => {
   const { platform, runtime } = await startWithOneProfile();
-  await writeNtfyToken(platform.secretStore, FIRST_PROFILE_ID, 'token');
-  await updateFamilySecrets(platform.secretStore, FIRST_PROFILE_ID, () => ({ members: {} }));
+  await saveNtfyPreferences(runtime);
+  await setFamilyPin(runtime, '2580');
 
   await removeProfile(runtime, FIRST_PROFILE_ID);
 

@@ -2,10 +2,10 @@ import { intersection } from 'es-toolkit';
 
 import { isCompanion } from '@/connections/companion-service';
 import { activateProfile, reloadActiveProfile } from '@/connections/profile-actions';
-import { deleteProfileSecrets } from '@/connections/profile-secrets';
 import { MEMBER_PROFILE_ID } from '@/connections/role';
 import type { Runtime } from '@/connections/runtime';
 import { SAMPLE_PROFILE_ID } from '@/connections/sample-profile';
+import { runSecretTransaction } from '@/connections/secret-entries';
 import { unpairCompanion } from '@/connections/unpair-companion';
 import {
   deleteProfile,
@@ -48,18 +48,16 @@ export async function switchProfile(runtime: Runtime, profileId: string): Promis
 
 /** Deletes a profile with its secrets and cache. If it was active, the oldest other profile or Onboarding follows. */
 export async function removeProfile(runtime: Runtime, profileId: string): Promise<void> {
-  const { database, platform, queryClient, store } = runtime;
+  const { platform, queryClient, store } = runtime;
   const profiles = await listOwnProfiles(runtime);
   const services = profiles.find(({ id }) => id === profileId)?.services ?? [];
 
-  // The connections close first, or a login under way could store its session again.
+  // The connections close first, or a companion would report its revoked token on screen.
   if (store.getState().activeProfile?.id === profileId) {
     await activateProfile(runtime, profiles.find(({ id }) => id !== profileId)?.id ?? null);
   }
   await Promise.all(services.filter(isCompanion).map((service) => unpairCompanion(runtime, service)));
-  // The rows are the only record of the secrets' keys, so they must outlive an interrupted deletion.
-  await deleteProfileSecrets(platform.secretStore, profileId, services);
-  await deleteProfile(database, profileId);
+  await runSecretTransaction(runtime, ({ transaction }) => deleteProfile(transaction, profileId));
   await reloadActiveProfile(runtime);
 
   const deletedIds = [profileId, ...services.map(({ id }) => id)];

@@ -54,7 +54,7 @@ export interface AlertFieldsProps {
 }
 
 export function createFormInput(
-  preferences: Omit<AlertPreferences, 'profileId' | 'updatedAtMs'>,
+  preferences: Omit<AlertPreferences, 'profileId' | 'secretRef' | 'updatedAtMs'>,
   ntfyToken: string,
 ): AlertFormInput {
   const { transport, ntfyUrl, ntfyTopic, events, isDigestEnabled, digestTime } = preferences;

@@ -4,7 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { readNtfyToken } from '@/connections/ntfy-token';
+import type { Runtime } from '@/connections/runtime';
 import { useRuntime } from '@/connections/runtime-context';
+import { readAlertPreferences } from '@/database/repositories/alert-settings-repository';
 import type { AlertPreferences } from '@/database/schema/alerts';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
@@ -28,14 +30,18 @@ import { TransportFields } from './transport-fields';
 
 const TOPIC_SUFFIX_LENGTH = 12;
 
+async function readSavedToken({ platform, database }: Runtime, profileId: string): Promise<string> {
+  return (await readNtfyToken(platform.secretStore, await readAlertPreferences(database, profileId))) ?? '';
+}
+
 export function AlertSettingsScreen(): ReactNode {
-  const { secretStore } = useRuntime().platform;
+  const runtime = useRuntime();
   const { formatMessage } = useI18n();
   const preferences = useAlertPreferences();
   const profileId = preferences?.profileId;
   const { data: ntfyToken } = useQuery({
     queryKey: [...ALERT_QUERY_KEYS.ntfyToken, profileId],
-    queryFn: profileId === undefined ? skipToken : async () => (await readNtfyToken(secretStore, profileId)) ?? '',
+    queryFn: profileId === undefined ? skipToken : () => readSavedToken(runtime, profileId),
     gcTime: 0,
   });
 

@@ -1,5 +1,5 @@
-import { writeNtfyToken } from '@/connections/ntfy-token';
 import type { Runtime } from '@/connections/runtime';
+import { runSecretTransaction } from '@/connections/secret-entries';
 import { writeAlertPreferences } from '@/database/repositories/alert-settings-repository';
 
 import { ALERT_QUERY_KEYS } from '../query-keys';
@@ -17,7 +17,9 @@ export async function saveAlertPreferences(
   if (preferences.transport !== 'off') {
     await requestNotificationPermission(runtime);
   }
-  await writeNtfyToken(runtime.platform.secretStore, profileId, ntfyToken === '' ? undefined : ntfyToken);
-  await writeAlertPreferences(runtime.database, { ...preferences, profileId, updatedAtMs: Date.now() });
+  await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    const secretRef = ntfyToken === '' ? null : await createSecretEntry(ntfyToken);
+    await writeAlertPreferences(transaction, { ...preferences, profileId, secretRef, updatedAtMs: Date.now() });
+  });
   await runtime.queryClient.invalidateQueries({ queryKey: ALERT_QUERY_KEYS.preferences });
 }

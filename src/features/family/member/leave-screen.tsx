@@ -23,7 +23,7 @@ export function LeaveScreen(): ReactNode {
   const nowMs = useNowMs(millisecondsInSecond);
   const { data: status, refetch: refetchStatus } = useQuery({
     queryKey: ['lockStatus'],
-    queryFn: () => readLockStatus(runtime.platform.secretStore),
+    queryFn: () => readLockStatus(runtime),
     gcTime: 0,
   });
 

@@ -1,14 +1,16 @@
-import { attemptAsync, invariant, omit } from 'es-toolkit';
+import { attemptAsync, invariant } from 'es-toolkit';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
-import { updateFamilySecrets } from '@/connections/family-secrets';
+import type { MemberSecrets } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';
+import { runSecretTransaction } from '@/connections/secret-entries';
 import type { ProxySecrets } from '@/connections/service-secrets';
 import {
   deleteFamilyMember,
   findFamilySetup,
   insertFamilyMember,
-  upsertFamilySetup,
+  insertFamilySetup,
+  updateFamilySetup,
 } from '@/database/repositories/family-repository';
 import type { FamilySetup } from '@/database/schema/family';
 import type { Service } from '@/database/schema/services';
@@ -19,7 +21,7 @@ import { listServicesToProvision, listServicesToRevoke } from './account-plan';
 import { type Family, loadFamily } from './family';
 import { provisionAccount, revokeAccount } from './member-accounts';
 
-export type SetupChanges = Partial<Omit<FamilySetup, 'profileId'>>;
+export type SetupChanges = Partial<Omit<FamilySetup, 'profileId' | 'secretRef'>>;
 
 export class AccountChangeError extends Error {
   override readonly name = 'AccountChangeError';
@@ -59,21 +61,22 @@ async function requireFamily(runtime: Runtime): Promise<Family> {
 }
 
 /** The first PIN creates the family, with every shareable service allowed and approval required. */
-export async function setFamilyPin({ database, platform, store }: Runtime, pin: string): Promise<void> {
+export async function setFamilyPin(runtime: Runtime, pin: string): Promise<void> {
+  const { platform, store } = runtime;
   const { activeProfile, services } = store.getState();
   invariant(activeProfile && canUsePaidFeatures(store.getState()), 'setFamilyPin requires a profile on the paid tier');
   const profileId = activeProfile.id;
   const pinHash = await hashPin(platform.cryptography, pin);
-  const isNewFamily = (await findFamilySetup(database, profileId)) === undefined;
 
-  await updateFamilySecrets(platform.secretStore, profileId, ({ members }) => ({
-    pinHash,
-    members: isNewFamily ? {} : members,
-  }));
-  if (isNewFamily) {
-    const allowedServiceIds = services.filter(isShareable).map(({ id }) => id);
-    await upsertFamilySetup(database, { profileId, allowedServiceIds, requiresApproval: true });
-  }
+  await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    const secretRef = await createSecretEntry(pinHash);
+    if (await findFamilySetup(transaction, profileId)) {
+      await updateFamilySetup(transaction, profileId, { secretRef });
+    } else {
+      const allowedServiceIds = services.filter(isShareable).map(({ id }) => id);
+      await insertFamilySetup(transaction, { profileId, allowedServiceIds, requiresApproval: true, secretRef });
+    }
+  });
 }
 
 /** Creates, changes and deletes the members' accounts until the servers match the family's setup. */
@@ -96,7 +99,7 @@ export async function reconcileAccounts(runtime: Runtime): Promise<void> {
 
 export async function changeFamilySetup(runtime: Runtime, changes: SetupChanges): Promise<void> {
   const { setup } = await requireFamily(runtime);
-  await upsertFamilySetup(runtime.database, { ...setup, ...changes });
+  await updateFamilySetup(runtime.database, setup.profileId, changes);
   await reconcileAccounts(runtime);
 }
 
@@ -105,20 +108,18 @@ export async function addMember(
   runtime: Runtime,
   { name, proxy }: { name: string; proxy: ProxySecrets },
 ): Promise<string> {
-  const { database, platform } = runtime;
   const { profileId } = (await requireFamily(runtime)).setup;
-  const id = platform.generateUuid();
-  await updateFamilySecrets(platform.secretStore, profileId, (secrets) => ({
-    ...secrets,
-    members: { ...secrets.members, [id]: { proxy, signIns: {} } },
-  }));
-  await insertFamilyMember(database, { id, profileId, name, accounts: {}, createdAtMs: Date.now() });
+  const id = runtime.platform.generateUuid();
+  await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    const secretRef = await createSecretEntry({ proxy, signIns: {} } satisfies MemberSecrets);
+    await insertFamilyMember(transaction, { id, profileId, name, accounts: {}, secretRef, createdAtMs: Date.now() });
+  });
   return id;
 }
 
 /** The member stays listed until every connected server has deleted their account. */
 export async function removeMember(runtime: Runtime, memberId: string): Promise<void> {
-  const { database, platform, store } = runtime;
+  const { store } = runtime;
   const member = (await requireFamily(runtime)).members.find(({ id }) => id === memberId);
   invariant(member, `The family has no member with id ${memberId}`);
 
@@ -127,9 +128,5 @@ export async function removeMember(runtime: Runtime, memberId: string): Promise<
       .getState()
       .services.map((service) => ({ service, applyChange: () => revokeAccount(runtime, member, service) })),
   );
-  await updateFamilySecrets(platform.secretStore, member.profileId, (secrets) => ({
-    ...secrets,
-    members: omit(secrets.members, [memberId]),
-  }));
-  await deleteFamilyMember(database, memberId);
+  await runSecretTransaction(runtime, ({ transaction }) => deleteFamilyMember(transaction, memberId));
 }

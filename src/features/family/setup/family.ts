@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 
-import { type FamilySecrets, readFamilySecrets } from '@/connections/family-secrets';
+import { type MemberSecrets, type PinHash, readMemberSecrets, readPinHash } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';
 import { getProxyHeaders, readServiceSecrets } from '@/connections/service-secrets';
 import { findFamilySetup, listFamilyMembers } from '@/database/repositories/family-repository';
@@ -12,6 +12,13 @@ import type { SecretStore } from '@/platform/secret-store/secret-store';
 
 import { isShareable } from '../sharing';
 
+/** The part of a family that is in the secure store. A value is undefined when its entry cannot be read. */
+interface FamilySecrets {
+  pinHash?: PinHash;
+  /** By member id. */
+  members: Record<string, MemberSecrets | undefined>;
+}
+
 /** The family that the active profile owns. */
 export interface Family {
   setup: FamilySetup;
@@ -22,6 +29,18 @@ export interface Family {
   /** The shared services that the owner reaches with a proxy credential or custom headers. */
   proxiedServiceIds: string[];
   rules: RoutingRule[];
+}
+
+async function readFamilySecrets(
+  secretStore: SecretStore,
+  setup: FamilySetup,
+  members: FamilyMember[],
+): Promise<FamilySecrets> {
+  const secrets: FamilySecrets = { pinHash: await readPinHash(secretStore, setup), members: {} };
+  for (const member of members) {
+    secrets.members[member.id] = await readMemberSecrets(secretStore, member);
+  }
+  return secrets;
 }
 
 async function listProxiedServiceIds(secretStore: SecretStore, services: Service[]): Promise<string[]> {
@@ -62,7 +81,7 @@ export async function loadFamily({ database, platform, store }: Runtime): Promis
     sharedServices,
     isSample: activeProfile.isSample,
     members: members.map((member) => omitForeignAccounts(member, services)),
-    secrets: await readFamilySecrets(platform.secretStore, setup.profileId),
+    secrets: await readFamilySecrets(platform.secretStore, setup, members),
     proxiedServiceIds: await listProxiedServiceIds(platform.secretStore, sharedServices),
     rules: await listRoutingRules(database, setup.profileId),
   };

@@ -2,9 +2,10 @@ import { base64urlnopad } from '@scure/base';
 import { omit } from 'es-toolkit';
 
 import { readFromService, writeToService } from '@/connections/call-service';
-import { type MemberSecrets, updateFamilySecrets } from '@/connections/family-secrets';
+import { type MemberSecrets, readMemberSecrets } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';
-import { setMemberAccount } from '@/database/repositories/family-repository';
+import { runSecretTransaction } from '@/connections/secret-entries';
+import { findFamilyMember, setMemberAccount, updateFamilyMember } from '@/database/repositories/family-repository';
 import type { FamilyMember } from '@/database/schema/family';
 import type { Service } from '@/database/schema/services';
 
@@ -14,13 +15,17 @@ import type { Family } from './family';
 const PASSWORD_SIZE_BYTES = 18;
 
 function updateSignIns(
-  { platform }: Runtime,
+  runtime: Runtime,
   member: FamilyMember,
   getNewSignIns: (signIns: MemberSecrets['signIns']) => MemberSecrets['signIns'],
 ): Promise<void> {
-  return updateFamilySecrets(platform.secretStore, member.profileId, (secrets) => {
-    const { proxy = {}, signIns = {} } = secrets.members[member.id] ?? {};
-    return { ...secrets, members: { ...secrets.members, [member.id]: { proxy, signIns: getNewSignIns(signIns) } } };
+  return runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    // The secretRef of `member` is outdated after the first update.
+    const storedMember = await findFamilyMember(transaction, member.id);
+    const secrets = storedMember && (await readMemberSecrets(runtime.platform.secretStore, storedMember));
+    const { proxy = {}, signIns = {} } = secrets ?? {};
+    const secretRef = await createSecretEntry({ proxy, signIns: getNewSignIns(signIns) } satisfies MemberSecrets);
+    await updateFamilyMember(transaction, member.id, { secretRef });
   });
 }
 

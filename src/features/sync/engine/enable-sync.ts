@@ -1,7 +1,6 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
 
 import type { Runtime } from '@/connections/runtime';
-import { writeDeviceValue } from '@/database/repositories/device-value-repository';
 
 import { trustCurrentNetwork } from '../backend/backend-network';
 import { openWebDavStore, runWithSyncStore } from '../backend/run-with-sync-store';
@@ -47,13 +46,12 @@ async function replaceBlob(runtime: Runtime, store: SyncStore, passphrase: strin
 
 /** Checks the server and syncs once. The configuration is saved only if both succeed. */
 export async function enableSync(runtime: Runtime, { backend, passphrase, replacesBlob }: SyncSetup): Promise<void> {
-  const { platform, database } = runtime;
+  const { platform } = runtime;
   if (backend.type === 'webdav') {
     await openWebDavStore(platform, backend).checkConditionalWrites(platform.generateUuid());
   }
   const setUpStore = replacesBlob ? replaceBlob : joinStore;
   const key = await runWithSyncStore(runtime, backend, (store) => setUpStore(runtime, store, passphrase));
   await trustCurrentNetwork(runtime, backend);
-  await writeSyncConfiguration(platform.secretStore, { backend, key });
-  await writeDeviceValue(database, 'syncOutcome', { lastSyncedAtMs: Date.now() });
+  await writeSyncConfiguration(runtime, { backend, key });
 }

@@ -3,7 +3,7 @@ import type { SyncStore } from '@media-control/services/model/sync-store';
 import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import type { Runtime } from '@/connections/runtime';
 import { removeService, renameService, saveService } from '@/connections/service-actions';
-import { deleteServiceSecrets, readServiceSecrets } from '@/connections/service-secrets';
+import { readServiceSecrets } from '@/connections/service-secrets';
 import { writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deleteProfile } from '@/database/repositories/profile-repository';
 import type { Settings } from '@/database/settings';
@@ -136,7 +136,7 @@ test('a joining device keeps its companion when another device has deleted its o
 
 test('secrets that the device has lost come back from the server', async () => {
   const { tablet, syncTablet } = await createSyncedPair();
-  await deleteServiceSecrets(tablet.platform.secretStore, getServiceAt(tablet).secretRef);
+  await tablet.platform.secretStore.deleteSecret(`secret.${getServiceAt(tablet).secretRef}`);
 
   await syncTablet();
 

@@ -4,6 +4,7 @@ import { base64 } from '@scure/base';
 import { attemptAsync } from 'es-toolkit';
 
 import type { Runtime } from '@/connections/runtime';
+import { runSecretTransaction } from '@/connections/secret-entries';
 
 import type { EditContext } from '../merge/detect-changes';
 import type { Effect, RecordContext } from '../records/record-kind';
@@ -34,21 +35,14 @@ export async function runRecordTransaction<Result>(
   work: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
   const commitEffects: Effect[] = [];
-  const rollbackEffects: Effect[] = [];
-  try {
-    const result = await runtime.database.runTransaction((transaction) =>
-      work({
-        ...createEditContext(runtime),
-        runtime,
-        transaction,
-        runAfterCommit: (effect) => commitEffects.push(effect),
-        runAfterRollback: (effect) => rollbackEffects.push(effect),
-      }),
-    );
-    await runEffects(commitEffects);
-    return result;
-  } catch (error) {
-    await runEffects(rollbackEffects);
-    throw error;
-  }
+  const result = await runSecretTransaction(runtime, (secretTransaction) =>
+    work({
+      ...createEditContext(runtime),
+      ...secretTransaction,
+      runtime,
+      runAfterCommit: (effect) => commitEffects.push(effect),
+    }),
+  );
+  await runEffects(commitEffects);
+  return result;
 }

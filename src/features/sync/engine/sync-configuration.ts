@@ -1,14 +1,11 @@
 import type { BasicCredentials } from '@media-control/services/http/basic-auth';
-import { attemptAsync } from 'es-toolkit';
 
 import type { Runtime } from '@/connections/runtime';
-import { readDeviceValue } from '@/database/repositories/device-value-repository';
+import { findSecretEntry, runSecretTransaction } from '@/connections/secret-entries';
+import { deleteDeviceValue, readDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';
 import type { ServiceAddress } from '@/database/schema/services';
-import type { SecretStore } from '@/platform/secret-store/secret-store';
 
 import type { EncryptionKey } from '../format/encryption-key';
-
-const SECRET_KEY = 'sync-configuration';
 
 export interface WebDavBackend extends BasicCredentials {
   type: 'webdav';
@@ -25,18 +22,18 @@ export interface SyncConfiguration {
 
 /** An entry that cannot be decrypted, as after restoring a system backup, means that sync is off. */
 export async function readSyncConfiguration({ platform, database }: Runtime): Promise<SyncConfiguration | undefined> {
-  // The iOS keychain outlives the app. After a reinstall, the key would fetch every credential without a PIN or passphrase.
-  if ((await readDeviceValue(database, 'syncOutcome')) === undefined) {
-    return undefined;
-  }
-  const [, json] = await attemptAsync(() => platform.secretStore.readSecret(SECRET_KEY));
-  return json === null ? undefined : (JSON.parse(json) as SyncConfiguration);
+  const secretRef = await readDeviceValue(database, 'syncSecretRef');
+  return (await findSecretEntry(platform.secretStore, secretRef)) as SyncConfiguration | undefined;
 }
 
-export function writeSyncConfiguration(store: SecretStore, configuration: SyncConfiguration): Promise<void> {
-  return store.writeSecret(SECRET_KEY, JSON.stringify(configuration));
+/** Also replaces the outcome of the previous configuration, such as a refused credential, with a successful sync. */
+export function writeSyncConfiguration(runtime: Runtime, configuration: SyncConfiguration): Promise<void> {
+  return runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    await writeDeviceValue(transaction, 'syncSecretRef', await createSecretEntry(configuration));
+    await writeDeviceValue(transaction, 'syncOutcome', { lastSyncedAtMs: Date.now() });
+  });
 }
 
-export function deleteSyncConfiguration(store: SecretStore): Promise<void> {
-  return store.deleteSecret(SECRET_KEY);
+export function deleteSyncConfiguration(runtime: Runtime): Promise<void> {
+  return runSecretTransaction(runtime, ({ transaction }) => deleteDeviceValue(transaction, 'syncSecretRef'));
 }

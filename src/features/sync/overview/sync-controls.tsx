@@ -34,7 +34,7 @@ export function SyncControls({ status }: { status: SyncStatus }): ReactNode {
       confirmLabel: formatMessage('sync.disable.confirm'),
     });
     if (isConfirmed) {
-      await deleteSyncConfiguration(runtime.platform.secretStore).catch(showStorageError);
+      await deleteSyncConfiguration(runtime).catch(showStorageError);
       await reloadSyncStatus(runtime);
     }
   }

@@ -1,10 +1,9 @@
-import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
-import { type FamilySecrets, readFamilySecrets, updateFamilySecrets } from '@/connections/family-secrets';
+import { readMemberSecrets, readPinHash } from '@/connections/family-secrets';
 import { type FamilyMember, familyMembers, type FamilySetup, familySetups } from '@/database/schema/family';
 
-import { createRowStorage, type RecordContext, type RecordStorage } from './record-kind';
+import { createRowStorage, type RecordStorage } from './record-kind';
 import { authKindSchema, credentialsSchema, proxySecretsSchema } from './secret-schemas';
 
 export const familySetupSchema = z.object({
@@ -12,7 +11,7 @@ export const familySetupSchema = z.object({
   allowedServiceIds: z.array(z.string()),
   requiresApproval: z.boolean(),
   pinHash: z.object({ salt: z.string(), digest: z.string() }).optional(),
-}) satisfies z.ZodType<FamilySetup>;
+}) satisfies z.ZodType<Omit<FamilySetup, 'secretRef'>>;
 
 const accountSchema = z.object({
   accountId: z.string(),
@@ -30,63 +29,35 @@ export const familyMemberSchema = z.object({
   accounts: z.record(z.string(), accountSchema),
   createdAtMs: z.int(),
   secrets: z.object({ proxy: proxySecretsSchema, signIns: z.record(z.string(), signInSchema) }).optional(),
-}) satisfies z.ZodType<FamilyMember>;
+}) satisfies z.ZodType<Omit<FamilyMember, 'secretRef'>>;
 
 const setupRows = createRowStorage(familySetups, { profileId: familySetups.profileId });
 const memberRows = createRowStorage(familyMembers, { id: familyMembers.id });
 
-function readSecrets({ runtime }: RecordContext, profileId: string): Promise<FamilySecrets> {
-  return readFamilySecrets(runtime.platform.secretStore, profileId);
-}
-
-async function updateSecrets(
-  context: RecordContext,
-  profileId: string,
-  getChanges: (secrets: FamilySecrets) => Partial<FamilySecrets>,
-): Promise<void> {
-  const { secretStore } = context.runtime.platform;
-  await updateFamilySecrets(secretStore, profileId, (previousSecrets) => {
-    context.runAfterRollback(() => updateFamilySecrets(secretStore, profileId, () => previousSecrets));
-    return { ...previousSecrets, ...getChanges(previousSecrets) };
-  });
-}
-
 export const familySetupStorage: RecordStorage<z.infer<typeof familySetupSchema>> = {
   ...setupRows,
   isComplete: ({ pinHash }) => pinHash !== undefined,
-  async listValues(context) {
-    const rows = await context.transaction.select().from(familySetups);
-    return Promise.all(
-      rows.map(async (row) => ({ ...row, pinHash: (await readSecrets(context, row.profileId)).pinHash })),
-    );
+  async listValues({ runtime, transaction }) {
+    const { secretStore } = runtime.platform;
+    const rows = await transaction.select().from(familySetups);
+    return Promise.all(rows.map(async (row) => ({ ...row, pinHash: await readPinHash(secretStore, row) })));
   },
   async writeValue(context, { pinHash, ...row }) {
-    await updateSecrets(context, row.profileId, () => ({ pinHash }));
-    await setupRows.writeValue(context, row);
-  },
-  async deleteValue(context, value) {
-    await updateSecrets(context, value.profileId, () => ({ pinHash: undefined }));
-    await setupRows.deleteValue(context, value);
+    const secretRef = pinHash ? await context.createSecretEntry(pinHash) : null;
+    await setupRows.writeValue(context, { ...row, secretRef });
   },
 };
 
 export const familyMemberStorage: RecordStorage<z.infer<typeof familyMemberSchema>> = {
   ...memberRows,
   isComplete: ({ secrets }) => secrets !== undefined,
-  async listValues(context) {
-    const rows = await context.transaction.select().from(familyMembers);
-    return Promise.all(
-      rows.map(async (row) => ({ ...row, secrets: (await readSecrets(context, row.profileId)).members[row.id] })),
-    );
+  async listValues({ runtime, transaction }) {
+    const { secretStore } = runtime.platform;
+    const rows = await transaction.select().from(familyMembers);
+    return Promise.all(rows.map(async (row) => ({ ...row, secrets: await readMemberSecrets(secretStore, row) })));
   },
   async writeValue(context, { secrets, ...row }) {
-    await updateSecrets(context, row.profileId, ({ members }) => ({
-      members: { ...members, ...(secrets && { [row.id]: secrets }) },
-    }));
-    await memberRows.writeValue(context, row);
-  },
-  async deleteValue(context, value) {
-    await updateSecrets(context, value.profileId, ({ members }) => ({ members: omit(members, [value.id]) }));
-    await memberRows.deleteValue(context, value);
+    const secretRef = secrets ? await context.createSecretEntry(secrets) : null;
+    await memberRows.writeValue(context, { ...row, secretRef });
   },
 };

@@ -3,18 +3,16 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { z } from 'zod';
 
 import type { Runtime } from '@/connections/runtime';
-import type { Queryable } from '@/database/database';
+import type { SecretTransaction } from '@/connections/secret-entries';
 
 import type { RecordValue } from '../format/sync-document';
 
 export type Effect = () => Promise<void> | void;
 
-export interface RecordContext {
+export interface RecordContext extends SecretTransaction {
   runtime: Runtime;
-  transaction: Queryable;
-  /** For changes outside the database, which the transaction does not cover. */
+  /** For changes in memory, which the transaction does not cover. */
   runAfterCommit: (effect: Effect) => void;
-  runAfterRollback: (effect: Effect) => void;
 }
 
 /** Where the values of one kind are on this device. */

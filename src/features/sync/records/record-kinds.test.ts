@@ -1,18 +1,17 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
 import { invariant, uniq } from 'es-toolkit';
 
-import { updateFamilySecrets } from '@/connections/family-secrets';
-import { writeNtfyToken } from '@/connections/ntfy-token';
 import { enterSampleMode, FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import { MEMBER_PROFILE_ID } from '@/connections/role';
+import { runSecretTransaction } from '@/connections/secret-entries';
 import { saveService } from '@/connections/service-actions';
-import { readAlertPreferences, writeAlertPreferences } from '@/database/repositories/alert-settings-repository';
 import { readDeviceValue } from '@/database/repositories/device-value-repository';
+import { insertFamilyMember, insertFamilySetup } from '@/database/repositories/family-repository';
 import { pinHostKey } from '@/database/repositories/host-key-repository';
 import { insertProfile } from '@/database/repositories/profile-repository';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
-import { familyMembers, familySetups } from '@/database/schema/family';
 import { savedCommands } from '@/database/schema/saved-commands';
+import { saveNtfyPreferences } from '@test/alert-preferences';
 import { createServiceDraft } from '@test/connected-platform';
 import { fastCryptography } from '@test/fakes/fast-cryptography';
 import { createMemorySyncStore } from '@test/fakes/memory-sync-store';
@@ -38,7 +37,7 @@ const profileId = FIRST_PROFILE_ID;
 /** A device in sample mode whose own profile has a record of every kind, a login session and a companion. */
 async function startPopulatedDevice() {
   const runtime = await startDevice(['Film shelf']);
-  const { database, platform, store } = runtime;
+  const { database, store } = runtime;
   const secrets = {
     credentials: { username: 'root-user' },
     sshKey: { privateKey: 'private-key' },
@@ -63,21 +62,26 @@ async function startPopulatedDevice() {
     .insert(savedCommands)
     .values({ id: 'command', serviceId, position: 0, name: 'Disk use', command: 'df -h' });
   await pinHostKey(database, serviceId, { keyType: 'ssh-ed25519', fingerprint: 'SHA256:abc' });
-  await writeAlertPreferences(database, {
-    ...(await readAlertPreferences(database, profileId)),
-    ntfyTopic: 'my-topic',
+  await saveNtfyPreferences(runtime);
+  await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
+    const pinRef = await createSecretEntry({ salt: 'pin-salt', digest: 'pin-digest' });
+    await insertFamilySetup(transaction, {
+      profileId,
+      allowedServiceIds: [],
+      requiresApproval: true,
+      secretRef: pinRef,
+    });
+    const signIns = { [serviceId]: { authKind: 'code', credentials: { token: 'member-token' } } };
+    const secretRef = await createSecretEntry({ proxy: {}, signIns });
+    await insertFamilyMember(transaction, {
+      id: 'robin',
+      profileId,
+      name: 'Robin Lee',
+      accounts: {},
+      secretRef,
+      createdAtMs: 1,
+    });
   });
-  await writeNtfyToken(platform.secretStore, profileId, 'ntfy-token');
-  await database.insert(familySetups).values({ profileId, allowedServiceIds: [], requiresApproval: true });
-  await database
-    .insert(familyMembers)
-    .values({ id: 'robin', profileId, name: 'Robin Lee', accounts: {}, createdAtMs: 1 });
-  await updateFamilySecrets(platform.secretStore, profileId, () => ({
-    pinHash: { salt: 'pin-salt', digest: 'pin-digest' },
-    members: {
-      robin: { proxy: {}, signIns: { [serviceId]: { authKind: 'code', credentials: { token: 'member-token' } } } },
-    },
-  }));
   await insertProfile(database, { id: MEMBER_PROFILE_ID, name: null, isSample: false, createdAtMs: Date.now() });
   store.setState(({ settings }) => ({ settings: { ...settings, theme: 'black' } }));
   await enterSampleMode(runtime);

@@ -3,8 +3,8 @@ import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { isCompanion } from '@/connections/companion-service';
-import { clearServiceCache } from '@/connections/service-actions';
-import { deleteServiceSecrets, readServiceSecrets, writeServiceSecrets } from '@/connections/service-secrets';
+import { clearServiceCache, deleteCachedRows } from '@/connections/service-actions';
+import { readServiceSecrets } from '@/connections/service-secrets';
 import { deleteService, listServices, updateService, upsertService } from '@/database/repositories/service-repository';
 import { type Service, services } from '@/database/schema/services';
 
@@ -40,8 +40,7 @@ async function findService({ transaction }: RecordContext, serviceId: string): P
 }
 
 async function writeService(context: RecordContext, { secrets, ...fields }: ServiceValue): Promise<void> {
-  const { runtime, transaction, runAfterCommit, runAfterRollback } = context;
-  const { secretStore, generateUuid } = runtime.platform;
+  const { runtime, transaction, createSecretEntry, runAfterCommit } = context;
   const existing = await findService(context, fields.id);
   const existingSecrets = existing && (await readSecrets(context, existing));
   const keepsAccount =
@@ -51,22 +50,15 @@ async function writeService(context: RecordContext, { secrets, ...fields }: Serv
     return;
   }
 
-  // With a new secretRef, a rollback leaves the old addresses paired with the old secrets.
-  const secretRef = generateUuid();
-  if (secrets) {
-    runAfterRollback(() => deleteServiceSecrets(secretStore, secretRef));
-    await writeServiceSecrets(secretStore, secretRef, secrets);
-  }
   await upsertService(transaction, {
     ...fields,
-    secretRef,
+    // A secretRef without an entry makes the service ask for a sign-in.
+    secretRef: secrets ? await createSecretEntry(secrets) : runtime.platform.generateUuid(),
     refusedRoutes: [],
     viewerId: keepsAccount ? existing.viewerId : null,
   });
-  if (existing) {
-    runAfterCommit(() => deleteServiceSecrets(secretStore, existing.secretRef));
-  }
   if (existing && !keepsAccount) {
+    await deleteCachedRows(transaction, fields.id);
     runAfterCommit(() => clearServiceCache(runtime, fields.id));
   }
 }
@@ -83,11 +75,5 @@ export const serviceStorage: RecordStorage<ServiceValue> = {
     );
   },
   writeValue: writeService,
-  async deleteValue(context, { id }) {
-    const service = await findService(context, id);
-    if (service) {
-      await deleteService(context.transaction, id);
-      context.runAfterCommit(() => deleteServiceSecrets(context.runtime.platform.secretStore, service.secretRef));
-    }
-  },
+  deleteValue: ({ transaction }, { id }) => deleteService(transaction, id),
 };
