@@ -48,10 +48,10 @@ export const indexersMessages = defineMessages({
   'indexers.status.failing': { en: 'Failing', fr: 'En échec', es: 'Con fallos', de: 'Gestört' },
   'indexers.status.disabled': { en: 'Turned off', fr: 'Désactivé', es: 'Desactivado', de: 'Deaktiviert' },
   'indexers.status.untested': {
-    en: 'Not tested yet',
-    fr: 'Pas encore testé',
-    es: 'Aún sin probar',
-    de: 'Noch nicht getestet',
+    en: 'Not used recently',
+    fr: 'Pas utilisé récemment',
+    es: 'Sin uso reciente',
+    de: 'Länger nicht genutzt',
   },
   'indexers.ofTotalWorking': {
     en: 'of {count, number} working',

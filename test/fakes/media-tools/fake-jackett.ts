@@ -33,25 +33,51 @@ const RESULT = {
   Seeders: 42,
   PublishDate: '2027-01-02T10:00:00+00:00',
 };
+const MOVIE_CATEGORY = '2000';
 
-export function createFakeJackett(resultFields: object = {}) {
+interface FakeJackettOptions {
+  /** Overrides fields of the search result. */
+  result?: object;
+  /** The indexers that another client has recently queried. */
+  usedIndexerIds?: string[];
+}
+
+export function createFakeJackett({ result, usedIndexerIds = [] }: FakeJackettOptions = {}) {
+  /** The indexer of each query that reached a tracker. */
+  const trackerQueries: string[] = [];
+
+  function getStatus({ ID, Error: error }: (typeof OUTCOMES)[number]): string {
+    if (![...usedIndexerIds, ...trackerQueries].includes(ID)) {
+      return 'unknown';
+    }
+    return error === null ? 'healthy' : 'failing';
+  }
+
   const app = new Hono();
-  app.get('/health', (context) => context.text('OK'));
+  app.get('/health', (context) => context.json({ status: 'OK' }));
   app.get('/api/v2.0/indexers/all/results/torznab/api', (context) => {
     const isKeyValid = context.req.query('apikey') === API_KEY;
     const root = isKeyValid ? INDEXERS_XML : '<error code="100" description="Invalid API Key" />';
     return context.body(`${XML_DECLARATION}\n${root}`, 200, XML_HEADERS);
   });
-  app.get('/api/v2.0/indexers/all/results', (context) => {
-    const { apikey, Query: query = '', 'Tracker[]': trackerId } = context.req.query();
+  app.get('/api/v2.0/indexers/:filter/results', (context) => {
+    const { apikey, Query: query = '', 'Tracker[]': trackerId, 'Category[]': category } = context.req.query();
     if (apikey !== API_KEY) {
       return context.body(null, 401);
     }
-    const isSelected = (id: string): boolean => trackerId === undefined || trackerId === id;
-    return context.json({
-      Results: isSelected(RESULT.TrackerId) && RESULT.Title.includes(query) ? [{ ...RESULT, ...resultFields }] : [],
-      Indexers: OUTCOMES.filter(({ ID }) => isSelected(ID)),
-    });
+    const filter = context.req.param('filter');
+    const matches = OUTCOMES.filter((outcome) => filter === 'all' || filter === `status:${getStatus(outcome)}`);
+    if (matches.length === 0) {
+      return context.text('Indexer is not configured', 404);
+    }
+    const outcomes = matches.filter(({ ID }) => trackerId === undefined || trackerId === ID);
+    if (category !== undefined && category !== MOVIE_CATEGORY) {
+      const skippedOutcomes = outcomes.map((outcome) => ({ ...outcome, Status: 2, Results: 0, Error: null }));
+      return context.json({ Results: [], Indexers: skippedOutcomes });
+    }
+    trackerQueries.push(...outcomes.map(({ ID }) => ID));
+    const hasResult = outcomes.some(({ ID }) => ID === RESULT.TrackerId) && RESULT.Title.includes(query);
+    return context.json({ Results: hasResult ? [{ ...RESULT, ...result }] : [], Indexers: outcomes });
   });
-  return { app, credentials: { apiKey: API_KEY } };
+  return { app, credentials: { apiKey: API_KEY }, trackerQueries };
 }

@@ -1,6 +1,6 @@
 import type { Release, ReleaseFacts } from './library-manager';
 
-/** `untested` is for a service that learns an indexer's health only by querying it. */
+/** `untested` means that the service has no recent query to judge the indexer by. */
 export type IndexerStatus = 'healthy' | 'failing' | 'disabled' | 'untested';
 
 export interface Indexer {

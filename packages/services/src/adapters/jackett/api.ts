@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { QueryParameters } from '../../http/query-string';
 import { ServiceError } from '../../http/service-error';
+import { parseJson } from '../../parsing/parse-json';
 import {
   makeOptional,
   makeRowList,
@@ -12,8 +13,8 @@ import {
   timestampMsSchema,
 } from '../../parsing/tolerant-schemas';
 
-// Only the routes under this path accept the API key. The others need the dashboard's cookie.
-const RESULTS_PATH = '/api/v2.0/indexers/all/results';
+// Torznab's categories end at 8999, and a tracker's own start at 100000.
+const UNUSED_CATEGORY = 99_999;
 const INVALID_KEY_PATTERN = /<error code="100"/;
 const INDEXER_PATTERN = /<indexer id="([^"]+)"[^>]*>\s*<title>([^<]*)</g;
 
@@ -35,13 +36,32 @@ const searchReplySchema = z.object({
 });
 export type SearchReply = z.infer<typeof searchReplySchema>;
 
+/** Only the routes under this path accept the API key. The others need the dashboard's cookie. */
+function getResultsPath(indexerFilter = 'all'): string {
+  return `/api/v2.0/indexers/${indexerFilter}/results`;
+}
+
 export function fetchResults(client: HttpClient, query: QueryParameters): Promise<SearchReply> {
-  return client.requestJson(searchReplySchema, { path: RESULTS_PATH, query, timeoutMs: LONG_TIMEOUT_MS });
+  return client.requestJson(searchReplySchema, { path: getResultsPath(), query, timeoutMs: LONG_TIMEOUT_MS });
+}
+
+/**
+ * Jackett derives `status` from every client's recent queries, but applies that filter only to a search. It skips an
+ * indexer that lacks the searched category, so this search names the indexers without contacting a tracker.
+ */
+export async function fetchIndexerIds(client: HttpClient, status: 'healthy' | 'failing'): Promise<string[]> {
+  const response = await client.sendRequest({
+    path: getResultsPath(`status:${status}`),
+    query: { 'Category[]': UNUSED_CATEGORY },
+    // The answer is 404 when no indexer matches the filter.
+    isExpectedResponse: (reply) => reply.status === 404,
+  });
+  return response.status === 404 ? [] : parseJson(searchReplySchema, response).Indexers.map(({ ID }) => ID);
 }
 
 /** The Torznab route answers only in XML, and reports an error with status 200. */
 export async function fetchConfiguredIndexers(client: HttpClient): Promise<{ id: string; name: string }[]> {
-  const path = `${RESULTS_PATH}/torznab/api`;
+  const path = `${getResultsPath()}/torznab/api`;
   const { text } = await client.sendRequest({ path, query: { t: 'indexers', configured: true } });
   if (INVALID_KEY_PATTERN.test(text)) {
     throw new ServiceError('unauthorised', `${path} refused the API key`);

@@ -19,11 +19,25 @@ test('reports a wrong key, which arrives with status 200', async () => {
   await expect(adapter.testConnection()).rejects.toMatchObject({ kind: 'unauthorised' });
 });
 
-test('lists the indexers as untested at first', async () => {
+test('lists an indexer that no client has used as untested', async () => {
   expect(await connectManager()?.listIndexers()).toMatchObject([
     { id: 'harbour', name: 'Harbour & Co', status: 'untested' },
     { id: 'lantern', name: 'Lantern', status: 'untested' },
   ]);
+});
+
+test("takes the health of each indexer from other clients' queries", async () => {
+  const manager = connectManager(createFakeJackett({ usedIndexerIds: ['harbour', 'lantern'] }));
+
+  expect(await manager?.listIndexers()).toMatchObject([{ status: 'healthy' }, { status: 'failing' }]);
+});
+
+test('reads the health without a query to a tracker', async () => {
+  const jackett = createFakeJackett({ usedIndexerIds: ['harbour', 'lantern'] });
+
+  await connectManager(jackett)?.listIndexers();
+
+  expect(jackett.trackerQueries).toEqual([]);
 });
 
 test('takes the health of each indexer from a search', async () => {
@@ -49,7 +63,7 @@ test('searches the indexers', async () => {
 });
 
 test('prefers a magnet link to a URL that contains the key', async () => {
-  const manager = connectManager(createFakeJackett({ MagnetUri: 'magnet:?xt=urn:btih:abc' }));
+  const manager = connectManager(createFakeJackett({ result: { MagnetUri: 'magnet:?xt=urn:btih:abc' } }));
 
   expect(await manager?.searchReleases({ query: 'Rootcellar' })).toMatchObject([{ link: 'magnet:?xt=urn:btih:abc' }]);
 });

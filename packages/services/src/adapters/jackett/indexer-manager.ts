@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit';
 
 import type { HttpClient } from '../../http/http-client';
-import type { QueryParameters } from '../../http/query-string';
-import type { IndexerManager, IndexerRelease, IndexerStatus } from '../../model/indexer-manager';
-import { fetchConfiguredIndexers, fetchResults, type SearchReply } from './api';
+import type { Indexer, IndexerManager, IndexerRelease, IndexerStatus } from '../../model/indexer-manager';
+import { fetchConfiguredIndexers, fetchIndexerIds, fetchResults, type SearchReply } from './api';
 
 function mapRelease(result: SearchReply['Results'][number]): IndexerRelease | undefined {
   // `Link` leads to Jackett's proxy and contains its API key.
@@ -30,32 +29,30 @@ function extractMessage(exceptionText: string | undefined): string | undefined {
   return exceptionText?.split(/\r?\n/)[0]?.replace(/^.*?Exception \([^)]*\): /, '');
 }
 
-export function createIndexerManager(client: HttpClient): IndexerManager {
-  // The indexer list has no health, so it is remembered from the latest test or search.
-  const statusesById = new Map<string, IndexerStatus>();
+async function listIndexers(client: HttpClient): Promise<Indexer[]> {
+  const [indexers, healthyIds, failingIds] = await Promise.all([
+    fetchConfiguredIndexers(client),
+    fetchIndexerIds(client, 'healthy'),
+    fetchIndexerIds(client, 'failing'),
+  ]);
 
-  async function runSearch(query: QueryParameters): Promise<SearchReply> {
-    const reply = await fetchResults(client, query);
-    for (const outcome of reply.Indexers) {
-      statusesById.set(outcome.ID, outcome.Error === undefined ? 'healthy' : 'failing');
+  function getStatus(id: string): IndexerStatus {
+    if (failingIds.includes(id)) {
+      return 'failing';
     }
-    return reply;
+    return healthyIds.includes(id) ? 'healthy' : 'untested';
   }
 
+  return indexers.map(({ id, name }) => ({ id, name, protocol: 'torrent', status: getStatus(id) }));
+}
+
+export function createIndexerManager(client: HttpClient): IndexerManager {
   return {
-    async listIndexers() {
-      const indexers = await fetchConfiguredIndexers(client);
-      return indexers.map(({ id, name }) => ({
-        id,
-        name,
-        protocol: 'torrent',
-        status: statusesById.get(id) ?? 'untested',
-      }));
-    },
+    listIndexers: () => listIndexers(client),
 
     async testIndexer({ indexerId }) {
       // An empty query asks for the newest releases.
-      const reply = await runSearch({ Query: '', 'Tracker[]': indexerId });
+      const reply = await fetchResults(client, { Query: '', 'Tracker[]': indexerId });
       const outcome = reply.Indexers.find(({ ID }) => ID === indexerId);
       return {
         isPassed: outcome !== undefined && outcome.Error === undefined,
@@ -64,7 +61,7 @@ export function createIndexerManager(client: HttpClient): IndexerManager {
     },
 
     async searchReleases({ query }) {
-      const reply = await runSearch({ Query: query });
+      const reply = await fetchResults(client, { Query: query });
       return compact(reply.Results.map(mapRelease));
     },
   };
