@@ -25,6 +25,7 @@ export function TitleSubtitles({ records }: { records: ManagerRecord[] }): React
   const [firstRecord] = records;
   const parameters = firstRecord && {
     identity: pick(firstRecord.title, ['mediaType', 'tmdbId', 'tvdbId', 'imdbId']),
+    name: firstRecord.title.name,
     managerItemIds: records.map(({ title }) => title.itemId),
   };
   const targets = parameters ? services.map((service) => ({ service, parameters })) : [];

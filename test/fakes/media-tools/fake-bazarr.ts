@@ -12,7 +12,7 @@ async function downloadSubtitle(context: Context, video: { missing_subtitles: (t
   return context.body(null, 204);
 }
 
-export function createFakeBazarr() {
+export function createFakeBazarr({ movieImdbId = 'tt500' }: { movieImdbId?: string | null } = {}) {
   const movie = { radarrId: 5, title: 'Rootcellar', missing_subtitles: [FRENCH, { ...FRENCH, forced: true }] };
   const series = { sonarrSeriesId: 8, title: 'Whorl', tvdbId: 800, imdbId: 'tt800' };
   const episode = { sonarrSeriesId: 8, sonarrEpisodeId: 81, missing_subtitles: [FRENCH] };
@@ -29,7 +29,7 @@ export function createFakeBazarr() {
   app.get('/api/movies/wanted', () => sendWantedPage(movie));
   app.get('/api/episodes/wanted', () => sendWantedPage({ ...episode, seriesTitle: 'Whorl', episode_number: '2x10' }));
   app.get('/api/movies', ({ req }) =>
-    sendPage(req.queries('radarrid[]')?.includes('5') ? [{ ...movie, imdbId: 'tt500' }] : []),
+    sendPage(req.queries('radarrid[]')?.includes('5') ? [{ ...movie, imdbId: movieImdbId }] : []),
   );
   app.get('/api/series', ({ req }) => sendPage(req.queries('seriesid[]')?.includes('8') ? [series] : []));
   app.get('/api/episodes', ({ req }) =>

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 
 const API_KEY = 'tautulli-key';
-const SESSION = {
+export const SESSION = {
   session_key: '27',
   media_type: 'episode',
   rating_key: '153',

@@ -27,6 +27,8 @@ export interface MissingSubtitleList {
 
 export interface SubtitleTitleQuery {
   identity: TitleIdentity;
+  /** Identifies a film that has no IMDb id. */
+  name: string;
   /** The title's `itemId` in each library manager that holds it. */
   managerItemIds: string[];
 }

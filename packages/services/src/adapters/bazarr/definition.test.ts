@@ -9,8 +9,8 @@ function connectBazarr(options?: ConnectionOptions) {
   return connectFakeServer(bazarrDefinition, createFakeBazarr(), options);
 }
 
-function connectManager() {
-  const { subtitleManager } = connectBazarr().adapter;
+function connectManager(bazarr = createFakeBazarr()) {
+  const { subtitleManager } = connectFakeServer(bazarrDefinition, bazarr).adapter;
   invariant(subtitleManager, 'The adapter has no subtitleManager');
   return subtitleManager;
 }
@@ -55,9 +55,19 @@ test.each([
   ["a film with another instance's id", { mediaType: 'movie', imdbId: 'tt999' }, 0],
   ["a series with another instance's id", { mediaType: 'tv', tvdbId: 999 }, 0],
 ] as const)('lists the missing subtitles of %s', async (_, identity, expectedCount) => {
-  const subtitles = await connectManager().listMissingSubtitlesOfTitle({ identity, managerItemIds: ['5', '8'] });
+  const query = { identity, name: 'Rootcellar', managerItemIds: ['5', '8'] };
 
-  expect(subtitles).toHaveLength(expectedCount);
+  expect(await connectManager().listMissingSubtitlesOfTitle(query)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['Rootcellar', 2],
+  ['Iron Vesper', 0],
+])('compares the name %s for a film without an IMDb id', async (name, expectedCount) => {
+  const manager = connectManager(createFakeBazarr({ movieImdbId: null }));
+  const query = { identity: { mediaType: 'movie', tmdbId: 50 } as const, name, managerItemIds: ['5'] };
+
+  expect(await manager.listMissingSubtitlesOfTitle(query)).toHaveLength(expectedCount);
 });
 
 test("fetches only the chosen variant of a film's subtitle", async () => {

@@ -9,14 +9,15 @@ const FIRST_PAGE_QUERY = { start: 0, length: 250 };
 
 async function listMovieSubtitles(
   client: HttpClient,
-  { identity, managerItemIds }: SubtitleTitleQuery,
+  { identity, name, managerItemIds }: SubtitleTitleQuery,
 ): Promise<MissingSubtitle[]> {
   const page = await client.requestJson(moviePageSchema, {
     path: '/api/movies',
     query: { 'radarrid[]': managerItemIds },
   });
+  // The API has no TMDB id. `title` is a copy of Radarr's.
   return page.data
-    .filter(({ imdbId }) => isSameTitle(identity, { mediaType: 'movie', imdbId }))
+    .filter(({ imdbId, title }) => (imdbId && identity.imdbId ? imdbId === identity.imdbId : title === name))
     .flatMap(mapMovieSubtitles);
 }
 

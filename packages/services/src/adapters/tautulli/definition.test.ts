@@ -1,5 +1,5 @@
 import { connectFakeServer, type ConnectionOptions, overrideResponse } from '@test/adapters/connect-fake-server';
-import { createFakeTautulli } from '@test/fakes/media-tools/fake-tautulli';
+import { createFakeTautulli, SESSION } from '@test/fakes/media-tools/fake-tautulli';
 
 import { tautulliDefinition } from './definition';
 
@@ -31,6 +31,13 @@ test("lists the video sessions under Plex's ids", async () => {
       item: { itemId: '153', titleName: 'Ringfall', episode: { episodeNumber: 3 }, positionSec: 600 },
     },
   ]);
+});
+
+test('lists a stream from outside the library', async () => {
+  const data = { sessions: [{ ...SESSION, rating_key: '5d776b59ad5437001f79c6f8' }] };
+  const overrides = overrideResponse('/api/v2', { response: { result: 'success', data } });
+
+  expect(await connectTautulli({ overrides }).adapter.watchTracker?.listSessions()).toHaveLength(1);
 });
 
 test('lists no session while Plex is unreachable', async () => {

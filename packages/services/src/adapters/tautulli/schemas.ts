@@ -11,7 +11,8 @@ export const infoSchema = z.object({ tautulli_version: z.string() });
 /** Music, photos and clips do not match. */
 const playbackSchema = z.object({
   media_type: z.enum(['movie', 'episode']),
-  rating_key: numberSchema,
+  // The key of a stream from outside the library is not numeric.
+  rating_key: z.union([z.number(), z.string()]),
   grandparent_rating_key: makeOptional(numberSchema),
   title: z.string(),
   grandparent_title: textSchema,
