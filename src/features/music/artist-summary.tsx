@@ -17,11 +17,11 @@ import { SwitchRow } from '@/ui/components/lists/switch-row';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 import { Text } from '@/ui/components/text';
 
+import { describeArtist } from './describe-artist';
 import { hasMissingTracks } from './filter-artists';
 import { useMusicActions } from './use-music-actions';
 
 const PORTRAIT_WIDTH = 124;
-const MAX_GENRE_COUNT = 2;
 
 interface ArtistSummaryProps {
   service: Service;
@@ -65,8 +65,9 @@ export function ArtistSummary({ service, artist, readAtMs }: ArtistSummaryProps)
 }
 
 function ArtistHeading({ artist }: { artist: Artist }): ReactNode {
-  const { name, genres, portrait, trackCount, fileCount, sizeBytes } = artist;
+  const { name, portrait, trackCount, fileCount, sizeBytes } = artist;
   const { formatMessage, formatBytes } = useI18n();
+  const description = describeArtist(artist);
   const trackProgress = formatMessage('music.trackProgress', { fileCount, count: trackCount });
 
   return (
@@ -74,7 +75,7 @@ function ArtistHeading({ artist }: { artist: Artist }): ReactNode {
       <TitleArtwork image={portrait} shape="square" placeholderIcon={Music} width={PORTRAIT_WIDTH} />
       <View style={styles.facts}>
         <Text variant="title">{name}</Text>
-        {genres.length > 0 && <Text color="textSecondary">{genres.slice(0, MAX_GENRE_COUNT).join(', ')}</Text>}
+        {description !== undefined && <Text color="textSecondary">{description}</Text>}
         {trackCount > 0 && (
           <>
             <ProgressBar

@@ -1,3 +1,5 @@
+import type { Artist } from '@media-control/services/model/music-manager';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Music from 'lucide-react-native/icons/music';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
@@ -20,8 +22,12 @@ import { PosterGrid } from '@/ui/components/media/poster-grid';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
+import { LookupResults } from './add/lookup-results';
 import { ArtistCard } from './artist-card';
 import { filterArtists, hasMissingTracks } from './filter-artists';
+
+// The service lists the albums of a new artist some time after the addition.
+const POLL_INTERVAL_MS = 60_000;
 
 export function MusicScreen(): ReactNode {
   return <CapabilityScreen capability="musicManager" Content={MusicContent} />;
@@ -31,57 +37,43 @@ function MusicContent({ service, title, switcher }: CapabilityContentProps): Rea
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [isMissingOnly, setIsMissingOnly] = useState(false);
-  const result = useServiceQuery(artistsQuery, { service, parameters: {} });
-  const matches = filterArtists(result.data ?? [], { query, isMissingOnly });
+  const result = useServiceQuery(artistsQuery, { service, parameters: {} }, { pollIntervalMs: POLL_INTERVAL_MS });
+  const query = searchText.trim();
+  const isSearch = query !== '';
+  const matches = filterArtists(result.data ?? [], { query, isMissingOnly: isMissingOnly && !isSearch });
 
   const header = (
     <View style={styles.header}>
       {switcher}
+      <SearchField placeholder={formatMessage('music.search')} value={searchText} onChangeText={setSearchText} />
+      {result.data && <ServiceBanner results={[result]} />}
       <QueryView
         result={result}
         skeleton={<PosterGridSkeleton shape="square" />}
         empty={
-          <StateMessage
-            icon={Music}
-            title={formatMessage('music.empty.title')}
-            message={formatMessage('music.empty.message', { service: service.name })}
-          />
+          !isSearch && (
+            <StateMessage
+              icon={Music}
+              title={formatMessage('music.empty.title')}
+              message={formatMessage('music.empty.message', { service: service.name })}
+            />
+          )
         }
       >
-        {(artists) => (
-          <>
-            <ServiceBanner results={[result]} />
-            <SearchField
-              placeholder={formatMessage('music.search', { count: artists.length })}
-              value={query}
-              onChangeText={setQuery}
-            />
-            <ChipRow>
-              <Chip
-                label={formatMessage('common.all')}
-                isSelected={!isMissingOnly}
-                onPress={() => setIsMissingOnly(false)}
-              />
-              <Chip
-                label={formatMessage('music.incomplete')}
-                count={artists.filter(hasMissingTracks).length}
-                isSelected={isMissingOnly}
-                onPress={() => setIsMissingOnly(true)}
-              />
-            </ChipRow>
-            {matches.length === 0 && (
-              <StateMessage
-                icon={SearchX}
-                title={formatMessage('music.noMatch.title')}
-                message={formatMessage('music.noMatch.message')}
-              />
-            )}
-          </>
-        )}
+        {(artists) =>
+          !isSearch && <LibraryFilter artists={artists} isMissingOnly={isMissingOnly} onChange={setIsMissingOnly} />
+        }
       </QueryView>
     </View>
+  );
+  const noMatchMessage = (
+    <StateMessage
+      icon={SearchX}
+      title={formatMessage('music.noMatch.title')}
+      message={formatMessage('music.noMatch.message')}
+    />
   );
 
   return (
@@ -89,12 +81,56 @@ function MusicContent({ service, title, switcher }: CapabilityContentProps): Rea
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
       <PosterGrid
         {...scrollProps}
+        keyboardDismissMode="on-drag"
         shape="square"
         items={matches}
         getKey={({ id }) => id}
         renderCard={(artist) => <ArtistCard serviceId={service.id} artist={artist} />}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          result.data && (
+            <LookupResults
+              service={service}
+              query={query}
+              libraryArtists={result.data}
+              empty={matches.length === 0 && noMatchMessage}
+            />
+          )
+        }
       />
+    </>
+  );
+}
+
+interface LibraryFilterProps {
+  artists: Artist[];
+  isMissingOnly: boolean;
+  onChange: (isMissingOnly: boolean) => void;
+}
+
+function LibraryFilter({ artists, isMissingOnly, onChange }: LibraryFilterProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const incompleteCount = artists.filter(hasMissingTracks).length;
+
+  return (
+    <>
+      <ChipRow>
+        <Chip label={formatMessage('common.all')} isSelected={!isMissingOnly} onPress={() => onChange(false)} />
+        <Chip
+          label={formatMessage('music.incomplete')}
+          count={incompleteCount}
+          isSelected={isMissingOnly}
+          onPress={() => onChange(true)}
+        />
+      </ChipRow>
+      {isMissingOnly && incompleteCount === 0 && (
+        <StateMessage
+          icon={CircleCheck}
+          tone="success"
+          title={formatMessage('music.complete.title')}
+          message={formatMessage('music.complete.message')}
+        />
+      )}
     </>
   );
 }

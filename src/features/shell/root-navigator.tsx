@@ -23,6 +23,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="downloads/add" options={options.sheet} />
         <Stack.Screen name="downloads/details" options={options.sheet} />
         <Stack.Screen name="downloads/speed-limit" options={options.sheet} />
+        <Stack.Screen name="music/add" options={options.sheet} />
         <Stack.Screen name="music/artist" />
         <Stack.Screen name="doctor/index" />
         <Stack.Screen name="doctor/review" options={options.sheet} />

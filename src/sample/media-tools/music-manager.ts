@@ -1,13 +1,20 @@
 import { type Album, isAlbumComplete } from '@media-control/services/model/album';
 import type { Capabilities } from '@media-control/services/model/capabilities';
 import type { QueueItem } from '@media-control/services/model/library-manager';
-import type { Artist } from '@media-control/services/model/music-manager';
+import type { Artist, MusicItem } from '@media-control/services/model/music-manager';
 import { parseISO } from 'date-fns';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 
 import { requireValue } from '../errors';
-import { createAlbums, createArtists, type SceneArtist } from './music-scene';
+import {
+  ADD_CHOICES,
+  createAlbums,
+  createArtist,
+  LIBRARY_ARTISTS,
+  OTHER_ARTISTS,
+  type SceneArtist,
+} from './music-scene';
 
 const TRACK_SIZE_BYTES = 31e6;
 const DOWNLOAD_DURATION_MS = 45_000;
@@ -44,8 +51,8 @@ function mapQueueItem(album: Album, addedAtMs: number, nowMs: number): QueueItem
 }
 
 export function createMusicManager(getNowMs: () => number): Pick<Capabilities, 'musicManager' | 'downloadTracker'> {
-  const artists = createArtists();
-  const albums = createAlbums(getNowMs());
+  const artists = LIBRARY_ARTISTS.map(createArtist);
+  const albums = LIBRARY_ARTISTS.flatMap((row) => createAlbums(row, getNowMs()));
   const startTimesMs = new Map<Album, number>();
 
   function importFinishedDownloads(): void {
@@ -57,11 +64,34 @@ export function createMusicManager(getNowMs: () => number): Pick<Capabilities, '
     });
   }
 
+  function startDownloads({ kind, id }: MusicItem): void {
+    albums
+      .filter((album) => (kind === 'album' ? album.id === id : album.artistId === id && album.isMonitored))
+      .filter((album) => isReleased(album, getNowMs()) && !isAlbumComplete(album) && !startTimesMs.has(album))
+      .forEach((album) => startTimesMs.set(album, getNowMs()));
+  }
+
   return {
     musicManager: {
       async listArtists() {
         importFinishedDownloads();
         return artists.map((artist) => mapArtist(artist, albums, getNowMs()));
+      },
+      lookUpArtists: async ({ query }) =>
+        OTHER_ARTISTS.filter(({ name }) => name.toLowerCase().includes(query.toLowerCase())).map(createArtist),
+      getAddChoices: async () => ADD_CHOICES,
+      async addArtist({ artist: { name }, monitoredAlbums }) {
+        const row = requireValue(
+          OTHER_ARTISTS.find((candidate) => candidate.name === name),
+          `The artist ${name}`,
+        );
+        const artist = createArtist(row);
+        const monitoredCount = { all: row.albums.length, latest: 1, future: 0 }[monitoredAlbums];
+        artists.push(artist);
+        albums.push(
+          ...createAlbums(row, getNowMs()).map((album, index) => ({ ...album, isMonitored: index < monitoredCount })),
+        );
+        startDownloads({ kind: 'artist', id: artist.id });
       },
       async listAlbums({ artistId }) {
         importFinishedDownloads();
@@ -78,12 +108,7 @@ export function createMusicManager(getNowMs: () => number): Pick<Capabilities, '
         const record = (item.kind === 'artist' ? artists : albums).find(({ id }) => id === item.id);
         requireValue(record, `The ${item.kind} ${item.id}`).isMonitored = isMonitored;
       },
-      async startAutomaticSearch({ kind, id }) {
-        albums
-          .filter((album) => (kind === 'album' ? album.id === id : album.artistId === id && album.isMonitored))
-          .filter((album) => isReleased(album, getNowMs()) && !isAlbumComplete(album) && !startTimesMs.has(album))
-          .forEach((album) => startTimesMs.set(album, getNowMs()));
-      },
+      startAutomaticSearch: async (item) => startDownloads(item),
     },
     downloadTracker: {
       async listQueueItems() {

@@ -1,16 +1,28 @@
 import type { Album } from '@media-control/services/model/album';
 import type { ImageReference } from '@media-control/services/model/image';
-import type { Artist } from '@media-control/services/model/music-manager';
+import type { Artist, ArtistAddChoices, LookupArtist } from '@media-control/services/model/music-manager';
 import { addDays, lightFormat } from 'date-fns';
 import { kebabCase } from 'es-toolkit';
 
 import { LIDARR } from '../sample-services';
 
-export type SceneArtist = Pick<Artist, 'id' | 'name' | 'genres' | 'portrait' | 'isMonitored'>;
+export type SceneArtist = LookupArtist & Pick<Artist, 'id' | 'isMonitored'>;
 
 type AlbumRow = [name: string, artworkSlug: string, releaseOffsetDays: number, trackCount: number, fileCount: number];
 
-const ARTISTS: { name: string; genres: string[]; albums: [AlbumRow, ...AlbumRow[]] }[] = [
+interface ArtistRow extends Pick<LookupArtist, 'name' | 'disambiguation' | 'genres'> {
+  albums: [AlbumRow, ...AlbumRow[]];
+}
+
+export const ADD_CHOICES: ArtistAddChoices = {
+  qualityProfiles: [
+    { id: 1, name: 'FLAC' },
+    { id: 2, name: 'MP3-320' },
+  ],
+  rootFolders: [{ path: '/data/music', freeBytes: 8.6e11, defaultQualityProfileId: 1 }],
+};
+
+export const LIBRARY_ARTISTS: ArtistRow[] = [
   {
     name: 'Amber Static',
     genres: ['Synthwave', 'Electronic'],
@@ -45,34 +57,43 @@ const ARTISTS: { name: string; genres: string[]; albums: [AlbumRow, ...AlbumRow[
   { name: 'Zoë Lido', genres: ['Indie pop'], albums: [['Shallow End', 'the-deep-end-of-august', -180, 10, 10]] },
 ];
 
+/** The artists that can be added. The latest album of each is first. */
+export const OTHER_ARTISTS: ArtistRow[] = [
+  {
+    name: 'Amber Pines',
+    disambiguation: 'Oslo',
+    genres: ['Folk', 'Americana'],
+    albums: [
+      ['Treeline', 'what-the-pines-keep', -150, 10, 0],
+      ['Fallow', 'letters-from-the-low-field', -1200, 9, 0],
+    ],
+  },
+  { name: 'Chamber of Moths', genres: ['Darkwave'], albums: [['Lamplight', 'moth-parish', -560, 8, 0]] },
+  { name: 'Juno Drift', genres: ['Electronic'], albums: [['Archipelago', 'the-unmoored-isles', -90, 12, 0]] },
+  { name: 'Velvet Keys', genres: ['Jazz', 'Soul'], albums: [['Two Umbrellas', 'deux-parapluies', -380, 11, 0]] },
+];
+
 /** A backdrop has no lettering, so its centre serves as a cover. */
 function getArtwork(slug: string): ImageReference {
   return { kind: 'bundled', name: `backdrops/${slug}` };
 }
 
-export function createArtists(): SceneArtist[] {
-  return ARTISTS.map(({ name, genres, albums: [[, artworkSlug]] }) => ({
-    id: kebabCase(name),
-    name,
-    genres,
-    portrait: getArtwork(artworkSlug),
-    isMonitored: true,
-  }));
+export function createArtist({ albums: [[, artworkSlug]], ...facts }: ArtistRow): SceneArtist {
+  const id = kebabCase(facts.name);
+  return { ...facts, id, musicBrainzId: id, portrait: getArtwork(artworkSlug), isMonitored: true };
 }
 
-export function createAlbums(nowMs: number): Album[] {
-  return ARTISTS.flatMap((artist) =>
-    artist.albums.map(([name, artworkSlug, releaseOffsetDays, trackCount, fileCount]) => ({
-      id: kebabCase(name),
-      serviceId: LIDARR.id,
-      artistId: kebabCase(artist.name),
-      artistName: artist.name,
-      name,
-      releaseDate: lightFormat(addDays(nowMs, releaseOffsetDays), 'yyyy-MM-dd'),
-      cover: getArtwork(artworkSlug),
-      isMonitored: true,
-      trackCount,
-      fileCount,
-    })),
-  );
+export function createAlbums(artist: ArtistRow, nowMs: number): Album[] {
+  return artist.albums.map(([name, artworkSlug, releaseOffsetDays, trackCount, fileCount]) => ({
+    id: kebabCase(name),
+    serviceId: LIDARR.id,
+    artistId: kebabCase(artist.name),
+    artistName: artist.name,
+    name,
+    releaseDate: lightFormat(addDays(nowMs, releaseOffsetDays), 'yyyy-MM-dd'),
+    cover: getArtwork(artworkSlug),
+    isMonitored: true,
+    trackCount,
+    fileCount,
+  }));
 }

@@ -23,6 +23,47 @@ test('lists the artists', async () => {
   ]);
 });
 
+describe('adding an artist', () => {
+  const artist = { musicBrainzId: 'f0e1', name: 'Harbour Fog', genres: [] };
+  const addition = { artist, rootFolderPath: '/music', qualityProfileId: 1, monitoredAlbums: 'latest' as const };
+
+  test('finds an artist outside the library, with a public portrait', async () => {
+    expect(await connectLidarr().musicManager?.lookUpArtists({ query: 'fog' })).toMatchObject([
+      { name: 'Harbour Fog', disambiguation: 'Cornish trio', portrait: { kind: 'public' } },
+    ]);
+  });
+
+  test('offers the profiles and the root folders', async () => {
+    expect(await connectLidarr().musicManager?.getAddChoices()).toMatchObject({
+      qualityProfiles: [{ name: 'Any' }, { name: 'Lossless' }],
+      rootFolders: [{ path: '/music', defaultQualityProfileId: 2 }],
+    });
+  });
+
+  test("completes the options with the root folder's defaults", async () => {
+    const lidarr = createFakeLidarr();
+
+    await connectLidarr(lidarr).musicManager?.addArtist(addition);
+
+    expect(lidarr.addedArtists).toMatchObject([
+      { qualityProfileId: 1, metadataProfileId: 3, tags: [9], addOptions: { monitor: 'latest' } },
+    ]);
+  });
+
+  test('reports a duplicate', async () => {
+    const { musicManager } = connectLidarr();
+    await musicManager?.addArtist(addition);
+
+    await expect(musicManager?.addArtist(addition)).rejects.toMatchObject({ details: { reason: 'alreadyAdded' } });
+  });
+
+  test('reports a root folder that was removed', async () => {
+    const result = connectLidarr().musicManager?.addArtist({ ...addition, rootFolderPath: '/removed' });
+
+    await expect(result).rejects.toMatchObject({ details: { reason: 'notFound' } });
+  });
+});
+
 test("lists an artist's albums", async () => {
   expect(await connectLidarr().musicManager?.listAlbums({ artistId: '4' })).toMatchObject([
     { name: 'Slack Water', trackCount: 10, cover: { path: '/api/v1/mediacover/album/7/cover-500.png' } },

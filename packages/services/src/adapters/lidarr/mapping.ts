@@ -1,8 +1,8 @@
 import type { Album } from '../../model/album';
 import type { ImageReference } from '../../model/image';
-import type { Artist, MusicItem } from '../../model/music-manager';
+import type { Artist, LookupArtist, MusicItem } from '../../model/music-manager';
 import type { ServarrApi } from '../servarr/api';
-import type { AlbumResource, ArtistResource } from './schemas';
+import type { AlbumResource, ArtistResource, LookupArtistResource } from './schemas';
 
 const COVER_TYPES = { artist: 'poster', album: 'cover' };
 // .NET's minimum date stands for an unknown one.
@@ -21,12 +21,21 @@ function getCover(
   return { kind: 'service', serviceId, path };
 }
 
+export function mapLookupArtist(artist: LookupArtistResource): LookupArtist {
+  return {
+    musicBrainzId: artist.foreignArtistId,
+    name: artist.artistName,
+    disambiguation: artist.disambiguation,
+    genres: artist.genres,
+    portrait: artist.remotePoster === undefined ? undefined : { kind: 'public', url: artist.remotePoster },
+  };
+}
+
 export function mapArtist(api: ServarrApi, artist: ArtistResource): Artist {
   const { albumCount = 0, trackCount = 0, trackFileCount = 0, sizeOnDisk = 0 } = artist.statistics ?? {};
   return {
+    ...mapLookupArtist(artist),
     id: String(artist.id),
-    name: artist.artistName,
-    genres: artist.genres,
     portrait: getCover(api, 'artist', artist),
     isMonitored: artist.monitored,
     albumCount,

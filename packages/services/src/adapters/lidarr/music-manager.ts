@@ -3,6 +3,7 @@ import type { Album } from '../../model/album';
 import type { MusicManager } from '../../model/music-manager';
 import type { ServarrApi } from '../servarr/api';
 import { listUnpagedRows, startCommand } from '../servarr/library-manager';
+import { createArtistAddition } from './artist-addition';
 import { mapAlbum, mapArtist } from './mapping';
 import { albumSchema, artistSchema } from './schemas';
 
@@ -11,6 +12,8 @@ export function createMusicManager(api: ServarrApi): MusicManager {
     listUnpagedRows(api, { request, rowSchema: albumSchema, mapRow: (album) => mapAlbum(api, album) });
 
   return {
+    ...createArtistAddition(api),
+
     listArtists: () =>
       listUnpagedRows(api, {
         request: { path: '/artist' },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { makeOptional, makeOptionalList, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import { makeOptional, makeOptionalList, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
 import { countSchema, flagSchema, queueRecordSchema } from '../servarr/schemas';
 
 /** Maps Lidarr's own states to those of Radarr and Sonarr. */
@@ -14,10 +14,27 @@ const imageListSchema = makeOptionalList(
   z.object({ coverType: z.string(), extension: z.string().min(1).catch('.jpg') }),
 );
 
-export const artistSchema = z.object({
-  id: z.number(),
+export const musicRootFolderListSchema = makeRowList(
+  z.object({
+    path: z.string(),
+    freeSpace: makeOptional(z.number()),
+    defaultQualityProfileId: z.number(),
+    defaultMetadataProfileId: z.number(),
+    defaultTags: makeOptionalList(z.number()),
+  }),
+);
+
+export const lookupArtistSchema = z.object({
+  foreignArtistId: z.string(),
   artistName: z.string(),
+  disambiguation: optionalTextSchema,
   genres: makeOptionalList(z.string()),
+  remotePoster: optionalTextSchema,
+});
+export type LookupArtistResource = z.infer<typeof lookupArtistSchema>;
+
+export const artistSchema = lookupArtistSchema.extend({
+  id: z.number(),
   monitored: flagSchema,
   images: imageListSchema,
   statistics: makeOptional(

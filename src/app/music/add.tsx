@@ -1,0 +1,1 @@
+export { AddArtistSheet as default } from '@/features/music/add/add-artist-sheet';
