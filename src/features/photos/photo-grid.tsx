@@ -1,11 +1,11 @@
-import type { Photo } from '@media-control/services/model/photo-library';
+import type { ViewToken } from '@shopify/flash-list';
+import { range } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useCursorPages } from '@/connections/queries/use-cursor-pages';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { Service } from '@/database/schema/services';
 import { PageFooter } from '@/features/service-state/page-footer';
@@ -18,10 +18,14 @@ import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { GridHeader } from './grid-header';
 import { PhotoGridSkeleton, PhotoRow } from './photo-row';
-import { photosQuery } from './queries';
-import { createTimelineRows, type TimelineRow } from './timeline-rows';
+import { createTimelineRows, type TimelineRow } from './timeline/timeline-rows';
+import { useTimeline } from './timeline/use-timeline';
 
 const MAX_TILE_WIDTH = 150;
+/** The visible index is rounded down to a multiple of this, so that scrolling seldom renders the grid again. */
+const VISIBLE_INDEX_STEP = 50;
+// By default a row counts as visible only after 250 ms, which no row reaches during a fling.
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface PhotoGridProps {
   service: Service;
@@ -35,10 +39,19 @@ export function PhotoGrid({ service, albumId, header }: PhotoGridProps): ReactNo
   const router = useRouter();
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
   const columnCount = Math.ceil(useScreenWidth() / MAX_TILE_WIDTH);
-  const pages = useCursorPages(photosQuery, { service, parameters: { albumId } });
+  const [visibleIndex, setVisibleIndex] = useState(0);
+  const { outlines, photosByIndex, firstPage, pendingPage } = useTimeline({ service, albumId, visibleIndex });
+  const rows = createTimelineRows(outlines, columnCount);
 
-  function openPhoto({ id: photoId }: Photo): void {
-    router.push({ pathname: '/photos/viewer', params: { serviceId: service.id, albumId, photoId } });
+  function trackVisibleRows({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }): void {
+    const middleRow = viewableItems[Math.floor(viewableItems.length / 2)]?.item;
+    if (middleRow) {
+      setVisibleIndex(middleRow.startIndex - (middleRow.startIndex % VISIBLE_INDEX_STEP));
+    }
+  }
+
+  function openPhoto(index: number): void {
+    router.push({ pathname: '/photos/viewer', params: { serviceId: service.id, albumId, index } });
   }
 
   function renderRow({ item: row, index }: { item: TimelineRow; index: number }): ReactElement {
@@ -47,23 +60,27 @@ export function PhotoGrid({ service, albumId, header }: PhotoGridProps): ReactNo
         <SectionHeader size="large" title={formatCalendarDate(row.firstDay, 'monthYear')} />
       </View>
     ) : (
-      <PhotoRow photos={row.photos} columnCount={columnCount} onOpen={openPhoto} />
+      <PhotoRow
+        photos={range(row.photoCount).map((columnIndex) => photosByIndex.get(row.startIndex + columnIndex))}
+        columnCount={columnCount}
+        onOpen={(columnIndex) => openPhoto(row.startIndex + columnIndex)}
+      />
     );
   }
 
   return (
     <RecyclingList
       {...scrollProps}
-      data={createTimelineRows(pages.items, columnCount)}
-      keyExtractor={({ key }) => key}
+      data={rows}
+      keyExtractor={({ kind, startIndex }) => `${kind}/${startIndex}`}
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
-      onEndReached={pages.loadNextPage}
-      onEndReachedThreshold={2}
-      ListHeaderComponent={<GridHeader result={pages.firstPage}>{header}</GridHeader>}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={trackVisibleRows}
+      ListHeaderComponent={<GridHeader result={firstPage}>{header}</GridHeader>}
       ListFooterComponent={
         <PageFooter
-          pages={pages}
+          pages={{ items: rows, firstPage, pendingPage }}
           skeleton={<PhotoGridSkeleton columnCount={columnCount} />}
           empty={
             <StateMessage

@@ -17,18 +17,23 @@ import { CornerBadge } from '@/ui/components/media/corner-badge';
 const SKELETON_ROW_COUNT = 4;
 
 interface PhotoRowProps {
-  photos: Photo[];
+  /** An element is `undefined` while its page is not in memory. */
+  photos: (Photo | undefined)[];
   columnCount: number;
-  onOpen: (photo: Photo) => void;
+  onOpen: (columnIndex: number) => void;
 }
 
 export function PhotoRow({ photos, columnCount, onOpen }: PhotoRowProps): ReactNode {
-  return (
-    <CellRow
-      columnCount={columnCount}
-      renderCell={(columnIndex) => photos[columnIndex] && <PhotoTile photo={photos[columnIndex]} onOpen={onOpen} />}
-    />
-  );
+  function renderCell(columnIndex: number): ReactNode {
+    const photo = photos[columnIndex];
+    return photo ? (
+      <PhotoTile photo={photo} onOpen={() => onOpen(columnIndex)} />
+    ) : (
+      columnIndex < photos.length && <View style={styles.tile} />
+    );
+  }
+
+  return <CellRow columnCount={columnCount} renderCell={renderCell} />;
 }
 
 export function PhotoGridSkeleton({ columnCount }: { columnCount: number }): ReactNode {
@@ -63,7 +68,7 @@ function CellRow({ columnCount, renderCell }: CellRowProps): ReactNode {
   );
 }
 
-function PhotoTile({ photo, onOpen }: { photo: Photo; onOpen: (photo: Photo) => void }): ReactNode {
+function PhotoTile({ photo, onOpen }: { photo: Photo; onOpen: () => void }): ReactNode {
   const { formatMessage, formatCalendarDate } = useI18n();
   const source = useImageSource(photo.thumbnail);
   const kindLabel = formatMessage(photo.isVideo ? 'photos.videoStill' : 'photos.photo');
@@ -72,7 +77,7 @@ function PhotoTile({ photo, onOpen }: { photo: Photo; onOpen: (photo: Photo) => 
     <Pressable
       aria-label={joinLabels([kindLabel, formatCalendarDate(photo.takenOn), photo.city])}
       style={styles.tile}
-      onPress={() => onOpen(photo)}
+      onPress={() => onOpen()}
     >
       <Artwork shape="fill" source={source} placeholderIcon={ImageIcon} style={styles.artwork}>
         {photo.isVideo && <CornerBadge badge={{ icon: Video, tone: 'neutral' }} />}
@@ -84,6 +89,6 @@ function PhotoTile({ photo, onOpen }: { photo: Photo; onOpen: (photo: Photo) => 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', gap: theme.spacing.xs, paddingBottom: theme.spacing.xs },
   cell: { flex: 1 },
-  tile: { aspectRatio: 1, borderRadius: theme.radii.thumbnail },
+  tile: { aspectRatio: 1, borderRadius: theme.radii.thumbnail, backgroundColor: theme.colors.surfaceRaised },
   artwork: { borderRadius: theme.radii.thumbnail },
 }));

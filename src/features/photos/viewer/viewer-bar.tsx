@@ -9,7 +9,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Text } from '@/ui/components/text';
 import { CloseButton } from '@/ui/navigation/close-button';
 
-export function ViewerBar({ photo }: { photo: Photo }): ReactNode {
+export function ViewerBar({ photo }: { photo: Photo | undefined }): ReactNode {
   const { formatMessage, formatCalendarDate } = useI18n();
   const { top, left, right } = useSafeAreaInsets();
 
@@ -17,14 +17,16 @@ export function ViewerBar({ photo }: { photo: Photo }): ReactNode {
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.row}>
         <CloseButton isOverArtwork />
-        <View style={styles.caption}>
-          <Text role="heading" variant="headline" color="onArtwork">
-            {formatCalendarDate(photo.takenOn, 'full')}
-          </Text>
-          <Text variant="caption" color="onArtworkSecondary" numberOfLines={1}>
-            {joinDetails([photo.city, photo.isVideo ? formatMessage('photos.videoStill') : photo.fileName])}
-          </Text>
-        </View>
+        {photo && (
+          <View style={styles.caption}>
+            <Text role="heading" variant="headline" color="onArtwork">
+              {formatCalendarDate(photo.takenOn, 'full')}
+            </Text>
+            <Text variant="caption" color="onArtworkSecondary" numberOfLines={1}>
+              {joinDetails([photo.city, photo.isVideo ? formatMessage('photos.videoStill') : photo.fileName])}
+            </Text>
+          </View>
+        )}
       </View>
     </View>
   );

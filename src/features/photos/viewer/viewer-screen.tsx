@@ -3,24 +3,28 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { z } from 'zod';
 
-import { useCursorPages } from '@/connections/queries/use-cursor-pages';
 import { useService } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
 
-import { photosQuery } from '../queries';
+import { countPhotos } from '../timeline/page-outlines';
+import { useTimeline } from '../timeline/use-timeline';
 import { PhotoPager } from './photo-pager';
 import { ViewerBar } from './viewer-bar';
 
-type ViewerParameters = Partial<Record<'serviceId' | 'albumId' | 'photoId', string>>;
+const indexSchema = z.coerce.number().int().nonnegative();
+
+type ViewerParameters = Partial<Record<'serviceId' | 'albumId' | 'index', string>>;
 
 /** Opens on a photo that a grid has loaded. A link to any other leads to the timeline. */
 export function ViewerScreen(): ReactNode {
-  const { serviceId, albumId, photoId } = useLocalSearchParams<ViewerParameters>();
+  const { serviceId, albumId, index } = useLocalSearchParams<ViewerParameters>();
   const service = useService(serviceId);
+  const { data: initialIndex } = indexSchema.safeParse(index);
 
-  return service ? (
-    <Viewer service={service} albumId={albumId} initialPhotoId={photoId} />
+  return service && initialIndex !== undefined ? (
+    <Viewer service={service} albumId={albumId} initialIndex={initialIndex} />
   ) : (
     <Redirect href="/photos" />
   );
@@ -29,18 +33,23 @@ export function ViewerScreen(): ReactNode {
 interface ViewerProps {
   service: Service;
   albumId?: string;
-  initialPhotoId?: string;
+  initialIndex: number;
 }
 
-function Viewer({ service, albumId, initialPhotoId }: ViewerProps): ReactNode {
+function Viewer({ service, albumId, initialIndex }: ViewerProps): ReactNode {
   const { width, height } = useWindowDimensions();
-  const { items: photos, loadNextPage } = useCursorPages(photosQuery, { service, parameters: { albumId } });
-  const [photoId, setPhotoId] = useState(initialPhotoId);
+  const [visibleIndex, setVisibleIndex] = useState(initialIndex);
   const [isBarVisible, setIsBarVisible] = useState(true);
-  const index = photos.findIndex(({ id }) => id === photoId);
-  const photo = photos[index];
+  // Reading a page again could move another photo to `visibleIndex`.
+  const { outlines, photosByIndex, pendingPage } = useTimeline({
+    service,
+    albumId,
+    visibleIndex,
+    staleTimeMs: Infinity,
+  });
+  const photoCount = countPhotos(outlines);
 
-  if (!photo) {
+  if (initialIndex >= photoCount) {
     return <Redirect href="/photos" />;
   }
   return (
@@ -49,14 +58,15 @@ function Viewer({ service, albumId, initialPhotoId }: ViewerProps): ReactNode {
       <PhotoPager
         // A rotation changes the offset of every page.
         key={width}
-        photos={photos}
-        initialIndex={index}
+        photoCount={photoCount}
+        photosByIndex={photosByIndex}
+        hasFailed={pendingPage?.error !== undefined}
+        initialIndex={visibleIndex}
         viewport={{ width, height }}
-        onIndexChange={(newIndex) => setPhotoId((currentId) => photos[newIndex]?.id ?? currentId)}
+        onIndexChange={setVisibleIndex}
         onTap={() => setIsBarVisible((isVisible) => !isVisible)}
-        onEndReached={loadNextPage}
       />
-      {isBarVisible && <ViewerBar photo={photo} />}
+      {isBarVisible && <ViewerBar photo={photosByIndex.get(visibleIndex)} />}
     </View>
   );
 }
