@@ -10,6 +10,7 @@ import {
   startOfMonth,
   startOfWeek,
 } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import { chunk } from 'es-toolkit';
 
 // Every date in this directory is `YYYY-MM-DD` in the device's time zone, so dates compare as strings.
@@ -34,5 +35,5 @@ export function listWeeks({ startDate, endDate }: DateRange, weekStartsOn: Day):
     start: startOfWeek(parseISO(startDate), { weekStartsOn }),
     end: endOfWeek(parseISO(endDate), { weekStartsOn }),
   });
-  return chunk(days.map(toCalendarDate), 7);
+  return chunk(days.map(toCalendarDate), daysInWeek);
 }

@@ -9,8 +9,8 @@ interface PlayerLayout {
   isLandscape: boolean;
   /** A tablet or a desktop window, in either orientation. */
   isLarge: boolean;
-  /** Whether the title and the picker buttons fit on one line. */
-  isSingleLine: boolean;
+  /** Whether the title fits in the top bar, and the picker buttons beside the scrubber. */
+  isWide: boolean;
   /** The distance of the controls from each edge of the window. */
   margins: EdgeInsets;
   contentWidth: number;
@@ -20,14 +20,14 @@ export function usePlayerLayout(): PlayerLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLarge = Math.min(width, height) >= MIN_LARGE_WINDOW_SIZE;
-  const isSingleLine = width >= MIN_LARGE_WINDOW_SIZE;
+  const isWide = width >= MIN_LARGE_WINDOW_SIZE;
   const verticalMargin = isLarge ? spacing.xxl : spacing.md;
-  const sideMargin = Math.max(insets.left, insets.right, isSingleLine ? spacing.xxl : spacing.lg);
+  const sideMargin = Math.max(insets.left, insets.right, isWide ? spacing.xxl : spacing.lg);
 
   return {
     isLandscape: width > height,
     isLarge,
-    isSingleLine,
+    isWide,
     contentWidth: width - 2 * sideMargin,
     margins: {
       top: Math.max(insets.top, verticalMargin),

@@ -13,31 +13,30 @@ import { ServiceErrorMessage } from '@/features/service-state/service-error-mess
 import { useI18n } from '@/i18n/use-i18n';
 import { Button, type ButtonAction } from '@/ui/components/controls/button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
-import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
-import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+import { COLUMN_PADDING, useColumnListProps } from '@/ui/navigation/use-column-list-props';
 
 import { getMonthRange } from '../dates';
 import { DayHeader } from '../entries/day-header';
-import { EntryRow } from '../entries/entry-row';
+import { EntryList } from '../entries/entry-list';
 import { useCalendarEntries } from '../entries/use-calendar-entries';
 import { KindFilterBanner } from '../kind-filter';
-import { type AgendaItem, listAgendaItems } from './agenda-items';
+import { type AgendaDay, listAgendaDays } from './agenda-days';
 
 const INITIAL_MONTH_COUNT = 2;
 
 export function AgendaView({ today, viewPicker }: { today: string; viewPicker: ReactNode }): ReactNode {
   const { formatMessage, formatCalendarDate } = useI18n();
   const { refreshQueries } = useRefresh();
-  const listRef = useRef<FlashListRef<AgendaItem>>(null);
+  const listRef = useRef<FlashListRef<AgendaDay>>(null);
   useScrollToTop(listRef);
-  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
+  const listProps = useColumnListProps({ onRefresh: refreshQueries });
   const [monthCount, setMonthCount] = useState(INITIAL_MONTH_COUNT);
   const { results, entries } = useCalendarEntries(range(monthCount).map((offset) => getMonthRange(today, offset)));
 
-  const items = listAgendaItems(entries, today);
-  const state = selectFeedState(results, items.length);
+  const days = listAgendaDays(entries, today);
+  const state = selectFeedState(results, days.length);
   const nextMonthName = formatCalendarDate(getMonthRange(today, monthCount).startDate, 'monthYear');
   const nextMonthAction = {
     label: formatMessage('calendar.showMonth', { month: nextMonthName }),
@@ -47,33 +46,29 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
 
   return (
     <RecyclingList
-      {...scrollProps}
+      {...listProps}
       ref={listRef}
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      renderItem={({ item }) => <AgendaCell item={item} today={today} />}
+      masonry
+      data={days}
+      keyExtractor={({ date }) => date}
+      renderItem={({ item: day }) => (
+        <View style={styles.day}>
+          <DayHeader date={day.date} today={today} entryCount={day.entries.length} />
+          <EntryList entries={day.entries} today={today} />
+        </View>
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           {viewPicker}
           {state.kind !== 'failed' && <ServiceBanner results={results} fallback={<KindFilterBanner />} />}
         </View>
       }
-      ListFooterComponent={<AgendaFooter state={state} nextMonthAction={nextMonthAction} />}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <AgendaFooter state={state} nextMonthAction={nextMonthAction} />
+        </View>
+      }
     />
-  );
-}
-
-function AgendaCell({ item, today }: { item: AgendaItem; today: string }): ReactNode {
-  if (item.kind === 'day') {
-    return <DayHeader date={item.date} today={today} entryCount={item.entryCount} />;
-  }
-  return (
-    <View style={item.isLast && styles.lastCell}>
-      <ListGroupCell isFirst={item.isFirst} isLast={item.isLast}>
-        <EntryRow entry={item.entry} today={today} />
-      </ListGroupCell>
-    </View>
   );
 }
 
@@ -100,6 +95,7 @@ function AgendaFooter({ state, nextMonthAction }: { state: FeedState; nextMonthA
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
-  lastCell: { paddingBottom: theme.spacing.md },
+  header: { gap: theme.spacing.sm, paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.sm },
+  day: { paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.md },
+  footer: { paddingHorizontal: COLUMN_PADDING },
 }));

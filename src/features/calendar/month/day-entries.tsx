@@ -6,11 +6,9 @@ import type { FeedState } from '@/features/service-state/feed-state';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
-import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 
-import { EntryRow } from '../entries/entry-row';
-import { getEntryKey } from '../entries/merge-entries';
+import { EntryList } from '../entries/entry-list';
 import type { DateSelection } from './date-selection';
 
 interface DayEntriesProps extends Omit<DateSelection, 'selectedDate'> {
@@ -29,13 +27,7 @@ export function DayEntries({ state, entries, nextReleaseDate, today, onSelectDat
     case 'failed':
       return <ServiceErrorMessage layout="notice" service={state.service} error={state.error} />;
     case 'loaded':
-      return (
-        <ListGroup>
-          {entries.map((entry) => (
-            <EntryRow key={getEntryKey(entry)} entry={entry} today={today} />
-          ))}
-        </ListGroup>
-      );
+      return <EntryList entries={entries} today={today} />;
     default:
       return (
         <StateMessage

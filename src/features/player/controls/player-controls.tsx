@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Spinner } from '@/ui/components/feedback/spinner';
 import { Scrim } from '@/ui/components/media/scrim';
+import { sizes } from '@/ui/theme/tokens';
 
 import { FadeLayer } from '../fade-layer';
 import type { PickerName } from '../pickers/picker-options';
@@ -18,6 +19,8 @@ import { TimelinePrompt } from './timeline-prompt';
 import { TopBar } from './top-bar';
 import { TransportButtons } from './transport-buttons';
 import { useControlsVisibility } from './use-controls-visibility';
+
+const SCRIM_OPACITY = 0.7;
 
 interface PlayerControlsProps {
   /** Receives the height that the video has to leave free at the bottom of the window. */
@@ -36,10 +39,9 @@ export function PlayerControls({ onVideoInsetChange }: PlayerControlsProps): Rea
   });
   const { top, bottom, left, right } = margins;
 
-  // The system draws subtitles into the video, where the bottom bar would cover them for the whole of a pause.
+  // The system draws subtitles into the video, where the bottom bar would cover them.
   const hasSubtitles = usePlaybackState(hasLocalSubtitles);
-  const isPaused = usePlaybackState((state) => state.isPaused);
-  const videoInset = hasSubtitles && isPaused && isVisible && isLandscape ? bottom + bottomBarHeight : 0;
+  const videoInset = hasSubtitles && isVisible && isLandscape ? bottom + bottomBarHeight : 0;
   useEffect(() => onVideoInsetChange(videoInset), [videoInset, onVideoInsetChange]);
 
   /** Keeps the controls up while they are in use, and leaves the touch to its target. */
@@ -57,7 +59,8 @@ export function PlayerControls({ onVideoInsetChange }: PlayerControlsProps): Rea
       {isVisible && (
         <FadeLayer>
           {!hasSubtitles && <View style={styles.dimmer} />}
-          {videoInset === 0 && <Scrim extent={2 * (bottom + bottomBarHeight)} opacity={0.4} />}
+          <Scrim edge="top" extent={2 * (top + sizes.touchTarget)} opacity={SCRIM_OPACITY} />
+          {videoInset === 0 && <Scrim extent={2 * (bottom + bottomBarHeight)} opacity={SCRIM_OPACITY} />}
           <View onStartShouldSetResponderCapture={observeTouch} style={[styles.bar, { top, left, right }]}>
             <TopBar />
           </View>

@@ -19,15 +19,22 @@ import { selectCastBlock } from '../session/cast-block';
 import { hasLocalPicture } from '../session/playback-state';
 import { usePlaybackSession, usePlaybackState } from '../session-context';
 import { usePlayerLayout } from '../use-player-layout';
+import { ItemTitle } from './item-title';
 
 export function TopBar(): ReactNode {
   const { formatMessage } = useI18n();
+  const { isWide } = usePlayerLayout();
   const { playNextItem } = usePlaybackSession();
   const hasNextItem = usePlaybackState(({ nextItem }) => nextItem !== undefined);
 
   return (
     <View style={styles.bar}>
       <CloseButton isOverArtwork />
+      {isWide && (
+        <View style={styles.title}>
+          <ItemTitle />
+        </View>
+      )}
       <View style={styles.buttonGroup}>
         {hasNextItem && (
           <GroupButton icon={SkipForward} label={formatMessage('player.nextEpisode')} onPress={playNextItem} />
@@ -143,6 +150,7 @@ function RotateButton(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flex: 1, paddingHorizontal: theme.spacing.lg },
   buttonGroup: {
     flexDirection: 'row',
     paddingHorizontal: theme.spacing.xs,

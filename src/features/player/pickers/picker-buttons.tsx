@@ -24,7 +24,7 @@ const PICKER_ICONS: Record<PickerName, IconComponent> = {
 
 export function PickerButtons({ onOpenPicker }: { onOpenPicker: (name: PickerName) => void }): ReactNode {
   const { formatMessage } = useI18n();
-  const { isSingleLine } = usePlayerLayout();
+  const { isWide } = usePlayerLayout();
   const source = usePlaybackState((state) => state.source);
   const quality = usePlaybackState((state) => state.quality);
   const playbackRate = usePlaybackState((state) => state.playbackRate);
@@ -48,7 +48,7 @@ export function PickerButtons({ onOpenPicker }: { onOpenPicker: (name: PickerNam
             key={name}
             isDisabled={states[name].isDisabled}
             onPress={() => onOpenPicker(name)}
-            style={[styles.button, isSingleLine ? styles.compactButton : styles.stretchedButton]}
+            style={[styles.button, isWide ? styles.compactButton : styles.stretchedButton]}
           >
             <Icon icon={PICKER_ICONS[name]} size={22} color={color} />
             <Text variant="footnoteStrong" color={color} numberOfLines={1}>

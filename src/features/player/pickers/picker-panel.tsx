@@ -69,7 +69,7 @@ function PickerOptions({ name, onClose }: PickerProps): ReactNode {
 /** A list over the video, which keeps playing. */
 export function PickerPanel({ name, onClose }: PickerProps): ReactNode {
   const { formatMessage } = useI18n();
-  const { margins, isSingleLine } = usePlayerLayout();
+  const { margins, isWide } = usePlayerLayout();
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -96,7 +96,7 @@ export function PickerPanel({ name, onClose }: PickerProps): ReactNode {
           onPress={onClose}
           style={styles.dismissArea}
         />
-        <View style={[styles.panel, isSingleLine && styles.narrowPanel]}>
+        <View style={[styles.panel, isWide && styles.narrowPanel]}>
           <Text role="heading" variant="headline" color="onArtwork" style={styles.title}>
             {formatMessage(`player.picker.${name}`)}
           </Text>

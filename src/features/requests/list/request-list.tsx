@@ -13,19 +13,12 @@ import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
-import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
-import { CARD_GAP } from '@/ui/components/media/card-layout';
-import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
-import { useScreenInset } from '@/ui/theme/use-screen-inset';
+import { COLUMN_PADDING, useColumnListProps } from '@/ui/navigation/use-column-list-props';
 
 import { createListItems, type ListItem, type RequestItem } from './list-items';
 import { RequestRow } from './request-row';
 import { StatusChips } from './status-chips';
-
-const MIN_COLUMN_WIDTH = 340;
-// FlashList has no column gap, so each cell has half of it on both sides, taken out of the screen inset.
-const CELL_PADDING = CARD_GAP / 2;
 
 interface RequestListProps {
   items: RequestItem[];
@@ -37,21 +30,17 @@ export function RequestList({ items, results }: RequestListProps): ReactNode {
   const [status, setStatus] = useState<RequestStatus>();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
-  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
-  const paddingHorizontal = useScreenInset() - CELL_PADDING;
-  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
+  const listProps = useColumnListProps({ onRefresh: useRefresh().refreshQueries });
 
   return (
     <RecyclingList
-      {...scrollProps}
+      {...listProps}
       ref={listRef}
-      contentContainerStyle={[scrollProps.contentContainerStyle, { paddingHorizontal }]}
       data={createListItems(items, status)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      numColumns={columnCount}
       overrideItemLayout={(layout, { kind }) => {
-        layout.span = kind === 'header' ? columnCount : 1;
+        layout.span = kind === 'header' ? listProps.numColumns : 1;
       }}
       renderItem={({ item }) =>
         item.kind === 'header' ? (
@@ -91,7 +80,7 @@ export function RequestList({ items, results }: RequestListProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.sm, paddingHorizontal: CELL_PADDING, paddingBottom: theme.spacing.sm },
-  sectionHeader: { paddingHorizontal: CELL_PADDING, paddingTop: 6, paddingBottom: theme.spacing.sm },
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: CARD_GAP },
+  header: { gap: theme.spacing.sm, paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.sm },
+  sectionHeader: { paddingHorizontal: COLUMN_PADDING, paddingTop: 6, paddingBottom: theme.spacing.sm },
+  cell: { flexGrow: 1, paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.md },
 }));
