@@ -5,6 +5,7 @@ import { getServiceAt, startTestRuntime, waitForConnection } from '@test/start-t
 import { readFromService, writeToService } from './call-service';
 import { refreshEntitlement } from './entitlement';
 import type { Runtime } from './runtime';
+import { removeService } from './service-actions';
 
 const callManager = async () => 'called';
 
@@ -43,6 +44,14 @@ describe('after a lapse', () => {
     await expect(writeToService(runtime, getManagerTarget(runtime, 1), callManager)).rejects.toMatchObject({
       writeBlock: 'subscriptionLapsed',
     });
+  });
+
+  test('a later service can be removed', async () => {
+    const runtime = await startLapsedRuntime();
+
+    await removeService(runtime, getServiceAt(runtime, 1));
+
+    expect(runtime.store.getState().services).toMatchObject([{ type: 'radarr' }]);
   });
 
   test('a later service stays readable', async () => {

@@ -1,3 +1,6 @@
+import { SERVICE_DEFINITIONS } from '@media-control/services/registry';
+import { difference } from 'es-toolkit';
+
 import {
   createSampleStack,
   getDownload,
@@ -21,6 +24,15 @@ test('creates an adapter for each sample service', () => {
   const adapters = createSampleAdapters({ getNowMs: () => SAMPLE_START_MS });
 
   expect([...adapters.keys()]).toEqual(SAMPLE_SERVICES.map((service) => service.id));
+});
+
+test('implements every capability except syncStore, because sample data is never synced', () => {
+  const adapters = createSampleAdapters({ getNowMs: () => SAMPLE_START_MS });
+  const allCapabilities = SERVICE_DEFINITIONS.flatMap(({ capabilities }) => capabilities);
+
+  const sampleCapabilities = [...adapters.values()].flatMap((adapter) => Object.keys(adapter));
+
+  expect(difference<string>(allCapabilities, sampleCapabilities)).toEqual(['syncStore']);
 });
 
 test('shares no state with adapters that were created earlier', async () => {

@@ -3,8 +3,8 @@ import { getCookie, setCookie } from 'hono/cookie';
 import { z } from 'zod';
 
 import { createFakeJsonRpc } from './fake-json-rpc';
+import { NON_ASCII_PASSWORD } from './non-ascii-password';
 
-const PASSWORD = 'deluge';
 const SESSION_ID = 'session-1';
 
 const TORRENT: Record<string, unknown> = {
@@ -35,13 +35,22 @@ export interface FakeDelugeOptions {
 type Methods = Record<string, (params: unknown[]) => unknown>;
 
 function createDaemonMethods({ torrents = [], labels, isSessionPaused = false }: FakeDelugeOptions): Methods {
-  const actionNames = ['pause_torrents', 'resume_torrents', 'resume_session', 'remove_torrent', 'set_config'];
+  const actionNames = [
+    'pause_torrents',
+    'resume_torrents',
+    'resume_session',
+    'remove_torrent',
+    'set_config',
+    'force_reannounce',
+    'force_recheck',
+  ];
   return {
     'daemon.get_version': () => '2.2.0',
     'core.get_enabled_plugins': () => (labels ? ['Label'] : []),
     'core.is_session_paused': () => isSessionPaused,
     'core.get_config_value': () => -1,
     'core.get_free_space': () => -1,
+    'core.add_torrent_url': () => `a${torrents.length + 1}`,
     'core.get_torrents_status': ([, keys]) =>
       Object.fromEntries(
         torrents.map((torrent, index) => [
@@ -59,7 +68,7 @@ export function createFakeDeluge(options: FakeDelugeOptions = {}) {
   let daemonMethods: Methods | undefined;
   const webMethods: Methods = {
     'auth.check_session': () => false,
-    'auth.login': ([password]) => password === PASSWORD,
+    'auth.login': ([password]) => password === NON_ASCII_PASSWORD,
     'web.connected': () => daemonMethods !== undefined,
     'web.get_hosts': () => [['host-1', '127.0.0.1', 58_846, 'localclient']],
     'web.connect': ([hostId]) => {
@@ -84,5 +93,5 @@ export function createFakeDeluge(options: FakeDelugeOptions = {}) {
     return context.json({ result, error: null });
   });
 
-  return { ...server, credentials: { password: PASSWORD } };
+  return { ...server, credentials: { password: NON_ASCII_PASSWORD } };
 }

@@ -1,9 +1,11 @@
 import { Hono } from 'hono';
 import { basicAuth } from 'hono/basic-auth';
 
+import { NON_ASCII_PASSWORD } from './non-ascii-password';
+
 type ApiVersion = 3 | 4 | 5;
 
-const CREDENTIALS = { username: 'glances', password: 'glances-password' };
+const CREDENTIALS = { username: 'glances', password: NON_ASCII_PASSWORD };
 
 /** Each version reports the same rates: `rateBps` received and half of that sent. */
 function createInterface(apiVersion: ApiVersion, name: string, rateBps: number) {

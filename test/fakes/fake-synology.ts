@@ -1,8 +1,10 @@
 import { Hono } from 'hono';
 
+import { NON_ASCII_PASSWORD } from './non-ascii-password';
+
 export const SYNOLOGY_ONE_TIME_CODE = '492039';
 
-const CREDENTIALS = { username: 'alex', password: 'correct horse+battery' };
+const CREDENTIALS = { username: 'alex', password: NON_ASCII_PASSWORD };
 const DEVICE_TOKEN = 'device-token';
 
 export interface FakeSynologyOptions {

@@ -4,6 +4,7 @@ import { createDatabase } from '@/database/database';
 import { listCachedQueries } from '@/database/repositories/cached-query-repository';
 import { toCalendarDate } from '@/features/calendar/dates';
 import { createSamplePlatform } from '@test/connected-platform';
+import { createFakeBazarr } from '@test/fakes/media-tools/fake-bazarr';
 import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
 import { createFakeProwlarr } from '@test/fakes/media-tools/fake-prowlarr';
 import { createFakeTautulli } from '@test/fakes/media-tools/fake-tautulli';
@@ -113,4 +114,19 @@ test("Stats shows each viewer's total", async () => {
   await openWithService('/stats', 'tautulli', createFakeTautulli());
 
   expect(await screen.findByText('Who watched most')).toBeOnTheScreen();
+});
+
+test.each([
+  ['prowlarr', 'Test Lantern', '/indexers', createFakeProwlarr],
+  ['lidarr', 'Stop monitoring Slack Water', '/music/artist?artistId=4', createFakeLidarr],
+  ['bazarr', /^Fetch subtitle: Whorl/, '/subtitles', createFakeBazarr],
+] as const)('when %s goes offline, %s is disabled', async (type, name, initialUrl, createServer) => {
+  const { platform, disconnectServer } = await createSingleServicePlatform(type, createServer());
+  await renderApp({ platform, initialUrl });
+  await screen.findByRole('button', { name, disabled: false });
+
+  disconnectServer();
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });

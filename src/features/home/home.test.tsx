@@ -213,6 +213,17 @@ describe('offline', () => {
     expect(await screen.findByRole('button', { name: 'Request' })).toBeDisabled();
   });
 
+  test('rows older than 24 hours are not shown while their server is still answering', async () => {
+    const { app, platform } = await renderLoadedHome(['jellyfin']);
+    await app.unmount();
+    jest.setSystemTime(Date.now() + millisecondsInDay + millisecondsInHour);
+
+    await renderApp({ platform: { ...platform, httpTransport: createPendingResponse } });
+
+    expect(screen.getByRole('heading', { name: 'Continue Watching' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: RESUME_CARD })).not.toBeOnTheScreen();
+  });
+
   test('Coming Soon still shows on the next day', async () => {
     const home = await renderLoadedHome(['sonarr']);
 

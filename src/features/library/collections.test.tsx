@@ -6,7 +6,7 @@ import { createFakeBooks, PAGE_COUNT } from '@test/fakes/books/fake-books';
 import { createFakeKomga } from '@test/fakes/books/fake-komga';
 import { createFakeImmich } from '@test/fakes/fake-immich';
 import { renderApp } from '@test/render-app';
-import { pressButton } from '@test/screen-actions';
+import { advanceTime, pressButton } from '@test/screen-actions';
 import { createSingleServicePlatform } from '@test/single-service-platform';
 
 async function openScreen(initialUrl: string, type: ServiceType, server: ReturnType<typeof createFakeKomga>) {
@@ -44,6 +44,17 @@ describe('Books', () => {
     await userEvent.type(await screen.findByPlaceholderText('Search books'), 'zebra');
 
     expect(await screen.findByText('No matching books')).toBeOnTheScreen();
+  });
+
+  test('cannot mark a book while the server is offline', async () => {
+    const { disconnectServer } = await openScreen('/books', 'komga', createFakeKomga());
+    await pressButton(/^Volume 3/);
+    await screen.findByRole('button', { name: 'Mark as finished' });
+
+    disconnectServer();
+    await advanceTime(60_000);
+
+    expect(screen.getByRole('button', { name: 'Mark as finished' })).toBeDisabled();
   });
 
   test('marks a book as finished on the server', async () => {

@@ -1,9 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
 import { importDownload } from '@dev/fake-services/state/pipeline';
 import { createConnectedPlatform, createSamplePlatform, runEarlierLaunch } from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
+import { advanceTime } from '@test/screen-actions';
 import { refreshIndex } from '@test/title-index';
 
 const ALL_TYPES: FakeServiceType[] = ['jellyfin', 'radarr', 'sonarr'];
@@ -70,6 +72,20 @@ test('does not download a library again while its index is fresh', async () => {
   const { requests } = await openIndexedLibrary(['radarr']);
 
   expect(requests.filter(({ url }) => url.includes('/api/v3/movie'))).toHaveLength(1);
+});
+
+test('shows the stored titles while a slow refresh runs', async () => {
+  const { platform } = await createIndexedPlatform(['radarr']);
+  const { httpTransport } = platform;
+  const readLibrary = jest.fn(() => new Promise<Response>(noop));
+  platform.httpTransport = (request) => (request.url.includes('/v3/movie') ? readLibrary() : httpTransport(request));
+  jest.useFakeTimers({ now: Date.now() + 60_000 });
+
+  await openLibrary({ platform });
+  await advanceTime(26_000);
+
+  expect(readLibrary).toHaveBeenCalled();
+  expect(await findButton(/^Fathom Song/)).toBeOnTheScreen();
 });
 
 test('shows the stored titles while every service is unreachable', async () => {

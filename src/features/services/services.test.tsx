@@ -204,6 +204,26 @@ describe('Test', () => {
     expect(await screen.findByLabelText('Sign-in, Not tested')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['media.example.com:8920', 'https://media.example.com:8920'],
+    ['192.168.1.20:7878', 'http://192.168.1.20:7878'],
+  ])('shows that %s stands for %s', async (address, expectedUrl) => {
+    await openFilledForm(createDevice().platform, address);
+
+    expect(await screen.findByText(`Connects to ${expectedUrl}`)).toBeOnTheScreen();
+  });
+
+  test('saves the credentials of a pasted address in the secure store only', async () => {
+    const { platform } = createDevice();
+    await openFilledForm(platform, 'https://user:proxy-secret@radarr.example.com');
+
+    await pressButton('Save');
+    await screen.findByRole('tab', { name: 'Home' });
+
+    expect([...platform.secrets.values()].join()).toContain('proxy-secret');
+    expect(JSON.stringify(await listSavedServices(platform))).not.toContain('proxy-secret');
+  });
+
   test('offers the final URL of a redirect', async () => {
     const redirect = {
       app: { fetch: () => new Response(null, { status: 301, headers: { location: `${REMOTE_URL}/ping` } }) },

@@ -1,9 +1,10 @@
 import { type Context, Hono } from 'hono';
 import { getCookie, setCookie } from 'hono/cookie';
 
+import { NON_ASCII_PASSWORD } from '../non-ascii-password';
 import { createBlockingTimer } from './blocking-timer';
 
-const CREDENTIALS = { username: 'admin', password: 'adguard-password' };
+const CREDENTIALS = { username: 'admin', password: NON_ASCII_PASSWORD };
 const SESSION_ID = '5f1c0a77';
 const MAX_FAILED_LOGIN_COUNT = 5;
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { Hono } from 'hono';
 
+import { NON_ASCII_PASSWORD } from '../non-ascii-password';
 import { createBlockingTimer } from './blocking-timer';
 
-const PASSWORD = 'pihole-password';
 const MAX_SESSION_COUNT = 16;
 
 const SUMMARY = {
@@ -41,7 +41,7 @@ export function createFakePihole({ hasPassword = true, hasTwoFactor = false, oth
     if (!hasPassword) {
       return context.json(createSession(true));
     }
-    if (password !== PASSWORD) {
+    if (password !== NON_ASCII_PASSWORD) {
       return context.json(createSession(false), 401);
     }
     if (hasTwoFactor) {
@@ -81,5 +81,11 @@ export function createFakePihole({ hasPassword = true, hasTwoFactor = false, oth
     return context.json({ domains, total_queries: 200, blocked_queries: 50 });
   });
 
-  return { type: 'pihole', app, credentials: hasPassword ? { password: PASSWORD } : {}, blocking, sessionIds } as const;
+  return {
+    type: 'pihole',
+    app,
+    credentials: hasPassword ? { password: NON_ASCII_PASSWORD } : {},
+    blocking,
+    sessionIds,
+  } as const;
 }

@@ -2,7 +2,9 @@ import { range } from 'es-toolkit';
 import { type Context, Hono } from 'hono';
 import { getCookie, setCookie } from 'hono/cookie';
 
-export const UNIFI_ACCOUNT = { username: 'viewer', password: 'unifi-password' };
+import { NON_ASCII_PASSWORD } from '../non-ascii-password';
+
+export const UNIFI_ACCOUNT = { username: 'viewer', password: NON_ASCII_PASSWORD };
 const API_KEY = 'unifi-api-key';
 const SESSION_ID = 'unifi-session';
 const SITE_ID = '3f0c8a52-6c1e-4d0b-9a57-0d6f4f1f2b11';

@@ -96,3 +96,13 @@ test('a restore also outranks the tombstones on a server that the device joins a
 
   expect([phone, tablet].map(listServiceNames)).toEqual([['Films'], ['Films']]);
 });
+
+test('exports every service after a lapse', async () => {
+  const phone = await startDevice(['Anime', 'Films']);
+  const tablet = await startDevice();
+  phone.store.setState({ entitlement: { tier: 'free' } });
+
+  await restoreText(tablet, (await createBackupFile(phone, PASSPHRASE)).text);
+
+  expect(listServiceNames(tablet)).toEqual(['Anime', 'Films']);
+});
