@@ -1,12 +1,11 @@
-import { pino } from 'pino';
-
 import type { Config } from '../config';
 import type { Database } from '../database/database';
+import { createLogger } from '../logger';
 import { startServer } from '../server';
 
 /** Resolves after SIGTERM or SIGINT, when the server has shut down. */
 export async function runServeCommand(config: Config, database: Database): Promise<void> {
-  const logger = pino({ level: config.logLevel });
+  const logger = createLogger(config.logLevel);
   const server = await startServer(config, database, logger);
   logger.info({ url: config.publicUrl, port: server.port, tlsMode: config.tlsMode }, 'Companion started');
 
