@@ -1,11 +1,12 @@
 /** Generates both native projects in a temporary directory, and asserts the settings that the app depends on. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { difference, partition, uniq } from 'es-toolkit';
 import { AndroidConfig } from 'expo/config-plugins';
 import { z } from 'zod';
 
@@ -19,24 +20,34 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
 ];
-const EXPECTED_ANDROID_PERMISSIONS = [
-  'android.permission.ACCESS_COARSE_LOCATION',
-  'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.CAMERA',
-  'android.permission.FOREGROUND_SERVICE',
-  'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
-  'android.permission.INTERNET',
-  'android.permission.USE_BIOMETRIC',
-  'android.permission.USE_FINGERPRINT',
-  'android.permission.VIBRATE',
-  'com.android.vending.BILLING',
-];
+const EXPECTED_IOS_PRIVACY_CATEGORIES = ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'];
+const ANDROID_PERMISSIONS_BY_PURPOSE = {
+  connections: ['INTERNET', 'ACCESS_NETWORK_STATE'],
+  wifiName: ['ACCESS_WIFI_STATE', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'],
+  scanner: ['CAMERA'],
+  backgroundPlayback: ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'],
+  alerts: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
+  // Without DETECT_SCREEN_CAPTURE, expo-screen-capture throws at launch from Android 14.
+  appLock: ['USE_BIOMETRIC', 'USE_FINGERPRINT', 'DETECT_SCREEN_CAPTURE'],
+  haptics: ['VIBRATE'],
+  purchases: ['com.android.vending.BILLING'],
+};
+
+const androidProjectSchema = z.object({ sourceDir: z.string() });
+const expoModulesSchema = z.object({ modules: z.array(z.object({ projects: z.array(androidProjectSchema) })) });
+const reactNativeConfigSchema = z.object({
+  dependencies: z.record(z.string(), z.object({ platforms: z.object({ android: androidProjectSchema }) })),
+});
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
 
 function runCommand(name: string, commandArguments: string[]): string {
   const options = { cwd: outputDirectory, env: { ...process.env, EXPO_OFFLINE: '1' } };
   return execFileSync(path.resolve('node_modules/.bin', name), commandArguments, options).toString();
+}
+
+function runAutolinking(command: 'resolve' | 'react-native-config', platform: 'apple' | 'android'): string {
+  return runCommand('expo-modules-autolinking', [command, '--platform', platform, '--json']);
 }
 
 function readOutputFile(filePath: string): string {
@@ -62,7 +73,11 @@ function checkIosProject(): void {
   assert.equal(info.UIRequiresFullScreen, false);
   // iOS ignores NSAllowsArbitraryLoads when NSAllowsLocalNetworking is present, which blocks Tailscale addresses.
   assert.equal(JSON.stringify(info.NSAppTransportSecurity), '{"NSAllowsArbitraryLoads":true}');
-  assert.equal(readPlist('MediaControl.entitlements')['com.apple.developer.networking.wifi-info'], true);
+  assert.deepEqual(info.UIBackgroundModes, ['audio', 'processing']);
+  assert.deepEqual(Object.keys(readPlist('MediaControl.entitlements')), ['com.apple.developer.networking.wifi-info']);
+
+  const privacyManifest = readOutputFile('ios/MediaControl/PrivacyInfo.xcprivacy');
+  assert.deepEqual(privacyManifest.match(/(?<=NSPrivacyAccessedAPICategory)\w+/g), EXPECTED_IOS_PRIVACY_CATEGORIES);
 
   const usageKeys = Object.keys(info).filter((key) => key.includes('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
@@ -79,6 +94,7 @@ async function checkAndroidProject(): Promise<void> {
   assert.partialDeepStrictEqual(AndroidConfig.Scheme.getSchemesFromManifest(manifest), ['mediacontrol']);
   assert.partialDeepStrictEqual(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$, {
     'android:allowBackup': 'false',
+    // allowBackup does not cover a transfer to a new device. These rules leave out the secure store and the database.
     'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
     'android:networkSecurityConfig': '@xml/network_security_config',
   });
@@ -87,32 +103,56 @@ async function checkAndroidProject(): Promise<void> {
   assert.match(networkSecurityXml, /<base-config cleartextTrafficPermitted="true">/);
   assert.match(networkSecurityXml, /<certificates src="user" \/>/);
 
-  const permissions = manifest.manifest['uses-permission']
-    ?.filter((element) => element.$['tools:node'] !== 'remove')
-    .map((element) => element.$['android:name']);
-  assert.deepEqual(permissions?.sort(), EXPECTED_ANDROID_PERMISSIONS);
   assert.partialDeepStrictEqual(manifest.manifest['uses-feature'], [
     { $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' } },
   ]);
 }
 
+function listAndroidLibraryDirectories(): string[] {
+  const { modules } = expoModulesSchema.parse(JSON.parse(runAutolinking('resolve', 'android')));
+  const { dependencies } = reactNativeConfigSchema.parse(JSON.parse(runAutolinking('react-native-config', 'android')));
+  return [
+    ...modules.flatMap(({ projects }) => projects),
+    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
+  ].map(({ sourceDir }) => sourceDir);
+}
+
+/** Merges the manifests of the app and its libraries as Gradle does. Those of Maven dependencies are not available. */
+async function checkAndroidPermissions(): Promise<void> {
+  const manifests = await Promise.all(
+    [path.join(outputDirectory, 'android/app'), ...listAndroidLibraryDirectories()]
+      .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
+      .filter((manifestPath) => existsSync(manifestPath))
+      .map((manifestPath) => AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)),
+  );
+  const [removals, declarations] = partition(
+    manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []),
+    (element) => element.$['tools:node'] === 'remove',
+  );
+  const permissions = difference(
+    declarations.map((element) => element.$['android:name']),
+    removals.map((element) => element.$['android:name']),
+  ).map((name) => name.replace('android.permission.', ''));
+
+  assert.deepEqual(uniq(permissions).sort(), Object.values(ANDROID_PERMISSIONS_BY_PURPOSE).flat().sort());
+}
+
 function checkPlaybackSettings(): void {
   const info = readPlist('Info.plist');
-  assert.partialDeepStrictEqual(info.UIBackgroundModes, ['audio']);
   assert.partialDeepStrictEqual(info.NSBonjourServices, ['_googlecast._tcp']);
   assert.match(readOutputFile('ios/MediaControl/AppDelegate.swift'), /GCKCastContext\.setSharedInstanceWith/);
   assert.match(readOutputFile('ios/Podfile.properties.json'), /google-cast-sdk/);
   assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /supportsPictureInPicture="true"/);
+  // The Cast library's options always name this activity.
+  assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /RNGCExpandedControllerActivity/);
   assert.match(readOutputFile('android/app/build.gradle'), /'castFrameworkVersion', '\d/);
 }
 
 function checkAlertSettings(): void {
   const info = readPlist('Info.plist');
-  assert.partialDeepStrictEqual(info.UIBackgroundModes, ['processing']);
   assert.partialDeepStrictEqual(info.BGTaskSchedulerPermittedIdentifiers, [
     'com.expo.modules.backgroundtask.processing',
   ]);
-  assert.equal(readPlist('MediaControl.entitlements')['aps-environment'], undefined);
   assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /default_notification_icon/);
 }
 
@@ -126,9 +166,11 @@ function checkAlternateIcons(): void {
   }
 }
 
-function checkAutolinking(platform: 'apple' | 'android'): void {
-  const modules = runCommand('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']);
-  assert.ok(modules.includes('PinnedTlsModule'), `Autolinking did not resolve PinnedTlsModule for ${platform}`);
+function checkLocalModules(): void {
+  assert.match(runAutolinking('resolve', 'apple'), /PinnedTlsModule/);
+  const androidModules = runAutolinking('resolve', 'android');
+  assert.match(androidModules, /PinnedTlsModule/);
+  assert.match(androidModules, /AndroidSetupPackage/);
 }
 
 async function checkPrebuild(): Promise<void> {
@@ -136,11 +178,11 @@ async function checkPrebuild(): Promise<void> {
     generateProjects();
     checkIosProject();
     await checkAndroidProject();
+    await checkAndroidPermissions();
     checkPlaybackSettings();
     checkAlertSettings();
     checkAlternateIcons();
-    checkAutolinking('apple');
-    checkAutolinking('android');
+    checkLocalModules();
     console.log('The iOS and Android projects have the expected settings.');
   } finally {
     rmSync(outputDirectory, { recursive: true });
