@@ -40,7 +40,7 @@ function BooksContent({ service, title, switcher }: CapabilityContentProps): Rea
 
   return (
     <>
-      <ScreenHeader variant="topLevel" title={title} />
+      <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
       {library ? (
         <BookGrid service={service} libraryId={library.id} selectors={selectors} />
       ) : (

@@ -12,7 +12,6 @@ export function EmptyBooksMessage({ service, isSearch = false }: { service: Serv
 
   return (
     <StateMessage
-      layout="card"
       icon={isSearch ? SearchX : BookOpen}
       title={formatMessage(`books.${state}.title`)}
       message={formatMessage(`books.${state}.message`, { service: service.name })}

@@ -13,6 +13,7 @@ import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Card } from '@/ui/components/layout/card';
+import { Columns } from '@/ui/components/layout/columns';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { KeyFigure } from '@/ui/components/status/key-figure';
@@ -43,12 +44,17 @@ export function IndexerHealth({ service }: { service: Service }): ReactNode {
       {(indexers) => (
         <>
           <ServiceBanner results={[result]} />
-          <HealthSummary indexers={indexers} />
-          <ListGroup>
-            {sortIndexers(indexers).map((indexer) => (
-              <IndexerRow key={indexer.id} service={service} indexer={indexer} />
-            ))}
-          </ListGroup>
+          <Columns
+            widthRatio={0.6}
+            primary={<HealthSummary indexers={indexers} />}
+            secondary={
+              <ListGroup>
+                {sortIndexers(indexers).map((indexer) => (
+                  <IndexerRow key={indexer.id} service={service} indexer={indexer} />
+                ))}
+              </ListGroup>
+            }
+          />
           <WriteBlockNote service={service} />
         </>
       )}

@@ -10,32 +10,35 @@ import type { Service } from '@/database/schema/services';
 import { QueryView } from '@/features/service-state/query-view';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
-import { BackdropCard } from '@/ui/components/media/backdrop-card';
-import { PosterGridSkeleton } from '@/ui/components/media/card-skeletons';
+import { useColumnCount } from '@/ui/components/layout/use-column-count';
+import { ArtworkCard } from '@/ui/components/media/artwork-card';
 import { PosterGrid } from '@/ui/components/media/poster-grid';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { GridHeader } from './grid-header';
+import { PhotoGridSkeleton } from './photo-row';
 import { photoAlbumsQuery } from './queries';
+
+const MIN_CARD_WIDTH = 136;
 
 export function AlbumGrid({ service, header }: { service: Service; header: ReactNode }): ReactNode {
   const { formatMessage } = useI18n();
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
+  const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const result = useServiceQuery(photoAlbumsQuery, { service, parameters: {} });
 
   return (
     <PosterGrid
       {...scrollProps}
-      shape="backdrop"
+      columnCount={columnCount}
       items={result.data ?? []}
       getKey={({ id }) => id}
       renderCard={(album) => <AlbumCard serviceId={service.id} album={album} />}
       ListHeaderComponent={<GridHeader result={result}>{header}</GridHeader>}
       ListEmptyComponent={
-        <QueryView result={result} errorLayout="card" skeleton={<PosterGridSkeleton shape="backdrop" />}>
+        <QueryView result={result} skeleton={<PhotoGridSkeleton columnCount={columnCount} />}>
           {() => (
             <StateMessage
-              layout="card"
               icon={Images}
               title={formatMessage('photos.noAlbums.title')}
               message={formatMessage('photos.noAlbums.message', { service: service.name })}
@@ -53,7 +56,8 @@ function AlbumCard({ serviceId, album }: { serviceId: string; album: PhotoAlbum 
   const source = useImageSource(album.cover);
 
   return (
-    <BackdropCard
+    <ArtworkCard
+      shape="square"
       source={source}
       placeholderIcon={Images}
       title={album.name}

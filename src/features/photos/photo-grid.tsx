@@ -84,7 +84,6 @@ export function PhotoGrid({ service, albumId, header }: PhotoGridProps): ReactNo
           skeleton={<PhotoGridSkeleton columnCount={columnCount} />}
           empty={
             <StateMessage
-              layout="card"
               icon={Images}
               title={formatMessage('photos.empty.title')}
               message={formatMessage('photos.empty.message', { service: service.name })}

@@ -4,12 +4,13 @@ import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
+import { Columns } from '@/ui/components/layout/columns';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
 import { AlbumGrid } from './album-grid';
 import { PhotoGrid } from './photo-grid';
 import { photoStorageQuery } from './queries';
-import { StorageCard } from './storage-card';
+import { StorageSummary } from './storage-summary';
 
 const VIEWS = ['timeline', 'albums'] as const;
 
@@ -25,19 +26,24 @@ function PhotosContent({ service, title, switcher }: CapabilityContentProps): Re
   const header = (
     <>
       {switcher}
-      <SegmentedControl
-        label={formatMessage('photos.view')}
-        options={VIEWS.map((value) => ({ value, label: formatMessage(`photos.view.${value}`) }))}
-        value={view}
-        onChange={setView}
+      <Columns
+        widthRatio={0.75}
+        primary={
+          <SegmentedControl
+            label={formatMessage('photos.view')}
+            options={VIEWS.map((value) => ({ value, label: formatMessage(`photos.view.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        }
+        secondary={<StorageSummary result={storageResult} />}
       />
-      <StorageCard result={storageResult} />
     </>
   );
 
   return (
     <>
-      <ScreenHeader variant="topLevel" title={title} />
+      <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
       {view === 'timeline' ? (
         <PhotoGrid service={service} header={header} />
       ) : (

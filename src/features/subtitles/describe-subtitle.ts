@@ -5,13 +5,17 @@ import type { I18n } from '@/i18n/create-i18n';
 import { formatLanguage } from '@/i18n/formatters/format-language';
 import { joinDetails } from '@/i18n/join-details';
 
+export function formatSubtitleLanguage({ languageCode, languageName }: MissingSubtitle, { locale }: I18n): string {
+  const localName = formatLanguage(languageCode, locale);
+  return localName === languageCode ? languageName : upperFirst(localName);
+}
+
 /** "S1 E2 · French · Forced" */
 export function describeSubtitle(subtitle: MissingSubtitle, i18n: I18n): string {
-  const { episode, languageCode, languageName, isForced, isHearingImpaired } = subtitle;
-  const localName = formatLanguage(languageCode, i18n.locale);
+  const { episode, isForced, isHearingImpaired } = subtitle;
   return joinDetails([
     episode && i18n.formatEpisodeNumber(episode.seasonNumber, episode.episodeNumber),
-    localName === languageCode ? languageName : upperFirst(localName),
+    formatSubtitleLanguage(subtitle, i18n),
     isForced ? i18n.formatMessage('subtitles.forced') : undefined,
     isHearingImpaired ? i18n.formatMessage('subtitles.hearingImpaired') : undefined,
   ]);

@@ -13,12 +13,13 @@ import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
-import { StatGroup } from '@/ui/components/layout/stat-group';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { ListScreen } from '@/ui/navigation/list-screen';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
 import { missingSubtitlesQuery, SUBTITLE_POLL_INTERVAL_MS } from './queries';
+import { SubtitleFigures } from './subtitle-figures';
 import { SubtitleRow } from './subtitle-row';
 
 export function SubtitlesScreen(): ReactNode {
@@ -27,11 +28,13 @@ export function SubtitlesScreen(): ReactNode {
 
 function SubtitlesContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
   const { refreshQueries } = useRefresh();
+  const hasDetailPane = useHasDetailPane();
   const result = useServiceQuery(
     missingSubtitlesQuery,
     { service, parameters: {} },
     { pollIntervalMs: SUBTITLE_POLL_INTERVAL_MS },
   );
+  const list = result.data;
   // The rows take their posters from the title index.
   useIndexRefresh([]);
 
@@ -39,17 +42,18 @@ function SubtitlesContent({ service, title, switcher }: CapabilityContentProps):
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
       <ListScreen
-        items={result.data?.subtitles ?? []}
+        items={list?.subtitles ?? []}
         getKey={({ id }) => id}
         renderRow={(subtitle) => <SubtitleRow service={service} subtitle={subtitle} />}
+        pane={hasDetailPane && list && list.subtitles.length > 0 && <SubtitleFigures list={list} />}
         onRefresh={refreshQueries}
       >
         {switcher}
         <QueryView result={result} skeleton={<ListSkeleton rowCount={6} />}>
-          {(list) => (
+          {(loadedList) => (
             <>
               <ServiceBanner results={[result]} />
-              <ListSummary service={service} list={list} />
+              <ListSummary service={service} list={loadedList} />
             </>
           )}
         </QueryView>
@@ -59,7 +63,8 @@ function SubtitlesContent({ service, title, switcher }: CapabilityContentProps):
 }
 
 function ListSummary({ service, list }: { service: Service; list: MissingSubtitleList }): ReactNode {
-  const { formatMessage, formatNumber } = useI18n();
+  const { formatMessage } = useI18n();
+  const hasDetailPane = useHasDetailPane();
 
   if (list.subtitles.length === 0) {
     return (
@@ -73,12 +78,7 @@ function ListSummary({ service, list }: { service: Service; list: MissingSubtitl
   }
   return (
     <>
-      <StatGroup
-        stats={[
-          { label: formatMessage('subtitles.films'), value: formatNumber(list.movieCount) },
-          { label: formatMessage('subtitles.episodes'), value: formatNumber(list.episodeCount) },
-        ]}
-      />
+      {!hasDetailPane && <SubtitleFigures list={list} />}
       <WriteBlockNote service={service} />
       <SectionHeader title={formatMessage('subtitles.missing')} detail={formatMessage('subtitles.latest')} />
     </>

@@ -1,8 +1,10 @@
 import type { PlayableItem } from '@media-control/services/model/media-server';
 import type { ReactNode } from 'react';
 
+import { useTitleByName } from '@/features/downloads/entries/use-entry-title';
 import { formatItemNumber } from '@/features/titles/format-item-number';
 import { TitleArtwork } from '@/features/titles/title-artwork';
+import { useOpenTitle } from '@/features/titles/use-open-title';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { ListRow, type ListRowProps } from '@/ui/components/lists/list-row';
@@ -18,6 +20,8 @@ interface PlaybackRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing'> {
 
 export function PlaybackRow({ item, progress, ...rowProps }: PlaybackRowProps): ReactNode {
   const i18n = useI18n();
+  const openTitle = useOpenTitle();
+  const title = useTitleByName({ name: item.titleName, seasonNumber: item.episode?.seasonNumber });
 
   return (
     <ListRow
@@ -30,6 +34,8 @@ export function PlaybackRow({ item, progress, ...rowProps }: PlaybackRowProps): 
           )}
         </TitleArtwork>
       }
+      hasChevron={false}
+      onPress={title && (() => openTitle(title))}
     />
   );
 }

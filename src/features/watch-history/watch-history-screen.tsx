@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { recentPlaysQuery } from '@/connections/queries/watch-tracker-queries';
+import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
 import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
@@ -13,6 +14,7 @@ import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { ListScreen } from '@/ui/navigation/list-screen';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useNowMs } from '@/ui/use-now-ms';
 
@@ -31,12 +33,22 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
   const { refreshQueries } = useRefresh();
   const nowMs = useNowMs();
   const result = useServiceQuery(recentPlaysQuery, { service, parameters: {} }, { pollIntervalMs: POLL_INTERVAL_MS });
+  // The rows find their titles in the title index.
+  useIndexRefresh([]);
+  const plays = result.data ?? [];
+  const hasPane = useHasDetailPane() && plays.length > 0;
+  const activity = (
+    <>
+      <SessionList service={service} />
+      <ViewerTotalsCard service={service} />
+    </>
+  );
 
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
       <ListScreen
-        items={result.data ?? []}
+        items={plays}
         getKey={({ id }) => id}
         renderRow={({ item, viewerName, deviceName, endedAtMs, progress }) => (
           <PlaybackRow
@@ -45,15 +57,15 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
             subtitle={joinDetails([viewerName, deviceName, formatAge(endedAtMs, nowMs)])}
           />
         )}
+        pane={hasPane && activity}
         onRefresh={refreshQueries}
       >
         {switcher}
         <QueryView result={result} skeleton={<ListSkeleton leading="tile" rowCount={6} />}>
-          {(plays) => (
+          {() => (
             <>
               <ServiceBanner results={[result]} />
-              <SessionList service={service} />
-              <ViewerTotalsCard service={service} />
+              {!hasPane && activity}
               {plays.length > 0 ? (
                 <SectionHeader title={formatMessage('watchHistory.recent')} />
               ) : (

@@ -129,6 +129,18 @@ export const musicMessages = defineMessages({
     es: 'Revisa la ortografía o prueba con otro nombre.',
     de: 'Prüfe die Schreibweise oder versuche einen anderen Namen.',
   },
+  'music.removed.title': {
+    en: 'Artist not found',
+    fr: 'Artiste introuvable',
+    es: 'No se encuentra el artista',
+    de: 'Künstler nicht gefunden',
+  },
+  'music.removed.message': {
+    en: 'They’re no longer in {service}. Search Music to add them again.',
+    fr: 'Cet artiste n’est plus dans {service}. Cherchez-le dans Musique pour le rajouter.',
+    es: 'Ya no está en {service}. Búscalo en Música para volver a añadirlo.',
+    de: 'Er ist nicht mehr in {service}. Suche unter Musik, um ihn wieder hinzuzufügen.',
+  },
   'music.noAlbums.title': { en: 'No albums', fr: 'Aucun album', es: 'No hay álbumes', de: 'Keine Alben' },
   'music.noAlbums.message': {
     en: 'The artist’s metadata profile in {service} decides which kinds are listed.',

@@ -26,6 +26,7 @@ export const subtitlesMessages = defineMessages({
     es: '{count, plural, one {pendiente} other {pendientes}}',
     de: '{count, plural, one {fehlt} other {fehlen}}',
   },
+  'subtitles.byLanguage': { en: 'By language', fr: 'Par langue', es: 'Por idioma', de: 'Nach Sprache' },
   'subtitles.latest': { en: 'Latest', fr: 'Récents', es: 'Recientes', de: 'Neueste' },
   'subtitles.films': { en: 'Films waiting', fr: 'Films en attente', es: 'Películas pendientes', de: 'Offene Filme' },
   'subtitles.episodes': {

@@ -4,37 +4,54 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { ListGroupCell } from '../components/lists/list-group-cell';
 import { RecyclingList } from '../components/lists/recycling-list';
+import { DetailPane } from './detail-pane';
 import { type ScreenScrollOptions, useScreenScrollProps } from './use-screen-scroll-props';
 
 interface ListScreenProps<Item> extends Pick<ScreenScrollOptions, 'onRefresh'> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  /** Shown beside the rows. Pass it only where `useHasDetailPane` finds room. */
+  pane?: ReactNode;
   /** Scrolls with the rows, above them. */
   children: ReactNode;
 }
 
 /** A screen's body that ends in one card of recycled rows. */
-export function ListScreen<Item>({ items, getKey, renderRow, onRefresh, children }: ListScreenProps<Item>): ReactNode {
+export function ListScreen<Item>({
+  items,
+  getKey,
+  renderRow,
+  onRefresh,
+  pane,
+  children,
+}: ListScreenProps<Item>): ReactNode {
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh });
 
   return (
-    <RecyclingList
-      {...scrollProps}
-      data={items}
-      // A row's corners depend on its index, and a change of index alone does not render it again.
-      extraData={items}
-      keyExtractor={getKey}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      renderItem={({ item, index }) => (
-        <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
-          {renderRow(item)}
-        </ListGroupCell>
-      )}
-    />
+    <View style={styles.columns}>
+      <View style={styles.list}>
+        <RecyclingList
+          {...scrollProps}
+          data={items}
+          // A row's corners depend on its index, and a change of index alone does not render it again.
+          extraData={items}
+          keyExtractor={getKey}
+          ListHeaderComponent={<View style={styles.header}>{children}</View>}
+          renderItem={({ item, index }) => (
+            <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
+              {renderRow(item)}
+            </ListGroupCell>
+          )}
+        />
+      </View>
+      {Boolean(pane) && <DetailPane>{pane}</DetailPane>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
   header: { gap: theme.spacing.md, paddingBottom: theme.spacing.sm },
 }));

@@ -1,13 +1,23 @@
+import { createFakeBazarr } from '@test/fakes/media-tools/fake-bazarr';
+import { createFakeJackett } from '@test/fakes/media-tools/fake-jackett';
 import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
 import { createFakeProwlarr } from '@test/fakes/media-tools/fake-prowlarr';
+import { createFakeTautulli } from '@test/fakes/media-tools/fake-tautulli';
 
 import { defineScenes } from '../define-scenes';
 import { sendServerError, type StandaloneFake } from '../standalone-fake';
-import { enterQuery, reopenOffline, revealText, setAvailability, type Step } from '../steps';
+import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, type Step } from '../steps';
 
 const prowlarr: StandaloneFake = { type: 'prowlarr', createFake: createFakeProwlarr };
 const lidarr: StandaloneFake = { type: 'lidarr', createFake: createFakeLidarr };
+const jackett: StandaloneFake = {
+  type: 'jackett',
+  createFake: () => createFakeJackett({ usedIndexerIds: ['lantern'] }),
+};
+const bazarr: StandaloneFake = { type: 'bazarr', createFake: createFakeBazarr };
+const tautulli: StandaloneFake = { type: 'tautulli', createFake: createFakeTautulli };
 
+const sendEmptyPage = () => Response.json({ data: [], total: 0 });
 const sendEmptyList = () => Response.json([]);
 const submitQuery: Step = ({ page }) => page.getByRole('searchbox').press('Enter');
 
@@ -17,6 +27,7 @@ defineScenes('media-tools', {
   indexerNoResults: { url: '/indexers', steps: [enterQuery('toaster'), submitQuery] },
   indexerFailing: { url: '/indexers', standaloneFake: prowlarr },
   indexerFinding: { url: '/doctor', standaloneFake: prowlarr },
+  indexerAdvice: { url: '/doctor', standaloneFake: jackett, steps: [pressControl(/Jackett$/)] },
   indexersEmpty: { url: '/indexers', standaloneFake: { ...prowlarr, overrides: { '/api/v1/indexer': sendEmptyList } } },
   indexersError: {
     url: '/indexers',
@@ -24,11 +35,23 @@ defineScenes('media-tools', {
   },
   music: { url: '/music' },
   artist: { url: '/music/artist?artistId=amber-static' },
+  artistLookup: { url: '/music', steps: [enterQuery('amber'), revealText(/^Amber Pines/)] },
+  addArtist: { url: '/music', steps: [enterQuery('amber'), pressControl(/^Amber Pines/)] },
+  musicNoMatch: { url: '/music', steps: [enterQuery('zebra'), revealText('music.noMatch.title')] },
   musicEmpty: { url: '/music', standaloneFake: { ...lidarr, overrides: { '/api/v1/artist': sendEmptyList } } },
   musicLoading: { url: '/music', standaloneFake: lidarr, setup: [setAvailability('hanging')], isLoading: true },
   musicOffline: { url: '/music', standaloneFake: lidarr, steps: reopenOffline() },
   subtitles: { url: '/subtitles' },
+  subtitlesComplete: {
+    url: '/subtitles',
+    standaloneFake: {
+      ...bazarr,
+      overrides: { '/api/movies/wanted': sendEmptyPage, '/api/episodes/wanted': sendEmptyPage },
+    },
+  },
+  subtitlesOffline: { url: '/subtitles', standaloneFake: bazarr, steps: reopenOffline() },
   subtitlesNoService: { url: '/subtitles', seed: ['jellyfin'] },
   watchHistory: { url: '/watch-history' },
+  watchHistoryOffline: { url: '/watch-history', standaloneFake: tautulli, steps: reopenOffline() },
   overview: { url: '/command', steps: [revealText(/^Tautulli/)] },
 });

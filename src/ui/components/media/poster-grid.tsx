@@ -14,6 +14,8 @@ interface PosterGridProps<Item> extends Omit<FlashListProps<Item>, ManagedProp> 
   ref?: Ref<FlashListRef<Item>>;
   /** Defaults to `poster`. */
   shape?: CardShape;
+  /** Defaults to the number of cards of `shape` that fit. */
+  columnCount?: number;
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** The grid sets the card's width. */
@@ -21,9 +23,17 @@ interface PosterGridProps<Item> extends Omit<FlashListProps<Item>, ManagedProp> 
 }
 
 /** A recycling grid that fills a screen. Spread `useScreenScrollProps({ width: 'full' })` on it. */
-export function PosterGrid<Item>({ shape, items, getKey, renderCard, ...listProps }: PosterGridProps<Item>): ReactNode {
+export function PosterGrid<Item>({
+  shape,
+  columnCount: fixedColumnCount,
+  items,
+  getKey,
+  renderCard,
+  ...listProps
+}: PosterGridProps<Item>): ReactNode {
   const { containerWidth, onLayout } = useContainerWidth();
-  const { columnCount } = usePosterGrid(containerWidth, shape);
+  const layout = usePosterGrid(containerWidth, shape);
+  const columnCount = fixedColumnCount ?? layout.columnCount;
 
   return (
     <View onLayout={onLayout} style={styles.container}>

@@ -1,9 +1,8 @@
-import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
 import { indexersQuery } from '@/connections/queries/indexer-manager-queries';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile } from '@/features/command-centre/overview/overview-tile';
 import { useI18n } from '@/i18n/use-i18n';
@@ -18,12 +17,7 @@ function IndexersTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const indexersSection: CommandSection = {
-  capability: 'indexerManager',
-  path: 'indexers',
-  icon: Radar,
-  titleId: 'indexers.title',
-  noServiceId: 'indexers.noService',
+export const indexersOverview: SectionOverview = {
   Tile: IndexersTile,
   attentionSources: [defineAttentionSource({ query: indexersQuery, listItems: listAttentionItems })],
 };

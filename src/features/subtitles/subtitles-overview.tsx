@@ -1,8 +1,7 @@
-import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile } from '@/features/command-centre/overview/overview-tile';
 import { useI18n } from '@/i18n/use-i18n';
@@ -25,12 +24,7 @@ function SubtitlesTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const subtitlesSection: CommandSection = {
-  capability: 'subtitleManager',
-  path: 'subtitles',
-  icon: Captions,
-  titleId: 'subtitles.title',
-  noServiceId: 'subtitles.noService',
+export const subtitlesOverview: SectionOverview = {
   Tile: SubtitlesTile,
   attentionSources: [defineAttentionSource({ query: missingSubtitlesQuery, listItems: () => [] })],
 };

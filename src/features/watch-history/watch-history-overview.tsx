@@ -1,9 +1,8 @@
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { TRACKED_SESSION_POLL_INTERVAL_MS, trackedSessionsQuery } from '@/connections/queries/watch-tracker-queries';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile } from '@/features/command-centre/overview/overview-tile';
 import { useI18n } from '@/i18n/use-i18n';
@@ -28,12 +27,7 @@ function WatchHistoryTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const watchHistorySection: CommandSection = {
-  capability: 'watchTracker',
-  path: 'watch-history',
-  icon: History,
-  titleId: 'watchHistory.title',
-  noServiceId: 'watchHistory.noService',
+export const watchHistoryOverview: SectionOverview = {
   Tile: WatchHistoryTile,
   attentionSources: [defineAttentionSource({ query: trackedSessionsQuery, listItems: () => [] })],
 };
