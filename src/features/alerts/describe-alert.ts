@@ -10,6 +10,9 @@ import type { LocalNotification } from '@/platform/notifications/notifications';
 const MAX_NAMED_RELEASE_COUNT = 6;
 
 function formatReleaseNames({ releaseNames }: AlertOf<'digest'>, i18n: I18n): string {
+  if (releaseNames.length === 0) {
+    return i18n.formatMessage('alerts.digest.empty');
+  }
   return i18n.formatMessage('alerts.nameList', {
     names: releaseNames.slice(0, MAX_NAMED_RELEASE_COUNT).join(', '),
     otherCount: releaseNames.slice(MAX_NAMED_RELEASE_COUNT).length,

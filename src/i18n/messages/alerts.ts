@@ -104,6 +104,12 @@ export const alertMessages = defineMessages({
     es: 'Estrenos del día',
     de: 'Neuerscheinungen des Tages',
   },
+  'alerts.digest.empty': {
+    en: 'No releases',
+    fr: 'Aucune sortie',
+    es: 'No hay estrenos',
+    de: 'Keine Neuerscheinungen',
+  },
   'alerts.late.title': {
     en: 'Alerts may be late',
     fr: 'Les alertes peuvent tarder',

@@ -4,11 +4,11 @@ import { planDigests } from './plan-digests';
 
 // Daylight saving time starts on the second day.
 const OPTIONS = {
-  releases: [
-    { date: '2027-03-27', name: 'Ringfall' },
-    { date: '2027-03-27', name: 'Ringfall' },
-    { date: '2027-03-27', name: 'Rootcellar' },
-    { date: '2027-03-28', name: 'Whorl' },
+  days: [
+    { date: '2027-03-27', releaseNames: ['Ringfall'] },
+    { date: '2027-03-27', releaseNames: ['Ringfall'] },
+    { date: '2027-03-27', releaseNames: ['Rootcellar'] },
+    { date: '2027-03-28', releaseNames: ['Whorl'] },
   ],
   digestTime: '09:00',
   firedIds: [],

@@ -1,7 +1,7 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
 import { listAlbumEntries, type ScheduledRelease } from '@media-control/services/model/calendar';
 import type { DateRange } from '@media-control/services/model/library-manager';
-import { addDays } from 'date-fns';
+import { addDays, eachDayOfInterval } from 'date-fns';
 
 import { readFromService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';
@@ -14,43 +14,44 @@ import { getEntryDate, getEntryName, mergeCalendarEntries } from '@/features/cal
 import type { AlertContext } from '../delivery/alert-context';
 import { createNotification } from '../describe-alert';
 import { ALERT_QUERY_KEYS } from '../query-keys';
-import { type DatedRelease, planDigests } from './plan-digests';
+import { planDigests, type ReleaseDay } from './plan-digests';
 
 /** Digests keep firing for this long when the app does not run. */
 const SCHEDULED_DAY_COUNT = 14;
 
-async function fetchCalendar(runtime: Runtime, service: Service, range: DateRange): Promise<ScheduledRelease[]> {
+function fetchCalendar(runtime: Runtime, service: Service, range: DateRange): Promise<ScheduledRelease[]> {
   const serviceId = service.id;
-  if (hasCapability(service, 'libraryManager')) {
-    return readFromService(runtime, { serviceId, capability: 'libraryManager' }, (manager) =>
-      manager.listCalendarEntries(range),
-    );
-  }
-  if (hasCapability(service, 'musicManager')) {
-    return readFromService(runtime, { serviceId, capability: 'musicManager' }, async (manager) =>
-      listAlbumEntries(await manager.listScheduledAlbums(range)),
-    );
-  }
-  return [];
+  return hasCapability(service, 'musicManager')
+    ? readFromService(runtime, { serviceId, capability: 'musicManager' }, async (manager) =>
+        listAlbumEntries(await manager.listScheduledAlbums(range)),
+      )
+    : readFromService(runtime, { serviceId, capability: 'libraryManager' }, (manager) =>
+        manager.listCalendarEntries(range),
+      );
 }
 
-/** When a manager does not answer, the releases of `storedDigests` are kept. */
-async function fetchReleases(
+/** When a manager does not answer, `storedDigests` are kept, and no other day is reported as having no release. */
+async function fetchReleaseDays(
   { runtime, services }: AlertContext,
   storedDigests: AlertOf<'digest'>[],
-): Promise<DatedRelease[]> {
-  const nowMs = Date.now();
-  const range = { startDate: toCalendarDate(nowMs), endDate: toCalendarDate(addDays(nowMs, SCHEDULED_DAY_COUNT)) };
-  const results = await Promise.allSettled(services.map((service) => fetchCalendar(runtime, service, range)));
+): Promise<ReleaseDay[]> {
+  const managers = services.filter(
+    (service) => hasCapability(service, 'libraryManager') || hasCapability(service, 'musicManager'),
+  );
+  if (managers.length === 0) {
+    return [];
+  }
+
+  const start = Date.now();
+  const end = addDays(start, SCHEDULED_DAY_COUNT);
+  const range = { startDate: toCalendarDate(start), endDate: toCalendarDate(end) };
+  const results = await Promise.allSettled(managers.map((service) => fetchCalendar(runtime, service, range)));
 
   const entries = mergeCalendarEntries(results.map((result) => (result.status === 'fulfilled' ? result.value : [])));
-  const keptDigests = results.some(({ status }) => status === 'rejected') ? storedDigests : [];
-  return [
-    ...entries.map((entry) => ({ date: getEntryDate(entry), name: getEntryName(entry) })),
-    ...keptDigests.flatMap(({ occurredAtMs, releaseNames }) =>
-      releaseNames.map((name) => ({ date: toCalendarDate(occurredAtMs), name })),
-    ),
-  ];
+  const baseDays = results.some(({ status }) => status === 'rejected')
+    ? storedDigests.map(({ occurredAtMs, releaseNames }) => ({ date: toCalendarDate(occurredAtMs), releaseNames }))
+    : eachDayOfInterval({ start, end }).map((day) => ({ date: toCalendarDate(day), releaseNames: [] }));
+  return [...entries.map((entry) => ({ date: getEntryDate(entry), releaseNames: [getEntryName(entry)] })), ...baseDays];
 }
 
 /** Replaces the scheduled digests. Does nothing once `signal` has aborted, because `context` is then out of date. */
@@ -60,7 +61,7 @@ export async function scheduleDigests(context: AlertContext, signal?: AbortSigna
   const storedDigests = (await listAlerts(database, profileId))
     .map(({ alert }) => alert)
     .filter((alert) => alert.event === 'digest');
-  const releases = isDigestEnabled && transport !== 'off' ? await fetchReleases(context, storedDigests) : [];
+  const days = isDigestEnabled && transport !== 'off' ? await fetchReleaseDays(context, storedDigests) : [];
   const isPermitted = (await platform.notifications.getPermission()) === 'granted';
   if (signal?.aborted) {
     return;
@@ -68,7 +69,7 @@ export async function scheduleDigests(context: AlertContext, signal?: AbortSigna
 
   const nowMs = Date.now();
   const firedIds = storedDigests.filter(({ occurredAtMs }) => occurredAtMs <= nowMs).map(({ id }) => id);
-  const digests = planDigests({ releases, digestTime, firedIds, nowMs });
+  const digests = planDigests({ days, digestTime, firedIds, nowMs });
   await database.runTransaction(async (transaction) => {
     await deleteScheduledDigests(transaction, profileId, nowMs);
     await addAlerts(transaction, profileId, digests);
