@@ -56,10 +56,13 @@ describe('Indexers', () => {
     ]);
   });
 
-  test('reports a failing indexer in Doctor', async () => {
+  test("opens from Doctor's finding about a failing indexer", async () => {
     await openWithService('/doctor', 'prowlarr', createFakeProwlarr());
+    await pressButton('Review, Prowlarr');
 
-    expect(await screen.findByText('Indexers are failing')).toBeOnTheScreen();
+    await pressButton('Open Indexers');
+
+    expect(await screen.findByRole('button', { name: 'Test Lantern' })).toBeOnTheScreen();
   });
 });
 
@@ -72,6 +75,17 @@ describe('Music', () => {
     await advanceTime(1_000);
 
     expect(screen.getByRole('button', { name: 'Monitor Slack Water' })).toBeOnTheScreen();
+  });
+
+  test('adds an artist that a search finds', async () => {
+    await openWithService('/music', 'lidarr', createFakeLidarr());
+    await userEvent.type(await screen.findByLabelText('Find or add an artist'), 'fog');
+    await pressButton(/^Harbour Fog/);
+    await screen.findByText('Lossless');
+
+    await pressButton('Add to Lidarr');
+
+    expect(await screen.findByRole('button', { name: 'Harbour Fog, 0 albums' })).toBeOnTheScreen();
   });
 
   test('names an album in Downloads', async () => {

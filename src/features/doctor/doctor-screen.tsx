@@ -10,7 +10,7 @@ import { STALE_TIME_MS } from '@/connections/queries/service-query';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { type ServiceResult, useServiceQueries } from '@/connections/queries/use-service-query';
 import { useRuntime } from '@/connections/runtime-context';
-import { NoClientMessage } from '@/features/downloads/no-client-message';
+import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
@@ -77,7 +77,12 @@ export function DoctorScreen(): ReactNode {
       <ScrollScreen width="full" onRefresh={refreshQueries}>
         <ServiceBanner results={results} />
         {results.length === 0 ? (
-          <NoClientMessage />
+          <NoServiceMessage
+            capability="downloadClient"
+            icon={Stethoscope}
+            title={formatMessage('doctor.noService.title')}
+            message={formatMessage('doctor.noService.message')}
+          />
         ) : (
           <Columns
             widthRatio={1.4}

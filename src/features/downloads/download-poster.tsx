@@ -1,3 +1,4 @@
+import File from 'lucide-react-native/icons/file';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -15,6 +16,7 @@ export function DownloadPoster({ entry }: { entry: EntryContent }): ReactNode {
     <TitleArtwork
       image={album?.cover ?? title?.poster}
       shape={album ? 'square' : 'poster'}
+      placeholderIcon={title ? undefined : File}
       width={POSTER_WIDTH}
       style={styles.poster}
     />

@@ -48,7 +48,7 @@ export function DownloadsScreen(): ReactNode {
       <ScreenHeader
         variant="topLevel"
         title={formatMessage('shell.downloads')}
-        trailing={hasClient && <HeaderButtons entries={downloads.entries} />}
+        trailing={items.length > 0 && <HeaderButtons entries={downloads.entries} />}
       />
       {items.length === 0 ? (
         <ScrollScreen>

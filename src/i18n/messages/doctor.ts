@@ -12,7 +12,7 @@ export const doctorMessages = defineMessages({
     en: '{count, plural, one {# download needs} other {# downloads need}} attention',
     fr: '{count, plural, one {# téléchargement} other {# téléchargements}} à examiner',
     es: '{count, plural, one {# descarga necesita} other {# descargas necesitan}} atención',
-    de: '{count, plural, one {# Download braucht} other {# Downloads brauchen}} Hilfe',
+    de: '{count, plural, one {# Download} other {# Downloads}} prüfen',
   },
   'doctor.banner.problems': {
     en: '{count, plural, one {# problem needs} other {# problems need}} attention',
@@ -24,13 +24,25 @@ export const doctorMessages = defineMessages({
     en: '{count, plural, one {Doctor has a fix} other {Doctor has a fix for each}}',
     fr: '{count, plural, one {Docteur a une solution} other {Docteur a une solution pour chacun}}',
     es: '{count, plural, one {Doctor tiene la solución} other {Doctor tiene las soluciones}}',
-    de: '{count, plural, one {Der Doktor hat eine Lösung} other {Der Doktor hat für alle eine Lösung}}',
+    de: '{count, plural, one {Der Doktor hat eine Lösung} other {Der Doktor hat Lösungen}}',
   },
   'doctor.banner.advice': {
     en: 'Doctor can tell you why',
     fr: 'Docteur vous explique pourquoi',
     es: 'Doctor te explica por qué',
     de: 'Der Doktor kennt den Grund',
+  },
+  'doctor.noService.title': {
+    en: 'Find out why it’s stuck',
+    fr: 'Comprenez ce qui bloque',
+    es: 'Descubre por qué no avanza',
+    de: 'Finde heraus, woran es hakt',
+  },
+  'doctor.noService.message': {
+    en: 'Connect a download client, and Doctor explains stalled downloads and offers a fix.',
+    fr: 'Connectez un client de téléchargement : Docteur explique les blocages et propose une solution.',
+    es: 'Conecta un cliente de descargas y Doctor explicará las descargas atascadas y propondrá una solución.',
+    de: 'Verbinde einen Download-Client. Der Doktor erklärt dann stockende Downloads und schlägt eine Lösung vor.',
   },
   'doctor.allClear.title': { en: 'All clear', fr: 'Tout va bien', es: 'Todo en orden', de: 'Alles in Ordnung' },
   'doctor.allClear.message': {

@@ -1,12 +1,6 @@
 import { defineMessages } from '../define-messages';
 
 export const downloadActionMessages = defineMessages({
-  'downloads.action.menu': {
-    en: 'Actions for {name}',
-    fr: 'Actions pour {name}',
-    es: 'Acciones para {name}',
-    de: 'Aktionen für {name}',
-  },
   'downloads.action.pause': { en: 'Pause', fr: 'Suspendre', es: 'Pausar', de: 'Pausieren' },
   'downloads.action.resume': { en: 'Resume', fr: 'Reprendre', es: 'Reanudar', de: 'Fortsetzen' },
   'downloads.action.stopSeeding': { en: 'Stop', fr: 'Arrêter', es: 'Detener', de: 'Stoppen' },

@@ -71,12 +71,6 @@ export const downloadMessages = defineMessages({
     es: 'Detenida por un error',
     de: 'Wegen Fehler gestoppt',
   },
-  'downloads.status.timeLeft': {
-    en: '{duration} left',
-    fr: 'Encore {duration}',
-    es: 'Quedan {duration}',
-    de: 'Noch {duration}',
-  },
   'downloads.status.noProgress': {
     en: 'No progress for {duration}',
     fr: 'Rien depuis {duration}',

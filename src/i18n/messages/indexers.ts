@@ -65,6 +65,7 @@ export const indexersMessages = defineMessages({
     es: '{count, plural, one {sin probar} other {sin probar}}',
     de: '{count, plural, one {ungetestet} other {ungetestet}}',
   },
+  'indexers.open': { en: 'Open Indexers', fr: 'Voir les indexeurs', es: 'Ver indexadores', de: 'Indexer öffnen' },
   'indexers.usage': {
     en: 'Last 24 hours: {queryCount, plural, one {# query} other {# queries}}, {grabCount, plural, one {# download} other {# downloads}}',
     fr: 'Dernières 24 h : {queryCount, plural, one {# requête} other {# requêtes}}, {grabCount, plural, one {# téléchargement} other {# téléchargements}}',

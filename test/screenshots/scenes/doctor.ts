@@ -17,6 +17,10 @@ defineScenes('doctor', {
     url,
     steps: [pressControl(/Whorl$/), revealText('doctor.review.steps'), pressControl('doctor.matchFiles')],
   },
+  fixApplied: {
+    url,
+    steps: [pressControl(/The Skerry Light$/), revealText('doctor.review.steps'), pressControl('doctor.apply')],
+  },
   sharedCause: { url, seed: ['qbittorrent'], setup: [stallEveryTorrent], steps: [pressControl(/qBittorrent$/)] },
   allClear: { url, seed: ['sonarr'] },
   loading: { url, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },

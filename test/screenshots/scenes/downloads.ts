@@ -10,7 +10,7 @@ import {
 } from '../steps';
 
 const url = '/downloads';
-const openRowMenu = pressControl(['downloads.action.menu', { name: 'The Long Burn' }]);
+const openRowMenu = pressControl(['common.actionsFor', { name: 'The Long Burn' }]);
 
 defineScenes('downloads', {
   active: { url, steps: [waitForContent, waitForDuration(15_000)] },

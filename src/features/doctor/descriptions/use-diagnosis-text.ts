@@ -3,6 +3,7 @@ import { compact, upperFirst } from 'es-toolkit';
 
 import { useService } from '@/connections/use-services';
 import { describeContent } from '@/features/downloads/entries/describe-entry';
+import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { CAUSE_STATES } from './cause-styles';
@@ -11,7 +12,7 @@ import { describeSteps, type StepDescription } from './describe-steps';
 interface DiagnosisText {
   /** The title's name, or the service's for a shared cause. */
   subjectName: string;
-  /** "Season 2 · WEBDL-1080p", or "3 downloads" for a shared cause. */
+  /** "Season 2 · WEBDL-1080p", "3 downloads" for a shared cause, or the names of the failing indexers. */
   subjectDetails?: string;
   /** "stalled at 40%" */
   status?: string;
@@ -34,6 +35,7 @@ export function useDiagnosisText(diagnosis: Diagnosis): DiagnosisText {
   const content = subject && describeContent(subject, i18n);
   const downloadCount =
     downloadIds.length > 0 ? formatMessage('downloads.count', { count: downloadIds.length }) : undefined;
+  const indexerNames = cause === 'indexerDown' ? joinDetails(evidence.messages) : undefined;
   const explanation = formatMessage(`doctor.cause.${cause}.explanation`, names);
   const sentences = [
     // The term for an unnamed client can start the sentence, whereas "qBittorrent" keeps its case.
@@ -43,7 +45,7 @@ export function useDiagnosisText(diagnosis: Diagnosis): DiagnosisText {
 
   return {
     subjectName: content?.name ?? serviceName,
-    subjectDetails: content?.details ?? downloadCount,
+    subjectDetails: content?.details ?? downloadCount ?? indexerNames,
     status: subject
       ? formatMessage(`doctor.status.${CAUSE_STATES[cause]}`, { progress: i18n.formatPercent(subject.progress) })
       : downloadCount,

@@ -24,6 +24,16 @@ export function ReviewButtons({ finding }: { finding: Finding }): ReactNode {
     closeSheet();
   }
 
+  function openIndexers(): void {
+    closeSheet();
+    router.push({ pathname: '/indexers', params: { serviceId: finding.diagnosis.serviceId } });
+  }
+
+  const adviceAction =
+    finding.diagnosis.cause === 'indexerDown'
+      ? { label: formatMessage('indexers.open'), onPress: openIndexers }
+      : { label: formatMessage('common.done'), onPress: closeSheet };
+
   if (finding.status === 'applied') {
     return <Button variant="secondary" label={formatMessage('common.done')} onPress={closeSheet} />;
   }
@@ -46,11 +56,7 @@ export function ReviewButtons({ finding }: { finding: Finding }): ReactNode {
           isDisabled={isRunning}
           onPress={dismissFinding}
         />
-        {hasFix ? (
-          <FixButton finding={finding} isInSheet />
-        ) : (
-          <Button label={formatMessage('common.done')} onPress={closeSheet} />
-        )}
+        {hasFix ? <FixButton finding={finding} isInSheet /> : <Button {...adviceAction} />}
       </ButtonRow>
     </>
   );

@@ -55,11 +55,13 @@ export function HeaderButtons({ entries }: { entries: DownloadEntry[] }): ReactN
       ) : (
         <BulkActionButton actionName="resumeAll" entries={pausedEntries} otherClients={pausedClients} />
       )}
-      <IconButton
-        icon={Plus}
-        label={formatMessage('downloads.add.title')}
-        onPress={() => router.push('/downloads/add')}
-      />
+      {clients.length > 0 && (
+        <IconButton
+          icon={Plus}
+          label={formatMessage('downloads.add.title')}
+          onPress={() => router.push('/downloads/add')}
+        />
+      )}
     </>
   );
 }

@@ -82,7 +82,7 @@ export function describeStatus({ state, etaSec, download }: DownloadEntry, nowMs
     return formatMessage(`downloads.phase.${phase}`);
   }
   if (state === 'downloading' && etaSec !== undefined) {
-    return formatMessage('downloads.status.timeLeft', { duration: i18n.formatDuration(etaSec) });
+    return i18n.formatTimeLeft(etaSec);
   }
   if (state === 'seeding' && torrent?.ratio !== undefined) {
     return formatMessage('downloads.status.ratio', { ratio: formatRatio(torrent.ratio, i18n) });

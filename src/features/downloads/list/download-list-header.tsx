@@ -6,11 +6,14 @@ import { DoctorBanner } from '@/features/doctor/indicators/doctor-banner';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
+import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 
 import { hasDownloadFeature } from '../entries/download-entry';
 import type { DownloadEntries } from '../entries/use-download-entries';
 import { SpeedCard } from '../speed/speed-card';
 import { DOWNLOAD_FILTERS, type DownloadFilter } from './list-items';
+
+const SPEED_CARD_HEIGHT = 86;
 
 interface DownloadListHeaderProps {
   downloads: DownloadEntries;
@@ -35,8 +38,13 @@ export function DownloadListHeader({ downloads, filter, onFilterChange }: Downlo
   return (
     <View style={styles.header}>
       {!hasSectionError && <ServiceBanner results={results} />}
+      {hasClient && clientResults.every(({ isLoading }) => isLoading) && (
+        <Skeleton>
+          <SkeletonBlock width="100%" height={SPEED_CARD_HEIGHT} radius="card" />
+        </Skeleton>
+      )}
       {liveResults.length > 0 && <SpeedCard entries={liveEntries} clientResults={liveResults} />}
-      {results.every(({ error }) => !error) && <DoctorBanner />}
+      {(hasSectionError || results.every(({ error }) => !error)) && <DoctorBanner />}
       {clientResults.some(({ data }) => data) && (
         <SegmentedControl
           label={formatMessage('downloads.filter.label')}

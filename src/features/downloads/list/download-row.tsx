@@ -81,7 +81,7 @@ export const DownloadRow = memo(function DownloadRow({ entry, isSelected }: Down
             </View>
           </Pressable>
           <View style={styles.menu}>
-            <MenuButton variant="plain" label={i18n.formatMessage('downloads.action.menu', { name })} items={actions} />
+            <MenuButton variant="plain" label={i18n.formatMessage('common.actionsFor', { name })} items={actions} />
           </View>
         </>
       )}

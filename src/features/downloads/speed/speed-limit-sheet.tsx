@@ -10,10 +10,14 @@ import { useI18n } from '@/i18n/use-i18n';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { PickerRow } from '@/ui/components/lists/picker-row';
+import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { Sheet } from '@/ui/navigation/sheet';
 
 import { listSpeedLimits } from './speed-limit-options';
 import { useClientStatuses } from './use-client-statuses';
+
+/** On a narrower screen, a logo leaves too little room for a name such as "Transmission". */
+const MIN_LOGO_SCREEN_WIDTH = 360;
 
 export function SpeedLimitSheet(): ReactNode {
   const { formatMessage } = useI18n();
@@ -30,6 +34,7 @@ export function SpeedLimitSheet(): ReactNode {
 
 function ClientSpeedLimit({ service, data: status, error }: ServiceResult<DownloadClientStatus>): ReactNode {
   const { formatMessage, formatBytes, formatSpeed } = useI18n();
+  const hasLogo = useScreenWidth() >= MIN_LOGO_SCREEN_WIDTH;
   const limitChange = useServiceAction({
     service,
     capability: 'downloadClient',
@@ -56,7 +61,7 @@ function ClientSpeedLimit({ service, data: status, error }: ServiceResult<Downlo
               ? undefined
               : formatMessage('downloads.limit.freeSpace', { size: formatBytes(freeBytes) })
           }
-          leading={<ServiceLogo type={service.type} />}
+          leading={hasLogo && <ServiceLogo type={service.type} />}
           options={[
             { value: undefined, label: formatMessage('downloads.limit.none') },
             ...listSpeedLimits(speedLimitBps).map((value) => ({ value, label: formatSpeed(value) })),
