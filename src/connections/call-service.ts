@@ -3,6 +3,7 @@ import type { Capabilities, CapabilityName } from '@media-control/services/model
 import { invariant } from 'es-toolkit';
 
 import { invalidateQueriesAfterWrite } from './queries/query-cache';
+import { runWithGracePeriod } from './request-gate';
 import type { Runtime } from './runtime';
 import { selectActionBlock, type WriteAction, WriteBlockedError } from './write-gate';
 
@@ -41,7 +42,7 @@ export async function writeToService<Name extends CapabilityName, Result>(
     throw new WriteBlockedError(target.serviceId, writeBlock);
   }
   try {
-    return await readFromService(runtime, target, call);
+    return await runWithGracePeriod(runtime.requestGate, () => readFromService(runtime, target, call));
   } finally {
     // A write that timed out may still have taken effect.
     void invalidateQueriesAfterWrite(runtime, target.serviceId);

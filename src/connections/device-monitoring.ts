@@ -7,7 +7,7 @@ const CHECK_INTERVAL_MS = 60_000;
 
 /** Checks the connections on a change of network, on foreground and once a minute. Returns the function that ends this. */
 export function startDeviceMonitoring(runtime: Runtime): () => void {
-  const { platform, connections, networkTrust, store } = runtime;
+  const { platform, connections, networkTrust, requestGate, store } = runtime;
   const { foregroundMonitor, networkMonitor } = platform;
 
   function checkConnectionsInForeground(): void {
@@ -28,6 +28,7 @@ export function startDeviceMonitoring(runtime: Runtime): () => void {
     if (isInForeground) {
       // A suspended app receives no network events, so the routes are dropped before the queries refetch.
       handleNetworkChange();
+      requestGate.rejectWithheldRequests();
       store.setState({ openedAtMs: Date.now() });
       void refreshEntitlement(runtime);
     } else {

@@ -8,13 +8,15 @@ import type { Platform } from '@/platform/platform';
 
 import type { Connection } from './connection';
 import { createNetworkConnection } from './network-connection';
-import { createRouteClient, type RouteClientContext } from './route-client';
+import type { RequestGate } from './request-gate';
+import { createRouteClient, guardTransports, type RouteClientContext } from './route-client';
 import { type ConnectionState, createConnectionState, getRefusedRoutes, ROUTES } from './routing/connection-state';
 import { readServiceSecrets, updateStoredSession } from './service-secrets';
 
 export interface ServiceConnectionContext extends RouteClientContext {
   platform: Platform;
   database: Database;
+  requestGate: RequestGate;
 }
 
 function getConnectionRecord(state: ConnectionState): Pick<Service, 'refusedRoutes' | 'lastOkAtMs'> {
@@ -27,7 +29,8 @@ export async function openServiceConnection(
   service: Service,
   onChange: () => void,
 ): Promise<Connection> {
-  const { platform, database } = context;
+  const { platform, database, requestGate } = context;
+  const gatedContext = { ...context, platform: guardTransports(platform, requestGate.guardRequest) };
   const storedSecrets = await readServiceSecrets(platform.secretStore, service.secretRef);
   const secrets = storedSecrets ?? { credentials: {} };
 
@@ -49,7 +52,7 @@ export async function openServiceConnection(
     createClient(route, guardRequest) {
       const address = service.addresses[route];
       invariant(address, `Service ${service.id} has no ${route} address`);
-      return createRouteClient(context, { service, route, address, secrets, sessionStore }, guardRequest);
+      return createRouteClient(gatedContext, { service, route, address, secrets, sessionStore }, guardRequest);
     },
     onStateChange(state, previousState) {
       const record = getConnectionRecord(state);

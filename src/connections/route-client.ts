@@ -24,7 +24,7 @@ export interface RouteClient {
 /** Awaited before each request of an adapter. A rejection withholds the request. */
 export type RequestGuard = () => Promise<void>;
 
-function guardTransports(platform: NetworkPlatform, guardRequest: RequestGuard): NetworkPlatform {
+export function guardTransports(platform: NetworkPlatform, guardRequest: RequestGuard): NetworkPlatform {
   return {
     pinnedTls: platform.pinnedTls,
     httpTransport: (request) => guardRequest().then(() => platform.httpTransport(request)),

@@ -12,6 +12,7 @@ import type { Platform } from '@/platform/platform';
 
 import type { ConnectionSnapshot } from './connection';
 import type { ConnectionPool } from './connection-pool';
+import type { RequestGate } from './request-gate';
 import type { NetworkTrust } from './routing/network-trust';
 
 /** What screens read synchronously. A profile and its services always change in one update. */
@@ -39,6 +40,7 @@ export interface Runtime {
   store: StoreApi<RuntimeState>;
   connections: ConnectionPool;
   networkTrust: NetworkTrust;
+  requestGate: RequestGate;
   /** Runs one `load` at a time. Two at once would each open a connection to the same service. */
   runProfileLoad: (load: () => Promise<void>) => Promise<void>;
   /** Ends every timer, subscription and connection. */

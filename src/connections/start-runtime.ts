@@ -13,6 +13,7 @@ import { startDeviceMonitoring } from './device-monitoring';
 import { loadCachedEntitlement, refreshEntitlement, startPurchaseMonitoring } from './entitlement';
 import { activateInitialProfile } from './profile-actions';
 import { createQueryClient, refetchFailedQueries } from './queries/query-cache';
+import { createRequestGate } from './request-gate';
 import { createNetworkTrust } from './routing/network-trust';
 import type { Runtime, RuntimeState } from './runtime';
 import { deleteOrphanedSecrets } from './secret-entries';
@@ -58,6 +59,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     appVersion: platform.appVersion,
   };
   const networkTrust = createNetworkTrust(database, platform.networkMonitor);
+  const requestGate = createRequestGate(platform.foregroundMonitor);
   const getMemberName = (): string | undefined => runtime.store.getState().familyMode?.memberName;
 
   const runtime: Runtime = {
@@ -65,6 +67,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     device,
     database,
     networkTrust,
+    requestGate,
     runProfileLoad: limitAsync((load: () => Promise<void>) => load(), 1),
     queryClient: createQueryClient(),
     store: createStore<RuntimeState>(() => ({
@@ -76,8 +79,9 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
       isInForeground: platform.foregroundMonitor.isInForeground(),
       openedAtMs: Date.now(),
     })),
-    connections: createConnectionPool({ platform, device, database, networkTrust, getMemberName }, (serviceId) =>
-      publishConnectionChange(runtime, serviceId),
+    connections: createConnectionPool(
+      { platform, device, database, networkTrust, requestGate, getMemberName },
+      (serviceId) => publishConnectionChange(runtime, serviceId),
     ),
     stop() {
       stopDeviceMonitoring();

@@ -2,6 +2,7 @@ import { attemptAsync } from 'es-toolkit';
 
 import type { Service } from '@/database/schema/services';
 
+import { runWithGracePeriod } from './request-gate';
 import type { Runtime } from './runtime';
 import { runWithTemporaryConnection } from './temporary-connection';
 
@@ -10,7 +11,7 @@ import { runWithTemporaryConnection } from './temporary-connection';
  * Bypasses the write gate and never rejects, because removal must also work offline and after a lapse.
  */
 export async function unpairCompanion(runtime: Runtime, service: Service): Promise<void> {
-  await attemptAsync(() =>
-    runWithTemporaryConnection(runtime, service, async ({ companion }) => companion?.revokeDevice()),
-  );
+  const revokeDevice = (): Promise<void> =>
+    runWithTemporaryConnection(runtime, service, async ({ companion }) => companion?.revokeDevice());
+  await attemptAsync(() => runWithGracePeriod(runtime.requestGate, revokeDevice));
 }

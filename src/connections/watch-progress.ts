@@ -7,6 +7,7 @@ import type { Service } from '@/database/schema/services';
 
 import { type CapabilityCall, readFromService } from './call-service';
 import { invalidateQueriesAfterWrite } from './queries/query-cache';
+import { runWithGracePeriod } from './request-gate';
 import type { Runtime } from './runtime';
 
 /** Resolves to the error, if any. It skips the write gate, so that a lapsed subscription loses no progress. */
@@ -15,7 +16,8 @@ async function attemptWrite(
   serviceId: string,
   call: CapabilityCall<'mediaServer', void>,
 ): Promise<ServiceError | undefined> {
-  const [error] = await attemptAsync(() => readFromService(runtime, { serviceId, capability: 'mediaServer' }, call));
+  const write = (): Promise<void> => readFromService(runtime, { serviceId, capability: 'mediaServer' }, call);
+  const [error] = await attemptAsync(() => runWithGracePeriod(runtime.requestGate, write));
   return error ? toServiceError(error) : undefined;
 }
 

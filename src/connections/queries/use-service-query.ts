@@ -50,6 +50,7 @@ export function useTargetQueries<Parameters, Data>(
 ): ServiceResult<Data>[] {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
+  const isInForeground = useRuntimeState((state) => state.isInForeground);
   const openedAtMs = useRuntimeState((state) => state.openedAtMs);
   const connectionErrors = useRuntimeState(({ connectionSnapshots }) =>
     targets.map(({ service }) => connectionSnapshots[service.id]?.summary.error),
@@ -58,7 +59,7 @@ export function useTargetQueries<Parameters, Data>(
   return useQueries({
     queries: targets.map((target): UseQueryOptions<Data, ServiceError> => ({
       ...query.getOptions(runtime, target),
-      enabled: isFocused,
+      enabled: isFocused && isInForeground,
       refetchInterval:
         typeof pollIntervalMs === 'function'
           ? ({ state }) => pollIntervalMs(state.data, target.service)

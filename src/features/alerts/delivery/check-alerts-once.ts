@@ -30,6 +30,11 @@ export async function checkAlertsOnce(runtime: Runtime, i18n: I18n): Promise<voi
   runtime.connections.handleNetworkChange();
 
   const context = { runtime, i18n, preferences, services };
-  await Promise.all([fetchAlerts(context), scheduleDigests(context)]);
-  runtime.connections.closeSockets();
+  const releasePermit = runtime.requestGate.allowBackgroundRequests();
+  try {
+    await Promise.all([fetchAlerts(context), scheduleDigests(context)]);
+  } finally {
+    releasePermit();
+    runtime.connections.closeSockets();
+  }
 }

@@ -7,6 +7,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '@/connections/runtime-context';
 import { createPublicHttpClient } from '@/connections/service-http-client';
+import type { ForegroundMonitor } from '@/platform/foreground-monitor/foreground-monitor';
 
 const POLL_INTERVAL_MS = 2_000;
 
@@ -42,11 +43,15 @@ async function pollToken(challenge: SignInChallenge): Promise<string | null> {
   }
 }
 
-async function waitForToken(challenge: SignInChallenge, signal: AbortSignal): Promise<string> {
+async function waitForToken(
+  challenge: SignInChallenge,
+  foregroundMonitor: ForegroundMonitor,
+  signal: AbortSignal,
+): Promise<string> {
   let token: string | null = null;
   while (token === null) {
     await delay(POLL_INTERVAL_MS, { signal });
-    token = await pollToken(challenge);
+    token = foregroundMonitor.isInForeground() ? await pollToken(challenge) : null;
   }
   signal.throwIfAborted();
   return token;
@@ -73,7 +78,7 @@ export function useCodeSignIn({ codeSignIn, connectToService, onToken }: CodeSig
     if (challenge.url !== undefined && challenge.code === undefined) {
       void openURL(challenge.url);
     }
-    onToken(await waitForToken(challenge, signal));
+    onToken(await waitForToken(challenge, platform.foregroundMonitor, signal));
     setState({ status: 'idle' });
   }
 
