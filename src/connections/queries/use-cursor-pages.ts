@@ -2,8 +2,6 @@ import type { CursorPage, PageOptions } from '@media-control/services/model/curs
 import { isEqual, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 
-import type { Runtime } from '../runtime';
-import { useRuntime } from '../runtime-context';
 import type { QueryTarget, ServiceQuery } from './service-query';
 import { type ServiceResult, useServiceQuery, useTargetQueries } from './use-service-query';
 
@@ -16,34 +14,13 @@ export interface CursorPages<Item> {
   loadNextPage?: () => void;
 }
 
-/** The cursors of the pages after the first that are in memory. */
-function listCachedCursors<Parameters extends PageOptions, Item>(
-  runtime: Runtime,
-  query: ServiceQuery<Parameters, CursorPage<Item>>,
-  { service, parameters }: QueryTarget<Parameters>,
-): string[] {
-  function getCachedPage(cursor?: string): CursorPage<Item> | undefined {
-    const { queryKey } = query.getOptions(runtime, { service, parameters: { ...parameters, cursor } });
-    return runtime.queryClient.getQueryData(queryKey);
-  }
-
-  const cursors: string[] = [];
-  let cursor = getCachedPage()?.nextCursor;
-  while (cursor !== undefined && !cursors.includes(cursor) && getCachedPage(cursor)) {
-    cursors.push(cursor);
-    cursor = getCachedPage(cursor)?.nextCursor;
-  }
-  return cursors;
-}
-
-/** Reads a list page by page. It starts with the pages that another screen has already loaded. */
+/** Reads a list page by page. */
 export function useCursorPages<Parameters extends PageOptions, Item extends { id: string }>(
   query: ServiceQuery<Parameters, CursorPage<Item>>,
   target: QueryTarget<NoInfer<Parameters>>,
 ): CursorPages<Item> {
-  const runtime = useRuntime();
   const { service, parameters } = target;
-  const [paging, setPaging] = useState(() => ({ parameters, cursors: listCachedCursors(runtime, query, target) }));
+  const [paging, setPaging] = useState<{ parameters: Parameters; cursors: string[] }>({ parameters, cursors: [] });
   const cursors = isEqual(paging.parameters, parameters) ? paging.cursors : [];
 
   const firstPage = useServiceQuery(query, target);
