@@ -13,9 +13,25 @@ export interface TileProps {
   service: Service;
 }
 
-/** A capability's part of the Command Centre: its screen, its sidebar entry and its share of the Overview. */
+export type CommandCapability = Extract<
+  CapabilityName,
+  | 'containerHost'
+  | 'hypervisor'
+  | 'storageHost'
+  | 'dnsBlocker'
+  | 'networkController'
+  | 'smartHome'
+  | 'hostMonitor'
+  | 'uptimeMonitor'
+  | 'remoteShell'
+  | 'indexerManager'
+  | 'subtitleManager'
+  | 'watchTracker'
+>;
+
+/** A capability's screen and sidebar entry in the Command Centre. */
 export interface CommandSection {
-  capability: CapabilityName;
+  capability: CommandCapability;
   /** The screen's route is `src/app/<path>/index.tsx`. */
   path: string;
   /** The route is a tab without a button, `src/app/(tabs)/<path>`, so that leaving the screen does not unmount it. */
@@ -24,6 +40,10 @@ export interface CommandSection {
   titleId: MessageId;
   /** Says which services the screen needs. */
   noServiceId: MessageId;
+}
+
+/** What a section adds to the Overview. */
+export interface SectionOverview {
   Tile: ComponentType<TileProps>;
   attentionSources: readonly AttentionSource[];
 }

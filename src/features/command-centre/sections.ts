@@ -1,30 +1,105 @@
-import { containersSection } from '@/features/containers/containers-section';
-import { dnsSection } from '@/features/dns/dns-section';
-import { hostStatsSection } from '@/features/host-stats/host-stats-section';
-import { indexersSection } from '@/features/indexers/indexers-section';
-import { networkSection } from '@/features/network/network-section';
-import { smartHomeSection } from '@/features/smart-home/smart-home-section';
-import { storageSection } from '@/features/storage/storage-section';
-import { subtitlesSection } from '@/features/subtitles/subtitles-section';
-import { terminalSection } from '@/features/terminal/terminal-section';
-import { uptimeSection } from '@/features/uptime/uptime-section';
-import { virtualMachinesSection } from '@/features/virtual-machines/virtual-machines-section';
-import { watchHistorySection } from '@/features/watch-history/watch-history-section';
+import Activity from 'lucide-react-native/icons/activity';
+import Captions from 'lucide-react-native/icons/captions';
+import ContainerIcon from 'lucide-react-native/icons/container';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import History from 'lucide-react-native/icons/history';
+import Lamp from 'lucide-react-native/icons/lamp';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Network from 'lucide-react-native/icons/network';
+import Radar from 'lucide-react-native/icons/radar';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 
 import type { CommandSection } from './command-section';
 
-/** In the order of the sidebar and of the Overview's tiles. */
+export const TERMINAL_SECTION: CommandSection = {
+  capability: 'remoteShell',
+  path: 'terminal',
+  staysMounted: true,
+  icon: SquareTerminal,
+  titleId: 'terminal.title',
+  noServiceId: 'terminal.noService',
+};
+
+/** In the order of the sidebar and of the Overview's tiles. Navigation reads it at launch, so it imports no feature. */
 export const COMMAND_SECTIONS: readonly CommandSection[] = [
-  containersSection,
-  virtualMachinesSection,
-  storageSection,
-  dnsSection,
-  networkSection,
-  smartHomeSection,
-  hostStatsSection,
-  uptimeSection,
-  terminalSection,
-  indexersSection,
-  subtitlesSection,
-  watchHistorySection,
+  {
+    capability: 'containerHost',
+    path: 'containers',
+    icon: ContainerIcon,
+    titleId: 'command.containers.title',
+    noServiceId: 'command.containers.noService',
+  },
+  {
+    capability: 'hypervisor',
+    path: 'virtual-machines',
+    icon: Monitor,
+    titleId: 'command.virtualMachines.title',
+    noServiceId: 'command.virtualMachines.noService',
+  },
+  {
+    capability: 'storageHost',
+    path: 'storage',
+    icon: HardDrive,
+    titleId: 'command.storage.title',
+    noServiceId: 'command.storage.noService',
+  },
+  {
+    capability: 'dnsBlocker',
+    path: 'dns',
+    icon: ShieldCheck,
+    titleId: 'command.dns.title',
+    noServiceId: 'command.dns.noService',
+  },
+  {
+    capability: 'networkController',
+    path: 'network',
+    icon: Network,
+    titleId: 'command.network.title',
+    noServiceId: 'command.network.noService',
+  },
+  {
+    capability: 'smartHome',
+    path: 'smart-home',
+    icon: Lamp,
+    titleId: 'command.smartHome.title',
+    noServiceId: 'command.smartHome.noService',
+  },
+  {
+    capability: 'hostMonitor',
+    path: 'host-stats',
+    icon: Activity,
+    titleId: 'command.hostStats.title',
+    noServiceId: 'command.hostStats.noService',
+  },
+  {
+    capability: 'uptimeMonitor',
+    path: 'uptime',
+    icon: HeartPulse,
+    titleId: 'command.uptime.title',
+    noServiceId: 'command.uptime.noService',
+  },
+  TERMINAL_SECTION,
+  {
+    capability: 'indexerManager',
+    path: 'indexers',
+    icon: Radar,
+    titleId: 'indexers.title',
+    noServiceId: 'indexers.noService',
+  },
+  {
+    capability: 'subtitleManager',
+    path: 'subtitles',
+    icon: Captions,
+    titleId: 'subtitles.title',
+    noServiceId: 'subtitles.noService',
+  },
+  {
+    capability: 'watchTracker',
+    path: 'watch-history',
+    icon: History,
+    titleId: 'watchHistory.title',
+    noServiceId: 'watchHistory.noService',
+  },
 ];

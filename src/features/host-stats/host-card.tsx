@@ -20,6 +20,7 @@ import { useIsWide } from '@/ui/theme/use-is-wide';
 import { describeHost } from './describe-host';
 import { listHostCharts } from './host-charts';
 import { listReadings, type SampledHost } from './host-samples';
+import { hostStatsOverview } from './host-stats-overview';
 import { HOST_POLL_INTERVAL_MS, hostsQuery } from './queries';
 import { RouteBadge } from './route-badge';
 import { useHostSamples } from './use-host-samples';
@@ -43,7 +44,7 @@ export function HostCard({ section, service }: TileProps): ReactNode {
       <HostCardSkeleton />
     ) : (
       <View>
-        <section.Tile section={section} service={service} />
+        <hostStatsOverview.Tile section={section} service={service} />
       </View>
     );
   }

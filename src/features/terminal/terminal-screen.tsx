@@ -5,21 +5,21 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useServices } from '@/connections/use-services';
 import { NoServiceBody } from '@/features/command-centre/no-service-body';
+import { TERMINAL_SECTION } from '@/features/command-centre/sections';
 import { ServiceSwitcher } from '@/features/command-centre/service-switcher';
 import { useI18n } from '@/i18n/use-i18n';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
 import { BackButton } from './back-button';
 import { TerminalPane } from './terminal-pane';
-import { terminalSection } from './terminal-section';
 
 function NoSshService(): ReactNode {
   const { formatMessage } = useI18n();
 
   return (
     <>
-      <ScreenHeader title={formatMessage(terminalSection.titleId)} leading={<BackButton />} />
-      <NoServiceBody section={terminalSection} />
+      <ScreenHeader title={formatMessage(TERMINAL_SECTION.titleId)} leading={<BackButton />} />
+      <NoServiceBody section={TERMINAL_SECTION} />
     </>
   );
 }

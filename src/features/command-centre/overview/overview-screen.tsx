@@ -19,6 +19,7 @@ import { useIsWide } from '@/ui/theme/use-is-wide';
 import { AttentionList } from './attention-list';
 import { listTiles } from './list-tiles';
 import { SectionIllustration } from './section-illustration';
+import { SECTION_OVERVIEWS } from './section-overviews';
 import { useAttention } from './use-attention';
 
 const MIN_TILE_WIDTH = { compact: 136, wide: 200 };
@@ -63,9 +64,10 @@ export function OverviewScreen(): ReactNode {
         <Grid columnCount={columnCount}>
           {tiles
             .filter((tile) => tile !== hostTile)
-            .map(({ section, service }) => (
-              <section.Tile key={`${service.id}/${section.capability}`} section={section} service={service} />
-            ))}
+            .map(({ section, service }) => {
+              const { Tile } = SECTION_OVERVIEWS[section.capability];
+              return <Tile key={`${service.id}/${section.capability}`} section={section} service={service} />;
+            })}
         </Grid>
       </ScrollScreen>
     </>

@@ -8,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import type { TileProps } from '../command-section';
 import type { AttentionItem, AttentionSource } from './attention-source';
+import { SECTION_OVERVIEWS } from './section-overviews';
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -31,7 +32,7 @@ export function useAttention(tiles: TileProps[]): Attention {
   const i18n = useI18n();
   const unlockedTiles = useRuntimeState((state) => tiles.filter(({ service }) => !areLiveViewsLocked(state, service)));
   const targets = unlockedTiles.flatMap((tile) =>
-    tile.section.attentionSources.map((source) => ({ ...tile, parameters: source })),
+    SECTION_OVERVIEWS[tile.section.capability].attentionSources.map((source) => ({ ...tile, parameters: source })),
   );
   const results = useTargetQueries(sourceQuery, targets, { pollIntervalMs: POLL_INTERVAL_MS });
   const entries = zip(targets, results).flatMap(([{ section, service, parameters: source }, { data }]) =>

@@ -1,10 +1,9 @@
 import type { VirtualMachine } from '@media-control/services/model/hypervisor';
 import { compact, sortBy, uniq } from 'es-toolkit';
-import Monitor from 'lucide-react-native/icons/monitor';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { type AttentionItem, defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import {
   OverviewTile,
@@ -49,12 +48,7 @@ function VirtualMachinesTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const virtualMachinesSection: CommandSection = {
-  capability: 'hypervisor',
-  path: 'virtual-machines',
-  icon: Monitor,
-  titleId: 'command.virtualMachines.title',
-  noServiceId: 'command.virtualMachines.noService',
+export const virtualMachinesOverview: SectionOverview = {
   Tile: VirtualMachinesTile,
   attentionSources: [defineAttentionSource({ query: virtualMachinesQuery, listItems: listAttentionItems })],
 };

@@ -1,9 +1,8 @@
 import type { BlockingState } from '@media-control/services/model/dns-blocker';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { type AttentionItem, defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile, TILE_POLL_INTERVAL_MS } from '@/features/command-centre/overview/overview-tile';
 import type { I18n } from '@/i18n/create-i18n';
@@ -36,12 +35,7 @@ function listAttentionItems(state: BlockingState, i18n: I18n): AttentionItem[] {
   return tone === 'success' ? [] : [{ id: 'blocking', tone, title, detail }];
 }
 
-export const dnsSection: CommandSection = {
-  capability: 'dnsBlocker',
-  path: 'dns',
-  icon: ShieldCheck,
-  titleId: 'command.dns.title',
-  noServiceId: 'command.dns.noService',
+export const dnsOverview: SectionOverview = {
   Tile: DnsTile,
   attentionSources: [defineAttentionSource({ query: blockingStateQuery, listItems: listAttentionItems })],
 };

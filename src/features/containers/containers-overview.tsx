@@ -1,11 +1,10 @@
 import type { ContainerInventory } from '@media-control/services/model/container-host';
-import ContainerIcon from 'lucide-react-native/icons/container';
 import type { ReactNode } from 'react';
 
 import { areLiveViewsLocked } from '@/connections/companion-service';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { useRuntimeState } from '@/connections/runtime-context';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import {
   OverviewTile,
@@ -48,12 +47,7 @@ function InventoryTile({ section, service }: TileProps): ReactNode {
   return <OverviewTile section={section} result={result} getSummary={getSummary} />;
 }
 
-export const containersSection: CommandSection = {
-  capability: 'containerHost',
-  path: 'containers',
-  icon: ContainerIcon,
-  titleId: 'command.containers.title',
-  noServiceId: 'command.containers.noService',
+export const containersOverview: SectionOverview = {
   Tile: ContainersTile,
   attentionSources: [defineAttentionSource({ query: containersQuery, listItems: listAttentionItems })],
 };

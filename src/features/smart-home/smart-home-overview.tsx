@@ -1,9 +1,8 @@
 import type { HomeSnapshot } from '@media-control/services/model/smart-home';
-import Lamp from 'lucide-react-native/icons/lamp';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { type AttentionItem, defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile, type TileSummary } from '@/features/command-centre/overview/overview-tile';
 import type { I18n } from '@/i18n/create-i18n';
@@ -43,12 +42,7 @@ function SmartHomeTile({ section, service }: TileProps): ReactNode {
   return <OverviewTile section={section} result={result} getSummary={(snapshot) => summariseHome(snapshot, i18n)} />;
 }
 
-export const smartHomeSection: CommandSection = {
-  capability: 'smartHome',
-  path: 'smart-home',
-  icon: Lamp,
-  titleId: 'command.smartHome.title',
-  noServiceId: 'command.smartHome.noService',
+export const smartHomeOverview: SectionOverview = {
   Tile: SmartHomeTile,
   attentionSources: [defineAttentionSource({ query: homeSnapshotQuery, listItems: listAttentionItems })],
 };

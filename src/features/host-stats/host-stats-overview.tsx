@@ -1,9 +1,8 @@
 import { meanBy } from 'es-toolkit';
-import Activity from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { type AttentionItem, defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import {
   OverviewTile,
@@ -52,12 +51,7 @@ function HostTile({ section, service }: TileProps): ReactNode {
   return <OverviewTile section={section} result={result} getSummary={(hosts) => summariseHosts(hosts, i18n)} />;
 }
 
-export const hostStatsSection: CommandSection = {
-  capability: 'hostMonitor',
-  path: 'host-stats',
-  icon: Activity,
-  titleId: 'command.hostStats.title',
-  noServiceId: 'command.hostStats.noService',
+export const hostStatsOverview: SectionOverview = {
   Tile: HostTile,
   attentionSources: [defineAttentionSource({ query: hostsQuery, listItems: listAttentionItems })],
 };

@@ -1,9 +1,8 @@
 import type { Drive, PoolUsage } from '@media-control/services/model/storage-host';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile, type TileSummary } from '@/features/command-centre/overview/overview-tile';
 import type { I18n } from '@/i18n/create-i18n';
@@ -62,12 +61,7 @@ function StorageTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const storageSection: CommandSection = {
-  capability: 'storageHost',
-  path: 'storage',
-  icon: HardDrive,
-  titleId: 'command.storage.title',
-  noServiceId: 'command.storage.noService',
+export const storageOverview: SectionOverview = {
   Tile: StorageTile,
   attentionSources: [
     defineAttentionSource({ query: poolsQuery, listItems: listPoolAttentionItems }),

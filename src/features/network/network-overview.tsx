@@ -1,8 +1,7 @@
 import type { NetworkDevice } from '@media-control/services/model/network-controller';
-import Network from 'lucide-react-native/icons/network';
 import type { ReactNode } from 'react';
 
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile, type TileSummary } from '@/features/command-centre/overview/overview-tile';
 import { useI18n } from '@/i18n/use-i18n';
@@ -28,12 +27,7 @@ function NetworkTile({ section, service }: TileProps): ReactNode {
   return <OverviewTile section={section} result={result} getSummary={getSummary} />;
 }
 
-export const networkSection: CommandSection = {
-  capability: 'networkController',
-  path: 'network',
-  icon: Network,
-  titleId: 'command.network.title',
-  noServiceId: 'command.network.noService',
+export const networkOverview: SectionOverview = {
   Tile: NetworkTile,
   attentionSources: [
     defineAttentionSource({

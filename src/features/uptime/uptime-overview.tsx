@@ -1,8 +1,7 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { defineAttentionSource } from '@/features/command-centre/overview/attention-source';
 import { OverviewTile } from '@/features/command-centre/overview/overview-tile';
 import { useI18n } from '@/i18n/use-i18n';
@@ -22,12 +21,7 @@ function UptimeTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const uptimeSection: CommandSection = {
-  capability: 'uptimeMonitor',
-  path: 'uptime',
-  icon: HeartPulse,
-  titleId: 'command.uptime.title',
-  noServiceId: 'command.uptime.noService',
+export const uptimeOverview: SectionOverview = {
   Tile: UptimeTile,
   attentionSources: [defineAttentionSource({ query: monitorsQuery, listItems: listAttentionItems })],
 };

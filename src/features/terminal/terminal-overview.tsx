@@ -1,8 +1,7 @@
-import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactNode } from 'react';
 
 import { useConnectionSummary } from '@/connections/use-services';
-import type { CommandSection, TileProps } from '@/features/command-centre/command-section';
+import type { SectionOverview, TileProps } from '@/features/command-centre/command-section';
 import { OverviewTile } from '@/features/command-centre/overview/overview-tile';
 import { useI18n } from '@/i18n/use-i18n';
 
@@ -26,13 +25,7 @@ function TerminalTile({ section, service }: TileProps): ReactNode {
   );
 }
 
-export const terminalSection: CommandSection = {
-  capability: 'remoteShell',
-  path: 'terminal',
-  staysMounted: true,
-  icon: SquareTerminal,
-  titleId: 'terminal.title',
-  noServiceId: 'terminal.noService',
+export const terminalOverview: SectionOverview = {
   Tile: TerminalTile,
   attentionSources: [],
 };
