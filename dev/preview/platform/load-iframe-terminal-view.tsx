@@ -2,12 +2,14 @@ import pageAssetId from '@media-control/terminal/page.html';
 import { Asset } from 'expo-asset';
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 
+import { useI18n } from '@/i18n/use-i18n';
 import type { TerminalView, TerminalViewProps } from '@/platform/terminal-view/terminal-view';
 
 /** Defines the object that react-native-webview gives a page. It precedes the page's content security policy. */
 const HOST_SCRIPT = '<script>ReactNativeWebView = { postMessage: (json) => parent.postMessage(json) };</script>';
 
 function IframeTerminalView({ ref, html, onMessage }: TerminalViewProps & { html: string }): ReactNode {
+  const { formatMessage } = useI18n();
   const iframeRef = useRef<HTMLIFrameElement>(null);
 
   useImperativeHandle(ref, () => ({ postMessage: (json) => iframeRef.current?.contentWindow?.postMessage(json) }), []);
@@ -23,7 +25,12 @@ function IframeTerminalView({ ref, html, onMessage }: TerminalViewProps & { html
   }, [onMessage]);
 
   return (
-    <iframe ref={iframeRef} srcDoc={html} style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }} />
+    <iframe
+      ref={iframeRef}
+      title={formatMessage('terminal.title')}
+      srcDoc={html}
+      style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }}
+    />
   );
 }
 

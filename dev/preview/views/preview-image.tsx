@@ -17,7 +17,9 @@ function BridgedImage({ image, ...props }: ImageProps & { image: RemoteImage }):
 }
 
 /** An `<img>` cannot send headers, so a service's image is downloaded through the bridge. */
-export function PreviewImage(props: ImageProps): ReactNode {
+export function PreviewImage(imageProps: ImageProps): ReactNode {
+  // A phone's screen reader skips an image without a label. A browser's needs an empty one.
+  const props = { accessibilityLabel: '', ...imageProps };
   const image = remoteImageSchema.safeParse(props.source).data;
   return image === undefined ? <Image {...props} /> : <BridgedImage key={image.uri} {...props} image={image} />;
 }

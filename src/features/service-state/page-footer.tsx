@@ -16,6 +16,6 @@ export function PageFooter({ pages: { items, pendingPage }, skeleton, empty }: P
     return items.length === 0 && empty;
   }
   const { service, error } = pendingPage;
-  const layout = items.length === 0 ? 'card' : 'notice';
+  const layout = items.length === 0 ? 'screen' : 'notice';
   return error ? <ServiceErrorMessage service={service} error={error} layout={layout} /> : skeleton;
 }

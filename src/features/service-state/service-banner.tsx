@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import { useI18n } from '@/i18n/use-i18n';
+import { useLiveAnnouncement } from '@/ui/announcements';
 import { Banner } from '@/ui/components/feedback/banner';
 import { useNowMs } from '@/ui/use-now-ms';
 
@@ -28,6 +30,8 @@ export function ServiceBanner({ results, fallback }: ServiceBannerProps): ReactN
 function ProblemBanner({ service, error }: Extract<BannerContent, { kind: 'problem' }>): ReactNode {
   const { remedy, action, ...content } = useErrorPresentation(service, error);
   const opensScreen = remedy !== 'retry' && remedy !== 'confirmNetwork';
+  useLiveAnnouncement(useIsFocused() ? content.title : undefined);
+
   return opensScreen ? <Banner {...content} onPress={action.onPress} /> : <Banner {...content} action={action} />;
 }
 
@@ -47,6 +51,7 @@ function OfflineBanner({
     oldestUpdateMs === undefined
       ? formatMessage('serviceState.contentMissing')
       : formatMessage('serviceState.contentAge', { age: formatAge(oldestUpdateMs, nowMs) });
+  useLiveAnnouncement(useIsFocused() ? title : undefined);
 
   return (
     <Banner

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ShortcutChips } from '@/features/home/shortcut-chips';
 import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
+import { TabList } from '@/ui/components/controls/tab-list';
 import { Icon } from '@/ui/components/icon';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/ui/navigation/navigation-metrics';
@@ -59,19 +60,19 @@ export function CornerMenu({ side, selectedTabId, onSelectTab }: CornerMenuProps
   return (
     <WindowOverlay onBackPress={closeMenu}>
       <Pressable aria-hidden focusable={false} style={styles.backdrop} onPress={closeMenu} />
-      <View style={[styles.panel, position]}>
+      <View style={[styles.panel, position]} onAccessibilityEscape={closeMenu}>
         <ScrollView alwaysBounceVertical={false}>
           <View style={styles.shortcuts}>
             <ShortcutChips onOpen={closeMenu} />
           </View>
         </ScrollView>
-        <View role="tablist" style={styles.tabs}>
+        <TabList style={styles.tabs}>
           {tabs.map((tab) => (
             <View key={tab.id} style={styles.tab}>
               <TabBarItem destination={tab} isSelected={tab.id === selectedTabId} onPress={() => selectTab(tab.id)} />
             </View>
           ))}
-        </View>
+        </TabList>
       </View>
       <CornerButton isOpen position={position} onPress={closeMenu} />
     </WindowOverlay>

@@ -10,6 +10,7 @@ import { useRole } from '@/connections/use-role';
 import { hasCapability, useServices } from '@/connections/use-services';
 import { ProfileMenu } from '@/features/profiles/profile-menu';
 import { useI18n } from '@/i18n/use-i18n';
+import { TabList } from '@/ui/components/controls/tab-list';
 import { Text } from '@/ui/components/text';
 import { SIDEBAR_WIDTH } from '@/ui/navigation/navigation-metrics';
 
@@ -59,21 +60,23 @@ export function Sidebar(): ReactNode {
 
   return (
     <View style={[styles.sidebar, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}>
-      <View role="tablist" style={styles.content}>
+      <View style={styles.content}>
         {profile && <ProfileMenu activeProfile={profile} />}
         <ScrollView alwaysBounceVertical={false}>
-          <Text variant="footnote" color="textSecondary" style={styles.sectionTitle}>
+          <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
             {formatMessage('shell.entertainment')}
           </Text>
-          {ENTERTAINMENT_DESTINATIONS.filter(isAvailable).map(renderItem)}
+          <TabList>{ENTERTAINMENT_DESTINATIONS.filter(isAvailable).map(renderItem)}</TabList>
           {role === 'owner' && (
-            <Text variant="footnote" color="textSecondary" style={[styles.sectionTitle, styles.laterSectionTitle]}>
-              {formatMessage('command.title')}
-            </Text>
+            <View style={styles.laterSection}>
+              <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
+                {formatMessage('command.title')}
+              </Text>
+              <TabList>{COMMAND_DESTINATIONS.filter(isAvailable).map(renderItem)}</TabList>
+            </View>
           )}
-          {COMMAND_DESTINATIONS.filter(isAvailable).map(renderItem)}
         </ScrollView>
-        {renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}
+        <TabList>{renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}</TabList>
       </View>
     </View>
   );
@@ -83,5 +86,5 @@ const styles = StyleSheet.create((theme) => ({
   sidebar: { backgroundColor: theme.colors.surface },
   content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md },
   sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },
-  laterSectionTitle: { marginTop: theme.spacing.lg },
+  laterSection: { marginTop: theme.spacing.lg },
 }));

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { useSettings } from '@/connections/use-settings';
+import { TabList } from '@/ui/components/controls/tab-list';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/ui/navigation/navigation-metrics';
 
 import { CornerMenu } from './corner-menu';
@@ -44,7 +45,7 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
+    <TabList style={[styles.bar, { bottom }]}>
       <View style={styles.background}>
         {/* BlurView reads blurTarget only when it mounts. */}
         <BlurView
@@ -65,7 +66,7 @@ export function TabBar({ state, emitter, navigateToTab, blurTargetRef }: TabBarP
           onPress={() => selectTab(tab.id)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,8 +1,9 @@
-import { type MenuAction, MenuView } from '@expo/ui/community/menu';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type MenuAction, type MenuComponentRef, MenuView } from '@expo/ui/community/menu';
+import { type ReactNode, useRef } from 'react';
+import { Platform, View } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { Pressable } from '../components/controls/pressable';
 import type { MenuItem, MenuProps } from './native-views';
 
 function createMenuAction(item: MenuItem, index: number): MenuAction {
@@ -17,16 +18,25 @@ function createMenuAction(item: MenuItem, index: number): MenuAction {
 
 export function PhoneMenu({ label, items, children }: MenuProps): ReactNode {
   const { theme } = useUnistyles();
+  const menuRef = useRef<MenuComponentRef>(null);
 
   return (
     <MenuView
+      ref={menuRef}
       actions={items.map(createMenuAction)}
       colorScheme={theme.isDark ? 'dark' : 'light'}
       onPressAction={({ nativeEvent }) => items[Number(nativeEvent.event)]?.onSelect()}
     >
-      <View accessible role="button" aria-label={label}>
-        {children}
-      </View>
+      {/* On Android, the library's own trigger has no pressed state, and a keyboard or switch cannot reach it. */}
+      {Platform.OS === 'android' ? (
+        <Pressable aria-label={label} onPress={() => menuRef.current?.show()}>
+          {children}
+        </Pressable>
+      ) : (
+        <View accessible role="button" aria-label={label}>
+          {children}
+        </View>
+      )}
     </MenuView>
   );
 }

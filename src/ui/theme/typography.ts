@@ -35,7 +35,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_FONT_SIZE = 48;
 
 /** Text scales to 200%. Titles stop at `MAX_FONT_SIZE`, above which one word is wider than a small phone. */

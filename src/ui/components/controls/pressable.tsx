@@ -6,7 +6,8 @@ import {
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-type ManagedProp = 'style' | 'children' | 'disabled' | 'onHoverIn' | 'onHoverOut' | 'onFocus' | 'onBlur' | 'onPressOut';
+type ManagedProp =
+  'style' | 'children' | 'disabled' | 'onPointerEnter' | 'onPointerLeave' | 'onFocus' | 'onBlur' | 'onPressOut';
 
 export interface PressableProps extends Omit<NativePressableProps, ManagedProp> {
   /** `opacity` suits a control with its own shape; `highlight` fills the background of a row. */
@@ -18,11 +19,20 @@ export interface PressableProps extends Omit<NativePressableProps, ManagedProp> 
   children?: ReactNode;
 }
 
+/** iOS and Android have a selected state for every role. In ARIA, that of a button is `aria-pressed`. */
+function getSelectionProps(role: PressableProps['role'], isSelected: boolean | undefined) {
+  return role === 'button'
+    ? { accessibilityState: { selected: isSelected }, 'aria-pressed': isSelected }
+    : { 'aria-selected': isSelected };
+}
+
 /** The base of every control: a button with pressed, hovered, focused and disabled feedback. */
 export function Pressable({
   feedback = 'opacity',
   isDisabled = false,
   isBusy = false,
+  role = 'button',
+  'aria-selected': isSelected,
   style,
   ...pressableProps
 }: PressableProps): ReactNode {
@@ -31,12 +41,14 @@ export function Pressable({
 
   return (
     <NativePressable
-      role="button"
+      role={role}
       aria-busy={isBusy}
+      {...getSelectionProps(role, isSelected)}
       {...pressableProps}
       disabled={isDisabled || isBusy}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
+      // React Native never calls onHoverIn on Android.
+      onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType !== 'touch')}
+      onPointerLeave={() => setIsHovered(false)}
       onFocus={() => setIsFocusRingVisible(true)}
       onBlur={() => setIsFocusRingVisible(false)}
       // A click also moves the focus, but only keyboard navigation needs the ring.
@@ -45,7 +57,7 @@ export function Pressable({
         !isDisabled && styles.enabled,
         isFocusRingVisible && styles.focusRing(feedback === 'opacity' ? 2 : -2),
         style,
-        isHovered && (feedback === 'opacity' ? styles.hoveredOpacity : styles.highlighted),
+        isHovered && !isDisabled && (feedback === 'opacity' ? styles.hoveredOpacity : styles.highlighted),
         pressed && (feedback === 'opacity' ? styles.pressedOpacity : styles.highlighted),
         isDisabled && styles.disabled,
       ]}

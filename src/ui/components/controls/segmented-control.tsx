@@ -8,6 +8,7 @@ import { durationsMs } from '../../theme/tokens';
 import { Text } from '../text';
 import type { SingleChoiceProps } from './options';
 import { Pressable } from './pressable';
+import { TabList } from './tab-list';
 
 interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
   /** The accessible name of the group. */
@@ -31,7 +32,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
   }
 
   return (
-    <View role="tablist" aria-label={label} style={styles.control}>
+    <TabList aria-label={label} style={styles.control}>
       <View style={styles.track}>
         <Animated.View style={thumbStyle}>
           <View style={styles.thumb} />
@@ -50,7 +51,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
           </Text>
         </Pressable>
       ))}
-    </View>
+    </TabList>
   );
 }
 

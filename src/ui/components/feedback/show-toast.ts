@@ -1,7 +1,7 @@
 import { createElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { announceText } from '../../announcements';
 import { playErrorHaptic, playSuccessHaptic } from '../../haptics';
 import { joinLabels } from '../join-labels';
 import { Toast, type ToastProps } from './toast';
@@ -21,7 +21,7 @@ export function showToast({ kind, title, message, action }: ToastProps): void {
   const toastId = toast.custom(createElement(Toast, { kind, title, message, action: dismissingAction }), {
     duration: kind === 'error' || action ? EXTENDED_DURATION_MS : DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(joinLabels([title, message]));
+  announceText(joinLabels([title, message]));
 
   if (kind === 'success') {
     playSuccessHaptic();

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useLiveAnnouncement } from '../../announcements';
 import { Icon } from '../icon';
+import { joinLabels } from '../join-labels';
 import { Text } from '../text';
 
 interface FieldErrorProps {
@@ -13,6 +15,8 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ title, message }: FieldErrorProps): ReactNode {
+  useLiveAnnouncement(joinLabels([title, message]));
+
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} size={18} color="danger" />

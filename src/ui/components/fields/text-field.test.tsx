@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { renderComponent } from '@test/render-component';
 
@@ -22,6 +23,14 @@ test('shows an error as an alert', async () => {
   await renderComponent(<TextField label="API key" errorTitle="Unauthorised." errorMessage="Check the key." />);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Unauthorised. Check the key.');
+});
+
+test('announces an error on iOS, which has no live regions', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+
+  await renderComponent(<TextField label="API key" errorMessage="Check the key." />);
+
+  expect(announce.mock.calls).toEqual(Platform.select({ ios: [['Check the key.', { queue: true }]], android: [] }));
 });
 
 test('marks the input as invalid when it has an error', async () => {

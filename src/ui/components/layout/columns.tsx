@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useScreenWidth } from '../../navigation/navigation-metrics';
+import { useFontScale } from '../../theme/use-font-scale';
 
 const MIN_TWO_COLUMN_WIDTH = 760;
 
@@ -15,8 +16,7 @@ interface ColumnsProps {
 
 /** Two columns where the screen has room for them; otherwise `secondary` is below `primary`. */
 export function Columns({ primary, secondary, widthRatio = 1 }: ColumnsProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const isSideBySide = useScreenWidth() >= MIN_TWO_COLUMN_WIDTH * Math.max(fontScale, 1);
+  const isSideBySide = useScreenWidth() >= MIN_TWO_COLUMN_WIDTH * useFontScale();
 
   return (
     <View style={isSideBySide ? styles.row : styles.column}>

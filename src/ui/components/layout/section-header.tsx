@@ -23,22 +23,27 @@ export interface SectionHeaderProps {
 
 export function SectionHeader({ title, size = 'small', detail, action, onPress }: SectionHeaderProps): ReactNode {
   const { formatMessage } = useI18n();
-  const heading = (
-    <Text role="heading" variant={size === 'large' ? 'heading' : 'headline'} style={styles.title}>
-      {title}
-    </Text>
-  );
 
   return (
     <View style={[styles.header, size === 'small' && styles.small]}>
-      {onPress ? (
-        <Pressable accessibilityHint={formatMessage('common.seeAll')} onPress={() => onPress()} style={styles.link}>
-          {heading}
-          <Icon icon={ChevronRight} size={18} color="textSecondary" />
-        </Pressable>
-      ) : (
-        heading
-      )}
+      <View style={styles.titleArea}>
+        {/* VoiceOver's list of headings omits one that is inside a button, so the button lies behind it. */}
+        {onPress && (
+          <Pressable
+            aria-label={title}
+            accessibilityHint={formatMessage('common.seeAll')}
+            feedback="highlight"
+            onPress={() => onPress()}
+            style={styles.link}
+          />
+        )}
+        <View style={styles.titleLine}>
+          <Text role="heading" variant={size === 'large' ? 'heading' : 'headline'} style={styles.title}>
+            {title}
+          </Text>
+          {onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+        </View>
+      </View>
       {detail !== undefined && (
         <Text variant="caption" color="textSecondary" isTabular>
           {detail}
@@ -59,13 +64,14 @@ const styles = StyleSheet.create((theme) => ({
   },
   small: { paddingHorizontal: theme.spacing.xs },
   title: { flexShrink: 1 },
-  // The negative margin keeps the touch target from adding to the header's height.
+  titleArea: { flexShrink: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xxs, pointerEvents: 'none' },
   link: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: theme.spacing.xxs,
-    marginVertical: -theme.spacing.md,
-    paddingVertical: theme.spacing.md,
+    position: 'absolute',
+    top: -theme.spacing.md,
+    bottom: -theme.spacing.md,
+    left: -theme.spacing.sm,
+    right: -theme.spacing.sm,
+    borderRadius: theme.radii.backdrop,
   },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useHasLargeText } from '../../theme/use-font-scale';
 import { Pressable } from '../controls/pressable';
 import type { IconComponent } from '../icon';
 import { joinLabels } from '../join-labels';
@@ -37,13 +38,15 @@ export function ArtworkCard({
   onPress,
   children,
 }: ArtworkCardProps): ReactNode {
+  const lineCount = useHasLargeText() ? 2 : 1;
+
   return (
     <Pressable aria-label={joinLabels([title, subtitle, badge?.label])} onPress={() => onPress()} style={styles.card}>
       <Artwork shape={shape} source={source} title={title} placeholderIcon={placeholderIcon} style={styles.artwork}>
         {children}
         {badge && <CornerBadge badge={badge} />}
       </Artwork>
-      <Text variant={shape === 'poster' ? 'captionStrong' : 'label'} numberOfLines={1}>
+      <Text variant={shape === 'poster' ? 'captionStrong' : 'label'} numberOfLines={lineCount}>
         {title}
       </Text>
       {subtitle !== undefined && (
@@ -51,8 +54,9 @@ export function ArtworkCard({
           <Text
             variant={shape === 'poster' ? 'footnote' : 'caption'}
             color="textSecondary"
-            numberOfLines={1}
-            ellipsizeMode={shape === 'poster' ? 'middle' : 'tail'}
+            numberOfLines={lineCount}
+            // Android truncates the middle of a single line only.
+            ellipsizeMode={shape === 'poster' && lineCount === 1 ? 'middle' : 'tail'}
           >
             {subtitle}
           </Text>

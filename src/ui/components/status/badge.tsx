@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type Tone, toneColorNames } from '../../theme/themes';
+import { useHasLargeText } from '../../theme/use-font-scale';
 import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
 
@@ -15,11 +16,12 @@ export interface BadgeProps {
 /** A status pill. Place it in a row; a column would stretch it. */
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const color = tone === 'neutral' ? 'text' : toneColorNames[tone];
+  const lineCount = useHasLargeText() ? 2 : 1;
 
   return (
     <View style={styles.badge(tone)}>
       {icon && <Icon icon={icon} size={13} strokeWidth={2.25} color={color} />}
-      <Text variant="footnoteStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="footnoteStrong" color={color} numberOfLines={lineCount} style={styles.label}>
         {label}
       </Text>
     </View>
