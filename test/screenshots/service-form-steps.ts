@@ -6,7 +6,7 @@ import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { createSelfSignedCertificate } from '@test/servers/certificate';
 import { closeServers, listenOnLoopback, startHttpsServer } from '@test/servers/pinned-tls/start-https-server';
 
-import { fillField, pressControl, revealText, runSteps, type Step, type StepContext, waitForContent } from './steps';
+import { fillField, pressControl, runSteps, type Step, type StepContext, waitForContent, waitForText } from './steps';
 
 async function enterServerAddress(context: StepContext, url: string): Promise<void> {
   await context.servers.addServer(Promise.resolve({ stop: closeServers }));
@@ -61,7 +61,7 @@ export const saveAndReplaceCertificate: Step = async (context) => {
       pressControl('serviceTest.certificate.trust'),
       waitForContent,
       pressControl('common.save'),
-      revealText(['serviceForm.saved', { service: 'Radarr' }]),
+      waitForText(['serviceForm.saved', { service: 'Radarr' }]),
     ],
     context,
   );

@@ -4,7 +4,7 @@ import { getServiceDefinition, type ServiceType } from '@media-control/services/
 import { type Handler, Hono } from 'hono';
 
 import { enterAddressOfHandler } from './service-form-steps';
-import { fillField, pressControl, relaunchApp, revealText, runSteps, type StepContext } from './steps';
+import { fillField, pressControl, relaunchApp, runSteps, type StepContext, waitForText } from './steps';
 
 /** A fake service that runs outside the fake stack. */
 export interface StandaloneFake {
@@ -41,7 +41,7 @@ export async function addStandaloneFake(
         fillField(`serviceForm.credential.${field}`, credentials[field] ?? ''),
       ),
       pressControl('common.save'),
-      revealText(['serviceForm.saved', { service: displayName }]),
+      waitForText(['serviceForm.saved', { service: displayName }]),
     ],
     context,
   );

@@ -60,14 +60,21 @@ export function enterQuery(query: string): Step {
   return ({ page }) => page.getByRole('searchbox').fill(query);
 }
 
+function getText(context: StepContext, label: Label): Locator {
+  return context.page
+    .getByText(createPattern(context, label, 'prefix'))
+    .filter({ visible: true })
+    .last();
+}
+
+/** For a text that moves or disappears, such as a toast's, to which `revealText` cannot scroll. */
+export function waitForText(label: Label): Step {
+  return (context) => getText(context, label).waitFor();
+}
+
 /** Waits for a text that starts with `label`, and scrolls to it if it is outside the viewport. */
 export function revealText(label: Label): Step {
-  return (context) =>
-    context.page
-      .getByText(createPattern(context, label, 'prefix'))
-      .filter({ visible: true })
-      .last()
-      .scrollIntoViewIfNeeded();
+  return (context) => getText(context, label).scrollIntoViewIfNeeded();
 }
 
 /** Swipes a row to the left. It sends touch events, because a mouse drag would also press the row. */
