@@ -7,6 +7,7 @@ import type { IndexRefresh } from '@/connections/title-index/refresh-queries';
 import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import { useIndexedTitles } from '@/connections/title-index/use-indexed-titles';
 import { useServices } from '@/connections/use-services';
+import { useQueueEntries } from '@/features/titles/use-queue-entries';
 
 const QUEUE_POLL_INTERVAL_MS = 5_000;
 
@@ -23,12 +24,19 @@ export function useLibrary(): Library {
   const targets = useServices('libraryManager').map((service) => ({ service, parameters: {} }));
   const queueResults = useTargetQueries(queueItemsQuery, targets, { pollIntervalMs: QUEUE_POLL_INTERVAL_MS });
   const refreshResults = useIndexRefresh(queueResults);
+  // The last progress of a manager that has stopped answering would be wrong.
+  const currentResults = queueResults.filter(({ error }) => !error);
+  const entries = useQueueEntries(currentResults, {
+    shouldReadClients: currentResults.some(({ data = [] }) => data.length > 0),
+    pollIntervalMs: QUEUE_POLL_INTERVAL_MS,
+  });
 
   return {
     titles,
     isLoading: isReading || refreshResults.some(({ isLoading }) => isLoading),
-    // The last progress of a manager that has stopped answering would be wrong.
-    queueItems: queueResults.flatMap(({ data = [], error }) => (error ? [] : data)),
+    queueItems: entries.flatMap(({ queueItem, state, progress }) =>
+      queueItem ? [{ ...queueItem, state, progress }] : [],
+    ),
     refreshResults,
   };
 }

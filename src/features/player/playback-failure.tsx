@@ -9,6 +9,7 @@ import { useRole } from '@/connections/use-role';
 import { describeServiceError, type ErrorDescription } from '@/features/service-state/describe-service-error';
 import { adaptRemedyToRole, getRemedyHref } from '@/features/service-state/remedies';
 import { useI18n } from '@/i18n/use-i18n';
+import { useLiveAnnouncement } from '@/ui/announcements';
 import { Button } from '@/ui/components/controls/button';
 import { Icon } from '@/ui/components/icon';
 import { Text } from '@/ui/components/text';
@@ -35,6 +36,7 @@ export function PlaybackFailure(): ReactNode {
         title: formatMessage('player.failed.title'),
         message: formatMessage('player.failed.message', { service: service.name }),
       };
+  useLiveAnnouncement(title);
 
   function applyRemedy(): void {
     if (remedy === 'retry') {

@@ -16,6 +16,9 @@ export function useStartSession(
   const [service] = useState(currentService);
   const [session, setSession] = useState<PlaybackSession>();
 
+  // Picture-in-picture and casting load the next episode, and follow route changes, in the background.
+  useEffect(() => runtime.requestGate.allowBackgroundRequests(), [runtime]);
+
   useEffect(() => {
     const sessionPromise = runtime.platform
       .openMediaPlayers()

@@ -2,13 +2,13 @@ import { ServiceError } from '@media-control/services/http/service-error';
 import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 
-import type { ServiceMutation, WriteError } from '@/connections/use-service-mutation';
+import type { ServiceMutation } from '@/connections/use-service-mutation';
 import type { Service } from '@/database/schema/services';
 import { describeServiceError } from '@/features/service-state/describe-service-error';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
+import { useLiveAnnouncement } from '@/ui/announcements';
 import { Button } from '@/ui/components/controls/button';
 import { Banner } from '@/ui/components/feedback/banner';
 import { Footnote } from '@/ui/components/lists/footnote';
@@ -38,19 +38,12 @@ export function SubmitFooter<Variables, Result>({
   const { formatMessage } = useI18n();
   const { error, writeBlock } = mutation;
   const failure = error instanceof ServiceError ? describeServiceError(error, service.name, formatMessage) : undefined;
-
-  // iOS has no live regions, so VoiceOver would not read the banner by itself.
-  function announceFailure(writeError: WriteError): void {
-    playErrorHaptic();
-    if (Platform.OS === 'ios' && writeError instanceof ServiceError) {
-      AccessibilityInfo.announceForAccessibility(describeServiceError(writeError, service.name, formatMessage).title);
-    }
-  }
+  useLiveAnnouncement(failure?.title);
 
   function submitForm(): void {
     if (variables !== undefined) {
       // These callbacks do not run once the sheet is closed, so a late reply cannot pop the screen beneath it.
-      mutation.mutate(variables, { onSuccess: () => router.back(), onError: announceFailure });
+      mutation.mutate(variables, { onSuccess: () => router.back(), onError: playErrorHaptic });
     }
   }
 

@@ -33,11 +33,14 @@ export function TitleContent({
   const creditLists = compact([records.catalogRecord, ...records.libraryRecords]).map((record) => record.title.credits);
   const credits = creditLists.find((creditList) => creditList.length > 0) ?? [];
 
+  const isPlayable = records.libraryRecords.length > 0;
+  const timeline = progress && <TitleTimeline progress={progress} records={records} />;
   const status = (
     <>
       <ServiceBanner results={results} />
-      {progress && <TitleTimeline progress={progress} records={records} />}
+      {!isPlayable && timeline}
       <TitleActions title={title} records={records} isRequestStateLoading={isRequestStateLoading} />
+      {isPlayable && timeline}
     </>
   );
   const description = (

@@ -1,9 +1,10 @@
 import type { Title } from '@media-control/services/model/title';
 import { secondsInMinute } from 'date-fns/constants';
+import { compact } from 'es-toolkit';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { TitleArtwork } from '@/features/titles/title-artwork';
 import { joinDetails } from '@/i18n/join-details';
@@ -19,13 +20,14 @@ const HEADER_CLEARANCE = 110;
 
 export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: BadgeProps | undefined }): ReactNode {
   const { formatDuration } = useI18n();
+  const { isDark } = useUnistyles().theme;
   const { hasTwoColumns, minHeroHeight, posterWidth } = useTitleLayout();
   const facts = joinDetails([
     title.year,
     title.runtimeMinutes ? formatDuration(title.runtimeMinutes * secondsInMinute) : undefined,
     title.certification,
-    title.genres.slice(0, MAX_GENRE_COUNT).join(', '),
   ]);
+  const genres = title.genres.slice(0, MAX_GENRE_COUNT).join(', ');
 
   return (
     <View style={styles.hero(minHeroHeight)}>
@@ -33,12 +35,14 @@ export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: B
       <Scrim edge="top" extent={HEADER_CLEARANCE} opacity={0.5} />
       <View style={styles.summary}>
         <Scrim color="background" />
+        {/* Most artwork is dark, so the light theme's dark text needs a denser scrim. */}
+        {!isDark && <Scrim color="background" extent="85%" />}
         <TitleArtwork shape="poster" width={posterWidth} image={title.poster} />
         <View style={styles.text}>
           <Text role="heading" variant={hasTwoColumns ? 'display' : 'title'}>
             {title.name}
           </Text>
-          <Text variant={hasTwoColumns ? 'body' : 'caption'}>{facts}</Text>
+          <Text variant={hasTwoColumns ? 'body' : 'caption'}>{compact([facts, genres]).join('\n')}</Text>
           <View style={styles.badges}>
             {title.rating !== undefined && <RatingBadge rating={title.rating} />}
             {statusBadge && <Badge {...statusBadge} />}

@@ -27,6 +27,18 @@ export const titleDetailMessages = defineMessages({
     es: 'Marcar como no visto',
     de: 'Als ungesehen markieren',
   },
+  'title.markedWatched': {
+    en: 'Marked as watched',
+    fr: 'Marqué comme vu',
+    es: 'Marcado como visto',
+    de: 'Als gesehen markiert',
+  },
+  'title.markedUnwatched': {
+    en: 'Marked as unwatched',
+    fr: 'Marqué comme non vu',
+    es: 'Marcado como no visto',
+    de: 'Als ungesehen markiert',
+  },
   'title.markSeries.watched': {
     en: 'Mark every episode as watched?',
     fr: 'Marquer tous les épisodes comme vus ?',

@@ -35,8 +35,7 @@ export function BottomBar({ onOpenPicker, onScrubbingChange }: BottomBarProps): 
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  // The margin aligns the track with the buttons' icons, and the times with their labels.
-  scrubberBesideButtons: { flex: 1, marginTop: -10 },
+  row: { flexDirection: 'row' },
+  scrubberBesideButtons: { flex: 1 },
   scrubberAboveButtons: { marginBottom: theme.spacing.lg },
 }));

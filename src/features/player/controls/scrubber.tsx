@@ -49,8 +49,11 @@ export function Scrubber({ onScrubbingChange }: { onScrubbingChange: (isScrubbin
     <>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={formatMessage('player.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationSec)}
+        aria-valuenow={Math.round(positionSec)}
         aria-valuetext={formatMessage('player.positionValue', {
           position: formatTimecode(positionSec),
           duration: formatTimecode(durationSec),

@@ -70,6 +70,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.sizes.button,
     borderRadius: theme.radii.backdrop,
   },
-  compactButton: { minWidth: theme.sizes.touchTarget, marginLeft: theme.spacing.xl },
+  // The top margin aligns the icons with the scrubber's track.
+  compactButton: { minWidth: theme.sizes.touchTarget, marginTop: 6, marginLeft: theme.spacing.xl },
   stretchedButton: { flex: 1 },
 }));

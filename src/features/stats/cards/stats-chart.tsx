@@ -4,9 +4,9 @@ import type { FeedState } from '@/features/service-state/feed-state';
 import { BarChart } from '@/ui/components/charts/bar-chart';
 import { ChartCard } from '@/ui/components/charts/chart-card';
 import { ColumnChart } from '@/ui/components/charts/column-chart';
-import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 
 import type { ChartContent } from './chart-contents';
+import { ChartSkeleton } from './chart-skeleton';
 
 /** Renders nothing for a chart that has no data. */
 export function StatsChart({ content, state }: { content: ChartContent; state: FeedState }): ReactNode {
@@ -15,9 +15,7 @@ export function StatsChart({ content, state }: { content: ChartContent; state: F
   if (state.kind === 'loading') {
     return (
       <ChartCard {...cardProps}>
-        <Skeleton>
-          <SkeletonBlock height={140} radius="poster" />
-        </Skeleton>
+        <ChartSkeleton kind={kind} />
       </ChartCard>
     );
   }

@@ -2,6 +2,8 @@ import type { Title } from '@media-control/services/model/title';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useRuntimeState } from '@/connections/runtime-context';
 import { selectWriteBlock } from '@/connections/write-gate';
@@ -38,23 +40,36 @@ export function TitleActions({ title, records, isRequestStateLoading }: TitleAct
   }
   return (
     <>
-      <ButtonRow>
-        {libraryRecord && <PlayButton record={libraryRecord} />}
-        {requestActions.map((action) => (
-          <Button
-            key={action.kind}
-            variant={libraryRecord || SECONDARY_KINDS.includes(action.kind) ? 'secondary' : 'primary'}
-            icon={Plus}
-            label={formatMessage(`title.action.${action.kind}`)}
-            isDisabled={isBlocked(action)}
-            onPress={() =>
-              router.push(getTitleHref(title, '/title/request', action.kind === 'request4k' ? { is4k: 'true' } : {}))
-            }
-          />
-        ))}
-        {libraryRecord && <WatchedButton record={libraryRecord} />}
-      </ButtonRow>
+      {libraryRecord && (
+        <View style={styles.playbackRow}>
+          <View style={styles.playButton}>
+            <PlayButton record={libraryRecord} />
+          </View>
+          <WatchedButton record={libraryRecord} />
+        </View>
+      )}
+      {requestActions.length > 0 && (
+        <ButtonRow>
+          {requestActions.map((action) => (
+            <Button
+              key={action.kind}
+              variant={libraryRecord || SECONDARY_KINDS.includes(action.kind) ? 'secondary' : 'primary'}
+              icon={Plus}
+              label={formatMessage(`title.action.${action.kind}`)}
+              isDisabled={isBlocked(action)}
+              onPress={() =>
+                router.push(getTitleHref(title, '/title/request', action.kind === 'request4k' ? { is4k: 'true' } : {}))
+              }
+            />
+          ))}
+        </ButtonRow>
+      )}
       {noteService && <WriteBlockNote service={noteService} />}
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  playbackRow: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  playButton: { flex: 1 },
+}));

@@ -4,7 +4,8 @@ import { useRuntime } from '@/connections/runtime-context';
 import { updateTitleIndex } from '@/connections/title-index/update-title-index';
 import type { ServiceMutation } from '@/connections/use-service-mutation';
 import { useServiceAction } from '@/features/service-state/use-service-action';
-import { playSuccessHaptic } from '@/ui/haptics';
+import { useI18n } from '@/i18n/use-i18n';
+import { showToast } from '@/ui/components/feedback/show-toast';
 
 import type { LibraryRecord } from '../records/title-records';
 
@@ -16,6 +17,7 @@ interface PlayedChange {
 
 export function useSetPlayed({ service, title }: LibraryRecord): ServiceMutation<PlayedChange, LibraryTitleDetail> {
   const runtime = useRuntime();
+  const { formatMessage } = useI18n();
   const viewerId = service.viewerId ?? undefined;
 
   return useServiceAction({
@@ -27,8 +29,11 @@ export function useSetPlayed({ service, title }: LibraryRecord): ServiceMutation
       // Only the server knows whether one episode has changed the state of its series.
       return server.getTitle({ itemId: title.itemId, viewerId });
     },
-    onSuccess: async ({ isPlayed }) => {
-      playSuccessHaptic();
+    onSuccess: async ({ isPlayed }, change) => {
+      showToast({
+        kind: 'success',
+        title: formatMessage(change.isPlayed ? 'title.markedWatched' : 'title.markedUnwatched'),
+      });
       await updateTitleIndex(runtime, service, { kind: 'update', itemId: title.itemId, state: { isPlayed } });
     },
   });

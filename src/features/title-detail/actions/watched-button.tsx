@@ -1,10 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { Button } from '@/ui/components/controls/button';
+import { Pressable } from '@/ui/components/controls/pressable';
+import { Spinner } from '@/ui/components/feedback/spinner';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
+import { Icon } from '@/ui/components/icon';
 
 import type { LibraryRecord } from '../records/title-records';
 import { useSetPlayed } from './use-set-played';
@@ -30,13 +33,30 @@ export function WatchedButton({ record }: { record: LibraryRecord }): ReactNode 
   }
 
   return (
-    <Button
-      variant="secondary"
-      icon={title.isPlayed ? EyeOff : Check}
-      label={formatMessage(title.isPlayed ? 'title.markUnwatched' : 'title.markWatched')}
-      isLoading={playedChange.isPending}
+    <Pressable
+      aria-label={formatMessage(title.isPlayed ? 'title.markUnwatched' : 'title.markWatched')}
+      isBusy={playedChange.isPending}
       isDisabled={playedChange.writeBlock !== undefined}
       onPress={() => void togglePlayed()}
-    />
+      style={[styles.button, title.isPlayed && styles.playedButton]}
+    >
+      {playedChange.isPending ? (
+        <Spinner />
+      ) : (
+        <Icon icon={title.isPlayed ? Check : Eye} size={22} color={title.isPlayed ? 'success' : 'text'} />
+      )}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  button: {
+    width: theme.sizes.button,
+    height: theme.sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.surfaceRaised,
+  },
+  playedButton: { backgroundColor: theme.tints.success },
+}));

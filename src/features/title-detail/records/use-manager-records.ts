@@ -1,14 +1,13 @@
 import type { ManagedTitleDetail } from '@media-control/services/model/library-manager';
 import type { TitleIdentity } from '@media-control/services/model/title';
 
-import { downloadsQuery } from '@/connections/queries/download-client-queries';
 import { historyQuery, managedTitleQuery, queueItemsQuery } from '@/connections/queries/library-manager-queries';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';
-import { useLibraryManagers, useServices } from '@/connections/use-services';
+import { useLibraryManagers } from '@/connections/use-services';
 import type { IndexEntry } from '@/database/schema/index-entries';
-import { joinDownloads } from '@/features/downloads/entries/join-downloads';
 import { getManagerIdentity } from '@/features/title-management/managed-title-link';
 import { useSearchStartTimesMs } from '@/features/title-management/use-automatic-search';
+import { useQueueEntries } from '@/features/titles/use-queue-entries';
 
 import type { PollIntervalsMs } from '../timeline/poll-intervals';
 import { selectTitleDownloads } from './title-downloads';
@@ -29,7 +28,6 @@ function useTitleDownloads(
   heldTitles: HeldTitle[],
   pollIntervalsMs: PollIntervalsMs,
 ): Omit<ManagerRecord, 'history'>[] {
-  const downloadClients = useServices('downloadClient');
   const queueResults = useTargetQueries(
     queueItemsQuery,
     heldTitles.map(({ service }) => ({ service, parameters: {} })),
@@ -38,15 +36,9 @@ function useTitleDownloads(
   const isQueued = heldTitles.some(({ title }, index) =>
     queueResults[index]?.data?.some((item) => item.title?.itemId === title.itemId),
   );
-  const clientResults = useTargetQueries(
-    downloadsQuery,
-    isQueued ? downloadClients.map((service) => ({ service, parameters: {} })) : [],
-    { pollIntervalMs: pollIntervalsMs.downloadClient },
-  );
-  // The manager's own figures are shown while a client is loading or failing.
-  const entries = joinDownloads({
-    queueResults,
-    clientResults: clientResults.filter(({ data, error }) => data && !error),
+  const entries = useQueueEntries(queueResults, {
+    shouldReadClients: isQueued,
+    pollIntervalMs: pollIntervalsMs.downloadClient,
   });
   return heldTitles.map((heldTitle, index) => ({
     ...heldTitle,

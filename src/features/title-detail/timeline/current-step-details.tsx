@@ -28,7 +28,7 @@ interface CurrentStepDetailsProps {
 }
 
 function listNotes(
-  { stage, progress, downloadCount }: CurrentStepDetailsProps,
+  { stage, progress, downloadCount, hasFinding }: CurrentStepDetailsProps & { hasFinding: boolean },
   formatMessage: FormatMessage,
 ): string[] {
   const { status, request, download, managerRecord } = progress;
@@ -45,7 +45,7 @@ function listNotes(
 
   const message = status === 'importBlocked' || status === 'downloadFailed' ? download?.problemMessages[0] : undefined;
   return compact([
-    status === 'stalled' && formatMessage('timeline.stalledHint'),
+    status === 'stalled' && !hasFinding && formatMessage('timeline.stalledHint'),
     message &&
       managerRecord &&
       formatMessage('timeline.managerReport', { service: managerRecord.service.name, message }),
@@ -64,7 +64,7 @@ export function CurrentStepDetails(props: CurrentStepDetailsProps): ReactNode {
       {props.stage === 'download' && download && (
         <DownloadDetails download={download} tone={describeStatus(status, formatMessage).tone} />
       )}
-      {listNotes(props, formatMessage).map((note) => (
+      {listNotes({ ...props, hasFinding: finding !== undefined }, formatMessage).map((note) => (
         <Text key={note} variant="caption" color="textSecondary">
           {note}
         </Text>
