@@ -1,3 +1,5 @@
+import { redactUrls } from './redact-urls';
+
 export type ServiceErrorKind =
   | 'unreachable'
   | 'timeout'
@@ -69,14 +71,14 @@ export interface ServiceErrorDetails {
   serverMessage?: string;
 }
 
-/** Every failure of a service call. `message` is for developers and contains no host, query or credential. */
+/** Every failure of a service call. `message` is for developers and contains no query or credential. */
 export class ServiceError extends Error {
   override readonly name = 'ServiceError';
   readonly kind: ServiceErrorKind;
   readonly details: ServiceErrorDetails;
 
   constructor(kind: ServiceErrorKind, message: string, details: ServiceErrorDetails = {}) {
-    super(message);
+    super(redactUrls(message));
     this.kind = kind;
     this.details = details;
   }

@@ -1,5 +1,6 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
 
+import { redactUrls } from '../../http/redact-urls';
 import type { DownloadOutcome } from '../../model/alerts';
 import type { QueueItem } from '../../model/library-manager';
 import type { MediaRequest } from '../../model/request-manager';
@@ -12,7 +13,8 @@ export type RequestSummary = Pick<
 >;
 
 export function createDownloadAlert(serviceId: string, outcome: DownloadOutcome): AlertOf<'import' | 'failure'> {
-  const { kind, downloadKey, ...subject } = outcome;
+  // The release name of a job whose NZB could not be fetched is its URL.
+  const { kind, downloadKey, ...subject } = { ...outcome, title: redactUrls(outcome.title) };
   // A manager reports a torrent's hash in upper case, and its client in lower case.
   const id = `${kind}:${serviceId}:${downloadKey.toLowerCase()}`;
   return kind === 'imported'

@@ -1,15 +1,27 @@
-import type { Diagnosis } from './diagnosis';
+import { redactUrls } from '../../http/redact-urls';
+import type { DiagnosedDownload, Diagnosis } from './diagnosis';
 
-function removeUrlQueries(text: string): string {
-  return text.replace(/(https?:\/\/[^\s?]+)\?\S*/gi, '$1');
+function redactSubject(subject: DiagnosedDownload): DiagnosedDownload {
+  const { releaseName, queueItem } = subject;
+  return {
+    ...subject,
+    releaseName: redactUrls(releaseName),
+    ...(queueItem && {
+      queueItem: {
+        ...queueItem,
+        releaseName: redactUrls(queueItem.releaseName),
+        problemMessages: queueItem.problemMessages.map(redactUrls),
+      },
+    }),
+  };
 }
 
-/** A diagnosis is stored, and a client can quote a job's URL, whose query can contain an indexer's API key. */
+/** A diagnosis is stored, and a client or a manager can quote the URL of a job or of its tracker. */
 export function redactDiagnosis(diagnosis: Diagnosis): Diagnosis {
   const { evidence, subject } = diagnosis;
   return {
     ...diagnosis,
-    evidence: { ...evidence, messages: evidence.messages.map(removeUrlQueries) },
-    ...(subject && { subject: { ...subject, releaseName: removeUrlQueries(subject.releaseName) } }),
+    evidence: { ...evidence, messages: evidence.messages.map(redactUrls) },
+    ...(subject && { subject: redactSubject(subject) }),
   };
 }
