@@ -10,7 +10,6 @@ import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
 import { Icon } from '@/ui/components/icon';
-import { joinLabels } from '@/ui/components/join-labels';
 import { CornerBadge } from '@/ui/components/media/corner-badge';
 import { Scrim } from '@/ui/components/media/scrim';
 import { Text } from '@/ui/components/text';
@@ -32,11 +31,7 @@ export function TrendingCard({ title, rank }: { title: DiscoverTitle; rank: numb
 
   return (
     <>
-      <Pressable
-        aria-label={joinLabels([rankLabel, name, details, badge?.label])}
-        onPress={() => openTitle(title)}
-        style={styles.card}
-      >
+      <Pressable onPress={() => openTitle(title)} style={styles.card}>
         <TitleArtwork shape="fill" image={title.backdrop ?? title.poster} />
         <View style={styles.badges}>
           <View style={styles.rank}>
