@@ -7,7 +7,7 @@ import { upsertService } from '@/database/repositories/service-repository';
 import type { Service } from '@/database/schema/services';
 import { SAMPLE_SAVED_COMMANDS } from '@/sample/infrastructure/shell/script';
 import { createSampleAlerts, SAMPLE_UNREAD_AGE_MS } from '@/sample/sample-alerts';
-import { SAMPLE_ROUTING_RULE } from '@/sample/sample-routing-rule';
+import { SAMPLE_ROUTING_RULES } from '@/sample/sample-routing-rules';
 import { SAMPLE_SERVICES, SSH } from '@/sample/sample-services';
 
 export const SAMPLE_PROFILE_ID = 'sample';
@@ -42,6 +42,8 @@ export function resetSampleProfile(database: Database): Promise<void> {
       status: 'read',
       untilMs: createdAtMs - SAMPLE_UNREAD_AGE_MS,
     });
-    await upsertRoutingRule(transaction, { ...SAMPLE_ROUTING_RULE, profileId: SAMPLE_PROFILE_ID });
+    for (const rule of SAMPLE_ROUTING_RULES) {
+      await upsertRoutingRule(transaction, { ...rule, profileId: SAMPLE_PROFILE_ID });
+    }
   });
 }

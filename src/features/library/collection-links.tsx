@@ -42,14 +42,14 @@ export function CollectionLinks(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm, paddingBottom: theme.spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm, paddingTop: theme.spacing.xs },
   link: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.sm,
-    minHeight: theme.sizes.button,
+    minHeight: theme.sizes.touchTarget,
     paddingHorizontal: theme.spacing.sm,
     borderRadius: theme.radii.backdrop,
     backgroundColor: theme.colors.surface,

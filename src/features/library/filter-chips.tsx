@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useIndexedServices } from '@/connections/title-index/use-indexed-services';
 import { hasCapability } from '@/connections/use-services';
+import { formatGenre } from '@/features/titles/format-genre';
+import { sortByLabel } from '@/i18n/sort-by-label';
 import { useI18n } from '@/i18n/use-i18n';
 import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
@@ -26,7 +28,7 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ filters, genres, onChange }: FilterChipsProps): ReactNode {
-  const { formatMessage } = useI18n();
+  const { formatMessage, locale } = useI18n();
   const services = useIndexedServices();
   const stateFilters = STATE_FILTERS.filter(({ capability }) =>
     services.some((service) => hasCapability(service, capability)),
@@ -53,7 +55,10 @@ export function FilterChips({ filters, genres, onChange }: FilterChipsProps): Re
       <FilterMenu
         label={formatMessage('library.filter.genre')}
         unfilteredLabel={formatMessage('library.filter.allGenres')}
-        options={genres.map((genre) => ({ value: genre, label: genre }))}
+        options={sortByLabel(
+          genres.map((genre) => ({ value: genre, label: formatGenre(genre, formatMessage) })),
+          locale,
+        )}
         value={filters.genre}
         onChange={(genre) => onChange({ ...filters, genre })}
       />

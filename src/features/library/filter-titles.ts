@@ -30,6 +30,6 @@ export function filterTitles(titles: IndexedTitle[], filters: LibraryFilters): I
   );
 }
 
-export function listGenres(titles: IndexedTitle[], locale: string): string[] {
-  return uniq(titles.flatMap(({ genres }) => genres)).sort(new Intl.Collator(locale).compare);
+export function listGenres(titles: IndexedTitle[]): string[] {
+  return uniq(titles.flatMap(({ genres }) => genres));
 }

@@ -59,6 +59,6 @@ export function LibraryCard({ title, status, progress, sortOrder }: LibraryCardP
     return <TitlePosterCard title={expandedTitle} subtitle={detail} badge={{ ...badge, label }} />;
   }
 
-  const subtitle = joinDetails([label, progress === undefined ? title.year : i18n.formatPercent(progress)]);
+  const subtitle = joinDetails([label, progress === undefined ? undefined : i18n.formatPercent(progress)]);
   return <TitlePosterCard title={expandedTitle} subtitle={subtitle} badge={badge} />;
 }

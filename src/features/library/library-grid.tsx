@@ -24,7 +24,7 @@ import type { Library } from './use-library';
 import { useLibrarySelection } from './use-library-selection';
 
 export function LibraryGrid({ titles, isLoading, queueItems, refreshResults }: Library): ReactNode {
-  const { formatMessage, locale } = useI18n();
+  const { formatMessage } = useI18n();
   const sortOrder = useSettings().librarySortOrder;
   const selection = useLibrarySelection(titles, sortOrder);
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
@@ -48,13 +48,9 @@ export function LibraryGrid({ titles, isLoading, queueItems, refreshResults }: L
       renderCard={(title) => <LibraryCard title={title} sortOrder={sortOrder} {...getCardState(title, queueItems)} />}
       ListHeaderComponent={
         <View style={styles.header}>
-          <CollectionLinks />
           <SearchField placeholder={searchPlaceholder} value={selection.query} onChangeText={selection.setQuery} />
-          <FilterChips
-            filters={selection.filters}
-            genres={listGenres(titles, locale)}
-            onChange={selection.setFilters}
-          />
+          {selection.query === '' && <CollectionLinks />}
+          <FilterChips filters={selection.filters} genres={listGenres(titles)} onChange={selection.setFilters} />
           <ServiceBanner results={refreshResults} />
         </View>
       }

@@ -23,7 +23,7 @@ export function SeasonPicker({ seasons, excludedSeasonNumbers, onChange }: Seaso
   const selectedNumbers = listSelectedSeasons(seasons, excludedSeasonNumbers);
   const action =
     selectedNumbers.length === selectableNumbers.length
-      ? { label: formatMessage('common.clear'), onPress: () => onChange(selectableNumbers) }
+      ? { label: formatMessage('requestSheet.selectNone'), onPress: () => onChange(selectableNumbers) }
       : { label: formatMessage('requestSheet.selectAll'), onPress: () => onChange([]) };
 
   function renderSeason({ seasonNumber, episodeCount, availability }: SeasonOption): ReactNode {

@@ -12,12 +12,12 @@ import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
-import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { mergeRequests } from './list/list-items';
 import { RequestList } from './list/request-list';
+import { RequestListSkeleton } from './list/request-list-skeleton';
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -49,7 +49,7 @@ function ListPlaceholder({ state }: { state: FeedState }): ReactNode {
 
   switch (state.kind) {
     case 'loading':
-      return <ListSkeleton rowCount={6} />;
+      return <RequestListSkeleton />;
     case 'failed':
       return <ServiceErrorMessage service={state.service} error={state.error} />;
     case 'noService':

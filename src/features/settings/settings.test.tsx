@@ -75,7 +75,7 @@ test('the theme is kept after a restart', async () => {
 test('opens the routing rules', async () => {
   const app = await openSampleSettings();
 
-  await pressButton(/^Routing rules.*1 rule/);
+  await pressButton(/^Routing rules.*3 rules/);
 
   expect(app.getPathname()).toBe('/routing-rules');
 });

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { formatGenre } from '@/features/titles/format-genre';
 import { TitleArtwork } from '@/features/titles/title-artwork';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
@@ -19,7 +20,7 @@ const MAX_GENRE_COUNT = 2;
 const HEADER_CLEARANCE = 110;
 
 export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: BadgeProps | undefined }): ReactNode {
-  const { formatDuration } = useI18n();
+  const { formatDuration, formatMessage } = useI18n();
   const { isDark } = useUnistyles().theme;
   const { hasTwoColumns, minHeroHeight, posterWidth } = useTitleLayout();
   const facts = joinDetails([
@@ -27,7 +28,10 @@ export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: B
     title.runtimeMinutes ? formatDuration(title.runtimeMinutes * secondsInMinute) : undefined,
     title.certification,
   ]);
-  const genres = title.genres.slice(0, MAX_GENRE_COUNT).join(', ');
+  const genres = title.genres
+    .slice(0, MAX_GENRE_COUNT)
+    .map((genre) => formatGenre(genre, formatMessage))
+    .join(', ');
 
   return (
     <View style={styles.hero(minHeroHeight)}>

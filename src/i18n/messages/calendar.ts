@@ -30,7 +30,7 @@ export const calendarMessages = defineMessages({
     en: 'On disc',
     fr: 'Sortie en Blu-ray et DVD',
     es: 'En Blu-ray y DVD',
-    de: 'Auf Blu-ray und DVD',
+    de: 'Blu-ray und DVD',
   },
   'calendar.filter': {
     en: 'Filter releases',
@@ -42,7 +42,7 @@ export const calendarMessages = defineMessages({
     en: 'Some releases are hidden',
     fr: 'Des sorties sont masquées',
     es: 'Hay estrenos ocultos',
-    de: 'Termine ausgeblendet',
+    de: 'Ausgeblendet',
   },
   'calendar.filter.reset': { en: 'Show all', fr: 'Tout afficher', es: 'Ver todo', de: 'Alle zeigen' },
   'calendar.emptyDay.title': {
@@ -58,10 +58,10 @@ export const calendarMessages = defineMessages({
     de: 'Keine Termine in Sicht',
   },
   'calendar.empty.message': {
-    en: 'Dates appear here for the films and series that you monitor.',
-    fr: 'Les dates des films et séries que vous surveillez apparaissent ici.',
-    es: 'Aquí aparecen las fechas de las películas y series que supervisas.',
-    de: 'Hier stehen die Termine der Filme und Serien, die du überwachst.',
+    en: 'Only monitored titles are listed.',
+    fr: 'Seuls les titres surveillés apparaissent ici.',
+    es: 'Solo aparecen los títulos supervisados.',
+    de: 'Hier stehen nur überwachte Titel.',
   },
   'calendar.nextRelease': {
     en: 'Next release: {date}',

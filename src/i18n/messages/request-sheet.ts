@@ -53,6 +53,7 @@ export const requestSheetMessages = defineMessages({
     es: 'Seleccionar todas',
     de: 'Alle auswählen',
   },
+  'requestSheet.selectNone': { en: 'Clear', fr: 'Tout désélectionner', es: 'Quitar todas', de: 'Alle abwählen' },
   'requestSheet.chosenByRule': {
     en: 'Chosen by your rule “{name}”',
     fr: 'Choisi par votre règle « {name} »',

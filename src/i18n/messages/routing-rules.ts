@@ -70,6 +70,7 @@ export const routingRuleMessages = defineMessages({
     es: 'Las reglas se revisan de arriba abajo y se aplica la primera que coincide.',
     de: 'Die Regeln werden von oben geprüft. Die erste passende gilt.',
   },
+  'routing.rules': { en: 'Your rules', fr: 'Vos règles', es: 'Tus reglas', de: 'Deine Regeln' },
   'routing.defaults.title': { en: 'Everything else', fr: 'Tout le reste', es: 'Todo lo demás', de: 'Alles andere' },
   'routing.defaults.hint': {
     en: 'These defaults are set in {service}.',

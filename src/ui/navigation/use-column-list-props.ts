@@ -3,7 +3,7 @@ import { spacing } from '../theme/tokens';
 import { useScreenInset } from '../theme/use-screen-inset';
 import { type ScreenScrollOptions, useScreenScrollProps } from './use-screen-scroll-props';
 
-const MIN_COLUMN_WIDTH = 340;
+export const MIN_COLUMN_WIDTH = 340;
 
 /** FlashList has no column gap, so each cell, the header and the footer have half of it on both sides. */
 export const COLUMN_PADDING = spacing.md / 2;

@@ -15,6 +15,12 @@ defineScenes('home', {
   lowerRows: { steps: [waitForContent, revealText('home.row.unwatched')] },
   viewerMenu: { seed: 'all', steps: [pressControl(['home.viewer', { name: 'Alex' }])] },
   rowGrid: { url: '/row/recentlyAdded' },
+  backdropGrid: { url: '/row/continueWatching' },
+  emptyRow: {
+    url: '/row/nowPlaying',
+    seed: ['jellyfin'],
+    setup: [updateFakeState(({ playbackSessions }) => playbackSessions.splice(0))],
+  },
   loading: { seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
   error: { seed: ['jellyfin'], setup: [setAvailability('refusing')] },
   oneServiceFailing: { seed: 'all', setup: [setAvailability('refusing', ['seerr'])] },

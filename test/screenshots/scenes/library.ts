@@ -1,5 +1,13 @@
 import { defineScenes } from '../define-scenes';
-import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, waitForContent } from '../steps';
+import {
+  enterQuery,
+  pressControl,
+  reopenOffline,
+  revealText,
+  setAvailability,
+  updateFakeState,
+  waitForContent,
+} from '../steps';
 
 const url = '/library';
 const filterSeries = [waitForContent, pressControl('mediaType.plural.tv')];
@@ -13,6 +21,7 @@ defineScenes('library', {
     url,
     steps: [...filterSeries, waitForContent, enterQuery('dune'), revealText('library.clearFilters')],
   },
+  empty: { url, seed: ['jellyfin'], setup: [updateFakeState(({ titles }) => titles.splice(0))] },
   loading: { url, seed: 'all', setup: [setAvailability('hanging')], isLoading: true },
   error: { url, seed: 'all', setup: [setAvailability('refusing')] },
   oneServiceFailing: { url, seed: 'all', setup: [setAvailability('refusing', ['sonarr'])] },

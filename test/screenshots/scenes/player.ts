@@ -46,6 +46,7 @@ defineScenes('player', {
       waitForFade,
     ],
   },
+  audio: { steps: [...pauseEpisode, pressControl('player.picker.audio'), waitForFade] },
   quality: { seed: ['jellyfin'], steps: [...pauseEpisode, pressControl('player.picker.quality'), waitForFade] },
   casting: { seed: ['jellyfin'], steps: castEpisode },
   castingRotated: { seed: ['jellyfin'], steps: [...castEpisode, rotateDevice, waitForFade] },

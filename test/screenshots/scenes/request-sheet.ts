@@ -1,14 +1,31 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, setAvailability } from '../steps';
+import { pressControl, setAvailability, waitForContent } from '../steps';
 
-const url = '/title/request?mediaType=movie&tmdbId=900022';
+const filmUrl = '/title?mediaType=movie&tmdbId=900022';
+const sheetUrl = '/title/request?mediaType=movie&tmdbId=900022';
+const openSheet = [waitForContent, pressControl('title.action.request')];
 
 defineScenes('request-sheet', {
-  film: { url, seed: ['seerr'] },
-  series: { url: '/title/request?mediaType=tv&tmdbId=9000026' },
-  twoSeasons: { url: '/title/request?mediaType=tv&tmdbId=900031&is4k=true', seed: ['seerr'] },
-  serverMenu: { url, seed: ['seerr'], steps: [pressControl('requestSheet.server')] },
-  addToManager: { url, seed: ['radarr'] },
-  error: { url, seed: ['seerr'], setup: [setAvailability('refusing')] },
-  noService: { url, seed: ['jellyfin'] },
+  film: { url: filmUrl, seed: ['seerr'], steps: openSheet },
+  series: { url: '/title?mediaType=tv&tmdbId=9000025', steps: [pressControl('title.action.requestSeasons')] },
+  twoSeasons: {
+    url: '/title?mediaType=tv&tmdbId=900031',
+    seed: ['seerr'],
+    steps: [pressControl('title.action.request4k')],
+  },
+  serverMenu: { url: filmUrl, seed: ['seerr'], steps: [...openSheet, pressControl('requestSheet.server')] },
+  sendFailed: {
+    url: filmUrl,
+    seed: ['seerr'],
+    steps: [...openSheet, waitForContent, setAvailability('refusing'), pressControl('requestSheet.request.movie')],
+  },
+  addToManager: { url: filmUrl, seed: ['radarr'], steps: [pressControl('title.action.add')] },
+  loading: {
+    url: filmUrl,
+    seed: ['seerr'],
+    steps: [waitForContent, setAvailability('hanging'), pressControl('title.action.request')],
+    isLoading: true,
+  },
+  error: { url: sheetUrl, seed: ['seerr'], setup: [setAvailability('refusing')] },
+  noService: { url: sheetUrl, seed: ['jellyfin'] },
 });

@@ -43,5 +43,6 @@ defineScenes('routing-rules', {
   locked: { url, seed: ['seerr'], tier: 'free' },
   noService: { url, seed: ['jellyfin'] },
   form: { url, steps: [pressControl('routing.add')] },
+  storedRule: { url, steps: [pressControl(/^Sci-Fi 4K/)] },
   formErrors: { url, steps: [pressControl('routing.add'), pressControl('common.save')] },
 });

@@ -39,6 +39,10 @@ defineScenes('title', {
     url: downloadingFilmUrl,
     steps: [pressControl('manage.open'), pressControl(['manage.delete', { service: 'Radarr' }])],
   },
+  deleteFilesDialog: {
+    url: getTitleUrl('movie', 9000022),
+    steps: [pressControl('manage.open'), pressControl(['manage.delete', { service: 'Radarr' }])],
+  },
   releases: {
     url: seriesUrl,
     steps: [

@@ -18,10 +18,9 @@ import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { COLUMN_PADDING, useColumnListProps } from '@/ui/navigation/use-column-list-props';
 
 import { getMonthRange } from '../dates';
-import { DayHeader } from '../entries/day-header';
-import { EntryList } from '../entries/entry-list';
 import { useCalendarEntries } from '../entries/use-calendar-entries';
 import { KindFilterBanner } from '../kind-filter';
+import { AgendaDaySection } from './agenda-day-section';
 import { type AgendaDay, listAgendaDays } from './agenda-days';
 
 const INITIAL_MONTH_COUNT = 2;
@@ -53,8 +52,7 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
       keyExtractor={({ date }) => date}
       renderItem={({ item: day }) => (
         <View style={styles.day}>
-          <DayHeader date={day.date} today={today} entryCount={day.entries.length} />
-          <EntryList entries={day.entries} today={today} />
+          <AgendaDaySection day={day} today={today} />
         </View>
       )}
       ListHeaderComponent={

@@ -1,6 +1,6 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { getTitleKey } from '@media-control/services/model/title';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { groupBy, partition, sortBy, uniqBy } from 'es-toolkit';
 
 import { toCalendarDate } from '../dates';
 
@@ -24,11 +24,14 @@ export function getEntryKey(entry: ScheduledRelease): string {
 
 /** Lists each release once, soonest first and a day's films before its episodes. A copy that has a file wins. */
 export function mergeCalendarEntries<Entry extends ScheduledRelease>(lists: Entry[][]): Entry[] {
-  const entriesWithFileFirst = sortBy(lists.flat(), [({ hasFile }) => !hasFile]);
-  return sortBy(uniqBy(entriesWithFileFirst, getEntryKey), [
-    getEntryDate,
-    (entry) => (entry.kind === 'episode' ? entry.airsAtMs : -Infinity),
-    getEntryName,
-    (entry) => (entry.kind === 'episode' ? entry.episode.episodeNumber : 0),
-  ]);
+  const entriesWithFileFirst = partition(lists.flat(), ({ hasFile }) => hasFile).flat();
+  // With the date as a sort criterion, every comparison would format two dates.
+  const entriesByDate = groupBy(uniqBy(entriesWithFileFirst, getEntryKey), getEntryDate);
+  return sortBy(Object.entries(entriesByDate), [([date]) => date]).flatMap(([, dayEntries]) =>
+    sortBy(dayEntries, [
+      (entry) => (entry.kind === 'episode' ? entry.airsAtMs : -Infinity),
+      getEntryName,
+      (entry) => (entry.kind === 'episode' ? entry.episode.episodeNumber : 0),
+    ]),
+  );
 }

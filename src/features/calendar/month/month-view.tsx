@@ -8,23 +8,32 @@ import { Columns } from '@/ui/components/layout/columns';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { spacing } from '@/ui/theme/tokens';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
+import { AgendaDaySection } from '../agenda/agenda-day-section';
+import { listAgendaDays } from '../agenda/agenda-days';
 import { getMonthRange } from '../dates';
 import { DayHeader } from '../entries/day-header';
-import { getEntryDate } from '../entries/merge-entries';
+import { getEntryDate, mergeCalendarEntries } from '../entries/merge-entries';
 import { useCalendarEntries } from '../entries/use-calendar-entries';
 import { KindFilterBanner } from '../kind-filter';
 import { DayEntries } from './day-entries';
 import { MonthGrid } from './month-grid';
 
+/** How many days with releases a wide screen lists below the selected day. */
+const LATER_DAY_COUNT = 2;
+
 export function MonthView({ today, viewPicker }: { today: string; viewPicker: ReactNode }): ReactNode {
   const { refreshQueries } = useRefresh();
+  const isWide = useIsWide();
   const [selectedDate, setSelectedDate] = useState(today);
   const { results, entries } = useCalendarEntries([getMonthRange(selectedDate)]);
   const nextMonth = useCalendarEntries([getMonthRange(selectedDate, 1)]);
 
   const dayEntries = entries.filter((entry) => getEntryDate(entry) === selectedDate);
-  const nextReleaseDate = [...entries, ...nextMonth.entries].map(getEntryDate).find((date) => date > selectedDate);
+  const laterDays = listAgendaDays(mergeCalendarEntries([entries, nextMonth.entries]), selectedDate).filter(
+    ({ date }) => date !== selectedDate,
+  );
   const state = selectFeedState(results, dayEntries.length);
 
   function selectDate(date: string): void {
@@ -40,16 +49,22 @@ export function MonthView({ today, viewPicker }: { today: string; viewPicker: Re
         widthRatio={1.4}
         primary={<MonthGrid entries={entries} today={today} selectedDate={selectedDate} onSelectDate={selectDate} />}
         secondary={
-          <View>
-            <DayHeader date={selectedDate} today={today} entryCount={dayEntries.length} />
-            <DayEntries
-              state={state}
-              entries={dayEntries}
-              nextReleaseDate={nextReleaseDate}
-              today={today}
-              onSelectDate={selectDate}
-            />
-          </View>
+          <>
+            <View>
+              <DayHeader date={selectedDate} today={today} entryCount={dayEntries.length} />
+              <DayEntries
+                state={state}
+                entries={dayEntries}
+                nextReleaseDate={laterDays[0]?.date}
+                today={today}
+                onSelectDate={selectDate}
+              />
+            </View>
+            {isWide &&
+              laterDays
+                .slice(0, LATER_DAY_COUNT)
+                .map((day) => <AgendaDaySection key={day.date} day={day} today={today} />)}
+          </>
         }
       />
     </ScrollScreen>

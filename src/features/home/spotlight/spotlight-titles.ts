@@ -2,6 +2,7 @@ import type { LibraryTitle } from '@media-control/services/model/media-server';
 import { millisecondsInWeek, secondsInMinute } from 'date-fns/constants';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
+import { formatGenre } from '@/features/titles/format-genre';
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
 
@@ -24,7 +25,7 @@ export function formatSpotlightDetails(title: LibraryTitle, nowMs: number, i18n:
   return joinDetails([
     isNew ? i18n.formatMessage('home.spotlight.justAdded') : undefined,
     year,
-    genres[0],
+    genres[0] && formatGenre(genres[0], i18n.formatMessage),
     runtimeMinutes ? i18n.formatDuration(runtimeMinutes * secondsInMinute) : undefined,
   ]);
 }

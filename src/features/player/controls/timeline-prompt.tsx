@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { sizes } from '@/ui/theme/tokens';
+import { sizes, spacing } from '@/ui/theme/tokens';
 
 import { findActiveMarker } from '../session/timeline';
 import { usePlaybackSession, usePlaybackState } from '../session-context';
@@ -23,8 +23,8 @@ export function TimelinePrompt({ bottomOffset }: { bottomOffset: number }): Reac
     countdownEndSec === undefined ? undefined : Math.ceil(countdownEndSec - positionSec),
   );
 
-  const aboveBottomBar = { right: margins.right, bottom: margins.bottom + bottomOffset };
-  const belowTopBar = { right: margins.right, top: margins.top + sizes.touchTarget };
+  const aboveBottomBar = { right: margins.right, bottom: margins.bottom + bottomOffset + spacing.md };
+  const belowTopBar = { right: margins.right, top: margins.top + sizes.touchTarget + spacing.xs };
 
   if (nextItem && remainingSec !== undefined) {
     // On a phone in landscape, a card above the bottom bar would cover the transport buttons.
@@ -50,6 +50,6 @@ export function TimelinePrompt({ bottomOffset }: { bottomOffset: number }): Reac
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  prompt: { position: 'absolute', marginVertical: theme.spacing.md },
-}));
+const styles = StyleSheet.create({
+  prompt: { position: 'absolute' },
+});

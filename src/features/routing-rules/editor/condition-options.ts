@@ -4,6 +4,7 @@ import { upperFirst } from 'es-toolkit';
 import type { RuleGenreId } from '@/database/schema/routing-rules';
 import type { I18n } from '@/i18n/create-i18n';
 import { formatLanguage } from '@/i18n/formatters/format-language';
+import { sortByLabel } from '@/i18n/sort-by-label';
 import type { Option } from '@/ui/components/controls/options';
 
 import { listGenres } from '../genres';
@@ -13,11 +14,6 @@ const LANGUAGE_CODES =
   'ar bn ca cs da de el en es fa fi fr he hi hu id is it ja ko ml nl no pl pt ro ru sv ta te th tl tr uk vi zh'.split(
     ' ',
   );
-
-function sortByLabel<Value>(options: Option<Value>[], locale: string): Option<Value>[] {
-  const collator = new Intl.Collator(locale);
-  return [...options].sort((first, second) => collator.compare(first.label, second.label));
-}
 
 export function listGenreOptions(mediaType: MediaType, { formatMessage, locale }: I18n): Option<RuleGenreId | null>[] {
   const options = listGenres(mediaType).map(({ id, messageId }) => ({ value: id, label: formatMessage(messageId) }));

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useRuntime } from '@/connections/runtime-context';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
@@ -9,7 +10,6 @@ import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
-import { FieldError } from '@/ui/components/fields/field-error';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
@@ -34,7 +34,7 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
     defaultValues: initialInput,
     resolver: zodResolver(ruleFormSchema),
   });
-  const { isDirty, errors } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const disableGuard = useUnsavedChangesGuard(isDirty);
   const upsert = useRuleMutation(upsertRoutingRule);
 
@@ -42,6 +42,12 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
     playSuccessHaptic();
     disableGuard();
     router.back();
+  }
+
+  // The keyboard would cover the Server row, which cannot take the focus.
+  function revealErrors(): void {
+    playErrorHaptic();
+    Keyboard.dismiss();
   }
 
   function saveRule({ target, ...fields }: RuleFormOutput): void {
@@ -55,15 +61,11 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
   return (
     <FormScreen
       footer={
-        <>
-          {/* The Server row cannot take the focus, and may be scrolled out of view. */}
-          {errors.target && <FieldError message={formatMessage('routing.target.error')} />}
-          <Button
-            label={formatMessage('common.save')}
-            isLoading={upsert.isPending || upsert.isSuccess}
-            onPress={() => void handleSubmit(saveRule, playErrorHaptic)()}
-          />
-        </>
+        <Button
+          label={formatMessage('common.save')}
+          isLoading={upsert.isPending || upsert.isSuccess}
+          onPress={() => void handleSubmit(saveRule, revealErrors)()}
+        />
       }
     >
       <ControlledTextField

@@ -8,6 +8,7 @@ import type { Service } from '@/database/schema/services';
 import { QueryView } from '@/features/service-state/query-view';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
+import { FieldError } from '@/ui/components/fields/field-error';
 import { Section } from '@/ui/components/layout/section';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 
@@ -17,7 +18,8 @@ import type { RuleForm } from './rule-form';
 export function TargetFields({ service, control }: { service: Service; control: RuleForm['control'] }): ReactNode {
   const { formatMessage } = useI18n();
   const mediaType = useWatch({ control, name: 'mediaType' });
-  const { value, onChange } = useController({ control, name: 'target' }).field;
+  const { field, fieldState } = useController({ control, name: 'target' });
+  const { value, onChange } = field;
   const result = useServiceQuery(requestTargetsQuery, { service, parameters: { mediaType } });
 
   return (
@@ -37,6 +39,7 @@ export function TargetFields({ service, control }: { service: Service; control: 
       >
         {(targets) => <TargetPickers targets={targets} choice={value ?? undefined} onChange={onChange} />}
       </QueryView>
+      {fieldState.invalid && <FieldError message={formatMessage('routing.target.error')} />}
     </Section>
   );
 }

@@ -10,6 +10,8 @@ import type { RoutingRule } from '@/database/schema/routing-rules';
 import type { Service } from '@/database/schema/services';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
+import { Columns } from '@/ui/components/layout/columns';
+import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { SortableList } from '@/ui/components/lists/sortable-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
@@ -26,7 +28,10 @@ const QUERY_OPTIONS = { staleTimeMs: STALE_TIME_MS.short };
 export function RuleList({ service, rules }: { service: Service; rules: RoutingRule[] }): ReactNode {
   const { formatMessage } = useI18n();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps({ onRefresh: useRefresh().refreshQueries });
+  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps({
+    width: 'full',
+    onRefresh: useRefresh().refreshQueries,
+  });
   const reordering = useRuleMutation(reorderRoutingRules);
   const results = {
     movie: useServiceQuery(requestTargetsQuery, { service, parameters: { mediaType: 'movie' } }, QUERY_OPTIONS),
@@ -40,21 +45,31 @@ export function RuleList({ service, rules }: { service: Service; rules: RoutingR
       contentContainerStyle={[contentContainerStyle, { gap: spacing.md }]}
     >
       <ServiceBanner results={Object.values(results)} />
-      <SortableList
-        items={rules}
-        getKey={({ id }) => id}
-        scrollViewRef={scrollViewRef}
-        onReorder={reordering.mutate}
-        renderRow={(rule, moveActions) => {
-          const targets = results[rule.mediaType].data;
-          const resolution = targets && resolveRuleTarget(rule, { serviceId: service.id, targets });
-          return <RuleRow rule={rule} resolution={resolution} moveActions={moveActions} />;
-        }}
+      <Columns
+        widthRatio={1.4}
+        primary={
+          <Section title={formatMessage('routing.rules')}>
+            <SortableList
+              items={rules}
+              getKey={({ id }) => id}
+              scrollViewRef={scrollViewRef}
+              onReorder={reordering.mutate}
+              renderRow={(rule, moveActions) => {
+                const targets = results[rule.mediaType].data;
+                const resolution = targets && resolveRuleTarget(rule, { serviceId: service.id, targets });
+                return <RuleRow rule={rule} resolution={resolution} moveActions={moveActions} />;
+              }}
+            />
+            <Footnote>{formatMessage('routing.orderHint')}</Footnote>
+          </Section>
+        }
+        secondary={
+          results.movie.data &&
+          results.tv.data && (
+            <DefaultTargets service={service} targetsByMediaType={{ movie: results.movie.data, tv: results.tv.data }} />
+          )
+        }
       />
-      <Footnote>{formatMessage('routing.orderHint')}</Footnote>
-      {results.movie.data && results.tv.data && (
-        <DefaultTargets service={service} targetsByMediaType={{ movie: results.movie.data, tv: results.tv.data }} />
-      )}
     </Animated.ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 
 import type { TitleCounts } from '@/database/repositories/title-count-repository';
+import { formatGenre } from '@/features/titles/format-genre';
 import type { I18n } from '@/i18n/create-i18n';
 import type { ChartBar } from '@/ui/components/charts/chart-bar';
 
@@ -37,7 +38,7 @@ export function createTasteCharts(profile: TasteProfile, i18n: I18n): Record<'ge
       title: formatMessage('stats.topGenres'),
       detail: formatMessage('stats.shareOfWatchTime'),
       bars: profile.topGenres.map(({ name, weight }) => ({
-        label: name,
+        label: formatGenre(name, formatMessage),
         value: weight,
         valueLabel: formatPercent(weight),
       })),
@@ -62,7 +63,9 @@ export function createLibraryCharts(
     genres: {
       kind: 'ranking',
       title: formatMessage('stats.titlesByGenre'),
-      bars: listTopTotals(countsByGenre, LIBRARY_GENRE_COUNT).map(({ key, amount }) => createBar(key, amount)),
+      bars: listTopTotals(countsByGenre, LIBRARY_GENRE_COUNT).map(({ key, amount }) =>
+        createBar(formatGenre(key, formatMessage), amount),
+      ),
     },
     decades: {
       kind: 'sequence',

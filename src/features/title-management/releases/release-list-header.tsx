@@ -10,6 +10,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { MenuChip } from '@/ui/components/controls/menu-chip';
 import { createChoiceMenuItems } from '@/ui/components/controls/options';
 import { Text } from '@/ui/components/text';
+import { COLUMN_PADDING } from '@/ui/navigation/use-column-list-props';
 
 import { RELEASE_ORDERS, type ReleaseOrder } from './sort-releases';
 
@@ -28,7 +29,7 @@ export function ReleaseListHeader({ service, releases, order, onOrderChange }: R
   return (
     <View style={styles.header}>
       <View style={styles.summary}>
-        <Text color="textSecondary" style={styles.counts}>
+        <Text variant="caption" color="textSecondary" style={styles.counts}>
           {joinDetails([
             formatMessage('releases.count', { count: releases.length }),
             rejectedCount > 0 ? formatMessage('releases.rejectedCount', { count: rejectedCount }) : undefined,
@@ -46,7 +47,7 @@ export function ReleaseListHeader({ service, releases, order, onOrderChange }: R
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
+  header: { gap: theme.spacing.sm, paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   counts: { flex: 1, paddingLeft: theme.spacing.xs },
 }));

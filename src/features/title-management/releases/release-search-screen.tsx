@@ -3,6 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useServices } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
@@ -11,10 +13,10 @@ import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
-import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
+import { Card } from '@/ui/components/layout/card';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
-import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+import { COLUMN_PADDING, useColumnListProps } from '@/ui/navigation/use-column-list-props';
 import { useNowMs } from '@/ui/use-now-ms';
 
 import { parseReleaseSearchLink, type ReleaseSearchLink } from '../managed-title-link';
@@ -38,7 +40,7 @@ export function ReleaseSearchScreen(): ReactNode {
 
 function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearchLink }): ReactNode {
   const { formatMessage } = useI18n();
-  const scrollProps = useScreenScrollProps();
+  const listProps = useColumnListProps({});
   const nowMs = useNowMs();
   const { result, repeatSearch } = useReleaseSearch(service, link.part);
   const [order, setOrder] = useState<ReleaseOrder>('rank');
@@ -46,7 +48,7 @@ function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearc
   const releases = sortReleases(result.data ?? [], order);
   const searchAction = { label: formatMessage('releases.searchAgain'), icon: RefreshCw, onPress: repeatSearch };
 
-  function renderRelease({ item: release, index }: { item: Release; index: number }): ReactElement {
+  function renderRelease({ item: release }: { item: Release }): ReactElement {
     const releaseKey = getReleaseKey(release);
     // The key keeps a recycled cell from showing another release's pending write.
     const grabButton = (
@@ -59,9 +61,11 @@ function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearc
       />
     );
     return (
-      <ListGroupCell isFirst={index === 0} isLast={index === releases.length - 1}>
-        <ReleaseRow release={release} nowMs={nowMs} control={grabButton} />
-      </ListGroupCell>
+      <View style={styles.cell}>
+        <Card isPadded={false} style={styles.card}>
+          <ReleaseRow release={release} nowMs={nowMs} control={grabButton} />
+        </Card>
+      </View>
     );
   }
 
@@ -73,7 +77,7 @@ function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearc
         trailing={<IconButton {...searchAction} isDisabled={result.isLoading} />}
       />
       <RecyclingList
-        {...scrollProps}
+        {...listProps}
         data={releases}
         keyExtractor={getReleaseKey}
         renderItem={renderRelease}
@@ -83,18 +87,25 @@ function ReleaseSearch({ service, link }: { service: Service; link: ReleaseSearc
           ) : undefined
         }
         ListEmptyComponent={
-          <QueryView result={result} skeleton={<ReleaseSearchProgress serviceName={service.name} />}>
-            {() => (
-              <StateMessage
-                icon={SearchX}
-                title={formatMessage('releases.empty.title')}
-                message={formatMessage('releases.empty.message', { service: service.name })}
-                action={searchAction}
-              />
-            )}
-          </QueryView>
+          <View style={styles.cell}>
+            <QueryView result={result} skeleton={<ReleaseSearchProgress serviceName={service.name} />}>
+              {() => (
+                <StateMessage
+                  icon={SearchX}
+                  title={formatMessage('releases.empty.title')}
+                  message={formatMessage('releases.empty.message', { service: service.name })}
+                  action={searchAction}
+                />
+              )}
+            </QueryView>
+          </View>
         }
       />
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  cell: { flexGrow: 1, paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.md },
+  card: { flexGrow: 1 },
+}));
