@@ -5,7 +5,7 @@ import { createService } from '@test/factories/services';
 
 import type { ConnectionSnapshot } from './connection';
 import type { ConnectionSummary } from './routing/connection-summary';
-import { selectReceiverBlock, selectReceiverEndpoint } from './stream-endpoint';
+import { getMediaLocation, selectReceiverBlock, selectReceiverEndpoint } from './stream-endpoint';
 
 const PINNED_ADDRESS = { url: 'https://192.168.1.20', fingerprint: 'ab12' };
 const PUBLIC_ADDRESS = { url: 'https://media.example.com' };
@@ -51,4 +51,13 @@ test.each([
 
 test('blocks receivers when a proxy needs headers', () => {
   expect(selectReceiverBlock(createState({ local: PUBLIC_ADDRESS }, {}, true), 'server')).toBe('proxyHeaders');
+});
+
+test('gives a stream no headers when no proxy needs them', () => {
+  const endpoint = { baseUrl: PUBLIC_ADDRESS.url, headers: { 'x-plex-token': 'secret' } };
+
+  expect(getMediaLocation({ kind: 'service', serviceId: 'server', path: '/stream' }, endpoint)).toHaveProperty(
+    'headers',
+    {},
+  );
 });

@@ -49,11 +49,12 @@ export function selectReceiverBlock(state: ConnectionsState, serviceId: string):
   return deviceEndpoint.hasProxyHeaders ? 'proxyHeaders' : 'pinnedCertificate';
 }
 
+/** A stream's path contains the service's credential, so only a proxy needs headers. */
 export function getMediaLocation(
   stream: StreamReference,
   endpoint: MediaEndpoint | undefined,
 ): MediaLocation | undefined {
   return stream.kind === 'bundled'
     ? { assetId: sampleClip }
-    : endpoint && { uri: endpoint.baseUrl + stream.path, headers: endpoint.headers };
+    : endpoint && { uri: endpoint.baseUrl + stream.path, headers: endpoint.hasProxyHeaders ? endpoint.headers : {} };
 }

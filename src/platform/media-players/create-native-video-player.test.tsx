@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { getExpoPlayer } from '@test/fakes/fake-expo-video';
 
 import { createNativeVideoPlayer } from './create-native-video-player';
@@ -7,8 +9,6 @@ jest.mock('expo-video', () => jest.requireActual<object>('@test/fakes/fake-expo-
 function startLoading() {
   const videoPlayer = createNativeVideoPlayer();
   const expoPlayer = getExpoPlayer();
-  const replacement = Promise.resolve();
-  expoPlayer.replaceAsync.mockReturnValue(replacement);
   videoPlayer.loadMedia({
     location: { assetId: 1 },
     isHls: false,
@@ -18,23 +18,32 @@ function startLoading() {
     playbackRate: 1,
     isAirPlayAllowed: true,
   });
-  return { videoPlayer, expoPlayer, replacement };
+  return { videoPlayer, expoPlayer };
 }
 
 test('keeps a seek that is made while the source is being replaced', async () => {
-  const { videoPlayer, expoPlayer, replacement } = startLoading();
+  const { videoPlayer, expoPlayer } = startLoading();
 
   videoPlayer.seekTo(30);
-  await replacement;
+  await flushPromises();
 
   expect(expoPlayer.currentTime).toBe(30);
 });
 
 test('keeps a rate that is set while the source is being replaced', async () => {
-  const { videoPlayer, expoPlayer, replacement } = startLoading();
+  const { videoPlayer, expoPlayer } = startLoading();
 
   videoPlayer.setPlaybackRate(1.5);
-  await replacement;
+  await flushPromises();
 
   expect(expoPlayer.playbackRate).toBe(1.5);
+});
+
+test('does not load a source that was unloaded while its location was being resolved', async () => {
+  const { videoPlayer, expoPlayer } = startLoading();
+
+  videoPlayer.unloadMedia();
+  await flushPromises();
+
+  expect(expoPlayer.source).toBeNull();
 });

@@ -3,8 +3,10 @@ import { createVideoPlayer, isPictureInPictureSupported, VideoAirPlayButton, Vid
 import { createRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { nativeHttpTransport } from '../http-transport/native-http-transport';
 import type { MediaRequest, ReceiverButtonProps, VideoPlayer } from './media-players';
 import { createPlayerEmitter } from './player-emitter';
+import { resolveMediaLocation } from './resolve-media-location';
 import { isSameLanguage } from './track-language';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.5;
@@ -18,6 +20,7 @@ function AirPlayButton({ label, color, size }: ReceiverButtonProps): ReactNode {
 export function createNativeVideoPlayer(): VideoPlayer {
   const { emitEvent, subscribeToEvents } = createPlayerEmitter();
   const viewRef = createRef<VideoView>();
+  let currentRequest: MediaRequest | undefined;
   let audioLanguage: string | undefined;
   let subtitleLanguage: string | undefined;
   let isPaused = false;
@@ -71,10 +74,15 @@ export function createNativeVideoPlayer(): VideoPlayer {
       positionSec: requestedPositionSec,
       playbackRate: requestedRate,
     } = request);
+    const location = await resolveMediaLocation(nativeHttpTransport, request.location);
+    if (request !== currentRequest) {
+      return;
+    }
+
     const { title, subtitle, artworkUrl } = request.metadata;
     player.allowsExternalPlayback = request.isAirPlayAllowed;
     await player.replaceAsync({
-      ...request.location,
+      ...location,
       contentType: request.isHls ? 'hls' : 'auto',
       metadata: { title, artist: subtitle, artwork: artworkUrl },
     });
@@ -132,14 +140,25 @@ export function createNativeVideoPlayer(): VideoPlayer {
     subscribeToEvents,
     setPaused,
     setPlaybackRate,
-    loadMedia: (request) => void replaceSource(request).catch(() => emitEvent({ type: 'failed' })),
-    unloadMedia: () => void player.replaceAsync(null).catch(noop),
+    loadMedia(request) {
+      currentRequest = request;
+      replaceSource(request).catch(() => {
+        if (request === currentRequest) {
+          emitEvent({ type: 'failed' });
+        }
+      });
+    },
+    unloadMedia() {
+      currentRequest = undefined;
+      player.replaceAsync(null).catch(noop);
+    },
     seekTo,
     setSubtitleLanguage(language) {
       subtitleLanguage = language;
       applyTrackLanguages();
     },
     release() {
+      currentRequest = undefined;
       subscriptions.forEach((subscription) => subscription.remove());
       player.release();
     },
