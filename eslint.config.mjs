@@ -48,6 +48,61 @@ const designSyntax = [
   { selector: 'JSXText[value=/[a-z]/i]', message: 'User-facing text goes through formatMessage.' },
 ];
 
+/** What TypeScript's libraries declare, but Hermes and the polyfills of React Native and Expo do not provide. */
+const missingInHermes = {
+  globals: [
+    'Atomics',
+    'BroadcastChannel',
+    'Buffer',
+    'CompressionStream',
+    'crypto',
+    'DecompressionStream',
+    'DisposableStack',
+    'DOMParser',
+    'EventSource',
+    'Float16Array',
+    'MessageChannel',
+    'SharedArrayBuffer',
+    'Temporal',
+    'URLPattern',
+    'WebAssembly',
+    'Worker',
+  ],
+  members: {
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    RegExp: ['escape'],
+    Symbol: ['asyncDispose', 'dispose'],
+    Uint8Array: ['fromBase64', 'fromHex'],
+  },
+  // On iOS, NumberFormat's formatToParts is unimplemented and crashes the app.
+  methods: ['formatRange', 'formatToParts', 'getOrInsert', 'getOrInsertComputed', 'toBase64', 'toHex', 'toSorted'],
+  // Each of these is ignored, or differs, on one platform.
+  intlOptions: ['dayPeriod', 'fractionalSecondDigits', 'notation', 'roundingMode', 'signDisplay', 'unitDisplay'],
+};
+
+const HERMES_MESSAGE = 'Hermes does not support this on both platforms.';
+const hermesGlobals = missingInHermes.globals.map((name) => ({ name, message: HERMES_MESSAGE }));
+const hermesProperties = [
+  ...Object.entries(missingInHermes.members).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+  ),
+  ...missingInHermes.methods.map((property) => ({ property, message: HERMES_MESSAGE })),
+];
+const hermesSyntax = [
+  ...missingInHermes.intlOptions.map((name) => `Property[key.name='${name}']`),
+  "Property[key.name='style'][value.value='unit']",
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: HERMES_MESSAGE }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'ios/', 'android/', 'test-results/']),
   eslint.configs.recommended,
@@ -96,12 +151,12 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage', 'Buffer', 'crypto'],
+      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage', ...hermesGlobals],
       'no-restricted-imports': [
         'error',
         { paths: ['lucide-react-native'].map((name) => ({ name, allowTypeImports: true })), patterns: ['node:*'] },
       ],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes has no toSorted; use sortBy.' }],
+      'no-restricted-properties': ['error', ...hermesProperties],
     },
   },
   {
@@ -112,7 +167,7 @@ export default defineConfig(
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'src/ui/theme/**', 'src/features/services/service-brands.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...previewSyntax, ...designSyntax] },
+    rules: { 'no-restricted-syntax': ['error', ...previewSyntax, ...designSyntax, ...hermesSyntax] },
   },
   {
     files: [...TEST_FILES, 'test/**/*.{ts,tsx}'],
