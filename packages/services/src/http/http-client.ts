@@ -1,12 +1,12 @@
 import { invariant } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { parseJson } from '../parsing/parse-json';
+import { decodeJsonBody, parseJson } from '../parsing/parse-json';
 import { DEFAULT_TIMEOUT_MS, type Endpoint, runExchange } from './exchange';
 import { applyDefaults, type HttpRequest, mergeHeaders, type RequestDefaults } from './http-request';
 import type { HttpTransport, TransportResponse } from './http-transport';
 import { readBodyChunks, readResponseText } from './response-body';
-import { classifyResponse, type HttpResponse, isStreamAccepted } from './response-failure';
+import { classifyResponse, type HttpResponse, isJsonDocument, isStreamAccepted } from './response-failure';
 import { ServiceError } from './service-error';
 import { getHostName } from './service-url';
 import type { Socket, SocketHandlers, SocketTransport } from './socket-transport';
@@ -54,12 +54,16 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   const { baseUrl, transport, socketTransport, tcpTransport, defaults = {} } = options;
 
   async function readResponse(request: HttpRequest, transportResponse: TransportResponse): Promise<HttpResponse> {
-    const { path } = request;
+    const { method = 'GET', path } = request;
     const { status, headers } = transportResponse;
     const response = { url: baseUrl + path, path, status, headers, text: await readResponseText(transportResponse) };
     const error = request.isExpectedResponse?.(response) ? undefined : classifyResponse(response);
     if (error) {
       throw request.refineError?.(error, response) ?? error;
+    }
+    // Most writes ignore their response's body, so a truncated one would pass for a confirmation.
+    if (method !== 'GET' && isJsonDocument(response)) {
+      decodeJsonBody(response);
     }
     return response;
   }

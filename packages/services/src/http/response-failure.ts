@@ -38,6 +38,11 @@ function isHtmlDocument(response: HttpResponse): boolean {
   return hasHtmlType(response) && /^\s*</.test(response.text);
 }
 
+/** The type alone does not tell, because a server may give every response that type. */
+export function isJsonDocument({ headers, text }: HttpResponse): boolean {
+  return /json/i.test(headers.get('content-type') ?? '') && /^\s*[[{]/.test(text);
+}
+
 function isProxyChallenge(response: HttpResponse): boolean {
   if (response.status === 401 || response.status === 403) {
     return isHtmlDocument(response) || /^basic\b/i.test(response.headers.get('www-authenticate') ?? '');
