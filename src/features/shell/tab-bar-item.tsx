@@ -69,7 +69,7 @@ const styles = StyleSheet.create((theme) => ({
     inset: 0,
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.text,
-    opacity: 0.08,
+    opacity: theme.opacities.selection,
   },
   badge: { position: 'absolute', top: theme.spacing.xxs, left: '50%', marginLeft: 5 },
   // Items with short labels get equal widths, and one with a long label gets what it needs.

@@ -47,10 +47,10 @@ export const serviceStateMessages = defineMessages({
     de: 'Stand: {age}',
   },
   'serviceState.contentMissing': {
-    en: 'Some things can’t be shown right now',
+    en: 'Some content is missing',
     fr: 'Certains éléments sont indisponibles',
     es: 'Ahora no se puede mostrar todo',
-    de: 'Manches kann gerade nicht angezeigt werden',
+    de: 'Einige Inhalte fehlen',
   },
   'writeBlock.offline': {
     en: 'Not available while {service} is offline.',

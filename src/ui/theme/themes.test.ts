@@ -28,7 +28,7 @@ const THEME_CASES = ACCENT_NAMES.flatMap((accentName) =>
   THEME_NAMES.map((themeName) => ({ accentName, themeName, ...createThemes(accentName)[themeName] })),
 );
 
-describe.each(THEME_CASES)('$themeName theme with the $accentName accent', ({ colors, tints }) => {
+describe.each(THEME_CASES)('$themeName theme with the $accentName accent', ({ colors, tints, opacities }) => {
   test.each(TEXT_COLORS)('%s has AA contrast on the background', (colorName) => {
     expect(calculateContrastRatio(colors[colorName], colors.background)).toBeGreaterThanOrEqual(MIN_AA_CONTRAST_RATIO);
   });
@@ -43,6 +43,12 @@ describe.each(THEME_CASES)('$themeName theme with the $accentName accent', ({ co
     expect(calculateContrastRatio(textColor, tints[tone])).toBeGreaterThanOrEqual(MIN_AA_CONTRAST_RATIO);
   });
 
+  test('the label of the selected tab has AA contrast', () => {
+    const background = blendColors(colors.text, colors.surfaceFloating, opacities.selection);
+
+    expect(calculateContrastRatio(colors.accent, background)).toBeGreaterThanOrEqual(MIN_AA_CONTRAST_RATIO);
+  });
+
   test.each<[ColorName, ColorName]>([
     ['text', 'surfaceRaised'],
     ['textSecondary', 'surfaceRaised'],
@@ -53,6 +59,7 @@ describe.each(THEME_CASES)('$themeName theme with the $accentName accent', ({ co
     ['onAccent', 'success'],
     ['onAccent', 'warning'],
     ['onAccent', 'danger'],
+    ['artworkScrim', 'artworkAccent'],
   ])('%s has AA contrast on %s', (textName, fillName) => {
     expect(calculateContrastRatio(colors[textName], colors[fillName])).toBeGreaterThanOrEqual(MIN_AA_CONTRAST_RATIO);
   });

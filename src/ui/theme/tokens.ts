@@ -31,6 +31,6 @@ export const sizes = {
   readableWidth: 640,
 } as const;
 
-export const opacities = { pressed: 0.6, hovered: 0.85, disabled: 0.4 } as const;
+export const opacities = { pressed: 0.6, hovered: 0.85, disabled: 0.4, selection: 0.08 } as const;
 
 export const durationsMs = { short: 200, medium: 400, long: 900 } as const;

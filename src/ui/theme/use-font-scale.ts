@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from './typography';
 
-const LARGE_TEXT_FONT_SCALE = 1.3;
+export const LARGE_TEXT_FONT_SCALE = 1.3;
 
 /** The factor by which the system's text size enlarges body text, from 1 to `MAX_FONT_SCALE`. */
 export function useFontScale(): number {

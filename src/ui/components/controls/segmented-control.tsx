@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { playSelectionHaptic } from '../../haptics';
 import { durationsMs } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/use-font-scale';
 import { Text } from '../text';
 import type { SingleChoiceProps } from './options';
 import { Pressable } from './pressable';
@@ -18,13 +19,16 @@ interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const selectedIndex = options.findIndex((option) => option.value === value);
-  const segmentWidthPercent = 100 / options.length;
+  const isStacked = useHasLargeText() && options.length > 2;
+  const segmentPercent = 100 / options.length;
   const thumbIndex = useDerivedValue(() => withTiming(selectedIndex, { duration: durationsMs.short }));
-  const thumbStyle = useAnimatedStyle(() => ({
-    height: '100%',
-    width: `${segmentWidthPercent}%`,
-    left: `${thumbIndex.get() * segmentWidthPercent}%`,
-  }));
+  const thumbStyle = useAnimatedStyle(() => {
+    const size = `${segmentPercent}%` as const;
+    const offset = `${thumbIndex.get() * segmentPercent}%` as const;
+    return isStacked
+      ? { width: '100%', height: size, left: 0, top: offset }
+      : { width: size, height: '100%', left: offset, top: 0 };
+  });
 
   function selectValue(selectedValue: Value): void {
     playSelectionHaptic();
@@ -32,7 +36,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
   }
 
   return (
-    <TabList aria-label={label} style={styles.control}>
+    <TabList aria-label={label} style={[styles.control, isStacked && styles.stacked]}>
       <View style={styles.track}>
         <Animated.View style={thumbStyle}>
           <View style={styles.thumb} />
@@ -44,7 +48,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
           role="tab"
           aria-selected={index === selectedIndex}
           onPress={() => selectValue(option.value)}
-          style={styles.segment}
+          style={[styles.segment, !isStacked && styles.equalWidth]}
         >
           <Text variant="label" align="center">
             {option.label}
@@ -59,6 +63,7 @@ const TRACK_PADDING = 3;
 
 const styles = StyleSheet.create((theme) => ({
   control: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING },
+  stacked: { flexDirection: 'column', paddingVertical: theme.spacing.xs + TRACK_PADDING },
   track: {
     position: 'absolute',
     top: theme.spacing.xs,
@@ -66,7 +71,7 @@ const styles = StyleSheet.create((theme) => ({
     left: 0,
     right: 0,
     padding: TRACK_PADDING,
-    borderRadius: theme.radii.pill,
+    borderRadius: theme.radii.sheet,
     backgroundColor: theme.colors.surfaceRaised,
   },
   thumb: {
@@ -75,8 +80,8 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surfaceSelected,
     boxShadow: `0 1px 3px ${theme.colors.shadow}`,
   },
+  equalWidth: { flex: 1 },
   segment: {
-    flex: 1,
     minHeight: theme.sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: theme.spacing.xs,

@@ -64,5 +64,10 @@ const styles = StyleSheet.create((theme) => ({
   },
   focused: { outlineColor: theme.colors.accent, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
   icon: { width: ICON_SIZE, alignItems: 'center' },
-  input: { flex: 1, minHeight: theme.sizes.touchTarget },
+  input: {
+    flex: 1,
+    minHeight: theme.sizes.touchTarget,
+    paddingVertical: theme.spacing.sm,
+    paddingRight: theme.spacing.md,
+  },
 }));

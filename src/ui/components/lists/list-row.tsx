@@ -4,6 +4,7 @@ import { type AccessibilityProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '../../theme/themes';
+import { LARGE_TEXT_FONT_SCALE } from '../../theme/use-font-scale';
 import { Pressable } from '../controls/pressable';
 import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
@@ -122,5 +123,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
   subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitle: { flex: 1, minWidth: 0 },
   value: { flexShrink: 1 },
-  control: { paddingRight: theme.spacing.lg },
+  control: {
+    paddingRight: theme.spacing.lg,
+    paddingVertical: runtime.fontScale > LARGE_TEXT_FONT_SCALE ? theme.spacing.sm : 0,
+  },
 }));

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { useNativeViews } from '../../native-views/native-views';
+import { useHasLargeText } from '../../theme/use-font-scale';
 import { createChoiceMenuItems, type SingleChoiceProps } from '../controls/options';
 import { Icon } from '../icon';
 import { joinLabels } from '../join-labels';
@@ -24,6 +25,7 @@ export function PickerRow<Value>({
 }: PickerRowProps<Value>): ReactNode {
   const { Menu } = useNativeViews();
   const { formatMessage } = useI18n();
+  const hasLargeText = useHasLargeText();
   const valueLabel = options.find((option) => option.value === value)?.label ?? formatMessage('common.notSet');
 
   if (isDisabled || options.length === 0) {
@@ -32,7 +34,7 @@ export function PickerRow<Value>({
 
   const menu = (
     <Menu label={joinLabels([rowProps.title, valueLabel])} items={createChoiceMenuItems({ options, value, onChange })}>
-      <View style={styles.trigger}>
+      <View style={[styles.trigger, hasLargeText && styles.largeTextTrigger]}>
         <Text variant="bodyLarge" color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {valueLabel}
         </Text>
@@ -55,5 +57,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.sizes.row,
     paddingVertical: theme.spacing.sm,
   },
+  // It wraps below the title, where it may take the width of a small phone's card.
+  largeTextTrigger: { maxWidth: { compact: 256, wide: 300 } },
   value: { flexShrink: 1 },
 }));

@@ -31,7 +31,7 @@ export function Avatar({ name, source, size = 30, tone = 'accent' }: AvatarProps
   );
 
   return (
-    <View aria-hidden style={[styles.circle(size), styles[tone]]}>
+    <View role="img" aria-hidden style={[styles.circle(size), styles[tone]]}>
       <CoverImage source={source} fallback={fallback} />
     </View>
   );
