@@ -1,4 +1,4 @@
-import { pollTask } from './poll-task';
+import { pollTask, TASK_TIMEOUT_MS } from './poll-task';
 import { ServiceError } from './service-error';
 
 const hasEnded = (status: string) => status === 'stopped';
@@ -26,4 +26,14 @@ test('stops at a refused credential', async () => {
 
 test('times out when the task never ends', async () => {
   await expect(runPolling(async () => 'running')).rejects.toMatchObject({ kind: 'timeout' });
+});
+
+test('fetches the task once more after a request that outlasted the deadline', async () => {
+  const fetchTask = jest.fn<Promise<string>, []>().mockResolvedValue('stopped');
+  fetchTask.mockImplementationOnce(() => {
+    jest.setSystemTime(Date.now() + TASK_TIMEOUT_MS);
+    return Promise.reject(new ServiceError('timeout', 'The request did not finish'));
+  });
+
+  expect(await runPolling(fetchTask)).toBe('stopped');
 });
