@@ -1,4 +1,3 @@
-import { limitAsync } from 'es-toolkit';
 import { z } from 'zod';
 
 import { readCookieHeader } from '../../http/cookies';
@@ -38,13 +37,16 @@ async function ensureDaemonConnection(rpc: JsonRpcClient): Promise<void> {
 
 export function createDaemonCaller(context: AdapterContext): JsonRpcClient['callMethod'] {
   const runWithSession = createSessionRunner(context.sessionStore, () => logIn(context));
-  // A second web.connect would replace the connection that the first has opened.
-  const ensureConnectionInTurn = limitAsync(ensureDaemonConnection, 1);
+  // Parallel calls share one check, because a second web.connect would replace the connection that the first has opened.
+  let pendingCheck: Promise<void> | undefined;
 
   return (resultSchema, method, params) =>
     runWithSession(async (cookie) => {
       const rpc = createJsonRpcClient(context.http.withDefaults({ headers: { cookie } }), WEB_ENDPOINT);
-      await ensureConnectionInTurn(rpc);
+      pendingCheck ??= ensureDaemonConnection(rpc).finally(() => {
+        pendingCheck = undefined;
+      });
+      await pendingCheck;
       return rpc.callMethod(resultSchema, method, params);
     });
 }

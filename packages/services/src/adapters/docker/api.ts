@@ -31,9 +31,12 @@ export function refineForbiddenError(error: ServiceError, { path, status, text }
     : error;
 }
 
-/** A rejection handler that turns an error status into undefined. A connection failure is thrown again. */
+/**
+ * A rejection handler that turns an error status or an unusable body into undefined.
+ * A connection failure or a proxy's sign-in page is thrown again.
+ */
 export function ignoreErrorStatus(error: unknown): undefined {
-  if (error instanceof ServiceError && error.details.status !== undefined) {
+  if (error instanceof ServiceError && (error.kind === 'invalidResponse' || (error.details.status ?? 0) >= 400)) {
     return undefined;
   }
   throw error;

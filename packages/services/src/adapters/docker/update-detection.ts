@@ -1,6 +1,7 @@
-import { compact, mapAsync } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
+import { mapConcurrently } from '../../http/map-concurrently';
 import type { UpdateBlocker } from '../../model/container-host';
 import { createExpiringCache } from '../container-host/expiring-cache';
 import { type DockerApi, ignoreErrorStatus } from './api';
@@ -54,9 +55,7 @@ export function createUpdateDetector(api: DockerApi): () => Promise<OutdatedCont
     }
 
     return compact(
-      await mapAsync(summaries, ({ Id }) => checkContainer(Id).catch(ignoreErrorStatus), {
-        concurrency: MAX_CONCURRENT_CHECKS,
-      }),
+      await mapConcurrently(summaries, ({ Id }) => checkContainer(Id).catch(ignoreErrorStatus), MAX_CONCURRENT_CHECKS),
     );
   };
 }

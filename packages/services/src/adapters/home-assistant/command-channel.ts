@@ -14,7 +14,7 @@ export interface CommandChannel {
   /** Resolves when the server has accepted the subscription, which lasts as long as the socket. */
   subscribe(command: Command, onEvent: (event: unknown) => void): Promise<unknown>;
   handleMessage(message: ServerMessage): void;
-  /** Rejects the commands that have no reply yet. */
+  /** Rejects the commands that have no reply yet, and all later ones. */
   close(): void;
 }
 
@@ -31,8 +31,12 @@ export function createCommandChannel(socket: Socket): CommandChannel {
   const pendingCommands = new Map<number, { resolve: (result: unknown) => void; reject: (error: Error) => void }>();
   const eventHandlers = new Map<number, (event: unknown) => void>();
   let lastId = 0;
+  let closeError: ServiceError | undefined;
 
   function sendCommand(command: Command, onEvent?: (event: unknown) => void): Promise<unknown> {
+    if (closeError) {
+      return Promise.reject(closeError);
+    }
     lastId += 1;
     const id = lastId;
     if (onEvent) {
@@ -70,7 +74,11 @@ export function createCommandChannel(socket: Socket): CommandChannel {
     subscribe: sendCommand,
     requestResult: async (schema, command) => parsePayload(schema, await sendCommand(command), command.type),
     handleMessage,
-    close: () =>
-      pendingCommands.forEach(({ reject }) => reject(new ServiceError('unreachable', 'The WebSocket closed'))),
+    close() {
+      closeError = new ServiceError('unreachable', 'The WebSocket closed');
+      for (const { reject } of pendingCommands.values()) {
+        reject(closeError);
+      }
+    },
   };
 }

@@ -1,8 +1,9 @@
 import { delay, Mutex, noop, once } from 'es-toolkit';
 
+import { ServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
 import type { Entity, HomeSnapshot, HomeStreamHandlers, SmartHome } from '../../model/smart-home';
-import { type CommandChannel, parsePayload } from './command-channel';
+import { type CommandChannel, parsePayload, REPLY_TIMEOUT_MS } from './command-channel';
 import { mapCommand, mapEntity } from './mapping';
 import { mergeStateEvent, type RawState } from './merge-states';
 import { fetchRegistry } from './registry';
@@ -10,6 +11,8 @@ import { stateEventSchema } from './schemas';
 import { runSocketSession } from './socket-session';
 
 export const HEARTBEAT_INTERVAL_MS = 15_000;
+/** Covers the registry and then the states. */
+const SNAPSHOT_TIMEOUT_MS = 2 * REPLY_TIMEOUT_MS;
 const REGISTRY_EVENT_TYPES = ['area_registry_updated', 'device_registry_updated', 'entity_registry_updated'];
 
 /** Reports a snapshot and then each change. Returns a function that reads the registry again for a new snapshot. */
@@ -70,8 +73,13 @@ async function followChanges(channel: CommandChannel, handlers: HomeStreamHandle
   }
 }
 
-function fetchSnapshot(channel: CommandChannel): Promise<HomeSnapshot> {
+/** The states follow the reply to the subscription, so the command's own timeout does not cover them. */
+function fetchSnapshot(channel: CommandChannel, signal: AbortSignal): Promise<HomeSnapshot> {
   return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new ServiceError('timeout', `The entity states did not arrive within ${SNAPSHOT_TIMEOUT_MS} ms`));
+    }, SNAPSHOT_TIMEOUT_MS);
+    signal.addEventListener('abort', () => clearTimeout(timer));
     subscribeToEntities(channel, { onSnapshot: resolve, onChanges: noop }).catch(reject);
   });
 }

@@ -18,7 +18,7 @@ export const tailscaleDefinition = defineService({
 
   async probeIdentity(http) {
     // The certificate identifies the fixed host, so a refusal is enough to show that it is reachable.
-    await http.sendRequest({ path: DEVICES_PATH, isExpectedResponse: ({ status }) => status < 500 });
+    await http.sendRequest({ path: DEVICES_PATH, isExpectedResponse: ({ status }) => status >= 400 && status < 500 });
     return {};
   },
 

@@ -21,7 +21,7 @@ type Variables = Record<string, string | number>;
 
 export interface UnraidApi {
   runQuery<Data>(schema: z.ZodType<Data>, name: OperationName, variables?: Variables): Promise<Data>;
-  /** Resolves to undefined for a query that the server refuses, and does not send that query again. */
+  /** Resolves to undefined for a query that the server refuses, and then does not send that query for a minute. */
   runOptionalQuery<Data>(schema: z.ZodType<Data>, name: OperationName): Promise<Data | undefined>;
   /** For an operation that replies only after drives have spun up or an image has been pulled. */
   runSlowOperation<Data>(schema: z.ZodType<Data>, name: OperationName, variables?: Variables): Promise<Data>;
@@ -75,15 +75,18 @@ export function createUnraidApi({ http, credentials: { apiKey = '' } }: AdapterC
     sendOperation(client.withDefaults({ timeoutMs: SLOW_OPERATION_TIMEOUT_MS }), schema, { name, variables });
   const getVersions = cacheResults(() => runQuery(versionsSchema, 'versions'), METADATA_MAX_AGE_MS);
   const getAccount = cacheResults(() => readIfAvailable(runQuery(accountSchema, 'account')), METADATA_MAX_AGE_MS);
-  const unavailableQueries = new Set<OperationName>();
+  const retryTimesMs = new Map<OperationName, number>();
 
   return {
     runQuery,
     runSlowOperation,
     async runOptionalQuery(schema, name) {
-      const data = unavailableQueries.has(name) ? undefined : await readIfAvailable(runQuery(schema, name));
+      if (Date.now() < (retryTimesMs.get(name) ?? 0)) {
+        return undefined;
+      }
+      const data = await readIfAvailable(runQuery(schema, name));
       if (data === undefined) {
-        unavailableQueries.add(name);
+        retryTimesMs.set(name, Date.now() + METADATA_MAX_AGE_MS);
       }
       return data;
     },

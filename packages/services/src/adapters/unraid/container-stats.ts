@@ -1,5 +1,6 @@
 import { attempt, attemptAsync, delay } from 'es-toolkit';
 
+import { ServiceError } from '../../http/service-error';
 import type { Socket } from '../../http/socket-transport';
 import type { ContainerReference, ContainerStats } from '../../model/container-host';
 import type { AdapterContext } from '../../model/service-definition';
@@ -18,6 +19,7 @@ export async function collectContainerStats(
 ): Promise<ContainerStats[]> {
   const controller = new AbortController();
   const statsByContainerId = new Map<string, ContainerStats>();
+  const handshake = { isAcknowledged: false };
 
   function recordEvent(event: { id: string; cpuPercent: number; memUsage: string }): void {
     const container = containers.find(({ containerId }) => getDockerId(containerId) === getDockerId(event.id));
@@ -33,6 +35,7 @@ export async function collectContainerStats(
   function handleMessage(text: string, socket: Socket): void {
     const [, message] = attempt(() => statsMessageSchema.parse(JSON.parse(text)));
     if (message?.type === 'connection_ack') {
+      handshake.isAcknowledged = true;
       socket.send(JSON.stringify({ id: '1', type: 'subscribe', payload: { query: OPERATIONS.containerStats } }));
     } else if (message?.payload) {
       recordEvent(message.payload.data.dockerContainerStats);
@@ -49,5 +52,8 @@ export async function collectContainerStats(
   socket.send(JSON.stringify({ type: 'connection_init', payload: { 'x-api-key': apiKey } }));
   await attemptAsync(() => delay(COLLECTION_TIMEOUT_MS, { signal: controller.signal }));
   controller.abort();
+  if (!handshake.isAcknowledged) {
+    throw new ServiceError('unreachable', 'The WebSocket sent no connection_ack');
+  }
   return [...statsByContainerId.values()];
 }

@@ -12,6 +12,8 @@ function connectUnraid(options: FakeUnraidOptions & ConnectionOptions = {}) {
   return { ...connectFakeServer(unraidDefinition, server, options), server };
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('connection', () => {
   test('is recognised without a credential', async () => {
     expect(await unraidDefinition.probeIdentity(connectUnraid().http)).toEqual({});
@@ -124,13 +126,24 @@ describe('host stats', () => {
     ]);
   });
 
-  test('asks an older server only once for a field that it lacks', async () => {
+  test('asks an older server only once a minute for a field that it lacks', async () => {
     const { adapter, server } = connectUnraid({ apiMinorVersion: 25 });
 
     await adapter.hostMonitor?.listHosts();
     await adapter.hostMonitor?.listHosts();
 
     expect(server.state.invalidQueryCount).toBe(1);
+  });
+
+  test('asks again for a refused field after a minute', async () => {
+    jest.useFakeTimers();
+    const { adapter, server } = connectUnraid({ apiMinorVersion: 25 });
+    await adapter.hostMonitor?.listHosts();
+
+    jest.advanceTimersByTime(60_000);
+    await adapter.hostMonitor?.listHosts();
+
+    expect(server.state.invalidQueryCount).toBe(2);
   });
 });
 

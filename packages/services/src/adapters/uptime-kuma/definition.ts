@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { withBasicAuthentication } from '../../http/basic-auth-client';
+import { ServiceError } from '../../http/service-error';
 import { defineService } from '../../model/service-definition';
 import { mapMonitors } from './mapping';
-import { type MetricSample, parseMetrics } from './parse-metrics';
+import { isMetricsDocument, type MetricSample, parseMetrics } from './parse-metrics';
 
 const entryPageSchema = z.object({ type: z.enum(['entryPage', 'statusPageMatchedDomain']) });
 
@@ -26,7 +27,11 @@ export const uptimeKumaDefinition = defineService({
 
     // The Prometheus route is the only one that reports every monitor's status in all versions.
     async function fetchMetrics(): Promise<MetricSample[]> {
-      return parseMetrics((await authenticatedHttp.sendRequest({ path: '/metrics' })).text);
+      const { path, status, text } = await authenticatedHttp.sendRequest({ path: '/metrics' });
+      if (!isMetricsDocument(text)) {
+        throw new ServiceError('invalidResponse', `The response to ${path} declares no metric`, { status });
+      }
+      return parseMetrics(text);
     }
 
     return {

@@ -17,6 +17,11 @@ function parseLabels(text: string): MetricSample['labels'] {
   );
 }
 
+/** A server without monitors still declares the types of its metrics. */
+export function isMetricsDocument(text: string): boolean {
+  return /^# TYPE /m.test(text);
+}
+
 /** Returns the labelled samples of a Prometheus text document whose value is a finite number. */
 export function parseMetrics(text: string): MetricSample[] {
   return text.split('\n').flatMap((line) => {
