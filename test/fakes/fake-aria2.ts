@@ -4,6 +4,12 @@ import { createFakeJsonRpc } from './fake-json-rpc';
 
 const SECRET = 'aria2-secret';
 const ACTION_METHODS = ['aria2.pause', 'aria2.unpause', 'aria2.remove', 'aria2.removeDownloadResult'];
+const FIXED_RESULTS: Record<string, unknown> = {
+  'aria2.getVersion': { version: '1.37.0', enabledFeatures: ['BitTorrent'] },
+  'aria2.getGlobalOption': { 'max-overall-download-limit': '0' },
+  'aria2.changeGlobalOption': 'OK',
+  'aria2.addUri': 'gid-new',
+};
 const LISTED_STATUSES: Record<string, string[]> = {
   'aria2.tellActive': ['active'],
   'aria2.tellWaiting': ['waiting', 'paused'],
@@ -37,8 +43,8 @@ export function createFakeAria2(options: FakeAria2Options = {}) {
     if (token !== `token:${SECRET}`) {
       return { error: { code: 1, message: 'Unauthorized' } };
     }
-    if (method === 'aria2.getVersion') {
-      return { result: { version: '1.37.0', enabledFeatures: ['BitTorrent'] } };
+    if (method in FIXED_RESULTS) {
+      return { result: FIXED_RESULTS[method] };
     }
     const statuses = LISTED_STATUSES[method];
     if (statuses) {

@@ -51,6 +51,8 @@ export function createFakeNzbget({ status, groups = [], history = [] }: FakeNzbg
     status: () => ({ ...STATUS, ...status }),
     listgroups: () => groups.map((group, index) => ({ ...GROUP, NZBID: index + 1, ...group })),
     history: () => history.map((entry, index) => ({ ...HISTORY_ENTRY, NZBID: index + 101, ...entry })),
+    config: () => [{ Name: 'Category1.Name', Value: 'Movies' }],
+    append: () => groups.length + 1,
     editqueue: () => true,
     pausedownload: () => true,
     resumedownload: () => true,

@@ -99,6 +99,10 @@ export function createFakeTransmission(options: FakeTransmissionOptions = {}): F
     if (call.method === 'torrent-get') {
       return context.json({ result: 'success', arguments: getTorrents(call.arguments) });
     }
+    if (call.method === 'torrent-add') {
+      const hashString = createHash('sha1').update(JSON.stringify(call.arguments)).digest('hex');
+      return context.json({ result: 'success', arguments: { 'torrent-added': { hashString } } });
+    }
     return context.json({ result: 'success', arguments: call.method === 'session-get' ? { version } : {} });
   });
 

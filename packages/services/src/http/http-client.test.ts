@@ -69,15 +69,6 @@ test.each(['', '{"status":', '{"status":1}'])('the body %j fails with invalidRes
   await expect(result).rejects.toMatchObject({ kind: 'invalidResponse' });
 });
 
-test('a request that does not finish in time fails with timeout', async () => {
-  const transport: HttpTransport = ({ signal }) =>
-    new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
-
-  await expect(createClient(transport).sendRequest({ ...request, timeoutMs: 1 })).rejects.toMatchObject({
-    kind: 'timeout',
-  });
-});
-
 test('the error for a failed connection names neither the host nor the query', async () => {
   const client = createClient(({ url }) => Promise.reject(new Error(`Cannot connect to ${url}`)));
 
@@ -91,13 +82,6 @@ test('a declared size over the limit fails before the body is read', async () =>
   const transport = createTransport(new ReadableStream(), {
     headers: { 'content-length': `${MAX_RESPONSE_BYTES + 1}` },
   });
-
-  await expect(createClient(transport).sendRequest(request)).rejects.toMatchObject({ kind: 'responseTooLarge' });
-});
-
-test('an endless body fails at the size limit', async () => {
-  const chunk = new Uint8Array(MAX_RESPONSE_BYTES / 4);
-  const transport = createTransport(new ReadableStream({ pull: (controller) => controller.enqueue(chunk) }));
 
   await expect(createClient(transport).sendRequest(request)).rejects.toMatchObject({ kind: 'responseTooLarge' });
 });

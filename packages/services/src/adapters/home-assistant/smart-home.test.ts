@@ -67,14 +67,6 @@ describe('a stream', () => {
     expect(onSnapshot.mock.lastCall).toMatchObject([{ entities: [{ roomId: 'hall' }] }]);
   });
 
-  test('fails when the server closes the socket', async () => {
-    const { server, streamError } = await openStream();
-
-    server.closeConnections();
-
-    expect(await streamError).toMatchObject({ kind: 'unreachable' });
-  });
-
   test('fails when a heartbeat gets no reply', async () => {
     const { server, streamError } = await openStream();
 

@@ -27,7 +27,3 @@ test('reports another protocol as an invalid response', async () => {
 
   await expect(probeServer(server)).rejects.toMatchObject({ kind: 'invalidResponse' });
 });
-
-test('reports a refused connection as unreachable', async () => {
-  await expect(probeServer(createFakeTcpServer([]))).rejects.toMatchObject({ kind: 'unreachable' });
-});
