@@ -39,6 +39,12 @@ const importZones = [
   },
 ];
 
+const barrelImports = ['date-fns', 'lucide-react-native'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import from a subpath. Metro bundles everything that the root of a package exports.',
+}));
+
 const previewSyntax = [
   { selector: "Literal[value='web']", message: 'Hand a stand-in in from dev/ instead of testing for the browser.' },
 ];
@@ -152,17 +158,19 @@ export default defineConfig(
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage', ...hermesGlobals],
-      'no-restricted-imports': [
-        'error',
-        { paths: ['lucide-react-native'].map((name) => ({ name, allowTypeImports: true })), patterns: ['node:*'] },
-      ],
+      'no-restricted-imports': ['error', { paths: barrelImports, patterns: ['node:*'] }],
       'no-restricted-properties': ['error', ...hermesProperties],
     },
   },
   {
     files: ['packages/**/*.ts'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*', 'expo', 'expo-*'] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: barrelImports, patterns: ['node:*', 'react', 'react-*', 'expo', 'expo-*'] },
+      ],
+    },
   },
   {
     files: ['src/**/*.{ts,tsx}'],

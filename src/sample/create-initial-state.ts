@@ -1,4 +1,5 @@
-import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { SampleTitle } from './catalog/catalog';
 import { getTitleBySlug, selectVideos } from './catalog/catalog-queries';

@@ -1,16 +1,14 @@
 import type { DateRange } from '@media-control/services/model/library-manager';
-import {
-  addMonths,
-  type Day,
-  eachDayOfInterval,
-  endOfMonth,
-  endOfWeek,
-  formatISO,
-  parseISO,
-  startOfMonth,
-  startOfWeek,
-} from 'date-fns';
+import type { Day } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import { daysInWeek } from 'date-fns/constants';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { chunk } from 'es-toolkit';
 
 // Every date in this directory is `YYYY-MM-DD` in the device's time zone, so dates compare as strings.

@@ -1,5 +1,5 @@
 import { PAUSE_DURATIONS_MINUTES } from '@media-control/services/model/dns-blocker';
-import { minutesToSeconds } from 'date-fns';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

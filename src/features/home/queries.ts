@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
 import { toCalendarDate } from '@/features/calendar/dates';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -7,6 +6,7 @@ import type { Profile } from '@/database/schema/profiles';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
@@ -27,7 +27,7 @@ function ProfileForm({ profiles, profileId }: { profiles: Profile[]; profileId?:
   const otherProfiles = profiles.filter(({ id }) => id !== profileId);
   const { control, handleSubmit } = useForm({
     defaultValues: { name: editedProfile ? getProfileName(editedProfile, formatMessage) : '' },
-    resolver: zodResolver(createProfileSchema(otherProfiles, formatMessage)),
+    resolver: createFormResolver(createProfileSchema(otherProfiles, formatMessage)),
   });
   const disableGuard = useUnsavedChangesGuard(useFormState({ control }).isDirty);
 

@@ -1,5 +1,5 @@
 import type { DownloadItem, DownloadState, TorrentDetails } from '@media-control/services/model/download-client';
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { getAverageSpeedBps, getEtaSec, isTransferring } from '../state/selectors';
 import type { TransferRecord } from '../state/state';

@@ -1,5 +1,8 @@
 import type { CalendarEntry, DateRange } from '@media-control/services/model/library-manager';
-import { endOfDay, isWithinInterval, lightFormat, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { sortBy } from 'es-toolkit';
 
 import type { Video } from '../catalog/catalog';

@@ -9,7 +9,7 @@ import type {
   Release,
 } from '@media-control/services/model/library-manager';
 import type { MediaFile, StoredTitle } from '@media-control/services/model/title';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { sumBy } from 'es-toolkit';
 
 import type { SampleTitle, Video } from '../catalog/catalog';

@@ -5,7 +5,7 @@ import type {
   QueryBucket,
   QueryStats,
 } from '@media-control/services/model/dns-blocker';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { range, sumBy } from 'es-toolkit';
 
 import { getFluctuation } from './fluctuation';

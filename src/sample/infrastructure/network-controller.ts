@@ -1,5 +1,5 @@
 import type { NetworkController, NetworkDevice } from '@media-control/services/model/network-controller';
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { kebabCase } from 'es-toolkit';
 
 import { getFluctuation } from './fluctuation';

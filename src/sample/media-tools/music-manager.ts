@@ -2,8 +2,8 @@ import { type Album, isAlbumComplete } from '@media-control/services/model/album
 import type { Capabilities } from '@media-control/services/model/capabilities';
 import type { QueueItem } from '@media-control/services/model/library-manager';
 import type { Artist, MusicItem } from '@media-control/services/model/music-manager';
-import { parseISO } from 'date-fns';
 import { millisecondsInSecond } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
 import { sumBy } from 'es-toolkit';
 
 import { requireValue } from '../errors';

@@ -1,7 +1,8 @@
 import type { Album } from '@media-control/services/model/album';
 import type { ImageReference } from '@media-control/services/model/image';
 import type { Artist, ArtistAddChoices, LookupArtist } from '@media-control/services/model/music-manager';
-import { addDays, lightFormat } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { kebabCase } from 'es-toolkit';
 
 import { LIDARR } from '../sample-services';

@@ -1,4 +1,7 @@
-import { addDays, addWeeks, set, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Video } from '../catalog/catalog';
 import { getTitleBySlug } from '../catalog/catalog-queries';

@@ -1,5 +1,5 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { groupBy, uniq } from 'es-toolkit';
 
 export interface ReleaseDay {

@@ -1,7 +1,8 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
 import { listAlbumEntries, type ScheduledRelease } from '@media-control/services/model/calendar';
 import type { DateRange } from '@media-control/services/model/library-manager';
-import { addDays, eachDayOfInterval } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 
 import { readFromService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';

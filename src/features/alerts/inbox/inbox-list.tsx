@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isSameDay } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
@@ -11,6 +10,7 @@ import type { AlertPreferences } from '@/database/schema/alerts';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { FormScreen } from '@/ui/navigation/form-screen';
@@ -73,7 +73,7 @@ function AlertSettingsForm({
   const [suggestedTopic] = useState(() => `media-${runtime.platform.generateUuid().slice(-TOPIC_SUFFIX_LENGTH)}`);
   const { control, reset, handleSubmit } = useForm({
     defaultValues: createFormInput({ ...preferences, ntfyTopic: preferences.ntfyTopic || suggestedTopic }, ntfyToken),
-    resolver: zodResolver(alertFormSchema),
+    resolver: createFormResolver(alertFormSchema),
   });
   const { isDirty } = useFormState({ control });
   const transport = useWatch({ control, name: 'transport' });

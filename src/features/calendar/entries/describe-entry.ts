@@ -1,5 +1,6 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { I18n } from '@/i18n/create-i18n';
 import type { DateFormat } from '@/i18n/formatters/date-formatters';

@@ -1,5 +1,5 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

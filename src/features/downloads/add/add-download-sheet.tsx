@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { NewDownload } from '@media-control/services/model/download-client';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -12,6 +11,7 @@ import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { showToast } from '@/ui/components/feedback/show-toast';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { FieldError } from '@/ui/components/fields/field-error';
 import { TextField } from '@/ui/components/fields/text-field';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -42,7 +42,7 @@ export function AddDownloadSheet(): ReactNode {
 function AddDownloadForm({ clients }: { clients: [Service, ...Service[]] }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { link: '' } });
+  const { control, handleSubmit } = useForm({ resolver: createFormResolver(formSchema), defaultValues: { link: '' } });
   const {
     field: { value: linkText, onChange: setLinkText },
     fieldState,

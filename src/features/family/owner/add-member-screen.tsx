@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, useRouter } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { ProxyFields } from '@/features/services/form/proxy-fields';
 import { ServiceLogo } from '@/features/services/service-logo';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -39,7 +39,7 @@ function MemberForm({ family }: { family: Family }): ReactNode {
   const existingNames = family.members.map(({ name }) => name);
   const form = useForm({
     defaultValues: EMPTY_VALUES,
-    resolver: zodResolver(createMemberFormSchema(existingNames, formatMessage)),
+    resolver: createFormResolver(createMemberFormSchema(existingNames, formatMessage)),
   });
   const disableGuard = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
   const reconciliation = useFamilyMutation(reconcileAccounts);

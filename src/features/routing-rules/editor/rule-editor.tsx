@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -10,6 +9,7 @@ import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
@@ -32,7 +32,7 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
   const { formatMessage } = useI18n();
   const { control, setValue, handleSubmit } = useForm({
     defaultValues: initialInput,
-    resolver: zodResolver(ruleFormSchema),
+    resolver: createFormResolver(ruleFormSchema),
   });
   const { isDirty } = useFormState({ control });
   const disableGuard = useUnsavedChangesGuard(isDirty);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { HttpClient } from '@media-control/services/http/http-client';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
 import { useMutation } from '@tanstack/react-query';
@@ -14,6 +13,7 @@ import { createServiceHttpClient } from '@/connections/service-http-client';
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 
 import type { ConnectionSettings } from '../connection-test/connection-settings';
@@ -58,7 +58,7 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
   const { formatMessage } = useI18n();
   const form = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(createServiceFormSchema(getServiceDefinition(type), formatMessage)),
+    resolver: createFormResolver(createServiceFormSchema(getServiceDefinition(type), formatMessage)),
   });
   const { control } = form;
   const settings = useWatch({ control, compute: (values) => readConnectionSettings(type, values) });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type Href, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -13,6 +12,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ButtonRow } from '@/ui/components/controls/button-row';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { FormScreen } from '@/ui/navigation/form-screen';
 
@@ -33,7 +33,7 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
   const { formatMessage } = useI18n();
   const { control, handleSubmit } = useForm({
     defaultValues: createSshFormValues(editedService, secrets),
-    resolver: zodResolver(createSshFormSchema(formatMessage)),
+    resolver: createFormResolver(createSshFormSchema(formatMessage)),
   });
   const [report, setReport] = useState<TestReport>();
   const closeForm = useCloseForm(useFormState({ control }).isDirty);

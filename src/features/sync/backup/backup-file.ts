@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { leaveSampleMode } from '@/connections/profile-actions';
 import type { Runtime } from '@/connections/runtime';
@@ -36,7 +36,7 @@ export async function createBackupFile(runtime: Runtime, passphrase: string): Pr
     return createVersions(context, completeRecords);
   });
   return {
-    fileName: `media-control-backup-${format(Date.now(), 'yyyy-MM-dd')}.json`,
+    fileName: `media-control-backup-${lightFormat(Date.now(), 'yyyy-MM-dd')}.json`,
     mimeType: 'application/json',
     text: encryptDocument(cryptography, records, await createKey(cryptography, passphrase)),
   };

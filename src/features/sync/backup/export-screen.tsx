@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import FileLock from 'lucide-react-native/icons/file-lock';
@@ -10,6 +9,7 @@ import { useRuntime } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { Banner } from '@/ui/components/feedback/banner';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
@@ -23,7 +23,7 @@ export function ExportScreen(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const form = useForm({
-    resolver: zodResolver(createPassphraseSchema(formatMessage)),
+    resolver: createFormResolver(createPassphraseSchema(formatMessage)),
     defaultValues: { passphrase: '', confirmation: '' },
   });
   const { mutate, isPending, error } = useMutation({

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -9,6 +8,7 @@ import type { Service } from '@/database/schema/services';
 import { useInsecureOriginPrompt } from '@/features/services/connection-test/use-insecure-origin-prompt';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
 
 import { enableSync, type SyncSetup } from '../engine/enable-sync';
@@ -34,7 +34,7 @@ export function useSyncSetup(status: SyncStatus): SyncSetupForm {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const form = useForm({
-    resolver: zodResolver(createSetupSchema(formatMessage)),
+    resolver: createFormResolver(createSetupSchema(formatMessage)),
     defaultValues: getInitialValues(status),
   });
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -11,6 +10,7 @@ import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
+import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -26,7 +26,7 @@ function CommandForm({ service, editedCommand }: { service: Service; editedComma
   const saving = useCommandMutation(upsertSavedCommand);
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { name: editedCommand?.name ?? '', command: editedCommand?.command ?? '' },
-    resolver: zodResolver(createCommandSchema(formatMessage)),
+    resolver: createFormResolver(createCommandSchema(formatMessage)),
   });
   const disableGuard = useUnsavedChangesGuard(useFormState({ control }).isDirty);
 

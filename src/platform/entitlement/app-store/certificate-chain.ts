@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import { Certificate } from '@peculiar/asn1-x509';
 import { hex } from '@scure/base';
-import { isWithinInterval } from 'date-fns';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
 
 // Apple marks its receipt-signing leaf and its developer-relations intermediate with these extensions.
 const LEAF_EXTENSION_OID = '1.2.840.113635.100.6.11.1';

@@ -1,4 +1,4 @@
-import { minutesToSeconds } from 'date-fns';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 
 import { type DnsBlocker, type DomainCount, type QueryHistory, TOP_DOMAIN_COUNT } from '../../model/dns-blocker';
 import type { PiholeApi } from './api';
