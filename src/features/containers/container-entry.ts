@@ -1,11 +1,4 @@
-import {
-  type Container,
-  type ContainerInventory,
-  type ContainerUpdate,
-  getContainerReference,
-  isSameContainer,
-  type UpdateBlocker,
-} from '@media-control/services/model/container-host';
+import type { Container, ContainerInventory, ContainerUpdate } from '@media-control/services/model/container-host';
 
 export interface ContainerEntry {
   /** Made of the name, so it survives an update, which replaces the container's id. */
@@ -23,11 +16,14 @@ export function createContainerEntries(
   { environments, containers }: ContainerInventory,
   updates: ContainerUpdate[] = [],
 ): ContainerEntry[] {
+  const updatesByContainer = new Map(
+    updates.map((update) => [`${update.environmentId}:${update.containerId}`, update]),
+  );
   return containers.map((container) => ({
     key: getContainerKey(container),
     container,
     environmentName: environments.find(({ id }) => id === container.environmentId)?.name,
-    update: updates.find((update) => isSameContainer(update, getContainerReference(container))),
+    update: updatesByContainer.get(`${container.environmentId}:${container.id}`),
   }));
 }
 
