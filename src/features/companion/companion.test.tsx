@@ -184,7 +184,7 @@ describe('live views', () => {
 
   test('follow an update to its end in sample mode', async () => {
     await renderApp({ platform: await createSamplePlatform(), initialUrl: '/containers' });
-    await pressButton('Updates, 3');
+    await pressButton('3, Updates');
 
     await pressButton('Update, caddy');
     await pressButton('Update');

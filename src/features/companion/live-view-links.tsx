@@ -24,7 +24,7 @@ function LiveViewLink({ serviceId, view, count }: { serviceId: string; view: Liv
 
   return (
     <Pressable
-      aria-label={joinLabels([title, countText])}
+      aria-label={joinLabels([countText, title])}
       onPress={() => router.push({ pathname: `/companion/${view}`, params: { serviceId } })}
       style={styles.link}
     >

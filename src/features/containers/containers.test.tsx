@@ -23,7 +23,7 @@ async function renderContainers({ extraContainerCount = 0 } = {}) {
 async function renderLog() {
   const context = await renderContainers();
   await pressButton(/^radarr/);
-  await pressButton('Open the full log');
+  await pressButton('Log');
   await screen.findByText(/Listening on port 7878/);
   return context;
 }

@@ -1,4 +1,5 @@
 import { type BlockingState, PAUSE_DURATIONS_MINUTES } from '@media-control/services/model/dns-blocker';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -61,11 +62,11 @@ export function AllServersCard(): ReactNode {
 }
 
 function PauseAllMenu({ onCommand }: { onCommand: (command: BlockingCommand) => void }): ReactNode {
-  const { formatMessage } = useI18n();
+  const { formatMessage, formatDuration } = useI18n();
   const { Menu } = useNativeViews();
   const label = formatMessage('dns.all.pause');
   const items = PAUSE_DURATIONS_MINUTES.map((durationMinutes) => ({
-    label: formatMessage('dns.pause.action', { durationMinutes }),
+    label: formatMessage('dns.pause.action', { duration: formatDuration(minutesToSeconds(durationMinutes)) }),
     onSelect: () => onCommand({ type: 'pause', durationMinutes }),
   }));
 

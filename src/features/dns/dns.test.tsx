@@ -59,7 +59,7 @@ test('turns blocking off', async () => {
 
 test('counts a pause down', async () => {
   await openDnsScreen();
-  await pressButton('Pause for 15 minutes');
+  await pressButton('Pause for 15 min');
   await screen.findByRole('timer');
 
   await advanceTime(65_000);
@@ -80,7 +80,7 @@ test("shows blocking again when the server's timer ends", async () => {
 
 test('ends a pause early', async () => {
   await openDnsScreen();
-  await pressButton('Pause for 1 hour');
+  await pressButton('Pause for 1 h');
 
   await pressButton('Resume');
 
@@ -90,14 +90,14 @@ test('ends a pause early', async () => {
 test('pauses all servers together', async () => {
   await openDnsScreen();
 
-  await selectMenuItem('Pause all', 'Pause for 5 minutes');
+  await selectMenuItem('Pause all', 'Pause for 5 min');
 
   expect(await screen.findByText('0 of 2 blocking')).toBeOnTheScreen();
 });
 
 test('resumes all servers together', async () => {
   await openDnsScreen();
-  await selectMenuItem('Pause all', 'Pause for 1 hour');
+  await selectMenuItem('Pause all', 'Pause for 1 h');
 
   await pressButton('Resume all');
 
@@ -108,7 +108,7 @@ test('names the server that could not be paused, and pauses the other', async ()
   const { pihole, setReachable } = await openDnsScreen();
   setReachable('http://adguard-home.test', false);
 
-  await selectMenuItem('Pause all', 'Pause for 5 minutes');
+  await selectMenuItem('Pause all', 'Pause for 5 min');
 
   expect(await screen.findByText('Couldn’t pause AdGuard')).toBeOnTheScreen();
   expect(pihole.blocking.readState().isEnabled).toBe(false);
@@ -118,7 +118,7 @@ test('starts no timer on a disabled server when it pauses all', async () => {
   const { adguard } = await openDnsScreen();
   adguard.blocking.writeState(false);
 
-  await selectMenuItem('Pause all', 'Pause for 5 minutes');
+  await selectMenuItem('Pause all', 'Pause for 5 min');
   await screen.findByText('Paused on all servers');
 
   expect(adguard.blocking.readState()).toEqual({ isEnabled: false });
@@ -132,14 +132,14 @@ test('shows the saved figures with disabled controls while the server is unreach
 
   await renderApp({ platform, initialUrl: '/dns' });
 
-  expect(await screen.findByRole('button', { name: 'Pause for 5 minutes', disabled: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Pause for 5 min', disabled: true })).toBeOnTheScreen();
   expect(screen.getByText('25%')).toBeOnTheScreen();
 });
 
 test('pauses a sample server', async () => {
   await renderApp({ platform: await createSamplePlatform(), initialUrl: '/dns' });
 
-  await pressButton('Pause for 5 minutes');
+  await pressButton('Pause for 5 min');
 
   expect(await screen.findByText('1 of 2 blocking')).toBeOnTheScreen();
 });

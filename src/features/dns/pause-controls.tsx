@@ -37,7 +37,9 @@ export function PauseButtons({ pendingCommand, isDisabled, onCommand }: CommandP
             variant="tinted"
             size="medium"
             label={formatDuration(minutesToSeconds(durationMinutes))}
-            aria-label={formatMessage('dns.pause.action', { durationMinutes })}
+            aria-label={formatMessage('dns.pause.action', {
+              duration: formatDuration(minutesToSeconds(durationMinutes)),
+            })}
             isLoading={pendingCommand?.type === 'pause' && pendingCommand.durationMinutes === durationMinutes}
             isDisabled={isDisabled}
             onPress={() => onCommand({ type: 'pause', durationMinutes })}

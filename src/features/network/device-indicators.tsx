@@ -7,8 +7,9 @@ import Router from 'lucide-react-native/icons/router';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 
+import type { FormatMessage } from '@/i18n/catalog';
 import { useI18n } from '@/i18n/use-i18n';
-import { Badge } from '@/ui/components/status/badge';
+import { Badge, type BadgeProps } from '@/ui/components/status/badge';
 import { IconTile } from '@/ui/components/status/icon-tile';
 
 import { getSignalQuality } from './describe-device';
@@ -20,20 +21,20 @@ export function DeviceIcon({ device, size }: { device: NetworkDevice; size?: num
 }
 
 /** Marks a device that is offline, has a weak signal or has an update, in that order of priority. */
-export function DeviceBadge({
-  device: { kind, isOnline, signalDbm, hasUpdate },
-}: {
-  device: NetworkDevice;
-}): ReactNode {
-  const { formatMessage } = useI18n();
-
+export function getDeviceBadge(
+  { kind, isOnline, signalDbm, hasUpdate }: NetworkDevice,
+  formatMessage: FormatMessage,
+): BadgeProps | undefined {
   if (!isOnline) {
-    return (
-      <Badge tone={kind === 'equipment' ? 'warning' : 'neutral'} label={formatMessage('network.filter.offline')} />
-    );
+    return { tone: kind === 'equipment' ? 'warning' : 'neutral', label: formatMessage('network.filter.offline') };
   }
   if (signalDbm !== undefined && getSignalQuality(signalDbm) === 'weak') {
-    return <Badge tone="warning" label={formatMessage('network.weakSignal')} />;
+    return { tone: 'warning', label: formatMessage('network.weakSignal') };
   }
-  return hasUpdate && <Badge tone="accent" icon={ArrowUp} label={formatMessage('network.update')} />;
+  return hasUpdate ? { tone: 'accent', icon: ArrowUp, label: formatMessage('network.update') } : undefined;
+}
+
+export function DeviceBadge({ device }: { device: NetworkDevice }): ReactNode {
+  const badge = getDeviceBadge(device, useI18n().formatMessage);
+  return badge && <Badge {...badge} />;
 }

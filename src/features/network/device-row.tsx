@@ -13,7 +13,7 @@ import { joinLabels } from '@/ui/components/join-labels';
 import { Text } from '@/ui/components/text';
 
 import { getDeviceName } from './describe-device';
-import { DeviceBadge, DeviceIcon } from './device-indicators';
+import { DeviceBadge, DeviceIcon, getDeviceBadge } from './device-indicators';
 
 /** `narrow` omits the MAC address. `table` puts the details in columns beside the name, instead of below it. */
 export type RowLayout = 'narrow' | 'standard' | 'table';
@@ -24,18 +24,27 @@ interface DeviceRowProps {
   layout: RowLayout;
 }
 
+function listDetails(device: NetworkDevice, layout: RowLayout): (string | undefined)[] {
+  const { macAddress, hostName, model, uplinkName, manufacturer, operatingSystem } = device;
+  const [ipAddress] = device.ipAddresses;
+  if (layout === 'table') {
+    return [ipAddress, macAddress ?? hostName, model ?? uplinkName ?? manufacturer ?? operatingSystem];
+  }
+  return layout === 'narrow' ? [ipAddress ?? macAddress] : [ipAddress, macAddress];
+}
+
 export function DeviceRow({ serviceId, device, layout }: DeviceRowProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
-  const { macAddress, isOnline } = device;
-  const [ipAddress] = device.ipAddresses;
+  const { isOnline } = device;
+  const details = listDetails(device, layout);
   const name = getDeviceName(device);
   const status = formatMessage(isOnline ? 'network.filter.online' : 'network.filter.offline');
 
   return (
     <Pressable
       feedback="highlight"
-      aria-label={joinLabels([name, status, ipAddress])}
+      aria-label={joinLabels([name, getDeviceBadge(device, formatMessage)?.label, ...details, status])}
       onPress={() => router.push({ pathname: '/network/device', params: { serviceId, deviceId: device.id } })}
       style={styles.row}
     >
@@ -49,17 +58,11 @@ export function DeviceRow({ serviceId, device, layout }: DeviceRowProps): ReactN
         </View>
         {layout !== 'table' && (
           <Text variant="caption" color="textSecondary">
-            {layout === 'narrow' ? (ipAddress ?? macAddress) : joinDetails([ipAddress, macAddress])}
+            {joinDetails(details)}
           </Text>
         )}
       </View>
-      {layout === 'table' && (
-        <>
-          <DetailCell text={ipAddress} />
-          <DetailCell text={macAddress ?? device.hostName} />
-          <DetailCell text={device.model ?? device.uplinkName ?? device.manufacturer ?? device.operatingSystem} />
-        </>
-      )}
+      {layout === 'table' && details.map((text, index) => <DetailCell key={index} text={text} />)}
       <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </Pressable>
   );

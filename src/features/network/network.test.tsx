@@ -45,7 +45,7 @@ test('opens from its Overview tile', async () => {
 
   await pressButton(/1\s*online/);
 
-  expect(await screen.findByRole('button', { name: 'atlas, Online, 100.64.0.1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'atlas, 100.64.0.1, Online' })).toBeOnTheScreen();
 });
 
 test('finds a device by its IP address', async () => {
@@ -53,7 +53,7 @@ test('finds a device by its IP address', async () => {
 
   await enterQuery('1.121');
 
-  expect(screen.getByRole('button', { name: /, Online,/ })).toHaveTextContent(/^Doorbell/);
+  expect(screen.getByRole('button', { name: /, Online$/ })).toHaveTextContent(/^Doorbell/);
 });
 
 test('filters the offline devices', async () => {
@@ -62,7 +62,7 @@ test('filters the offline devices', async () => {
   await pressButton(/^Offline/);
 
   expect(screen.getAllByRole('button', { name: /, Offline,/ })).toHaveLength(4);
-  expect(screen.queryByRole('button', { name: /, Online,/ })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /, Online$/ })).not.toBeOnTheScreen();
 });
 
 test('offers to show all devices when none matches', async () => {

@@ -22,7 +22,7 @@ defineScenes('dns', {
   topDomains: { url, steps: [revealText('dns.domains.allowed')] },
   paused: {
     url,
-    steps: [pressControl(['dns.pause.action', { durationMinutes: 15 }]), revealText('dns.pause.remaining')],
+    steps: [pressControl(/\b15\smin/i), revealText('dns.pause.remaining')],
   },
   disabled: { url, steps: [pressControl('dns.blocking'), revealText('dns.status.disabled.title')] },
   pauseAllMenu: { url, steps: [pressControl('dns.all.pause')] },

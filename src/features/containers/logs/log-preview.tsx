@@ -45,7 +45,7 @@ export function LogPreview({ service, entry }: ContainerProps): ReactNode {
 
   return (
     <Section title={formatMessage('containers.log.title')} onPress={openLog}>
-      <Pressable aria-label={formatMessage('containers.log.open')} onPress={openLog}>
+      <Pressable accessibilityHint={formatMessage('containers.log.open')} onPress={openLog}>
         <Card>
           <PreviewLines {...log} serviceName={service.name} />
         </Card>
