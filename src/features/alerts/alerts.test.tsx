@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { enableAlerts } from '@test/alert-preferences';
 import { COMPANION_URL, createPairedPlatform } from '@test/companion-platform';
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
+import { createBusyPlatform } from '@test/durability/busy-platform';
 import { failFilmDownload } from '@test/fakes/fail-film-download';
 import { createFakeNotifications } from '@test/fakes/fake-notifications';
 import { renderApp } from '@test/render-app';
@@ -141,4 +142,29 @@ test('with alerts off, nothing is asked of the companion or of the history', asy
   await advanceTime(60_000);
 
   expect(requests.filter(({ url }) => /alerts|history/.test(url))).toEqual([]);
+});
+
+test.each([
+  ['/downloads', '/sync/maindata'],
+  ['/smart-home', '/api/websocket'],
+])('without its background task, the app at %s makes no request until it returns', async (screenUrl, expectedPath) => {
+  const { platform, takeRequestedUrls, countOpenSockets } = await createBusyPlatform();
+  await renderApp({ platform, initialUrl: screenUrl });
+  await screen.findAllByRole('heading');
+  await advanceTime(1_000);
+  expect(takeRequestedUrls()).toContainEqual(expect.stringContaining(expectedPath));
+
+  // The system draws no frame in the background, and simulating minutes of frames is slow.
+  const frameSpy = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  await act(() => platform.setForeground(false));
+  await advanceTime(3 * 60_000);
+  await act(() => platform.setNetwork({ type: 'cellular' }));
+  await advanceTime(3 * 60_000);
+  expect(takeRequestedUrls()).toEqual([]);
+  expect(countOpenSockets()).toBe(0);
+
+  frameSpy.mockRestore();
+  await act(() => platform.setForeground(true));
+  await advanceTime(1_000);
+  expect(takeRequestedUrls()).toContainEqual(expect.stringContaining(expectedPath));
 });
