@@ -8,7 +8,6 @@ import {
   type NotificationPermissionsStatus,
   type NotificationResponse,
   type NotificationTriggerInput,
-  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -27,11 +26,12 @@ setNotificationHandler({
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 });
 
-function mapPermission({ granted, status }: NotificationPermissionsStatus): NotificationPermission {
+// From Android 13, `status` is `denied` even before the first request.
+function mapPermission({ granted, canAskAgain }: NotificationPermissionsStatus): NotificationPermission {
   if (granted) {
     return 'granted';
   }
-  return status === PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function scheduleNotification(

@@ -1,3 +1,4 @@
+/** `undetermined` means that the system's prompt can still be shown. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
