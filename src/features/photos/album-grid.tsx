@@ -14,17 +14,18 @@ import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { ArtworkCard } from '@/ui/components/media/artwork-card';
 import { PosterGrid } from '@/ui/components/media/poster-grid';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { GridHeader } from './grid-header';
 import { PhotoGridSkeleton } from './photo-row';
 import { photoAlbumsQuery } from './queries';
 
-const MIN_CARD_WIDTH = 136;
+const MIN_CARD_WIDTHS = { compact: 136, wide: 200 };
 
 export function AlbumGrid({ service, header }: { service: Service; header: ReactNode }): ReactNode {
   const { formatMessage } = useI18n();
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: useRefresh().refreshQueries });
-  const columnCount = useColumnCount(MIN_CARD_WIDTH);
+  const columnCount = useColumnCount(MIN_CARD_WIDTHS[useIsWide() ? 'wide' : 'compact']);
   const result = useServiceQuery(photoAlbumsQuery, { service, parameters: {} });
 
   return (

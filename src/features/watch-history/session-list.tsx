@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { TRACKED_SESSION_POLL_INTERVAL_MS, trackedSessionsQuery } from '@/connections/queries/watch-tracker-queries';
@@ -6,7 +8,7 @@ import type { Service } from '@/database/schema/services';
 import { getWatchProgress } from '@/features/home/cards/playable-item';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
-import { Section } from '@/ui/components/layout/section';
+import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
 import { PlaybackRow } from './playback-row';
@@ -24,7 +26,8 @@ export function SessionList({ service }: { service: Service }): ReactNode {
     return null;
   }
   return (
-    <Section title={formatMessage('home.row.nowPlaying')}>
+    <View style={styles.section}>
+      <SectionHeader title={formatMessage('home.row.nowPlaying')} />
       <ListGroup>
         {sessions.map(({ id, item, viewerName, deviceName, isPaused, playMethod }) => (
           <PlaybackRow
@@ -39,6 +42,11 @@ export function SessionList({ service }: { service: Service }): ReactNode {
           />
         ))}
       </ListGroup>
-    </Section>
+    </View>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // A `Section` has top padding, which would put this heading below the one of the adjacent column.
+  section: { gap: theme.spacing.sm },
+}));

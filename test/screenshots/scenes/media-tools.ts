@@ -34,7 +34,7 @@ defineScenes('media-tools', {
     standaloneFake: { ...prowlarr, overrides: { '/api/v1/indexer': sendServerError } },
   },
   music: { url: '/music' },
-  artist: { url: '/music/artist?artistId=amber-static' },
+  artist: { url: '/music', steps: [pressControl(/^Amber Static/)] },
   artistLookup: { url: '/music', steps: [enterQuery('amber'), revealText(/^Amber Pines/)] },
   addArtist: { url: '/music', steps: [enterQuery('amber'), pressControl(/^Amber Pines/)] },
   musicNoMatch: { url: '/music', steps: [enterQuery('zebra'), revealText('music.noMatch.title')] },
