@@ -60,6 +60,11 @@ const COLLECTION_VISITS: RouteVisit[] = [
   { route: '/photos/viewer', steps: [pressControl(/Kyoto/)], content: /Kyoto/ },
   { route: '/music', content: /^Amber Static/ },
   { route: '/music/artist', steps: [pressControl(/^Amber Static/)], content: /^Synthwave/ },
+  {
+    route: '/music/add',
+    steps: [pressControl('common.back'), enterQuery('amber'), pressControl(/^Amber Pines/)],
+    content: 'music.add.albums',
+  },
   { route: '/indexers', content: /^Harbour/ },
   { route: '/subtitles', content: 'subtitles.missing' },
   { route: '/watch-history', content: 'watchHistory.recent' },
