@@ -44,6 +44,22 @@ describe('the Overview', () => {
     expect(app.getPathname()).toBe('/host-stats');
   });
 
+  test('opens the container that an attention item names', async () => {
+    await renderApp({ platform: await createSamplePlatform(), initialUrl: '/command' });
+
+    await pressButton(/^immich-ml stopped unexpectedly/);
+
+    expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  test('leads from a section without a service to the service picker', async () => {
+    const { app } = await renderWithMonitors([createMonitor('Blog')]);
+
+    await pressButton('Smart home');
+
+    expect(app.getPathname()).toBe('/services');
+  });
+
   test('lists an outage before a warning', async () => {
     await renderWithMonitors([createMonitor('Blog', { certificateDays: 3 }), createMonitor('Wiki', { status: 0 })]);
 

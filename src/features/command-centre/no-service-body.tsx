@@ -1,3 +1,4 @@
+import type { CapabilityName } from '@media-control/services/model/capabilities';
 import type { ReactNode } from 'react';
 
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
@@ -7,7 +8,7 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import type { CommandSection } from './command-section';
 
 interface NoServiceBodyProps {
-  section: Pick<CommandSection, 'capability' | 'icon' | 'noServiceId'>;
+  section: Pick<CommandSection, 'icon' | 'noServiceId'> & { capability: CapabilityName };
 }
 
 export function NoServiceBody({ section: { capability, icon, noServiceId } }: NoServiceBodyProps): ReactNode {

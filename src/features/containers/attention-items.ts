@@ -28,11 +28,13 @@ function listContainerItems(containers: Container[], i18n: I18n): AttentionItem[
   }
   return containers.map((container) => {
     const status = getContainerStatus(container);
+    const containerKey = getContainerKey(container);
     return {
-      id: getContainerKey(container),
+      id: containerKey,
       tone: status === 'crashed' ? 'danger' : 'warning',
       title: i18n.formatMessage('containers.attention.container', { status, name: container.name }),
       detail: describeExitCause(container, i18n),
+      route: { pathname: '/containers/details', params: { containerKey } },
     };
   });
 }

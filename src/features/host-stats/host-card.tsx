@@ -20,7 +20,7 @@ import { useIsWide } from '@/ui/theme/use-is-wide';
 import { describeHost } from './describe-host';
 import { listHostCharts } from './host-charts';
 import { listReadings, type SampledHost } from './host-samples';
-import { hostStatsOverview } from './host-stats-overview';
+import { HostTile } from './host-stats-overview';
 import { HOST_POLL_INTERVAL_MS, hostsQuery } from './queries';
 import { RouteBadge } from './route-badge';
 import { useHostSamples } from './use-host-samples';
@@ -44,7 +44,7 @@ export function HostCard({ section, service }: TileProps): ReactNode {
       <HostCardSkeleton />
     ) : (
       <View>
-        <hostStatsOverview.Tile section={section} service={service} />
+        <HostTile section={section} service={service} />
       </View>
     );
   }
@@ -76,7 +76,7 @@ function HostTrends({ service, host }: { service: Service; host: SampledHost }):
   return (
     charts.length > 0 && (
       <Grid columnCount={Math.min(charts.length, maxColumnCount)}>
-        {charts.map(({ titleId, series: [{ metric }], formatValue }) => {
+        {charts.map(({ titleId, series: [{ metric }], minAxisMax, formatValue }) => {
           const values = listReadings(samples, metric).map(({ value }) => value);
           return (
             <View key={metric}>
@@ -86,7 +86,7 @@ function HostTrends({ service, host }: { service: Service; host: SampledHost }):
               <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit style={styles.figure}>
                 {formatValue(values.at(-1) ?? 0, i18n)}
               </Text>
-              <Sparkline values={values.slice(-SPARKLINE_POINT_COUNT)} height={isWide ? 56 : 34} />
+              <Sparkline values={values.slice(-SPARKLINE_POINT_COUNT)} height={isWide ? 56 : 34} axisMax={minAxisMax} />
             </View>
           );
         })}

@@ -45,7 +45,7 @@ function listAttentionItems(hosts: SampledHost[], { formatMessage, formatTempera
   );
 }
 
-function HostTile({ section, service }: TileProps): ReactNode {
+export function HostTile({ section, service }: TileProps): ReactNode {
   const i18n = useI18n();
   const result = useServiceQuery(hostsQuery, { service, parameters: {} }, { pollIntervalMs: TILE_POLL_INTERVAL_MS });
   return <OverviewTile section={section} result={result} getSummary={(hosts) => summariseHosts(hosts, i18n)} />;

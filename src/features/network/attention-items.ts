@@ -13,13 +13,14 @@ export function listAttentionItems(devices: NetworkDevice[], i18n: I18n, nowMs: 
   return devices.flatMap((device): AttentionItem[] => {
     const { id, kind, isOnline, keyExpiresAtMs = Infinity } = device;
     const name = getDeviceName(device);
+    const route = { pathname: '/network/device', params: { deviceId: id } };
     if (kind === 'equipment' && !isOnline) {
       const title = formatMessage('network.attention.offline', { name });
-      return [{ id, tone: 'warning', title, detail: describePresence(device, i18n, nowMs) }];
+      return [{ id, tone: 'warning', title, detail: describePresence(device, i18n, nowMs), route }];
     }
     if (keyExpiresAtMs > nowMs && keyExpiresAtMs <= nowMs + millisecondsInWeek) {
       const title = formatMessage('network.attention.keyExpiry', { name });
-      return [{ id, tone: 'warning', title, detail: formatDate(keyExpiresAtMs, 'weekdayDayMonth') }];
+      return [{ id, tone: 'warning', title, detail: formatDate(keyExpiresAtMs, 'weekdayDayMonth'), route }];
     }
     return [];
   });

@@ -23,20 +23,20 @@ function createPoolItem({ id: poolId, name, hostName, health, usage }: Pool, i18
 
 function createDriveItem(drive: Drive, i18n: I18n): AttentionItem | undefined {
   const { name, health, temperatureCelsius } = drive;
-  const id = `drive/${drive.id}`;
+  const subject = { id: `drive/${drive.id}`, route: { pathname: '/storage/drive', params: { driveId: drive.id } } };
   const detail = describeAbnormalReading(drive, i18n);
 
   if (health === 'failing') {
-    return { id, tone: 'danger', title: i18n.formatMessage('storage.attention.failing', { name }), detail };
+    return { ...subject, tone: 'danger', title: i18n.formatMessage('storage.attention.failing', { name }), detail };
   }
   if (health === 'warning') {
     const reading = findAbnormalReading(drive.attributes);
     const problem = reading && WEAR_ATTRIBUTES.includes(reading.attribute) ? 'wearingOut' : 'warning';
-    return { id, tone: 'warning', title: i18n.formatMessage(`storage.attention.${problem}`, { name }), detail };
+    return { ...subject, tone: 'warning', title: i18n.formatMessage(`storage.attention.${problem}`, { name }), detail };
   }
   if (temperatureCelsius !== undefined && isDriveOverheating(drive)) {
     const title = i18n.formatMessage('storage.attention.overheating', { name });
-    return { id, tone: 'warning', title, detail: i18n.formatTemperature(temperatureCelsius) };
+    return { ...subject, tone: 'warning', title, detail: i18n.formatTemperature(temperatureCelsius) };
   }
   return undefined;
 }

@@ -8,7 +8,7 @@ export const commandCentreMessages = defineMessages({
     en: 'Your servers at a glance',
     fr: 'Vos serveurs en un coup d’œil',
     es: 'Tus servidores de un vistazo',
-    de: 'Deine Server auf einen Blick',
+    de: 'Deine Server im Blick',
   },
   'command.empty.message': {
     en: 'Add a container host, a NAS, a DNS blocker or Home Assistant to see how it’s doing and control it from here.',
@@ -22,6 +22,7 @@ export const commandCentreMessages = defineMessages({
     es: 'Aún no hay nada conectado',
     de: 'Noch nichts verbunden',
   },
+  'command.connectMore': { en: 'Connect more', fr: 'À connecter aussi', es: 'Conecta más', de: 'Mehr verbinden' },
   'command.tile.stale': { en: 'out of date', fr: 'non actualisé', es: 'sin actualizar', de: 'veraltet' },
   'command.attention.showMore': {
     en: 'Show {count, number} more',
@@ -66,7 +67,7 @@ export const commandCentreMessages = defineMessages({
     en: 'Add Pi-hole, AdGuard Home or Technitium to see what’s blocked and pause blocking.',
     fr: 'Ajoutez Pi-hole, AdGuard Home ou Technitium pour voir ce qui est bloqué et suspendre le blocage.',
     es: 'Añade Pi-hole, AdGuard Home o Technitium para ver qué se bloquea y pausar el bloqueo.',
-    de: 'Füge Pi-hole, AdGuard Home oder Technitium hinzu, um Blockiertes zu sehen und das Blockieren zu pausieren.',
+    de: 'Füge Pi-hole, AdGuard Home oder Technitium hinzu, um blockierte Anfragen zu sehen und die Blockierung zu pausieren.',
   },
   'command.network.title': { en: 'Network', fr: 'Réseau', es: 'Red', de: 'Netzwerk' },
   'command.network.noService': {
@@ -89,7 +90,7 @@ export const commandCentreMessages = defineMessages({
     es: 'Añade Glances, Netdata, Proxmox o tu NAS para seguir la CPU, la memoria, la red y la temperatura.',
     de: 'Füge Glances, Netdata, Proxmox oder dein NAS hinzu, um CPU, Arbeitsspeicher, Netzwerk und Temperatur zu verfolgen.',
   },
-  'command.uptime.title': { en: 'Uptime', fr: 'Disponibilité', es: 'Disponibilidad', de: 'Verfügbarkeit' },
+  'command.uptime.title': { en: 'Uptime', fr: 'Disponibilité', es: 'Disponibilidad', de: 'Uptime' },
   'command.uptime.noService': {
     en: 'Add Uptime Kuma to see which of your sites and services are up.',
     fr: 'Ajoutez Uptime Kuma pour savoir quels sites et services sont en ligne.',

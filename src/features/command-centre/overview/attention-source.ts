@@ -8,6 +8,8 @@ export interface AttentionItem {
   title: string;
   /** Follows the service's name. */
   detail?: string;
+  /** The route of the item's subject, without `serviceId`. An item that has none opens its section. */
+  route?: { pathname: string; params: Record<string, string> };
 }
 
 export interface AttentionSource<Data = unknown> {

@@ -20,9 +20,12 @@ import { AttentionList } from './attention-list';
 import { listTiles } from './list-tiles';
 import { SectionIllustration } from './section-illustration';
 import { SECTION_OVERVIEWS } from './section-overviews';
+import { SectionSuggestions } from './section-suggestions';
 import { useAttention } from './use-attention';
 
 const MIN_TILE_WIDTH = { compact: 136, wide: 200 };
+/** With more tiles than this, the screen is full without suggestions. */
+const MAX_TILE_COUNT_WITH_SUGGESTIONS = 4;
 /** Makes the service picker start with infrastructure instead of media services. */
 const PICKER_CAPABILITY = 'hostMonitor';
 
@@ -69,6 +72,9 @@ export function OverviewScreen(): ReactNode {
               return <Tile key={`${service.id}/${section.capability}`} section={section} service={service} />;
             })}
         </Grid>
+        {tiles.length > 0 && tiles.length <= MAX_TILE_COUNT_WITH_SUGGESTIONS && (
+          <SectionSuggestions connectedSections={tiles.map(({ section }) => section)} columnCount={columnCount} />
+        )}
       </ScrollScreen>
     </>
   );

@@ -1,6 +1,5 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import { useRouter } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,6 +12,7 @@ import { Pressable } from '@/ui/components/controls/pressable';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { Icon } from '@/ui/components/icon';
 import { Card } from '@/ui/components/layout/card';
+import { IconTile } from '@/ui/components/status/icon-tile';
 import { KeyFigure } from '@/ui/components/status/key-figure';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 import { SegmentBar } from '@/ui/components/status/segment-bar';
@@ -50,7 +50,7 @@ export function OverviewTile<Data>({ section, result, getSummary }: OverviewTile
     <Pressable style={styles.tile} onPress={() => router.push(getSectionHref({ section, service }))}>
       <Card isPadded={false} style={styles.card}>
         <View style={styles.header}>
-          <Icon icon={error ? CloudOff : section.icon} size={18} color={error ? 'textSecondary' : 'accent'} />
+          <Icon icon={section.icon} size={18} color={error ? 'textSecondary' : 'accent'} />
           <Text variant="label" style={styles.title}>
             {formatMessage(section.titleId)}
           </Text>
@@ -95,12 +95,15 @@ function TileFigure({ summary: { value, unit, detail, meter }, serviceName, isSt
 
 function TileFailure({ error, serviceName }: { error: ServiceError; serviceName: string }): ReactNode {
   const { formatMessage } = useI18n();
-  const { title, tone } = describeServiceError(error, serviceName, formatMessage);
+  const { icon, title, tone } = describeServiceError(error, serviceName, formatMessage);
 
   return (
-    <Text variant="bodyMedium" color={toneColorNames[tone]}>
-      {title}
-    </Text>
+    <View style={styles.failure}>
+      <IconTile icon={icon} tone={tone} />
+      <Text variant="caption" color={toneColorNames[tone]}>
+        {title}
+      </Text>
+    </View>
   );
 }
 
@@ -121,6 +124,7 @@ const styles = StyleSheet.create((theme) => ({
   title: { flex: 1 },
   body: { flexGrow: 1 },
   meter: { marginTop: 'auto', paddingTop: 10 },
+  failure: { alignItems: 'flex-start', gap: theme.spacing.sm },
   stale: { opacity: theme.opacities.disabled },
   skeleton: { gap: theme.spacing.md, paddingTop: theme.spacing.xxs },
 }));

@@ -8,7 +8,7 @@ import { Card } from '@/ui/components/layout/card';
 
 import { COMMAND_SECTIONS } from '../sections';
 
-const COLUMN_COUNT = 3;
+const COLUMN_COUNT = 4;
 
 /** The icon of each section, as the tiles that an empty Overview could show. */
 export function SectionIllustration(): ReactNode {
