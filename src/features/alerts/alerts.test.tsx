@@ -107,14 +107,17 @@ test("the companion holds a service's key only from the approval until alerts ar
   expect(listSubscriptionMethods()).toEqual(['PUT', 'DELETE']);
 });
 
-test('services cannot be shared while the companion is offline', async () => {
+test.each([
+  ['Share and connect', '/settings/alert-services'],
+  ['Send a test', '/settings/alerts'],
+])('%s is disabled while the companion is offline', async (name, screenUrl) => {
   const { platform, setReachable } = await createPairedPlatform({ savedTypes: ['radarr'] });
   await enableAlerts(platform);
   setReachable(COMPANION_URL, false);
 
-  await renderApp({ platform, initialUrl: '/settings/alert-services' });
+  await renderApp({ platform, initialUrl: screenUrl });
 
-  expect(await screen.findByRole('button', { name: 'Share and connect', disabled: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name, disabled: true })).toBeOnTheScreen();
 });
 
 test('while the relay is down, the app warns and polls, and a notification opens its subject', async () => {

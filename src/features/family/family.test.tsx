@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { Share } from 'react-native';
 
 import { startRuntime } from '@/connections/start-runtime';
+import { updateFamilySetup } from '@/database/repositories/family-repository';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
 import type { Platform } from '@/platform/platform';
 import { createFakeStack } from '@dev/fake-services/fake-stack';
@@ -111,6 +112,7 @@ describe('the owner', () => {
     ['button', 'Create invite', '/family/add-member'],
     ['button', 'Remove from family', '/family/member'],
     ['switch', /approv/i, '/family'],
+    ['switch', 'Seerr', '/family'],
   ] as const)('cannot use the %s %s while Seerr is offline', async (role, name, path) => {
     const { platform, setReachable } = await createConnectedPlatform(['seerr']);
     const { member } = await storeFamily(platform);
@@ -119,6 +121,19 @@ describe('the owner', () => {
     await renderApp({ platform, initialUrl: `${path}?memberId=${member.id}`, routeOverrides: EMPTY_HOME });
 
     expect(await screen.findByRole(role, { name, disabled: true })).toBeOnTheScreen();
+  });
+
+  test.each(['/family', '/family/member'])('cannot update accounts at %s while Seerr is offline', async (path) => {
+    const { platform, setReachable } = await createConnectedPlatform(['seerr']);
+    const { member } = await storeFamily(platform);
+    await runEarlierLaunch(platform, ({ database }) =>
+      updateFamilySetup(database, member.profileId, { requiresApproval: false }),
+    );
+    setReachable('http://seerr.test', false);
+
+    await renderApp({ platform, initialUrl: `${path}?memberId=${member.id}`, routeOverrides: EMPTY_HOME });
+
+    expect(await screen.findByRole('button', { name: 'Update', disabled: true })).toBeOnTheScreen();
   });
 
   test('cannot lock their own device with the family PIN', async () => {

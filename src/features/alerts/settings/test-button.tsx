@@ -23,7 +23,7 @@ export function TestButton({ preferences }: { preferences: AlertPreferences }): 
   const { formatMessage } = i18n;
   const transport = preferences.transport === 'ntfy' ? 'ntfy' : 'relay';
 
-  const sendTest = useMutation({
+  const testDelivery = useMutation({
     async mutationFn() {
       const channel = await openPushChannel({ runtime, i18n, preferences, services });
       invariant(channel, 'A test alert requires a companion or an ntfy server');
@@ -43,9 +43,9 @@ export function TestButton({ preferences }: { preferences: AlertPreferences }): 
       variant="secondary"
       icon={Send}
       label={formatMessage('alerts.test.send')}
-      isLoading={sendTest.isPending}
-      isDisabled={status.kind === 'noCompanion'}
-      onPress={() => sendTest.mutate()}
+      isLoading={testDelivery.isPending}
+      isDisabled={status.kind === 'noCompanion' || status.kind === 'failing'}
+      onPress={() => testDelivery.mutate()}
     />
   );
 }

@@ -3,13 +3,13 @@ import { xor } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useRuntime, useRuntimeState } from '@/connections/runtime-context';
+import { useRuntime } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
-import { selectWriteBlock } from '@/connections/write-gate';
 import type { AlertPreferences } from '@/database/schema/alerts';
 import { useShowWriteError } from '@/features/service-state/use-show-write-error';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { ServiceLogo } from '@/features/services/service-logo';
+import { useBlockedService } from '@/features/services/use-blocked-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -46,19 +46,19 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
   const selectedServices = candidates.filter(({ id }) => selectedIds.includes(id));
   const isRevoking = selectedServices.length === 0 && sharedIds.length > 0;
   const recipients = relayService ? [relayService] : selectedServices;
-  const blockedService = useRuntimeState((state) => recipients.find(({ id }) => selectWriteBlock(state, id)));
+  const blockedService = useBlockedService(recipients);
   const destination = relayService ? 'relay' : 'ntfy';
   const title = formatMessage('alerts.sources');
 
-  const connect = useMutation({
+  const connection = useMutation({
     mutationFn: () => connectServices({ runtime, i18n, preferences, services }, selectedServices),
     onError: (error) => relayService && showWriteError(relayService, error),
   });
 
-  if (connect.data?.length) {
+  if (connection.data?.length) {
     return (
       <Sheet title={title} footer={<Button label={formatMessage('common.done')} onPress={() => router.back()} />}>
-        <SourceResults results={connect.data} />
+        <SourceResults results={connection.data} />
       </Sheet>
     );
   }
@@ -69,9 +69,9 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
         <Button
           variant={isRevoking ? 'destructive' : 'primary'}
           label={formatMessage(isRevoking ? 'alerts.sources.revoke' : `alerts.sources.${destination}.action`)}
-          isLoading={connect.isPending}
+          isLoading={connection.isPending}
           isDisabled={blockedService !== undefined || (selectedServices.length === 0 && !isRevoking)}
-          onPress={() => connect.mutate(undefined, { onSuccess: isRevoking ? () => router.back() : undefined })}
+          onPress={() => connection.mutate(undefined, { onSuccess: isRevoking ? () => router.back() : undefined })}
         />
       }
     >
@@ -85,7 +85,7 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
             leading={<ServiceLogo type={type} size={34} />}
             title={name}
             value={selectedIds.includes(id)}
-            isDisabled={connect.isPending}
+            isDisabled={connection.isPending}
             onValueChange={() => setChosenIds(xor(selectedIds, [id]))}
           />
         ))}

@@ -5,13 +5,13 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
-import { selectWriteBlock } from '@/connections/write-gate';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { MAX_NAME_LENGTH } from '@/features/services/form/form-schema';
 import { FormTextField } from '@/features/services/form/form-text-field';
 import { readProxySecrets } from '@/features/services/form/form-values';
 import { ProxyFields } from '@/features/services/form/proxy-fields';
 import { ServiceLogo } from '@/features/services/service-logo';
+import { useBlockedService } from '@/features/services/use-blocked-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
@@ -49,9 +49,7 @@ function MemberForm({ family }: { family: Family }): ReactNode {
     reconciliation.mutate(undefined, { onSettled: () => router.replace(getMemberHref(memberId)) });
   });
   const submitForm = form.handleSubmit(({ name, proxy }) => addition.mutate({ name, proxy: readProxySecrets(proxy) }));
-  const blockedService = useRuntimeState((state) =>
-    family.sharedServices.filter(hasManagedAccounts).find(({ id }) => selectWriteBlock(state, id)),
-  );
+  const blockedService = useBlockedService(family.sharedServices.filter(hasManagedAccounts));
 
   const createButton = (
     <Button

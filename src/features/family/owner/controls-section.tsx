@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
 import { hasCapability } from '@/connections/use-services';
-import { selectWriteBlock } from '@/connections/write-gate';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
+import { useBlockedService } from '@/features/services/use-blocked-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -27,7 +27,7 @@ export function ControlsSection({ family }: { family: Family }): ReactNode {
   const change = useFamilyMutation(changeFamilySetup);
   const setup = change.isPending ? { ...family.setup, ...change.variables } : family.setup;
   const requestManagers = family.sharedServices.filter((service) => hasCapability(service, 'requestManager'));
-  const blockedService = useRuntimeState((state) => requestManagers.find(({ id }) => selectWriteBlock(state, id)));
+  const blockedService = useBlockedService(requestManagers);
 
   return (
     <Section title={formatMessage('family.controls')}>

@@ -12,7 +12,7 @@ import { Columns } from '@/ui/components/layout/columns';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
-import { hasOutdatedAccounts } from '../setup/account-plan';
+import { listOutdatedServices } from '../setup/account-plan';
 import type { Family } from '../setup/family';
 import { reconcileAccounts } from '../setup/family-actions';
 import { ControlsSection } from './controls-section';
@@ -20,7 +20,7 @@ import { PAYWALL_HREF } from './family-links';
 import { FamilyLoader } from './family-loader';
 import { MembersSection } from './members-section';
 import { SharedServicesSection } from './shared-services-section';
-import { useFamilyMutation } from './use-family';
+import { useAccountChangeBlocker, useFamilyMutation } from './use-family';
 
 function FamilyBanner({ family }: { family: Family }): ReactNode {
   const router = useRouter();
@@ -28,6 +28,8 @@ function FamilyBanner({ family }: { family: Family }): ReactNode {
   const services = useServices();
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
   const reconciliation = useFamilyMutation(reconcileAccounts);
+  const outdatedServices = family.members.flatMap((member) => listOutdatedServices(family, member, services));
+  const blockedService = useAccountChangeBlocker(outdatedServices);
 
   if (!isUnlocked) {
     return (
@@ -41,7 +43,7 @@ function FamilyBanner({ family }: { family: Family }): ReactNode {
     );
   }
   return (
-    family.members.some((member) => hasOutdatedAccounts(family, member, services)) && (
+    outdatedServices.length > 0 && (
       <Banner
         icon={RefreshCw}
         tone="warning"
@@ -50,6 +52,7 @@ function FamilyBanner({ family }: { family: Family }): ReactNode {
         action={{
           label: formatMessage('family.outdated.action'),
           isLoading: reconciliation.isPending,
+          isDisabled: blockedService !== undefined,
           onPress: () => reconciliation.mutate(),
         }}
       />

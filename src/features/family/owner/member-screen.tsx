@@ -5,6 +5,7 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Columns } from '@/ui/components/layout/columns';
@@ -15,18 +16,19 @@ import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { createInvite } from '../invite/create-invite';
-import { hasUsableAccounts } from '../setup/account-plan';
+import { hasUsableAccounts, listServicesToProvision } from '../setup/account-plan';
 import { reconcileAccounts } from '../setup/family-actions';
 import { InviteCard } from './invite-card';
 import { MemberLoader, type MemberProps } from './member-loader';
 import { RemoveMemberButton } from './remove-member-button';
-import { useFamilyMutation } from './use-family';
+import { useAccountChangeBlocker, useFamilyMutation } from './use-family';
 
 /** The invite, or what it still lacks. */
 function MemberInvite({ family, member }: MemberProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const reconciliation = useFamilyMutation(reconcileAccounts);
+  const blockedService = useAccountChangeBlocker(listServicesToProvision(family, member));
   const { pinHash } = family.secrets;
   const title = formatMessage('family.invite.notReady', { name: member.name });
 
@@ -34,17 +36,23 @@ function MemberInvite({ family, member }: MemberProps): ReactNode {
     return <StateMessage layout="card" icon={Users} title={title} message={formatMessage('family.invite.noService')} />;
   }
   if (!hasUsableAccounts(family, member)) {
-    const label = formatMessage('family.outdated.action');
-    const action = { label, isLoading: reconciliation.isPending, onPress: () => reconciliation.mutate() };
     return (
-      <StateMessage
-        layout="card"
-        icon={RefreshCw}
-        tone="warning"
-        title={title}
-        message={formatMessage('family.outdated.message')}
-        action={action}
-      />
+      <>
+        <StateMessage
+          layout="card"
+          icon={RefreshCw}
+          tone="warning"
+          title={title}
+          message={formatMessage('family.outdated.message')}
+          action={{
+            label: formatMessage('family.outdated.action'),
+            isLoading: reconciliation.isPending,
+            isDisabled: blockedService !== undefined,
+            onPress: () => reconciliation.mutate(),
+          }}
+        />
+        {blockedService && <WriteBlockNote service={blockedService} />}
+      </>
     );
   }
   if (!pinHash) {

@@ -8,13 +8,13 @@ import { useRuntimeState } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
+import { ActionRow } from '@/ui/components/lists/action-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Avatar } from '@/ui/components/media/avatar';
 import { Badge } from '@/ui/components/status/badge';
-import { IconTile } from '@/ui/components/status/icon-tile';
 
-import { hasOutdatedAccounts } from '../setup/account-plan';
+import { listOutdatedServices } from '../setup/account-plan';
 import type { Family } from '../setup/family';
 import { getMemberHref, PAYWALL_HREF } from './family-links';
 
@@ -35,18 +35,17 @@ export function MembersSection({ family }: { family: Family }): ReactNode {
             subtitle={formatMessage('family.invite.show')}
             subtitleIcon={QrCode}
             trailing={
-              hasOutdatedAccounts(family, member, services) && (
+              listOutdatedServices(family, member, services).length > 0 && (
                 <Badge tone="warning" label={formatMessage('family.outdated')} />
               )
             }
             onPress={() => router.push(getMemberHref(member.id))}
           />
         ))}
-        <ListRow
-          leading={<IconTile icon={Plus} tone="accent" size={40} />}
+        <ActionRow
+          hasTile
+          icon={Plus}
           title={formatMessage('family.addMember')}
-          titleColor="accent"
-          hasChevron={false}
           onPress={() => router.push(isUnlocked ? '/family/add-member' : PAYWALL_HREF)}
         />
       </ListGroup>

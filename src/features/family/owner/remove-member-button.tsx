@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useRuntimeState } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
@@ -13,7 +12,7 @@ import { planRevocation } from '../setup/account-plan';
 import { removeMember } from '../setup/family-actions';
 import { describeRevocation } from './describe-revocation';
 import type { MemberProps } from './member-loader';
-import { useFamilyMutation } from './use-family';
+import { useAccountChangeBlocker, useFamilyMutation } from './use-family';
 
 export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
   const router = useRouter();
@@ -21,11 +20,7 @@ export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
   const { formatMessage } = useI18n();
   const services = useServices();
   const { name } = member;
-  const accountServices = services.filter(({ id }) => id in member.accounts);
-  // While any server answers, revoking the access there is better than waiting for the others.
-  const offlineService = useRuntimeState(({ connectionSnapshots }) =>
-    accountServices.every(({ id }) => connectionSnapshots[id]?.summary.error) ? accountServices[0] : undefined,
-  );
+  const blockedService = useAccountChangeBlocker(services.filter(({ id }) => id in member.accounts));
   const removal = useFamilyMutation(removeMember, () => {
     router.dismissTo('/family');
     showToast({ kind: 'success', title: formatMessage('family.member.removed', { name }) });
@@ -49,10 +44,10 @@ export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
         variant="destructive"
         label={formatMessage('family.member.remove')}
         isLoading={removal.isPending}
-        isDisabled={offlineService !== undefined}
+        isDisabled={blockedService !== undefined}
         onPress={() => void confirmAndRemove()}
       />
-      {offlineService && <WriteBlockNote service={offlineService} />}
+      {blockedService && <WriteBlockNote service={blockedService} />}
     </>
   );
 }

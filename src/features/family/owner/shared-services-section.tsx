@@ -5,7 +5,9 @@ import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
 import { useServices } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { ServiceLogo } from '@/features/services/service-logo';
+import { useDisconnectedServices } from '@/features/services/use-blocked-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
@@ -27,6 +29,8 @@ export function SharedServicesSection({ family }: { family: Family }): ReactNode
   const change = useFamilyMutation(changeFamilySetup);
   const { allowedServiceIds } = change.isPending ? { ...family.setup, ...change.variables } : family.setup;
   const hasMembers = family.members.length > 0;
+  // Only these switches write to a server: they create or delete the members' accounts.
+  const blockedServices = useDisconnectedServices(hasMembers ? services.filter(hasManagedAccounts) : []);
 
   function confirmUnsharing(service: Service): Promise<boolean> {
     return confirm({
@@ -70,11 +74,14 @@ export function SharedServicesSection({ family }: { family: Family }): ReactNode
               hasManagedAccounts(service) ? 'family.services.ownAccount' : 'family.services.ownSignIn',
             )}
             value={allowedServiceIds.includes(service.id)}
-            isDisabled={!isUnlocked && !allowedServiceIds.includes(service.id)}
+            isDisabled={blockedServices.includes(service) || (!isUnlocked && !allowedServiceIds.includes(service.id))}
             onValueChange={(isShared) => void setShared(service, isShared)}
           />
         ))}
       </ListGroup>
+      {blockedServices.map((service) => (
+        <WriteBlockNote key={service.id} service={service} />
+      ))}
       <Footnote>{formatMessage('family.services.note')}</Footnote>
     </Section>
   );

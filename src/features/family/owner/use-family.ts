@@ -4,7 +4,9 @@ import type { Runtime } from '@/connections/runtime';
 import { useRuntime } from '@/connections/runtime-context';
 import { useActiveProfile } from '@/connections/use-active-profile';
 import { useServices } from '@/connections/use-services';
+import type { Service } from '@/database/schema/services';
 import { useShowWriteError } from '@/features/service-state/use-show-write-error';
+import { useDisconnectedServices } from '@/features/services/use-blocked-services';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 
 import { type Family, loadFamily } from '../setup/family';
@@ -37,4 +39,13 @@ export function useFamilyMutation<Variables = void, Result = void>(
       error instanceof AccountChangeError ? showWriteError(error.service, error.cause) : showStorageError(),
     onSettled: () => runtime.queryClient.invalidateQueries({ queryKey: [FAMILY_KEY] }),
   });
+}
+
+/**
+ * The first of `services` when all of them are disconnected, and otherwise undefined. An account change runs on every
+ * server that answers, so one such server is enough to start it.
+ */
+export function useAccountChangeBlocker(services: Service[]): Service | undefined {
+  const disconnectedServices = useDisconnectedServices(services);
+  return disconnectedServices.length === services.length ? services[0] : undefined;
 }

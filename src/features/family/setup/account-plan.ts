@@ -33,10 +33,9 @@ export function hasUsableAccounts(family: Family, member: FamilyMember): boolean
   return family.sharedServices.length > 0 && listServicesToProvision(family, member).length === 0;
 }
 
-export function hasOutdatedAccounts(family: Family, member: FamilyMember, services: Service[]): boolean {
-  return (
-    listServicesToProvision(family, member).length > 0 || listServicesToRevoke(family, member, services).length > 0
-  );
+/** Those of `services` on which the account of `member` does not match the family's setup. */
+export function listOutdatedServices(family: Family, member: FamilyMember, services: Service[]): Service[] {
+  return [...listServicesToProvision(family, member), ...listServicesToRevoke(family, member, services)];
 }
 
 /** The names of the servers on which the app ends a member's access, and of those on which the owner has to. */

@@ -3,7 +3,7 @@ import { removeService } from '@/connections/service-actions';
 import { createFamily, FAMILY_PIN, loadFirstMember } from '@test/family';
 import { getSeerrTarget, getService, listRequests, startFamily, startOwner } from '@test/family-runtimes';
 
-import { hasOutdatedAccounts, planRevocation } from './account-plan';
+import { listOutdatedServices, planRevocation } from './account-plan';
 import { loadFamily } from './family';
 import { AccountChangeError, changeFamilySetup, removeMember, setFamilyPin } from './family-actions';
 
@@ -76,7 +76,7 @@ test('a change that a server did not receive leaves the member’s accounts outd
   await expect(changeFamilySetup(owner, { requiresApproval: false })).rejects.toThrow(AccountChangeError);
 
   const { family, member } = await loadFirstMember(owner);
-  expect(hasOutdatedAccounts(family, member, owner.store.getState().services)).toBe(true);
+  expect(listOutdatedServices(family, member, owner.store.getState().services)).toHaveLength(1);
 });
 
 test('creating a family requires the paid tier', async () => {
