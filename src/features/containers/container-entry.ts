@@ -1,4 +1,9 @@
-import type { Container, ContainerInventory, ContainerUpdate } from '@media-control/services/model/container-host';
+import type {
+  Container,
+  ContainerInventory,
+  ContainerUpdate,
+  UpdateBlocker,
+} from '@media-control/services/model/container-host';
 
 export interface ContainerEntry {
   /** Made of the name, so it survives an update, which replaces the container's id. */

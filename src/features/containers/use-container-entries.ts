@@ -42,11 +42,17 @@ function useInventoryStream(service: Service): boolean {
   return hasReceivedInventory && !error;
 }
 
-export function useContainerEntries(service: Service): ContainerEntries {
+/** Opens no stream. Without `pollIntervalMs`, the caller must keep the cached lists current. */
+export function useQueriedEntries(service: Service, pollIntervalMs?: number): ContainerEntries {
   const target = { service, parameters: {} };
-  const pollIntervalMs = useInventoryStream(service) ? POLL_INTERVAL_WITH_PUSH_MS : POLL_INTERVAL_MS;
   const result = useServiceQuery(containersQuery, target, { pollIntervalMs });
   const updates = useServiceQuery(containerUpdatesQuery, target).data;
   const inventory = result.data;
   return { result, entries: inventory ? createContainerEntries(inventory, updates) : [] };
+}
+
+/** Follows the service's stream where it has one, and polls. */
+export function useContainerEntries(service: Service): ContainerEntries {
+  const isPushing = useInventoryStream(service);
+  return useQueriedEntries(service, isPushing ? POLL_INTERVAL_WITH_PUSH_MS : POLL_INTERVAL_MS);
 }

@@ -51,12 +51,6 @@ export const companionMessages = defineMessages({
     de: 'Kein Companion gekoppelt',
   },
   'companion.stacks.title': { en: 'Stacks', fr: 'Stacks', es: 'Stacks', de: 'Stacks' },
-  'companion.stacks.menu': {
-    en: 'Actions for {name}',
-    fr: 'Actions pour {name}',
-    es: 'Acciones para {name}',
-    de: 'Aktionen für {name}',
-  },
   'companion.stacks.start': { en: 'Start all', fr: 'Tout démarrer', es: 'Iniciar todos', de: 'Alle starten' },
   'companion.stacks.restart': {
     en: 'Restart all',

@@ -95,6 +95,7 @@ export const containerDetailMessages = defineMessages({
     es: '{service} necesita este contenedor para actualizar. Actualízalo en el servidor.',
     de: '{service} braucht diesen Container für das Update. Aktualisiere ihn auf dem Server.',
   },
+  'containers.statusTitle': { en: 'Status', fr: 'État', es: 'Estado', de: 'Status' },
   'containers.facts.title': { en: 'Details', fr: 'Détails', es: 'Detalles', de: 'Details' },
   'containers.facts.image': { en: 'Image', fr: 'Image', es: 'Imagen', de: 'Image' },
   'containers.facts.stack': { en: 'Stack', fr: 'Stack', es: 'Stack', de: 'Stack' },
@@ -111,7 +112,7 @@ export const containerDetailMessages = defineMessages({
     en: '{state, select, running {Live log} notFollowing {Log paused} interrupted {Reconnecting} other {Not running}}',
     fr: '{state, select, running {Journal en direct} notFollowing {En pause} interrupted {Reconnexion} other {À l’arrêt}}',
     es: '{state, select, running {Registro en directo} notFollowing {En pausa} interrupted {Reconectando} other {No está en marcha}}',
-    de: '{state, select, running {Live-Protokoll} notFollowing {Pausiert} interrupted {Verbindet neu} other {Läuft nicht}}',
+    de: '{state, select, running {Live-Protokoll} notFollowing {Pausiert} interrupted {Wird neu verbunden} other {Läuft nicht}}',
   },
   'containers.log.matchCount': {
     en: '{count, plural, one {# match} other {# matches}}',

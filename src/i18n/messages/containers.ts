@@ -77,7 +77,7 @@ export const containerMessages = defineMessages({
     en: 'out of memory',
     fr: 'mémoire saturée',
     es: 'sin memoria',
-    de: 'zu wenig Arbeitsspeicher',
+    de: 'zu wenig RAM',
   },
   'containers.cause.exitCode': {
     en: 'exit code {exitCode}',
@@ -86,7 +86,7 @@ export const containerMessages = defineMessages({
     de: 'Exit-Code {exitCode}',
   },
   'containers.usage.cpu': { en: 'CPU', fr: 'Processeur', es: 'CPU', de: 'CPU' },
-  'containers.usage.memory': { en: 'Memory', fr: 'Mémoire', es: 'Memoria', de: 'Arbeitsspeicher' },
+  'containers.usage.memory': { en: 'Memory', fr: 'Mémoire', es: 'Memoria', de: 'RAM' },
   'containers.usage.limit': { en: 'of {limit}', fr: 'sur {limit}', es: 'de {limit}', de: 'von {limit}' },
   'containers.usage.label': {
     en: 'CPU {cpu}, memory {memory}',
@@ -137,7 +137,7 @@ export const containerMessages = defineMessages({
     de: 'Keine Container',
   },
   'containers.empty.message': {
-    en: 'Containers that you create in {service} appear here.',
+    en: 'Containers appear here as soon as you create them in {service}.',
     fr: 'Les conteneurs que vous créez dans {service} apparaissent ici.',
     es: 'Los contenedores que crees en {service} aparecerán aquí.',
     de: 'Container, die du in {service} erstellst, erscheinen hier.',

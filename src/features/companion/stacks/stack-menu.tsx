@@ -48,7 +48,7 @@ export function StackMenu({ service, stack }: { service: Service; stack: Stack }
     isDisabled: isPending || writeBlock !== undefined,
     onSelect: () => void runAction(action),
   }));
-  const label = formatMessage('companion.stacks.menu', { name });
+  const label = formatMessage('common.actionsFor', { name });
 
   return items.length > 0 && <MenuButton variant="plain" label={label} items={items} isLoading={isPending} />;
 }

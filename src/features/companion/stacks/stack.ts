@@ -1,5 +1,5 @@
 import type { Container } from '@media-control/services/model/container-host';
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { compact, groupBy, sortBy } from 'es-toolkit';
 
 import type { ContainerEntry } from '@/features/containers/container-entry';
 import { getContainerStatus, getLifecycleActions, STATUS_TONES } from '@/features/containers/container-status';
@@ -19,11 +19,10 @@ export interface Stack {
 /** In alphabetical order. Containers that belong to no stack are left out. */
 export function listStacks(entries: ContainerEntry[]): Stack[] {
   const sortedEntries = sortBy(entries, [({ container }) => container.name.toLowerCase()]);
-  const names = uniq(compact(entries.map(({ container }) => container.stackName))).sort();
-  return names.map((name) => ({
-    name,
-    entries: sortedEntries.filter(({ container }) => container.stackName === name),
-  }));
+  const entriesByStack = groupBy(sortedEntries, ({ container }) => container.stackName ?? '');
+  return compact(Object.keys(entriesByStack))
+    .sort()
+    .map((name) => ({ name, entries: entriesByStack[name] ?? [] }));
 }
 
 export function listContainerTones({ entries }: Stack): Tone[] {

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { Service } from '@/database/schema/services';
 import { InventoryBanner } from '@/features/containers/list/inventory-banner';
+import { useQueriedEntries } from '@/features/containers/use-container-entries';
 import { QueryView } from '@/features/service-state/query-view';
+import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Grid } from '@/ui/components/layout/grid';
@@ -13,7 +15,6 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { LiveViewScreen } from '../live-view-screen';
 import { LIVE_VIEW_ICONS } from '../live-views';
-import { useLiveEntries } from '../use-live-entries';
 import { listStacks } from './stack';
 import { StackCard } from './stack-card';
 
@@ -27,7 +28,7 @@ function StacksContent({ service }: { service: Service }): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
-  const { result, entries } = useLiveEntries(service);
+  const { result, entries } = useQueriedEntries(service);
   const stacks = listStacks(entries);
 
   return (
@@ -36,6 +37,7 @@ function StacksContent({ service }: { service: Service }): ReactNode {
         {() => (
           <>
             <InventoryBanner result={result} />
+            <WriteBlockNote service={service} />
             {stacks.length > 0 ? (
               <Grid columnCount={columnCount}>
                 {stacks.map((stack) => (

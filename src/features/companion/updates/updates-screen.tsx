@@ -8,10 +8,12 @@ import type { Service } from '@/database/schema/services';
 import type { ContainerEntry } from '@/features/containers/container-entry';
 import { InventoryBanner } from '@/features/containers/list/inventory-banner';
 import { containerUpdatesQuery } from '@/features/containers/queries';
+import { useQueriedEntries } from '@/features/containers/use-container-entries';
 import { QueryView } from '@/features/service-state/query-view';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
+import { Columns } from '@/ui/components/layout/columns';
 import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
@@ -19,7 +21,6 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { LiveViewScreen } from '../live-view-screen';
 import { updateJobsQuery } from '../queries';
-import { useLiveEntries } from '../use-live-entries';
 import { AvailableUpdateRow } from './available-update-row';
 import { FinishedJobRow, RunningJobCard } from './update-jobs';
 import { UpdateSummary } from './update-summary';
@@ -30,7 +31,7 @@ export function UpdatesScreen(): ReactNode {
 
 function UpdatesContent({ service }: { service: Service }): ReactNode {
   const { refreshQueries } = useRefresh();
-  const { result, entries } = useLiveEntries(service);
+  const { result, entries } = useQueriedEntries(service);
   const updatesResult = useServiceQuery(containerUpdatesQuery, { service, parameters: {} });
   const skeleton = <ListSkeleton leading="none" rowCount={5} />;
 
@@ -57,6 +58,26 @@ function UpdateSections({ service, entries }: { service: Service; entries: Conta
     ({ container }) => !runningJobs.some(({ containerName }) => containerName === container.name),
   );
 
+  const availableSection = availableEntries.length > 0 && (
+    <Section title={formatMessage('companion.updates.available')}>
+      <ListGroup>
+        {availableEntries.map((entry) => (
+          <AvailableUpdateRow key={entry.key} service={service} entry={entry} />
+        ))}
+      </ListGroup>
+      <WriteBlockNote service={service} />
+    </Section>
+  );
+  const historySection = finishedJobs.length > 0 && (
+    <Section title={formatMessage('companion.updates.history')}>
+      <ListGroup>
+        {finishedJobs.map((job) => (
+          <FinishedJobRow key={job.id} job={job} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+
   return (
     <>
       {outdatedEntries.length > 0 && <UpdateSummary entries={entries} />}
@@ -72,24 +93,10 @@ function UpdateSections({ service, entries }: { service: Service; entries: Conta
       {runningJobs.map((job) => (
         <RunningJobCard key={job.id} job={job} />
       ))}
-      {availableEntries.length > 0 && (
-        <Section title={formatMessage('companion.updates.available')}>
-          <ListGroup>
-            {availableEntries.map((entry) => (
-              <AvailableUpdateRow key={entry.key} service={service} entry={entry} />
-            ))}
-          </ListGroup>
-          <WriteBlockNote service={service} />
-        </Section>
-      )}
-      {finishedJobs.length > 0 && (
-        <Section title={formatMessage('companion.updates.history')}>
-          <ListGroup>
-            {finishedJobs.map((job) => (
-              <FinishedJobRow key={job.id} job={job} />
-            ))}
-          </ListGroup>
-        </Section>
+      {availableSection && historySection ? (
+        <Columns primary={availableSection} secondary={historySection} />
+      ) : (
+        availableSection || historySection
       )}
     </>
   );

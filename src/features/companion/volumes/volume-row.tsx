@@ -12,34 +12,52 @@ import { isVolumeUnused, type VolumeEntry } from './volume-entry';
 /** The length to which the Docker CLI shortens a generated id. */
 const SHORT_ID_LENGTH = 12;
 
-export function VolumeRow({ entry, largestSizeBytes }: { entry: VolumeEntry; largestSizeBytes: number }): ReactNode {
+interface VolumeRowProps {
+  entry: VolumeEntry;
+  largestSizeBytes: number;
+  /** Puts the name, the containers and the size on one line. */
+  isTableRow: boolean;
+}
+
+export function VolumeRow({ entry, largestSizeBytes, isTableRow }: VolumeRowProps): ReactNode {
   const { name, isAnonymous, containerNames, sizeBytes } = entry;
   const { formatMessage, formatBytes } = useI18n();
   const isUnused = isVolumeUnused(entry);
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="headline" numberOfLines={2}>
+      <View style={[styles.texts, isTableRow && styles.textCells]}>
+        <Text variant="headline" numberOfLines={2} style={isTableRow && styles.cell}>
           {isAnonymous ? name.slice(0, SHORT_ID_LENGTH) : name}
         </Text>
-        <Text variant="caption" color={isUnused ? 'warning' : 'textSecondary'} numberOfLines={2}>
+        <Text
+          variant="caption"
+          color={isUnused ? 'warning' : 'textSecondary'}
+          numberOfLines={2}
+          style={isTableRow && styles.cell}
+        >
           {joinDetails([
             isUnused ? formatMessage('companion.volumes.notInUse') : containerNames.join(', '),
             isAnonymous ? formatMessage('companion.volumes.anonymous') : undefined,
           ])}
         </Text>
       </View>
-      {sizeBytes !== undefined && (
-        <View style={styles.size}>
-          <Text variant="bodyMedium" align="right" isTabular>
-            {formatBytes(sizeBytes)}
-          </Text>
-          <View aria-hidden>
-            <ProgressBar label={name} progress={sizeBytes / largestSizeBytes} tone={isUnused ? 'warning' : 'accent'} />
+      <View style={isTableRow && styles.sizeCell}>
+        {sizeBytes !== undefined && (
+          <View style={isTableRow ? styles.inlineSize : styles.size}>
+            <Text variant="bodyMedium" align="right" isTabular style={styles.figure}>
+              {formatBytes(sizeBytes)}
+            </Text>
+            <View aria-hidden style={isTableRow && styles.cell}>
+              <ProgressBar
+                label={name}
+                progress={sizeBytes / largestSizeBytes}
+                tone={isUnused ? 'warning' : 'accent'}
+              />
+            </View>
           </View>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
@@ -53,5 +71,10 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.spacing.md,
   },
   texts: { flex: 1 },
-  size: { minWidth: { compact: 72, wide: 160 }, gap: 6 },
+  size: { gap: 6 },
+  figure: { minWidth: 72 },
+  textCells: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  cell: { flex: 1 },
+  sizeCell: { width: '42%' },
+  inlineSize: { flexDirection: 'row-reverse', alignItems: 'center', gap: theme.spacing.md },
 }));

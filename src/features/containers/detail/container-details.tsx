@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
+import { Columns } from '@/ui/components/layout/columns';
+import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 
 import type { ContainerProps } from '../container-route';
@@ -13,7 +15,46 @@ import { StatusCard } from './status-card';
 import { UpdateCard } from './update-card';
 import { useContainerActions } from './use-container-actions';
 
-export function ContainerDetails({ service, entry }: ContainerProps): ReactNode {
+const LOG_LINE_COUNTS = { stacked: 6, sideBySide: 28 };
+
+interface ContainerDetailsProps extends ContainerProps {
+  /** `sideBySide` gives the log its own column. */
+  layout: keyof typeof LOG_LINE_COUNTS;
+}
+
+export function ContainerDetails({ service, entry, layout }: ContainerDetailsProps): ReactNode {
+  const { formatMessage } = useI18n();
+  const { id, isLogRestricted } = entry.container;
+  const controls = <ContainerControls service={service} entry={entry} />;
+  const log = !isLogRestricted && (
+    <LogPreview key={id} service={service} entry={entry} lineCount={LOG_LINE_COUNTS[layout]} />
+  );
+  const facts = <ContainerFacts service={service} entry={entry} />;
+
+  if (layout === 'stacked' || isLogRestricted) {
+    return (
+      <>
+        {controls}
+        {log}
+        {facts}
+      </>
+    );
+  }
+  return (
+    <Columns
+      widthRatio={0.8}
+      primary={
+        <>
+          <Section title={formatMessage('containers.statusTitle')}>{controls}</Section>
+          {facts}
+        </>
+      }
+      secondary={log}
+    />
+  );
+}
+
+function ContainerControls({ service, entry }: ContainerProps): ReactNode {
   const { container, update } = entry;
   const { formatMessage } = useI18n();
   const getButtonAction = useContainerActions(service, container);
@@ -28,8 +69,6 @@ export function ContainerDetails({ service, entry }: ContainerProps): ReactNode 
       )}
       {update && <UpdateCard service={service} entry={entry} action={getButtonAction('update')} />}
       {container.state === 'running' && <UsageCard container={container} />}
-      {!container.isLogRestricted && <LogPreview key={container.id} service={service} entry={entry} />}
-      <ContainerFacts service={service} entry={entry} />
     </>
   );
 }

@@ -12,7 +12,7 @@ export function ContainerPane({ service, entry }: ContainerProps): ReactNode {
       <Text role="heading" variant="title">
         {entry.container.name}
       </Text>
-      <ContainerDetails service={service} entry={entry} />
+      <ContainerDetails service={service} entry={entry} layout="stacked" />
     </DetailPane>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { joinDetails } from '@/i18n/join-details';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
@@ -12,6 +13,7 @@ import { ContainerDetails } from './container-details';
 
 function ContainerContent({ service, entry, result }: ContainerContentProps): ReactNode {
   const { refreshQueries } = useRefresh();
+  const layout = useHasDetailPane() ? 'sideBySide' : 'stacked';
   const { container, environmentName } = entry;
 
   return (
@@ -20,9 +22,9 @@ function ContainerContent({ service, entry, result }: ContainerContentProps): Re
         title={container.name}
         subtitle={joinDetails([environmentName ?? service.name, container.stackName])}
       />
-      <ScrollScreen onRefresh={refreshQueries}>
+      <ScrollScreen width="full" onRefresh={refreshQueries}>
         <ServiceBanner results={[result]} />
-        <ContainerDetails service={service} entry={entry} />
+        <ContainerDetails service={service} entry={entry} layout={layout} />
       </ScrollScreen>
     </UsageProvider>
   );

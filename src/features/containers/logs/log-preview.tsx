@@ -13,16 +13,19 @@ import { LogLineText } from './log-line-text';
 import { LogSkeleton } from './log-skeleton';
 import { type ContainerLog, useContainerLog } from './use-container-log';
 
-const PREVIEW_LINE_COUNT = 6;
+interface PreviewLinesProps extends ContainerLog {
+  serviceName: string;
+  lineCount: number;
+}
 
-function PreviewLines({ lines, error, serviceName }: ContainerLog & { serviceName: string }): ReactNode {
+function PreviewLines({ lines, error, serviceName, lineCount }: PreviewLinesProps): ReactNode {
   const { formatMessage } = useI18n();
 
   if (lines?.length) {
-    return lines.slice(-PREVIEW_LINE_COUNT).map((line) => <LogLineText key={line.id} line={line} numberOfLines={1} />);
+    return lines.slice(-lineCount).map((line) => <LogLineText key={line.id} line={line} numberOfLines={1} />);
   }
   if (!lines && !error) {
-    return <LogSkeleton lineCount={PREVIEW_LINE_COUNT} />;
+    return <LogSkeleton lineCount={lineCount} />;
   }
   return (
     <Text color="textSecondary">
@@ -34,10 +37,10 @@ function PreviewLines({ lines, error, serviceName }: ContainerLog & { serviceNam
 }
 
 /** The last lines of the log, live. It opens the whole log. */
-export function LogPreview({ service, entry }: ContainerProps): ReactNode {
+export function LogPreview({ service, entry, lineCount }: ContainerProps & { lineCount: number }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
-  const log = useContainerLog(service.id, entry.container, PREVIEW_LINE_COUNT);
+  const log = useContainerLog(service.id, entry.container, lineCount);
 
   function openLog(): void {
     router.push({ pathname: '/containers/logs', params: { serviceId: service.id, containerKey: entry.key } });
@@ -47,7 +50,7 @@ export function LogPreview({ service, entry }: ContainerProps): ReactNode {
     <Section title={formatMessage('containers.log.title')} onPress={openLog}>
       <Pressable accessibilityHint={formatMessage('containers.log.open')} onPress={openLog}>
         <Card>
-          <PreviewLines {...log} serviceName={service.name} />
+          <PreviewLines {...log} serviceName={service.name} lineCount={lineCount} />
         </Card>
       </Pressable>
     </Section>

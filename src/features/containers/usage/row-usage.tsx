@@ -15,7 +15,7 @@ export function RowUsage({ container }: { container: Container }): ReactNode {
     return null;
   }
   const cpu = formatCpuPercent(sample.cpuPercent, i18n);
-  const memory = i18n.formatBytes(sample.memoryBytes);
+  const memory = i18n.formatMemory(sample.memoryBytes);
 
   return (
     <Text

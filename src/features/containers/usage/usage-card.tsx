@@ -43,7 +43,7 @@ function UsageTrend({ label, figure, limit, values }: UsageTrendProps): ReactNod
 
 export function UsageCard({ container }: { container: Container }): ReactNode {
   const i18n = useI18n();
-  const { formatMessage, formatBytes } = i18n;
+  const { formatMessage, formatMemory } = i18n;
   const samples = useUsageSamples(container);
   const latestSample = samples.at(-1);
   const limitBytes = latestSample?.memoryLimitBytes;
@@ -57,8 +57,8 @@ export function UsageCard({ container }: { container: Container }): ReactNode {
       />
       <UsageTrend
         label={formatMessage('containers.usage.memory')}
-        figure={latestSample ? formatBytes(latestSample.memoryBytes) : MISSING_FIGURE}
-        limit={limitBytes ? formatMessage('containers.usage.limit', { limit: formatBytes(limitBytes) }) : undefined}
+        figure={latestSample ? formatMemory(latestSample.memoryBytes) : MISSING_FIGURE}
+        limit={limitBytes ? formatMessage('containers.usage.limit', { limit: formatMemory(limitBytes) }) : undefined}
         values={samples.map(({ memoryBytes }) => memoryBytes)}
       />
     </Card>

@@ -14,8 +14,8 @@ import { type ContainerRun, listLogLines } from './log-lines';
 import { CONTAINERS_BY_STACK, type SceneContainer } from './scene';
 
 const ENVIRONMENT = { id: 'atlas', name: 'atlas', isReachable: true };
-const HOST_MEMORY_BYTES = 32_000_000_000;
-const BYTES_PER_MEGABYTE = 1_000_000;
+const HOST_MEMORY_BYTES = 32 * 2 ** 30;
+const BYTES_PER_MEBIBYTE = 2 ** 20;
 const HEALTH_CHECK_DELAY_MS = 8_000;
 const ACTION_DURATION_MS = 800;
 const UPDATE_DURATION_MS = 3_000;
@@ -65,7 +65,7 @@ function mapStats({ name, cpuPercent, memoryMegabytes }: SampleContainer, nowMs:
     environmentId: ENVIRONMENT.id,
     containerId: name,
     cpuPercent: cpuPercent * (1 + 0.6 * fluctuation),
-    memoryBytes: Math.round(memoryMegabytes * BYTES_PER_MEGABYTE * (1 + 0.02 * fluctuation)),
+    memoryBytes: Math.round(memoryMegabytes * BYTES_PER_MEBIBYTE * (1 + 0.02 * fluctuation)),
     memoryLimitBytes: HOST_MEMORY_BYTES,
   };
 }
