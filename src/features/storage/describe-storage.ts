@@ -36,8 +36,12 @@ export function sortPoolsBySize(pools: Pool[]): Pool[] {
   return orderBy(pools, [({ usage }) => usage?.totalBytes ?? 0, 'id'], ['desc', 'asc']);
 }
 
-export function countDrives(drives: Drive[]): { healthy: number; total: number } {
-  return { healthy: drives.filter(({ health }) => health === 'healthy').length, total: drives.length };
+export function countDrives(drives: Drive[]): { healthyCount: number; totalCount: number } {
+  return { healthyCount: drives.filter(({ health }) => health === 'healthy').length, totalCount: drives.length };
+}
+
+export function hasHealthProblem({ health }: Drive): boolean {
+  return health === 'warning' || health === 'failing';
 }
 
 /** "9.4" and "TB free". */

@@ -15,20 +15,30 @@ import { countDrives } from './describe-storage';
 import { DriveRow } from './drive-row';
 import { SleepingDrivesNotice } from './sleeping-drives-notice';
 
-export function DriveSection({ result }: { result: ServiceResult<Drive[]> }): ReactNode {
+interface DriveSectionProps {
+  result: ServiceResult<Drive[]>;
+  /** The drive in the pane beside the list. Without a pane, a drive opens in a sheet. */
+  paneDriveId?: string;
+}
+
+export function DriveSection({ result, paneDriveId }: DriveSectionProps): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { service } = result;
   const counts = countDrives(result.data ?? []);
 
   function openDrive({ id }: Drive): void {
-    router.push({ pathname: '/storage/drive', params: { serviceId: service.id, driveId: id } });
+    if (paneDriveId === undefined) {
+      router.push({ pathname: '/storage/drive', params: { serviceId: service.id, driveId: id } });
+    } else {
+      router.setParams({ driveId: id });
+    }
   }
 
   return (
     <Section
       title={formatMessage('storage.drives')}
-      detail={counts.healthy > 0 ? formatMessage('storage.healthyCount', counts) : undefined}
+      detail={counts.healthyCount > 0 ? formatMessage('storage.healthyCount', counts) : undefined}
     >
       <QueryView
         result={result}
@@ -47,7 +57,12 @@ export function DriveSection({ result }: { result: ServiceResult<Drive[]> }): Re
           <>
             <ListGroup>
               {drives.map((drive) => (
-                <DriveRow key={drive.id} drive={drive} onPress={() => openDrive(drive)} />
+                <DriveRow
+                  key={drive.id}
+                  drive={drive}
+                  isSelected={drive.id === paneDriveId}
+                  onPress={() => openDrive(drive)}
+                />
               ))}
             </ListGroup>
             {drives.some(({ isMeasuredOnDemand }) => isMeasuredOnDemand) && <SleepingDrivesNotice service={service} />}

@@ -29,10 +29,10 @@ function summariseUsage(usage: PoolUsage, poolName: string | undefined, i18n: I1
 }
 
 function summariseDrives(drives: Drive[], { formatMessage, formatNumber }: I18n): TileSummary {
-  const { healthy, total } = countDrives(drives);
+  const { healthyCount, totalCount } = countDrives(drives);
   return {
-    value: formatNumber(healthy),
-    unit: formatMessage('storage.tile.healthyUnit', { total }),
+    value: formatNumber(healthyCount),
+    unit: formatMessage('storage.tile.healthyUnit', { totalCount }),
     meter: { segments: drives.map(({ health }) => HEALTH_TONES[health]) },
   };
 }

@@ -1,6 +1,9 @@
 import type { Drive, Pool } from '@media-control/services/model/storage-host';
+import { useLocalSearchParams } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { type ServiceResult, useServiceQuery } from '@/connections/queries/use-service-query';
@@ -10,10 +13,12 @@ import { ServiceErrorMessage } from '@/features/service-state/service-error-mess
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
-import { Columns } from '@/ui/components/layout/columns';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
+import { hasHealthProblem } from './describe-storage';
+import { DrivePane } from './drive-pane';
 import { DriveSection } from './drive-section';
 import { PoolSection } from './pool-section';
 import { DRIVE_POLL_INTERVAL_MS, drivesQuery, POOL_POLL_INTERVAL_MS, poolsQuery } from './queries';
@@ -22,33 +27,46 @@ export function StorageScreen(): ReactNode {
   return <CapabilityScreen capability="storageHost" Content={StorageContent} />;
 }
 
+/** The drive that the route names, or else the first that has a problem, or else the first. */
+function usePaneDrive(drives: Drive[] = []): Drive | undefined {
+  const { driveId } = useLocalSearchParams<{ driveId?: string }>();
+  const drive = drives.find(({ id }) => id === driveId) ?? drives.find(hasHealthProblem) ?? drives[0];
+  return useHasDetailPane() ? drive : undefined;
+}
+
 function StorageContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const target = { service, parameters: {} };
   const pools = useServiceQuery(poolsQuery, target, { pollIntervalMs: POOL_POLL_INTERVAL_MS });
   const drives = useServiceQuery(drivesQuery, target, { pollIntervalMs: DRIVE_POLL_INTERVAL_MS });
+  const paneDrive = usePaneDrive(drives.data);
   const driveCount = drives.data && formatMessage('storage.driveCount', { count: drives.data.length });
 
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, driveCount])} />
-      <ScrollScreen width="full" onRefresh={refreshQueries}>
-        {switcher}
-        <StorageSections pools={pools} drives={drives} />
-      </ScrollScreen>
+      <View style={styles.columns}>
+        <View style={styles.list}>
+          <ScrollScreen width="full" onRefresh={refreshQueries}>
+            {switcher}
+            <StorageSections pools={pools} drives={drives} paneDriveId={paneDrive?.id} />
+          </ScrollScreen>
+        </View>
+        {paneDrive && <DrivePane key={paneDrive.id} drive={paneDrive} />}
+      </View>
     </>
   );
 }
 
-/** Pools and drives need different permissions, so each section loads and fails by itself. */
-function StorageSections({
-  pools,
-  drives,
-}: {
+interface StorageSectionsProps {
   pools: ServiceResult<Pool[]>;
   drives: ServiceResult<Drive[]>;
-}): ReactNode {
+  paneDriveId?: string;
+}
+
+/** Pools and drives need different permissions, so each section loads and fails by itself. */
+function StorageSections({ pools, drives, paneDriveId }: StorageSectionsProps): ReactNode {
   const { formatMessage } = useI18n();
   const { service } = pools;
   const loadedResults = [pools, drives].filter(({ data }) => data !== undefined);
@@ -67,11 +85,16 @@ function StorageSections({
     );
   }
 
-  const driveSection = <DriveSection result={drives} />;
   return (
     <>
       <ServiceBanner results={loadedResults} />
-      {hasNoPools ? driveSection : <Columns primary={<PoolSection result={pools} />} secondary={driveSection} />}
+      {!hasNoPools && <PoolSection result={pools} />}
+      <DriveSection result={drives} paneDriveId={paneDriveId} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
+});

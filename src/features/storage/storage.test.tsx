@@ -9,6 +9,7 @@ import { renderApp } from '@test/render-app';
 import { advanceTime, pressButton } from '@test/screen-actions';
 import { createDevice } from '@test/service-device';
 import { createSingleServicePlatform } from '@test/single-service-platform';
+import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
 
 async function openProxmoxStorage() {
   const server = createFakeProxmox();
@@ -28,9 +29,30 @@ test("leads from the Overview's warning to the explanation of the reading", asyn
   await renderApp({ platform: await createSamplePlatform(), initialUrl: '/command' });
 
   await pressButton(/^Drive 3 is wearing out/);
-  await pressButton(/^Drive 3.*Warning/);
 
   expect(await screen.findByLabelText(/^Reallocated sectors, 12, Needs attention, Damaged spots/)).toBeOnTheScreen();
+});
+
+describe('on a wide screen', () => {
+  async function openWideStorage() {
+    setWindowSize(WIDE_WINDOW);
+    return renderApp({ platform: await createSamplePlatform(), initialUrl: '/storage' });
+  }
+
+  test('starts with the drive that has a problem', async () => {
+    await openWideStorage();
+
+    expect(await screen.findByRole('heading', { name: 'Drive 3' })).toBeOnTheScreen();
+  });
+
+  test('shows a drive beside the list instead of in a sheet', async () => {
+    const app = await openWideStorage();
+
+    await pressButton(/^Drive 5/);
+
+    expect(await screen.findByRole('heading', { name: 'Drive 5' })).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/storage');
+  });
 });
 
 test('opens on the NAS rather than on the hypervisor', async () => {

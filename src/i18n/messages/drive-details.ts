@@ -6,7 +6,7 @@ export const driveDetailMessages = defineMessages({
     en: 'This drive is no longer listed',
     fr: 'Ce disque n’apparaît plus',
     es: 'Este disco ya no aparece',
-    de: 'Dieses Laufwerk wird nicht mehr gelistet',
+    de: 'Dieses Laufwerk wird nicht mehr aufgeführt',
   },
   'drive.missing.message': {
     en: 'It may have been removed or replaced.',
@@ -124,14 +124,14 @@ export const driveDetailMessages = defineMessages({
   },
   'drive.uncorrectableErrors.name': {
     en: 'Uncorrectable errors',
-    fr: 'Erreurs incorrigibles',
-    es: 'Errores incorregibles',
+    fr: 'Erreurs non corrigibles',
+    es: 'Errores no corregibles',
     de: 'Nicht korrigierbare Fehler',
   },
   'drive.uncorrectableErrors.summary': {
     en: '{count, plural, one {# uncorrectable error} other {# uncorrectable errors}}',
-    fr: '{count, plural, one {# erreur incorrigible} other {# erreurs incorrigibles}}',
-    es: '{count, plural, one {# error incorregible} other {# errores incorregibles}}',
+    fr: '{count, plural, one {# erreur non corrigible} other {# erreurs non corrigibles}}',
+    es: '{count, plural, one {# error no corregible} other {# errores no corregibles}}',
     de: '{count, plural, one {# nicht korrigierbarer Fehler} other {# nicht korrigierbare Fehler}}',
   },
   'drive.uncorrectableErrors.explanation': {

@@ -10,16 +10,16 @@ export const storageMessages = defineMessages({
     de: '{count, plural, one {# Laufwerk} other {# Laufwerke}}',
   },
   'storage.healthyCount': {
-    en: '{healthy, number} of {total, number} healthy',
-    fr: '{healthy, number} sur {total, number} en bon état',
-    es: '{healthy, number} de {total, number} en buen estado',
-    de: '{healthy, number} von {total, number} in Ordnung',
+    en: '{healthyCount, number} of {totalCount, number} healthy',
+    fr: '{healthyCount, number} sur {totalCount, number} en bon état',
+    es: '{healthyCount, number} de {totalCount, number} en buen estado',
+    de: '{healthyCount, number} von {totalCount, number} in Ordnung',
   },
   'storage.tile.healthyUnit': {
-    en: 'of {total, number} healthy',
-    fr: 'sur {total, number} en bon état',
-    es: 'de {total, number} en buen estado',
-    de: 'von {total, number} in Ordnung',
+    en: 'of {totalCount, number} healthy',
+    fr: 'sur {totalCount, number} en bon état',
+    es: 'de {totalCount, number} en buen estado',
+    de: 'von {totalCount, number} in Ordnung',
   },
   'storage.freeUnit': { en: '{unit} free', fr: '{unit} libres', es: '{unit} libres', de: '{unit} frei' },
   'storage.usedPercent': {
@@ -114,7 +114,7 @@ export const storageMessages = defineMessages({
     en: '{name} is failing',
     fr: '{name} est défaillant',
     es: '{name} está fallando',
-    de: '{name} fällt aus',
+    de: '{name} droht auszufallen',
   },
   'storage.attention.wearingOut': {
     en: '{name} is wearing out',
@@ -126,7 +126,7 @@ export const storageMessages = defineMessages({
     en: '{name} needs attention',
     fr: '{name} est à surveiller',
     es: '{name} necesita atención',
-    de: '{name} braucht Aufmerksamkeit',
+    de: '{name} ist auffällig',
   },
   'storage.attention.overheating': {
     en: '{name} is too hot',
