@@ -60,7 +60,7 @@ export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
       control={
         <MenuButton
           variant="plain"
-          label={formatMessage('profiles.actions', { name })}
+          label={formatMessage('common.actionsFor', { name })}
           items={menuItems}
           isLoading={removal.isPending}
         />

@@ -3,10 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { ActionRow } from '@/ui/components/lists/action-row';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
-import { IconTile } from '@/ui/components/status/icon-tile';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
@@ -26,11 +25,10 @@ export function ProfilesScreen(): ReactNode {
           {profiles?.map((profile) => (
             <ProfileRow key={profile.id} profile={profile} />
           ))}
-          <ListRow
-            leading={<IconTile icon={Plus} tone="accent" size={40} />}
+          <ActionRow
+            hasTile
+            icon={Plus}
             title={formatMessage('profiles.add')}
-            titleColor="accent"
-            hasChevron={false}
             onPress={() => router.push('/profiles/edit')}
           />
         </ListGroup>

@@ -29,7 +29,7 @@ export function NetworkConfirmationBanner(): ReactNode {
     <Banner
       icon={Wifi}
       tone="accent"
-      title={formatMessage('settings.network.title')}
+      title={formatMessage('serviceError.unconfirmedNetwork.title')}
       message={formatMessage('settings.network.message')}
       action={{
         label: formatMessage('remedy.confirmNetwork'),

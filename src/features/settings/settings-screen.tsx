@@ -8,14 +8,11 @@ import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { NetworkConfirmationBanner } from './network-confirmation-banner';
-import { AlertsSection } from './sections/alerts-section';
-import { AppearanceSection } from './sections/appearance-section';
-import { DataSection } from './sections/data-section';
-import { FamilySection } from './sections/family-section';
+import { AppSection } from './sections/app-section';
+import { FeaturesSection } from './sections/features-section';
 import { PlanSection } from './sections/plan-section';
 import { PrivacySection } from './sections/privacy-section';
 import { ProfileSection } from './sections/profile-section';
-import { RequestsSection } from './sections/requests-section';
 import { SampleSection } from './sections/sample-section';
 import { ServicesSection } from './sections/services-section';
 
@@ -35,15 +32,12 @@ export function SettingsScreen(): ReactNode {
               <ProfileSection />
               {isSample && <SampleSection />}
               <ServicesSection />
-              <RequestsSection />
-              <FamilySection />
-              <AlertsSection />
             </>
           }
           secondary={
             <>
-              <AppearanceSection />
-              <DataSection />
+              <FeaturesSection />
+              <AppSection />
               <PrivacySection />
               <PlanSection />
               {!isSample && <SampleSection />}

@@ -42,6 +42,16 @@ test('a sample service cannot be edited', async () => {
   expect(screen.queryByRole('button', { name: /Jellyfin/ })).not.toBeOnTheScreen();
 });
 
+test('a long list of services expands on request', async () => {
+  await openSampleSettings();
+  await screen.findAllByText('Jellyfin');
+  expect(screen.queryByText('Pi-hole')).not.toBeOnTheScreen();
+
+  await pressButton(/^Show \d+ more services/);
+
+  expect(screen.getByText('Pi-hole')).toBeOnTheScreen();
+});
+
 test('one tap confirms an unknown network', async () => {
   const { platform } = await createConnectedPlatform(['radarr']);
   platform.setNetwork({ type: 'lan', name: 'New router' });
@@ -55,7 +65,7 @@ test('one tap confirms an unknown network', async () => {
 test('a language applies at once', async () => {
   await openSettings();
 
-  await pressButton('Theme, icon and layout');
+  await pressButton(/^Appearance/);
   await selectMenuItem('Language, System', 'Deutsch');
 
   expect(await screen.findByRole('button', { name: 'Sprache, Deutsch' })).toBeOnTheScreen();
@@ -63,7 +73,7 @@ test('a language applies at once', async () => {
 
 test('the theme is kept after a restart', async () => {
   const { app, platform } = await openSettings();
-  await pressButton('Theme, icon and layout');
+  await pressButton(/^Appearance/);
   await userEvent.press(screen.getByRole('radio', { name: 'True black' }));
   await app.unmount();
 

@@ -10,9 +10,9 @@ export const aboutMessages = defineMessages({
   },
   'about.account.detail': {
     en: 'The app talks straight to your servers. Your stats and taste are worked out on this device.',
-    fr: 'L’app parle directement à vos serveurs. Vos stats et vos goûts sont calculés sur cet appareil.',
-    es: 'La app habla directamente con tus servidores. Tus datos y gustos se calculan en este dispositivo.',
-    de: 'Die App spricht direkt mit deinen Servern. Deine Statistik wird auf diesem Gerät berechnet.',
+    fr: 'L’app communique directement avec vos serveurs. Vos statistiques et vos goûts sont calculés sur cet appareil.',
+    es: 'La app se comunica directamente con tus servidores. Tus estadísticas y gustos se calculan en este dispositivo.',
+    de: 'Die App verbindet sich direkt mit deinen Servern. Deine Statistik wird auf diesem Gerät berechnet.',
   },
   'about.keys.title': {
     en: 'Your keys stay yours',

@@ -1,12 +1,11 @@
 import { defineMessages } from '../define-messages';
 
 export const alertSettingsMessages = defineMessages({
-  'alerts.section': { en: 'Notifications', fr: 'Notifications', es: 'Notificaciones', de: 'Mitteilungen' },
   'alerts.settings': {
     en: 'Alert settings',
     fr: 'Réglages des alertes',
     es: 'Ajustes de alertas',
-    de: 'Meldungen einstellen',
+    de: 'Meldungen anpassen',
   },
   'alerts.transport': { en: 'Delivery', fr: 'Réception', es: 'Entrega', de: 'Zustellung' },
   'alerts.transport.off': { en: 'Off', fr: 'Aucune', es: 'Ninguna', de: 'Aus' },
@@ -20,15 +19,15 @@ export const alertSettingsMessages = defineMessages({
   },
   'alerts.transport.relay.note': {
     en: 'Alerts arrive at once while the app is open and only now and then while it’s closed, so choose ntfy if they can’t wait.',
-    fr: 'Les alertes arrivent aussitôt quand l’app est ouverte et de temps en temps quand elle est fermée, donc choisissez ntfy si elles sont urgentes.',
+    fr: 'Les alertes arrivent aussitôt quand l’app est ouverte, et de temps en temps quand elle est fermée. Si elles sont urgentes, choisissez ntfy.',
     es: 'Las alertas llegan al instante con la app abierta y solo de vez en cuando con la app cerrada, así que elige ntfy si no pueden esperar.',
     de: 'Bei geöffneter App kommen Meldungen sofort, bei geschlossener nur ab und zu – wähle ntfy, wenn sie nicht warten können.',
   },
   'alerts.transport.ntfy.note': {
     en: 'This app checks only now and then while it’s closed, so subscribe to the same topic in the ntfy app to be told at once.',
-    fr: 'Fermée, cette app ne vérifie que de temps en temps, donc abonnez-vous au même sujet dans l’app ntfy pour tout savoir aussitôt.',
-    es: 'Cerrada, esta app solo comprueba de vez en cuando, así que suscríbete al mismo tema en la app de ntfy para enterarte al instante.',
-    de: 'Geschlossen prüft diese App nur ab und zu – abonniere dasselbe Thema in der ntfy-App, um sofort Bescheid zu wissen.',
+    fr: 'Quand elle est fermée, l’app ne relève les alertes que de temps en temps. Pour les recevoir aussitôt, abonnez-vous au même sujet dans l’app ntfy.',
+    es: 'Cuando está cerrada, esta app solo busca alertas de vez en cuando. Para recibirlas al instante, suscríbete al mismo tema en la app de ntfy.',
+    de: 'Ist diese App geschlossen, sieht sie nur ab und zu nach. Abonniere dasselbe Thema in der ntfy-App, um sofort Bescheid zu wissen.',
   },
   'alerts.ntfy.url': {
     en: 'Server address',

@@ -38,7 +38,7 @@ export const alertMessages = defineMessages({
   },
   'alerts.off.message': {
     en: 'Find out when a film is ready, a download fails or a disk fills up.',
-    fr: 'Sachez quand un film est prêt, qu’un téléchargement échoue ou qu’un disque se remplit.',
+    fr: 'Recevez une alerte quand un film est prêt, qu’un téléchargement échoue ou qu’un disque se remplit.',
     es: 'Entérate cuando una película esté lista, falle una descarga o se llene un disco.',
     de: 'Erfahre, wenn ein Film bereit ist, ein Download fehlschlägt oder der Speicher knapp wird.',
   },

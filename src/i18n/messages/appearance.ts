@@ -1,19 +1,13 @@
 import { defineMessages } from '../define-messages';
 
 export const appearanceMessages = defineMessages({
-  'appearance.settingsRow': {
-    en: 'Theme, icon and layout',
-    fr: 'Thème, icône et disposition',
-    es: 'Tema, icono y diseño',
-    de: 'Design, Symbol und Layout',
-  },
   'appearance.preview': {
     en: 'Preview of Home',
     fr: 'Aperçu de l’accueil',
     es: 'Vista previa de Inicio',
     de: 'Vorschau der Startseite',
   },
-  'appearance.accent': { en: 'Accent colour', fr: 'Couleur d’accent', es: 'Color de acento', de: 'Akzentfarbe' },
+  'appearance.accent': { en: 'Accent colour', fr: 'Couleur d’accentuation', es: 'Color de acento', de: 'Akzentfarbe' },
   'appearance.accent.blue': { en: 'Blue', fr: 'Bleu', es: 'Azul', de: 'Blau' },
   'appearance.accent.indigo': { en: 'Indigo', fr: 'Indigo', es: 'Índigo', de: 'Indigo' },
   'appearance.accent.purple': { en: 'Purple', fr: 'Violet', es: 'Morado', de: 'Lila' },
@@ -61,16 +55,10 @@ export const appearanceMessages = defineMessages({
     es: 'Las pestañas, los atajos y el botón de esquina sustituyen a la barra lateral en ventanas estrechas.',
     de: 'Tabs, Kurzbefehle und die Ecktaste ersetzen in schmalen Fenstern die Seitenleiste.',
   },
-  'appearance.layout.count': {
-    en: '{count} of {total}',
-    fr: '{count} sur {total}',
-    es: '{count} de {total}',
-    de: '{count} von {total}',
-  },
   'appearance.layout.move': { en: 'Move {name}', fr: 'Déplacer {name}', es: 'Mover {name}', de: '{name} verschieben' },
   'appearance.layout.reset': {
     en: 'Reset to default',
-    fr: 'Rétablir par défaut',
+    fr: 'Réinitialiser',
     es: 'Restablecer',
     de: 'Zurücksetzen',
   },
@@ -89,12 +77,12 @@ export const appearanceMessages = defineMessages({
     de: 'Ein Kurzbefehl erscheint, sobald sein Dienst verbunden ist. Ausgeschaltete Hauptansichten findest du unter „Mehr“.',
   },
   'appearance.shortcuts.more': { en: 'More', fr: 'Plus', es: 'Más', de: 'Mehr' },
-  'appearance.rows': { en: 'Home rows', fr: 'Rangées de l’accueil', es: 'Filas de Inicio', de: 'Reihen' },
+  'appearance.rows': { en: 'Home rows', fr: 'Rangées de l’accueil', es: 'Filas de Inicio', de: 'Startseite' },
   'appearance.rows.note': {
     en: 'Drag the rows into your order. A row with nothing in it stays hidden.',
     fr: 'Faites glisser les rangées dans l’ordre voulu. Une rangée vide reste masquée.',
     es: 'Arrastra las filas para ordenarlas. Una fila vacía permanece oculta.',
-    de: 'Ziehe die Reihen der Startseite in deine Reihenfolge. Leere Reihen bleiben verborgen.',
+    de: 'Ziehe die Reihen an die gewünschte Stelle. Leere Reihen bleiben ausgeblendet.',
   },
   'appearance.rows.hidden.title': {
     en: 'Some rows are switched off',

@@ -32,7 +32,7 @@ export const codeSignInMessages = defineMessages({
   },
   'codeSignIn.serviceNotFound': {
     en: 'The code comes from {service}, so it needs a working address above.',
-    fr: 'Le code vient de {service} : il faut une adresse valide ci-dessus.',
+    fr: 'Le code vient de {service}\u00A0: il faut une adresse valide ci-dessus.',
     es: 'El código lo genera {service}, así que arriba hace falta una dirección que funcione.',
     de: 'Der Code kommt von {service}. Dafür muss oben eine Adresse funktionieren.',
   },

@@ -16,9 +16,9 @@ export const discoveryMessages = defineMessages({
   },
   'discovery.found.message': {
     en: 'Choose what to add. Each one is tested first.',
-    fr: 'Choisissez quoi ajouter. Chacun est d’abord testé.',
+    fr: 'Choisissez les services à ajouter. Chacun est d’abord testé.',
     es: 'Elige qué añadir. Cada uno se prueba antes.',
-    de: 'Wähle aus. Jeder Dienst wird zuerst getestet.',
+    de: 'Triff deine Auswahl. Jeder Dienst wird zuerst getestet.',
   },
   'discovery.testing.title': {
     en: '{count, plural, one {Testing # service} other {Testing # services}}',
@@ -100,15 +100,15 @@ export const discoveryMessages = defineMessages({
   },
   'discovery.detail.loopbackOnly': {
     en: 'Only open to the server. Enter its address.',
-    fr: 'Ouvert au seul serveur. Saisissez son adresse.',
-    es: 'Solo abierto al servidor. Escribe su dirección.',
+    fr: 'Accessible depuis le serveur uniquement. Saisissez son adresse.',
+    es: 'Solo accesible desde el servidor. Escribe su dirección.',
     de: 'Nur vom Server aus erreichbar. Gib die Adresse ein.',
   },
   'discovery.freeTier.title': {
-    en: 'The free plan has one service',
+    en: 'The free plan includes one service',
     fr: 'La formule gratuite comprend un service',
     es: 'El plan gratuito incluye un servicio',
-    de: 'Gratis ist ein Dienst',
+    de: 'Ein Dienst ist kostenlos',
   },
   'discovery.freeTier.message': {
     en: 'Pro imports them all.',

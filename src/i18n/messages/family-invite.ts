@@ -95,10 +95,10 @@ export const familyInviteMessages = defineMessages({
     de: 'Wer diese Einladung hat, kann sich als {name} anmelden. Sie enthält keinen deiner Schlüssel.',
   },
   'family.invite.noPin': {
-    en: 'An invite needs one, and this device has none stored.',
-    fr: 'Une invitation en a besoin, et cet appareil n’en a aucun.',
-    es: 'Una invitación lo necesita y este dispositivo no tiene ninguno.',
-    de: 'Eine Einladung braucht sie, und auf diesem Gerät ist keine gespeichert.',
+    en: 'It needs a family PIN, and this device has none stored.',
+    fr: 'Il lui faut un code PIN familial, et aucun n’est enregistré sur cet appareil.',
+    es: 'Necesita un PIN familiar y este dispositivo no tiene ninguno guardado.',
+    de: 'Sie braucht eine Familien-PIN, und auf diesem Gerät ist keine gespeichert.',
   },
   'family.invite.noService': {
     en: 'Switch on a shared service in Family first.',
@@ -123,7 +123,7 @@ export const familyInviteMessages = defineMessages({
     en: '4 to 6 digits. It brings your own setup back, and can’t be reset.',
     fr: '4 à 6 chiffres. Il rétablit votre configuration et ne peut pas être réinitialisé.',
     es: 'De 4 a 6 dígitos. Recupera tu configuración y no se puede restablecer.',
-    de: '4 bis 6 Ziffern. Nur mit ihr kommst du zurück zu deinen Diensten.',
+    de: '4 bis 6 Ziffern. Sie entsperrt deine Dienste und lässt sich nicht zurücksetzen.',
   },
   'family.device.pin.reused': {
     en: 'That’s the family PIN. Choose a different one.',

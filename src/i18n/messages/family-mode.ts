@@ -5,8 +5,8 @@ export const familyModeMessages = defineMessages({
   'familyMode.summary': {
     en: 'Browse, watch and request. Everything else needs the PIN.',
     fr: 'Parcourez, regardez et demandez. Le reste nécessite le code PIN.',
-    es: 'Explora, mira y solicita. Para lo demás hace falta el PIN.',
-    de: 'Stöbern, ansehen und anfragen. Alles andere braucht die PIN.',
+    es: 'Explora, reproduce y solicita. Para lo demás hace falta el PIN.',
+    de: 'Stöbern, ansehen und anfragen. Für alles andere brauchst du die PIN.',
   },
   'familyMode.services': {
     en: 'Shared with you',
@@ -28,14 +28,14 @@ export const familyModeMessages = defineMessages({
   },
   'familyMode.join.message': {
     en: 'You’re invited to browse, watch and request films and series. Joining is free.',
-    fr: 'On vous invite à parcourir, regarder et demander. C’est gratuit.',
-    es: 'Te han invitado a explorar, ver y solicitar. Es gratis.',
-    de: 'Du bist zum Stöbern, Ansehen und Anfragen eingeladen. Kostenlos.',
+    fr: 'On vous invite à regarder et à demander des films et des séries. C’est gratuit.',
+    es: 'Te han invitado a ver y solicitar películas y series. Unirse es gratis.',
+    de: 'Du kannst hier Filme und Serien ansehen und anfragen. Der Beitritt ist kostenlos.',
   },
   'familyMode.join.signInLater': {
     en: 'Sign-in needed',
     fr: 'Connexion requise',
-    es: 'Requiere acceso',
+    es: 'Requiere cuenta',
     de: 'Anmeldung nötig',
   },
   'familyMode.join.note': {
@@ -67,7 +67,7 @@ export const familyModeMessages = defineMessages({
     en: 'Sign in with your own account, so that your progress stays yours.',
     fr: 'Utilisez votre propre compte pour garder votre progression.',
     es: 'Usa tu propia cuenta para conservar tu progreso.',
-    de: 'Nutze dein eigenes Konto, damit dein Fortschritt deiner bleibt.',
+    de: 'Melde dich mit deinem eigenen Konto an, um deinen Fortschritt zu behalten.',
   },
   'familyMode.askOwner': {
     en: 'Ask the person who invited you for a new invite.',
@@ -127,7 +127,7 @@ export const familyModeMessages = defineMessages({
     en: 'Try again in {time}',
     fr: 'Réessayez dans {time}',
     es: 'Inténtalo de nuevo en {time}',
-    de: 'Versuch es in {time} erneut',
+    de: 'Versuche es in {time} erneut',
   },
   'pin.digitCount': {
     en: '{count, plural, one {# digit} other {# digits}} entered',

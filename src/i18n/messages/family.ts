@@ -2,11 +2,11 @@ import { defineMessages } from '../define-messages';
 
 export const familyMessages = defineMessages({
   'family.title': { en: 'Family', fr: 'Famille', es: 'Familia', de: 'Familie' },
-  'family.settingsRow': {
-    en: 'Members and invites',
-    fr: 'Membres et invitations',
-    es: 'Miembros e invitaciones',
-    de: 'Mitglieder und Einladungen',
+  'family.showMembers': {
+    en: 'Show members',
+    fr: 'Voir les membres',
+    es: 'Ver miembros',
+    de: 'Mitglieder anzeigen',
   },
   'paywall.family.headline': {
     en: 'Share your library with your family',
@@ -36,8 +36,8 @@ export const familyMessages = defineMessages({
   'family.benefit.watch.title': {
     en: 'They watch and request',
     fr: 'Ils regardent et demandent',
-    es: 'Ven y solicitan',
-    de: 'Sie schauen und fragen an',
+    es: 'Pueden ver y solicitar',
+    de: 'Ansehen und anfragen',
   },
   'family.benefit.watch.detail': {
     en: 'With their own progress and requests',
@@ -85,7 +85,7 @@ export const familyMessages = defineMessages({
   'family.loadFailed': {
     en: 'Couldn’t open your family',
     fr: 'Impossible d’ouvrir votre famille',
-    es: 'No se pudo abrir tu familia',
+    es: 'No se ha podido abrir tu familia',
     de: 'Familie konnte nicht geöffnet werden',
   },
   'family.lapsed.title': {
@@ -155,7 +155,7 @@ export const familyMessages = defineMessages({
     es: 'La app no puede retirar su acceso a {services}. Hazlo en el servidor.',
     de: 'Die App kann den Zugang zu {services} nicht beenden. Entferne ihn dort selbst.',
   },
-  'family.controls': { en: 'Controls', fr: 'Contrôles', es: 'Controles', de: 'Kontrolle' },
+  'family.controls': { en: 'Controls', fr: 'Contrôle', es: 'Control', de: 'Freigaben und PIN' },
   'family.approval': {
     en: 'Approve requests',
     fr: 'Approuver les demandes',
@@ -199,7 +199,7 @@ export const familyMessages = defineMessages({
   },
   'family.approval.off': {
     en: 'They download straight away',
-    fr: 'Elles partent sans attendre',
+    fr: 'Le téléchargement démarre aussitôt',
     es: 'Se descargan al momento',
     de: 'Sie werden sofort geladen',
   },

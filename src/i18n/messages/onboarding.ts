@@ -5,7 +5,7 @@ export const onboardingMessages = defineMessages({
     en: 'Your media and servers, in one place',
     fr: 'Médias et serveurs, enfin réunis',
     es: 'Tu contenido y tus servidores, juntos',
-    de: 'Medien und Server an einem Ort',
+    de: 'Medien und Server an einem\u00A0Ort',
   },
   'onboarding.message': {
     en: 'Connects straight to the services you host. No account, and your keys stay on this device.',

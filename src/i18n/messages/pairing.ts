@@ -19,7 +19,7 @@ export const pairingMessages = defineMessages({
     es: 'Vuelve a vincular o cambia los permisos',
     de: 'Neu koppeln oder Berechtigungen ändern',
   },
-  'pairing.connecting': { en: 'Connecting', fr: 'Connexion', es: 'Conectando', de: 'Verbindet' },
+  'pairing.connecting': { en: 'Connecting', fr: 'Connexion', es: 'Conectando', de: 'Wird verbunden' },
   'pairing.security.pinned': {
     en: 'Certificate matches the code',
     fr: 'Certificat conforme au code',

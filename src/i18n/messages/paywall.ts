@@ -121,7 +121,7 @@ export const paywallMessages = defineMessages({
   'paywall.privacyPolicy': { en: 'Privacy policy', fr: 'Confidentialité', es: 'Privacidad', de: 'Datenschutz' },
   'paywall.unlocked': {
     en: 'Pro is unlocked. Thank you!',
-    fr: 'Pro est débloqué. Merci !',
+    fr: 'Pro est débloqué. Merci\u00A0!',
     es: 'Pro está activado. ¡Gracias!',
     de: 'Pro ist freigeschaltet. Danke!',
   },

@@ -31,12 +31,6 @@ export const profileMessages = defineMessages({
   },
   'profiles.add': { en: 'Add a profile', fr: 'Ajouter un profil', es: 'Añadir un perfil', de: 'Profil hinzufügen' },
   'profiles.rename': { en: 'Rename', fr: 'Renommer', es: 'Cambiar nombre', de: 'Umbenennen' },
-  'profiles.actions': {
-    en: 'Actions for {name}',
-    fr: 'Actions pour {name}',
-    es: 'Acciones de {name}',
-    de: 'Aktionen für {name}',
-  },
   'profiles.name.required': {
     en: 'Enter a name.',
     fr: 'Saisissez un nom.',

@@ -158,12 +158,6 @@ export const serviceFormMessages = defineMessages({
     es: 'Revisa tus credenciales y prueba de nuevo.',
     de: 'Prüfe deine Zugangsdaten und teste erneut.',
   },
-  'serviceForm.storageAdvice': {
-    en: 'Check that this device has free space, then try again.',
-    fr: 'Vérifiez qu’il reste de l’espace sur cet appareil, puis réessayez.',
-    es: 'Comprueba que queda espacio en este dispositivo y vuelve a intentarlo.',
-    de: 'Prüfe, ob auf diesem Gerät Speicher frei ist, und versuche es erneut.',
-  },
   'serviceForm.remove': {
     en: 'Remove service',
     fr: 'Retirer le service',
@@ -199,8 +193,8 @@ export const serviceFormMessages = defineMessages({
   },
   'serviceForm.missing.title': {
     en: 'This service isn’t here any more',
-    fr: 'Ce service n’est plus là',
-    es: 'Este servicio ya no está',
+    fr: 'Ce service n’existe plus',
+    es: 'Este servicio ya no existe',
     de: 'Diesen Dienst gibt es nicht mehr',
   },
   'serviceForm.missing.message': {

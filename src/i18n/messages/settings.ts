@@ -2,6 +2,14 @@ import { defineMessages } from '../define-messages';
 
 export const settingsMessages = defineMessages({
   'settings.services': { en: 'Services', fr: 'Services', es: 'Servicios', de: 'Dienste' },
+  'settings.services.showMore': {
+    en: '{count, plural, one {Show # more service} other {Show # more services}}',
+    fr: '{count, plural, one {Afficher # autre service} other {Afficher # autres services}}',
+    es: '{count, plural, one {Mostrar # servicio más} other {Mostrar # servicios más}}',
+    de: '{count, plural, one {# weiteren anzeigen} other {# weitere anzeigen}}',
+  },
+  'settings.features': { en: 'This profile', fr: 'Ce profil', es: 'Este perfil', de: 'Dieses Profil' },
+  'settings.app': { en: 'General', fr: 'Général', es: 'General', de: 'Allgemein' },
   'settings.appearance': { en: 'Appearance', fr: 'Apparence', es: 'Apariencia', de: 'Darstellung' },
   'settings.theme': { en: 'Theme', fr: 'Thème', es: 'Tema', de: 'Design' },
   'settings.theme.system': { en: 'System', fr: 'Système', es: 'Sistema', de: 'System' },
@@ -10,12 +18,6 @@ export const settingsMessages = defineMessages({
   'settings.theme.black': { en: 'True black', fr: 'Noir absolu', es: 'Negro puro', de: 'Tiefschwarz' },
   'settings.language': { en: 'Language', fr: 'Langue', es: 'Idioma', de: 'Sprache' },
   'settings.language.system': { en: 'System', fr: 'Système', es: 'Sistema', de: 'System' },
-  'settings.network.title': {
-    en: 'Is this your home network?',
-    fr: 'Est-ce votre réseau domestique ?',
-    es: '¿Es esta la red de tu casa?',
-    de: 'Ist das dein Heimnetz?',
-  },
   'settings.network.message': {
     en: 'Home addresses are used only once you confirm it.',
     fr: 'Les adresses locales ne serviront qu’après votre confirmation.',

@@ -14,7 +14,7 @@ export const sshMessages = defineMessages({
     de: '{authKind, select, sshKey {Der Server braucht den passenden öffentlichen Schlüssel in ~/.ssh/authorized_keys.} sshPrompts {Das Terminal fragt bei jeder Verbindung nach deinem Passwort oder Einmalcode.} other {Dein Passwort wird erst gesendet, wenn du dem Schlüssel des Servers vertraust.}}',
   },
   'serviceForm.credential.sshKey': { en: 'Key', fr: 'Clé', es: 'Clave', de: 'Schlüssel' },
-  'serviceForm.credential.sshPrompts': { en: 'Ask me', fr: 'Demander', es: 'Preguntar', de: 'Abfrage' },
+  'serviceForm.credential.sshPrompts': { en: 'Ask me', fr: 'Demander', es: 'Preguntar', de: 'Fragen' },
   'serviceForm.credential.passphrase': {
     en: 'Passphrase',
     fr: 'Phrase secrète',
@@ -45,6 +45,12 @@ export const sshMessages = defineMessages({
     fr: 'Aucun serveur SSH n’a répondu. Vérifiez l’adresse et le port.',
     es: 'No ha respondido ningún servidor SSH. Revisa la dirección y el puerto.',
     de: 'Kein SSH-Server hat geantwortet. Prüfe Adresse und Port.',
+  },
+  'sshForm.testNote': {
+    en: 'Test only finds the server. Your sign-in is checked when the terminal opens.',
+    fr: 'Le test cherche seulement le serveur. Vos identifiants sont vérifiés à l’ouverture du terminal.',
+    es: 'La prueba solo busca el servidor. Tus credenciales se comprueban al abrir el terminal.',
+    de: 'Der Test sucht nur den Server. Deine Zugangsdaten werden beim Öffnen des Terminals geprüft.',
   },
   'sshForm.passphraseHint': { en: 'Optional', fr: 'Facultative', es: 'Opcional', de: 'Optional' },
   'sshForm.key.generate': {
@@ -109,7 +115,7 @@ export const sshMessages = defineMessages({
   'hostKey.unknown.title': {
     en: 'Is this {service}?',
     fr: 'Est-ce bien {service} ?',
-    es: '¿Es este {service}?',
+    es: '¿Este servidor es {service}?',
     de: 'Ist das {service}?',
   },
   'hostKey.unknown.message': {

@@ -3,9 +3,9 @@ import { defineMessages } from '../define-messages';
 export const syncErrorMessages = defineMessages({
   'syncError.wrongPassphrase.title': {
     en: 'The passphrase doesn’t fit',
-    fr: 'La phrase secrète ne convient pas',
+    fr: 'Phrase secrète incorrecte',
     es: 'La frase no es la correcta',
-    de: 'Die Passphrase passt nicht',
+    de: 'Falsche Passphrase',
   },
   'syncError.wrongPassphrase.message': {
     en: '{source, select, file {This passphrase doesn’t open the backup. Check capitals and spaces.} other {The data on the server is encrypted with another one. Enter the passphrase that your other devices use.}}',

@@ -7,7 +7,6 @@ export const syncMessages = defineMessages({
     es: 'Sincronización y copias',
     de: 'Sync und Backup',
   },
-  'sync.settingsSection': { en: 'Your data', fr: 'Vos données', es: 'Tus datos', de: 'Deine Daten' },
   'sync.onboarding': {
     en: 'Restore or sync',
     fr: 'Restaurer ou synchroniser',
@@ -16,7 +15,7 @@ export const syncMessages = defineMessages({
   },
   'sync.state.on': { en: 'On', fr: 'Activée', es: 'Activada', de: 'Ein' },
   'sync.state.off': { en: 'Off', fr: 'Désactivée', es: 'Desactivada', de: 'Aus' },
-  'sync.state.failed': { en: 'Not syncing', fr: 'En échec', es: 'Con errores', de: 'Gestört' },
+  'sync.state.failed': { en: 'Not syncing', fr: 'En échec', es: 'Con errores', de: 'Fehler' },
   'sync.introduction.title': {
     en: 'Set up once, use everywhere',
     fr: 'Une configuration, tous vos appareils',

@@ -24,12 +24,12 @@ interface MonitorOptions {
 
 /** A run that fails is not reported: the next one repeats its work. */
 async function repeatUntilAborted(
-  work: () => Promise<unknown>,
+  runTask: () => Promise<unknown>,
   intervalMs: number,
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {
-    await attemptAsync(work);
+    await attemptAsync(runTask);
     await attemptAsync(() => delay(intervalMs, { signal }));
   }
 }

@@ -34,7 +34,7 @@ function createNotifications(alerts: Alert[], i18n: I18n): LocalNotification[] {
   return [{ id: 'summary', title, body, path: '/alerts' }];
 }
 
-/** Stores the alerts that the user has not switched off, and notifies about those that are news. */
+/** Stores the alerts that the user has not switched off, and notifies about those that were not stored before. */
 export async function receiveAlerts({ runtime, i18n, preferences }: AlertContext, alerts: Alert[]): Promise<void> {
   const disabledEvents: string[] = difference(ALERT_EVENTS, preferences.events);
   const enabledAlerts = alerts

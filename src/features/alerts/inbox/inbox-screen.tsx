@@ -94,6 +94,7 @@ function InboxBody({ alerts }: { alerts: StoredAlert[] | undefined }): ReactNode
           icon={Bell}
           title={formatMessage('alerts.empty.title')}
           message={formatMessage('alerts.empty.message')}
+          secondaryAction={{ label: formatMessage('alerts.settings'), onPress: () => router.push(SETTINGS_PATH) }}
         />
       )}
     </ScrollScreen>

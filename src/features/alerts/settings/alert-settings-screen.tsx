@@ -80,7 +80,7 @@ function AlertSettingsForm({
   const isTransportSaved = transport !== 'off' && transport === preferences.transport;
   useUnsavedChangesGuard(isDirty);
 
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (form: AlertFormOutput) => saveAlertPreferences(runtime, preferences.profileId, form),
     onSuccess(_result, form) {
       playSuccessHaptic();
@@ -92,9 +92,9 @@ function AlertSettingsForm({
   const saveButton = (
     <Button
       label={formatMessage('common.save')}
-      isLoading={save.isPending}
+      isLoading={saveMutation.isPending}
       isDisabled={!isDirty}
-      onPress={() => void handleSubmit((form) => save.mutate(form), playErrorHaptic)()}
+      onPress={() => void handleSubmit((form) => saveMutation.mutate(form), playErrorHaptic)()}
     />
   );
 

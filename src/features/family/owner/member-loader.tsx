@@ -31,7 +31,7 @@ export function MemberLoader({ Content }: { Content: (props: MemberProps) => Rea
           icon={UserX}
           title={formatMessage('family.member.missing.title')}
           message={formatMessage('family.member.missing.message')}
-          action={{ label: formatMessage('family.settingsRow'), onPress: () => router.dismissTo('/family') }}
+          action={{ label: formatMessage('family.showMembers'), onPress: () => router.dismissTo('/family') }}
         />
       </ScrollScreen>
     );

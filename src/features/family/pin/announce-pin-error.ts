@@ -1,8 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
-
+import { announceText } from '@/ui/announcements';
 import { playErrorHaptic } from '@/ui/haptics';
 
 export function announcePinError(message: string): void {
   playErrorHaptic();
-  AccessibilityInfo.announceForAccessibility(message);
+  announceText(message);
 }

@@ -14,8 +14,8 @@ function describeFailure(error: Error, host: string, formatMessage: FormatMessag
     return {
       icon: CircleAlert,
       tone: 'danger',
-      title: formatMessage('serviceForm.saveFailed'),
-      message: formatMessage('serviceForm.storageAdvice'),
+      title: formatMessage('settings.storageError.title'),
+      message: formatMessage('settings.storageError.message'),
     };
   }
   const description = describeServiceError(error, host, formatMessage);

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/ui/components/text';
@@ -21,7 +21,7 @@ export function Fingerprint({ label, fingerprint }: { label: string; fingerprint
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text selectable style={styles.digits}>
+      <Text selectable variant="code" style={styles.digits}>
         {formatFingerprint(fingerprint)}
       </Text>
     </View>
@@ -30,5 +30,5 @@ export function Fingerprint({ label, fingerprint }: { label: string; fingerprint
 
 const styles = StyleSheet.create((theme) => ({
   fingerprint: { gap: theme.spacing.xs },
-  digits: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  digits: { fontSize: theme.typography.body.fontSize, lineHeight: theme.typography.body.lineHeight },
 }));

@@ -49,7 +49,7 @@ export function useConnectionTest(
   );
 
   /** An address that has refused its credential is not probed, so the live connection cannot identify it. */
-  async function isSavedLocalAddressInDoubt(url: string, { profileId }: Service): Promise<boolean> {
+  async function isSavedLocalAddressUnverified(url: string, { profileId }: Service): Promise<boolean> {
     if (summary?.errorsByRoute?.local?.details.reason === 'otherInstance') {
       return true;
     }
@@ -63,7 +63,7 @@ export function useConnectionTest(
   async function confirmLocalAddress({ type, addresses }: ConnectionSettings): Promise<boolean> {
     const url = addresses.local?.url;
     const isSavedAddress = url !== undefined && url === editedService?.addresses.local?.url;
-    if (!isSavedAddress || !(await isSavedLocalAddressInDoubt(url, editedService))) {
+    if (!isSavedAddress || !(await isSavedLocalAddressUnverified(url, editedService))) {
       return true;
     }
     return confirm({

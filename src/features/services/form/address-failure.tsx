@@ -1,14 +1,13 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
 
 import type { Route, ServiceAddress } from '@/database/schema/services';
 import { describeServiceError } from '@/features/service-state/describe-service-error';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { Text } from '@/ui/components/text';
 
+import { FailureText } from '../connection-test/failure-text';
 import { CertificateReview } from './certificate-review';
 import type { ServiceFormValues } from './form-schema';
 
@@ -49,14 +48,12 @@ export function AddressFailure({
 
   return (
     <>
-      <View accessible role="alert" aria-live="polite">
-        <Text variant="bodyStrong" color="danger">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {redirectUrl === undefined ? message : formatMessage('serviceTest.redirect.message', { url: redirectUrl })}
-        </Text>
-      </View>
+      <FailureText
+        title={title}
+        message={
+          redirectUrl === undefined ? message : formatMessage('serviceTest.redirect.message', { url: redirectUrl })
+        }
+      />
       {redirectUrl !== undefined && (
         <Button
           variant="secondary"

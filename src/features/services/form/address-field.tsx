@@ -1,17 +1,14 @@
 import type { ServiceDefinition } from '@media-control/services/model/service-definition';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Route, ServiceAddress } from '@/database/schema/services';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
-import { Spinner } from '@/ui/components/feedback/spinner';
-import { Badge } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
 
+import { ResultBadge } from '../connection-test/result-badge';
 import { StageList } from '../connection-test/stage-list';
 import type { AddressResult } from '../connection-test/test-report';
 import { AddressFailure, type RemedyProps } from './address-failure';
@@ -32,20 +29,6 @@ interface AddressFieldProps extends RemedyProps {
 
 function getExampleAddress({ type, defaultPort }: ServiceDefinition, route: Route): string {
   return route === 'local' ? `192.168.1.20:${defaultPort}` : `${type}.example.com`;
-}
-
-export function ResultBadge({ result: { stage, status, probe } }: { result: AddressResult }): ReactNode {
-  const { formatMessage } = useI18n();
-
-  if (status === 'running') {
-    return <Spinner />;
-  }
-  if (!probe || (status === 'failed' && stage !== 'credential')) {
-    return <Badge tone="danger" label={formatMessage('serviceTest.status.failed')} />;
-  }
-  const latency = formatMessage('serviceTest.latency', { latencyMs: probe.latencyMs });
-  const label = status === 'passed' ? latency : joinDetails([formatMessage('serviceTest.found'), latency]);
-  return <Badge tone="success" icon={Check} label={label} />;
 }
 
 /** One address, the URL that it stands for, and the result of its test. */

@@ -5,11 +5,11 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 
 import { describeServiceError } from '@/features/service-state/describe-service-error';
 import type { FormatMessage } from '@/i18n/catalog';
 import { useI18n } from '@/i18n/use-i18n';
+import { announceText } from '@/ui/announcements';
 import { Button } from '@/ui/components/controls/button';
 import { TextButton } from '@/ui/components/controls/text-button';
 import { FieldError } from '@/ui/components/fields/field-error';
@@ -64,7 +64,7 @@ export function CodeSignInField(props: CodeSignInFieldProps): ReactNode {
     onToken(newToken) {
       onChange(newToken);
       playSuccessHaptic();
-      AccessibilityInfo.announceForAccessibility(formatMessage('codeSignIn.signedIn'));
+      announceText(formatMessage('codeSignIn.signedIn'));
     },
   });
 

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { Icon } from '@/ui/components/icon';
 import { Section } from '@/ui/components/layout/section';
+import { ActionRow } from '@/ui/components/lists/action-row';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
 
 import { MAX_HEADER_COUNT, type ServiceFormValues } from './form-schema';
 import { FormTextField } from './form-text-field';
@@ -52,11 +51,9 @@ export function ProxyFields(): ReactNode {
       ))}
       {headers.length < MAX_HEADER_COUNT && (
         <ListGroup>
-          <ListRow
+          <ActionRow
+            icon={Plus}
             title={formatMessage('serviceForm.header.add')}
-            titleColor="accent"
-            leading={<Icon icon={Plus} color="accent" />}
-            hasChevron={false}
             onPress={() => append({ name: '', value: '' })}
           />
         </ListGroup>

@@ -8,9 +8,8 @@ import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
-import { Icon } from '@/ui/components/icon';
+import { ActionRow } from '@/ui/components/lists/action-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
 
 interface RemoveServiceButtonProps {
   service: Service;
@@ -43,18 +42,17 @@ export function RemoveServiceButton({ service, isDisabled, onConfirm }: RemoveSe
       showToast({
         kind: 'error',
         title: formatMessage('serviceForm.removeFailed', messageValues),
-        message: formatMessage('serviceForm.storageAdvice'),
+        message: formatMessage('settings.storageError.message'),
       });
     }
   }
 
   return (
     <ListGroup>
-      <ListRow
+      <ActionRow
+        icon={Trash}
+        tone="danger"
         title={formatMessage('serviceForm.remove')}
-        titleColor="danger"
-        leading={<Icon icon={Trash} color="danger" />}
-        hasChevron={false}
         isDisabled={isDisabled}
         onPress={() => void confirmRemoval()}
       />

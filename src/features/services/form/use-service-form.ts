@@ -4,15 +4,16 @@ import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useNavigation } from 'expo-router';
 import { useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { ConnectionSummary } from '@/connections/routing/connection-summary';
 import { useRuntime } from '@/connections/runtime-context';
 import { renameService } from '@/connections/service-actions';
 import { createServiceHttpClient } from '@/connections/service-http-client';
 import type { Service } from '@/database/schema/services';
+import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
-import { showToast } from '@/ui/components/feedback/show-toast';
+import { announceText } from '@/ui/announcements';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 
@@ -73,7 +74,7 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
     if (finalReport) {
       const status = hasPassedAddress(finalReport) ? 'passed' : 'failed';
       const playHaptic = status === 'passed' ? playSuccessHaptic : playErrorHaptic;
-      AccessibilityInfo.announceForAccessibility(formatMessage(`serviceTest.status.${status}`));
+      announceText(formatMessage(`serviceTest.status.${status}`));
       playHaptic();
     }
   }
@@ -108,15 +109,7 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
     }
   }
 
-  const saveMutation = useMutation({
-    mutationFn: saveValues,
-    onError: () =>
-      showToast({
-        kind: 'error',
-        title: formatMessage('serviceForm.saveFailed'),
-        message: formatMessage('serviceForm.storageAdvice'),
-      }),
-  });
+  const saveMutation = useMutation({ mutationFn: saveValues, onError: useShowStorageError() });
 
   function submitForm(handleValues: (values: ServiceFormValues) => unknown): void {
     Keyboard.dismiss();

@@ -11,10 +11,9 @@ import { FingerprintCommandRow, HostKeyRow } from '@/features/terminal/status/ho
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
-import { Icon } from '@/ui/components/icon';
 import { Section } from '@/ui/components/layout/section';
+import { ActionRow } from '@/ui/components/lists/action-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
 
 /** Shows the pinned host key. This is the only place where a changed key can be trusted. */
 export function HostKeySection({ service }: { service: Service }): ReactNode {
@@ -54,11 +53,10 @@ export function HostKeySection({ service }: { service: Service }): ReactNode {
         {changedKey && <HostKeyRow kind="changed" hostKey={changedKey} />}
         {changedKey && <FingerprintCommandRow hostKey={changedKey} />}
         {changedKey && (
-          <ListRow
+          <ActionRow
+            icon={ShieldAlert}
+            tone="danger"
             title={formatMessage('hostKey.replace')}
-            titleColor="danger"
-            leading={<Icon icon={ShieldAlert} color="danger" />}
-            hasChevron={false}
             onPress={() => replacement.mutate(changedKey)}
           />
         )}

@@ -12,7 +12,7 @@ import { TextButton } from '@/ui/components/controls/text-button';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { FieldError } from '@/ui/components/fields/field-error';
-import { Icon, type IconComponent } from '@/ui/components/icon';
+import { ActionRow } from '@/ui/components/lists/action-row';
 import { CodeRow } from '@/ui/components/lists/code-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
@@ -21,26 +21,6 @@ import { IconTile } from '@/ui/components/status/icon-tile';
 import { isPrivateKey, type SshFormValues } from './ssh-form-values';
 
 const MAX_KEY_SIZE_BYTES = 32 * 1024;
-
-function ActionRow({
-  icon,
-  title,
-  onPress,
-}: {
-  icon: IconComponent;
-  title: string;
-  onPress: () => Promise<void>;
-}): ReactNode {
-  return (
-    <ListRow
-      title={title}
-      titleColor="accent"
-      leading={<Icon icon={icon} color="accent" />}
-      hasChevron={false}
-      onPress={() => void onPress()}
-    />
-  );
-}
 
 /** Pastes, imports or generates the form's key. The private key itself is never shown. */
 export function PrivateKeyField({ control }: { control: Control<SshFormValues> }): ReactNode {
@@ -80,13 +60,13 @@ export function PrivateKeyField({ control }: { control: Control<SshFormValues> }
     return (
       <>
         <ListGroup>
-          <ActionRow icon={KeyRound} title={formatMessage('sshForm.key.generate')} onPress={generateKey} />
+          <ActionRow icon={KeyRound} title={formatMessage('sshForm.key.generate')} onPress={() => void generateKey()} />
           <ActionRow
             icon={ClipboardPaste}
             title={formatMessage('sshForm.key.paste')}
-            onPress={async () => acceptKey(await clipboard.readText())}
+            onPress={() => void clipboard.readText().then(acceptKey)}
           />
-          <ActionRow icon={FileUp} title={formatMessage('sshForm.key.import')} onPress={importKey} />
+          <ActionRow icon={FileUp} title={formatMessage('sshForm.key.import')} onPress={() => void importKey()} />
         </ListGroup>
         {errorMessage !== undefined && <FieldError message={errorMessage} />}
       </>
@@ -117,7 +97,7 @@ export function PrivateKeyField({ control }: { control: Control<SshFormValues> }
     <ListGroup>
       {keyRow}
       <CodeRow label={formatMessage('sshForm.key.public')} code={publicKey} />
-      <ActionRow icon={Copy} title={formatMessage('sshForm.key.copy')} onPress={() => copyPublicKey(publicKey)} />
+      <ActionRow icon={Copy} title={formatMessage('sshForm.key.copy')} onPress={() => void copyPublicKey(publicKey)} />
     </ListGroup>
   );
 }

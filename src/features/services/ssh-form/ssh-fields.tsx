@@ -12,8 +12,8 @@ import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
+import { ResultBadge } from '../connection-test/result-badge';
 import type { TestReport } from '../connection-test/test-report';
-import { ResultBadge } from '../form/address-field';
 import { PrivateKeyField } from './private-key-field';
 import { readSshSettings, type SshFormValues } from './ssh-form-values';
 
@@ -33,7 +33,7 @@ export function HostFields({ control, report }: { control: Control<SshFormValues
         label={formatMessage(`serviceForm.address.${route}`)}
         placeholder={formatMessage('serviceForm.address.example', { address: EXAMPLE_HOSTS[route] })}
         inputMode="url"
-        trailing={result && <ResultBadge result={result} />}
+        trailing={result && <ResultBadge result={result} isCredentialTested={false} />}
         errorMessage={result?.error && formatMessage('sshForm.noServer')}
       />
     );
@@ -45,6 +45,7 @@ export function HostFields({ control, report }: { control: Control<SshFormValues
         {ROUTES.map(renderHostField)}
         <ControlledTextField control={control} name="port" label={formatMessage('sshForm.port')} inputMode="numeric" />
       </ListGroup>
+      <Footnote>{formatMessage('sshForm.testNote')}</Footnote>
     </Section>
   );
 }

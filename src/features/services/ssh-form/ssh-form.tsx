@@ -9,8 +9,6 @@ import type { ServiceSecrets } from '@/connections/service-secrets';
 import type { Service } from '@/database/schema/services';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
-import { Button } from '@/ui/components/controls/button';
-import { ButtonRow } from '@/ui/components/controls/button-row';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { ListGroup } from '@/ui/components/lists/list-group';
@@ -18,6 +16,7 @@ import { FormScreen } from '@/ui/navigation/form-screen';
 
 import { runConnectionTest } from '../connection-test/run-connection-test';
 import type { TestReport } from '../connection-test/test-report';
+import { FormButtons } from '../form/form-buttons';
 import { RemoveServiceButton } from '../form/remove-service-button';
 import { useCloseForm } from '../form/use-close-form';
 import { useSaveTestedService } from '../form/use-save-tested-service';
@@ -64,21 +63,13 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
   const saving = useMutation({ mutationFn: saveValues, onError: useShowStorageError() });
 
   const footer = (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={formatMessage('serviceForm.test')}
-        isLoading={testing.isPending}
-        isDisabled={saving.isPending}
-        onPress={() => void handleSubmit((values) => testing.mutate(values))()}
-      />
-      <Button
-        label={formatMessage('common.save')}
-        isLoading={saving.isPending}
-        isDisabled={testing.isPending}
-        onPress={() => void handleSubmit((values) => saving.mutate(values))()}
-      />
-    </ButtonRow>
+    <FormButtons
+      hasTested={testing.isSuccess}
+      isTesting={testing.isPending}
+      isSaving={saving.isPending}
+      onTest={() => void handleSubmit((values) => testing.mutate(values))()}
+      onSave={() => void handleSubmit((values) => saving.mutate(values))()}
+    />
   );
 
   return (

@@ -1,6 +1,4 @@
-import { useRouter } from 'expo-router';
 import Bug from 'lucide-react-native/icons/bug';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
 import { useRuntime } from '@/connections/runtime-context';
@@ -9,14 +7,12 @@ import { AppLockRow } from '@/features/app-lock/app-lock-row';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
 import { SwitchRow } from '@/ui/components/lists/switch-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
 
 import { useSaveSettings } from '../use-save-settings';
 
 export function PrivacySection(): ReactNode {
-  const router = useRouter();
   const { formatMessage } = useI18n();
   const { crashReporter } = useRuntime().platform;
   const settings = useSettings();
@@ -35,11 +31,6 @@ export function PrivacySection(): ReactNode {
             onValueChange={(isCrashReportingEnabled) => saveSettings({ isCrashReportingEnabled })}
           />
         )}
-        <ListRow
-          leading={<IconTile icon={Info} />}
-          title={formatMessage('about.title')}
-          onPress={() => router.push('/settings/about')}
-        />
       </ListGroup>
     </Section>
   );

@@ -60,6 +60,7 @@ export function UnlockStep({ envelope, onUnlock }: UnlockStepProps): ReactNode {
         autoFocus
         autoComplete="off"
         returnKeyType="go"
+        enablesReturnKeyAutomatically
         label={formatMessage('passphrase.label')}
         value={passphrase}
         errorMessage={fieldError?.message}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useLiveAnnouncement } from '@/ui/announcements';
 import { Button, type ButtonAction } from '@/ui/components/controls/button';
 import type { IconComponent } from '@/ui/components/icon';
 import { Card } from '@/ui/components/layout/card';
@@ -18,6 +19,8 @@ interface StatusCardProps {
 }
 
 export function StatusCard({ icon, tone, title, message, action }: StatusCardProps): ReactNode {
+  useLiveAnnouncement(title);
+
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} tone={tone} size={60} />

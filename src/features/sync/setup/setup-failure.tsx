@@ -1,16 +1,15 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useRuntimeState } from '@/connections/runtime-context';
 import { CertificateApproval } from '@/features/services/connection-test/certificate-approval';
+import { FailureText } from '@/features/services/connection-test/failure-text';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
 import { Card } from '@/ui/components/layout/card';
-import { Text } from '@/ui/components/text';
 
 import { describeSyncError } from '../describe-sync-error';
 import type { SyncBackend } from '../engine/sync-configuration';
@@ -36,7 +35,7 @@ export function SetupFailure({ error, backend, serverName, onRetry }: SetupFailu
 
   const { title, message } = describeSyncError(error, formatMessage, serverName);
   const presentedFingerprint = error instanceof ServiceError ? error.details.presentedFingerprint : undefined;
-  // An empty device has nothing to put in the blob's place.
+  // A device without services has no data to replace the blob with.
   const canReplaceBlob = hasServices && error instanceof SyncError && UNREADABLE_BLOB_KINDS.includes(error.kind);
 
   function pinCertificate(url: string): void {
@@ -58,14 +57,7 @@ export function SetupFailure({ error, backend, serverName, onRetry }: SetupFailu
 
   return (
     <Card style={styles.card}>
-      <View accessible role="alert" aria-live="polite">
-        <Text variant="bodyStrong" color="danger">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {message}
-        </Text>
-      </View>
+      <FailureText title={title} message={message} />
       {backend.type === 'webdav' && presentedFingerprint !== undefined && (
         <CertificateApproval
           pinnedFingerprint={backend.address.fingerprint}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useRuntime } from '@/connections/runtime-context';
@@ -37,7 +37,7 @@ export function useSyncSetup(status: SyncStatus): SyncSetupForm {
     resolver: createFormResolver(createSetupSchema(formatMessage)),
     defaultValues: getInitialValues(status),
   });
-  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const disableGuard = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
   const confirmInsecureOrigins = useInsecureOriginPrompt(getAddresses(status.backend));
 
   const mutation = useMutation({
