@@ -13,6 +13,17 @@ defineScenes('alerts', {
   bell: { url: '/' },
   inbox: { url: '/alerts' },
   inboxOff: { url: '/alerts', seed: ['radarr'] },
+  inboxEmpty: {
+    url: '/alerts',
+    seed: ['radarr'],
+    steps: [
+      pressControl('alerts.off.action'),
+      ...enableRelay,
+      revealText('alerts.status'),
+      pressControl('common.back'),
+      revealText('alerts.empty.title'),
+    ],
+  },
   settingsOff: { url },
   relay: { url, steps: [...enableRelay, revealText('alerts.status.connected')] },
   invalidLimit: {

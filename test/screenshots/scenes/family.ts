@@ -1,15 +1,11 @@
 import { defineScenes } from '../define-scenes';
 import { choosePin, enterDigits, enterPin, joinFamily, scanInvite } from '../family-steps';
-import { fillField, pressControl, revealText, setAvailability } from '../steps';
+import { fillField, pressControl, relaunchApp, revealText, setAvailability } from '../steps';
 
 const url = '/family';
 
-const openMemberForm = [
-  pressControl('family.setUp'),
-  ...choosePin('2580'),
-  pressControl('family.addMember'),
-  fillField('serviceForm.name', 'Nora'),
-];
+const createFamily = [pressControl('family.setUp'), ...choosePin('2580')];
+const openMemberForm = [...createFamily, pressControl('family.addMember'), fillField('serviceForm.name', 'Nora')];
 const openInvite = [...openMemberForm, pressControl('family.member.create'), revealText('family.invite.instruction')];
 const lockDevice = [...openInvite, pressControl(['family.device.title', { name: 'Nora' }]), ...choosePin('1357')];
 const failFourTimes = [4, 3, 2, 1].flatMap((count) => [...enterPin('1111'), revealText(['pin.incorrect', { count }])]);
@@ -32,6 +28,21 @@ defineScenes('family', {
     ],
   },
   overview: { url, steps: [...openInvite, pressControl('common.back')] },
+  offline: {
+    url,
+    seed: ['jellyfin', 'seerr'],
+    steps: [
+      ...openInvite,
+      setAvailability('refusing', ['seerr']),
+      relaunchApp(),
+      revealText(['writeBlock.offline', { service: 'Seerr' }]),
+    ],
+  },
+  missingMember: {
+    url,
+    seed: ['seerr'],
+    steps: [...createFamily, revealText('family.addMember'), relaunchApp('/family/member')],
+  },
   removeDialog: { url, steps: [...openInvite, pressControl('family.member.remove')] },
   memberHome: { url, steps: [...lockDevice, revealText('shell.discover')] },
   familyMode: { url, steps: [...lockDevice, pressControl('familyMode.title')] },

@@ -6,7 +6,7 @@ import {
   enterSelfSignedAddress,
   saveAndReplaceCertificate,
 } from '../service-form-steps';
-import { enterQuery, fillField, pressControl, relaunchApp, revealText } from '../steps';
+import { enterQuery, fillField, pressControl, relaunchApp, revealText, setAvailability } from '../steps';
 
 const form = { url: '/services/add/radarr', seed: null };
 const enterApiKey = fillField('serviceForm.credential.apiKey', 'radarr-api-key');
@@ -28,6 +28,22 @@ defineScenes('services', {
       revealText('serviceTest.unauthorised.title'),
     ],
   },
+  unreachable: {
+    ...form,
+    setup: [setAvailability('refusing')],
+    steps: [enterRadarrAddresses, enterApiKey, pressTest, revealText('serviceForm.testAgain')],
+  },
+  signInCode: {
+    url: '/services/add/jellyfin',
+    seed: null,
+    steps: [
+      (context) => fillField('serviceForm.address.local', context.fakeServices.services.jellyfin.url)(context),
+      pressControl('serviceForm.credential.code'),
+      pressControl('codeSignIn.getCode'),
+      revealText('codeSignIn.waiting'),
+    ],
+  },
+  missing: { url: '/services/edit/unknown' },
   proxySettings: {
     ...form,
     steps: [
