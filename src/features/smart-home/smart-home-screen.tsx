@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { RoomList } from './list/room-list';
+import { useCardColumnCount } from './list/use-card-column-count';
 import { homeSnapshotQuery } from './queries';
 
 export function SmartHomeScreen(): ReactNode {
@@ -38,13 +39,20 @@ function SmartHomeContent(props: CapabilityContentProps): ReactNode {
 }
 
 function RoomSkeleton(): ReactNode {
+  const columnCount = useCardColumnCount();
+  const wideCardCount = Math.ceil(columnCount / 2);
+
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width="70%" height={36} />
-      <SkeletonBlock width="35%" height={20} />
-      <SkeletonBlock height={124} radius="card" />
-      <Grid columnCount={2}>
-        {range(4).map((index) => (
+      <SkeletonBlock width={240} height={36} />
+      <SkeletonBlock width={120} height={20} />
+      <Grid columnCount={wideCardCount}>
+        {range(wideCardCount).map((index) => (
+          <SkeletonBlock key={index} height={124} radius="card" />
+        ))}
+      </Grid>
+      <Grid columnCount={columnCount}>
+        {range(2 * columnCount).map((index) => (
           <SkeletonBlock key={index} height={116} radius="card" />
         ))}
       </Grid>

@@ -47,10 +47,10 @@ export const smartHomeMessages = defineMessages({
     de: 'Lichter, Schalter und Sensoren erscheinen hier, sobald du sie in {service} hinzufügst.',
   },
   'smartHome.noMatch.title': {
-    en: 'No matching device',
+    en: 'No matching devices',
     fr: 'Aucun appareil trouvé',
     es: 'Ningún dispositivo coincide',
-    de: 'Kein passendes Gerät',
+    de: 'Keine passenden Geräte',
   },
   'smartHome.noMatch.message': {
     en: 'Check the spelling, or search for a room.',
@@ -113,7 +113,7 @@ export const smartHomeMessages = defineMessages({
   'smartHome.status.locking': { en: 'Locking', fr: 'Verrouillage', es: 'Bloqueando', de: 'Wird verriegelt' },
   'smartHome.status.unlocked': { en: 'Unlocked', fr: 'Déverrouillée', es: 'Desbloqueada', de: 'Entriegelt' },
   'smartHome.status.unlocking': { en: 'Unlocking', fr: 'Déverrouillage', es: 'Desbloqueando', de: 'Wird entriegelt' },
-  'smartHome.status.jammed': { en: 'Jammed', fr: 'Bloquée', es: 'Atascada', de: 'Klemmt' },
+  'smartHome.status.jammed': { en: 'Jammed', fr: 'Coincée', es: 'Atascada', de: 'Klemmt' },
   'smartHome.status.heating': { en: 'Heating', fr: 'Chauffe', es: 'Calentando', de: 'Heizt' },
   'smartHome.status.cooling': { en: 'Cooling', fr: 'Refroidit', es: 'Enfriando', de: 'Kühlt' },
   'smartHome.status.idle': { en: 'Idle', fr: 'En veille', es: 'En reposo', de: 'Bereit' },

@@ -13,22 +13,23 @@ import { getEntityIcon } from './entity-icon';
 
 export interface CardProps<State extends EntityState> {
   entity: Entity<State>;
-  isWide: boolean;
+  isAloneInRow: boolean;
   isDisabled: boolean;
   onCommand: (command: EntityCommand) => void;
 }
 
-interface CardFrameProps extends Pick<CardProps<EntityState>, 'entity' | 'isWide'> {
+interface CardFrameProps extends Pick<CardProps<EntityState>, 'entity' | 'isAloneInRow'> {
   /** At the trailing edge of the first line. */
   control?: ReactNode;
   /** Below the name, as wide as the card. */
   children?: ReactNode;
 }
 
-export function CardFrame({ entity, isWide, control, children }: CardFrameProps): ReactNode {
+export function CardFrame({ entity, isAloneInRow, control, children }: CardFrameProps): ReactNode {
   const i18n = useI18n();
+  const hasInlineTitles = isAloneInRow || Boolean(children);
   const titles = (
-    <View accessible style={isWide && styles.inlineTitles}>
+    <View accessible style={hasInlineTitles && styles.inlineTitles}>
       <Text variant="headline" color={entity.isAvailable ? 'text' : 'textSecondary'} numberOfLines={3}>
         {entity.name}
       </Text>
@@ -42,10 +43,10 @@ export function CardFrame({ entity, isWide, control, children }: CardFrameProps)
     <Card isPadded={false} style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={getEntityIcon(entity)} tone={getEntityTone(entity)} />
-        {isWide && titles}
+        {hasInlineTitles && titles}
         <View style={styles.control}>{control}</View>
       </View>
-      {!isWide && titles}
+      {!hasInlineTitles && titles}
       {children}
     </Card>
   );

@@ -17,7 +17,7 @@ import { playSelectionHaptic } from '@/ui/haptics';
 import { CardFrame, type CardProps } from './card-frame';
 import { formatDegrees } from './describe-entity';
 
-export function ClimateCard({ entity, isWide, isDisabled, onCommand }: CardProps<ClimateState>): ReactNode {
+export function ClimateCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<ClimateState>): ReactNode {
   const { formatMessage } = useI18n();
   const { name, modes, target } = entity;
   const modeItems = modes.map((mode) => ({
@@ -30,7 +30,7 @@ export function ClimateCard({ entity, isWide, isDisabled, onCommand }: CardProps
   return (
     <CardFrame
       entity={entity}
-      isWide={isWide}
+      isAloneInRow={isAloneInRow}
       control={
         modes.length > 1 && (
           <MenuButton

@@ -2,7 +2,7 @@ import type { CoverAction, CoverState } from '@media-control/services/model/smar
 import Blinds from 'lucide-react-native/icons/blinds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Pause from 'lucide-react-native/icons/pause';
+import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,9 +15,9 @@ import { joinLabels } from '@/ui/components/join-labels';
 
 import { CardFrame, type CardProps } from './card-frame';
 
-const ACTION_ICONS = { open: ChevronUp, close: ChevronDown, stop: Pause };
+const ACTION_ICONS = { open: ChevronUp, close: ChevronDown, stop: Square };
 
-export function CoverCard({ entity, isWide, isDisabled, onCommand }: CardProps<CoverState>): ReactNode {
+export function CoverCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<CoverState>): ReactNode {
   const { formatMessage } = useI18n();
   const confirm = useConfirm();
   const { name, actions, levelPercent, isEntrance } = entity;
@@ -51,7 +51,7 @@ export function CoverCard({ entity, isWide, isDisabled, onCommand }: CardProps<C
   return (
     <CardFrame
       entity={entity}
-      isWide={isWide}
+      isAloneInRow={isAloneInRow}
       control={actions.filter((action) => !hasSlider || action !== 'stop').map(renderButton)}
     >
       {hasSlider && (

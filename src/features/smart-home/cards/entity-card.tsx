@@ -12,17 +12,17 @@ import { SceneCard } from './scene-card';
 
 interface EntityCardProps {
   entityId: string;
-  isWide: boolean;
+  isAloneInRow: boolean;
   controls: HomeControls;
 }
 
-export function EntityCard({ entityId, isWide, controls }: EntityCardProps): ReactNode {
+export function EntityCard({ entityId, isAloneInRow, controls }: EntityCardProps): ReactNode {
   const entity = useEntity(controls.store, entityId);
   if (!entity) {
     return null;
   }
   const props = {
-    isWide,
+    isAloneInRow,
     isDisabled: controls.isDisabled || !entity.isAvailable,
     onCommand: (command: EntityCommand) => controls.sendCommand(entityId, command),
   };
@@ -42,6 +42,6 @@ export function EntityCard({ entityId, isWide, controls }: EntityCardProps): Rea
       return <SceneCard {...props} entity={entity} />;
     case 'sensor':
     case 'binarySensor':
-      return <CardFrame isWide={isWide} entity={entity} />;
+      return <CardFrame isAloneInRow={isAloneInRow} entity={entity} />;
   }
 }

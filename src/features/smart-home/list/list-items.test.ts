@@ -35,6 +35,24 @@ test('starts a new row for a card that does not fit', () => {
   ]);
 });
 
+test.each([
+  [['a'], [3]],
+  [
+    ['a', 'b', 'c'],
+    [2, 2, 2],
+  ],
+  [
+    ['a', 'b', 'c', 'd', 'e'],
+    [2, 1, 1, 1, 1],
+  ],
+])('widens the cards %j to %j of six columns', (entityIds, expectedSpans) => {
+  const placements = entityIds.map((id) => createPlacement(id));
+
+  const [, row] = createListItems([{ room: HALL, placements }], 6);
+
+  expect(row).toMatchObject({ cells: expectedSpans.map((columnSpan) => ({ columnSpan })) });
+});
+
 test('gives no card to a sensor that the header shows', () => {
   expect(createListItems([{ room: HALL, placements: [createPlacement('thermometer')] }], 2)).toMatchObject([
     { kind: 'header' },

@@ -1,5 +1,5 @@
 import type { Entity, Room } from '@media-control/services/model/smart-home';
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, minBy, sortBy, sumBy } from 'es-toolkit';
 
 import { normaliseSearchText } from '@/connections/title-index/search-text';
 
@@ -64,6 +64,19 @@ export function searchGroups(groups: RoomGroup[], query: string): RoomGroup[] {
   });
 }
 
+/** Gives the row's unused columns to its narrowest cells. A cell grows to two columns, or to half of a longer row. */
+function widenCells(cells: CardCell[], columnCount: number): CardCell[] {
+  const narrowestCell = minBy(cells, ({ columnSpan }) => columnSpan);
+  const maxColumnSpan = Math.max(2, columnCount / 2);
+  if (!narrowestCell || narrowestCell.columnSpan >= maxColumnSpan || countColumns(cells) >= columnCount) {
+    return cells;
+  }
+  const widerCells = cells.map((cell) =>
+    cell === narrowestCell ? { ...cell, columnSpan: cell.columnSpan + 1 } : cell,
+  );
+  return widenCells(widerCells, columnCount);
+}
+
 function packRows(placements: EntityPlacement[], columnCount: number): CardCell[][] {
   const rows: CardCell[][] = [];
   for (const { id, isWide } of placements) {
@@ -75,10 +88,7 @@ function packRows(placements: EntityPlacement[], columnCount: number): CardCell[
       rows.push([cell]);
     }
   }
-  // A narrow card alone in its row takes the space beside it.
-  return rows.map((row) =>
-    row.length === 1 ? row.map((cell) => ({ ...cell, columnSpan: Math.min(2, columnCount) })) : row,
-  );
+  return rows.map((row) => widenCells(row, columnCount));
 }
 
 export function countColumns(cells: CardCell[]): number {

@@ -20,7 +20,6 @@ import { ChipRow } from '@/ui/components/controls/chip-row';
 import { IconButton } from '@/ui/components/controls/icon-button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SearchField } from '@/ui/components/fields/search-field';
-import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
@@ -29,18 +28,11 @@ import { useHomeControls } from '../state/use-home-controls';
 import { useLiveHome } from '../state/use-live-home';
 import { HomeListCell } from './home-list-cell';
 import { createListItems, groupByRoom, searchGroups } from './list-items';
-
-const MIN_CARD_WIDTH = 136;
+import { useCardColumnCount } from './use-card-column-count';
 
 interface RoomListProps extends CapabilityContentProps {
   result: ServiceResult<HomeSnapshot>;
   initialSnapshot: HomeSnapshot;
-}
-
-/** Even where possible, so that two-column cards fill their rows. */
-function useCardColumnCount(): number {
-  const columnCount = useColumnCount(MIN_CARD_WIDTH);
-  return Math.max(1, columnCount - (columnCount % 2));
 }
 
 export function RoomList({ service, title, switcher, result, initialSnapshot }: RoomListProps): ReactNode {
@@ -98,6 +90,8 @@ export function RoomList({ service, title, switcher, result, initialSnapshot }: 
         }
       />
       <RecyclingList
+        // A new list starts at the top, where the search field appears.
+        key={String(isSearching)}
         {...scrollProps}
         data={createListItems(visibleGroups, columnCount)}
         keyExtractor={({ key }) => key}
@@ -116,6 +110,7 @@ function EmptyMessage({ hasEntities, serviceName }: { hasEntities: boolean; serv
   const cause = hasEntities ? 'noMatch' : 'empty';
   return (
     <StateMessage
+      layout={hasEntities ? 'card' : 'screen'}
       icon={hasEntities ? SearchX : Lamp}
       title={formatMessage(`smartHome.${cause}.title`)}
       message={formatMessage(`smartHome.${cause}.message`, { service: serviceName })}
