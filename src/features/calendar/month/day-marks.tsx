@@ -37,7 +37,7 @@ export function DayPosters({ entries }: { entries: ScheduledRelease[] }): ReactN
   const posterCount = entries.length > POSTER_SLOT_COUNT ? POSTER_SLOT_COUNT - 1 : entries.length;
 
   return (
-    <View style={styles.posters}>
+    <View role="img" aria-hidden style={styles.posters}>
       {entries.slice(0, posterCount).map((entry) => (
         <EntryArtwork key={getEntryKey(entry)} entry={entry} width={POSTER_WIDTH} />
       ))}
