@@ -1,11 +1,11 @@
 import type { NetworkDevice } from '@media-control/services/model/network-controller';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createNetworkDevice } from '@test/factories/network-devices';
 
 import { listAttentionItems } from './attention-items';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 const NOW_MS = Date.parse('2027-01-09');
 
 test.each<[string, Partial<NetworkDevice>, string[]]>([

@@ -8,8 +8,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 
 import type { FormatMessage } from '@/i18n/catalog';
-import { useI18n } from '@/i18n/use-i18n';
-import { Badge, type BadgeProps } from '@/ui/components/status/badge';
+import type { BadgeProps } from '@/ui/components/status/badge';
 import { IconTile } from '@/ui/components/status/icon-tile';
 
 import { getSignalQuality } from './describe-device';
@@ -32,9 +31,4 @@ export function getDeviceBadge(
     return { tone: 'warning', label: formatMessage('network.weakSignal') };
   }
   return hasUpdate ? { tone: 'accent', icon: ArrowUp, label: formatMessage('network.update') } : undefined;
-}
-
-export function DeviceBadge({ device }: { device: NetworkDevice }): ReactNode {
-  const badge = getDeviceBadge(device, useI18n().formatMessage);
-  return badge && <Badge {...badge} />;
 }

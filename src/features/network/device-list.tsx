@@ -21,6 +21,8 @@ const TABLE_COLUMN_COUNT = 5;
 interface DeviceListProps {
   serviceId: string;
   devices: NetworkDevice[];
+  /** Those of `devices` that match the filter and the search. */
+  visibleDevices: NetworkDevice[];
   header: ReactNode;
   empty: ReactElement;
 }
@@ -32,7 +34,7 @@ function getRowLayout(columnCount: number): RowLayout {
   return columnCount > 1 ? 'standard' : 'narrow';
 }
 
-export function DeviceList({ serviceId, devices, header, empty }: DeviceListProps): ReactNode {
+export function DeviceList({ serviceId, devices, visibleDevices, header, empty }: DeviceListProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
@@ -60,7 +62,7 @@ export function DeviceList({ serviceId, devices, header, empty }: DeviceListProp
   return (
     <RecyclingList
       {...scrollProps}
-      data={createListItems(devices)}
+      data={createListItems(devices, visibleDevices)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}

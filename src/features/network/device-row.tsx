@@ -10,10 +10,11 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
 import { Icon } from '@/ui/components/icon';
 import { joinLabels } from '@/ui/components/join-labels';
+import { Badge } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
 
 import { getDeviceName } from './describe-device';
-import { DeviceBadge, DeviceIcon, getDeviceBadge } from './device-indicators';
+import { DeviceIcon, getDeviceBadge } from './device-indicators';
 
 /** `narrow` omits the MAC address. `table` puts the details in columns beside the name, instead of below it. */
 export type RowLayout = 'narrow' | 'standard' | 'table';
@@ -39,12 +40,13 @@ export function DeviceRow({ serviceId, device, layout }: DeviceRowProps): ReactN
   const { isOnline } = device;
   const details = listDetails(device, layout);
   const name = getDeviceName(device);
+  const badge = getDeviceBadge(device, formatMessage);
   const status = formatMessage(isOnline ? 'network.filter.online' : 'network.filter.offline');
 
   return (
     <Pressable
       feedback="highlight"
-      aria-label={joinLabels([name, getDeviceBadge(device, formatMessage)?.label, ...details, status])}
+      aria-label={joinLabels([name, badge?.label, ...details, status])}
       onPress={() => router.push({ pathname: '/network/device', params: { serviceId, deviceId: device.id } })}
       style={styles.row}
     >
@@ -54,7 +56,7 @@ export function DeviceRow({ serviceId, device, layout }: DeviceRowProps): ReactN
           <Text variant="headline" color={isOnline ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.name}>
             {name}
           </Text>
-          <DeviceBadge device={device} />
+          {badge && <Badge {...badge} />}
         </View>
         {layout !== 'table' && (
           <Text variant="caption" color="textSecondary">

@@ -13,6 +13,14 @@ test('lists equipment before clients, each group under a header with its counts'
   ]);
 });
 
+test('counts the devices that a filter hides', () => {
+  const offlineDevice = createNetworkDevice({ isOnline: false });
+
+  const [header] = createListItems([createNetworkDevice(), offlineDevice], [offlineDevice]);
+
+  expect(header).toMatchObject({ count: 2, onlineCount: 1 });
+});
+
 test('sorts online devices first, then by name with numbers in numeric order', () => {
   const devices = [
     createNetworkDevice({ name: 'node-1', isOnline: false }),

@@ -16,10 +16,11 @@ function compareDevices(first: NetworkDevice, second: NetworkDevice): number {
   );
 }
 
-/** Groups `devices` by kind. Each group has a header, then its online devices by name, then its offline ones. */
-export function createListItems(devices: NetworkDevice[]): DeviceListItem[] {
+/** Groups `visibleDevices` by kind: online ones by name, then offline ones. A header counts all `devices` of its kind. */
+export function createListItems(devices: NetworkDevice[], visibleDevices = devices): DeviceListItem[] {
   return DEVICE_KINDS.flatMap((kind): DeviceListItem[] => {
-    const group = filterDevices(devices, kind).sort(compareDevices);
+    const group = filterDevices(visibleDevices, kind).sort(compareDevices);
+    const counts = countDevices(filterDevices(devices, kind));
     const rows = group.map((device, index): DeviceListItem => ({
       type: 'device',
       key: `device/${device.id}`,
@@ -27,6 +28,6 @@ export function createListItems(devices: NetworkDevice[]): DeviceListItem[] {
       isFirst: index === 0,
       isLast: index === group.length - 1,
     }));
-    return rows.length > 0 ? [{ type: 'header', key: kind, kind, ...countDevices(group) }, ...rows] : [];
+    return rows.length > 0 ? [{ type: 'header', key: kind, kind, ...counts }, ...rows] : [];
   });
 }

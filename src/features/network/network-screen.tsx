@@ -41,7 +41,8 @@ function NetworkContent({ service, title, switcher }: CapabilityContentProps): R
       <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, summary])} />
       <DeviceList
         serviceId={service.id}
-        devices={searchDevices(filterDevices(devices, filter), query)}
+        devices={devices}
+        visibleDevices={searchDevices(filterDevices(devices, filter), query)}
         header={
           <>
             {switcher}

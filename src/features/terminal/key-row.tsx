@@ -16,7 +16,6 @@ import { playSelectionHaptic } from '@/ui/haptics';
 
 import type { TerminalSession } from './session/terminal-session';
 
-const MODIFIER_NAMES = ['ctrl', 'alt'] as const;
 const ARROWS = [
   { key: 'ArrowUp', icon: ArrowUp },
   { key: 'ArrowDown', icon: ArrowDown },
@@ -57,10 +56,22 @@ function KeyButton({ label, icon, isActive, onPress }: KeyButtonProps): ReactNod
   );
 }
 
+function ModifierKey({ session, name }: { session: TerminalSession; name: 'ctrl' | 'alt' }): ReactNode {
+  const { formatMessage } = useI18n();
+  const isActive = useStore(session.store, ({ modifiers }) => modifiers[name]);
+
+  return (
+    <KeyButton
+      label={formatMessage(`terminal.key.${name}`)}
+      isActive={isActive}
+      onPress={() => session.toggleModifier(name)}
+    />
+  );
+}
+
 /** The keys that a phone's keyboard lacks or hides. */
 export function KeyRow({ session, isKeyboardOpen }: { session: TerminalSession; isKeyboardOpen: boolean }): ReactNode {
   const { formatMessage } = useI18n();
-  const modifiers = useStore(session.store, (state) => state.modifiers);
   const pressKey = (key: string): void => session.postToPage({ type: 'pressKey', key });
 
   return (
@@ -69,14 +80,7 @@ export function KeyRow({ session, isKeyboardOpen }: { session: TerminalSession; 
         <View style={styles.keys}>
           <KeyButton label={formatMessage('terminal.key.Escape')} onPress={() => pressKey('Escape')} />
           <KeyButton label={formatMessage('terminal.key.Tab')} onPress={() => pressKey('Tab')} />
-          {MODIFIER_NAMES.map((name) => (
-            <KeyButton
-              key={name}
-              label={formatMessage(`terminal.key.${name}`)}
-              isActive={modifiers[name]}
-              onPress={() => session.toggleModifier(name)}
-            />
-          ))}
+          <ModifierKey session={session} name="ctrl" />
           {ARROWS.map(({ key, icon }) => (
             <KeyButton
               key={key}
@@ -85,6 +89,7 @@ export function KeyRow({ session, isKeyboardOpen }: { session: TerminalSession; 
               onPress={() => pressKey(key)}
             />
           ))}
+          <ModifierKey session={session} name="alt" />
           {SYMBOLS.map((symbol) => (
             <KeyButton key={symbol} label={symbol} onPress={() => pressKey(symbol)} />
           ))}

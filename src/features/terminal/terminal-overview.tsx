@@ -8,7 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { useSavedCommands } from './saved-commands/use-saved-commands';
 
 function TerminalTile({ section, service }: TileProps): ReactNode {
-  const { formatMessage } = useI18n();
+  const { formatMessage, formatNumber } = useI18n();
   const commands = useSavedCommands(service.id);
   const { activeRoute = 'none', error } = useConnectionSummary(service.id) ?? {};
 
@@ -17,7 +17,7 @@ function TerminalTile({ section, service }: TileProps): ReactNode {
       section={section}
       result={{ service, data: commands, error, isLoading: commands === undefined }}
       getSummary={({ length }) => ({
-        value: String(length),
+        value: formatNumber(length),
         unit: formatMessage('savedCommands.unit', { count: length }),
         detail: activeRoute === 'none' ? undefined : formatMessage(`serviceForm.address.${activeRoute}`),
       })}

@@ -6,11 +6,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import type { IconComponent } from '@/ui/components/icon';
-import { ListRow } from '@/ui/components/lists/list-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
 import { Text } from '@/ui/components/text';
 
@@ -28,29 +28,44 @@ export function MonitorRow({ monitor }: { monitor: Monitor }): ReactNode {
   const i18n = useI18n();
   const { formatMessage, formatNumber } = i18n;
   const { name, status, host, responseTimeMs, uptimeFraction } = monitor;
+  const certificateExpiry = describeCertificateExpiry(monitor, i18n);
 
   return (
-    <ListRow
-      leading={<IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />}
-      title={name}
-      subtitle={joinDetails([
-        formatMessage(`uptime.status.${status}`),
-        describeCertificateExpiry(monitor, i18n) ?? host,
-      ])}
-      trailing={
-        <View>
-          {responseTimeMs !== undefined && (
-            <Text variant="bodyMedium" align="right" isTabular>
-              {formatMessage('serviceTest.latency', { latencyMs: Math.round(responseTimeMs) })}
-            </Text>
-          )}
-          {uptimeFraction !== undefined && (
-            <Text variant="caption" color="textSecondary" align="right" isTabular>
-              {formatNumber(uptimeFraction, { style: 'percent', maximumFractionDigits: 2 })}
-            </Text>
-          )}
-        </View>
-      }
-    />
+    <View accessible style={styles.row}>
+      <IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />
+      <View style={styles.titles}>
+        <Text variant="headline">{name}</Text>
+        <Text
+          variant="caption"
+          color={certificateExpiry ? 'warning' : 'textSecondary'}
+          numberOfLines={certificateExpiry ? undefined : 1}
+        >
+          {joinDetails([formatMessage(`uptime.status.${status}`), certificateExpiry ?? host])}
+        </Text>
+      </View>
+      <View>
+        {responseTimeMs !== undefined && (
+          <Text variant="bodyMedium" align="right" isTabular>
+            {formatMessage('serviceTest.latency', { latencyMs: Math.round(responseTimeMs) })}
+          </Text>
+        )}
+        {uptimeFraction !== undefined && (
+          <Text variant="caption" color="textSecondary" align="right" isTabular>
+            {formatNumber(uptimeFraction, { style: 'percent', maximumFractionDigits: 2 })}
+          </Text>
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  titles: { flex: 1 },
+}));

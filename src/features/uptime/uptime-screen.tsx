@@ -1,4 +1,5 @@
 import type { Monitor } from '@media-control/services/model/uptime-monitor';
+import { chunk } from 'es-toolkit';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,16 +12,21 @@ import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Card } from '@/ui/components/layout/card';
+import { Grid } from '@/ui/components/layout/grid';
 import { SectionHeader } from '@/ui/components/layout/section-header';
+import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { KeyFigure } from '@/ui/components/status/key-figure';
 import { SegmentBar } from '@/ui/components/status/segment-bar';
 import { ListScreen } from '@/ui/navigation/list-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { listStatusTones, sortMonitors, summariseMonitors } from './describe-monitors';
 import { MonitorRow } from './monitor-row';
 import { MONITOR_POLL_INTERVAL_MS, monitorsQuery } from './queries';
+
+const MIN_COLUMN_WIDTH = 360;
 
 export function UptimeScreen(): ReactNode {
   return <CapabilityScreen capability="uptimeMonitor" Content={UptimeContent} />;
@@ -29,6 +35,7 @@ export function UptimeScreen(): ReactNode {
 function UptimeContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
   const result = useServiceQuery(
     monitorsQuery,
     { service, parameters: {} },
@@ -39,32 +46,37 @@ function UptimeContent({ service, title, switcher }: CapabilityContentProps): Re
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
-      <ListScreen
-        items={monitors}
-        getKey={({ id }) => id}
-        renderRow={(monitor) => <MonitorRow monitor={monitor} />}
-        onRefresh={refreshQueries}
-      >
-        {switcher}
-        <QueryView
-          result={result}
-          skeleton={<ListSkeleton leading="tile" rowCount={6} />}
-          empty={
-            <StateMessage
-              icon={HeartPulse}
-              title={formatMessage('uptime.empty.title')}
-              message={formatMessage('uptime.empty.message', { service: service.name })}
-            />
-          }
-        >
-          {() => (
-            <>
-              <ServiceBanner results={[result]} />
-              <UptimeSummary monitors={monitors} />
-            </>
+      {monitors.length > 0 ? (
+        <ListScreen
+          items={chunk(monitors, columnCount)}
+          getKey={(rowMonitors) => rowMonitors.map(({ id }) => id).join()}
+          renderRow={(rowMonitors) => (
+            <Grid columnCount={columnCount}>
+              {rowMonitors.map((monitor) => (
+                <MonitorRow key={monitor.id} monitor={monitor} />
+              ))}
+            </Grid>
           )}
-        </QueryView>
-      </ListScreen>
+          onRefresh={refreshQueries}
+        >
+          {switcher}
+          <ServiceBanner results={[result]} />
+          <UptimeSummary monitors={monitors} />
+        </ListScreen>
+      ) : (
+        <ScrollScreen width="full" onRefresh={refreshQueries}>
+          {switcher}
+          <QueryView result={result} skeleton={<ListSkeleton leading="tile" rowCount={6} />}>
+            {() => (
+              <StateMessage
+                icon={HeartPulse}
+                title={formatMessage('uptime.empty.title')}
+                message={formatMessage('uptime.empty.message', { service: service.name })}
+              />
+            )}
+          </QueryView>
+        </ScrollScreen>
+      )}
     </>
   );
 }

@@ -30,8 +30,8 @@ export function listPowerActions({ state, canControlPower, isLocked }: VirtualMa
   return canControlPower && !isLocked ? ACTIONS_BY_STATE[state] : [];
 }
 
-export function countMachines(machines: VirtualMachine[]): { running: number; total: number } {
-  return { running: machines.filter(({ state }) => state === 'running').length, total: machines.length };
+export function countMachines(machines: VirtualMachine[]): { runningCount: number; totalCount: number } {
+  return { runningCount: machines.filter(({ state }) => state === 'running').length, totalCount: machines.length };
 }
 
 /** Sorts by name and not by state, so that a card stays where it is after a power action. */

@@ -41,6 +41,7 @@ export function PowerControl({
         label={formatMessage('machines.menu', { name: machine.name })}
         icon={Power}
         variant="raised"
+        color={isDisabled ? 'textSecondary' : 'text'}
         items={items}
       />
     );

@@ -17,11 +17,11 @@ import { countMachines, STATE_TONES } from './machine-rules';
 import { virtualMachinesQuery } from './queries';
 
 function summariseMachines(machines: VirtualMachine[], { formatMessage, formatNumber }: I18n): TileSummary {
-  const { running, total } = countMachines(machines);
+  const { runningCount, totalCount } = countMachines(machines);
   const nodeCount = uniq(compact(machines.map(({ nodeName }) => nodeName))).length;
   return {
-    value: formatNumber(running),
-    unit: formatMessage('machines.tile.unit', { total }),
+    value: formatNumber(runningCount),
+    unit: formatMessage('machines.tile.unit', { totalCount }),
     detail: nodeCount > 1 ? formatMessage('machines.nodeCount', { count: nodeCount }) : undefined,
     meter: {
       segments: sortBy(machines, [({ state }) => Number(state !== 'running')]).map(({ state }) => STATE_TONES[state]),

@@ -35,12 +35,12 @@ function VirtualMachinesContent({ service, title, switcher }: CapabilityContentP
     { pollIntervalMs: POLL_INTERVAL_MS },
   );
   const counts = countMachines(result.data ?? []);
-  const summary = counts.total > 0 ? formatMessage('machines.runningCount', counts) : undefined;
+  const summary = counts.totalCount > 0 ? formatMessage('machines.runningCount', counts) : undefined;
 
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, summary])} />
-      {counts.total > 0 ? (
+      {counts.totalCount > 0 ? (
         <MachineList result={result} columnCount={columnCount} switcher={switcher} />
       ) : (
         <ScrollScreen width="full" onRefresh={refreshQueries}>

@@ -1,12 +1,12 @@
 import { defineMessages } from '../define-messages';
 
 export const dnsMessages = defineMessages({
-  'dns.blocking': { en: 'Blocking', fr: 'Blocage', es: 'Bloqueo', de: 'Blockieren' },
+  'dns.blocking': { en: 'Blocking', fr: 'Blocage', es: 'Bloqueo', de: 'Blockierung' },
   'dns.status.enabled.title': {
     en: 'Blocking is on',
     fr: 'Blocage activé',
     es: 'Bloqueo activado',
-    de: 'Blockieren ist an',
+    de: 'Blockierung aktiv',
   },
   'dns.status.enabled.detail': {
     en: 'Filtering ads and trackers',
@@ -18,7 +18,7 @@ export const dnsMessages = defineMessages({
     en: 'Blocking is paused',
     fr: 'Blocage suspendu',
     es: 'Bloqueo en pausa',
-    de: 'Blockieren pausiert',
+    de: 'Blockierung pausiert',
   },
   'dns.status.paused.detail': {
     en: 'Back on at {time}',
@@ -30,19 +30,19 @@ export const dnsMessages = defineMessages({
     en: 'Blocking is off',
     fr: 'Blocage désactivé',
     es: 'Bloqueo desactivado',
-    de: 'Blockieren ist aus',
+    de: 'Blockierung aus',
   },
   'dns.status.disabled.detail': {
     en: 'Until you turn it back on',
     fr: 'Jusqu’à ce que vous le réactiviez',
     es: 'Hasta que vuelvas a activarlo',
-    de: 'Bis du es wieder einschaltest',
+    de: 'Bis du sie wieder einschaltest',
   },
   'dns.status.unknown.title': {
     en: 'Blocking may not be working',
     fr: 'Le blocage ne fonctionne peut-être pas',
     es: 'Puede que el bloqueo no funcione',
-    de: 'Blockieren ist eventuell gestört',
+    de: 'Blockierung eventuell gestört',
   },
   'dns.status.unknown.detail': {
     en: 'Check the server’s log',
@@ -62,7 +62,7 @@ export const dnsMessages = defineMessages({
   'dns.all.title': { en: 'All servers', fr: 'Tous les serveurs', es: 'Todos los servidores', de: 'Alle Server' },
   'dns.all.summary': {
     en: '{enabledCount} of {count} blocking',
-    fr: 'Blocage actif sur {enabledCount} des {count}',
+    fr: '{enabledCount, plural, one {# actif} other {# actifs}} sur {count}',
     es: '{enabledCount} de {count} bloqueando',
     de: '{enabledCount} von {count} aktiv',
   },
@@ -72,7 +72,7 @@ export const dnsMessages = defineMessages({
     en: '{type, select, pause {Paused on all servers} other {Blocking has resumed}}',
     fr: '{type, select, pause {Suspendu sur tous les serveurs} other {Le blocage a repris}}',
     es: '{type, select, pause {En pausa en todos los servidores} other {Se ha reanudado el bloqueo}}',
-    de: '{type, select, pause {Auf allen Servern pausiert} other {Blockieren läuft wieder}}',
+    de: '{type, select, pause {Auf allen Servern pausiert} other {Blockierung ist wieder aktiv}}',
   },
   'dns.all.failed.title': {
     en: 'Couldn’t {type, select, pause {pause} other {resume}} {services}',

@@ -11,7 +11,7 @@ export const networkMessages = defineMessages({
   'network.filter.offline': { en: 'Offline', fr: 'Hors ligne', es: 'Sin conexión', de: 'Offline' },
   'network.filter.equipment': { en: 'Equipment', fr: 'Équipements', es: 'Equipos de red', de: 'Netzwerkgeräte' },
   'network.filter.wireless': { en: 'Wi-Fi', fr: 'Wi-Fi', es: 'Wi-Fi', de: 'WLAN' },
-  'network.filter.wired': { en: 'Wired', fr: 'Filaire', es: 'Por cable', de: 'Kabel' },
+  'network.filter.wired': { en: 'Wired', fr: 'Filaire', es: 'Por cable', de: 'LAN' },
   'network.filter.vpn': { en: 'VPN', fr: 'VPN', es: 'VPN', de: 'VPN' },
   'network.filter.other': { en: 'Devices', fr: 'Appareils', es: 'Dispositivos', de: 'Geräte' },
   'network.onlineCount': {
@@ -49,7 +49,7 @@ export const networkMessages = defineMessages({
     en: 'Key expiry',
     fr: 'Expiration de la clé',
     es: 'Caducidad de la clave',
-    de: 'Schlüsselablauf',
+    de: 'Schlüssel gültig bis',
   },
   'network.fact.manufacturer': { en: 'Manufacturer', fr: 'Fabricant', es: 'Fabricante', de: 'Hersteller' },
   'network.fact.model': { en: 'Model', fr: 'Modèle', es: 'Modelo', de: 'Modell' },
@@ -122,7 +122,7 @@ export const networkMessages = defineMessages({
     de: '{name} ist offline',
   },
   'network.attention.keyExpiry': {
-    en: 'The key of {name} expires soon',
+    en: 'The key for {name} expires soon',
     fr: 'La clé de {name} expire bientôt',
     es: 'La clave de {name} caduca pronto',
     de: 'Der Schlüssel von {name} läuft bald ab',

@@ -20,19 +20,13 @@ export const savedCommandMessages = defineMessages({
     en: 'One tap runs it on {service}. Keep passwords out of it: commands aren’t stored as secrets.',
     fr: 'Un appui l’exécute sur {service}. N’y mettez pas de mot de passe : les commandes ne sont pas stockées comme des secrets.',
     es: 'Con un toque se ejecuta en {service}. No incluyas contraseñas: los comandos no se guardan como secretos.',
-    de: 'Ein Tippen führt ihn auf {service} aus. Lass Passwörter weg: Befehle werden nicht geschützt gespeichert.',
+    de: 'Ein Fingertipp führt ihn auf {service} aus. Lass Passwörter weg: Befehle werden nicht geschützt gespeichert.',
   },
   'savedCommands.runHint': {
     en: 'Runs the command',
     fr: 'Exécute la commande',
     es: 'Ejecuta el comando',
     de: 'Führt den Befehl aus',
-  },
-  'savedCommands.actions': {
-    en: 'Actions for {name}',
-    fr: 'Actions pour {name}',
-    es: 'Acciones de {name}',
-    de: 'Aktionen für {name}',
   },
   'savedCommands.deleteQuestion': {
     en: 'Delete {name}?',

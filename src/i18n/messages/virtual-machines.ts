@@ -2,16 +2,16 @@ import { defineMessages } from '../define-messages';
 
 export const virtualMachineMessages = defineMessages({
   'machines.runningCount': {
-    en: '{running, number} of {total, number} running',
-    fr: '{running, number} sur {total, number} en marche',
-    es: '{running, number} de {total, number} en marcha',
-    de: '{running, number} von {total, number} aktiv',
+    en: '{runningCount, number} of {totalCount, number} running',
+    fr: '{runningCount, number} sur {totalCount, number} en marche',
+    es: '{runningCount, number} de {totalCount, number} en marcha',
+    de: '{runningCount, number} von {totalCount, number} aktiv',
   },
   'machines.tile.unit': {
-    en: 'of {total, number} running',
-    fr: 'sur {total, number} en marche',
-    es: 'de {total, number} en marcha',
-    de: 'von {total, number} aktiv',
+    en: 'of {totalCount, number} running',
+    fr: 'sur {totalCount, number} en marche',
+    es: 'de {totalCount, number} en marcha',
+    de: 'von {totalCount, number} aktiv',
   },
   'machines.nodeCount': {
     en: '{count, plural, one {# node} other {# nodes}}',

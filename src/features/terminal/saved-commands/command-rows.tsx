@@ -84,7 +84,7 @@ export function EditableCommandRow({ savedCommand, moveActions }: EditableComman
       </Pressable>
       <MenuButton
         variant="plain"
-        label={formatMessage('savedCommands.actions', { name })}
+        label={formatMessage('common.actionsFor', { name })}
         items={[
           { label: formatMessage('common.edit'), onSelect: openEditor },
           ...moveActions,

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 
 import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
+import { useLiveAnnouncement } from '@/ui/announcements';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import type { IconComponent } from '@/ui/components/icon';
 import type { Tone } from '@/ui/theme/themes';
@@ -39,6 +40,8 @@ export function DisconnectionMessage({ layout, service, reason, onReconnect }: D
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { icon, tone, needsSettings } = STYLES_BY_REASON[reason];
+  const title = formatMessage(`terminal.ended.${reason}.title`);
+  useLiveAnnouncement(useIsFocused() ? title : undefined);
   const reconnectAction = { label: formatMessage('terminal.reconnect'), onPress: onReconnect };
   const settingsAction = {
     label: formatMessage('terminal.openSettings'),
@@ -50,7 +53,7 @@ export function DisconnectionMessage({ layout, service, reason, onReconnect }: D
       layout={layout}
       icon={icon}
       tone={tone}
-      title={formatMessage(`terminal.ended.${reason}.title`)}
+      title={title}
       message={formatMessage(`terminal.ended.${reason}.message`, { service: service.name, authKind: service.authKind })}
       action={needsSettings ? settingsAction : reconnectAction}
       secondaryAction={needsSettings ? reconnectAction : undefined}
