@@ -2,13 +2,21 @@ import { createFakeUnraid } from '@test/fakes/fake-unraid';
 import { createFakeUptimeKuma } from '@test/fakes/fake-uptime-kuma';
 
 import { defineScenes } from '../define-scenes';
-import { type StandaloneFake } from '../standalone-fake';
-import { pressControl, setAvailability } from '../steps';
+import type { StandaloneFake } from '../standalone-fake';
+import { pressControl, reopenOffline, setAvailability, waitForText } from '../steps';
 
 const unraid: StandaloneFake = { type: 'unraid', createFake: createFakeUnraid };
+const uptimeKuma: StandaloneFake = {
+  type: 'uptime-kuma',
+  createFake: () =>
+    createFakeUptimeKuma(
+      ['Blog', 'Mail', 'Photos', 'Wiki'].map((name) => ({ labels: { monitor_name: name }, status: 0 })),
+    ),
+};
 
 defineScenes('command-centre', {
   overview: { url: '/command' },
+  oneService: { url: '/command', standaloneFake: uptimeKuma, steps: [waitForText(/^Blog/)] },
   noService: { url: '/command', seed: ['radarr'] },
   hostStats: { url: '/command', steps: [pressControl(/^atlas/)] },
   hostStatsNoService: { url: '/host-stats', seed: ['radarr'] },
@@ -21,5 +29,10 @@ defineScenes('command-centre', {
     setup: [setAvailability('hanging')],
     isLoading: true,
   },
-  uptimeEmpty: { url: '/uptime', standaloneFake: { type: 'uptime-kuma', createFake: createFakeUptimeKuma } },
+  uptimeOffline: { url: '/uptime', standaloneFake: uptimeKuma, steps: [waitForText(/^Blog/), ...reopenOffline()] },
+  uptimeEmpty: {
+    url: '/uptime',
+    standaloneFake: { type: 'uptime-kuma', createFake: createFakeUptimeKuma },
+    steps: [waitForText('uptime.empty.title')],
+  },
 });

@@ -1,5 +1,5 @@
 import { defineScenes } from '../define-scenes';
-import { enterQuery, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
+import { enterQuery, pressControl, relaunchApp, revealText, setAvailability } from '../steps';
 
 const url = '/containers';
 const waitForUsage = revealText(/\d\s(GB|Go)/);
@@ -29,6 +29,11 @@ defineScenes('containers', {
   empty: { url, seed: ['docker'], setup: [({ fakeServices }) => void fakeServices.dockerEngine.containers.splice(0)] },
   loading: { url, seed: ['docker'], setup: [setAvailability('hanging')], isLoading: true },
   error: { url, seed: ['docker'], setup: [setAvailability('refusing')] },
-  offline: { url, seed: ['docker'], steps: reopenOffline() },
+  // On a tablet the log's stream stays open, and reopenOffline would wait for its end.
+  offline: {
+    url,
+    seed: ['docker'],
+    steps: [waitForUsage, setAvailability('refusing'), relaunchApp(), revealText('serviceState.offline')],
+  },
   noService: { url, seed: ['radarr'] },
 });

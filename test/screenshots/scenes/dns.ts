@@ -2,7 +2,7 @@ import { createFakePihole } from '@test/fakes/dns/fake-pihole';
 
 import { defineScenes } from '../define-scenes';
 import { sendServerError, type StandaloneFake } from '../standalone-fake';
-import { pressControl, reopenOffline, revealText, setAvailability } from '../steps';
+import { pressControl, reopenOffline, revealText, setAvailability, waitForText } from '../steps';
 
 const url = '/dns';
 const standaloneFake: StandaloneFake = { type: 'pihole', createFake: createFakePihole };
@@ -32,6 +32,7 @@ defineScenes('dns', {
       ...standaloneFake,
       overrides: { '/api/stats/*': sendEmptyStats, '/api/history': sendEmptyStats },
     },
+    steps: [waitForText('dns.queries.empty')],
   },
   loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: {
@@ -45,6 +46,6 @@ defineScenes('dns', {
       },
     },
   },
-  offline: { url, standaloneFake, steps: reopenOffline() },
+  offline: { url, standaloneFake, steps: [waitForText('dns.domains.blocked'), ...reopenOffline()] },
   noService: { url, seed: ['jellyfin'] },
 });

@@ -2,7 +2,7 @@ import { createFakeUnifi } from '@test/fakes/network/fake-unifi';
 
 import { defineScenes } from '../define-scenes';
 import { sendServerError, type StandaloneFake } from '../standalone-fake';
-import { enterQuery, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
+import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, waitForText } from '../steps';
 
 const url = '/network';
 const standaloneFake: StandaloneFake = { type: 'unifi', createFake: createFakeUnifi };
@@ -21,9 +21,10 @@ defineScenes('network', {
       ...standaloneFake,
       overrides: { [SITES_PATH]: () => Response.json({ totalCount: 0, data: [] }) },
     },
+    steps: [waitForText('network.empty.title')],
   },
   loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url, standaloneFake: { ...standaloneFake, overrides: { [SITES_PATH]: sendServerError } } },
-  offline: { url, standaloneFake, steps: reopenOffline() },
+  offline: { url, standaloneFake, steps: [waitForText(/^Garden AP/), ...reopenOffline()] },
   noService: { url, seed: ['jellyfin'] },
 });

@@ -1,8 +1,8 @@
 import { createFakeUnraid } from '@test/fakes/fake-unraid';
 
 import { defineScenes } from '../define-scenes';
-import { type StandaloneFake } from '../standalone-fake';
-import { fillField, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
+import type { StandaloneFake } from '../standalone-fake';
+import { fillField, pressControl, reopenOffline, revealText, setAvailability, waitForText } from '../steps';
 
 const nasUrl = '/storage?serviceId=sample-truenas';
 const clusterUrl = '/storage?serviceId=sample-proxmox';
@@ -18,9 +18,9 @@ defineScenes('storage', {
     url: '/services/add/truenas',
     steps: [fillField('serviceForm.address.local', 'http://127.0.0.1'), pressControl('serviceForm.test')],
   },
-  degraded: { url: '/storage', standaloneFake },
+  degraded: { url: '/storage', standaloneFake, steps: [waitForText(/^disk2/)] },
   loading: { url: '/storage', standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url: '/storage', standaloneFake, setup: [setAvailability('refusing')] },
-  offline: { url: '/storage', standaloneFake, steps: reopenOffline() },
+  offline: { url: '/storage', standaloneFake, steps: [waitForText(/^disk2/), ...reopenOffline()] },
   noService: { url: '/storage', seed: ['radarr'] },
 });

@@ -49,7 +49,7 @@ defineScenes('terminal', {
     url,
     steps: [
       waitForPrompt,
-      pressControl('savedCommands.title'),
+
       pressControl('terminal.key.ctrl'),
       pressControl('common.moreActions'),
       pressControl('terminal.selectAll'),

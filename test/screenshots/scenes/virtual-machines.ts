@@ -2,8 +2,8 @@ import { createFakeProxmox } from '@test/fakes/fake-proxmox';
 import { createFakeUnraid } from '@test/fakes/fake-unraid';
 
 import { defineScenes } from '../define-scenes';
-import { type StandaloneFake } from '../standalone-fake';
-import { pressControl, reopenOffline, revealText, setAvailability } from '../steps';
+import type { StandaloneFake } from '../standalone-fake';
+import { pressControl, reopenOffline, revealText, setAvailability, waitForText } from '../steps';
 
 const url = '/virtual-machines';
 const standaloneFake: StandaloneFake = { type: 'proxmox', createFake: createFakeProxmox };
@@ -36,6 +36,6 @@ defineScenes('virtual-machines', {
   },
   loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url, standaloneFake, setup: [setAvailability('refusing')] },
-  offline: { url, standaloneFake, steps: reopenOffline() },
+  offline: { url, standaloneFake, steps: [waitForText(/^pve-1/), ...reopenOffline()] },
   noService: { url, seed: ['radarr'] },
 });
