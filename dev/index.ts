@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import '@/ui/theme/unistyles';
 
 import type { Dependencies } from '@/dependencies';
+import { getCatalogMessages } from '@/i18n/catalog';
 import { registerApp } from '@/register-app';
 
 import { createDevEntitlementProvider } from './create-dev-entitlement-provider';
@@ -13,7 +14,12 @@ async function createDevDependencies(): Promise<Dependencies> {
     const { createNativeDependencies } = await import('@/create-native-dependencies');
     const { registerBackgroundTask } = await import('@/register-background-task');
     registerBackgroundTask(createDevDependencies);
-    return { ...(await createNativeDependencies()), entitlementProvider: createDevEntitlementProvider('pro') };
+    return {
+      ...(await createNativeDependencies()),
+      // Unlike the assets, the catalogue follows an edit without a restart of Metro.
+      getMessages: getCatalogMessages,
+      entitlementProvider: createDevEntitlementProvider('pro'),
+    };
   }
   return createPreviewDependencies();
 }

@@ -8,7 +8,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RuntimeProvider } from '@/connections/runtime-context';
 import { PreferencesProvider } from '@/features/shell/preferences-provider';
 import { StartupErrorScreen } from '@/features/shell/startup-error-screen';
+import { selectMessages } from '@/i18n/define-messages';
 import { I18nProvider } from '@/i18n/i18n-provider';
+import { startupErrorMessages } from '@/i18n/messages/startup-error';
 import { NativeViewsContext } from '@/ui/native-views/native-views';
 import { NavigationViewsContext } from '@/ui/navigation/navigation-views';
 import { fonts } from '@/ui/theme/fonts';
@@ -44,7 +46,7 @@ function StartupFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
     return null;
   }
   return (
-    <I18nProvider locale="system">
+    <I18nProvider locale="system" getMessages={(locale) => selectMessages(startupErrorMessages, locale)}>
       <StartupErrorScreen onRetry={resetErrorBoundary} />
     </I18nProvider>
   );
@@ -64,7 +66,7 @@ function AppProviders({ createDependencies, children }: AppRootProps): ReactNode
         <NativeViewsContext value={startup.dependencies.nativeViews}>
           <NavigationViewsContext value={startup.dependencies.navigationViews}>
             <RuntimeProvider runtime={startup.runtime}>
-              <PreferencesProvider>{children}</PreferencesProvider>
+              <PreferencesProvider getMessages={startup.dependencies.getMessages}>{children}</PreferencesProvider>
             </RuntimeProvider>
           </NavigationViewsContext>
         </NativeViewsContext>

@@ -9,8 +9,9 @@ export function registerBackgroundTask(createDependencies: CreateDependencies): 
   defineBackgroundTask(async () => {
     const { startupPromise, releaseStartup } = acquireStartup(createDependencies);
     try {
-      const { runtime } = await startupPromise;
-      await checkAlertsOnce(runtime, createDeviceI18n(runtime.store.getState().settings.locale));
+      const { runtime, dependencies } = await startupPromise;
+      const i18n = createDeviceI18n(runtime.store.getState().settings.locale, dependencies.getMessages);
+      await checkAlertsOnce(runtime, i18n);
     } finally {
       releaseStartup();
     }

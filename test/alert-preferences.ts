@@ -7,8 +7,8 @@ import type { AlertPreferences } from '@/database/schema/alerts';
 import type { AlertContext } from '@/features/alerts/delivery/alert-context';
 import type { AlertFormOutput } from '@/features/alerts/settings/alert-form';
 import { saveAlertPreferences } from '@/features/alerts/settings/save-preferences';
-import { createI18n } from '@/i18n/create-i18n';
 import type { Platform } from '@/platform/platform';
+import { createTestI18n } from '@test/create-test-i18n';
 
 import { runEarlierLaunch } from './connected-platform';
 import { createFakeNotifications } from './fakes/fake-notifications';
@@ -46,7 +46,7 @@ export function saveNtfyPreferences(runtime: Runtime, overrides: Partial<AlertFo
 export function createAlertContext(runtime: Runtime): AlertContext {
   return {
     runtime,
-    i18n: createI18n({ locale: 'en', languageTag: 'en-GB' }),
+    i18n: createTestI18n(),
     preferences: { ...DEFAULT_ALERT_PREFERENCES, profileId: FIRST_PROFILE_ID, transport: 'relay' },
     services: runtime.store.getState().services,
   };

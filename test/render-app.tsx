@@ -2,6 +2,7 @@ import { renderRouter, type RenderRouterResult } from 'expo-router/testing-libra
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/app-root';
+import { getCatalogMessages } from '@/i18n/catalog';
 import type { Platform } from '@/platform/platform';
 
 import { createFakePlatform } from './fakes/create-fake-platform';
@@ -24,6 +25,7 @@ export function renderApp({
 }: RenderAppOptions = {}): Promise<RenderRouterResult> {
   const createDependencies = async () => ({
     ...platform,
+    getMessages: getCatalogMessages,
     nativeViews: fakeNativeViews,
     navigationViews: fakeNavigationViews,
   });

@@ -2,6 +2,7 @@ import { render, type RenderResult } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { getCatalogMessages } from '@/i18n/catalog';
 import { I18nProvider } from '@/i18n/i18n-provider';
 import { NativeViewsContext } from '@/ui/native-views/native-views';
 import { phoneViews } from '@/ui/native-views/phone-views';
@@ -14,7 +15,9 @@ export function ComponentProviders({ children }: { children: ReactNode }): React
   return (
     <GestureHandlerRootView>
       <NativeViewsContext value={nativeViews}>
-        <I18nProvider locale="en">{children}</I18nProvider>
+        <I18nProvider locale="en" getMessages={getCatalogMessages}>
+          {children}
+        </I18nProvider>
       </NativeViewsContext>
     </GestureHandlerRootView>
   );

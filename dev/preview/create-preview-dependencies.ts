@@ -1,4 +1,5 @@
 import type { Dependencies } from '@/dependencies';
+import { getCatalogMessages } from '@/i18n/catalog';
 import type { NativeViews } from '@/ui/native-views/native-views';
 import type { NavigationViews } from '@/ui/navigation/navigation-views';
 
@@ -46,5 +47,5 @@ export async function createPreviewDependencies(): Promise<Dependencies> {
   if (seed !== null) {
     await seedProfile(platform, seed);
   }
-  return { ...platform, nativeViews, navigationViews };
+  return { ...platform, getMessages: getCatalogMessages, nativeViews, navigationViews };
 }

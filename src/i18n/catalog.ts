@@ -1,3 +1,5 @@
+import { type Messages, selectMessages } from './define-messages';
+import type { Locale } from './locales';
 import { aboutMessages } from './messages/about';
 import { alertSettingsMessages } from './messages/alert-settings';
 import { alertSourceMessages } from './messages/alert-sources';
@@ -65,6 +67,7 @@ import { shellMessages } from './messages/shell';
 import { signInErrorMessages } from './messages/sign-in-errors';
 import { smartHomeMessages } from './messages/smart-home';
 import { sshMessages } from './messages/ssh';
+import { startupErrorMessages } from './messages/startup-error';
 import { statsMessages } from './messages/stats';
 import { storageMessages } from './messages/storage';
 import { subtitlesMessages } from './messages/subtitles';
@@ -152,6 +155,7 @@ export const catalog = {
   ...syncErrorMessages,
   ...backupMessages,
   ...shellMessages,
+  ...startupErrorMessages,
   ...signInErrorMessages,
   ...savedCommandMessages,
   ...sshMessages,
@@ -167,3 +171,8 @@ export type MessageId = keyof typeof catalog;
 export type MessageValues = Record<string, string | number>;
 
 export type FormatMessage = (id: MessageId, values?: MessageValues) => string;
+
+/** For the build, the dev entry and tests. The app imports only this module's types, which keeps it out of the bundle. */
+export function getCatalogMessages(locale: Locale): Messages {
+  return selectMessages(catalog, locale);
+}

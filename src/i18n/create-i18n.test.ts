@@ -1,8 +1,8 @@
-import { createI18n } from './create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 
-const english = createI18n({ locale: 'en', languageTag: 'en-GB', timeZone: 'UTC' });
-const french = createI18n({ locale: 'fr', languageTag: 'fr-FR', timeZone: 'UTC' });
-const spanish = createI18n({ locale: 'es', languageTag: 'es-ES', timeZone: 'UTC' });
+const english = createTestI18n({ timeZone: 'UTC' });
+const french = createTestI18n({ locale: 'fr', languageTag: 'fr-FR', timeZone: 'UTC' });
+const spanish = createTestI18n({ locale: 'es', languageTag: 'es-ES', timeZone: 'UTC' });
 const EVENING_MS = Date.parse('2027-01-09T20:00Z');
 
 describe('formatPercent', () => {
@@ -87,18 +87,18 @@ test.each([
   { languageTag: 'en-US', uses24HourClock: true, expected: /^20:00$/ },
   { languageTag: 'en-GB', uses24HourClock: false, expected: /^8:00\spm$/ },
 ])('formatTime follows $languageTag with uses24HourClock $uses24HourClock', ({ expected, ...settings }) => {
-  expect(createI18n({ locale: 'en', timeZone: 'UTC', ...settings }).formatTime(EVENING_MS)).toMatch(expected);
+  expect(createTestI18n({ locale: 'en', timeZone: 'UTC', ...settings }).formatTime(EVENING_MS)).toMatch(expected);
 });
 
 test('formatDate shows the day of an instant in the local time zone', () => {
-  const { formatDate } = createI18n({ locale: 'en', languageTag: 'en-GB', timeZone: 'Pacific/Auckland' });
+  const { formatDate } = createTestI18n({ timeZone: 'Pacific/Auckland' });
 
   expect(formatDate(EVENING_MS)).toBe('10 Jan 2027');
 });
 
 describe('formatCalendarDate', () => {
   test.each(['America/Los_Angeles', 'UTC', 'Pacific/Auckland'])('keeps the day in %s', (timeZone) => {
-    const { formatCalendarDate } = createI18n({ locale: 'en', languageTag: 'en-GB', timeZone });
+    const { formatCalendarDate } = createTestI18n({ timeZone });
 
     expect(formatCalendarDate('2027-01-09')).toBe('9 Jan 2027');
   });

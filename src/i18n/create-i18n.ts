@@ -1,7 +1,7 @@
-import { mapValues } from 'es-toolkit';
 import { createIntl, createIntlCache } from 'react-intl';
 
-import { catalog, type FormatMessage } from './catalog';
+import type { FormatMessage } from './catalog';
+import type { Messages } from './define-messages';
 import { type ByteFormatters, createByteFormatters } from './formatters/byte-formatters';
 import { createDateFormatters, type DateFormatters, type DateSettings } from './formatters/date-formatters';
 import { createDurationFormatters, type DurationFormatters } from './formatters/duration-formatters';
@@ -10,6 +10,7 @@ import type { Locale } from './locales';
 
 export interface I18nSettings extends DateSettings {
   locale: Locale;
+  messages: Messages;
 }
 
 export interface I18n extends NumberFormatters, ByteFormatters, DurationFormatters, DateFormatters {
@@ -19,8 +20,7 @@ export interface I18n extends NumberFormatters, ByteFormatters, DurationFormatte
   formatEpisodeNumber: (seasonNumber: number, episodeNumber: number) => string;
 }
 
-export function createI18n({ locale, ...dateSettings }: I18nSettings): I18n {
-  const messages = mapValues(catalog, (translations) => translations[locale]);
+export function createI18n({ locale, messages, ...dateSettings }: I18nSettings): I18n {
   // locale has no region: to match a regional tag, the PluralRules polyfill needs Intl.Locale, which Hermes lacks.
   const intl = createIntl({ locale, messages }, createIntlCache());
   const formatMessage: FormatMessage = (id, values) => intl.formatMessage({ id }, values, { ignoreTag: true });

@@ -1,4 +1,4 @@
-import { createI18n } from './create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 
 const TWO_HOURS_MS = 7_200_000;
 
@@ -16,6 +16,6 @@ test.each([
 ] as const)(
   'selects the $locale plural in an engine without Intl.PluralRules or Intl.Locale',
   ({ locale, expected }) => {
-    expect(createI18n({ locale, languageTag: locale }).formatAge(0, TWO_HOURS_MS)).toBe(expected);
+    expect(createTestI18n({ locale, languageTag: locale }).formatAge(0, TWO_HOURS_MS)).toBe(expected);
   },
 );

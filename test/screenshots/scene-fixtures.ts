@@ -2,8 +2,8 @@ import type { Page, Request, ViewportSize } from '@playwright/test';
 import { invariant } from 'es-toolkit';
 
 import type { FormatMessage } from '@/i18n/catalog';
-import { createI18n } from '@/i18n/create-i18n';
 import { test as baseTest } from '@test/browser/fixtures';
+import { createTestI18n } from '@test/create-test-i18n';
 
 import { openScene, type Scene } from './scene';
 import type { StepContext } from './steps';
@@ -33,7 +33,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   device: [({}) => invariant(false, 'The project must set the device option'), { scope: 'worker', option: true }],
 
   formatMessage: [
-    ({ device: { locale } }, use) => use(createI18n({ locale, languageTag: LANGUAGE_TAGS[locale] }).formatMessage),
+    ({ device: { locale } }, use) => use(createTestI18n({ locale, languageTag: LANGUAGE_TAGS[locale] }).formatMessage),
     { scope: 'worker' },
   ],
 

@@ -6,7 +6,10 @@ import { NativeModules } from 'react-native';
 import type { ExecuteSql } from '@/platform/sqlite/execute-sql';
 
 import appJson from '../../app.json';
+import { fakeFetchModule } from '../fakes/fake-fetch-module';
 import { openMemorySqlite } from '../fakes/memory-sqlite';
+
+const secureStoreItems = new Map<string, string>();
 
 function openDatabase() {
   const executeSql = openMemorySqlite();
@@ -16,7 +19,9 @@ function openDatabase() {
   };
 }
 
+// Jest would resolve the package to its Node build, which shares no code with the phones' build.
 jest.doMock('@op-engineering/op-sqlite', () => ({ open: openDatabase }));
+// jest-expo prefers the package's own native mock, whose randomUUID returns undefined.
 jest.doMock('expo-crypto', () => ({ randomUUID }));
 
 Object.defineProperty(NativeModules, 'RNCNetInfo', {
@@ -24,7 +29,7 @@ Object.defineProperty(NativeModules, 'RNCNetInfo', {
     configure: jest.fn(),
     addListener: jest.fn(),
     removeListeners: jest.fn(),
-    getCurrentState: async () => ({ type: 'none', isConnected: false, isInternetReachable: false }),
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: { ssid: 'Home' } }),
   },
 });
 
@@ -33,10 +38,15 @@ Object.assign(globalThis.expo.modules, {
   ExpoGo: false,
   ExponentConstants: { manifest: appJson.expo, executionEnvironment: 'bare' },
   ExpoAlternateAppIcons: {},
+  ExpoFetchModule: fakeFetchModule,
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
   ExpoNotificationsHandlerModule: {},
-  ExpoSecureStore: { getValueWithKeyAsync: async () => null, setValueWithKeyAsync: jest.fn() },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async (key: string) => secureStoreItems.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => secureStoreItems.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => secureStoreItems.delete(key),
+  },
   PinnedTls: {},
 });

@@ -1,11 +1,11 @@
 import type { Container } from '@media-control/services/model/container-host';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createContainer } from '@test/factories/containers';
 
 import { listAttentionItems } from './attention-items';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 
 function listTitles(containers: Container[]): string[] {
   return listAttentionItems({ environments: [], containers }, i18n).map(({ title }) => title);

@@ -1,11 +1,11 @@
 import type { Container } from '@media-control/services/model/container-host';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createContainer } from '@test/factories/containers';
 
 import { describeStatus, getLifecycleActions } from './container-status';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 
 test.each<[Partial<Container>, string]>([
   [{ health: 'healthy', stateDurationSec: 518_400 }, 'Healthy · up 6 days'],

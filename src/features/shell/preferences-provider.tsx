@@ -3,12 +3,18 @@ import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useSettings } from '@/connections/use-settings';
+import type { GetMessages } from '@/i18n/define-messages';
 import { I18nProvider } from '@/i18n/i18n-provider';
 import { useNativeViews } from '@/ui/native-views/native-views';
 import { applyAccent, applyTheme } from '@/ui/theme/apply-theme';
 
+interface PreferencesProviderProps {
+  getMessages: GetMessages;
+  children: ReactNode;
+}
+
 /** Applies the theme, the accent and the language that the user chose. */
-export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
+export function PreferencesProvider({ getMessages, children }: PreferencesProviderProps): ReactNode {
   const { theme: themePreference, accent, locale } = useSettings();
   const { setAppearance } = useNativeViews();
   const backgroundColor = useUnistyles().theme.colors.background;
@@ -25,5 +31,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     void setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
 
-  return <I18nProvider locale={locale}>{children}</I18nProvider>;
+  return (
+    <I18nProvider locale={locale} getMessages={getMessages}>
+      {children}
+    </I18nProvider>
+  );
 }

@@ -12,9 +12,9 @@ export function StartupErrorScreen({ onRetry }: { onRetry: () => void }): ReactN
     <FailureView
       icon={Database}
       tone="danger"
-      title={formatMessage('shell.startupError.title')}
-      message={formatMessage('shell.startupError.message')}
-      action={{ label: formatMessage('common.retry'), onPress: onRetry }}
+      title={formatMessage('startupError.title')}
+      message={formatMessage('startupError.message')}
+      action={{ label: formatMessage('startupError.retry'), onPress: onRetry }}
     />
   );
 }

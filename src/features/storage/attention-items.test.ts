@@ -1,10 +1,10 @@
 import type { Drive, Pool } from '@media-control/services/model/storage-host';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 
 import { listDriveAttentionItems, listPoolAttentionItems } from './attention-items';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 
 test.each<[Partial<Drive>, object[]]>([
   [{ health: 'unknown' }, []],

@@ -1,8 +1,8 @@
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 
 import { formatGenre } from './format-genre';
 
-const { formatMessage } = createI18n({ locale: 'de', languageTag: 'de-DE' });
+const { formatMessage } = createTestI18n({ locale: 'de', languageTag: 'de-DE' });
 
 test('translates a standard English genre name', () => {
   expect(formatGenre('Comedy', formatMessage)).toBe('Komödie');

@@ -24,18 +24,6 @@ export const shellMessages = defineMessages({
     es: 'El fallo está en la app, no en tus servidores. Tus servicios y ajustes siguen igual.',
     de: 'Der Fehler liegt in der App, nicht bei deinen Servern. Deine Dienste und Einstellungen sind unverändert.',
   },
-  'shell.startupError.title': {
-    en: 'Your saved data couldn’t be opened',
-    fr: 'Impossible d’ouvrir vos données',
-    es: 'No se han podido abrir tus datos',
-    de: 'Deine Daten lassen sich nicht öffnen',
-  },
-  'shell.startupError.message': {
-    en: 'This can happen when the device is out of storage. Free up some space, then try again.',
-    fr: 'Cela peut arriver quand le stockage de l’appareil est plein. Libérez de l’espace, puis réessayez.',
-    es: 'Puede ocurrir cuando el dispositivo se queda sin espacio. Libera un poco y vuelve a intentarlo.',
-    de: 'Das kann passieren, wenn der Speicher des Geräts voll ist. Gib etwas Platz frei und versuche es erneut.',
-  },
   'shell.notFound.title': {
     en: 'This link leads nowhere',
     fr: 'Ce lien ne mène nulle part',

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns';
 
 import { toCalendarDate } from '@/features/calendar/dates';
-import { createI18n } from '@/i18n/create-i18n';
 import { enableAlerts, saveNtfyPreferences } from '@test/alert-preferences';
 import { createConnectedPlatform, runEarlierLaunch } from '@test/connected-platform';
+import { createTestI18n } from '@test/create-test-i18n';
 import { HOME_NETWORK } from '@test/fakes/create-fake-platform';
 import { failFilmDownload } from '@test/fakes/fail-film-download';
 import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
@@ -12,7 +12,7 @@ import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
 import { checkAlertsOnce } from './check-alerts-once';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 
 test('notifies about a failed download once', async () => {
   const { platform, stack } = await createConnectedPlatform(['radarr']);

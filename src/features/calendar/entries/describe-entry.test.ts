@@ -1,9 +1,9 @@
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createEpisodeEntry, createMovieEntry } from '@test/factories/calendar';
 
 import { formatUpcomingDetails, isEntryMissing } from './describe-entry';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 const NOW_MS = new Date(2027, 0, 9, 23, 30).getTime();
 
 test.each([

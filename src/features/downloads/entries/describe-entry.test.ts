@@ -1,12 +1,12 @@
 import type { DownloadItem } from '@media-control/services/model/download-client';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createDownloadEntry } from '@test/factories/download-entries';
 import { createDownload } from '@test/factories/downloads';
 
 import { describeStatus, describeTransfer } from './describe-entry';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 const NOW_MS = 200 * 60_000;
 
 function createEntry(fields: Partial<DownloadItem>) {

@@ -1,9 +1,9 @@
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createPlayableItem } from '@test/factories/media-server';
 
 import { formatPlayableDetails, getWatchProgress } from './playable-item';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 const episode = { seasonNumber: 2, episodeNumber: 3, name: 'Nightside' };
 const LONG_NAME = 'The Long Way Round the Rings';
 

@@ -2,12 +2,12 @@ import { ServiceError } from '@media-control/services/http/service-error';
 import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createLibraryTitle } from '@test/factories/media-server';
 
 import { formatSpotlightDetails, selectSpotlightTitles } from './spotlight-titles';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB' });
+const i18n = createTestI18n();
 const backdrop = { kind: 'bundled', name: 'backdrop' } as const;
 
 test('selects the five newest titles', () => {

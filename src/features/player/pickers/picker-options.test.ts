@@ -1,8 +1,8 @@
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 
 import { listTrackOptions } from './picker-options';
 
-const i18n = createI18n({ locale: 'en', languageTag: 'en-GB', timeZone: 'UTC' });
+const i18n = createTestI18n({ timeZone: 'UTC' });
 
 test('numbers two tracks that the server describes identically', () => {
   const track = { language: 'eng', label: 'English - SUBRIP' };

@@ -1,7 +1,7 @@
 import type { WatchedTitle } from '@media-control/services/model/media-server';
 import { range } from 'es-toolkit';
 
-import { createI18n } from '@/i18n/create-i18n';
+import { createTestI18n } from '@test/create-test-i18n';
 import { createWatchedTitles } from '@test/factories/watched-titles';
 
 import { describeTaste } from './describe-taste';
@@ -88,6 +88,8 @@ test.each([
 ] satisfies ['en' | 'de', string, Partial<WatchedTitle>[]][])(
   'describes a taste in %s as "%s"',
   (locale, expectedSentence, titles) => {
-    expect(describeTaste(createProfile(titles), createI18n({ locale, languageTag: locale }))).toBe(expectedSentence);
+    expect(describeTaste(createProfile(titles), createTestI18n({ locale, languageTag: locale }))).toBe(
+      expectedSentence,
+    );
   },
 );

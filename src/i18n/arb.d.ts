@@ -1,0 +1,5 @@
+declare module '*.arb' {
+  /** The id under which Metro registers the asset. */
+  const assetId: number;
+  export default assetId;
+}
