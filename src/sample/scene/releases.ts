@@ -55,7 +55,7 @@ export const REMUX_2160P: Quality = {
   audioCodec: 'TrueHD',
 };
 
-export interface Indexer {
+interface Indexer {
   id: number;
   name: string;
 }

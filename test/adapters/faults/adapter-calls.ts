@@ -17,7 +17,7 @@ export interface Connection {
 }
 
 /** `signal` ends a stream. */
-export type PerformCall = (connection: Connection, signal: AbortSignal) => unknown;
+type PerformCall = (connection: Connection, signal: AbortSignal) => unknown;
 
 export interface AdapterCall {
   /** Such as "downloadClient.pauseDownload". */

@@ -1,6 +1,6 @@
 import type { ServiceErrorKind } from '@media-control/services/http/service-error';
 
-export interface FaultResponse {
+interface FaultResponse {
   status: number;
   contentType: string;
   text: string;
