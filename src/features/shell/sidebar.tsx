@@ -24,6 +24,7 @@ import {
 } from './destinations';
 import { canOpenPath } from './route-access';
 import { SidebarItem } from './sidebar-item';
+import { useRevealSelection } from './use-reveal-selection';
 
 export function Sidebar(): ReactNode {
   const { formatMessage } = useI18n();
@@ -34,6 +35,7 @@ export function Sidebar(): ReactNode {
   const { top, left, bottom } = useSafeAreaInsets();
   const selectedDestination = useNavigationState((state) => findSelectedDestination(state.routes));
   const hasPushedScreens = useNavigationState((state) => state.index > 0);
+  const { scrollViewRef, viewportRef, selectedItemRef, onScroll } = useRevealSelection(selectedDestination?.routeName);
 
   function openDestination({ href }: Destination): void {
     if (hasPushedScreens) {
@@ -50,7 +52,6 @@ export function Sidebar(): ReactNode {
   function renderItem(destination: Destination): ReactNode {
     return (
       <SidebarItem
-        key={destination.routeName}
         destination={destination}
         isSelected={destination === selectedDestination}
         onPress={() => openDestination(destination)}
@@ -58,24 +59,34 @@ export function Sidebar(): ReactNode {
     );
   }
 
+  function renderScrolledItem(destination: Destination): ReactNode {
+    return (
+      <View key={destination.routeName} ref={destination === selectedDestination ? selectedItemRef : undefined}>
+        {renderItem(destination)}
+      </View>
+    );
+  }
+
   return (
     <View style={[styles.sidebar, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}>
       <View style={styles.content}>
         {profile && <ProfileMenu activeProfile={profile} />}
-        <ScrollView alwaysBounceVertical={false}>
-          <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
-            {formatMessage('shell.entertainment')}
-          </Text>
-          <TabList>{ENTERTAINMENT_DESTINATIONS.filter(isAvailable).map(renderItem)}</TabList>
-          {role === 'owner' && (
-            <View style={styles.laterSection}>
-              <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
-                {formatMessage('command.title')}
-              </Text>
-              <TabList>{COMMAND_DESTINATIONS.filter(isAvailable).map(renderItem)}</TabList>
-            </View>
-          )}
-        </ScrollView>
+        <View ref={viewportRef} style={styles.viewport}>
+          <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} onScroll={onScroll}>
+            <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
+              {formatMessage('shell.entertainment')}
+            </Text>
+            <TabList>{ENTERTAINMENT_DESTINATIONS.filter(isAvailable).map(renderScrolledItem)}</TabList>
+            {role === 'owner' && (
+              <View style={styles.laterSection}>
+                <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
+                  {formatMessage('command.title')}
+                </Text>
+                <TabList>{COMMAND_DESTINATIONS.filter(isAvailable).map(renderScrolledItem)}</TabList>
+              </View>
+            )}
+          </ScrollView>
+        </View>
         <TabList>{renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}</TabList>
       </View>
     </View>
@@ -85,6 +96,7 @@ export function Sidebar(): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   sidebar: { backgroundColor: theme.colors.surface },
   content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md },
+  viewport: { flex: 1 },
   sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },
   laterSection: { marginTop: theme.spacing.lg },
 }));

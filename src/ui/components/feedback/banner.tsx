@@ -7,6 +7,8 @@ import { Card } from '../layout/card';
 import { ListRow } from '../lists/list-row';
 import { IconTile } from '../status/icon-tile';
 
+const MIN_MESSAGE_WIDTH = 150;
+
 interface BannerContent {
   icon: IconComponent;
   tone?: Tone;
@@ -27,6 +29,7 @@ export function Banner({ icon, tone, title, message, action, onPress }: BannerPr
         leading={<IconTile icon={icon} tone={tone} />}
         title={title}
         subtitle={message}
+        minTitleWidth={MIN_MESSAGE_WIDTH}
         trailing={action && <TextButton {...action} />}
         onPress={onPress}
       />

@@ -21,6 +21,8 @@ export interface ListRowProps extends AccessibilityProps {
   trailing?: ReactNode;
   /** A control at the trailing edge. It is outside the row's pressable, so a screen reader can reach it. */
   control?: ReactNode;
+  /** `value` and `trailing` wrap below the titles when less than this width would remain. */
+  minTitleWidth?: number;
   /** Defaults to `true` for a row with `onPress`. */
   hasChevron?: boolean;
   isDisabled?: boolean;
@@ -36,6 +38,7 @@ export function ListRow({
   leading,
   trailing,
   control,
+  minTitleWidth = MIN_TITLE_WIDTH,
   hasChevron,
   isDisabled,
   onPress,
@@ -47,7 +50,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={styles.titles(minTitleWidth)}>
           <Text variant={subtitle === undefined ? 'bodyLarge' : 'headline'} color={titleColor}>
             {title}
           </Text>
@@ -119,7 +122,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     columnGap: theme.spacing.md,
     rowGap: theme.spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * runtime.fontScale },
+  titles: (minWidth: number) => ({ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * runtime.fontScale }),
   subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitle: { flex: 1, minWidth: 0 },
   value: { flexShrink: 1 },
