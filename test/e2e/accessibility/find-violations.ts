@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+const EMPTY_SCRIPT = ';';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // Safari cannot scroll an element by keyboard unless it holds a focusable one. A native scroll view is not affected.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
@@ -25,7 +26,9 @@ interface Violation {
 
 /** The serious and critical violations of WCAG 2.2 A and AA in the page, one for each element. */
 export async function findViolations(page: Page): Promise<Violation[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // AxeBuilder evaluates axeSource twice in each analysis, and a document needs it only once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? EMPTY_SCRIPT : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options(RUN_OPTIONS)
     .withTags(WCAG_TAGS)
     .disableRules(BROWSER_ONLY_RULES)

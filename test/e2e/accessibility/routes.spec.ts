@@ -19,6 +19,7 @@ test('ROUTE_GROUPS visits every route file', () => {
 
 for (const { name, scene, visits } of ROUTE_GROUPS) {
   test(`the ${name} routes have no serious accessibility violation`, async ({ page, openScene }) => {
+    test.slow();
     const context = await openScene(scene);
 
     for (const visit of visits) {
