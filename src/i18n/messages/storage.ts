@@ -52,14 +52,14 @@ export const storageMessages = defineMessages({
     en: 'Check its drives and your backup, then repair it on the server.',
     fr: 'Vérifiez ses disques et votre sauvegarde, puis réparez-le sur le serveur.',
     es: 'Revisa sus discos y tu copia de seguridad, y repáralo en el servidor.',
-    de: 'Prüfe die Laufwerke und dein Backup und repariere ihn dann auf dem Server.',
+    de: 'Prüfe die Laufwerke und dein Backup. Repariere den Pool dann auf dem Server.',
   },
-  'storage.asleep': { en: 'Asleep', fr: 'En veille', es: 'En reposo', de: 'Im Ruhezustand' },
+  'storage.asleep': { en: 'Asleep', fr: 'En veille', es: 'En reposo', de: 'Standby' },
   'storage.sleep.title': {
     en: 'Sleeping drives stay asleep',
     fr: 'Les disques en veille le restent',
     es: 'Los discos en reposo siguen en reposo',
-    de: 'Ruhende Laufwerke ruhen weiter',
+    de: 'Laufwerke bleiben im Standby',
   },
   'storage.sleep.message': {
     en: 'Some readings would wake them, so those are taken only when you ask.',

@@ -18,7 +18,7 @@ export const terminalMessages = defineMessages({
     en: 'Connected · key verified',
     fr: 'Connecté · clé vérifiée',
     es: 'Conectado · clave verificada',
-    de: 'Verbunden · Schlüssel geprüft',
+    de: 'Verbunden · Host geprüft',
   },
   'terminal.status.scripted': {
     en: 'Sample shell',

@@ -28,7 +28,7 @@ export const virtualMachineMessages = defineMessages({
   'machines.kind.container': { en: 'LXC', fr: 'LXC', es: 'LXC', de: 'LXC' },
   'machines.state.running': { en: 'Running', fr: 'En marche', es: 'En marcha', de: 'Läuft' },
   'machines.state.paused': { en: 'Paused', fr: 'En pause', es: 'En pausa', de: 'Pausiert' },
-  'machines.state.stopped': { en: 'Stopped', fr: 'Arrêtée', es: 'Apagada', de: 'Ausgeschaltet' },
+  'machines.state.stopped': { en: 'Stopped', fr: 'Arrêtée', es: 'Apagada', de: 'Gestoppt' },
   'machines.state.crashed': { en: 'Crashed', fr: 'Plantée', es: 'Con fallo', de: 'Abgestürzt' },
   'machines.state.unknown': {
     en: 'Status unknown',
@@ -139,9 +139,9 @@ export const virtualMachineMessages = defineMessages({
   },
   'machines.powerOffWarning': {
     en: 'If it hasn’t shut down after {seconds, number} seconds, {service} cuts the power and unsaved data is lost.',
-    fr: 'Si elle n’est pas arrêtée au bout de {seconds, number} secondes, {service} coupe l’alimentation et les données non enregistrées sont perdues.',
+    fr: 'Si la machine n’est pas arrêtée au bout de {seconds, number} secondes, {service} coupe l’alimentation et les données non enregistrées sont perdues.',
     es: 'Si no se ha apagado en {seconds, number} segundos, {service} corta la corriente y se pierden los datos sin guardar.',
-    de: 'Ist sie nach {seconds, number} Sekunden nicht heruntergefahren, schaltet {service} sie hart aus, und ungesicherte Daten gehen verloren.',
+    de: 'Ist die Maschine nach {seconds, number} Sekunden nicht heruntergefahren, schaltet {service} sie hart aus, und ungesicherte Daten gehen verloren.',
   },
   'machines.readOnly': {
     en: 'This sign-in can only view these machines. To start and stop them, give it that permission in {service}.',

@@ -36,5 +36,5 @@ export function LogLineText({ line, query, hasTimestamp = false, ...textProps }:
 
 const styles = StyleSheet.create((theme) => ({
   line: { minHeight: theme.typography.code.lineHeight, paddingVertical: theme.spacing.xxs },
-  match: { backgroundColor: theme.colors.warning },
+  match: { backgroundColor: theme.colors.accent },
 }));
