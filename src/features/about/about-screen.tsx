@@ -1,7 +1,3 @@
-import Bug from 'lucide-react-native/icons/bug';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Globe from 'lucide-react-native/icons/globe';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,30 +5,22 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useRuntime } from '@/connections/runtime-context';
 import { AppIconImage } from '@/features/appearance/app-icon-image';
 import { useI18n } from '@/i18n/use-i18n';
-import { Section } from '@/ui/components/layout/section';
-import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
-import { IconTile } from '@/ui/components/status/icon-tile';
+import { Columns } from '@/ui/components/layout/columns';
 import { Text } from '@/ui/components/text';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { CreditsSection } from './credits-section';
-
-const PRIVACY_TOPICS = [
-  { id: 'account', icon: EyeOff },
-  { id: 'keys', icon: KeyRound },
-  { id: 'thirdParties', icon: Globe },
-] as const;
+import { PrivacySummary } from './privacy-summary';
 
 export function AboutScreen(): ReactNode {
   const { formatMessage } = useI18n();
-  const { appIcons, appVersion, crashReporter } = useRuntime().platform;
+  const { appIcons, appVersion } = useRuntime().platform;
 
   return (
     <>
       <ScreenHeader title={formatMessage('about.title')} />
-      <ScrollScreen>
+      <ScrollScreen width="full">
         <View style={styles.identity}>
           <AppIconImage name={appIcons.getIconName()} size={72} />
           <Text variant="title" style={styles.name}>
@@ -42,26 +30,7 @@ export function AboutScreen(): ReactNode {
             {formatMessage('settings.version', { version: appVersion })}
           </Text>
         </View>
-        <Section title={formatMessage('privacy.title')}>
-          <ListGroup>
-            {PRIVACY_TOPICS.map(({ id, icon }) => (
-              <ListRow
-                key={id}
-                leading={<IconTile icon={icon} tone="accent" size={40} />}
-                title={formatMessage(`about.${id}.title`)}
-                subtitle={formatMessage(`about.${id}.detail`)}
-              />
-            ))}
-            {crashReporter && (
-              <ListRow
-                leading={<IconTile icon={Bug} tone="accent" size={40} />}
-                title={formatMessage('privacy.crashReports')}
-                subtitle={formatMessage('about.crashReports.detail')}
-              />
-            )}
-          </ListGroup>
-        </Section>
-        <CreditsSection />
+        <Columns primary={<PrivacySummary />} secondary={<CreditsSection />} />
       </ScrollScreen>
     </>
   );

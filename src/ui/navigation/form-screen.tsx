@@ -11,12 +11,15 @@ import { useContentWidthStyle } from './use-screen-scroll-props';
 interface FormScreenProps {
   /** The form's buttons. They stay at the bottom of the screen, and above the keyboard on a phone. */
   footer: ReactNode;
+  /** The width of the fields. The footer keeps the readable width. */
+  width?: 'readable' | 'full';
   children: ReactNode;
 }
 
 /** The body of a screen with text fields. It scrolls the focused field clear of the keyboard and the footer. */
-export function FormScreen({ footer, children }: FormScreenProps): ReactNode {
-  const widthStyle = useContentWidthStyle('readable');
+export function FormScreen({ footer, width = 'readable', children }: FormScreenProps): ReactNode {
+  const widthStyle = useContentWidthStyle(width);
+  const footerWidthStyle = useContentWidthStyle('readable');
   const isWide = useIsWide();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -37,7 +40,7 @@ export function FormScreen({ footer, children }: FormScreenProps): ReactNode {
         offset={{ opened: paddingBottom - spacing.md }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        <View style={[styles.footer, widthStyle, { paddingBottom }]}>{footer}</View>
+        <View style={[styles.footer, footerWidthStyle, { paddingBottom }]}>{footer}</View>
       </KeyboardStickyView>
     </>
   );

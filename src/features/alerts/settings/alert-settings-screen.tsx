@@ -11,6 +11,7 @@ import { useShowStorageError } from '@/features/settings/use-show-storage-error'
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
+import { Columns } from '@/ui/components/layout/columns';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { FormScreen } from '@/ui/navigation/form-screen';
@@ -99,13 +100,26 @@ function AlertSettingsForm({
   );
 
   return (
-    <FormScreen footer={isTransportSaved && !isDirty ? <TestButton preferences={preferences} /> : saveButton}>
+    <FormScreen
+      width="full"
+      footer={isTransportSaved && !isDirty ? <TestButton preferences={preferences} /> : saveButton}
+    >
       {isTransportSaved && <DeliveryBanner transport={transport} />}
-      <TransportFields control={control} />
-      {isTransportSaved && <ConnectionCard transport={transport} />}
-      <EventFields control={control} />
-      <DigestFields control={control} />
-      <ThresholdFields control={control} />
+      <Columns
+        primary={
+          <>
+            <TransportFields control={control} />
+            {isTransportSaved && <ConnectionCard transport={transport} />}
+            <EventFields control={control} />
+          </>
+        }
+        secondary={
+          <>
+            <DigestFields control={control} />
+            <ThresholdFields control={control} />
+          </>
+        }
+      />
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { Columns } from '@/ui/components/layout/columns';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
@@ -13,24 +14,19 @@ import { StatusCard } from './status-card';
 import { SyncControls } from './sync-controls';
 import { SyncProgressCard } from './sync-progress-card';
 
-function SyncSection({ status }: { status: SyncStatus }): ReactNode {
+function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
   const { backend } = status;
   const { formatMessage } = useI18n();
 
-  return (
-    <>
-      {backend ? (
-        <SyncProgressCard backend={backend} serverName={getServerName(backend, status)} />
-      ) : (
-        <StatusCard
-          icon={TabletSmartphone}
-          tone="accent"
-          title={formatMessage('sync.introduction.title')}
-          message={formatMessage('sync.introduction.message')}
-        />
-      )}
-      <SyncControls status={status} />
-    </>
+  return backend ? (
+    <SyncProgressCard backend={backend} serverName={getServerName(backend, status)} />
+  ) : (
+    <StatusCard
+      icon={TabletSmartphone}
+      tone="accent"
+      title={formatMessage('sync.introduction.title')}
+      message={formatMessage('sync.introduction.message')}
+    />
   );
 }
 
@@ -41,9 +37,16 @@ export function SyncScreen(): ReactNode {
   return (
     <>
       <ScreenHeader title={formatMessage('sync.title')} />
-      <ScrollScreen>
-        {status ? <SyncSection status={status} /> : <ListSkeleton />}
-        <BackupSection />
+      <ScrollScreen width="full">
+        <Columns
+          primary={status ? <SyncSummary status={status} /> : <ListSkeleton />}
+          secondary={
+            <>
+              {status && <SyncControls status={status} />}
+              <BackupSection />
+            </>
+          }
+        />
       </ScrollScreen>
     </>
   );
