@@ -146,7 +146,7 @@ export const routingRuleMessages = defineMessages({
     en: 'Choose a server to send these requests to.',
     fr: 'Choisissez le serveur qui recevra ces demandes.',
     es: 'Elige el servidor que recibirá estas solicitudes.',
-    de: 'Wähle einen Server für diese Anfragen.',
+    de: 'Wähle einen Server aus.',
   },
   'routing.noServer.title': {
     en: 'No server for {mediaType, select, movie {films} other {series}}',
