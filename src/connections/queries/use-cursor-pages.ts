@@ -15,10 +15,10 @@ export interface CursorPages<Item> {
 }
 
 /** Reads a list page by page. */
-export function useCursorPages<Parameters extends PageOptions, Item extends { id: string }>(
-  query: ServiceQuery<Parameters, CursorPage<Item>>,
+export function useCursorPages<Parameters extends PageOptions, Page extends CursorPage<{ id: string }>>(
+  query: ServiceQuery<Parameters, Page>,
   target: QueryTarget<NoInfer<Parameters>>,
-): CursorPages<Item> {
+): CursorPages<Page['items'][number]> {
   const { service, parameters } = target;
   const [paging, setPaging] = useState<{ parameters: Parameters; cursors: string[] }>({ parameters, cursors: [] });
   const cursors = isEqual(paging.parameters, parameters) ? paging.cursors : [];

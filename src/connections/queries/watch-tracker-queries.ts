@@ -1,3 +1,5 @@
+import type { PageOptions } from '@media-control/services/model/cursor-page';
+
 import { defineServiceQuery, STALE_TIME_MS } from './service-query';
 
 const capability = 'watchTracker';
@@ -15,8 +17,8 @@ export const recentPlaysQuery = defineServiceQuery({
   name: 'recentPlays',
   capability,
   staleTimeMs: STALE_TIME_MS.short,
-  isPersisted: true,
-  read: (tracker) => tracker.listRecentPlays(),
+  read: (tracker, options: PageOptions) => tracker.listRecentPlays(options),
+  isPersisted: ({ cursor }) => cursor === undefined,
 });
 
 export const viewerTotalsQuery = defineServiceQuery({

@@ -1,3 +1,4 @@
+import type { PageOptions } from '@media-control/services/model/cursor-page';
 import type { SubtitleTitleQuery } from '@media-control/services/model/subtitle-manager';
 
 import { defineServiceQuery, STALE_TIME_MS } from '@/connections/queries/service-query';
@@ -10,8 +11,11 @@ const subtitleQuery = { capability: 'subtitleManager', staleTimeMs: STALE_TIME_M
 export const missingSubtitlesQuery = defineServiceQuery({
   ...subtitleQuery,
   name: 'missingSubtitles',
-  isPersisted: true,
-  read: (manager) => manager.listMissingSubtitles(),
+  read: async (manager, options: PageOptions) => {
+    const { subtitles, ...page } = await manager.listMissingSubtitles(options);
+    return { ...page, items: subtitles };
+  },
+  isPersisted: ({ cursor }) => cursor === undefined,
 });
 
 export const titleSubtitlesQuery = defineServiceQuery({

@@ -2,11 +2,13 @@ import type { MissingSubtitleList } from '@media-control/services/model/subtitle
 import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 
+import { useCursorPages } from '@/connections/queries/use-cursor-pages';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import type { Service } from '@/database/schema/services';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { PageFooter } from '@/features/service-state/page-footer';
 import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
@@ -29,12 +31,14 @@ export function SubtitlesScreen(): ReactNode {
 function SubtitlesContent({ service, title, switcher }: CapabilityContentProps): ReactNode {
   const { refreshQueries } = useRefresh();
   const hasDetailPane = useHasDetailPane();
+  const pages = useCursorPages(missingSubtitlesQuery, { service, parameters: {} });
+  // Only the first page is polled.
   const result = useServiceQuery(
     missingSubtitlesQuery,
     { service, parameters: {} },
     { pollIntervalMs: SUBTITLE_POLL_INTERVAL_MS },
   );
-  const list = result.data;
+  const list = result.data && { ...result.data, subtitles: pages.items };
   // The rows take their posters from the title index.
   useIndexRefresh([]);
 
@@ -42,14 +46,16 @@ function SubtitlesContent({ service, title, switcher }: CapabilityContentProps):
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={service.name} />
       <ListScreen
-        items={list?.subtitles ?? []}
+        items={pages.items}
         getKey={({ id }) => id}
         renderRow={(subtitle) => <SubtitleRow service={service} subtitle={subtitle} />}
         pane={hasDetailPane && list && list.subtitles.length > 0 && <SubtitleFigures list={list} />}
+        footer={pages.items.length > 0 && <PageFooter pages={pages} skeleton={<ListSkeleton />} empty={null} />}
+        onEndReached={pages.loadNextPage}
         onRefresh={refreshQueries}
       >
         {switcher}
-        <QueryView result={result} skeleton={<ListSkeleton rowCount={6} />}>
+        <QueryView result={{ ...result, data: list }} skeleton={<ListSkeleton rowCount={6} />}>
           {(loadedList) => (
             <>
               <ServiceBanner results={[result]} />

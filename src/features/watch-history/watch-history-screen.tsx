@@ -1,11 +1,13 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
+import { useCursorPages } from '@/connections/queries/use-cursor-pages';
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { recentPlaysQuery } from '@/connections/queries/watch-tracker-queries';
 import { useIndexRefresh } from '@/connections/title-index/use-index-refresh';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
+import { PageFooter } from '@/features/service-state/page-footer';
 import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { joinDetails } from '@/i18n/join-details';
@@ -32,10 +34,12 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
   const { formatMessage, formatAge } = useI18n();
   const { refreshQueries } = useRefresh();
   const nowMs = useNowMs();
+  const pages = useCursorPages(recentPlaysQuery, { service, parameters: {} });
+  // Only the first page is polled.
   const result = useServiceQuery(recentPlaysQuery, { service, parameters: {} }, { pollIntervalMs: POLL_INTERVAL_MS });
   // The rows find their titles in the title index.
   useIndexRefresh([]);
-  const plays = result.data ?? [];
+  const plays = pages.items;
   const hasPane = useHasDetailPane() && plays.length > 0;
   const activity = (
     <>
@@ -58,6 +62,10 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
           />
         )}
         pane={hasPane && activity}
+        footer={
+          pages.items.length > 0 && <PageFooter pages={pages} skeleton={<ListSkeleton leading="tile" />} empty={null} />
+        }
+        onEndReached={pages.loadNextPage}
         onRefresh={refreshQueries}
       >
         {switcher}

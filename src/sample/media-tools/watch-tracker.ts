@@ -53,7 +53,7 @@ export function createWatchTracker(getNowMs: () => number, mediaServer: MediaSer
 
   return {
     listSessions: () => mediaServer.listSessions(),
-    listRecentPlays: async () => plays,
+    listRecentPlays: async () => ({ items: plays }),
     listViewerTotals: async () => orderBy(totals, ['durationSec'], ['desc']),
   };
 }

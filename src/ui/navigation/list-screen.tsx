@@ -13,6 +13,9 @@ interface ListScreenProps<Item> extends Pick<ScreenScrollOptions, 'onRefresh'> {
   renderRow: (item: Item) => ReactNode;
   /** Shown beside the rows. Pass it only where `useHasDetailPane` finds room. */
   pane?: ReactNode;
+  /** Scrolls with the rows, below them. */
+  footer?: ReactNode;
+  onEndReached?: () => void;
   /** Scrolls with the rows, above them. */
   children: ReactNode;
 }
@@ -24,6 +27,8 @@ export function ListScreen<Item>({
   renderRow,
   onRefresh,
   pane,
+  footer,
+  onEndReached,
   children,
 }: ListScreenProps<Item>): ReactNode {
   const scrollProps = useScreenScrollProps({ width: 'full', onRefresh });
@@ -38,6 +43,8 @@ export function ListScreen<Item>({
           extraData={items}
           keyExtractor={getKey}
           ListHeaderComponent={<View style={styles.header}>{children}</View>}
+          ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+          onEndReached={onEndReached}
           renderItem={({ item, index }) => (
             <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
               {renderRow(item)}
@@ -53,5 +60,6 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create((theme) => ({
   columns: { flex: 1, flexDirection: 'row' },
   list: { flex: 1 },
+  footer: { paddingTop: theme.spacing.md },
   header: { gap: theme.spacing.md, paddingBottom: theme.spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import type { PageOptions } from './cursor-page';
 import type { EpisodeNumber, TitleIdentity } from './title';
 
 /** One language that one film or episode lacks. */
@@ -17,8 +18,10 @@ export interface MissingSubtitle {
 }
 
 export interface MissingSubtitleList {
-  /** Only those of the most recently added videos. */
+  /** One page. The first has the most recently added videos. */
   subtitles: MissingSubtitle[];
+  /** Absent on the last page. */
+  nextCursor?: string;
   /** All films that lack a subtitle. */
   movieCount: number;
   /** All episodes that lack a subtitle. */
@@ -34,7 +37,7 @@ export interface SubtitleTitleQuery {
 }
 
 export interface SubtitleManager {
-  listMissingSubtitles(): Promise<MissingSubtitleList>;
+  listMissingSubtitles(options?: PageOptions): Promise<MissingSubtitleList>;
   /** Empty when the service does not know the title. */
   listMissingSubtitlesOfTitle(query: SubtitleTitleQuery): Promise<MissingSubtitle[]>;
   /** Also resolves when no provider has the subtitle. One that was found leaves the lists. */

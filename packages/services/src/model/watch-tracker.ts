@@ -1,3 +1,4 @@
+import type { CursorPage, PageOptions } from './cursor-page';
 import type { PlayableItem, PlaybackSession } from './media-server';
 
 /** A playback that has ended. The parts of a resumed playback are one play. */
@@ -21,7 +22,7 @@ export interface WatchTracker {
   /** A session's `id` and `item.itemId` equal those that the media server reports. */
   listSessions(): Promise<PlaybackSession[]>;
   /** Newest first, without the running sessions. */
-  listRecentPlays(): Promise<Play[]>;
+  listRecentPlays(options: PageOptions): Promise<CursorPage<Play>>;
   /** Longest first. */
   listViewerTotals(options: { dayCount: number }): Promise<ViewerTotal[]>;
 }

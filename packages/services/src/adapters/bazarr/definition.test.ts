@@ -1,6 +1,6 @@
 import { invariant } from 'es-toolkit';
 
-import { connectFakeServer, type ConnectionOptions } from '@test/adapters/connect-fake-server';
+import { connectFakeServer, type ConnectionOptions, overrideResponse } from '@test/adapters/connect-fake-server';
 import { createFakeBazarr } from '@test/fakes/media-tools/fake-bazarr';
 
 import { bazarrDefinition } from './definition';
@@ -47,6 +47,15 @@ test('lists each missing language of each video', async () => {
       { titleName: 'Whorl', episode: { seasonNumber: 2, episodeNumber: 10 } },
     ],
   });
+});
+
+test.each([
+  [undefined, '250'],
+  ['250', undefined],
+])('with 251 episodes, follows the cursor %s with %s', async (cursor, nextCursor) => {
+  const { adapter } = connectBazarr({ overrides: overrideResponse('/api/episodes/wanted', { data: [], total: 251 }) });
+
+  expect(await adapter.subtitleManager?.listMissingSubtitles({ cursor })).toMatchObject({ nextCursor });
 });
 
 test.each([

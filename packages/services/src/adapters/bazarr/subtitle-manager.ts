@@ -4,8 +4,7 @@ import { isSameTitle } from '../../model/title';
 import { mapEpisodeSubtitles, mapMovieSubtitles } from './mapping';
 import { episodePageSchema, moviePageSchema, seriesPageSchema, wantedEpisodePageSchema } from './schemas';
 
-// Without `length`, the server returns every row.
-const FIRST_PAGE_QUERY = { start: 0, length: 250 };
+const PAGE_SIZE = 250;
 
 async function listMovieSubtitles(
   client: HttpClient,
@@ -40,16 +39,19 @@ async function listSeriesSubtitles(
 
 export function createSubtitleManager(client: HttpClient): SubtitleManager {
   return {
-    async listMissingSubtitles() {
+    async listMissingSubtitles({ cursor } = {}) {
+      const query = { start: Number(cursor ?? 0), length: PAGE_SIZE };
+      const end = query.start + PAGE_SIZE;
       const [movies, episodes] = await Promise.all([
-        client.requestJson(moviePageSchema, { path: '/api/movies/wanted', query: FIRST_PAGE_QUERY }),
-        client.requestJson(wantedEpisodePageSchema, { path: '/api/episodes/wanted', query: FIRST_PAGE_QUERY }),
+        client.requestJson(moviePageSchema, { path: '/api/movies/wanted', query }),
+        client.requestJson(wantedEpisodePageSchema, { path: '/api/episodes/wanted', query }),
       ]);
       return {
         subtitles: [
           ...movies.data.flatMap(mapMovieSubtitles),
           ...episodes.data.flatMap((episode) => mapEpisodeSubtitles(episode.series, episode)),
         ],
+        nextCursor: end < Math.max(movies.total, episodes.total) ? String(end) : undefined,
         movieCount: movies.total,
         episodeCount: episodes.total,
       };

@@ -47,21 +47,37 @@ test('lists no session while Plex is unreachable', async () => {
 });
 
 test('lists the recent plays', async () => {
-  expect(await connectTautulli().adapter.watchTracker?.listRecentPlays()).toMatchObject([
+  const page = await connectTautulli().adapter.watchTracker?.listRecentPlays({});
+
+  expect(page?.items).toMatchObject([
     { viewerName: 'Alex', progress: 0.96, endedAtMs: 1_799_400_000_000, item: { titleItemId: '44', isPlayed: true } },
   ]);
+});
+
+test.each([
+  [undefined, '200'],
+  ['200', undefined],
+])('in a history of 201 plays, follows the cursor %s with %s', async (cursor, nextCursor) => {
+  const overrides = overrideResponse('/api/v2', {
+    response: { result: 'success', data: { recordsFiltered: 201, data: [] } },
+  });
+
+  expect(await connectTautulli({ overrides }).adapter.watchTracker?.listRecentPlays({ cursor })).toEqual({
+    items: [],
+    nextCursor,
+  });
 });
 
 test('asks for a history without running sessions and with resumed plays merged', async () => {
   const { adapter, requests } = connectTautulli();
 
-  await adapter.watchTracker?.listRecentPlays();
+  await adapter.watchTracker?.listRecentPlays({});
 
   expect(requests[0]?.url).toContain('grouping=1&include_activity=0');
 });
 
 test('keeps the key out of the plays, which are cached', async () => {
-  const plays = await connectTautulli().adapter.watchTracker?.listRecentPlays();
+  const plays = await connectTautulli().adapter.watchTracker?.listRecentPlays({});
 
   expect(JSON.stringify(plays)).not.toContain(createFakeTautulli().credentials.apiKey);
 });

@@ -37,6 +37,7 @@ export const activitySchema = z.object({
 });
 
 export const historySchema = z.object({
+  recordsFiltered: numberSchema.catch(0),
   data: makeRowList(
     playbackSchema.extend({
       row_id: numberSchema,

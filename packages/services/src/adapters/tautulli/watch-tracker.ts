@@ -8,7 +8,14 @@ import { activitySchema, historySchema, type PlaybackResource, topUsersSchema } 
 
 const PLAY_METHODS = { 'direct play': 'directPlay', copy: 'directStream', transcode: 'transcode' } as const;
 // `grouping` merges the parts of a resumed playback, and `include_activity` would add the running sessions.
-const HISTORY_QUERY = { grouping: 1, include_activity: 0, order_column: 'stopped', order_dir: 'desc', length: 200 };
+const HISTORY_QUERY = {
+  grouping: 1,
+  include_activity: 0,
+  order_column: 'stopped',
+  order_dir: 'desc',
+  media_type: 'movie,episode,live',
+};
+const HISTORY_PAGE_SIZE = 200;
 const TOP_USERS_QUERY = { grouping: 1, stat_id: 'top_users', stats_type: 'duration', stats_count: 5 };
 
 function mapItem(serviceId: string, row: PlaybackResource): PlayableItem {
@@ -47,9 +54,12 @@ export function createWatchTracker(serviceId: string, runCommand: RunCommand): W
       }));
     },
 
-    async listRecentPlays() {
-      const { data: rows } = await runCommand('get_history', historySchema, HISTORY_QUERY);
-      return rows.map((row) => ({
+    async listRecentPlays({ cursor }) {
+      const start = Number(cursor ?? 0);
+      const end = start + HISTORY_PAGE_SIZE;
+      const query = { ...HISTORY_QUERY, start, length: HISTORY_PAGE_SIZE };
+      const { data: rows, recordsFiltered } = await runCommand('get_history', historySchema, query);
+      const items = rows.map((row) => ({
         id: String(row.row_id),
         item: { ...mapItem(serviceId, row), isPlayed: row.watched_status === 1 },
         viewerName: row.friendly_name,
@@ -57,6 +67,7 @@ export function createWatchTracker(serviceId: string, runCommand: RunCommand): W
         endedAtMs: row.stopped * millisecondsInSecond,
         progress: Math.min(row.percent_complete / 100, 1),
       }));
+      return { items, nextCursor: end < recordsFiltered ? String(end) : undefined };
     },
 
     async listViewerTotals({ dayCount }) {
