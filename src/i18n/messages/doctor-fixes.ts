@@ -51,10 +51,10 @@ export const doctorFixMessages = defineMessages({
     de: 'Aus {client} entfernen',
   },
   'doctor.step.delete.detail': {
-    en: 'Deletes {size} of {extent, select, partial {partial} other {downloaded}} data',
-    fr: 'Supprime {size} de données {extent, select, partial {partielles} other {téléchargées}}',
-    es: 'Elimina {size} de datos {extent, select, partial {parciales} other {descargados}}',
-    de: 'Löscht {size} {extent, select, partial {unvollständige} other {geladene}} Daten',
+    en: 'Deletes {size} of partial data',
+    fr: 'Supprime {size} de données partielles',
+    es: 'Elimina {size} de datos parciales',
+    de: 'Löscht {size} unvollständige Daten',
   },
   'doctor.step.untrack.title': {
     en: 'Remove it from the queue in {manager}',
@@ -63,10 +63,10 @@ export const doctorFixMessages = defineMessages({
     de: 'Aus der Warteschlange von {manager} entfernen',
   },
   'doctor.step.untrack.detail': {
-    en: 'It stays in {client}, as a private tracker may expect seeding',
-    fr: 'Il reste dans {client} : un tracker privé peut exiger le partage',
-    es: 'Sigue en {client}: un tracker privado puede exigir que la siembres',
-    de: 'Bleibt in {client}, da ein privater Tracker Seeding erwarten kann',
+    en: '{extent, select, partial {It stays in {client}, as a private tracker may expect seeding} other {Its files stay in {client} until you remove them}}',
+    fr: '{extent, select, partial {Il reste dans {client} : un tracker privé peut exiger le partage} other {Ses fichiers restent dans {client} tant que vous ne les supprimez pas}}',
+    es: '{extent, select, partial {Sigue en {client}: un tracker privado puede exigir que la siembres} other {Sus archivos siguen en {client} hasta que los elimines}}',
+    de: '{extent, select, partial {Bleibt in {client}, da ein privater Tracker Seeding erwarten kann} other {Die Dateien bleiben in {client}, bis du sie entfernst}}',
   },
   'doctor.step.blocklist.title': {
     en: 'Block this release in {manager}',

@@ -45,9 +45,9 @@ function isKeptWithoutCause(finding: Finding, { snapshot, nowMs }: Reconciliatio
 }
 
 function shouldReopen({ diagnosis, statusChangedAtMs }: Finding, nowMs: number): boolean {
-  // A download that was left in its client to seed is expected to keep its problem.
-  const isLeftSeeding = diagnosis.steps.some((step) => step.action === 'removeFromQueue' && !step.shouldDeleteFiles);
-  return !isLeftSeeding && nowMs - statusChangedAtMs >= FIX_GRACE_PERIOD_MS;
+  // A download that was left in its client is expected to keep its problem.
+  const isLeftInClient = diagnosis.steps.some((step) => step.action === 'removeFromQueue' && !step.shouldDeleteFiles);
+  return !isLeftInClient && nowMs - statusChangedAtMs >= FIX_GRACE_PERIOD_MS;
 }
 
 function refreshFinding(finding: Finding, diagnosis: Diagnosis, nowMs: number): Finding {

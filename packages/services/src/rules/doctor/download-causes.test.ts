@@ -69,6 +69,14 @@ describe('transfers', () => {
     expect(diagnosis?.steps[0]).toMatchObject({ shouldBlocklist: true, shouldDeleteFiles });
   });
 
+  test('keeps the files of a completed download', () => {
+    const download = createFailedDownload('passwordRequired', { protocol: 'usenet', progress: 1 });
+
+    const [diagnosis] = diagnoseDownload(download, createMatchedQueueItem());
+
+    expect(diagnosis?.steps[0]).toMatchObject({ action: 'removeFromQueue', shouldDeleteFiles: false });
+  });
+
   test('uses the manager that matched the title when two list the download', () => {
     const unmatchedManager = createManagerSnapshot([createMatchedQueueItem({ title: undefined })], {
       serviceId: 'other',

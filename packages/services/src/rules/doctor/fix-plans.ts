@@ -11,9 +11,15 @@ export function planClientAction(
   return client?.features.includes(action) ? [{ action, serviceId: client.serviceId, downloadIds }] : [];
 }
 
-/** A private tracker penalises a removal, so a torrent is deleted only when its client reports that it is public. */
+/**
+ * Only partial data is deleted. A private tracker penalises a removal, so a torrent is deleted only when its client
+ * reports that it is public.
+ */
 function canDeleteDownload(download: DownloadItem | undefined): boolean {
-  return download !== undefined && (download.protocol !== 'torrent' || download.torrent?.isPrivate === false);
+  if (download === undefined || download.progress >= 1) {
+    return false;
+  }
+  return download.protocol !== 'torrent' || download.torrent?.isPrivate === false;
 }
 
 export function planRemoval(
