@@ -129,10 +129,10 @@ export const discoveryMessages = defineMessages({
     de: 'Keine Dienste gefunden',
   },
   'discovery.empty.message': {
-    en: 'The companion recognises services by their container images. Start one in Docker, or add it by hand in Settings.',
-    fr: 'Le compagnon reconnaît les services à l’image de leur conteneur. Lancez-en un dans Docker, ou ajoutez-le à la main dans les réglages.',
-    es: 'El complemento reconoce los servicios por la imagen de su contenedor. Inicia uno en Docker o añádelo a mano en Ajustes.',
-    de: 'Der Companion erkennt Dienste an ihren Container-Images. Starte einen in Docker oder füge ihn in den Einstellungen von Hand hinzu.',
+    en: 'The companion recognises services by their container images. Start one in Docker, or add it by hand.',
+    fr: 'Le compagnon reconnaît les services à l’image de leur conteneur. Lancez-en un dans Docker, ou ajoutez-le à la main.',
+    es: 'El complemento reconoce los servicios por la imagen de su contenedor. Inicia uno en Docker o añádelo a mano.',
+    de: 'Der Companion erkennt Dienste an ihren Container-Images. Starte einen in Docker oder füge ihn von Hand hinzu.',
   },
   'discovery.searchAgain': {
     en: 'Look again',

@@ -124,7 +124,7 @@ export const pairingMessages = defineMessages({
     de: 'Meldungen empfangen',
   },
   'pairing.permission.alerts.detail': {
-    en: 'From the services that you choose to share',
+    en: 'From the services that you share',
     fr: 'Des services que vous choisissez de partager',
     es: 'De los servicios que decidas compartir',
     de: 'Von den Diensten, die du freigibst',

@@ -20,6 +20,12 @@ export const scannerMessages = defineMessages({
     es: 'Ejecuta el comando «pair» del complemento en tu servidor. El código que muestra sirve una sola vez, durante 5 minutos.',
     de: 'Führe auf deinem Server den Befehl „pair“ des Companions aus. Der angezeigte Code gilt einmal, 5 Minuten lang.',
   },
+  'scanner.inviteHelp': {
+    en: 'Joining a family? Scan or paste your invite.',
+    fr: 'Vous rejoignez une famille\u00A0? Scannez ou collez votre invitation.',
+    es: '¿Te unes a una familia? Escanea o pega tu invitación.',
+    de: 'Du trittst einer Familie bei? Scanne deine Einladung oder füge sie ein.',
+  },
   'scanner.camera.hint': {
     en: 'Point the camera at the code',
     fr: 'Visez le code avec l’appareil photo',
@@ -39,10 +45,10 @@ export const scannerMessages = defineMessages({
     de: 'Die Kamera ließ sich nicht starten',
   },
   'scanner.camera.pasteInstead': {
-    en: 'Copy the text under the QR code and paste it below.',
-    fr: 'Copiez le texte sous le code QR et collez-le ci-dessous.',
-    es: 'Copia el texto que hay bajo el código QR y pégalo abajo.',
-    de: 'Kopiere den Text unter dem QR-Code und füge ihn unten ein.',
+    en: 'You can paste the code below instead.',
+    fr: 'Vous pouvez coller le code ci-dessous.',
+    es: 'También puedes pegar el código abajo.',
+    de: 'Du kannst den Code auch unten einfügen.',
   },
   'scanner.camera.openSettings': {
     en: 'Allow in Settings',

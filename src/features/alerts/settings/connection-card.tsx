@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -28,6 +29,7 @@ export function ConnectionCard({ transport }: { transport: 'relay' | 'ntfy' }): 
   return (
     <ListGroup>
       <ListRow
+        leading={<IconTile icon={Activity} />}
         title={formatMessage('alerts.status')}
         trailing={<Badge tone={STATUS_TONES[status]} label={formatMessage(`alerts.status.${status}`)} />}
       />

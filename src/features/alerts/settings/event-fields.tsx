@@ -4,6 +4,7 @@ import {
   THRESHOLD_METRICS,
   THRESHOLD_RANGES,
 } from '@media-control/companion-protocol/alerts';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -87,7 +88,11 @@ export function DigestFields({ control }: AlertFieldsProps): ReactNode {
         onValueChange={setIsEnabled}
       />
       {isEnabled && (
-        <ListRow title={timeLabel} control={<TimePicker label={timeLabel} value={time} onChange={setTime} />} />
+        <ListRow
+          leading={<IconTile icon={Clock} />}
+          title={timeLabel}
+          control={<TimePicker label={timeLabel} value={time} onChange={setTime} />}
+        />
       )}
     </ListGroup>
   );

@@ -38,6 +38,7 @@ export function FamilyModeScreen(): ReactNode {
       <ScreenHeader title={formatMessage('familyMode.title')} />
       <FormScreen footer={leaveButton}>
         <FamilyHeading
+          hasPosters
           illustration={<Avatar name={memberName} size={88} />}
           title={memberName}
           message={formatMessage('familyMode.summary')}

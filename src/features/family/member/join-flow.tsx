@@ -80,6 +80,7 @@ export function JoinFlow({ invite }: { invite: Invite }): ReactNode {
       <ScreenHeader title={formatMessage('familyMode.join.title')} />
       <FormScreen footer={joinButton}>
         <FamilyHeading
+          hasPosters
           illustration={<Avatar name={invite.memberName} size={88} />}
           title={formatMessage('familyMode.join.greeting', { name: invite.memberName })}
           message={formatMessage('familyMode.join.message')}

@@ -4,6 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Popcorn from 'lucide-react-native/icons/popcorn';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
@@ -11,7 +13,7 @@ import { useServices } from '@/connections/use-services';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { StateIllustration } from '@/ui/components/feedback/state-illustration';
+import { Icon } from '@/ui/components/icon';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
@@ -57,7 +59,12 @@ export function FamilyIntroduction(): ReactNode {
   return (
     <FormScreen footer={startButton}>
       <FamilyHeading
-        illustration={<StateIllustration icon={Users} tone="accent" />}
+        hasPosters
+        illustration={
+          <View style={styles.disc}>
+            <Icon icon={Users} size={40} color="onAccent" />
+          </View>
+        }
         title={formatMessage('family.introduction.title')}
         message={formatMessage('family.introduction.message')}
       />
@@ -74,3 +81,7 @@ export function FamilyIntroduction(): ReactNode {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  disc: { padding: theme.spacing.xl, borderRadius: theme.radii.pill, backgroundColor: theme.colors.accent },
+}));

@@ -1,4 +1,5 @@
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { useRuntime } from '@/connections/runtime-context';
@@ -93,6 +94,7 @@ export function CodeEntry({ onCode }: { onCode: (code: ScannedCode) => void }): 
           onSubmitEditing={() => submitText(fieldText, 'field')}
         />
         <Footnote icon={SquareTerminal}>{formatMessage('service.companion.help')}</Footnote>
+        <Footnote icon={Users}>{formatMessage('scanner.inviteHelp')}</Footnote>
       </FormScreen>
     </>
   );

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useRouter } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
@@ -32,6 +32,7 @@ export function ImportScreen(): ReactNode {
 }
 
 function Discovery({ service }: { service: Service }): ReactNode {
+  const router = useRouter();
   const { formatMessage } = useI18n();
   const { isRefreshing, startRefresh } = useRefresh();
   const result = useServiceQuery(discoveryQuery, { service, parameters: {} });
@@ -48,6 +49,10 @@ function Discovery({ service }: { service: Service }): ReactNode {
             title={formatMessage('discovery.empty.title')}
             message={formatMessage('discovery.empty.message')}
             action={{ label: formatMessage('discovery.searchAgain'), isLoading: isRefreshing, onPress: startRefresh }}
+            secondaryAction={{
+              label: formatMessage('serviceState.addService'),
+              onPress: () => router.replace('/services'),
+            }}
           />
         )}
       </QueryView>
