@@ -1,7 +1,7 @@
 import { MAX_PAIRING_CODE_BYTES, type PairingCodeProblem } from '@media-control/companion-protocol/pairing-code';
-import { base64urlnopad } from '@scure/base';
 import { attempt } from 'es-toolkit';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { fromUint8Array, toUint8Array } from 'js-base64';
 
 import { type Invite, inviteSchema } from './invite-schema';
 
@@ -13,13 +13,13 @@ const MAX_JSON_SIZE_BYTES = 64 * 1024;
 export type InviteCodeResult = { kind: 'valid'; invite: Invite } | { kind: PairingCodeProblem };
 
 function decodePayload(payload: string): unknown {
-  const json = inflateSync(base64urlnopad.decode(payload), { out: new Uint8Array(MAX_JSON_SIZE_BYTES) });
+  const json = inflateSync(toUint8Array(payload), { out: new Uint8Array(MAX_JSON_SIZE_BYTES) });
   return JSON.parse(strFromU8(json));
 }
 
 /** Returns `media-control-family:<version>:<deflated JSON in base64url>`. Compression keeps the QR code readable. */
 export function formatInviteCode(invite: Invite): string {
-  const payload = base64urlnopad.encode(deflateSync(strToU8(JSON.stringify(invite)), { level: 9 }));
+  const payload = fromUint8Array(deflateSync(strToU8(JSON.stringify(invite)), { level: 9 }), true);
   return `${PREFIX}${FORMAT_VERSION}:${payload}`;
 }
 

@@ -1,4 +1,5 @@
-import { base64urlnopad } from '@scure/base';
+import { fromUint8Array, toUint8Array } from 'js-base64';
+import { z } from 'zod';
 
 import type { PinHash } from '@/connections/family-secrets';
 import type { Argon2idCost, Cryptography } from '@/platform/cryptography/cryptography';
@@ -17,17 +18,17 @@ async function computeDigest(cryptography: Cryptography, pin: string, salt: stri
   const digest = await cryptography.computeArgon2id({
     ...PIN_COST,
     password: new TextEncoder().encode(pin),
-    salt: base64urlnopad.decode(salt),
+    salt: toUint8Array(z.base64url().parse(salt)),
     outputSizeBytes: DIGEST_SIZE_BYTES,
   });
-  return base64urlnopad.encode(digest);
+  return fromUint8Array(digest, true);
 }
 
 export async function hashPin(cryptography: Cryptography, pin: string): Promise<PinHash> {
   if (!PIN_PATTERN.test(pin)) {
     throw new RangeError(`pin must consist of ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`);
   }
-  const salt = base64urlnopad.encode(cryptography.generateRandomBytes(SALT_SIZE_BYTES));
+  const salt = fromUint8Array(cryptography.generateRandomBytes(SALT_SIZE_BYTES), true);
   return { salt, digest: await computeDigest(cryptography, pin, salt) };
 }
 

@@ -1,5 +1,5 @@
-import { base64urlnopad } from '@scure/base';
 import { omit } from 'es-toolkit';
+import { fromUint8Array } from 'js-base64';
 
 import { readFromService, writeToService } from '@/connections/call-service';
 import { type MemberSecrets, readMemberSecrets } from '@/connections/family-secrets';
@@ -42,7 +42,7 @@ export async function provisionAccount(
 ): Promise<void> {
   const { database, platform } = runtime;
   const target = { serviceId: service.id, capability: 'memberAccounts' } as const;
-  const password = base64urlnopad.encode(platform.cryptography.generateRandomBytes(PASSWORD_SIZE_BYTES));
+  const password = fromUint8Array(platform.cryptography.generateRandomBytes(PASSWORD_SIZE_BYTES), true);
   const identity = { memberId: member.id, name: member.name, password };
 
   const existingAccount = member.accounts[service.id];

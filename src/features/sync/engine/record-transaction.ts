@@ -1,7 +1,7 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base64 } from '@scure/base';
 import { attemptAsync } from 'es-toolkit';
+import { fromUint8Array } from 'js-base64';
 
 import type { Runtime } from '@/connections/runtime';
 import { runSecretTransaction } from '@/connections/secret-entries';
@@ -18,7 +18,7 @@ function createEditContext({ platform, device }: Runtime): EditContext {
     editId: platform.generateUuid(),
     // Keyed with a value from the secure store, so that a copy of the database is of no use for guessing a password.
     computeDigest: (value) =>
-      base64.encode(hmac(sha256, encoder.encode(device.id), encoder.encode(JSON.stringify(value)))),
+      fromUint8Array(hmac(sha256, encoder.encode(device.id), encoder.encode(JSON.stringify(value)))),
   };
 }
 

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromUint8Array, toUint8Array } from 'js-base64';
 import { z } from 'zod';
 
 import type { Argon2idCost, Cryptography } from '@/platform/cryptography/cryptography';
@@ -39,14 +39,14 @@ export async function deriveKey(
   const keyBytes = await cryptography.computeArgon2id({
     ...kdf,
     password: new TextEncoder().encode(normalisePassphrase(passphrase)),
-    salt: base64.decode(kdf.salt),
+    salt: toUint8Array(kdf.salt),
     outputSizeBytes: KEY_SIZE_BYTES,
   });
-  return { kdf, keyBase64: base64.encode(keyBytes) };
+  return { kdf, keyBase64: fromUint8Array(keyBytes) };
 }
 
 /** Derives a key with a random salt. */
 export function createKey(cryptography: Cryptography, passphrase: string): Promise<EncryptionKey> {
-  const salt = base64.encode(cryptography.generateRandomBytes(SALT_SIZE_BYTES));
+  const salt = fromUint8Array(cryptography.generateRandomBytes(SALT_SIZE_BYTES));
   return deriveKey(cryptography, passphrase, { name: 'argon2id', ...DEFAULT_COST, salt });
 }

@@ -65,6 +65,12 @@ test.each([{ memoryKib: 4 * 1024 * 1024 }, { memoryKib: 8 }, { passCount: 1_000 
   },
 );
 
+test.each(['AAAA AAAA', 'AAA', 'AA-_'])('rejects the ciphertext %p, which is not padded Base64', (ciphertext) => {
+  const craftedText = JSON.stringify({ ...parseEnvelope(text), ciphertext });
+
+  expect(() => parseEnvelope(craftedText)).toThrow('does not match its schema');
+});
+
 test('detects any one changed character without the passphrase', async () => {
   await fc.assert(
     fc.property(fc.nat(text.length - 1), (index) => {

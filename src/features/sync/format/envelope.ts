@@ -1,8 +1,8 @@
 import { MAX_BLOB_SIZE_BYTES } from '@media-control/services/model/sync-store';
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base64 } from '@scure/base';
 import { attempt } from 'es-toolkit';
+import { fromUint8Array, toUint8Array } from 'js-base64';
 import { z } from 'zod';
 
 import type { Cryptography } from '@/platform/cryptography/cryptography';
@@ -22,7 +22,7 @@ const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   kdf: kdfSchema,
   cipher: z.object({ name: z.literal(CIPHER_NAME), nonce: z.base64().length(32) }),
-  ciphertext: z.string(),
+  ciphertext: z.base64(),
   checksum: z.string(),
 });
 
@@ -37,12 +37,12 @@ function serialiseHeader({ format, version, kdf, cipher }: Header): string {
 
 /** The cipher's tag cannot tell a damaged file from a wrong passphrase. This unkeyed checksum can. */
 function computeChecksum(header: Header, ciphertext: string): string {
-  return base64.encode(sha256(new TextEncoder().encode(`${serialiseHeader(header)}:${ciphertext}`)));
+  return fromUint8Array(sha256(new TextEncoder().encode(`${serialiseHeader(header)}:${ciphertext}`)));
 }
 
 function createCipher(header: Header, { keyBase64 }: EncryptionKey): ReturnType<typeof xchacha20poly1305> {
   const associatedData = new TextEncoder().encode(serialiseHeader(header));
-  return xchacha20poly1305(base64.decode(keyBase64), base64.decode(header.cipher.nonce), associatedData);
+  return xchacha20poly1305(toUint8Array(keyBase64), toUint8Array(header.cipher.nonce), associatedData);
 }
 
 /** An envelope is ASCII, so its length is its size. */
@@ -54,14 +54,14 @@ function checkSize(text: string): void {
 
 /** Returns the text of a backup file or of the sync blob. */
 export function encryptEnvelope(cryptography: Cryptography, plaintext: string, key: EncryptionKey): string {
-  const nonce = base64.encode(cryptography.generateRandomBytes(NONCE_SIZE_BYTES));
+  const nonce = fromUint8Array(cryptography.generateRandomBytes(NONCE_SIZE_BYTES));
   const header: Header = {
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
     kdf: key.kdf,
     cipher: { name: CIPHER_NAME, nonce },
   };
-  const ciphertext = base64.encode(createCipher(header, key).encrypt(new TextEncoder().encode(plaintext)));
+  const ciphertext = fromUint8Array(createCipher(header, key).encrypt(new TextEncoder().encode(plaintext)));
   const text = `${JSON.stringify({ ...header, ciphertext, checksum: computeChecksum(header, ciphertext) }, null, 2)}\n`;
   checkSize(text);
   return text;
@@ -90,7 +90,7 @@ export function parseEnvelope(text: string): Envelope {
 }
 
 export function decryptEnvelope(envelope: Envelope, key: EncryptionKey): string {
-  const [, plaintext] = attempt(() => createCipher(envelope, key).decrypt(base64.decode(envelope.ciphertext)));
+  const [, plaintext] = attempt(() => createCipher(envelope, key).decrypt(toUint8Array(envelope.ciphertext)));
   if (!plaintext) {
     throw new SyncError('wrongPassphrase', 'The key does not authenticate the envelope');
   }
