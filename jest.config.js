@@ -13,7 +13,7 @@ const logicProject = {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/servers/'],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh|fast-check|pure-rand|hono|@hono|eventsource-parser|set-cookie-parser|@formatjs|intl-messageformat|react-intl)/)',
+    '/node_modules/(?!(@noble|@oslojs|@peculiar|asn1js|fast-check|pure-rand|hono|@hono|eventsource-parser|set-cookie-parser|@formatjs|intl-messageformat|react-intl)/)',
   ],
   moduleNameMapper: { '\\.(webp|mp4)$': '<rootDir>/test/fakes/bundled-asset.ts', ...pathAliases },
   setupFilesAfterEnv: ['<rootDir>/test/setup/logic.ts'],

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Platform as ReactNativePlatform } from 'react-native';
 
 import { readAppConfig } from './app-config';
 import { createNativeAppIcons } from './app-icons/create-native-app-icons';
@@ -22,6 +23,7 @@ import { nativeSecretStore } from './secret-store/native-secret-store';
 import { nativeShareTextFile } from './sharing/native-share-text-file';
 import { nativeSocketTransport } from './socket-transport/native-socket-transport';
 import { openNativeDatabase } from './sqlite/open-native-database';
+import { generateSshKeyPair } from './ssh-key/generate-ssh-key-pair';
 
 export function createNativePlatform(): Platform {
   const appConfig = readAppConfig();
@@ -45,14 +47,19 @@ export function createNativePlatform(): Platform {
     // Also imported on demand, since only an SSH service needs these three.
     tcpTransport: async (request) => (await import('./tcp-transport/native-tcp-transport')).nativeTcpTransport(request),
     loadTerminalView: async () => (await import('./terminal-view/load-native-terminal-view')).loadNativeTerminalView(),
-    generateSshKeyPair: async () => (await import('./ssh-key/generate-ssh-key-pair')).generateSshKeyPair(),
+    generateSshKeyPair: async () => generateSshKeyPair(await import('react-native-quick-crypto')),
     notifications: nativeNotifications,
     backgroundTask: nativeBackgroundTask,
     appIcons: createNativeAppIcons(),
     deviceSecurity: nativeDeviceSecurity,
     // The condition is a constant at build time, so a bundle without a DSN omits the SDK.
     crashReporter: process.env.EXPO_PUBLIC_SENTRY_DSN
-      ? createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, () => import('@sentry/react-native'))
+      ? createSentryReporter({
+          dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+          appVersion: appConfig.version,
+          operatingSystem: { name: ReactNativePlatform.OS, version: String(ReactNativePlatform.Version) },
+          importSentry: () => import('@sentry/react-native'),
+        })
       : undefined,
     clearImageCache,
     generateUuid: randomUUID,

@@ -13,7 +13,7 @@ module.exports = {
   maxWorkers: 3,
   transform,
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?hono|@noble|@scure|@peculiar|asn1js|eventsource-parser|get-port|set-cookie-parser)/)',
+    '/node_modules/(?!(@?hono|@noble|@peculiar|asn1js|eventsource-parser|get-port|set-cookie-parser)/)',
   ],
   moduleNameMapper,
 };

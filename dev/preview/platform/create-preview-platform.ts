@@ -3,7 +3,6 @@ import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
 import { nativeForegroundMonitor } from '@/platform/foreground-monitor/native-foreground-monitor';
 import { clearImageCache } from '@/platform/image-cache/clear-image-cache';
 import type { Platform } from '@/platform/platform';
-import { generateSshKeyPair } from '@/platform/ssh-key/generate-ssh-key-pair';
 
 import appConfig from '../../../app.json';
 import { blockVendorHosts } from '../../block-vendor-hosts';
@@ -20,6 +19,7 @@ import { browserSecretStore } from './browser-secret-store';
 import { createPreviewNotifications } from './create-preview-notifications';
 import { createSimulatedCamera } from './create-simulated-camera';
 import { downloadTextFile } from './download-text-file';
+import { generateBrowserSshKeyPair } from './generate-browser-ssh-key-pair';
 import { loadIframeTerminalView } from './load-iframe-terminal-view';
 import { createBrowserVideoPlayer } from './media-players/create-browser-video-player';
 import { createSimulatedCastSender } from './media-players/create-simulated-cast-sender';
@@ -48,7 +48,7 @@ export async function createPreviewPlatform(initialTier: Entitlement['tier']): P
     clipboard: nativeClipboard,
     tcpTransport: bridgeTcpTransport,
     loadTerminalView: loadIframeTerminalView,
-    generateSshKeyPair: async () => generateSshKeyPair(),
+    generateSshKeyPair: generateBrowserSshKeyPair,
     notifications: createPreviewNotifications(),
     // A closed page runs nothing.
     backgroundTask: { setEnabled: () => Promise.resolve() },

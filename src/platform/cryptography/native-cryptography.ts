@@ -3,7 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import type { Argon2idInput, Cryptography } from './cryptography';
 
 async function computeArgon2id(input: Argon2idInput): Promise<Uint8Array> {
-  // Imported on demand, so that launching the app does not evaluate the library and its stream polyfills.
+  // Imported on demand, so that the entry point does not evaluate the library and its stream polyfills.
   const { argon2 } = await import('react-native-quick-crypto');
   const parameters = {
     message: input.password,

@@ -12,12 +12,14 @@ export function createNativeEntitlementProvider(appConfig: AppConfig): Entitleme
   return createEntitlementProvider(iapClient, () => loadStore(appConfig));
 }
 
-// The imports are dynamic, so that the ASN.1 and cryptography libraries do not delay the first paint, and so that
+// The imports are dynamic, so that only the first store request evaluates the cryptography library, and so that
 // Metro drops the other platform's branch with its libraries.
 async function loadStore({ ios, android }: AppConfig): Promise<Store> {
+  const crypto = await import('react-native-quick-crypto');
   if (Platform.OS === 'ios') {
     const { createAppStore } = await import('./app-store/create-app-store');
     return createAppStore({
+      crypto,
       iapClient,
       bundleId: ios.bundleIdentifier,
       rootFingerprint: APPLE_ROOT_CA_G3_FINGERPRINT,
@@ -25,7 +27,7 @@ async function loadStore({ ios, android }: AppConfig): Promise<Store> {
     });
   } else {
     const { createPlayStore } = await import('./play-store/create-play-store');
-    return createPlayStore({ iapClient, packageName: android.package, licenceKey: getPlayLicenceKey() });
+    return createPlayStore({ crypto, iapClient, packageName: android.package, licenceKey: getPlayLicenceKey() });
   }
 }
 

@@ -1,4 +1,13 @@
-import { createSigningChain, encodeJsonSegment, signTransaction } from '@test/store/app-store-signing';
+import * as crypto from 'node:crypto';
+
+import {
+  createExtension,
+  createSigningChain,
+  encodeJsonSegment,
+  LEAF_OID,
+  signTransaction,
+  wrapExtension,
+} from '@test/store/app-store-signing';
 import { createFakeIapClient, createPurchase } from '@test/store/fake-iap-client';
 
 import type { Entitlement } from '../entitlement-provider';
@@ -11,7 +20,12 @@ const MONTHLY = { ...LIFETIME, productId: 'mediacontrol.pro.monthly', expiresDat
 
 const chain = createSigningChain();
 const otherChain = createSigningChain();
-const options = { iapClient: createFakeIapClient(), bundleId: BUNDLE_ID, rootFingerprint: chain.rootFingerprint };
+const options = {
+  crypto,
+  iapClient: createFakeIapClient(),
+  bundleId: BUNDLE_ID,
+  rootFingerprint: chain.rootFingerprint,
+};
 
 function verifyJws(jws: string | null, rootFingerprint = chain.rootFingerprint): Entitlement {
   const store = createAppStore({ ...options, rootFingerprint, getNowMs: () => NOW_MS });
@@ -69,6 +83,14 @@ describe('signature', () => {
     expect(verifyJws(jws)).toEqual({ tier: 'free' });
   });
 
+  test('refuses a DER-encoded signature', () => {
+    expect(verifyJws(signTransaction(LIFETIME, chain, 'der'))).toEqual({ tier: 'free' });
+  });
+
+  test.each(['==', '\n'])('refuses a signature with the suffix %j', (suffix) => {
+    expect(verifyJws(`${signTransaction(LIFETIME, chain)}${suffix}`)).toEqual({ tier: 'free' });
+  });
+
   test('refuses an unsigned token', () => {
     expect(verifyJws(`${encodeJsonSegment({ alg: 'none' })}.${encodeJsonSegment(LIFETIME)}.`)).toEqual({
       tier: 'free',
@@ -93,14 +115,25 @@ describe('certificate chain', () => {
   });
 
   test.each([
-    ["a leaf without Apple's extension", { leafOid: '1.2.3' }],
-    ["an intermediate without Apple's extension", { intermediateOid: '1.2.3' }],
+    ["a leaf without Apple's extension", { leafExtensions: [createExtension('1.2.3')] }],
+    ['a leaf without extensions', { leafExtensions: [] }],
+    [
+      "a leaf with Apple's extension only inside the value of another",
+      { leafExtensions: [wrapExtension('1.2.3', createExtension(LEAF_OID))] },
+    ],
+    ["an intermediate without Apple's extension", { intermediateExtensions: [createExtension('1.2.3')] }],
     ['certificates that expired before signedDate', { notAfter: new Date('2026-12-31') }],
     ['certificates that became valid after signedDate', { notBefore: new Date('2027-01-02') }],
   ])('refuses %s', (_description, chainOptions) => {
     const invalidChain = createSigningChain(chainOptions);
 
     expect(verifyJws(signTransaction(LIFETIME, invalidChain), invalidChain.rootFingerprint)).toEqual({ tier: 'free' });
+  });
+
+  test("accepts a leaf with Apple's extension after another", () => {
+    const validChain = createSigningChain({ leafExtensions: [createExtension('1.2.3'), createExtension(LEAF_OID)] });
+
+    expect(verifyJws(signTransaction(LIFETIME, validChain), validChain.rootFingerprint).tier).toBe('pro');
   });
 
   test('accepts certificates that expired after signedDate', () => {

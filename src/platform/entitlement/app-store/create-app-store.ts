@@ -1,11 +1,13 @@
 import { memoize } from 'es-toolkit';
 
+import type { CryptoModule } from '../../cryptography/crypto-module';
 import type { Entitlement } from '../entitlement-provider';
 import { findProductKind } from '../products';
 import type { IapClient, Store } from '../store';
 import { verifySignedTransaction, type Transaction } from './signed-transaction';
 
-interface AppStoreOptions {
+interface AppStoreOptions<PublicKey> {
+  crypto: CryptoModule<PublicKey>;
   iapClient: IapClient;
   bundleId: string;
   /** SHA-256 of the trusted root certificate, in lower-case hexadecimal. */
@@ -13,9 +15,15 @@ interface AppStoreOptions {
   getNowMs: () => number;
 }
 
-export function createAppStore({ iapClient, bundleId, rootFingerprint, getNowMs }: AppStoreOptions): Store {
+export function createAppStore<PublicKey>({
+  crypto,
+  iapClient,
+  bundleId,
+  rootFingerprint,
+  getNowMs,
+}: AppStoreOptions<PublicKey>): Store {
   // A verification runs three ECDSA checks on the JavaScript thread.
-  const verifyOnce = memoize((jws: string) => verifySignedTransaction(jws, rootFingerprint));
+  const verifyOnce = memoize((jws: string) => verifySignedTransaction(crypto, jws, rootFingerprint));
 
   return {
     // Sandbox transactions are accepted, because App Review makes them with the production build.

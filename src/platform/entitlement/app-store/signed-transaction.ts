@@ -1,10 +1,12 @@
-import { p256 } from '@noble/curves/nist.js';
-import { base64, base64urlnopad } from '@scure/base';
+import { decode, toUint8Array } from 'js-base64';
 import { z } from 'zod';
 
+import type { CryptoModule } from '../../cryptography/crypto-module';
 import { verifyCertificateChain } from './certificate-chain';
 
-const certificateSchema = z.string().transform((encoded) => base64.decode(encoded));
+const ES256_SIGNATURE_SIZE_BYTES = 64;
+
+const certificateSchema = z.base64().transform(toUint8Array);
 
 const headerSchema = z.object({
   alg: z.literal('ES256'),
@@ -20,29 +22,34 @@ const transactionSchema = z.object({
   revocationDate: z.number().optional(),
 });
 
-const segmentsSchema = z.tuple([z.string(), z.string(), z.string()]);
+// react-native-quick-crypto ignores `dsaEncoding` for a signature of any other size, and reads it as DER.
+const signatureSchema = z
+  .base64url()
+  .transform(toUint8Array)
+  .refine((signature) => signature.length === ES256_SIGNATURE_SIZE_BYTES);
+
+const segmentsSchema = z.tuple([z.base64url(), z.base64url(), signatureSchema]);
 
 export type Transaction = z.infer<typeof transactionSchema>;
 
 /** Returns the payload of a StoreKit JWS, or null when `jws` is malformed or was not signed under the pinned root. */
-export function verifySignedTransaction(jws: string, rootFingerprint: string): Transaction | null {
+export function verifySignedTransaction<PublicKey>(
+  crypto: CryptoModule<PublicKey>,
+  jws: string,
+  rootFingerprint: string,
+): Transaction | null {
   try {
     const [header, payload, signature] = segmentsSchema.parse(jws.split('.'));
-    const { x5c } = headerSchema.parse(decodeJsonSegment(header));
-    const transaction = transactionSchema.parse(decodeJsonSegment(payload));
+    const { x5c } = headerSchema.parse(JSON.parse(decode(header)));
+    const transaction = transactionSchema.parse(JSON.parse(decode(payload)));
 
-    const publicKey = verifyCertificateChain(x5c, rootFingerprint, transaction.signedDate);
-    const signedBytes = new TextEncoder().encode(`${header}.${payload}`);
-    const isAuthentic =
-      publicKey !== null && p256.verify(base64urlnopad.decode(signature), signedBytes, publicKey, { lowS: false });
+    const key = verifyCertificateChain(crypto, x5c, rootFingerprint, transaction.signedDate);
+    const verifier = crypto.createVerify('sha256').update(`${header}.${payload}`);
+    const isAuthentic = key !== null && verifier.verify({ key, dsaEncoding: 'ieee-p1363' }, signature);
 
     return isAuthentic ? transaction : null;
   } catch {
-    // The Base64, JSON and ASN.1 decoders throw on malformed input.
+    // The schemas and the JSON and certificate parsers throw on malformed input.
     return null;
   }
-}
-
-function decodeJsonSegment(segment: string): unknown {
-  return JSON.parse(new TextDecoder().decode(base64urlnopad.decode(segment)));
 }

@@ -1,4 +1,4 @@
-import { generateKeyPairSync, sign } from 'node:crypto';
+import * as crypto from 'node:crypto';
 
 import type { Purchase } from 'expo-iap';
 
@@ -9,18 +9,18 @@ import { createPlayStore } from './create-play-store';
 
 const RECEIPT = { packageName: 'com.example.app', productId: 'mediacontrol.pro.annual', purchaseState: 0 };
 
-const licenceKeyPair = generateKeyPairSync('rsa', { modulusLength: 2048 });
+const licenceKeyPair = crypto.generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 function createStore(availablePurchases: Purchase[] = []): Store {
   const iapClient = createFakeIapClient();
   iapClient.getAvailablePurchases.mockResolvedValue(availablePurchases);
   const licenceKey = licenceKeyPair.publicKey.export({ type: 'spki', format: 'der' }).toString('base64');
-  return createPlayStore({ iapClient, packageName: RECEIPT.packageName, licenceKey });
+  return createPlayStore({ crypto, iapClient, packageName: RECEIPT.packageName, licenceKey });
 }
 
 function createSignedPurchase(receipt: object, privateKey = licenceKeyPair.privateKey): Purchase {
   const dataAndroid = JSON.stringify(receipt);
-  const signatureAndroid = sign('sha1', Buffer.from(dataAndroid), privateKey).toString('base64');
+  const signatureAndroid = crypto.sign('sha1', Buffer.from(dataAndroid), privateKey).toString('base64');
   return createPurchase({ dataAndroid, signatureAndroid });
 }
 
@@ -56,7 +56,7 @@ describe('verifyPurchase', () => {
   });
 
   test('refuses a signature by another key', () => {
-    const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+    const { privateKey } = crypto.generateKeyPairSync('rsa', { modulusLength: 2048 });
 
     expect(createStore().verifyPurchase(createSignedPurchase(RECEIPT, privateKey))).toEqual({ tier: 'free' });
   });

@@ -1,5 +1,6 @@
 import type { Purchase, PurchaseAndroid } from 'expo-iap';
 
+import type { CryptoModule } from '../../cryptography/crypto-module';
 import type { Entitlement } from '../entitlement-provider';
 import { findProductKind } from '../products';
 import type { IapClient, Store } from '../store';
@@ -8,20 +9,26 @@ import { parseLicenceKey, verifySignedReceipt, type Receipt } from './signed-rec
 // The signed JSON uses 0 for purchased and 4 for pending, unlike the Billing Library's PurchaseState constants.
 const PURCHASED_STATE = 0;
 
-interface PlayStoreOptions {
+interface PlayStoreOptions<PublicKey> {
+  crypto: CryptoModule<PublicKey>;
   iapClient: IapClient;
   packageName: string;
   licenceKey: string;
 }
 
-export function createPlayStore({ iapClient, packageName, licenceKey }: PlayStoreOptions): Store {
-  const publicKey = parseLicenceKey(licenceKey);
+export function createPlayStore<PublicKey>({
+  crypto,
+  iapClient,
+  packageName,
+  licenceKey,
+}: PlayStoreOptions<PublicKey>): Store {
+  const publicKey = parseLicenceKey(crypto, licenceKey);
 
   function verifyPurchase(purchase: Purchase): Entitlement {
     if (!isPlayPurchase(purchase) || !purchase.dataAndroid || !purchase.signatureAndroid) {
       return { tier: 'free' };
     }
-    const receipt = verifySignedReceipt(purchase.dataAndroid, purchase.signatureAndroid, publicKey);
+    const receipt = verifySignedReceipt(crypto, purchase.dataAndroid, purchase.signatureAndroid, publicKey);
     return receipt?.packageName === packageName ? mapEntitlement(receipt) : { tier: 'free' };
   }
 

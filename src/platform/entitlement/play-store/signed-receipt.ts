@@ -1,10 +1,10 @@
-import { bytesToNumberBE } from '@noble/curves/utils.js';
-import { RSAPublicKey } from '@peculiar/asn1-rsa';
-import { AsnConvert } from '@peculiar/asn1-schema';
-import { SubjectPublicKeyInfo } from '@peculiar/asn1-x509';
-import { base64 } from '@scure/base';
-import { PKCS1_SHA1, type PublicKey } from 'micro-rsa-dsa-dh/rsa.js';
+import { toUint8Array } from 'js-base64';
 import { z } from 'zod';
+
+import type { CryptoModule } from '../../cryptography/crypto-module';
+import { encodePem } from '../../cryptography/encode-pem';
+
+const base64BytesSchema = z.base64().transform(toUint8Array);
 
 const receiptSchema = z.object({
   packageName: z.string(),
@@ -15,19 +15,22 @@ const receiptSchema = z.object({
 export type Receipt = z.infer<typeof receiptSchema>;
 
 /** Parses the Base64 RSA public key that the Play Console shows under "Licensing". */
-export function parseLicenceKey(licenceKey: string): PublicKey {
-  const { subjectPublicKey } = AsnConvert.parse(base64.decode(licenceKey.trim()), SubjectPublicKeyInfo);
-  const { modulus, publicExponent } = AsnConvert.parse(subjectPublicKey, RSAPublicKey);
-  return { n: bytesToNumberBE(new Uint8Array(modulus)), e: bytesToNumberBE(new Uint8Array(publicExponent)) };
+export function parseLicenceKey<PublicKey>(crypto: CryptoModule<PublicKey>, licenceKey: string): PublicKey {
+  return crypto.createPublicKey(encodePem('PUBLIC KEY', base64BytesSchema.parse(licenceKey.trim())));
 }
 
 /** Returns the parsed `json`, or null when it is malformed or `signature` is not its SHA1withRSA signature. */
-export function verifySignedReceipt(json: string, signature: string, publicKey: PublicKey): Receipt | null {
+export function verifySignedReceipt<PublicKey>(
+  crypto: CryptoModule<PublicKey>,
+  json: string,
+  signature: string,
+  key: PublicKey,
+): Receipt | null {
   try {
-    const isAuthentic = PKCS1_SHA1.verify(publicKey, new TextEncoder().encode(json), base64.decode(signature));
+    const isAuthentic = crypto.createVerify('sha1').update(json).verify({ key }, base64BytesSchema.parse(signature));
     return isAuthentic ? receiptSchema.parse(JSON.parse(json)) : null;
   } catch {
-    // The Base64 and JSON decoders throw on malformed input.
+    // The schemas and the JSON parser throw on malformed input.
     return null;
   }
 }
