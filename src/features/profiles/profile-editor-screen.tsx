@@ -7,6 +7,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
+import { Footnote } from '@/ui/components/lists/footnote';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
@@ -67,6 +68,7 @@ function ProfileForm({ profiles, profileId }: { profiles: Profile[]; profileId?:
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
+      {!editedProfile && <Footnote>{formatMessage('profiles.add.note')}</Footnote>}
     </FormScreen>
   );
 }

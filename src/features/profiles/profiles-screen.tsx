@@ -9,7 +9,7 @@ import { ListGroup } from '@/ui/components/lists/list-group';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
-import { ProfileRow } from './profile-row';
+import { ProfileCard } from './profile-card';
 import { useOwnProfiles } from './use-profiles';
 
 export function ProfilesScreen(): ReactNode {
@@ -21,10 +21,10 @@ export function ProfilesScreen(): ReactNode {
     <>
       <ScreenHeader title={formatMessage('profiles.title')} />
       <ScrollScreen>
+        {profiles?.map((profile) => (
+          <ProfileCard key={profile.id} profile={profile} />
+        ))}
         <ListGroup>
-          {profiles?.map((profile) => (
-            <ProfileRow key={profile.id} profile={profile} />
-          ))}
           <ActionRow
             hasTile
             icon={Plus}

@@ -30,6 +30,12 @@ export const profileMessages = defineMessages({
     de: 'Jedes Profil hat eigene Dienste, Regeln, Meldungen und eine eigene Familie. Nutze eines für jedes Zuhause, das du betreust.',
   },
   'profiles.add': { en: 'Add a profile', fr: 'Ajouter un profil', es: 'Añadir un perfil', de: 'Profil hinzufügen' },
+  'profiles.add.note': {
+    en: 'The app switches to the new profile, which starts without services. You can switch back in Settings.',
+    fr: 'L’app passera au nouveau profil, qui n’a encore aucun service. Vous pourrez en changer dans les réglages.',
+    es: 'La app cambiará al perfil nuevo, que empieza sin servicios. Puedes volver al anterior en Ajustes.',
+    de: 'Die App wechselt zum neuen Profil, das noch keine Dienste hat. In den Einstellungen kannst du zurückwechseln.',
+  },
   'profiles.rename': { en: 'Rename', fr: 'Renommer', es: 'Cambiar nombre', de: 'Umbenennen' },
   'profiles.name.required': {
     en: 'Enter a name.',

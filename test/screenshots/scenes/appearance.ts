@@ -1,7 +1,17 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, revealText } from '../steps';
+import { pressControl, revealText, type Step } from '../steps';
 
 const url = '/settings/appearance';
+
+const SPLIT_VIEW_WIDTH = 507;
+
+/** A wide window has a sidebar instead of the corner button. */
+const limitWindowWidth: Step = async ({ page }) => {
+  const viewport = page.viewportSize();
+  if (viewport && viewport.width > SPLIT_VIEW_WIDTH) {
+    await page.setViewportSize({ ...viewport, width: SPLIT_VIEW_WIDTH });
+  }
+};
 
 defineScenes('appearance', {
   overview: { url },
@@ -12,6 +22,7 @@ defineScenes('appearance', {
   tabs: { url: '/settings/tabs' },
   cornerMenu: {
     url,
+    setup: [limitWindowWidth],
     steps: [
       pressControl('appearance.cornerButton'),
       pressControl('appearance.cornerButton.right'),

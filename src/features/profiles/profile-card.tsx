@@ -1,12 +1,17 @@
+import { uniq } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useActiveProfile } from '@/connections/use-active-profile';
+import { ServiceLogo } from '@/features/services/service-logo';
 import { useSyncStatus } from '@/features/sync/queries';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { MenuButton } from '@/ui/components/controls/menu-button';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
+import { Card } from '@/ui/components/layout/card';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Avatar } from '@/ui/components/media/avatar';
 
@@ -15,7 +20,7 @@ import { type OwnProfile, removeProfile } from './profile-management';
 import { getProfileName } from './profile-name';
 import { useProfileMutation, useSwitchProfile } from './use-profiles';
 
-export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
+export function ProfileCard({ profile }: { profile: OwnProfile }): ReactNode {
   const router = useRouter();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
@@ -25,6 +30,7 @@ export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
   const isActive = useActiveProfile()?.id === profile.id;
   const name = getProfileName(profile, formatMessage);
   const serviceCount = formatMessage('profiles.serviceCount', { count: profile.services.length });
+  const serviceTypes = uniq(profile.services.map(({ type }) => type));
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -51,21 +57,34 @@ export function ProfileRow({ profile }: { profile: OwnProfile }): ReactNode {
   ];
 
   return (
-    <ListRow
-      leading={<Avatar name={name} size={40} tone={isActive ? 'accent' : 'neutral'} />}
-      title={name}
-      subtitle={isActive ? joinDetails([formatMessage('profiles.active'), serviceCount]) : serviceCount}
-      hasChevron={false}
-      isDisabled={removal.isPending}
-      control={
-        <MenuButton
-          variant="plain"
-          label={formatMessage('common.actionsFor', { name })}
-          items={menuItems}
-          isLoading={removal.isPending}
-        />
-      }
-      onPress={isActive ? undefined : () => switchProfile(profile.id)}
-    />
+    <Card isPadded={false}>
+      <ListRow
+        leading={<Avatar name={name} size={40} tone={isActive ? 'accent' : 'neutral'} />}
+        title={name}
+        subtitle={isActive ? joinDetails([formatMessage('profiles.active'), serviceCount]) : serviceCount}
+        hasChevron={false}
+        isDisabled={removal.isPending}
+        control={
+          <MenuButton
+            variant="plain"
+            label={formatMessage('common.actionsFor', { name })}
+            items={menuItems}
+            isLoading={removal.isPending}
+          />
+        }
+        onPress={isActive ? undefined : () => switchProfile(profile.id)}
+      />
+      {serviceTypes.length > 0 && (
+        <View style={styles.logos}>
+          {serviceTypes.map((type) => (
+            <ServiceLogo key={type} type={type} size={28} />
+          ))}
+        </View>
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  logos: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm, padding: theme.spacing.lg, paddingTop: 0 },
+}));
