@@ -14,7 +14,7 @@ test.each<[string, Partial<NetworkDevice>, string[]]>([
   [
     'reports a key that expires within a week',
     { keyExpiresAtMs: Date.parse('2027-01-16') },
-    ['The key of atlas expires soon'],
+    ['The key for atlas expires soon'],
   ],
   ['ignores a key that expires later', { keyExpiresAtMs: Date.parse('2027-01-17') }, []],
   ['ignores a key that has expired', { keyExpiresAtMs: Date.parse('2026-06-01') }, []],

@@ -151,7 +151,7 @@ describe('adding a NAS', () => {
     await advanceTime(1_000);
 
     const storedSecrets = [...platform.secrets.values()].join();
-    expect(storedSecrets).toContain(server.credentials.password);
+    expect(storedSecrets).toContain(JSON.stringify(server.credentials.password));
     expect(storedSecrets).not.toContain(SYNOLOGY_ONE_TIME_CODE);
   });
 });
