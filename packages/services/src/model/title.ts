@@ -59,15 +59,16 @@ export interface MediaFile {
 /** In order of how reliably services store them. */
 const KEY_ID_NAMES = { movie: ['tmdbId', 'imdbId'], tv: ['tvdbId', 'tmdbId', 'imdbId'] } as const;
 
+/** One key for each of the title's external ids, the most widely reported id first. */
+export function listExternalKeys(title: StoredTitle): string[] {
+  return KEY_ID_NAMES[title.mediaType]
+    .filter((idName) => title[idName] !== undefined)
+    .map((idName) => `${title.mediaType}:${idName}:${title[idName]}`);
+}
+
 /** A key that the copies of a title share across services, for lists that are too long to compare in pairs. */
 export function getTitleKey(title: StoredTitle): string {
-  for (const idName of KEY_ID_NAMES[title.mediaType]) {
-    const id = title[idName];
-    if (id !== undefined) {
-      return `${title.mediaType}:${idName}:${id}`;
-    }
-  }
-  return `${title.serviceId}:${title.itemId}`;
+  return listExternalKeys(title)[0] ?? `${title.serviceId}:${title.itemId}`;
 }
 
 /** Whether two records describe the same title. The first kind of id that both records have decides. */

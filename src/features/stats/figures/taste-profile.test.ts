@@ -40,6 +40,13 @@ test('counts two copies on one server once', () => {
   expect(createProfile([{ tmdbId: 1 }, { tmdbId: 1 }]).titleCount).toBe(1);
 });
 
+test.each([
+  [{ tmdbId: 1, imdbId: 'tt1' }, { imdbId: 'tt1' }],
+  [{ imdbId: 'tt1' }, { tmdbId: 1, imdbId: 'tt1' }],
+])('counts copies with the ids %j and %j once', (firstIds, secondIds) => {
+  expect(createProfile([firstIds], [secondIds]).titleCount).toBe(1);
+});
+
 test('counts a film and a series with the same TMDB id separately', () => {
   expect(createProfile([{ tmdbId: 1 }, { tmdbId: 1, mediaType: 'tv' }]).titleCount).toBe(2);
 });

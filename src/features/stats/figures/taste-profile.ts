@@ -23,28 +23,51 @@ export interface TasteProfile {
   posters: WatchHistory['posters'];
 }
 
+type ResolveKey = (titleKey: string) => string;
+
+/** The returned function gives all copies that share any id the same key. */
+function createKeyResolver(records: WatchRecord[]): ResolveKey {
+  const sharedKeys = new Map<string, string>();
+  const resolveKey: ResolveKey = (key) => sharedKeys.get(key) ?? key;
+  for (const { titleKey, secondaryKeys } of records) {
+    const sharedKey = resolveKey(secondaryKeys.find((key) => sharedKeys.has(key)) ?? titleKey);
+    sharedKeys.set(titleKey, sharedKey);
+    secondaryKeys.forEach((key) => sharedKeys.set(key, sharedKey));
+  }
+  return resolveKey;
+}
+
 /** Servers often mirror each other's watch state, so a title counts once, with its longest time. */
-function mergeRecords(histories: WatchHistory[]): Map<string, WatchRecord> {
+function mergeRecords(records: WatchRecord[], resolveKey: ResolveKey): Map<string, WatchRecord> {
   const recordsByKey = new Map<string, WatchRecord>();
-  for (const record of histories.flatMap(({ records }) => records)) {
-    if (record.minutes > (recordsByKey.get(record.titleKey)?.minutes ?? 0)) {
-      recordsByKey.set(record.titleKey, record);
+  for (const record of records) {
+    const titleKey = resolveKey(record.titleKey);
+    if (record.minutes > (recordsByKey.get(titleKey)?.minutes ?? 0)) {
+      recordsByKey.set(titleKey, record);
     }
   }
   return recordsByKey;
 }
 
-function rankPeople(people: WatchedPerson[], getMinutes: (titleKey: string) => number): RankedPerson[] {
+function rankPeople(
+  people: WatchedPerson[],
+  resolveKey: ResolveKey,
+  getMinutes: (titleKey: string) => number,
+): RankedPerson[] {
   const mergedPeople = uniqBy(people, ({ name }) => name).map(({ name, role, portrait }) => {
-    const titleKeys = uniq(people.filter((person) => person.name === name).flatMap((person) => person.titleKeys));
+    const titleKeys = uniq(
+      people.filter((person) => person.name === name).flatMap((person) => person.titleKeys.map(resolveKey)),
+    );
     return { name, role, portrait, titleCount: titleKeys.length, minutes: sumBy(titleKeys, getMinutes) };
   });
   return orderBy(mergedPeople, ['minutes'], ['desc']).slice(0, RANKING_LENGTH);
 }
 
 export function calculateTasteProfile(histories: WatchHistory[]): TasteProfile {
-  const recordsByKey = mergeRecords(histories);
-  const getMinutes = (titleKey: string): number => recordsByKey.get(titleKey)?.minutes ?? 0;
+  const records = histories.flatMap((history) => history.records);
+  const resolveKey = createKeyResolver(records);
+  const recordsByKey = mergeRecords(records, resolveKey);
+  const getMinutes = (titleKey: string): number => recordsByKey.get(resolveKey(titleKey))?.minutes ?? 0;
 
   let totalMinutes = 0;
   const minutesByGenre: Totals<string> = new Map();
@@ -61,7 +84,7 @@ export function calculateTasteProfile(histories: WatchHistory[]): TasteProfile {
   const people = histories.flatMap((history) => history.people);
   const posters = uniqBy(
     histories.flatMap((history) => history.posters),
-    ({ titleKey }) => titleKey,
+    ({ titleKey }) => resolveKey(titleKey),
   );
   return {
     titleCount: recordsByKey.size,
@@ -72,7 +95,7 @@ export function calculateTasteProfile(histories: WatchHistory[]): TasteProfile {
       weight: amount / totalMinutes,
     })),
     topDecade: topDecade && { startYear: topDecade.key, weight: topDecade.amount / totalMinutes },
-    topPeople: rankPeople(people, getMinutes),
+    topPeople: rankPeople(people, resolveKey, getMinutes),
     posters: orderBy(posters, [({ titleKey }) => getMinutes(titleKey)], ['desc']).slice(0, POSTER_COUNT),
   };
 }

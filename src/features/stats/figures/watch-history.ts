@@ -1,6 +1,6 @@
 import type { ImageReference } from '@media-control/services/model/image';
 import type { WatchedTitle } from '@media-control/services/model/media-server';
-import { type Credit, getTitleKey } from '@media-control/services/model/title';
+import { type Credit, getTitleKey, listExternalKeys } from '@media-control/services/model/title';
 
 import { addToTotal, listTopTotals, type Totals } from './totals';
 
@@ -10,6 +10,8 @@ export const POSTER_COUNT = 3;
 
 export interface WatchRecord {
   titleKey: string;
+  /** The keys of the title's other ids, which may be all that another copy has. */
+  secondaryKeys: string[];
   minutes: number;
   year?: number;
   genres: string[];
@@ -60,8 +62,9 @@ export function createWatchHistory(titles: WatchedTitle[]): WatchHistory {
   const titlesByKey = indexTitles(titles);
   const records: WatchRecord[] = [];
   const minutesByTitleKey: Totals<string> = new Map();
-  titlesByKey.forEach(({ watchedMinutes, year, genres }, titleKey) => {
-    records.push({ titleKey, minutes: watchedMinutes, year, genres });
+  titlesByKey.forEach((title, titleKey) => {
+    const { watchedMinutes, year, genres } = title;
+    records.push({ titleKey, secondaryKeys: listExternalKeys(title).slice(1), minutes: watchedMinutes, year, genres });
     minutesByTitleKey.set(titleKey, watchedMinutes);
   });
 
