@@ -11,6 +11,7 @@ import { Button } from '@/ui/components/controls/button';
 import { MenuButton } from '@/ui/components/controls/menu-button';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { SortableList } from '@/ui/components/lists/sortable-list';
+import { useAutoScroll } from '@/ui/components/lists/use-auto-scroll';
 import { Text } from '@/ui/components/text';
 import { useNativeViews } from '@/ui/native-views/native-views';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -40,6 +41,7 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
   const saveSettings = useSaveSettings();
   const isEdited = useSettings()[setting].length > 0;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const autoScroll = useAutoScroll(scrollViewRef);
   const { contentContainerStyle, ...scrollProps } = useScreenScrollProps();
 
   function saveLayout(entries: LayoutEntry[]): void {
@@ -56,6 +58,7 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
       <Animated.ScrollView
         {...scrollProps}
         ref={scrollViewRef}
+        scrollToOverflowEnabled
         contentContainerStyle={[contentContainerStyle, { gap: spacing.md }]}
       >
         <HomePreview alwaysShowsTabs={setting === 'tabLayout'} />
@@ -63,7 +66,7 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
         <SortableList
           items={items}
           getKey={({ id }) => id}
-          scrollViewRef={scrollViewRef}
+          autoScroll={autoScroll}
           onReorder={saveLayout}
           renderRow={({ id, name, isVisible, isLocked }, moveActions) => (
             <View style={styles.row}>

@@ -14,6 +14,7 @@ import { Columns } from '@/ui/components/layout/columns';
 import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { SortableList } from '@/ui/components/lists/sortable-list';
+import { useAutoScroll } from '@/ui/components/lists/use-auto-scroll';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { spacing } from '@/ui/theme/tokens';
 
@@ -28,6 +29,7 @@ const QUERY_OPTIONS = { staleTimeMs: STALE_TIME_MS.short };
 export function RuleList({ service, rules }: { service: Service; rules: RoutingRule[] }): ReactNode {
   const { formatMessage } = useI18n();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const autoScroll = useAutoScroll(scrollViewRef);
   const { contentContainerStyle, ...scrollProps } = useScreenScrollProps({
     width: 'full',
     onRefresh: useRefresh().refreshQueries,
@@ -42,6 +44,7 @@ export function RuleList({ service, rules }: { service: Service; rules: RoutingR
     <Animated.ScrollView
       {...scrollProps}
       ref={scrollViewRef}
+      scrollToOverflowEnabled
       contentContainerStyle={[contentContainerStyle, { gap: spacing.md }]}
     >
       <ServiceBanner results={Object.values(results)} />
@@ -52,8 +55,8 @@ export function RuleList({ service, rules }: { service: Service; rules: RoutingR
             <SortableList
               items={rules}
               getKey={({ id }) => id}
-              scrollViewRef={scrollViewRef}
-              onReorder={reordering.mutate}
+              autoScroll={autoScroll}
+              onReorder={reordering.mutateAsync}
               renderRow={(rule, moveActions) => {
                 const targets = results[rule.mediaType].data;
                 const resolution = targets && resolveRuleTarget(rule, { serviceId: service.id, targets });

@@ -8,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { SortableList } from '@/ui/components/lists/sortable-list';
+import { useAutoScroll } from '@/ui/components/lists/use-auto-scroll';
 import { spacing } from '@/ui/theme/tokens';
 
 import { EditableCommandRow, RunnableCommandRow } from './command-rows';
@@ -22,6 +23,7 @@ interface CommandListProps {
 export function CommandList({ commands, isEditing, onRun }: CommandListProps): ReactNode {
   const { formatMessage } = useI18n();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const autoScroll = useAutoScroll(scrollViewRef);
   const reordering = useCommandMutation(reorderSavedCommands);
 
   return (
@@ -41,8 +43,8 @@ export function CommandList({ commands, isEditing, onRun }: CommandListProps): R
         <SortableList
           items={commands}
           getKey={({ id }) => id}
-          scrollViewRef={scrollViewRef}
-          onReorder={reordering.mutate}
+          autoScroll={autoScroll}
+          onReorder={reordering.mutateAsync}
           renderRow={(savedCommand, moveActions) => (
             <EditableCommandRow savedCommand={savedCommand} moveActions={moveActions} />
           )}

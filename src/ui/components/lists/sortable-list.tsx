@@ -1,28 +1,27 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Sortable, { type SortableGridProps } from 'react-native-sortables';
-import { StyleSheet } from 'react-native-unistyles';
+import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useI18n } from '@/i18n/use-i18n';
 
-import { playSelectionHaptic } from '../../haptics';
 import type { MenuItem } from '../../native-views/native-views';
 import { spacing } from '../../theme/tokens';
-import { Icon } from '../icon';
-import { Card } from '../layout/card';
 import { moveItem } from './move-item';
+import { getListHeight } from './sort-geometry';
+import { SortableRow } from './sortable-row';
+import type { AutoScroll } from './use-auto-scroll';
+import { useDragSort } from './use-drag-sort';
 
-const DRAGGED_ITEM_SCALE = 1.03;
+const ROW_GAP = spacing.md;
 
 interface SortableListProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   /** Put `moveActions` in the row's menu: a screen reader or a keyboard cannot drag. */
   renderRow: (item: Item, moveActions: MenuItem[]) => ReactNode;
-  /** The enclosing scroll view, which scrolls while a row is dragged to its edge. */
-  scrollViewRef?: SortableGridProps<Item>['scrollableRef'];
-  onReorder: (items: Item[]) => void;
+  /** From `useAutoScroll`, for the enclosing scroll view. */
+  autoScroll: AutoScroll;
+  /** If it rejects, the rows return to the order of `items`. The caller reports the error. */
+  onReorder: (items: Item[]) => Promise<void> | void;
 }
 
 /** A short list of cards, each with a handle that drags it to another position. */
@@ -30,55 +29,39 @@ export function SortableList<Item>({
   items,
   getKey,
   renderRow,
-  scrollViewRef,
+  autoScroll,
   onReorder,
 }: SortableListProps<Item>): ReactNode {
   const { formatMessage } = useI18n();
+  const listRef = useAnimatedRef<Animated.View>();
+  const keys = items.map(getKey);
+  const dragSort = useDragSort(listRef, {
+    keys,
+    gap: ROW_GAP,
+    autoScroll,
+    saveOrder: async (newKeys) => onReorder(newKeys.flatMap((key) => items.filter((item) => getKey(item) === key))),
+  });
+  const { layout, commitOrder } = dragSort;
+  const heightStyle = useAnimatedStyle(() => ({ minHeight: getListHeight(layout.get()) }));
 
   function createMoveAction(label: string, fromIndex: number, toIndex: number): MenuItem {
     return {
       label,
       isDisabled: toIndex < 0 || toIndex >= items.length,
-      onSelect: () => onReorder(moveItem(items, fromIndex, toIndex)),
+      onSelect: () => commitOrder(moveItem(keys, fromIndex, toIndex)),
     };
   }
 
   return (
-    <Sortable.Grid
-      customHandle
-      data={items}
-      keyExtractor={getKey}
-      rowGap={spacing.md}
-      scrollableRef={scrollViewRef}
-      overDrag="vertical"
-      dragActivationDelay={0}
-      enableActiveItemSnap={false}
-      activeItemScale={DRAGGED_ITEM_SCALE}
-      onDragStart={playSelectionHaptic}
-      onOrderChange={playSelectionHaptic}
-      onDragEnd={({ data }) => onReorder(data)}
-      renderItem={({ item, index }) => (
-        <Card isPadded={false} style={styles.card}>
+    <Animated.View ref={listRef} style={[{ gap: ROW_GAP }, heightStyle]}>
+      {items.map((item, index) => (
+        <SortableRow key={getKey(item)} rowKey={getKey(item)} dragSort={dragSort}>
           {renderRow(item, [
             createMoveAction(formatMessage('common.moveUp'), index, index - 1),
             createMoveAction(formatMessage('common.moveDown'), index, index + 1),
           ])}
-          <View style={styles.handleColumn}>
-            <Sortable.Handle>
-              <View style={styles.handle}>
-                <Icon icon={GripVertical} color="textSecondary" />
-              </View>
-            </Sortable.Handle>
-          </View>
-        </Card>
-      )}
-    />
+        </SortableRow>
+      ))}
+    </Animated.View>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  // The handle's touch target overlaps the row's own leading padding.
-  card: { paddingLeft: theme.sizes.touchTarget - theme.spacing.lg },
-  handleColumn: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
-  handle: { width: theme.sizes.touchTarget, height: theme.sizes.row, alignItems: 'center', justifyContent: 'center' },
-}));
