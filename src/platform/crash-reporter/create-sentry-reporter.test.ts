@@ -5,7 +5,13 @@ import { createSentryReporter } from './create-sentry-reporter';
 function createReporter() {
   const sentry = { init: jest.fn(), close: jest.fn(), captureException: jest.fn(), addBreadcrumb: jest.fn() };
   const importSentry = jest.fn(async () => sentry);
-  return { sentry, importSentry, reporter: createSentryReporter('http://key@127.0.0.1/1', importSentry) };
+  const reporter = createSentryReporter({
+    dsn: 'http://key@127.0.0.1/1',
+    appVersion: '1.2.0',
+    operatingSystem: { name: 'ios', version: '26.1' },
+    importSentry,
+  });
+  return { sentry, importSentry, reporter };
 }
 
 test('does not load the SDK while reports are off', async () => {
@@ -18,15 +24,13 @@ test('does not load the SDK while reports are off', async () => {
   expect(importSentry).not.toHaveBeenCalled();
 });
 
-test('starts the SDK without native breadcrumbs or native events', async () => {
+test('does not start the native SDK', async () => {
   const { reporter, sentry } = createReporter();
 
   reporter.setEnabled(true);
   await setImmediate();
 
-  expect(sentry.init).toHaveBeenCalledWith(
-    expect.objectContaining({ enableNetworkBreadcrumbs: false, enableNativeCrashHandling: false }),
-  );
+  expect(sentry.init).toHaveBeenCalledWith(expect.objectContaining({ enableNative: false }));
 });
 
 test('closes the SDK when reports are turned off', async () => {

@@ -7,25 +7,26 @@ import { SCREEN_BREADCRUMB_CATEGORY, scrubBreadcrumb, scrubEvent } from './scrub
 type SentrySdk = Pick<typeof Sentry, 'init' | 'close' | 'captureException' | 'addBreadcrumb'>;
 type SentryTask = (sentry: SentrySdk) => unknown;
 
-// What the native SDKs record by themselves bypasses `beforeSend`, so they only store and send our events.
-const NATIVE_OPTIONS: Sentry.ReactNativeOptions = {
-  enableNativeCrashHandling: false,
-  enableNdk: false,
-  enableAppHangTracking: false,
-  enableWatchdogTerminationTracking: false,
-  enableAutoSessionTracking: false,
-  enableAutoPerformanceTracing: false,
-  enableCaptureFailedRequests: false,
-  enableAutoBreadcrumbTracking: false,
-  enableNetworkBreadcrumbs: false,
-  enableNetworkEventBreadcrumbs: false,
-};
+interface SentryReporterOptions {
+  dsn: string;
+  appVersion: string;
+  operatingSystem: { name: string; version: string };
+  importSentry: () => Promise<SentrySdk>;
+}
 
-export function createSentryReporter(dsn: string, importSentry: () => Promise<SentrySdk>): CrashReporter {
+export function createSentryReporter({
+  dsn,
+  appVersion,
+  operatingSystem,
+  importSentry,
+}: SentryReporterOptions): CrashReporter {
   let isEnabled = false;
   const options: Sentry.ReactNativeOptions = {
-    ...NATIVE_OPTIONS,
     dsn,
+    release: appVersion,
+    initialScope: { contexts: { os: operatingSystem } },
+    // Native events bypass `beforeSend`, and `enableNativeCrashHandling: false` does not stop all of them on Android.
+    enableNative: false,
     sendClientReports: false,
     beforeBreadcrumb: scrubBreadcrumb,
     beforeSend: (event, hint) => (isEnabled ? scrubEvent(event, hint) : null),

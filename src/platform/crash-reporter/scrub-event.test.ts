@@ -53,10 +53,21 @@ test('keeps the error type and the frames of the bundle', () => {
   expect(event.exception?.values).toEqual([{ type: 'TypeError', stacktrace: { frames: [frame] } }]);
 });
 
-test('keeps the device model without the device name', () => {
-  const event = scrubEvent({ type: undefined, contexts: { device: { model: 'Pixel 9', name: 'Alex’s phone' } } }, {});
+test('drops a frame that was parsed from the error message', () => {
+  const value = `Import failed\n    at ${TITLE} (/media/series:1:1)`;
+  const frames = [{ filename: 'app:///main.jsbundle', function: TITLE, lineno: 1, colno: 1 }];
 
-  expect(event.contexts?.device).toEqual({ model: 'Pixel 9' });
+  const event = scrubEvent({ type: undefined, exception: { values: [{ value, stacktrace: { frames } }] } }, {});
+
+  expect(event.exception?.values).toEqual([{ stacktrace: { frames: [] } }]);
+});
+
+test('keeps the operating system as the only context', () => {
+  const os = { name: 'ios', version: '26.1' };
+
+  const event = scrubEvent({ type: undefined, contexts: { os, device: { name: 'Alex’s phone' } } }, {});
+
+  expect(event.contexts).toEqual({ os });
 });
 
 test('tags a service error with its kind', () => {

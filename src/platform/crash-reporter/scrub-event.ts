@@ -4,21 +4,26 @@ import { pick } from 'es-toolkit';
 
 export const SCREEN_BREADCRUMB_CATEGORY = 'screen';
 
-// The stack parser can mistake a line of a multi-line message for a frame, so only the bundle's frames are kept.
 const BUNDLE_FILENAMES = ['app:///main.jsbundle', 'app:///index.android.bundle'];
 
-function scrubFrames(frames: StackFrame[] = []): StackFrame[] {
+/** The SDK can parse a later line of `message` as a frame, and in an Expo app it gives that frame the bundle's filename. */
+function isParsedFromMessage({ function: functionName }: StackFrame, message: string): boolean {
+  const laterLines = message.split('\n').slice(1);
+  return functionName !== undefined && laterLines.some((line) => line.includes(functionName));
+}
+
+function scrubFrames(frames: StackFrame[], message: string): StackFrame[] {
   return frames
-    .filter(({ filename = '' }) => BUNDLE_FILENAMES.includes(filename))
+    .filter((frame) => BUNDLE_FILENAMES.includes(frame.filename ?? '') && !isParsedFromMessage(frame, message))
     .map((frame) => pick(frame, ['filename', 'function', 'lineno', 'colno', 'in_app']));
 }
 
 /** Omits `value`, the error's message: a library or a server can put anything in it. */
-function scrubException({ type, mechanism, stacktrace }: Exception): Exception {
+function scrubException({ type, value = '', mechanism, stacktrace }: Exception): Exception {
   return {
     type,
     mechanism: mechanism && pick(mechanism, ['type', 'handled']),
-    stacktrace: { frames: scrubFrames(stacktrace?.frames) },
+    stacktrace: { frames: scrubFrames(stacktrace?.frames ?? [], value) },
   };
 }
 
@@ -30,14 +35,14 @@ export function scrubBreadcrumb(breadcrumb: Breadcrumb): Breadcrumb | null {
 
 /** Builds a new event from an allow-list of fields, so a field that the SDK adds later is not sent. */
 export function scrubEvent(event: ErrorEvent, { originalException }: { originalException?: unknown }): ErrorEvent {
-  const { os, device } = event.contexts ?? {};
+  const os = event.contexts?.os;
 
   return {
     ...pick(event, ['event_id', 'timestamp', 'level', 'platform', 'release', 'dist', 'environment', 'sdk']),
     type: undefined,
     exception: { values: event.exception?.values?.map(scrubException) },
     breadcrumbs: event.breadcrumbs?.flatMap((breadcrumb) => scrubBreadcrumb(breadcrumb) ?? []),
-    contexts: { os: { name: os?.name, version: os?.version }, device: { model: device?.model } },
+    contexts: { os: { name: os?.name, version: os?.version } },
     tags: originalException instanceof ServiceError ? { serviceErrorKind: originalException.kind } : {},
   };
 }
