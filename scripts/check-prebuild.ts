@@ -153,6 +153,7 @@ function checkAlertSettings(): void {
   assert.partialDeepStrictEqual(info.BGTaskSchedulerPermittedIdentifiers, [
     'com.expo.modules.backgroundtask.processing',
   ]);
+  assert.match(readOutputFile('ios/MediaControl/AppDelegate.swift'), /#if !DEBUG\s+scheduleHeadlessLaunch\(\)/);
   assert.match(readOutputFile('android/app/src/main/AndroidManifest.xml'), /default_notification_icon/);
 }
 
