@@ -100,6 +100,18 @@ describe('profiles', () => {
     expect(screen.queryByText('Coming Soon')).not.toBeOnTheScreen();
   });
 
+  test('Home keeps its Settings button after a switch to an empty profile', async () => {
+    await renderApp({ platform: await createPlatform() });
+    await screen.findByText('Coming Soon');
+    await act(() => router.push('/profiles/edit'));
+
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Cabin');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Add a service' });
+
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
   test('the sidebar’s heading switches the profile', async () => {
     setWindowSize(WIDE_WINDOW);
     const platform = await createPlatform();

@@ -1,6 +1,6 @@
 import { Stack, useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { type ComponentProps, type ReactNode, use } from 'react';
+import { type ComponentProps, type ReactNode, use, useDeferredValue } from 'react';
 
 import { useRuntimeState } from '@/connections/runtime-context';
 import { DismissalContext } from '@/ui/navigation/dismissal-context';
@@ -17,13 +17,13 @@ function StackScreenLayout({ options, children }: ScreenFrameProps): ReactNode {
   const ownDismissal = options.presentation === undefined ? 'back' : 'close';
   const isInTab = use(IsInTabContext);
   // The tabs outlive a change of profile, so their screens remount to drop the previous profile's state.
-  const screenKey = useRuntimeState(({ activeProfile }) => (isInTab ? activeProfile?.id : undefined));
+  const profileId = useRuntimeState(({ activeProfile }) => (isInTab ? activeProfile?.id : undefined));
+  // A `key` would remount in one commit, and the old screen's cleanup would then clear the new screen's header options.
+  const isSwitchingProfile = useDeferredValue(profileId) !== profileId;
 
   return (
     <DismissalContext value={isFirstRoute ? parentDismissal : ownDismissal}>
-      <ScreenFrame options={options}>
-        <RouteGuard key={screenKey}>{children}</RouteGuard>
-      </ScreenFrame>
+      <ScreenFrame options={options}>{!isSwitchingProfile && <RouteGuard>{children}</RouteGuard>}</ScreenFrame>
     </DismissalContext>
   );
 }

@@ -36,7 +36,7 @@ export function FamilyIntroduction(): ReactNode {
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
   const hasShareableService = useServices().some(isShareable);
 
-  if (!hasShareableService) {
+  if (isUnlocked && !hasShareableService) {
     return (
       <ScrollScreen>
         <NoServiceMessage

@@ -17,7 +17,7 @@ export function SampleSection(): ReactNode {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon={isSample ? LogOut : FlaskConical} size={40} />}
+        leading={isSample ? <IconTile icon={LogOut} size={40} /> : <IconTile icon={FlaskConical} />}
         title={formatMessage(`sampleMode.${action}`)}
         subtitle={formatMessage(`sampleMode.${action}.detail`)}
         isDisabled={isSwitching}
