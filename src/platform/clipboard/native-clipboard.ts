@@ -5,6 +5,7 @@ import type { Clipboard } from './clipboard';
 export const nativeClipboard: Clipboard = {
   readText: () => getStringAsync(),
   async writeText(text) {
-    await setStringAsync(text);
+    // An invite code or terminal output can hold a secret, which Android would show in its clipboard preview.
+    await setStringAsync(text, { android: { isSensitive: true } });
   },
 };
