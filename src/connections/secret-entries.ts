@@ -1,7 +1,8 @@
-import { attemptAsync, difference, noop } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
 
 import type { Queryable } from '@/database/database';
 import { listSecretRefs } from '@/database/repositories/secret-ref-repository';
+import type { Platform } from '@/platform/platform';
 import type { SecretStore } from '@/platform/secret-store/secret-store';
 
 import type { Runtime } from './runtime';
@@ -20,7 +21,7 @@ function getEntryKey(secretRef: string): string {
 }
 
 async function readIndex(store: SecretStore): Promise<string[]> {
-  const [, json] = await attemptAsync(() => store.readSecret(INDEX_KEY));
+  const json = await store.readSecret(INDEX_KEY);
   return json === null ? [] : (JSON.parse(json) as string[]);
 }
 
@@ -30,7 +31,7 @@ function writeIndex(store: SecretStore, secretRefs: string[]): Promise<void> {
     : store.writeSecret(INDEX_KEY, JSON.stringify(secretRefs));
 }
 
-/** Resolves to undefined when the entry is gone, and rejects when it cannot be decrypted. */
+/** Resolves to undefined when the entry is missing, and rejects when it cannot be decrypted. */
 export async function readSecretEntry(store: SecretStore, secretRef: string): Promise<unknown> {
   const json = await store.readSecret(getEntryKey(secretRef));
   return json === null ? undefined : JSON.parse(json);
@@ -44,6 +45,16 @@ export async function findSecretEntry(store: SecretStore, secretRef: string | nu
 /** Only for a change that no row depends on. Any other change creates a new entry. */
 export function overwriteSecretEntry(store: SecretStore, secretRef: string, value: object | string): Promise<void> {
   return store.writeSecret(getEntryKey(secretRef), JSON.stringify(value));
+}
+
+async function createSecretEntry(platform: Platform, transaction: Queryable, value: object | string): Promise<string> {
+  const { secretStore, generateUuid } = platform;
+  const secretRef = generateUuid();
+  // An unreadable index is rebuilt, because an entry that it omits is never deleted.
+  const indexedRefs = await readIndex(secretStore).catch(() => listSecretRefs(transaction));
+  await writeIndex(secretStore, [...indexedRefs, secretRef]);
+  await overwriteSecretEntry(secretStore, secretRef, value);
+  return secretRef;
 }
 
 /** Deletes the entries that the database does not name. Never rejects: the next call repeats a failed deletion. */
@@ -69,17 +80,10 @@ export async function runSecretTransaction<Result>(
   runtime: Runtime,
   work: (context: SecretTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const { secretStore, generateUuid } = runtime.platform;
-
-  async function createSecretEntry(value: object | string): Promise<string> {
-    const secretRef = generateUuid();
-    await writeIndex(secretStore, [...(await readIndex(secretStore)), secretRef]);
-    await overwriteSecretEntry(secretStore, secretRef, value);
-    return secretRef;
-  }
-
   try {
-    return await runtime.database.runTransaction((transaction) => work({ transaction, createSecretEntry }));
+    return await runtime.database.runTransaction((transaction) =>
+      work({ transaction, createSecretEntry: (value) => createSecretEntry(runtime.platform, transaction, value) }),
+    );
   } finally {
     await deleteOrphanedSecrets(runtime);
   }
