@@ -1,12 +1,15 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
 
+import { readNtfyToken } from '@/connections/ntfy-token';
 import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import type { Runtime } from '@/connections/runtime';
 import { removeService, renameService, saveService } from '@/connections/service-actions';
 import { readServiceSecrets } from '@/connections/service-secrets';
+import { readAlertPreferences } from '@/database/repositories/alert-settings-repository';
 import { writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deleteProfile } from '@/database/repositories/profile-repository';
 import type { Settings } from '@/database/settings';
+import { saveNtfyPreferences } from '@test/alert-preferences';
 import { createServiceDraft } from '@test/connected-platform';
 import { createMemorySyncStore } from '@test/fakes/memory-sync-store';
 import { getServiceAt } from '@test/start-test-runtime';
@@ -141,6 +144,38 @@ test('secrets that the device has lost come back from the server', async () => {
   await syncTablet();
 
   await expect(readSecrets(tablet)).resolves.toEqual({ credentials: { apiKey: 'key-of-Films' } });
+});
+
+describe('an ntfy token', () => {
+  async function createPairWithToken() {
+    const pair = await createSyncedPair();
+    await saveNtfyPreferences(pair.phone, { ntfyToken: 'tk_shared' });
+    await pair.syncPhone().then(pair.syncTablet);
+    return pair;
+  }
+
+  async function readToken({ platform, database }: Runtime) {
+    return readNtfyToken(platform.secretStore, await readAlertPreferences(database, FIRST_PROFILE_ID));
+  }
+
+  test('that one device cannot read is restored there, and kept on the other', async () => {
+    const { phone, tablet, syncPhone, syncTablet } = await createPairWithToken();
+    const { secretRef } = await readAlertPreferences(tablet.database, FIRST_PROFILE_ID);
+    await tablet.platform.secretStore.deleteSecret(`secret.${String(secretRef)}`);
+
+    await syncTablet().then(syncPhone);
+
+    expect([await readToken(phone), await readToken(tablet)]).toEqual(['tk_shared', 'tk_shared']);
+  });
+
+  test('that the user clears is deleted on the other device', async () => {
+    const { phone, tablet, syncPhone, syncTablet } = await createPairWithToken();
+    await saveNtfyPreferences(tablet, { ntfyToken: '' });
+
+    await syncTablet().then(syncPhone);
+
+    expect(await readToken(phone)).toBeUndefined();
+  });
 });
 
 test('two devices that sync at once lose no edit', async () => {

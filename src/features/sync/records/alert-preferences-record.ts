@@ -11,7 +11,8 @@ export const alertPreferencesSchema = z.object({
   transport: z.enum(alertPreferences.transport.enumValues),
   ntfyUrl: z.string(),
   ntfyTopic: z.string(),
-  ntfyToken: z.string().optional(),
+  /** Null without a token, and absent when the token is unreadable. */
+  ntfyToken: z.string().nullish(),
   events: z.array(z.enum(ALERT_EVENTS)),
   thresholds: thresholdsSchema,
   isDigestEnabled: z.boolean(),
@@ -23,17 +24,18 @@ const rowStorage = createRowStorage(alertPreferences, { profileId: alertPreferen
 
 export const alertPreferencesStorage: RecordStorage<z.infer<typeof alertPreferencesSchema>> = {
   ...rowStorage,
+  isComplete: ({ ntfyToken }) => ntfyToken !== undefined,
   async listValues({ runtime, transaction }) {
     const rows = await transaction.select().from(alertPreferences);
     return Promise.all(
       rows.map(async (row) => ({
         ...row,
-        ntfyToken: await readNtfyToken(runtime.platform.secretStore, row),
+        ntfyToken: row.secretRef === null ? null : await readNtfyToken(runtime.platform.secretStore, row),
       })),
     );
   },
   async writeValue(context, { ntfyToken, ...row }) {
-    const secretRef = ntfyToken === undefined ? null : await context.createSecretEntry(ntfyToken);
+    const secretRef = ntfyToken ? await context.createSecretEntry(ntfyToken) : null;
     await rowStorage.writeValue(context, { ...row, secretRef });
   },
 };
