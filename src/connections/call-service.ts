@@ -31,6 +31,15 @@ export async function readFromService<Name extends CapabilityName, Result>(
   }
 }
 
+/** Runs a write without consulting the write gate: only for one that must also work after a subscription has lapsed. */
+export function forceWriteToService<Name extends CapabilityName, Result>(
+  runtime: Runtime,
+  target: CapabilityTarget<Name>,
+  call: CapabilityCall<Name, Result>,
+): Promise<Result> {
+  return runWithGracePeriod(runtime.requestGate, () => readFromService(runtime, target, call));
+}
+
 /** Runs a write once, if the write gate allows it, and then marks the service's queries as stale. */
 export async function writeToService<Name extends CapabilityName, Result>(
   runtime: Runtime,
@@ -42,7 +51,7 @@ export async function writeToService<Name extends CapabilityName, Result>(
     throw new WriteBlockedError(target.serviceId, writeBlock);
   }
   try {
-    return await runWithGracePeriod(runtime.requestGate, () => readFromService(runtime, target, call));
+    return await forceWriteToService(runtime, target, call);
   } finally {
     // A write that timed out may still have taken effect.
     void invalidateQueriesAfterWrite(runtime, target.serviceId);

@@ -5,9 +5,8 @@ import { attemptAsync } from 'es-toolkit';
 import { deleteWatchState, listWatchStates, upsertWatchState } from '@/database/repositories/watch-state-repository';
 import type { Service } from '@/database/schema/services';
 
-import { type CapabilityCall, readFromService } from './call-service';
+import { type CapabilityCall, forceWriteToService } from './call-service';
 import { invalidateQueriesAfterWrite } from './queries/query-cache';
-import { runWithGracePeriod } from './request-gate';
 import type { Runtime } from './runtime';
 
 /** Resolves to the error, if any. It skips the write gate, so that a lapsed subscription loses no progress. */
@@ -16,8 +15,9 @@ async function attemptWrite(
   serviceId: string,
   call: CapabilityCall<'mediaServer', void>,
 ): Promise<ServiceError | undefined> {
-  const write = (): Promise<void> => readFromService(runtime, { serviceId, capability: 'mediaServer' }, call);
-  const [error] = await attemptAsync(() => runWithGracePeriod(runtime.requestGate, write));
+  const [error] = await attemptAsync(() =>
+    forceWriteToService(runtime, { serviceId, capability: 'mediaServer' }, call),
+  );
   return error ? toServiceError(error) : undefined;
 }
 

@@ -6,7 +6,7 @@ import type {
 import { SUMMARY_KEYS } from '@media-control/companion-protocol/alerts';
 import { compact, intersection } from 'es-toolkit';
 
-import { readFromService, writeToService } from '@/connections/call-service';
+import { forceWriteToService, writeToService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';
 import { getProxyHeaders, readServiceSecrets } from '@/connections/service-secrets';
 import { readRelaySubscription, writeRelaySubscription } from '@/database/repositories/alert-settings-repository';
@@ -73,8 +73,8 @@ export async function shareServices(
     const subscription = await createSubscription(context, sharedServices);
     result = await writeToService(runtime, target, (relay) => relay.saveSubscription(subscription));
   } else {
-    // The write gate is bypassed, because erasing credentials must also work after a subscription has lapsed.
-    await readFromService(runtime, target, (relay) => relay.deleteSubscription());
+    // Erasing credentials must also work after a subscription has lapsed.
+    await forceWriteToService(runtime, target, (relay) => relay.deleteSubscription());
   }
 
   const sharedServiceIds = sharedServices.map(({ id }) => id);

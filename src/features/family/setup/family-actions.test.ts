@@ -36,6 +36,16 @@ describe('removing a member', () => {
     expect(stack.state.addedUsers).toEqual({ jellyfin: [], seerr: [] });
   });
 
+  test('finishes when the owner leaves the app at once', async () => {
+    const { owner, memberId, platform, stack } = await startFamily();
+
+    const removal = removeMember(owner, memberId);
+    platform.setForeground(false);
+    await removal;
+
+    expect(stack.state.addedUsers).toEqual({ jellyfin: [], seerr: [] });
+  });
+
   test('keeps the member, with only the account whose server did not answer', async () => {
     const { owner, memberId, setReachable } = await startFamily();
     setReachable('http://seerr.test', false);

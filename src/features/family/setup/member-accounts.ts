@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { fromUint8Array } from 'js-base64';
 
-import { readFromService, writeToService } from '@/connections/call-service';
+import { forceWriteToService, writeToService } from '@/connections/call-service';
 import { type MemberSecrets, readMemberSecrets } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';
 import { runSecretTransaction } from '@/connections/secret-entries';
@@ -72,7 +72,7 @@ export async function revokeAccount(runtime: Runtime, member: FamilyMember, serv
   const account = member.accounts[service.id];
   if (account) {
     const target = { serviceId: service.id, capability: 'memberAccounts' } as const;
-    await readFromService(runtime, target, (accounts) => accounts.deleteAccount(account));
+    await forceWriteToService(runtime, target, (accounts) => accounts.deleteAccount(account));
     await deleteSignIn(runtime, member, service.id);
     await setMemberAccount(runtime.database, member.id, service.id, undefined);
   }
