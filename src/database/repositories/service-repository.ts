@@ -11,6 +11,11 @@ export function listServices(database: Queryable): Promise<Service[]> {
     .orderBy(services.createdAtMs, sql`rowid`);
 }
 
+export async function findService(database: Queryable, serviceId: string): Promise<Service | undefined> {
+  const [service] = await database.select().from(services).where(eq(services.id, serviceId));
+  return service;
+}
+
 export async function upsertService(database: Queryable, service: NewService): Promise<void> {
   await database.insert(services).values(service).onConflictDoUpdate({ target: services.id, set: service });
 }

@@ -125,6 +125,6 @@ export function getContainerReference(container: Container): ContainerReference 
   return { environmentId: container.environmentId, containerId: container.id };
 }
 
-export function isSameContainer(first: ContainerReference, second: ContainerReference): boolean {
-  return first.environmentId === second.environmentId && first.containerId === second.containerId;
+export function getReferenceKey({ environmentId, containerId }: ContainerReference): string {
+  return `${environmentId}:${containerId}`;
 }

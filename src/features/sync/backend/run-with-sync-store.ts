@@ -5,7 +5,7 @@ import { invariant } from 'es-toolkit';
 import type { Runtime } from '@/connections/runtime';
 import { createServiceHttpClient } from '@/connections/service-http-client';
 import { runWithTemporaryConnection } from '@/connections/temporary-connection';
-import { listServices } from '@/database/repositories/service-repository';
+import { findService } from '@/database/repositories/service-repository';
 import type { Platform } from '@/platform/platform';
 
 import type { SyncBackend, WebDavBackend } from '../engine/sync-configuration';
@@ -22,7 +22,7 @@ async function runWithCompanionStore<Result>(
   serviceId: string,
   work: StoreWork<Result>,
 ): Promise<Result> {
-  const service = (await listServices(runtime.database)).find(({ id }) => id === serviceId);
+  const service = await findService(runtime.database, serviceId);
   if (!service) {
     throw new SyncError('companionMissing', `Service ${serviceId} does not exist`);
   }

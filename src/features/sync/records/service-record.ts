@@ -5,7 +5,13 @@ import { z } from 'zod';
 import { isCompanion } from '@/connections/companion-service';
 import { clearServiceCache, deleteCachedRows } from '@/connections/service-actions';
 import { readServiceSecrets } from '@/connections/service-secrets';
-import { deleteService, listServices, updateService, upsertService } from '@/database/repositories/service-repository';
+import {
+  deleteService,
+  findService,
+  listServices,
+  updateService,
+  upsertService,
+} from '@/database/repositories/service-repository';
 import { type Service, services } from '@/database/schema/services';
 
 import type { RecordContext, RecordStorage } from './record-kind';
@@ -35,13 +41,9 @@ async function readSecrets({ runtime }: RecordContext, { secretRef }: Service): 
   return serviceSecretsSchema.optional().parse(await readServiceSecrets(runtime.platform.secretStore, secretRef));
 }
 
-async function findService({ transaction }: RecordContext, serviceId: string): Promise<Service | undefined> {
-  return (await listServices(transaction)).find(({ id }) => id === serviceId);
-}
-
 async function writeService(context: RecordContext, { secrets, ...fields }: ServiceValue): Promise<void> {
   const { runtime, transaction, createSecretEntry, runAfterCommit } = context;
-  const existing = await findService(context, fields.id);
+  const existing = await findService(transaction, fields.id);
   const existingSecrets = existing && (await readSecrets(context, existing));
   const keepsAccount =
     existing?.instanceId === fields.instanceId && isEqual(existingSecrets?.credentials, secrets?.credentials);

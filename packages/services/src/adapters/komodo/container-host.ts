@@ -1,4 +1,4 @@
-import { compact, mapAsync, uniq } from 'es-toolkit';
+import { compact, intersectionBy, keyBy, mapAsync, uniq } from 'es-toolkit';
 
 import { ServiceError } from '../../http/service-error';
 import {
@@ -7,7 +7,7 @@ import {
   type ContainerHost,
   type ContainerStats,
   type ContainerUpdate,
-  isSameContainer,
+  getReferenceKey,
 } from '../../model/container-host';
 import { createExpiringCache } from '../container-host/expiring-cache';
 import { pollLogs } from '../container-host/poll-logs';
@@ -36,7 +36,8 @@ export function createContainerHost(api: KomodoApi): ContainerHost {
       api.getPermission({ type: 'Server', id: environmentId }),
       getCachedManagedContainers('allServers', () => listManagedContainers(api)),
     ]);
-    return containers.map((container) => mapContainer(container, { environmentId, permission, managedContainers }));
+    const context = { environmentId, permission, managedContainersByKey: keyBy(managedContainers, getReferenceKey) };
+    return containers.map((container) => mapContainer(container, context));
   }
 
   async function listServerStats(environmentId: string): Promise<ContainerStats[]> {
@@ -74,7 +75,7 @@ export function createContainerHost(api: KomodoApi): ContainerHost {
       const statsLists = await Promise.all(
         uniq(containers.map((container) => container.environmentId)).map(listServerStats),
       );
-      return statsLists.flat().filter((stats) => containers.some((container) => isSameContainer(container, stats)));
+      return intersectionBy(statsLists.flat(), containers, getReferenceKey);
     },
     async listContainerUpdates() {
       const [environments, managedContainers] = await Promise.all([listEnvironments(), listManagedContainers(api)]);
@@ -97,8 +98,8 @@ export function createContainerHost(api: KomodoApi): ContainerHost {
     restartContainer: ({ environmentId, containerId }) =>
       api.runExecution('RestartContainer', { server: environmentId, container: containerId }),
     async updateContainer(container) {
-      const managedContainer = (await listManagedContainers(api)).find((candidate) =>
-        isSameContainer(candidate, container),
+      const managedContainer = (await listManagedContainers(api)).find(
+        (candidate) => getReferenceKey(candidate) === getReferenceKey(container),
       );
       if (!managedContainer) {
         throw new ServiceError('rejected', `No stack or deployment has container ${container.containerId}`, {

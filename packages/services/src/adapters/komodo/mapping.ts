@@ -1,4 +1,4 @@
-import { type Container, type ContainerAction, type ContainerStats, isSameContainer } from '../../model/container-host';
+import { type Container, type ContainerAction, type ContainerStats, getReferenceKey } from '../../model/container-host';
 import { parseStatsText } from '../container-host/stats-text';
 import { mapContainerState, parseStatusText } from '../container-host/status-text';
 import type { ManagedContainer } from './managed-containers';
@@ -7,17 +7,15 @@ import type { KomodoContainer, Permission } from './schemas';
 interface ServerContext {
   environmentId: string;
   permission: Permission;
-  managedContainers: ManagedContainer[];
+  managedContainersByKey: Record<string, ManagedContainer>;
 }
 
 /** Komodo addresses a container by its name, so that is its id. */
 export function mapContainer(
   { name, image, state, status, ports, compose_project }: KomodoContainer,
-  { environmentId, permission, managedContainers }: ServerContext,
+  { environmentId, permission, managedContainersByKey }: ServerContext,
 ): Container {
-  const managedContainer = managedContainers.find((candidate) =>
-    isSameContainer(candidate, { environmentId, containerId: name }),
-  );
+  const managedContainer = managedContainersByKey[getReferenceKey({ environmentId, containerId: name })];
   const lifecycleActions: ContainerAction[] = permission.canExecute ? ['start', 'stop', 'restart'] : [];
   return {
     id: name,
