@@ -1,13 +1,12 @@
-import { parsePairingCode } from '@media-control/companion-protocol/pairing-code';
 import { type Permission, PERMISSIONS } from '@media-control/companion-protocol/permissions';
-import { invariant } from 'es-toolkit';
 
 import { pairCompanion } from '@/features/scanner/pairing/pair-companion';
 import type { Entitlement } from '@/platform/entitlement/entitlement-provider';
 import { createInProcessCompanion, type InProcessCompanion } from '@dev/companion/in-process-companion';
-import { findContainer } from '@dev/fake-services/docker/engine-state';
+import { getContainer } from '@dev/fake-services/docker/engine-state';
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
 
+import { decodePairingCode } from './companion/decode-pairing-code';
 import { createConnectedPlatform, runEarlierLaunch } from './connected-platform';
 import { createFakeEntitlementProvider } from './fakes/create-fake-platform';
 
@@ -23,12 +22,6 @@ export interface CompanionPlatformOptions {
   permissions?: Permission[];
 }
 
-export function readPairingCode(text: string) {
-  const result = parsePairingCode(text);
-  invariant(result.kind === 'valid', `Expected a valid pairing code; got ${result.kind}`);
-  return result.code;
-}
-
 /** A device that can reach the fake stack and a companion on its Engine, but has not paired. */
 export async function createCompanionPlatform({ savedTypes = [], tier = 'pro' }: CompanionPlatformOptions = {}) {
   const app = { fetch: (request: Request): Promise<Response> => companion.fetch(request) };
@@ -41,17 +34,18 @@ export async function createCompanionPlatform({ savedTypes = [], tier = 'pro' }:
     platform.entitlementProvider = createFakeEntitlementProvider();
   }
 
-  function getContainer(name: string) {
-    const container = findContainer(stack.dockerEngine, name);
-    invariant(container, `The fake Engine has no container ${name}`);
-    return container;
-  }
-
   async function revokeDevices() {
     await Promise.all((await companion.listDevices()).map(({ id }) => companion.revokeDevice(id)));
   }
 
-  return { platform, stack, companion, getContainer, revokeDevices, ...network };
+  return {
+    platform,
+    stack,
+    companion,
+    getContainer: (name: string) => getContainer(stack.dockerEngine, name),
+    revokeDevices,
+    ...network,
+  };
 }
 
 export async function createPairedPlatform({
@@ -59,7 +53,7 @@ export async function createPairedPlatform({
   ...options
 }: CompanionPlatformOptions = {}) {
   const context = await createCompanionPlatform(options);
-  const code = readPairingCode(await context.companion.createPairingCode({ permissions }));
+  const code = decodePairingCode(await context.companion.createPairingCode({ permissions }));
   await runEarlierLaunch(context.platform, (runtime) => pairCompanion(runtime, code, permissions));
   return context;
 }

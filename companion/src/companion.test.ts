@@ -5,7 +5,8 @@ import { without } from 'es-toolkit';
 import { pino } from 'pino';
 
 import { RADARR } from '@dev/fake-services/radarr/radarr-product';
-import { createPairingRequest, decodePairingCode, fetchErrorCode, pairDevice } from '@test/companion/companion-client';
+import { createPairingRequest, fetchErrorCode, pairDevice } from '@test/companion/companion-client';
+import { decodePairingCode } from '@test/companion/decode-pairing-code';
 import { createCompanionFixture } from '@test/companion/in-process-fixture';
 
 import { MAX_BODY_BYTES } from './companion';

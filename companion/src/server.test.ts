@@ -3,7 +3,8 @@ import { range } from 'es-toolkit';
 
 import { startLocalCompanion } from '@dev/companion/start-dev-companion';
 import { createNodeHttpClient } from '@dev/node/node-adapter';
-import { decodePairingCode, fetchErrorCode } from '@test/companion/companion-client';
+import { fetchErrorCode } from '@test/companion/companion-client';
+import { decodePairingCode } from '@test/companion/decode-pairing-code';
 import { defineCompanionTests } from '@test/companion/companion-suite';
 import { startFakeEngine } from '@test/companion/start-fake-engine';
 import { createServerGroup } from '@test/servers/server-group';

@@ -1,18 +1,17 @@
 import { errorBodySchema } from '@media-control/companion-protocol/errors';
 import { createEventDecoder } from '@media-control/companion-protocol/events';
 import { type Device, pairingResultSchema } from '@media-control/companion-protocol/pairing';
-import { type PairingCode, parsePairingCode } from '@media-control/companion-protocol/pairing-code';
 import { API_PATHS, getContainerEndpointPath, getUpdateJobPath } from '@media-control/companion-protocol/paths';
 import { PERMISSIONS } from '@media-control/companion-protocol/permissions';
 import { type UpdateJob, updateJobSchema } from '@media-control/companion-protocol/updates';
 import type { HttpClient } from '@media-control/services/http/http-client';
 import type { HttpRequest } from '@media-control/services/http/http-request';
-import { invariant } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { createNodeHttpClient } from '@dev/node/node-adapter';
 
 import { waitUntil } from '../servers/wait-until';
+import { decodePairingCode } from './decode-pairing-code';
 
 export interface PairedClient {
   /** Sends the device token with every request. */
@@ -26,12 +25,6 @@ export interface EventRecording<Event> {
   /** Resolves when the server ends the stream, or after `close`. */
   ended: Promise<void>;
   close: () => void;
-}
-
-export function decodePairingCode(text: string): PairingCode {
-  const result = parsePairingCode(text);
-  invariant(result.kind === 'valid', `Expected a valid pairing code; got ${result.kind}`);
-  return result.code;
 }
 
 export function createPairingRequest(token: string, overrides: object = {}): HttpRequest {

@@ -21,14 +21,8 @@ import { createNodeHttpClient } from '@dev/node/node-adapter';
 import { createServerGroup } from '../servers/server-group';
 import { createServerDirectory } from '../servers/server-process';
 import { waitUntil } from '../servers/wait-until';
-import {
-  createPairingRequest,
-  decodePairingCode,
-  fetchErrorCode,
-  pairDevice,
-  recordEvents,
-  runUpdate,
-} from './companion-client';
+import { createPairingRequest, fetchErrorCode, pairDevice, recordEvents, runUpdate } from './companion-client';
+import { decodePairingCode } from './decode-pairing-code';
 import { createEngineApi, runContainer, runRadarrContainer } from './run-container';
 import { IMAGE_VOLUME_PATH, type TestEngine } from './test-engine';
 

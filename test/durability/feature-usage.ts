@@ -21,7 +21,8 @@ import { runSync } from '@/features/sync/engine/run-sync';
 import { readSyncConfiguration } from '@/features/sync/engine/sync-configuration';
 
 import { createAlertContext, saveNtfyPreferences } from '../alert-preferences';
-import { createCompanionPlatform, readPairingCode } from '../companion-platform';
+import { decodePairingCode } from '../companion/decode-pairing-code';
+import { createCompanionPlatform } from '../companion-platform';
 import { createFamily, loadFirstMember } from '../family';
 import { SSH_DRAFT } from '../ssh-platform';
 import { startTestRuntime } from '../start-test-runtime';
@@ -49,7 +50,7 @@ const saveAddressWithUserinfo: Step = async (runtime, { stack }) => {
 
 const pairAndDiscover: Step = async (runtime, { stack, companion, getContainer }) => {
   getContainer('radarr').config.Env = ['DATABASE_PASSWORD=environment-secret'];
-  const code = readPairingCode(await companion.createPairingCode());
+  const code = decodePairingCode(await companion.createPairingCode());
   const service = await pairCompanion(runtime, code, [...PERMISSIONS]);
   await runtime.queryClient.query(discoveryQuery.getOptions(runtime, { service, parameters: {} }));
   const { token = '' } = (await readServiceSecrets(runtime.platform.secretStore, service.secretRef))?.credentials ?? {};

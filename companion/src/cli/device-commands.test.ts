@@ -1,4 +1,4 @@
-import { decodePairingCode } from '@test/companion/companion-client';
+import { decodePairingCode } from '@test/companion/decode-pairing-code';
 
 import { readConfig } from '../config';
 import { type Database, IN_MEMORY_PATH, openDatabase } from '../database/database';

@@ -1,5 +1,6 @@
 import type { DiscoveredService } from '@media-control/companion-protocol/discovery';
-import { compact, mapAsync, sortBy } from 'es-toolkit';
+import { mapConcurrently } from '@media-control/services/http/map-concurrently';
+import { compact, sortBy } from 'es-toolkit';
 import type { Logger } from 'pino';
 
 import type { Engine } from '../docker/engine';
@@ -61,10 +62,10 @@ export async function discoverServices({
     };
   }
 
-  const services = await mapAsync(
+  const services = await mapConcurrently(
     topology.containers.filter(isCandidate),
     (container) => describeService(container).catch(ignoreNotFound),
-    { concurrency: MAX_CONCURRENT_INSPECTIONS },
+    MAX_CONCURRENT_INSPECTIONS,
   );
   return sortBy(compact(services), ['containerName']);
 }

@@ -40,7 +40,7 @@ function defineSeerr(type: string): KnownService {
   return { type, defaultPort: 5055, settingsFile: SEERR_FILE, variableNames: { port: 'PORT' } };
 }
 
-export const KNOWN_SERVICES: KnownService[] = [
+const KNOWN_SERVICES: KnownService[] = [
   { type: 'jellyfin', defaultPort: 8096 },
   { type: 'plex', imageNames: ['plex', 'plexpass', 'pms-docker'], defaultPort: 32400 },
   { type: 'emby', imageNames: ['emby', 'embyserver'], defaultPort: 8096 },

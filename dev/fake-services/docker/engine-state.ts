@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { invariant } from 'es-toolkit';
+
 export interface LogEntry {
   source: 'stdout' | 'stderr';
   text: string;
@@ -135,6 +137,12 @@ export function findContainer(state: EngineState, idOrName: string): FakeContain
   return (
     state.containers.find(({ name }) => name === idOrName) ?? state.containers.find(({ id }) => id.startsWith(idOrName))
   );
+}
+
+export function getContainer(state: EngineState, name: string): FakeContainer {
+  const container = findContainer(state, name);
+  invariant(container, `The fake Engine has no container ${name}`);
+  return container;
 }
 
 /** Gives `reference` a newer image in the registry. */

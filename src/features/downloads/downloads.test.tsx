@@ -1,4 +1,4 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { invariant, uniq, without } from 'es-toolkit';
 
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
@@ -9,6 +9,7 @@ import { createConnectedPlatform } from '@test/connected-platform';
 import { fakeNativeViews } from '@test/fakes/fake-native-views';
 import { measureTraffic } from '@test/fakes/traffic-meter';
 import { renderApp } from '@test/render-app';
+import { advanceTime } from '@test/screen-actions';
 import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
 
 const ALL_TYPES: FakeServiceType[] = ['qbittorrent', 'radarr', 'sonarr'];
@@ -20,10 +21,6 @@ async function renderDownloads(types = ALL_TYPES) {
   const torrent = stack.state.torrents.find(({ name }) => name.startsWith('Redline.Midnight'));
   invariant(torrent, 'The fake stack has no torrent of Redline Midnight');
   return { app, state: stack.state, torrent, ...network };
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function getRow(name: string) {

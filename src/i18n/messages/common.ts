@@ -11,7 +11,6 @@ export const commonMessages = defineMessages({
   'common.all': { en: 'All', fr: 'Tout', es: 'Todo', de: 'Alle' },
   'common.back': { en: 'Back', fr: 'Retour', es: 'Atrás', de: 'Zurück' },
   'common.cancel': { en: 'Cancel', fr: 'Annuler', es: 'Cancelar', de: 'Abbrechen' },
-  'common.clear': { en: 'Clear', fr: 'Effacer', es: 'Borrar', de: 'Leeren' },
   'common.clearSearch': {
     en: 'Clear search',
     fr: 'Effacer la recherche',
@@ -41,7 +40,6 @@ export const commonMessages = defineMessages({
   'common.moreActions': { en: 'More actions', fr: 'Plus d’actions', es: 'Más acciones', de: 'Weitere Aktionen' },
   'common.moveDown': { en: 'Move down', fr: 'Descendre', es: 'Bajar', de: 'Nach unten' },
   'common.moveUp': { en: 'Move up', fr: 'Monter', es: 'Subir', de: 'Nach oben' },
-  'common.none': { en: 'None', fr: 'Aucun', es: 'Ninguno', de: 'Keine' },
   'common.notSet': { en: 'Not set', fr: 'Non défini', es: 'Sin definir', de: 'Nicht festgelegt' },
   'common.ok': { en: 'OK', fr: 'OK', es: 'Aceptar', de: 'OK' },
   'common.remove': { en: 'Remove', fr: 'Retirer', es: 'Quitar', de: 'Entfernen' },

@@ -22,7 +22,7 @@ const ERROR_KIND_BY_STATUS: Record<number, ServiceErrorKind> = {
   504: 'timeout',
 };
 
-export function isSuccessStatus(status: number): boolean {
+function isSuccessStatus(status: number): boolean {
   return status >= 200 && status < 300;
 }
 
@@ -38,7 +38,7 @@ function isHtmlDocument(response: HttpResponse): boolean {
   return hasHtmlType(response) && /^\s*</.test(response.text);
 }
 
-/** The type alone does not tell, because a server may give every response that type. */
+/** The content type is not sufficient, because a server may give every response that type. */
 export function isJsonDocument({ headers, text }: HttpResponse): boolean {
   return /json/i.test(headers.get('content-type') ?? '') && /^\s*[[{]/.test(text);
 }

@@ -3,14 +3,15 @@ import { PAIRING_TOKEN_LIFETIME_MS } from '@media-control/companion-protocol/pai
 import { canAddService } from '@/connections/entitlement';
 import { removeService, renameService } from '@/connections/service-actions';
 import { removeProfile } from '@/features/profiles/profile-management';
-import { type CompanionPlatformOptions, createCompanionPlatform, readPairingCode } from '@test/companion-platform';
+import { decodePairingCode } from '@test/companion/decode-pairing-code';
+import { type CompanionPlatformOptions, createCompanionPlatform } from '@test/companion-platform';
 import { startTestRuntime, waitForConnection } from '@test/start-test-runtime';
 
 import { fetchPairingPreview, getCompanionAddress, pairCompanion } from './pair-companion';
 
 async function startDevice(options?: CompanionPlatformOptions) {
   const context = await createCompanionPlatform(options);
-  const code = readPairingCode(await context.companion.createPairingCode());
+  const code = decodePairingCode(await context.companion.createPairingCode());
   return { ...context, code, runtime: await startTestRuntime(context.platform) };
 }
 
@@ -40,7 +41,7 @@ test('reports a used code', async () => {
 test('reports an expired code', async () => {
   const { runtime, companion } = await startDevice();
   const issuedAtMs = Date.now() - PAIRING_TOKEN_LIFETIME_MS - 1;
-  const code = readPairingCode(await companion.createPairingCode({ issuedAtMs }));
+  const code = decodePairingCode(await companion.createPairingCode({ issuedAtMs }));
 
   await expect(fetchPairingPreview(runtime, code)).rejects.toMatchObject({ details: { reason: 'pairingCodeExpired' } });
 });
@@ -77,7 +78,7 @@ test('reconnects the saved companion when it is paired again after a revocation'
   await renameService(runtime, id, 'Atlas');
   await revokeDevices();
 
-  await pairCompanion(runtime, readPairingCode(await companion.createPairingCode()), ['view']);
+  await pairCompanion(runtime, decodePairingCode(await companion.createPairingCode()), ['view']);
 
   expect(runtime.store.getState().services).toMatchObject([{ id, name: 'Atlas' }]);
   expect(await waitForConnection(runtime)).toMatchObject({ status: 'ok' });
@@ -87,7 +88,7 @@ test('revokes the previous device token when the companion is paired again', asy
   const { runtime, code, companion } = await startDevice();
   await pairCompanion(runtime, code, ['view', 'control']);
 
-  await pairCompanion(runtime, readPairingCode(await companion.createPairingCode()), ['view']);
+  await pairCompanion(runtime, decodePairingCode(await companion.createPairingCode()), ['view']);
 
   expect(await companion.listDevices()).toMatchObject([{ permissions: ['view'] }]);
 });

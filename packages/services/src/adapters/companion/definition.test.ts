@@ -3,7 +3,8 @@ import { invariant, noop } from 'es-toolkit';
 import { Hono } from 'hono';
 
 import { connectFakeServer, overrideResponse } from '@test/adapters/connect-fake-server';
-import { createCompanionPlatform, readPairingCode } from '@test/companion-platform';
+import { decodePairingCode } from '@test/companion/decode-pairing-code';
+import { createCompanionPlatform } from '@test/companion-platform';
 
 import type { ContainerInventory, LogLine } from '../../model/container-host';
 import { companionDefinition } from './definition';
@@ -18,7 +19,7 @@ async function connectCompanion(permissions: Permission[], overrides?: Hono) {
   const context = await createCompanionPlatform();
   const app = new Hono();
   app.all('*', ({ req }) => context.companion.fetch(req.raw));
-  const { token } = readPairingCode(await context.companion.createPairingCode());
+  const { token } = decodePairingCode(await context.companion.createPairingCode());
   const { http } = connectFakeServer(companionDefinition, { app, credentials: {} });
   const { deviceToken } = await redeemPairingToken(http, { token, deviceName: 'Phone', permissions });
   const { adapter } = connectFakeServer(
