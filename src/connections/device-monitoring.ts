@@ -17,7 +17,7 @@ export function startDeviceMonitoring(runtime: Runtime): () => void {
   }
 
   function handleNetworkChange(): void {
-    networkTrust.forgetUnnamedNetwork();
+    networkTrust.revokeUnnamedNetworkTrust();
     connections.handleNetworkChange();
     checkConnectionsInForeground();
   }

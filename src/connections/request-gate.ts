@@ -9,7 +9,7 @@ export const WRITE_GRACE_PERIOD_MS = 10_000;
 export interface RequestGate {
   /**
    * Resolves if a request is allowed. Otherwise it stays pending, which pauses its caller, and rejects once requests are
-   * allowed again: by then the request may be obsolete, or its address a stranger's.
+   * allowed again: by then the request may be obsolete, or its address may belong to an untrusted host.
    */
   guardRequest: () => Promise<void>;
   /** Allows requests in the background until the returned function is called. */

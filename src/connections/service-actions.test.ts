@@ -73,14 +73,14 @@ describe('after a refused credential', () => {
   });
 });
 
-test('a service whose secrets are missing asks to be signed in to', async () => {
+test('a service whose secrets are missing requires a sign-in', async () => {
   const { platform } = await createConnectedPlatform(['radarr']);
   platform.secrets.clear();
 
   expect(await waitForConnection(await startTestRuntime(platform))).toMatchObject({ status: 'unauthorised' });
 });
 
-test('a service whose secrets cannot be decrypted asks to be signed in to', async () => {
+test('a service whose secrets cannot be decrypted requires a sign-in', async () => {
   const { platform } = await createConnectedPlatform(['radarr']);
   jest
     .spyOn(platform.secretStore, 'readSecret')

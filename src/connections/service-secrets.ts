@@ -11,7 +11,7 @@ export interface ProxySecrets {
   proxyCredentials?: BasicCredentials;
 }
 
-/** The part of a service that lives in the secure store and nowhere else. */
+/** The part of a service that is stored only in the secure store. */
 export interface ServiceSecrets extends ProxySecrets {
   credentials: Credentials;
   /** `publicKey` is known only for a key that the app generated. */
@@ -20,7 +20,7 @@ export interface ServiceSecrets extends ProxySecrets {
   session?: string;
 }
 
-/** Resolves to undefined when the secrets are gone or cannot be decrypted, as after restoring a device backup. */
+/** Resolves to undefined when the secrets are missing or cannot be decrypted, as after restoring a device backup. */
 export async function readServiceSecrets(store: SecretStore, secretRef: string): Promise<ServiceSecrets | undefined> {
   return (await findSecretEntry(store, secretRef)) as ServiceSecrets | undefined;
 }

@@ -7,7 +7,9 @@ import bundledMigrations from './migrations/statements.json';
 export async function applyMigrations(database: Database, migrations = bundledMigrations): Promise<void> {
   const [appliedCount] = await database.get<[number]>(sql`PRAGMA user_version`);
   if (appliedCount > migrations.length) {
-    throw new RangeError(`The database has user_version ${appliedCount}; this build knows ${migrations.length}`);
+    throw new RangeError(
+      `The database has user_version ${appliedCount}; this build has ${migrations.length} migrations`,
+    );
   }
   if (appliedCount === migrations.length) {
     return;

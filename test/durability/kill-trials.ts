@@ -72,9 +72,9 @@ export async function inspectSnapshots<Result>(
 
 /** Relaunches, and repeats the operation if it has not taken effect, as the user would. */
 export async function resumeOperation(device: FakePlatform, { runOperation }: Scenario, oldState: DeviceState) {
-  const survivingState = await readDeviceState(device);
-  if (isEqual(survivingState, oldState)) {
+  const persistedState = await readDeviceState(device);
+  if (isEqual(persistedState, oldState)) {
     await runEarlierLaunch(device, runOperation);
   }
-  return { survivingState, finalState: await readDeviceState(device) };
+  return { persistedState, finalState: await readDeviceState(device) };
 }

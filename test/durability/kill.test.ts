@@ -20,8 +20,8 @@ test.each(Object.entries(ATOMIC_SCENARIOS))(
     const results = await inspectSnapshots(snapshots, ({ phone }) => resumeOperation(phone, scenario, oldState));
 
     expect(results).toEqual([
-      { survivingState: oldState, finalState: newState },
-      { survivingState: newState, finalState: newState },
+      { persistedState: oldState, finalState: newState },
+      { persistedState: newState, finalState: newState },
     ]);
   },
 );

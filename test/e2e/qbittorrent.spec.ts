@@ -38,10 +38,10 @@ test('follows the progress of a torrent', async ({ page, qbittorrent, torrent })
 
   await expect.poll(() => readProgressPercent(page)).toBeGreaterThan(initialPercent);
 
-  const shownProgress = (await readProgressPercent(page)) / 100;
+  const displayedProgress = (await readProgressPercent(page)) / 100;
   const serverTorrent = await qbittorrent.findTorrent(torrent.infoHash);
   // The app rounds to 0.1%, and the server can only have advanced since the app's last poll.
-  expect(serverTorrent?.progress).toBeGreaterThan(shownProgress - 0.001);
+  expect(serverTorrent?.progress).toBeGreaterThan(displayedProgress - 0.001);
 });
 
 test('pauses and resumes a torrent', async ({ page, qbittorrent, torrent }) => {

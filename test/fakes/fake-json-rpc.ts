@@ -8,14 +8,14 @@ export interface RpcCall {
 /** Answers JSON-RPC calls at `path` and records them in order. */
 export function createFakeJsonRpc(
   path: string,
-  answerCall: (call: RpcCall, context: Context) => Response,
+  handleCall: (call: RpcCall, context: Context) => Response,
 ): { app: Hono; calls: RpcCall[] } {
   const app = new Hono();
   const calls: RpcCall[] = [];
   app.post(path, async (context) => {
     const { method, params } = await context.req.json<RpcCall>();
     calls.push({ method, params });
-    return answerCall({ method, params }, context);
+    return handleCall({ method, params }, context);
   });
   return { app, calls };
 }

@@ -59,7 +59,7 @@ export function createFakeNzbget({ status, groups = [], history = [] }: FakeNzbg
     rate: () => true,
   };
 
-  function answerCall(method: string, context: Context): Response {
+  function handleCall(method: string, context: Context): Response {
     const user = [CONTROL_USER, ADD_ONLY_USER].find(
       ({ username, password }) => context.req.header('authorization') === `Basic ${btoa(`${username}:${password}`)}`,
     );
@@ -74,8 +74,8 @@ export function createFakeNzbget({ status, groups = [], history = [] }: FakeNzbg
     return Response.json({ version: '1.1', ...outcome });
   }
 
-  const server = createFakeJsonRpc('/jsonrpc', ({ method }, context) => answerCall(method, context));
-  server.app.get('/jsonrpc/:method', (context) => answerCall(context.req.param('method'), context));
+  const server = createFakeJsonRpc('/jsonrpc', ({ method }, context) => handleCall(method, context));
+  server.app.get('/jsonrpc/:method', (context) => handleCall(context.req.param('method'), context));
 
   return { ...server, credentials: CONTROL_USER };
 }

@@ -46,7 +46,7 @@ export function createFakeSabnzbd({ queue, queueSlots = [], historySlots = [] }:
   const app = new Hono();
   const actions: object[] = [];
 
-  function answerCall(query: Record<string, string | undefined>): object {
+  function handleCall(query: Record<string, string | undefined>): object {
     const { mode = '', name } = query;
     if (mode === 'queue' && !name) {
       const slots = queueSlots.map((slot, index) => ({ ...QUEUE_SLOT, nzo_id: `queue-${index + 1}`, ...slot }));
@@ -69,7 +69,7 @@ export function createFakeSabnzbd({ queue, queueSlots = [], historySlots = [] }:
     if (query.mode === 'version') {
       return context.json({ version: VERSION });
     }
-    return query.apikey === API_KEY ? context.json(answerCall(query)) : context.text('API Key Incorrect', 403);
+    return query.apikey === API_KEY ? context.json(handleCall(query)) : context.text('API Key Incorrect', 403);
   });
 
   return { app, actions, credentials: { apiKey: API_KEY } };

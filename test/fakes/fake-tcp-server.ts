@@ -7,8 +7,8 @@ interface FakeTcpPeer extends TcpRequest {
   isClosed: boolean;
 }
 
-/** Accepts connections to `hosts`, and sends `greeting` on each. */
-export function createFakeTcpServer(hosts: string[], greeting = 'SSH-2.0-OpenSSH_9.2\r\n') {
+/** Accepts connections to `hosts`, and sends `banner` on each. */
+export function createFakeTcpServer(hosts: string[], banner = 'SSH-2.0-OpenSSH_9.2\r\n') {
   const peers: FakeTcpPeer[] = [];
 
   const tcpTransport: TcpTransport = async (request) => {
@@ -17,7 +17,7 @@ export function createFakeTcpServer(hosts: string[], greeting = 'SSH-2.0-OpenSSH
     }
     const peer: FakeTcpPeer = { ...request, writes: [], isPaused: false, isClosed: false };
     peers.push(peer);
-    setTimeout(() => request.onData(btoa(greeting)));
+    setTimeout(() => request.onData(btoa(banner)));
     return {
       write: (base64) => peer.writes.push(base64),
       pause: () => (peer.isPaused = true),

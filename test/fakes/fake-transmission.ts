@@ -55,7 +55,7 @@ export interface FakeTransmission {
   /** Adds the torrent `name`, or changes its fields. */
   putTorrent: (name: string, fields?: TorrentFields) => void;
   removeTorrent: (name: string) => void;
-  /** Changes the session id, reassigns the numeric ids and forgets the removals. */
+  /** Changes the session id, reassigns the numeric ids and clears the list of removals. */
   restart: () => void;
 }
 

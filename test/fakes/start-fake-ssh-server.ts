@@ -11,7 +11,7 @@ function generateHostKey() {
   return utils.generateKeyPairSync('ecdsa', { bits: 256 }).private;
 }
 
-function askForCode(context: AuthContext) {
+function promptForCode(context: AuthContext) {
   if (context.method === 'keyboard-interactive') {
     context.prompt([{ prompt: 'Verification code: ', echo: false }], (answers) =>
       answers[0] === FAKE_SSH_CODE ? context.accept() : context.reject(),
@@ -22,7 +22,7 @@ function askForCode(context: AuthContext) {
 }
 
 function serveConnection(connection: Connection) {
-  connection.on('error', noop).on('authentication', askForCode);
+  connection.on('error', noop).on('authentication', promptForCode);
   connection.on('session', (acceptSession) =>
     acceptSession()
       .on('pty', (acceptPty) => acceptPty())

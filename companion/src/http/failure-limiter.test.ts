@@ -8,7 +8,7 @@ function createExhaustedLimiter() {
   return limiter;
 }
 
-test('tells a limited address when its window ends', () => {
+test('reports when the window of a limited address ends', () => {
   const [error] = attempt(() => createExhaustedLimiter().assertBelowLimit('192.0.2.1', FAILURE_WINDOW_MS - 15_000));
 
   expect(error).toMatchObject({ code: 'rateLimited', headers: { 'retry-after': '15' } });

@@ -62,7 +62,7 @@ export function createUpdateChecker(engine: Engine, hostnames: ConnectionHostnam
       if (Config.Image.includes('sha256:')) {
         throw new ApiError('updateBlocked', `Image ${Config.Image} is pinned by digest`);
       }
-      // Pulling the name of a local build would replace it with a stranger's image of that name.
+      // Pulling the name of a local build would replace it with a third party's image of that name.
       const { RepoDigests } = await inspectImage(engine.api, container.Image);
       if (RepoDigests.length === 0) {
         throw new ApiError('updateBlocked', `Image ${Config.Image} was built locally`);

@@ -31,7 +31,7 @@ export function createPlaybackRoutes(state: StackState): Hono<JellyfinEnv> {
   const routes = new Hono<JellyfinEnv>();
   const getVideo = (itemId: string): StoredVideo => requireFound(getItem(state, itemId).video);
 
-  /** Saves the position for the caller, so for nobody with the API key. A stop without a position means the end. */
+  /** Saves the position for the caller's user; an API key has none. A stop without a position means the end. */
   async function handleReport(context: Context<JellyfinEnv>, event: PlaybackReport['event']): Promise<Response> {
     const report = reportSchema.parse(await context.req.json());
     const video = getVideo(report.ItemId);

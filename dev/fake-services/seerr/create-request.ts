@@ -25,7 +25,7 @@ type RequestTarget = Pick<MediaRequest, 'serverId' | 'qualityProfileId' | 'rootF
 
 const MEDIA_TYPE_NAMES = { movie: 'Movie', tv: 'Series' };
 
-/** Approval follows the rights of `caller`, even if `body.userId` attributes the request to someone else. */
+/** Approval follows the rights of `caller`, even if `body.userId` attributes the request to another user. */
 export function createRequest(state: StackState, caller: User, body: RequestBody): MediaRequest {
   const { mediaType, is4k } = body;
   const title = findTitle(state, mediaType, body.mediaId);

@@ -27,11 +27,11 @@ export const DEFAULT_MEDIA_FORMAT: MediaFormat = {
   ],
 };
 
-const PICTURE_SUBTITLE_CODECS = ['pgssub', 'dvdsub'];
+const BITMAP_SUBTITLE_CODECS = ['pgssub', 'dvdsub'];
 const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
 
 export function isTextSubtitle({ type, codec }: Track): boolean {
-  return type === 'Subtitle' && !PICTURE_SUBTITLE_CODECS.includes(codec);
+  return type === 'Subtitle' && !BITMAP_SUBTITLE_CODECS.includes(codec);
 }
 
 export function describeTrack({ language, codec }: Track): string {

@@ -12,7 +12,7 @@ export type CheckResult =
 
 export type ConnectionEvent =
   | { type: 'checkRequested' }
-  /** Starts no probe by itself, so that an app in the background stays silent. */
+  /** Starts no probe by itself, so that an app in the background makes no request. */
   | { type: 'networkChanged' }
   | { type: 'credentialRefused'; route: Route }
   | (CheckResult & { route: Route; networkEpoch: number });

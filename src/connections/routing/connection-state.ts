@@ -12,7 +12,7 @@ export type AddressHealth =
   /** The probe succeeded. Reads start now, in parallel with the authenticated call. */
   | { kind: 'reachable' }
   | { kind: 'verified' }
-  /** The address answered, but it may be a stranger's, so it gets no credential. */
+  /** The address answered, but its host is not verified, so it gets no credential. */
   | { kind: 'unconfirmed' }
   | { kind: 'refused' }
   | { kind: 'failed'; error: ServiceError };

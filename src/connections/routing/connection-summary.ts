@@ -33,7 +33,7 @@ function selectError(state: ConnectionState): ServiceError {
   }
 
   const errors = ROUTES.flatMap((route) => getRouteError(state, route) ?? []);
-  // One of the two addresses is normally out of reach, so any other failure says more.
+  // One of the two addresses is normally unreachable, so any other failure is more informative.
   const specificError = errors.find((error) => !hasErrorKind(error, 'unreachable', 'timeout'));
   return specificError ?? errors[0] ?? new ServiceError('unreachable', 'The service has no address');
 }

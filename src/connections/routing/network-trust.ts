@@ -5,15 +5,15 @@ import type { Queryable } from '@/database/database';
 import { insertHomeNetwork, isHomeNetwork } from '@/database/repositories/profile-repository';
 import type { NetworkMonitor } from '@/platform/network-monitor/network-monitor';
 
-/** Knows whether a private address on the current network can be expected to be the user's own machine. */
+/** Decides whether a private address on the current network can be expected to be the user's own machine. */
 export interface NetworkTrust {
   isCurrentNetworkTrusted(profileId: string): Promise<boolean>;
-  /** Saves a named network as a home network. One without a name is trusted until `forgetUnnamedNetwork`. */
+  /** Saves a named network as a home network. One without a name is trusted until `revokeUnnamedNetworkTrust`. */
   trustCurrentNetwork(profileId: string, transaction?: Queryable): Promise<void>;
-  forgetUnnamedNetwork(): void;
+  revokeUnnamedNetworkTrust(): void;
 }
 
-/** On someone else's network, a local address whose probe checks no certificate may be a stranger's machine. */
+/** On an untrusted network, a local address whose probe checks no certificate may belong to another host. */
 export function requiresTrustedNetwork(localUrl: string): boolean {
   return !localUrl.startsWith('https:') && !isLoopbackUrl(localUrl);
 }
@@ -52,6 +52,6 @@ export function createNetworkTrust(database: Queryable, networkMonitor: NetworkM
         profileIdsOnUnnamedNetwork.add(profileId);
       }
     },
-    forgetUnnamedNetwork: () => profileIdsOnUnnamedNetwork.clear(),
+    revokeUnnamedNetworkTrust: () => profileIdsOnUnnamedNetwork.clear(),
   };
 }

@@ -25,7 +25,7 @@ function isProxyRefusal(error: unknown): boolean {
   return error instanceof ServiceError && error.kind === 'proxyLogin' && error.details.status === 401;
 }
 
-/** Asks an address who it is. The request carries the proxy's headers but no credential of the service. */
+/** Requests the identity of the server at an address. The request carries the proxy's headers but no credential of the service. */
 export async function probeAddress(
   platform: NetworkPlatform,
   { type, route, address, secrets }: ProbeTarget,

@@ -32,7 +32,7 @@ async function upsertAlerts(database: Queryable, profileId: string, batch: Alert
     .onConflictDoUpdate({ target: [alerts.profileId, alerts.id], set: { alert: sql`excluded.alert` } });
 }
 
-/** Groups each alert with the stored ones, and returns those that are news. */
+/** Groups each alert with the stored ones, and returns those that are new. */
 export async function addAlerts(transaction: Queryable, profileId: string, incomingAlerts: Alert[]): Promise<Alert[]> {
   const newAlertsById = new Map<string, Alert>();
   for (const batch of chunk(incomingAlerts, ALERT_BATCH_SIZE)) {

@@ -9,7 +9,7 @@ export async function findHostKeyRecord(database: Queryable, serviceId: string):
   return record ?? null;
 }
 
-/** Also forgets a changed key. */
+/** Also clears a changed key. */
 export async function pinHostKey(database: Queryable, serviceId: string, pinnedKey: HostKey): Promise<void> {
   const record = { serviceId, pinnedKey, changedKey: null };
   await database.insert(hostKeys).values(record).onConflictDoUpdate({ target: hostKeys.serviceId, set: record });

@@ -12,7 +12,7 @@ const ENCRYPTED_KEY = utils.generateKeyPairSync('ecdsa', {
   rounds: 1,
 }).private;
 
-const askUser = async () => ['entered'];
+const promptUser = async () => ['entered'];
 
 function sendPrompt(method: AnyAuthMethod | undefined, prompt: string) {
   invariant(method?.type === 'keyboard-interactive', 'Expected the keyboard-interactive method');
@@ -25,30 +25,30 @@ test.each([
   ['Verification code: ', 'entered'],
   ['One-time password: ', 'entered'],
 ])('answers the prompt %j with the %s value', async (prompt, expected) => {
-  const getNextMethod = createAuthSequence(CREDENTIALS, undefined, askUser);
+  const getNextMethod = createAuthSequence(CREDENTIALS, undefined, promptUser);
 
   await expect(sendPrompt(await getNextMethod(SERVER_METHODS), prompt)).resolves.toEqual([expected]);
 });
 
 test('does not send a refused password again by another method', async () => {
-  const getNextMethod = createAuthSequence(CREDENTIALS, undefined, askUser);
+  const getNextMethod = createAuthSequence(CREDENTIALS, undefined, promptUser);
   await sendPrompt(await getNextMethod(SERVER_METHODS), 'Password: ');
 
   await expect(getNextMethod(SERVER_METHODS)).resolves.toBeUndefined();
 });
 
-test('asks for a password that is not stored', async () => {
-  const getNextMethod = createAuthSequence({ username: 'alex' }, undefined, askUser);
+test('prompts for a password that is not stored', async () => {
+  const getNextMethod = createAuthSequence({ username: 'alex' }, undefined, promptUser);
 
   await expect(getNextMethod(['password'])).resolves.toMatchObject({ type: 'password', password: 'entered' });
 });
 
-test('asks for the passphrase of an encrypted key', async () => {
-  await expect(unlockPrivateKey(ENCRYPTED_KEY, undefined, askUser)).resolves.toMatchObject({
+test('prompts for the passphrase of an encrypted key', async () => {
+  await expect(unlockPrivateKey(ENCRYPTED_KEY, undefined, promptUser)).resolves.toMatchObject({
     type: 'ecdsa-sha2-nistp256',
   });
 });
 
 test('returns no key for a wrong passphrase', async () => {
-  await expect(unlockPrivateKey(ENCRYPTED_KEY, 'wrong', askUser)).resolves.toBeUndefined();
+  await expect(unlockPrivateKey(ENCRYPTED_KEY, 'wrong', promptUser)).resolves.toBeUndefined();
 });

@@ -2,7 +2,7 @@ import { type AnyAuthMethod, type ParsedKey, type Prompt, utils } from 'ssh2';
 
 import type { Challenge, SshCredentials } from '../protocol';
 
-export type AskUser = (challenge: Challenge) => Promise<string[]>;
+export type PromptUser = (challenge: Challenge) => Promise<string[]>;
 
 /** `serverMethods` is null before the first attempt. Resolves to undefined when nothing is left to try. */
 export type GetNextAuthMethod = (serverMethods: string[] | null) => Promise<AnyAuthMethod | undefined>;
@@ -14,15 +14,15 @@ const PASSWORD_PROMPT_PATTERN = /^password( for \S+)?:\s*$/i;
 export async function unlockPrivateKey(
   privateKey: string,
   passphrase: string | undefined,
-  askUser: AskUser,
+  promptUser: PromptUser,
 ): Promise<ParsedKey | undefined> {
   const key = utils.parseKey(privateKey, passphrase);
   if (!(key instanceof Error)) {
     return key;
   }
   if (passphrase === undefined && key.message.includes('no passphrase given')) {
-    const [enteredPassphrase = ''] = await askUser({ kind: 'passphrase' });
-    return unlockPrivateKey(privateKey, enteredPassphrase, askUser);
+    const [enteredPassphrase = ''] = await promptUser({ kind: 'passphrase' });
+    return unlockPrivateKey(privateKey, enteredPassphrase, promptUser);
   }
   return undefined;
 }
@@ -31,20 +31,20 @@ export async function unlockPrivateKey(
 export function createAuthSequence(
   { username, password }: SshCredentials,
   key: ParsedKey | undefined,
-  askUser: AskUser,
+  promptUser: PromptUser,
 ): GetNextAuthMethod {
-  const triedMethods = new Set<string>();
+  const attemptedMethods = new Set<string>();
 
   async function answerPrompts(instructions: string, prompts: Prompt[]): Promise<string[]> {
     const isPasswordPrompt = prompts.length === 1 && PASSWORD_PROMPT_PATTERN.test(prompts[0]?.prompt ?? '');
-    const canUseStoredPassword = password !== undefined && !triedMethods.has('password');
+    const canUseStoredPassword = password !== undefined && !attemptedMethods.has('password');
     if (isPasswordPrompt) {
-      triedMethods.add('password');
+      attemptedMethods.add('password');
     }
     if (isPasswordPrompt && canUseStoredPassword) {
       return [password];
     }
-    return askUser({
+    return promptUser({
       kind: 'keyboardInteractive',
       instructions,
       prompts: prompts.map(({ prompt, echo }) => ({ label: prompt.replace(/:\s*$/, ''), isSecret: echo !== true })),
@@ -55,14 +55,14 @@ export function createAuthSequence(
     if (serverMethods === null) {
       return { type: 'none', username };
     }
-    const isAvailable = (method: string): boolean => serverMethods.includes(method) && !triedMethods.has(method);
+    const isAvailable = (method: string): boolean => serverMethods.includes(method) && !attemptedMethods.has(method);
 
     if (key && isAvailable('publickey')) {
-      triedMethods.add('publickey');
+      attemptedMethods.add('publickey');
       return { type: 'publickey', username, key };
     }
     if (isAvailable('keyboard-interactive')) {
-      triedMethods.add('keyboard-interactive');
+      attemptedMethods.add('keyboard-interactive');
       return {
         type: 'keyboard-interactive',
         username,
@@ -71,8 +71,8 @@ export function createAuthSequence(
       };
     }
     if (isAvailable('password')) {
-      triedMethods.add('password');
-      const [enteredPassword = ''] = password === undefined ? await askUser({ kind: 'password' }) : [password];
+      attemptedMethods.add('password');
+      const [enteredPassword = ''] = password === undefined ? await promptUser({ kind: 'password' }) : [password];
       return { type: 'password', username, password: enteredPassword };
     }
     return undefined;

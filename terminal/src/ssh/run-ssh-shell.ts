@@ -74,7 +74,7 @@ export function runSshShell({ terminal, socket, signal, endConnection }: ShellCo
     postToApp({ type: 'hostKeyVerified', hostKey });
   }
 
-  async function askUser(challenge: Challenge): Promise<string[]> {
+  async function promptUser(challenge: Challenge): Promise<string[]> {
     postToApp({ type: 'challenged', challenge });
     return (await waitForAppMessage('answerChallenge', signal)).answers;
   }
@@ -83,10 +83,10 @@ export function runSshShell({ terminal, socket, signal, endConnection }: ShellCo
     await waitForHostKeyApproval();
     const { credentials } = await waitForAppMessage('authenticate', signal);
     if (credentials.privateKey === undefined) {
-      return createAuthSequence(credentials, undefined, askUser);
+      return createAuthSequence(credentials, undefined, promptUser);
     }
-    const key = await unlockPrivateKey(credentials.privateKey, credentials.passphrase, askUser);
-    return key && createAuthSequence(credentials, key, askUser);
+    const key = await unlockPrivateKey(credentials.privateKey, credentials.passphrase, promptUser);
+    return key && createAuthSequence(credentials, key, promptUser);
   });
 
   async function tryNextAuthMethod(serverMethods: string[] | null, tryMethod: NextAuthHandler): Promise<void> {

@@ -72,7 +72,7 @@ export function createFaultySocketTransport(transport: SocketTransport, injector
   };
 }
 
-/** An SSH server. The fault fails the TCP handshake or replaces the greeting. */
+/** An SSH server. The fault fails the TCP handshake or replaces the banner. */
 export function createFaultyTcpTransport(injector: FaultInjector): TcpTransport {
   return async ({ timeoutMs, onData, onClose }) => {
     const handshakeFault = injector.startExchange('socket', 'TCP handshake');
@@ -85,7 +85,7 @@ export function createFaultyTcpTransport(injector: FaultInjector): TcpTransport 
     const sendText = (text: string): void => onData(btoa(text));
     connection.signal.addEventListener('abort', onClose);
     setTimeout(() => {
-      const fault = injector.startExchange('socket', 'SSH greeting');
+      const fault = injector.startExchange('socket', 'SSH banner');
       if (fault) {
         void sendFault(fault, connection, sendText);
       } else {

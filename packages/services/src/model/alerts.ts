@@ -9,7 +9,7 @@ import type { Alert, AlertOf } from '@media-control/companion-protocol/alerts';
 export interface PushDelivery {
   /** Resumes the transport after this delivery. */
   cursor: string;
-  /** Absent when a service only signals that it has news, which a poll then finds. */
+  /** Absent when a service only signals a change, which a poll then reads. */
   alert?: Alert;
 }
 

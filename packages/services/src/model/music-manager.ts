@@ -6,7 +6,7 @@ import type { DateRange, QualityProfile, RootFolder } from './library-manager';
 export interface LookupArtist {
   musicBrainzId: string;
   name: string;
-  /** Tells artists of the same name apart. */
+  /** Distinguishes artists of the same name. */
   disambiguation?: string;
   genres: string[];
   portrait?: ImageReference;

@@ -76,7 +76,7 @@ interface AdapterCore {
 export type Adapter = AdapterCore & Partial<Capabilities>;
 
 export interface ServiceIdentity {
-  /** Tells this installation from others of the same product. Most products have none. */
+  /** Distinguishes this installation from others of the same product. Most products have none. */
   instanceId?: string;
 }
 

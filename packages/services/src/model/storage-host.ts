@@ -24,7 +24,7 @@ export interface Pool {
 /** `online` means that the drive works in its pool and that its SMART status is not known. */
 export type DriveHealth = 'healthy' | 'online' | 'warning' | 'failing' | 'unknown';
 
-/** The attributes that say something about a drive's health, the most serious first. */
+/** The attributes that indicate a drive's health, the most serious first. */
 export const DRIVE_ATTRIBUTES = [
   'failedSelfTests',
   'uncorrectableErrors',
@@ -53,7 +53,7 @@ export interface Drive {
   health: DriveHealth;
   temperatureCelsius?: number;
   attributes: DriveAttributes;
-  /** Absent when the service cannot tell. */
+  /** Absent when the service does not report it. */
   isAsleep?: boolean;
   /** Whether some of its values come only from `measureSleepingDrives`. */
   isMeasuredOnDemand?: boolean;

@@ -25,8 +25,8 @@ export async function checkAlertsOnce(runtime: Runtime, i18n: I18n): Promise<voi
   if (!preferences || preferences.transport === 'off' || selectRole(runtime.store.getState()) === 'member') {
     return;
   }
-  // A suspended app receives no network events, so a local address may now be a stranger's.
-  runtime.networkTrust.forgetUnnamedNetwork();
+  // A suspended app receives no network events, so a local address may now belong to an untrusted host.
+  runtime.networkTrust.revokeUnnamedNetworkTrust();
   runtime.connections.handleNetworkChange();
 
   const context = { runtime, i18n, preferences, services };

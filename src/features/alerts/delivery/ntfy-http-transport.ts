@@ -8,7 +8,7 @@ import { readDeviceValue, writeDeviceValue } from '@/database/repositories/devic
 import type { AlertContext } from './alert-context';
 
 /**
- * Withholds the token from a private plain-HTTP address on someone else's network. After a refusal it withholds the
+ * Withholds the token from a private plain-HTTP address on an untrusted network. After a refusal it withholds the
  * token until the preferences are saved again, because ntfy blocks an address that keeps sending a wrong one.
  */
 export function createNtfyHttpTransport(

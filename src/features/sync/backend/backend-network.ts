@@ -11,7 +11,7 @@ function dependsOnHomeNetwork(backend: SyncBackend): boolean {
   return backend.type === 'webdav' && requiresHomeNetwork(backend.address.url);
 }
 
-/** On someone else's network, a private plain-HTTP address may be a stranger's, so it gets no WebDAV password. */
+/** On an untrusted network, a private plain-HTTP address may belong to another host, so it gets no WebDAV password. */
 export async function assertTrustedNetwork({ database, networkTrust }: Runtime, backend: SyncBackend): Promise<void> {
   if (dependsOnHomeNetwork(backend)) {
     const profileIds = (await listProfiles(database)).map(({ id }) => id);

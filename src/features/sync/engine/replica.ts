@@ -49,7 +49,7 @@ export function recordLocalChanges(runtime: Runtime): Promise<boolean> {
 }
 
 /**
- * Prepares a device on which sync was off, so that it erases nothing: it forgets what was deleted meanwhile, and a
+ * Prepares a device on which sync was off, so that it erases nothing: it ignores deletions made meanwhile, and a
  * record that it has never synced yields to the server's version.
  */
 export function prepareFirstSync(runtime: Runtime, remoteRecords: RecordSet): Promise<void> {

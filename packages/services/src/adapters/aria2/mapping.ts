@@ -5,7 +5,7 @@ import type { Task } from './schemas';
 
 const ERROR_CODES = { diskFull: 9, duplicateInfoHash: 12 };
 
-/** Sonarr and Radarr know a torrent by its info hash, which also outlasts the task that fetched its metadata. */
+/** Sonarr and Radarr identify a torrent by its info hash, which also outlasts the task that fetched its metadata. */
 export function getDownloadId({ infoHash, gid }: Task): string {
   return infoHash?.toLowerCase() ?? gid;
 }

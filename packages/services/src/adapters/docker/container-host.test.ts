@@ -152,7 +152,7 @@ describe('update detection', () => {
     ]);
   });
 
-  test('asks the registry once per image', async () => {
+  test('queries the registry once per image', async () => {
     const { state, host, requests } = connectEngine();
     addContainer(state, { name: 'web-1', image });
     addContainer(state, { name: 'web-2', image });

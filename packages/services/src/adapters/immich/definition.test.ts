@@ -25,7 +25,7 @@ test('reports a wrong key', async () => {
   await expect(adapter.testConnection()).rejects.toMatchObject({ kind: 'unauthorised' });
 });
 
-test('tells a missing permission from a wrong key', async () => {
+test('distinguishes a missing permission from a wrong key', async () => {
   const { library } = connectImmich({ overrides: overrideResponse('/api/server/storage', {}, 403) });
 
   await expect(library.getStorage()).rejects.toMatchObject({ kind: 'forbidden' });

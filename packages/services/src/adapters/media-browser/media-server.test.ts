@@ -94,7 +94,7 @@ describe('library', () => {
     expect(uniqBy(titles, (title) => title.itemId)).toHaveLength(expectedCount);
   });
 
-  test('listTitles asks for no overview, cast or file', async () => {
+  test('listTitles requests no overview, cast or file', async () => {
     const { mediaServer, requests } = connectJellyfin();
 
     await mediaServer.listTitles();

@@ -60,7 +60,7 @@ export async function savePosition(api: MediaBrowserApi, change: ItemScope & Pla
 }
 
 /**
- * A session report saves the position for the token's own user, and for nobody with an API key. So the position of
+ * A session report saves the position for the token's own user, and for no user with an API key. So the position of
  * any other viewer is written as user data, and a user's token sends no session report on behalf of another viewer.
  */
 export function reportProgress(

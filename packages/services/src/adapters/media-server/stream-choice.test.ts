@@ -8,7 +8,7 @@ const AAC: Track = { type: 'Audio', codec: 'aac', language: 'eng', channelCount:
 const DTS: Track = { ...AAC, codec: 'dts', channelCount: 6 };
 const ENGLISH_TEXT: Track = { type: 'Subtitle', codec: 'subrip', language: 'eng' };
 const FRENCH_TEXT: Track = { ...ENGLISH_TEXT, language: 'fra' };
-const ENGLISH_PICTURES: Track = { ...ENGLISH_TEXT, codec: 'pgssub' };
+const ENGLISH_BITMAP: Track = { ...ENGLISH_TEXT, codec: 'pgssub' };
 
 const MP4: MediaFormat = { container: 'mp4', tracks: [H264, AAC] };
 const MKV_WITH_DTS: MediaFormat = { container: 'mkv', tracks: [H264, DTS, ENGLISH_TEXT, FRENCH_TEXT] };
@@ -145,7 +145,7 @@ describe.each(SERVERS)('$type', ({ type, ...expected }) => {
   });
 
   test('burns in a picture subtitle, and offers the text one in another stream', async () => {
-    const format = { container: 'mkv', tracks: [H264, AAC, ENGLISH_PICTURES, ENGLISH_TEXT] };
+    const format = { container: 'mkv', tracks: [H264, AAC, ENGLISH_BITMAP, ENGLISH_TEXT] };
 
     const source = await connectToFilm(type, format, 'android').selectSubtitle(0);
 

@@ -28,7 +28,7 @@ export function joinSize(high = 0, low = 0): number {
   return high * 2 ** 32 + (low >>> 0);
 }
 
-/** Sonarr and Radarr know their jobs by a parameter named "drone". */
+/** Sonarr and Radarr identify their jobs by a parameter named "drone". */
 export function getDownloadId({ NZBID, Parameters }: Job): string {
   return Parameters.find(({ Name }) => Name === 'drone')?.Value ?? String(NZBID);
 }

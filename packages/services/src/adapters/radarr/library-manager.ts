@@ -11,7 +11,7 @@ import { createManualImporter } from '../servarr/manual-import';
 import { listQueueItems } from '../servarr/queue';
 import { addMovie, deleteMovie, editMovie, findMovie, listCalendarMovies, listMovieHistory, lookUpMovies } from './api';
 import { mapCalendarEntries, mapLookupTitle, mapManagedTitle, mapStoredTitle, mapTitleDetail } from './mapping';
-import { movieImportRecordSchema, movieQueueRecordSchema, slimMovieSchema } from './schemas';
+import { movieImportRecordSchema, movieQueueRecordSchema, movieSummarySchema } from './schemas';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tmdb', 'imdb']);
@@ -38,7 +38,7 @@ export function createRadarrLibraryManager(api: ServarrApi): LibraryManager {
       listUnpagedRows(api, {
         // `excludeLocalCovers` spares the server a scan of its cover files; `images` is still returned.
         request: { path: '/movie', query: { excludeLocalCovers: true } },
-        rowSchema: slimMovieSchema,
+        rowSchema: movieSummarySchema,
         mapRow: (movie) => mapManagedTitle(api, movie),
       }),
 

@@ -30,7 +30,7 @@ const movieSchema = lookupMovieSchema.extend({
 });
 export type Movie = z.infer<typeof movieSchema>;
 
-export const slimMovieSchema = movieSchema.omit({ overview: true });
+export const movieSummarySchema = movieSchema.omit({ overview: true });
 
 export const movieDetailSchema = movieSchema.extend({
   qualityProfileId: optionalPositiveSchema,
@@ -46,6 +46,6 @@ export const calendarMovieSchema = movieSchema.extend({
 });
 export type CalendarMovie = z.infer<typeof calendarMovieSchema>;
 
-export const movieQueueRecordSchema = queueRecordSchema.extend({ movie: makeOptional(slimMovieSchema) });
+export const movieQueueRecordSchema = queueRecordSchema.extend({ movie: makeOptional(movieSummarySchema) });
 
-export const movieImportRecordSchema = importRecordSchema.extend({ movie: makeOptional(slimMovieSchema) });
+export const movieImportRecordSchema = importRecordSchema.extend({ movie: makeOptional(movieSummarySchema) });

@@ -14,7 +14,7 @@ export function fetchSummaries(http: HttpClient): Promise<Record<string, DeviceS
   return http.requestJson(summarySchema, { path: '/api/summary' });
 }
 
-/** Scrutiny answers from its database, so no read reaches a drive. It knows nothing of pools. */
+/** Scrutiny answers from its database, so no read reaches a drive. It reports no pools. */
 export function createStorageHost(http: HttpClient): StorageHost {
   const getLatestAttributes = cacheResults(async (deviceId: string) => {
     const request = { path: `/api/device/${encodeURIComponent(deviceId)}/details`, query: { duration_key: 'month' } };

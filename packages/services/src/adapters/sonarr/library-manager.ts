@@ -30,7 +30,7 @@ import {
 } from './mapping';
 import { setPartMonitored } from './monitoring';
 import { listPartReleases, startPartSearch } from './release-search';
-import { episodeSchema, seriesImportRecordSchema, seriesQueueRecordSchema, slimSeriesSchema } from './schemas';
+import { episodeSchema, seriesImportRecordSchema, seriesQueueRecordSchema, seriesSummarySchema } from './schemas';
 
 async function lookUpTitle(api: ServarrApi, identity: TitleIdentity): Promise<LookupTitle | null> {
   const term = formatLookupTerm(identity, ['tvdb', 'tmdb', 'imdb']);
@@ -56,7 +56,7 @@ export function createSonarrLibraryManager(api: ServarrApi): LibraryManager {
     listTitles: () =>
       listUnpagedRows(api, {
         request: { path: '/series' },
-        rowSchema: slimSeriesSchema,
+        rowSchema: seriesSummarySchema,
         mapRow: (series) => mapManagedTitle(api, series),
       }),
 

@@ -51,7 +51,7 @@ const seriesSchema = seriesMetadataSchema.extend({
 });
 export type Series = z.infer<typeof seriesSchema>;
 
-export const slimSeriesSchema = seriesSchema.omit({ overview: true });
+export const seriesSummarySchema = seriesSchema.omit({ overview: true });
 
 export const seriesDetailSchema = seriesSchema.extend({
   qualityProfileId: optionalPositiveSchema,
@@ -74,6 +74,6 @@ export type Episode = z.infer<typeof episodeSchema>;
 export const calendarEpisodeSchema = episodeSchema.extend({ airDateUtc: timestampMsSchema, series: seriesSchema });
 export type CalendarEpisode = z.infer<typeof calendarEpisodeSchema>;
 
-export const seriesQueueRecordSchema = queueRecordSchema.extend({ series: makeOptional(slimSeriesSchema) });
+export const seriesQueueRecordSchema = queueRecordSchema.extend({ series: makeOptional(seriesSummarySchema) });
 
-export const seriesImportRecordSchema = importRecordSchema.extend({ series: makeOptional(slimSeriesSchema) });
+export const seriesImportRecordSchema = importRecordSchema.extend({ series: makeOptional(seriesSummarySchema) });

@@ -8,9 +8,9 @@ function probeServer({ tcpTransport }: ReturnType<typeof createFakeTcpServer>, b
 }
 
 test.each(['SSH-2.0-dropbear\r\n', 'Authorised use only\r\nSSH-2.0-OpenSSH_9.2\r\n'])(
-  'accepts the greeting %j',
-  async (greeting) => {
-    await expect(probeServer(createFakeTcpServer(['atlas.test'], greeting))).resolves.toEqual({});
+  'accepts the banner %j',
+  async (banner) => {
+    await expect(probeServer(createFakeTcpServer(['atlas.test'], banner))).resolves.toEqual({});
   },
 );
 

@@ -3,31 +3,31 @@ import { ServiceError } from '../../http/service-error';
 import type { TcpConnection } from '../../http/tcp-transport';
 import { defineService } from '../../model/service-definition';
 
-const GREETING_TIMEOUT_MS = 6_000;
-const MAX_GREETING_LENGTH = 8_192;
+const BANNER_TIMEOUT_MS = 6_000;
+const MAX_BANNER_LENGTH = 8_192;
 /** A server may send other lines before its identification (RFC 4253, section 4.2). */
 const IDENTIFICATION_PATTERN = /^SSH-/m;
 
 /** Resolves once the server has named its protocol. Sends nothing. */
-async function waitForGreeting(http: HttpClient): Promise<void> {
+async function waitForBanner(http: HttpClient): Promise<void> {
   let openingConnection: Promise<TcpConnection> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     await new Promise<void>((resolve, reject) => {
-      let greeting = '';
+      let banner = '';
       const rejectAsOtherProduct = (): void =>
         reject(new ServiceError('invalidResponse', 'The server sent no SSH identification'));
 
       timer = setTimeout(
-        () => reject(new ServiceError('timeout', `No greeting within ${GREETING_TIMEOUT_MS} ms`)),
-        GREETING_TIMEOUT_MS,
+        () => reject(new ServiceError('timeout', `No banner within ${BANNER_TIMEOUT_MS} ms`)),
+        BANNER_TIMEOUT_MS,
       );
       openingConnection = http.openTcpConnection({
         onData(base64) {
-          greeting += atob(base64);
-          if (IDENTIFICATION_PATTERN.test(greeting)) {
+          banner += atob(base64);
+          if (IDENTIFICATION_PATTERN.test(banner)) {
             resolve();
-          } else if (greeting.length > MAX_GREETING_LENGTH) {
+          } else if (banner.length > MAX_BANNER_LENGTH) {
             rejectAsOtherProduct();
           }
         },
@@ -51,7 +51,7 @@ export const sshDefinition = defineService({
   pathSegments: [],
 
   async probeIdentity(http) {
-    await waitForGreeting(http);
+    await waitForBanner(http);
     return {};
   },
 

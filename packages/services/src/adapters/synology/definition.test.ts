@@ -44,7 +44,7 @@ describe('sign-in', () => {
     expect(await adapter.testConnection()).toEqual({ version: 'DSM 7.2.2-72806' });
   });
 
-  test('tells a missing privilege from a wrong credential', async () => {
+  test('distinguishes a missing privilege from a wrong credential', async () => {
     const { adapter } = connectSynology({ isAdministrator: false });
 
     await expect(adapter.storageHost?.listPools()).rejects.toMatchObject({ kind: 'forbidden' });

@@ -68,7 +68,7 @@ test.each([
   });
 });
 
-test('asks for a history without running sessions and with resumed plays merged', async () => {
+test('requests a history without running sessions and with resumed plays merged', async () => {
   const { adapter, requests } = connectTautulli();
 
   await adapter.watchTracker?.listRecentPlays({});

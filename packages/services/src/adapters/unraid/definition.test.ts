@@ -126,7 +126,7 @@ describe('host stats', () => {
     ]);
   });
 
-  test('asks an older server only once a minute for a field that it lacks', async () => {
+  test('queries an older server only once a minute for a field that it lacks', async () => {
     const { adapter, server } = connectUnraid({ apiMinorVersion: 25 });
 
     await adapter.hostMonitor?.listHosts();
@@ -135,7 +135,7 @@ describe('host stats', () => {
     expect(server.state.invalidQueryCount).toBe(1);
   });
 
-  test('asks again for a refused field after a minute', async () => {
+  test('requests a refused field again after a minute', async () => {
     jest.useFakeTimers();
     const { adapter, server } = connectUnraid({ apiMinorVersion: 25 });
     await adapter.hostMonitor?.listHosts();

@@ -36,7 +36,7 @@ function getEpisodes(alert: Alert): EpisodeNumber[] {
   return 'episodes' in alert ? alert.episodes : [];
 }
 
-/** Decides whether `alert` is news. The imports of one season become one alert. */
+/** Decides whether `alert` is new. The imports of one season become one alert. */
 export function groupAlert<Item extends Alert>(alert: Item, earlierAlerts: Item[]): GroupingResult<Item> {
   const group =
     earlierAlerts.find(({ id }) => id === alert.id) ?? earlierAlerts.find((earlier) => isSameEvent(earlier, alert));

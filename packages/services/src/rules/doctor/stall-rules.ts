@@ -64,7 +64,7 @@ export function isStalledWithoutClient({ download, manager, queueItem }: Downloa
   return !download && queueItem !== undefined && isQueueItemStalled(queueItem, manager?.readAtMs ?? 0);
 }
 
-/** Advice only: without the client, a dead release cannot be told from a dropped VPN or a full disk. */
+/** Advice only: without the client, an unseeded release is indistinguishable from a dropped VPN or a full disk. */
 export function detectStallWithoutClient(context: DownloadContext): DownloadRuleResult | undefined {
   if (!isStalledWithoutClient(context)) {
     return undefined;
