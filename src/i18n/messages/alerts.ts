@@ -70,7 +70,7 @@ export const alertMessages = defineMessages({
     en: 'Needs approval',
     fr: 'À approuver',
     es: 'Pendiente de aprobación',
-    de: 'Wartet auf Freigabe',
+    de: 'Freigabe nötig',
   },
   'alerts.summary.requestCreated': {
     en: 'New request',

@@ -73,7 +73,7 @@ export const discoveryMessages = defineMessages({
   'discovery.badge.alreadyAdded': { en: 'Already added', fr: 'Déjà ajouté', es: 'Ya añadido', de: 'Vorhanden' },
   'discovery.badge.signIn': { en: 'Sign in', fr: 'Se connecter', es: 'Iniciar sesión', de: 'Anmelden' },
   'discovery.badge.failed': { en: 'Failed', fr: 'Échec', es: 'Error', de: 'Fehler' },
-  'discovery.detail.keyFound': { en: 'key found', fr: 'clé trouvée', es: 'clave encontrada', de: 'mit Schlüssel' },
+  'discovery.detail.keyFound': { en: 'key found', fr: 'clé trouvée', es: 'clave encontrada', de: 'mit\u00A0Schlüssel' },
   'discovery.detail.testing': {
     en: 'Testing the connection',
     fr: 'Test de la connexion',

@@ -19,7 +19,7 @@ export const familyMessages = defineMessages({
     en: 'Invite them to watch and request, for free',
     fr: 'Vos proches regardent et demandent gratuitement',
     es: 'Invítalos a ver y solicitar gratis',
-    de: 'Lade sie kostenlos zum Ansehen und Anfragen ein',
+    de: 'Für Mitglieder kostenlos',
   },
   'family.introduction.title': {
     en: 'Your library, for everyone at home',

@@ -29,7 +29,7 @@ export const paywallMessages = defineMessages({
     en: 'Follow a title from request to library',
     fr: 'Suivez un titre de la demande à la bibliothèque',
     es: 'Sigue un título de la solicitud a la biblioteca',
-    de: 'Verfolge Titel von der Anfrage bis in die Mediathek',
+    de: 'Vom Wunsch bis zur Mediathek',
   },
   'paywall.routingRules.headline': {
     en: 'Send each request to the right server',
@@ -47,7 +47,7 @@ export const paywallMessages = defineMessages({
     en: 'Pick a server by genre, language or year',
     fr: 'Un serveur selon le genre, la langue ou l’année',
     es: 'Elige servidor por género, idioma o año',
-    de: 'Wähle Server nach Genre, Sprache oder Jahr',
+    de: 'Nach Genre, Sprache oder Jahr',
   },
   'paywall.plans': { en: 'Plans', fr: 'Formules', es: 'Planes', de: 'Tarife' },
   'paywall.lifetime.name': { en: 'Lifetime', fr: 'À vie', es: 'De por vida', de: 'Dauerhaft' },

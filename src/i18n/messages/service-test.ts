@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const serviceTestMessages = defineMessages({
   'serviceTest.stage.reachability': { en: 'Connection', fr: 'Connexion', es: 'Conexión', de: 'Verbindung' },
   'serviceTest.stage.identity': { en: '{service}', fr: '{service}', es: '{service}', de: '{service}' },
-  'serviceTest.stage.credential': { en: 'Sign-in', fr: 'Identifiants', es: 'Credenciales', de: 'Anmeldung' },
+  'serviceTest.stage.credential': { en: 'Sign-in', fr: 'Identifiants', es: 'Credenciales', de: 'Login' },
   'serviceTest.status.pending': { en: 'Not tested', fr: 'Non testé', es: 'Sin probar', de: 'Nicht getestet' },
   'serviceTest.status.running': { en: 'Testing', fr: 'Test en cours', es: 'Probando', de: 'Wird getestet' },
   'serviceTest.status.passed': { en: 'Passed', fr: 'Réussi', es: 'Correcto', de: 'Bestanden' },

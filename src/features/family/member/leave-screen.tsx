@@ -57,7 +57,7 @@ export function LeaveScreen(): ReactNode {
       <PinPrompt
         title={formatMessage(isLockedOut ? 'pin.locked.title' : 'pin.enter')}
         message={formatMessage('familyMode.leave.message', { name: memberName })}
-        errorMessage={status && describeFailures(status)}
+        errorMessage={status && !attempt.isPending ? describeFailures(status) : undefined}
         isDisabled={isLockedOut}
         isBusy={attempt.isPending}
         onSubmit={attempt.mutate}
