@@ -1,5 +1,5 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { delay, noop, uniq } from 'es-toolkit';
 
@@ -10,6 +10,7 @@ import { storeVideoFile } from '@dev/fake-services/state/pipeline';
 import { getTitleBySlug } from '@dev/fake-services/state/stack-state';
 import { createConnectedPlatform, createSamplePlatform, runEarlierLaunch } from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
+import { advanceTime, pressButton } from '@test/screen-actions';
 
 const ALL_TYPES: FakeServiceType[] = ['jellyfin', 'seerr', 'radarr', 'sonarr'];
 const LATENCY_MS = 100;
@@ -20,14 +21,6 @@ const ARRIVAL_CARD = 'Redline Midnight, 1986';
 
 function createPendingResponse() {
   return new Promise<Response>(noop);
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function waitForRows() {

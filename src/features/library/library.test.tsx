@@ -5,7 +5,7 @@ import type { FakeServiceType } from '@dev/fake-services/fake-stack';
 import { importDownload } from '@dev/fake-services/state/pipeline';
 import { createConnectedPlatform, createSamplePlatform, runEarlierLaunch } from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
-import { advanceTime } from '@test/screen-actions';
+import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
 import { refreshIndex } from '@test/title-index';
 
 const ALL_TYPES: FakeServiceType[] = ['jellyfin', 'radarr', 'sonarr'];
@@ -33,15 +33,6 @@ function findButton(name: string | RegExp) {
 
 function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await findButton(name));
-}
-
-async function selectMenuItem(menuName: string, itemName: string) {
-  await pressButton(menuName);
-  await userEvent.press(screen.getByRole('menuitem', { name: itemName }));
 }
 
 async function countMountedButtons(extraMovieCount: number) {
