@@ -12,6 +12,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
 import { Grid } from '@/ui/components/layout/grid';
 import { useColumnCount } from '@/ui/components/layout/use-column-count';
+import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { useIsWide } from '@/ui/theme/use-is-wide';
@@ -24,6 +25,8 @@ import { SectionSuggestions } from './section-suggestions';
 import { useAttention } from './use-attention';
 
 const MIN_TILE_WIDTH = { compact: 136, wide: 200 };
+/** A narrower screen would truncate the title, so it shows the tab's label. */
+const MIN_FULL_TITLE_WIDTH = 360;
 /** With more tiles than this, the screen is full without suggestions. */
 const MAX_TILE_COUNT_WITH_SUGGESTIONS = 4;
 /** Makes the service picker start with infrastructure instead of media services. */
@@ -34,6 +37,7 @@ export function OverviewScreen(): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
   const columnCount = useColumnCount(useIsWide() ? MIN_TILE_WIDTH.wide : MIN_TILE_WIDTH.compact);
+  const titleId = useScreenWidth() >= MIN_FULL_TITLE_WIDTH ? 'command.title' : 'command.tab';
   const tiles = listTiles(useServices());
   const hostTile = tiles.find(({ section }) => section.capability === 'hostMonitor');
   const { entries, results } = useAttention(tiles);
@@ -42,7 +46,7 @@ export function OverviewScreen(): ReactNode {
     <>
       <ScreenHeader
         variant="topLevel"
-        title={formatMessage('command.title')}
+        title={formatMessage(titleId)}
         trailing={
           <IconButton
             icon={Plus}

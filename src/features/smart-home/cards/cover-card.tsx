@@ -2,7 +2,7 @@ import type { CoverAction, CoverState } from '@media-control/services/model/smar
 import Blinds from 'lucide-react-native/icons/blinds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Square from 'lucide-react-native/icons/square';
+import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,7 +15,7 @@ import { joinLabels } from '@/ui/components/join-labels';
 
 import { CardFrame, type CardProps } from './card-frame';
 
-const ACTION_ICONS = { open: ChevronUp, close: ChevronDown, stop: Square };
+const ACTION_ICONS = { open: ChevronUp, close: ChevronDown, stop: Pause };
 
 export function CoverCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<CoverState>): ReactNode {
   const { formatMessage } = useI18n();
