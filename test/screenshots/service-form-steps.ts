@@ -2,6 +2,7 @@ import { createServer, type RequestListener } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
 
+import type { UpgradeListener } from '@dev/fake-services/create-upgrade-listener';
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { createSelfSignedCertificate } from '@test/servers/certificate';
 import { closeServers, listenOnLoopback, startHttpsServer } from '@test/servers/pinned-tls/start-https-server';
@@ -13,9 +14,13 @@ async function enterServerAddress(context: StepContext, url: string): Promise<vo
   await runSteps([fillField('serviceForm.address.local', url)], context);
 }
 
-export function enterAddressOfHandler(handleRequest: RequestListener): Step {
+export function enterAddressOfHandler(handleRequest: RequestListener, handleUpgrade?: UpgradeListener): Step {
   return async (context) => {
-    const port = await listenOnLoopback(createServer(handleRequest));
+    const server = createServer(handleRequest);
+    if (handleUpgrade) {
+      server.on('upgrade', handleUpgrade);
+    }
+    const port = await listenOnLoopback(server);
     await enterServerAddress(context, `http://127.0.0.1:${port}`);
   };
 }

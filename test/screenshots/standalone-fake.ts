@@ -1,7 +1,12 @@
+import type { RequestListener } from 'node:http';
+
 import { getRequestListener } from '@hono/node-server';
+import type { SocketTransport } from '@media-control/services/http/socket-transport';
 import { CREDENTIAL_FIELDS, type Credentials } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
 import { type Handler, Hono } from 'hono';
+
+import { createUpgradeListener } from '@dev/fake-services/create-upgrade-listener';
 
 import { enterAddressOfHandler } from './service-form-steps';
 import { fillField, pressControl, relaunchApp, runSteps, type StepContext, waitForText } from './steps';
@@ -9,7 +14,7 @@ import { fillField, pressControl, relaunchApp, runSteps, type StepContext, waitF
 /** A fake service that runs outside the fake stack. */
 export interface StandaloneFake {
   type: ServiceType;
-  createFake: () => { app: Hono; credentials: Credentials };
+  createFake: () => { app: Hono; credentials: Credentials; socketTransport?: SocketTransport };
   /** Handlers of GET requests by path, which run before the fake's own. */
   overrides?: Record<string, Handler>;
 }
@@ -20,23 +25,25 @@ export async function addStandaloneFake(
   context: StepContext,
 ): Promise<void> {
   const { displayName, authKinds } = getServiceDefinition(type);
-  const { app, credentials } = createFake();
+  const { app, credentials, socketTransport } = createFake();
   const routes = new Hono();
-  for (const [path, handleRequest] of Object.entries(overrides)) {
-    routes.get(path, handleRequest);
+  for (const [path, handler] of Object.entries(overrides)) {
+    routes.get(path, handler);
   }
   const listener = getRequestListener(routes.route('/', app).fetch, { overrideGlobalObjects: false });
+
+  const handleRequest: RequestListener = (request, response) => {
+    if (context.standaloneServer.availability === 'available') {
+      void listener(request, response);
+    } else if (context.standaloneServer.availability === 'refusing') {
+      request.destroy();
+    }
+  };
 
   await runSteps(
     [
       relaunchApp(`/services/add/${type}`),
-      enterAddressOfHandler((request, response) => {
-        if (context.standaloneServer.availability === 'available') {
-          void listener(request, response);
-        } else if (context.standaloneServer.availability === 'refusing') {
-          request.destroy();
-        }
-      }),
+      enterAddressOfHandler(handleRequest, socketTransport && createUpgradeListener(socketTransport)),
       ...CREDENTIAL_FIELDS[authKinds[0]].map((field) =>
         fillField(`serviceForm.credential.${field}`, credentials[field] ?? ''),
       ),

@@ -4,5 +4,5 @@ import { getBridgePort, type SocketTarget } from '../../bridge/bridge-protocol';
 
 export const bridgeSocketTransport = createSocketTransport((url, headers, subprotocol) => {
   const target = encodeURIComponent(JSON.stringify({ url, headers, subprotocol } satisfies SocketTarget));
-  return new WebSocket(`ws://127.0.0.1:${getBridgePort(Number(location.port))}/websocket?target=${target}`);
+  return new WebSocket(`ws://localhost:${getBridgePort(Number(location.port))}/websocket?target=${target}`);
 });
