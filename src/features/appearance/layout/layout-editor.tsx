@@ -9,11 +9,13 @@ import { useSaveSettings } from '@/features/settings/use-save-settings';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { MenuButton } from '@/ui/components/controls/menu-button';
+import { Icon, type IconComponent } from '@/ui/components/icon';
+import { Columns } from '@/ui/components/layout/columns';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { SortableList } from '@/ui/components/lists/sortable-list';
 import { useAutoScroll } from '@/ui/components/lists/use-auto-scroll';
 import { Text } from '@/ui/components/text';
-import { useNativeViews } from '@/ui/native-views/native-views';
+import { type MenuItem, useNativeViews } from '@/ui/native-views/native-views';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { spacing } from '@/ui/theme/tokens';
@@ -23,6 +25,7 @@ import type { LayoutSetting } from './use-layout';
 
 interface EditorItem extends LayoutEntry {
   name: string;
+  icon?: IconComponent;
   /** The switch cannot be changed. */
   isLocked?: boolean;
 }
@@ -42,7 +45,7 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
   const isEdited = useSettings()[setting].length > 0;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const autoScroll = useAutoScroll(scrollViewRef);
-  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps();
+  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps({ width: 'full' });
 
   function saveLayout(entries: LayoutEntry[]): void {
     saveSettings({ [setting]: entries.map(({ id, isVisible }) => ({ id, isVisible })) });
@@ -50,6 +53,24 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
 
   function setVisibility(id: string, isVisible: boolean): void {
     saveLayout(items.map((item) => (item.id === id ? { id, isVisible } : item)));
+  }
+
+  function renderRow({ id, name, icon, isVisible, isLocked }: EditorItem, moveActions: MenuItem[]): ReactNode {
+    return (
+      <View style={styles.row}>
+        {icon && <Icon icon={icon} size={18} color={isVisible ? 'accent' : 'textSecondary'} />}
+        <Text variant="bodyLarge" color={isVisible ? 'text' : 'textSecondary'} style={styles.name}>
+          {name}
+        </Text>
+        <Switch
+          label={name}
+          value={isVisible}
+          isDisabled={isLocked}
+          onValueChange={(value) => setVisibility(id, value)}
+        />
+        <MenuButton variant="plain" label={formatMessage('appearance.layout.move', { name })} items={moveActions} />
+      </View>
+    );
   }
 
   return (
@@ -61,35 +82,32 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
         scrollToOverflowEnabled
         contentContainerStyle={[contentContainerStyle, { gap: spacing.md }]}
       >
-        <HomePreview alwaysShowsTabs={setting === 'tabLayout'} />
-        <Footnote>{note}</Footnote>
-        <SortableList
-          items={items}
-          getKey={({ id }) => id}
-          autoScroll={autoScroll}
-          onReorder={saveLayout}
-          renderRow={({ id, name, isVisible, isLocked }, moveActions) => (
-            <View style={styles.row}>
-              <Text variant="bodyLarge" color={isVisible ? 'text' : 'textSecondary'} style={styles.name}>
-                {name}
-              </Text>
-              <Switch
-                label={name}
-                value={isVisible}
-                isDisabled={isLocked}
-                onValueChange={(value) => setVisibility(id, value)}
+        <Columns
+          primary={
+            <>
+              <HomePreview alwaysShowsTabs={setting === 'tabLayout'} />
+              <Footnote>{note}</Footnote>
+            </>
+          }
+          secondary={
+            <>
+              <SortableList
+                items={items}
+                getKey={({ id }) => id}
+                autoScroll={autoScroll}
+                onReorder={saveLayout}
+                renderRow={renderRow}
               />
-              <MenuButton
-                variant="plain"
-                label={formatMessage('appearance.layout.move', { name })}
-                items={moveActions}
-              />
-            </View>
-          )}
+              {isEdited && (
+                <Button
+                  variant="plain"
+                  label={formatMessage('appearance.layout.reset')}
+                  onPress={() => saveLayout([])}
+                />
+              )}
+            </>
+          }
         />
-        {isEdited && (
-          <Button variant="plain" label={formatMessage('appearance.layout.reset')} onPress={() => saveLayout([])} />
-        )}
       </Animated.ScrollView>
     </>
   );
@@ -101,8 +119,8 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     gap: theme.spacing.xs,
     minHeight: theme.sizes.row,
-    paddingLeft: theme.spacing.lg,
+    paddingLeft: theme.spacing.md,
     paddingRight: theme.spacing.xs,
   },
-  name: { flex: 1, paddingVertical: theme.spacing.sm },
+  name: { flex: 1, paddingLeft: theme.spacing.xs, paddingVertical: theme.spacing.sm },
 }));

@@ -14,8 +14,9 @@ export function ShortcutsScreen(): ReactNode {
       setting="shortcutLayout"
       title={formatMessage('appearance.shortcuts')}
       note={formatMessage('appearance.shortcuts.note')}
-      items={shortcuts.map(({ id, isVisible, labelId }) => ({
+      items={shortcuts.map(({ id, icon, isVisible, labelId }) => ({
         id,
+        icon,
         isVisible,
         name: formatMessage(labelId, { count: 0 }),
       }))}

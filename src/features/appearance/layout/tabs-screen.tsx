@@ -17,6 +17,7 @@ export function TabsScreen(): ReactNode {
       note={formatMessage('appearance.tabs.note', { min: MIN_TAB_COUNT, max: MAX_TAB_COUNT })}
       items={tabs.map((tab) => ({
         id: tab.id,
+        icon: tab.icon,
         isVisible: tab.isVisible,
         name: formatMessage(tab.tabLabelId ?? tab.labelId),
         isLocked: isTabSwitchLocked(tab, tabs),
