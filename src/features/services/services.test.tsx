@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import type { Platform } from '@/platform/platform';
 import { createFakeEntitlementProvider, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
 import { renderApp } from '@test/render-app';
-import { pressButton } from '@test/screen-actions';
+import { fillField, pressButton } from '@test/screen-actions';
 import {
   createDevice,
   createDeviceWithRadarr,
@@ -15,34 +14,7 @@ import {
   REMOTE_URL,
   SELF_SIGNED_URL,
 } from '@test/service-device';
-
-async function fillField(label: string, value: string) {
-  await userEvent.paste(await screen.findByLabelText(label), value);
-}
-
-async function fillRadarrForm(address = LOCAL_URL) {
-  await fillField('At home', address);
-  await fillField('API key', 'radarr-api-key');
-}
-
-async function openFilledForm(platform: Platform, address?: string) {
-  const app = await renderApp({ platform, initialUrl: '/services/add/radarr' });
-  await fillRadarrForm(address);
-  return app;
-}
-
-async function openEditForm(platform: Platform) {
-  const [service] = await listSavedServices(platform);
-  return renderApp({ platform, initialUrl: `/services/edit/${String(service?.id)}` });
-}
-
-async function addQbittorrentFromPicker() {
-  await pressButton(/^qBittorrent/);
-  await fillField('At home', '192.168.1.20');
-  await fillField('Username', 'admin');
-  await fillField('Password', 'qbittorrent-password');
-  await pressButton('Save');
-}
+import { addQbittorrentFromPicker, openEditForm, openFilledForm } from '@test/service-form-actions';
 
 test('acceptance 1: a second service on the free tier opens the Paywall and is not saved', async () => {
   const { platform } = await createDeviceWithRadarr();
@@ -68,20 +40,6 @@ test('acceptance 2: adding a real service offers to leave sample mode, after whi
 
   expect(screen.queryAllByText(/The Goldfish Job/, { includeHiddenElements: true })).toHaveLength(0);
   expect(await listSavedServices(platform)).toMatchObject([{ type: 'qbittorrent' }]);
-});
-
-test('acceptance 3: the route becomes remote within 60 s of losing the LAN', async () => {
-  const { platform, setReachable } = await createDeviceWithRadarr({
-    local: { url: LOCAL_URL },
-    remote: { url: REMOTE_URL },
-  });
-  await renderApp({ platform, initialUrl: '/settings' });
-  await screen.findByRole('button', { name: /At home/ });
-
-  setReachable(LOCAL_URL, false);
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
-
-  expect(screen.getByRole('button', { name: /Away/ })).toBeOnTheScreen();
 });
 
 test('acceptance 4: Test with a wrong key shows Unauthorised and highlights the key field', async () => {

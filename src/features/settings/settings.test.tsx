@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
 import { renderApp } from '@test/render-app';
 import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
+import { createDeviceWithRadarr, LOCAL_URL, REMOTE_URL } from '@test/service-device';
 
 const RADARR_ROW = /^Radarr.*At home · \d+ ms/;
 
@@ -21,6 +22,20 @@ test('a service’s row opens its form', async () => {
   await pressButton(RADARR_ROW);
 
   expect(app.getPathname()).toMatch(/^\/services\/edit\//);
+});
+
+test('acceptance 3: the route becomes remote within 60 s of losing the LAN', async () => {
+  const { platform, setReachable } = await createDeviceWithRadarr({
+    local: { url: LOCAL_URL },
+    remote: { url: REMOTE_URL },
+  });
+  await renderApp({ platform, initialUrl: '/settings' });
+  await screen.findByRole('button', { name: /At home/ });
+
+  setReachable(LOCAL_URL, false);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByRole('button', { name: /Away/ })).toBeOnTheScreen();
 });
 
 test('an offline service says when it last answered', async () => {

@@ -36,6 +36,7 @@ defineScenes('services', {
   signInCode: {
     url: '/services/add/jellyfin',
     seed: null,
+    isLoading: true,
     steps: [
       (context) => fillField('serviceForm.address.local', context.fakeServices.services.jellyfin.url)(context),
       pressControl('serviceForm.credential.code'),
