@@ -39,7 +39,7 @@ const importZones = [
   },
 ];
 
-const barrelImports = ['date-fns', 'lucide-react-native'].map((name) => ({
+const barrelImports = ['date-fns', 'es-toolkit', 'lucide-react-native'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import from a subpath. Metro bundles everything that the root of a package exports.',

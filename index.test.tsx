@@ -1,7 +1,8 @@
 import '@test/setup/native-modules';
 
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { invariant, once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { getMockContext } from 'expo-router/testing-library';

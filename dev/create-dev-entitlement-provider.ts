@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Entitlement, EntitlementProvider, Offering } from '@/platform/entitlement/entitlement-provider';
 

@@ -6,7 +6,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { difference, partition, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import { AndroidConfig } from 'expo/config-plugins';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import type { Runtime } from '@/connections/runtime';

@@ -1,5 +1,5 @@
 import type { NewRequest } from '@media-control/services/model/request-manager';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { readFromService, writeToService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';

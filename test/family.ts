@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Runtime } from '@/connections/runtime';
 import type { ProxySecrets } from '@/connections/service-secrets';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { ServiceDraft } from '@/connections/service-actions';
 import { startPlaybackSession } from '@/features/player/session/playback-session';

@@ -1,7 +1,7 @@
 import { healthSchema } from '@media-control/companion-protocol/health';
 import { API_PATHS, getContainerEndpointPath, getUpdateJobPath } from '@media-control/companion-protocol/paths';
 import { PERMISSIONS } from '@media-control/companion-protocol/permissions';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { pino } from 'pino';
 
 import { RADARR } from '@dev/fake-services/radarr/radarr-product';

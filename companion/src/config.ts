@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
-import { omitBy, trimEnd } from 'es-toolkit';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { trimEnd } from 'es-toolkit/string/trimEnd';
 import { z } from 'zod';
 
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|veth|virbr|podman|cni)/;

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { IN_MEMORY_PATH, openDatabase } from './database/database';
 import { webhooks } from './database/schema';

@@ -1,5 +1,5 @@
 import { API_PATHS } from '@media-control/companion-protocol/paths';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { startLocalCompanion } from '@dev/companion/start-dev-companion';
 import { createNodeHttpClient } from '@dev/node/node-adapter';

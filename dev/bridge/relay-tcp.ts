@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 
 import type { TcpConnection } from '@media-control/services/http/tcp-transport';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { type WebSocket, WebSocketServer } from 'ws';
 
 import { nodeTcpTransport } from '../node/node-tcp-transport';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { WebSocket, WebSocketServer } from 'ws';
 
 import { socketTargetSchema } from './bridge-protocol';

@@ -7,7 +7,7 @@ import {
 } from '@media-control/companion/pairing/issue-pairing-code';
 import type { Device } from '@media-control/companion-protocol/pairing';
 import { PERMISSIONS } from '@media-control/companion-protocol/permissions';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 /** What the owner does on the command line. */
 export interface CompanionControls {

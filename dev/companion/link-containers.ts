@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { listPublishedPorts } from '../fake-services/docker/container-creation';
 import { type EngineState, findContainer } from '../fake-services/docker/engine-state';

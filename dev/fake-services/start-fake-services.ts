@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { EngineState } from './docker/engine-state';
 import { createFakeStack, type FakeService, type FakeServiceType, type FakeStackOptions } from './fake-stack';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 
 import type { TcpTransport } from '@media-control/services/http/tcp-transport';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 export const nodeTcpTransport: TcpTransport = async ({ host, port, timeoutMs, onData, onClose }) => {
   const socket = connect({ host, port, noDelay: true });

@@ -1,7 +1,7 @@
 import { normaliseCredentials } from '@media-control/services/model/credentials';
 import { CREDENTIAL_FIELDS, type ServiceDefinition } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, isServiceType, SERVICE_DEFINITIONS } from '@media-control/services/registry';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import { parseAddressInput } from '@/features/services/form/address-input';

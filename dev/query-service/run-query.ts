@@ -1,5 +1,5 @@
 import { toServiceError } from '@media-control/services/http/service-error';
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { createNodeAdapter, createNodeHttpClient } from '../node/node-adapter';
 import { getAdapterMethods } from './adapter-methods';

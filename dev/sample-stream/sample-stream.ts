@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 const CLIP_DURATION_SEC = 60;
 const LANGUAGES = ['eng', 'fra'];

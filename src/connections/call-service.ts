@@ -1,6 +1,6 @@
 import { toServiceError } from '@media-control/services/http/service-error';
 import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { invalidateQueriesAfterWrite } from './queries/query-cache';
 import { runWithGracePeriod } from './request-gate';

@@ -1,6 +1,6 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { Adapter } from '@media-control/services/model/service-definition';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { Service } from '@/database/schema/services';
 import { createSampleAdapters } from '@/sample/sample-adapters';

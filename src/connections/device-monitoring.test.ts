@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { createConnectedPlatform, createServiceDraft, storeServices } from '@test/connected-platform';
 import { getServiceAt, startTestRuntime, waitForConnection } from '@test/start-test-runtime';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { deleteDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deleteProfile, insertProfile } from '@/database/repositories/profile-repository';

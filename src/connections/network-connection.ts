@@ -1,5 +1,5 @@
 import { hasErrorKind, ServiceError, toServiceError } from '@media-control/services/http/service-error';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Route } from '@/database/schema/services';
 

@@ -1,5 +1,7 @@
 import type { SessionStore } from '@media-control/services/http/session';
-import { invariant, isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Database } from '@/database/database';
 import { updateConnectionRecord } from '@/database/repositories/service-repository';

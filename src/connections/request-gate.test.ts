@@ -1,6 +1,6 @@
 import { pollTask } from '@media-control/services/http/poll-task';
 import type { LibraryManager } from '@media-control/services/model/library-manager';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { checkAlertsOnce } from '@/features/alerts/delivery/check-alerts-once';
 import { createAlertContext, enableAlerts } from '@test/alert-preferences';

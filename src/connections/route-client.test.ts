@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { Hono } from 'hono';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';

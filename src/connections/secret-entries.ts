@@ -1,4 +1,5 @@
-import { difference, noop } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Queryable } from '@/database/database';
 import { listSecretRefs } from '@/database/repositories/secret-ref-repository';

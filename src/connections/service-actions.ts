@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Queryable } from '@/database/database';
 import { deleteCachedQueries } from '@/database/repositories/cached-query-repository';

@@ -1,4 +1,4 @@
-import { limitAsync } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { createStore } from 'zustand/vanilla';
 
 import { applyMigrations } from '@/database/apply-migrations';

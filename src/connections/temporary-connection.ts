@@ -1,5 +1,5 @@
 import type { Adapter } from '@media-control/services/model/service-definition';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Service } from '@/database/schema/services';
 

@@ -1,6 +1,10 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import { getHostName } from '@media-control/services/http/service-url';
-import { attemptAsync, differenceWith, isEqual, uniqWith, withTimeout } from 'es-toolkit';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { Service } from '@/database/schema/services';
 import type { PinnedTls } from '@/platform/pinned-tls/pinned-tls';

@@ -1,6 +1,6 @@
 import { hasErrorKind, type ServiceError, toServiceError } from '@media-control/services/http/service-error';
 import type { ProgressReport } from '@media-control/services/model/playback';
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { deleteWatchState, listWatchStates, upsertWatchState } from '@/database/repositories/watch-state-repository';
 import type { Service } from '@/database/schema/services';

@@ -6,7 +6,8 @@ import {
   type MessageFormatElement,
   parse,
 } from '@formatjs/icu-messageformat-parser';
-import { mapValues, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { catalog } from './catalog';
 

@@ -1,4 +1,5 @@
-import { invariant, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 

@@ -1,5 +1,5 @@
 import { SERVICE_DEFINITIONS } from '@media-control/services/registry';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import {
   createSampleStack,

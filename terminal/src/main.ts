@@ -1,5 +1,5 @@
 import type { Terminal } from '@xterm/xterm';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import { addAppListener, postToApp } from './app-channel';
 import { attachShell } from './attach-shell';

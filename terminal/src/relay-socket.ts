@@ -1,7 +1,7 @@
 import { Duplex } from 'stream';
 
 import type { Terminal } from '@xterm/xterm';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { addAppListener, postToApp } from './app-channel';
 

@@ -1,5 +1,6 @@
 import type { Terminal } from '@xterm/xterm';
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 
 const LONG_PRESS_DELAY_MS = 400;
 const DRAG_THRESHOLD_PX = 8;

@@ -6,7 +6,8 @@ import {
   type LogLine,
 } from '@media-control/services/model/container-host';
 import type { Adapter } from '@media-control/services/model/service-definition';
-import { invariant, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { invariant } from 'es-toolkit/util/invariant';
 
 export function getContainerHost({ containerHost }: Adapter): ContainerHost {
   invariant(containerHost, 'The adapter lacks capability containerHost');

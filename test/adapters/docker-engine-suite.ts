@@ -1,5 +1,5 @@
 import type { ContainerHost, ContainerReference } from '@media-control/services/model/container-host';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { waitUntil } from '@test/servers/wait-until';
 

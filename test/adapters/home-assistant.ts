@@ -1,5 +1,5 @@
 import { homeAssistantDefinition } from '@media-control/services/adapters/home-assistant/definition';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createFakeHomeAssistant, type FakeHome } from '@test/fakes/fake-home-assistant';
 

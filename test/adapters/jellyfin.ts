@@ -1,5 +1,5 @@
 import { jellyfinDefinition } from '@media-control/services/adapters/jellyfin/definition';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 

@@ -1,6 +1,6 @@
 import type { PlaybackSource } from '@media-control/services/model/playback';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { formatId } from '@dev/fake-services/jellyfin/ids';

@@ -1,6 +1,6 @@
 import { seerrDefinition } from '@media-control/services/adapters/seerr/definition';
 import type { ServiceDefinition } from '@media-control/services/model/service-definition';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 

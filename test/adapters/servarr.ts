@@ -1,6 +1,6 @@
 import { radarrDefinition } from '@media-control/services/adapters/radarr/definition';
 import { sonarrDefinition } from '@media-control/services/adapters/sonarr/definition';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createFakeStack, type FakeStackOptions } from '@dev/fake-services/fake-stack';
 import { getTitleBySlug } from '@dev/fake-services/state/stack-state';

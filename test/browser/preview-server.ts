@@ -5,7 +5,8 @@ import { createServer, type Server } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { isLoopbackUrl } from '@media-control/services/http/service-url';
-import { attemptAsync, invariant } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Hono } from 'hono';
 
 import { startBridge } from '@dev/bridge/start-bridge';

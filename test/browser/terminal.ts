@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import { fillField, pressButton } from '@test/e2e/actions';
 import { SHELL_PROMPT, SSH_PASSWORD, SSH_USERNAME, type Sshd } from '@test/servers/start-sshd';

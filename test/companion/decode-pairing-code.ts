@@ -1,5 +1,5 @@
 import { type PairingCode, parsePairingCode } from '@media-control/companion-protocol/pairing-code';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 export function decodePairingCode(text: string): PairingCode {
   const result = parsePairingCode(text);

@@ -1,5 +1,5 @@
 import { type ContainerInspection, containerInspectionSchema } from '@media-control/companion/docker/inspection';
-import { toMerged } from 'es-toolkit';
+import { toMerged } from 'es-toolkit/object/toMerged';
 
 export const SHORT_CONTAINER_ID = '0123456789ab';
 

@@ -6,7 +6,7 @@ import type { AlertSubscription } from '@media-control/companion-protocol/alert-
 import { parsePairingCode } from '@media-control/companion-protocol/pairing-code';
 import { companionDefinition } from '@media-control/services/adapters/companion/definition';
 import { redeemPairingToken } from '@media-control/services/adapters/companion/pairing';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import getPort from 'get-port';
 
 import type { CompanionControls } from '@dev/companion/companion-controls';

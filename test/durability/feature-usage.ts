@@ -1,5 +1,6 @@
 import { PERMISSIONS } from '@media-control/companion-protocol/permissions';
-import { attemptAsync, invariant } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Runtime } from '@/connections/runtime';
 import { saveService } from '@/connections/service-actions';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { FIRST_PROFILE_ID, reloadActiveProfile } from '@/connections/profile-actions';
 import type { Runtime } from '@/connections/runtime';

@@ -1,4 +1,7 @@
-import { isEqual, mapAsync, pick, uniqWith } from 'es-toolkit';
+import { mapAsync } from 'es-toolkit/array/mapAsync';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Runtime } from '@/connections/runtime';
 import { readServiceSecrets } from '@/connections/service-secrets';

@@ -1,7 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import { downloadsQuery } from '@/connections/queries/download-client-queries';
 import { queueItemsQuery } from '@/connections/queries/library-manager-queries';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ExecuteSql } from '@/platform/sqlite/execute-sql';
 import { createFakeStack } from '@dev/fake-services/fake-stack';

@@ -1,6 +1,6 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 import { saveService } from '@/connections/service-actions';
 import { readServiceSecrets } from '@/connections/service-secrets';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { test as appTest } from '@test/browser/fixtures';
 import {

@@ -1,4 +1,4 @@
-import { identity } from 'es-toolkit';
+import { identity } from 'es-toolkit/function/identity';
 
 import { createIndexEntry, type IndexableTitle } from '@/connections/title-index/index-entry';
 import { type IndexedTitle, mergeEntries } from '@/connections/title-index/indexed-title';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 
 import type { Entitlement, EntitlementProvider } from '@/platform/entitlement/entitlement-provider';

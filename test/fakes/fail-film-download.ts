@@ -1,4 +1,5 @@
-import { invariant, without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { recordHistory } from '@dev/fake-services/state/pipeline';
 import type { StackState } from '@dev/fake-services/state/stack-state';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useEffect } from 'react';
 
 import type { Camera, QrCodeViewProps } from '@/platform/camera/camera';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { getCookie, setCookie } from 'hono/cookie';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { type Context, Hono } from 'hono';
 import { z } from 'zod';
 

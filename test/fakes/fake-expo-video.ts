@@ -1,7 +1,7 @@
 /** A replacement for the `expo-video` module, for `jest.mock`. */
 import { EventEmitter } from 'node:events';
 
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { AudioTrack, SubtitleTrack, VideoPlayerEvents, VideoPlayerStatus, VideoSource } from 'expo-video';
 import { type Ref, useImperativeHandle } from 'react';
 import { Platform } from 'react-native';

@@ -1,5 +1,5 @@
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import { Hono } from 'hono';
 import { z } from 'zod';
 

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { Hono } from 'hono';
 
 export const ALBUM_ID = '7c1d3c1e-52b4-4c0a-9d55-0a8b6f3e2d11';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { Hono } from 'hono';
 
 const API_KEY = 'sabnzbd-api-key';

@@ -1,5 +1,5 @@
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 interface FakeSocketEndpoint {
   path: string;

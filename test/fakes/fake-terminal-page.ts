@@ -1,5 +1,5 @@
 import { type AppMessage, appMessageSchema, type PageMessage } from '@media-control/terminal/protocol';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useImperativeHandle } from 'react';
 
 import type { TerminalViewHandle, TerminalViewProps } from '@/platform/terminal-view/terminal-view';

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { remove } from 'es-toolkit';
+import { remove } from 'es-toolkit/array/remove';
 import { Hono } from 'hono';
 import { z } from 'zod';
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
 
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import getPort from 'get-port';
 import { type AuthContext, type Connection, Server, utils } from 'ssh2';
 

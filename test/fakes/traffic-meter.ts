@@ -1,5 +1,5 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { NodeHttpTransport } from '@dev/node/node-http-transport';
 

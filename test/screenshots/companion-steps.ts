@@ -1,6 +1,6 @@
 import type { PairingCodeOptions } from '@media-control/companion/pairing/issue-pairing-code';
 import type { Page } from '@playwright/test';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { CompanionControls } from '@dev/companion/companion-controls';
 import { startDevCompanion } from '@dev/companion/start-dev-companion';

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { kebabCase } from 'es-toolkit';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 
 import type { Scene } from './scene';
 import { test } from './scene-fixtures';

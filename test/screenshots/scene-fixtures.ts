@@ -1,5 +1,5 @@
 import type { Page, Request, ViewportSize } from '@playwright/test';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { FormatMessage } from '@/i18n/catalog';
 import { test as baseTest } from '@test/browser/fixtures';

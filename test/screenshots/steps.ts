@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page, type Request } from '@playwright/test';
-import { escapeRegExp, invariant, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { FormatMessage, MessageId, MessageValues } from '@/i18n/catalog';
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';

@@ -2,7 +2,8 @@ import type { NtfyTarget } from '@media-control/companion-protocol/alert-relay';
 import { createNtfyTransport } from '@media-control/services/alerts/ntfy';
 import { subscribeToAlerts } from '@media-control/services/alerts/subscribe-to-alerts';
 import type { PushTransport } from '@media-control/services/model/alerts';
-import { noop, range } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { range } from 'es-toolkit/math/range';
 
 import { nodeHttpTransport } from '@dev/node/node-http-transport';
 import { startAlertCompanion } from '@test/companion/start-alert-companion';

@@ -1,6 +1,6 @@
 import { calibreDefinition } from '@media-control/services/adapters/calibre/definition';
 import type { Adapter } from '@media-control/services/model/service-definition';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createNodeAdapter, createNodeHttpClient } from '@dev/node/node-adapter';
 

@@ -1,5 +1,5 @@
 import type { DownloadClient } from '@media-control/services/model/download-client';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { createNodeAdapter, createNodeHttpClient } from '@dev/node/node-adapter';
 import { getDownloadClient } from '@test/get-download-client';

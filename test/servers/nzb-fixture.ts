@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 const ARTICLE_SIZE_BYTES = 1024;
 const MAX_ARTICLE_COUNT = 2000;

@@ -1,6 +1,6 @@
 import { qbittorrentDefinition as definition } from '@media-control/services/adapters/qbittorrent/definition';
 import { transmissionDefinition } from '@media-control/services/adapters/transmission/definition';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createNodeAdapter, createNodeHttpClient } from '@dev/node/node-adapter';
 

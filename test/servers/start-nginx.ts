@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { BasicCredentials } from '@media-control/services/http/basic-auth';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import getPort from 'get-port';
 
 import type { TestCertificate } from './certificate';

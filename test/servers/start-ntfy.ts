@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import getPort from 'get-port';
 
 import { createServerDirectory, startServerProcess } from './server-process';

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import getPort from 'get-port';
 
 import { createEngineApi } from '../companion/run-container';

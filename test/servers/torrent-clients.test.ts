@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { DownloadItem } from '@media-control/services/model/download-client';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { createNodeAdapter } from '@dev/node/node-adapter';
 import { getDownloadClient } from '@test/get-download-client';

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import bencode from 'bencode';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 const PIECE_SIZE_BYTES = 32 * 1024;
 const PIECE_COUNT = 400;

@@ -1,5 +1,5 @@
 import { transmissionDefinition as definition } from '@media-control/services/adapters/transmission/definition';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createNodeAdapter, createNodeHttpClient } from '@dev/node/node-adapter';
 import { runQuery } from '@dev/query-service/run-query';

@@ -2,7 +2,7 @@ import type { RelayAlert } from '@media-control/companion-protocol/alerts';
 import type { PushDelivery } from '@media-control/services/model/alerts';
 import { groupAlert } from '@media-control/services/rules/alerts/group-alert';
 import { and, desc, eq, gt, lt, or } from 'drizzle-orm';
-import { limitAsync } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 import type { Database } from '../database/database';
 import { alerts } from '../database/schema';

@@ -3,7 +3,7 @@ import type { Permission } from '@media-control/companion-protocol/permissions';
 import { createAlertRelay } from '@media-control/services/adapters/companion/alert-relay';
 import { CHECK_INTERVAL_MS } from '@media-control/services/alerts/check-service';
 import { createHttpClient } from '@media-control/services/http/http-client';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Hono } from 'hono';
 
 import { createInProcessCompanion } from '@dev/companion/in-process-companion';

@@ -7,7 +7,7 @@ import {
   type SubscriptionResult,
 } from '@media-control/companion-protocol/alert-relay';
 import type { PushDelivery } from '@media-control/services/model/alerts';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { Hono } from 'hono';
 
 import type { Database } from '../database/database';

@@ -3,7 +3,7 @@ import { publishAlert } from '@media-control/services/alerts/ntfy';
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import { hasErrorKind, toServiceError } from '@media-control/services/http/service-error';
 import { eq } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/database';

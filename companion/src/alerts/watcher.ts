@@ -5,7 +5,7 @@ import { hasErrorKind } from '@media-control/services/http/service-error';
 import { createMemorySessionStore } from '@media-control/services/http/session';
 import type { Adapter } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, isServiceType } from '@media-control/services/registry';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { Logger } from 'pino';
 
 import packageManifest from '../../package.json';

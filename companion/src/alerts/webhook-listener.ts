@@ -3,7 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 
 import { ALERT_PATHS } from '@media-control/companion-protocol/alert-relay';
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import type { Logger } from 'pino';
 
 import type { Config } from '../config';

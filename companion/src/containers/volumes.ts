@@ -7,7 +7,7 @@ import {
   makeRowList,
   timestampMsSchema,
 } from '@media-control/services/parsing/tolerant-schemas';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod';
 
 const GENERATED_NAME_PATTERN = /^[0-9a-f]{64}$/;

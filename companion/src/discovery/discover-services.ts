@@ -1,6 +1,7 @@
 import type { DiscoveredService } from '@media-control/companion-protocol/discovery';
 import { mapConcurrently } from '@media-control/services/http/map-concurrently';
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Logger } from 'pino';
 
 import type { Engine } from '../docker/engine';

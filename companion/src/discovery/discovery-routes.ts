@@ -1,5 +1,6 @@
 import { API_PATHS } from '@media-control/companion-protocol/paths';
-import { limitAsync, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { Hono } from 'hono';
 
 import type { DeviceEnv } from '../http/app-env';

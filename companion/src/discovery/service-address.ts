@@ -1,7 +1,9 @@
 import { isIPv6 } from 'node:net';
 
 import type { DiscoveredService } from '@media-control/companion-protocol/discovery';
-import { compact, trim, trimEnd } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { trim } from 'es-toolkit/string/trim';
+import { trimEnd } from 'es-toolkit/string/trimEnd';
 
 import type { NetworkedContainer, Topology } from './topology';
 

@@ -1,6 +1,6 @@
 import { type DockerApi, ignoreErrorStatus } from '@media-control/services/adapters/docker/api';
 import { makeOptionalList, makeRowList, optionalTextSchema } from '@media-control/services/parsing/tolerant-schemas';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 
 // These drivers give a container its own address on the host's network.

@@ -1,6 +1,6 @@
 import type { HttpResponse } from '@media-control/services/http/response-failure';
 import { ServiceError } from '@media-control/services/http/service-error';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 const errorBodySchema = z.object({ message: z.string() });

@@ -1,7 +1,7 @@
 import type { DockerApi } from '@media-control/services/adapters/docker/api';
 import type { HttpRequest } from '@media-control/services/http/http-request';
 import { createLineSplitter } from '@media-control/services/parsing/line-splitter';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { z } from 'zod';
 
 import { addEngineMessage } from './engine-errors';

@@ -1,4 +1,5 @@
-import { attempt, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { createFailureLimiter, FAILURE_WINDOW_MS, MAX_FAILURE_COUNT } from './failure-limiter';
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { pino } from 'pino';
 
 import { IN_MEMORY_PATH, openDatabase } from '../database/database';

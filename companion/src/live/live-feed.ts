@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@media-control/companion-protocol/events';
 import { reconnectWithBackoff } from '@media-control/services/http/reconnect-with-backoff';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Logger } from 'pino';
 
 import { coalesceCalls } from '../coalesce-calls';

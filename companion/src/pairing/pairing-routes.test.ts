@@ -4,7 +4,7 @@ import {
   pairingResultSchema,
 } from '@media-control/companion-protocol/pairing';
 import { API_PATHS } from '@media-control/companion-protocol/paths';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createPairingRequest, fetchErrorCode } from '@test/companion/companion-client';
 import { type CompanionFixture, createCompanionFixture } from '@test/companion/in-process-fixture';

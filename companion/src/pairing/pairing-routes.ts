@@ -1,6 +1,6 @@
 import { pairingPreviewRequestSchema, pairingRequestSchema } from '@media-control/companion-protocol/pairing';
 import { API_PATHS } from '@media-control/companion-protocol/paths';
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 import { Hono, type MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
 

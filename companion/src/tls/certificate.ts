@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Database } from '../database/database';
 import { certificates } from '../database/schema';

@@ -1,6 +1,9 @@
 import { posix } from 'node:path';
 
-import { difference, isEqual, omit, omitBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { omit } from 'es-toolkit/object/omit';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { type ContainerInspection, getShortId, type ImageInspection } from '../docker/inspection';
 import type { NetworkAttachment } from './restore-point';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { UpdateJob } from '@media-control/companion-protocol/updates';
 import type { ContainerDetails } from '@media-control/services/adapters/docker/schemas';
 import { desc, eq, isNull } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { Database } from '../database/database';
 import { updateJobs } from '../database/schema';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Engine } from '../docker/engine';
 import { ignoreNotFound } from '../docker/engine-errors';

@@ -1,6 +1,6 @@
 import { getContainerEndpointPath } from '@media-control/companion-protocol/paths';
 import type { HttpTransport } from '@media-control/services/http/http-transport';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { createInProcessTransport } from '@dev/companion/in-process-companion';
 import {

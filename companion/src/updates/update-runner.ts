@@ -1,6 +1,6 @@
 import type { UpdateJob } from '@media-control/companion-protocol/updates';
 import type { ContainerDetails } from '@media-control/services/adapters/docker/schemas';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import type { Logger } from 'pino';
 
 import type { Database } from '../database/database';

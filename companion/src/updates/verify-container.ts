@@ -1,5 +1,5 @@
 import type { DockerApi } from '@media-control/services/adapters/docker/api';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { inspectContainer } from '../docker/inspection';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import {
   addContainer,

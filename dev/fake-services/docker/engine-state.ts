@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 export interface LogEntry {
   source: 'stdout' | 'stderr';

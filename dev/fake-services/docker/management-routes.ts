@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { Hono } from 'hono';
 
 import { createContainer, type CreationRequest, listRequestedMounts } from './container-creation';

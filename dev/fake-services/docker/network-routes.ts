@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { Hono } from 'hono';
 
 import { createHexId, type EndpointSettings, type EngineState, findContainer } from './engine-state';

@@ -1,6 +1,6 @@
 import { basename } from 'node:path/posix';
 
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Hono } from 'hono';
 import { createTar } from 'nanotar';
 

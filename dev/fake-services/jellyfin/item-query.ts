@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { matchesFilter, matchesListFilter, type QueryReader } from '../http/query-reader';
 import { getSortName, matchesSearchTerm } from '../state/names';

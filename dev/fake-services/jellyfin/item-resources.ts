@@ -1,4 +1,5 @@
-import { mapValues, pick } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 
 import { formatAirDate, formatPreciseTimestamp } from '../http/date-formats';
 import type { Resource } from '../http/responses';

@@ -1,4 +1,6 @@
-import { countBy, orderBy, uniqBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { Hono } from 'hono';
 
 import { matchesFilter, readQuery, type QueryReader } from '../http/query-reader';

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import type { Resource } from '../http/responses';
 import type { StackState, SyncCursor, SyncRecord } from '../state/stack-state';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { FREE_SPACE_BYTES } from '../state/library';
 import type { StackState, SyncRecord, Torrent } from '../state/stack-state';

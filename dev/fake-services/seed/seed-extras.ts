@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { deburr, kebabCase, range, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
+import { deburr } from 'es-toolkit/string/deburr';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 
 import { saveLibraryEntry } from '../state/library';
 import { storeVideoFile } from '../state/pipeline';

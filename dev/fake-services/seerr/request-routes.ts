@@ -1,4 +1,5 @@
-import { countBy, orderBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { Hono } from 'hono';
 import { z } from 'zod';
 

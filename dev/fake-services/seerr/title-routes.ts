@@ -1,4 +1,6 @@
-import { orderBy, sortBy, uniq } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 

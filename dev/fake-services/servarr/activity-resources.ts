@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatTimeSpan, formatTimestamp } from '../http/date-formats';
 import type { Resource } from '../http/responses';

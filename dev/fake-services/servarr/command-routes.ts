@@ -1,4 +1,4 @@
-import { startCase } from 'es-toolkit';
+import { startCase } from 'es-toolkit/string/startCase';
 import { Hono } from 'hono';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { Hono } from 'hono';
 
 import { matchesFilter, matchesListFilter, readQuery, type QueryReader } from '../http/query-reader';

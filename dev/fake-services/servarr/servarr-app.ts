@@ -1,4 +1,4 @@
-import { pascalCase } from 'es-toolkit';
+import { pascalCase } from 'es-toolkit/string/pascalCase';
 import { Hono, type Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { ZodError } from 'zod';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatAirDate, formatTimestamp } from '../http/date-formats';
 import type { QueryReader } from '../http/query-reader';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 export interface Track {
   type: 'Video' | 'Audio' | 'Subtitle';

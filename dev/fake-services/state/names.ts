@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Reduces `name` to lower-case letters and digits without accents. */
 export function normaliseName(name: string): string {

@@ -1,4 +1,4 @@
-import { remove } from 'es-toolkit';
+import { remove } from 'es-toolkit/array/remove';
 
 import { getQualityProfile, saveLibraryEntry, setVideosMonitored } from './library';
 import { createVideoRelease, selectReleases } from './releases';

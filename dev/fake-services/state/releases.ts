@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import type { Release } from './stack-state';
 import { listSeasonNumbers, listSeasonVideos, type Resolution, type Title, type Video } from './title';

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { MediaFormat } from './media-format';
 

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { Asset } from 'expo-asset';
 import { createStore, get } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';

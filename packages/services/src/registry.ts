@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { adguardHomeDefinition } from './adapters/adguard-home/definition';
 import { aria2Definition } from './adapters/aria2/definition';

@@ -2,7 +2,7 @@ import type { ServiceError } from '@media-control/services/http/service-error';
 import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
 import type { ViewerScope } from '@media-control/services/model/media-server';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { upsertCachedQuery } from '@/database/repositories/cached-query-repository';
 import type { Service } from '@/database/schema/services';

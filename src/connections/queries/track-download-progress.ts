@@ -4,7 +4,7 @@ import {
   type ProgressRecord,
   type Transfer,
 } from '@media-control/services/rules/download-progress';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Database, Queryable } from '@/database/database';
 import {

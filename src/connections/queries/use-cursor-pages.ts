@@ -1,5 +1,6 @@
 import type { CursorPage, PageOptions } from '@media-control/services/model/cursor-page';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
 import type { QueryTarget, ServiceQuery } from './service-query';

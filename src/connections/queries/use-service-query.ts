@@ -1,6 +1,7 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { invariant, zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useIsFocused } from 'expo-router';
 
 import type { Service } from '@/database/schema/services';

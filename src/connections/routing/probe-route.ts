@@ -1,6 +1,8 @@
 import { hasErrorKind, ServiceError } from '@media-control/services/http/service-error';
 import { getHostName } from '@media-control/services/http/service-url';
-import { attemptAsync, isEmptyObject, once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { isEmptyObject } from 'es-toolkit/predicate/isEmptyObject';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { Route, Service, ServiceAddress } from '@/database/schema/services';
 

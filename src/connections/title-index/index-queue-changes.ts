@@ -1,6 +1,8 @@
 import type { QueueItem } from '@media-control/services/model/library-manager';
 import type { StoredTitle } from '@media-control/services/model/title';
-import { compact, differenceBy, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Service } from '@/database/schema/services';
 

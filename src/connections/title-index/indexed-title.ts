@@ -1,7 +1,10 @@
 import type { ImageReference } from '@media-control/services/model/image';
 import type { ManagedTitle } from '@media-control/services/model/library-manager';
 import type { StoredTitle, Title } from '@media-control/services/model/title';
-import { invariant, pick, sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { pick } from 'es-toolkit/object/pick';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { IndexEntry } from '@/database/schema/index-entries';
 

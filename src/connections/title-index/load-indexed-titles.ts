@@ -1,5 +1,5 @@
 import { mapInSlices } from '@media-control/services/parsing/map-in-slices';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Queryable } from '@/database/database';
 import { type IndexScope, listEntries } from '@/database/repositories/index-entry-repository';

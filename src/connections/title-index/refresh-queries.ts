@@ -1,6 +1,6 @@
 import type { Capabilities } from '@media-control/services/model/capabilities';
 import type { ViewerScope } from '@media-control/services/model/media-server';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { insertNewEntries } from '@/database/repositories/index-entry-repository';
 import type { Service } from '@/database/schema/services';

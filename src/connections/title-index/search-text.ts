@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Removes case, accents and punctuation: "Amélie's Café, Part II" becomes "amelies cafe part ii". */
 export function normaliseSearchText(text: string): string {

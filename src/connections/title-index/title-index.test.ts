@@ -1,6 +1,6 @@
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { createDatabase } from '@/database/database';
 import { ENTRY_BATCH_SIZE, listEntries, upsertEntries } from '@/database/repositories/index-entry-repository';

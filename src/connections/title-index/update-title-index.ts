@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { deleteEntry, updateEntryState, upsertEntries } from '@/database/repositories/index-entry-repository';
 import type { IndexedState } from '@/database/schema/index-entries';

@@ -1,5 +1,5 @@
 import type { QueueItem } from '@media-control/services/model/library-manager';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 

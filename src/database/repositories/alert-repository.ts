@@ -1,7 +1,7 @@
 import type { Alert } from '@media-control/companion-protocol/alerts';
 import { groupAlert } from '@media-control/services/rules/alerts/group-alert';
 import { and, desc, eq, gt, inArray, like, lt, lte, ne, or, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { Queryable } from '../database';
 import { alerts, type StoredAlert } from '../schema/alerts';

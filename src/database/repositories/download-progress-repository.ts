@@ -1,6 +1,6 @@
 import type { ProgressRecord } from '@media-control/services/rules/download-progress';
 import { and, eq, inArray } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { Queryable } from '../database';
 import { downloadProgress } from '../schema/download-progress';

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { Queryable } from '../database';
 import { type FamilyMember, familyMembers, type FamilySetup, familySetups, type MemberAccount } from '../schema/family';

@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, max, notInArray, or, type SQL, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Queryable } from '../database';
 import { type IndexedState, indexEntries, type IndexEntry } from '../schema/index-entries';

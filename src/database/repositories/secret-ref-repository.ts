@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Queryable } from '../database';
 import { alertPreferences } from '../schema/alerts';

@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 
 import type { IndexableTitle } from '@/connections/title-index/index-entry';
 import { createConnectedPlatform } from '@test/connected-platform';

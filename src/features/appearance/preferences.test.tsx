@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { router } from 'expo-router';
 
 import { writeDeviceValue } from '@/database/repositories/device-value-repository';

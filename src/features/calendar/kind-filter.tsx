@@ -1,5 +1,5 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import type { CapabilityName } from '@media-control/services/model/capabilities';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 

@@ -1,6 +1,6 @@
 import type { CapabilityName } from '@media-control/services/model/capabilities';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { hasCapability } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';

@@ -1,6 +1,6 @@
 import type { Container, ContainerAction, ContainerState } from '@media-control/services/model/container-host';
 import { millisecondsInSecond, secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';

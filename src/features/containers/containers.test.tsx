@@ -1,7 +1,8 @@
 import * as dockerHostModule from '@media-control/services/adapters/docker/container-host';
 import type { TransportRequest } from '@media-control/services/http/http-transport';
 import { screen, userEvent } from '@testing-library/react-native';
-import { delay, invariant } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { appendLog, type EngineState, findContainer, stopContainer } from '@dev/fake-services/docker/engine-state';
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';

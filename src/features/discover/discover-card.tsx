@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import type { ReactNode } from 'react';
 
 import { describeAvailability } from '@/features/requests/availability';

@@ -1,7 +1,7 @@
 import type { LookupTitle } from '@media-control/services/model/library-manager';
 import type { CatalogTitle, Page } from '@media-control/services/model/request-manager';
 import type { Title, TitleIdentity } from '@media-control/services/model/title';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { TitleAvailability } from '@/features/requests/availability';
 import { interleaveLists } from '@/features/titles/interleave-lists';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { delay, invariant } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { invariant } from 'es-toolkit/util/invariant';
 import { router } from 'expo-router';
 
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';

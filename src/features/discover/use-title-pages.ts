@@ -1,5 +1,7 @@
 import type { CatalogOptions, CatalogTitle, Page } from '@media-control/services/model/request-manager';
-import { compact, isEqual, range } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
 import type { ServiceQuery } from '@/connections/queries/service-query';

@@ -1,6 +1,6 @@
 import type { QueryHistory } from '@media-control/services/model/dns-blocker';
 import { millisecondsInDay } from 'date-fns/constants';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

@@ -1,5 +1,6 @@
 import type { QueryHistory, QueryStats } from '@media-control/services/model/dns-blocker';
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 const HOURS_PER_DAY = 24;
 

@@ -1,5 +1,5 @@
 import type { QueryBreakdown, QueryStats } from '@media-control/services/model/dns-blocker';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';

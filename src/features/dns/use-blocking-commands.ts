@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { attemptAsync, flatMapAsync } from 'es-toolkit';
+import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { writeToService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';

@@ -1,5 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
-import { invariant, uniq, without } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
 import { saveLibraryEntry } from '@dev/fake-services/state/library';

@@ -1,4 +1,5 @@
-import { sumBy, union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useRouter } from 'expo-router';
 import Popcorn from 'lucide-react-native/icons/popcorn';
 import type { ReactNode } from 'react';

@@ -1,7 +1,9 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { delay, noop, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { Runtime } from '@/connections/runtime';
 import { selectViewer } from '@/connections/service-actions';

@@ -1,5 +1,5 @@
 import type { Viewer } from '@media-control/services/model/media-server';
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 import { useEffect } from 'react';
 
 import { viewersQuery } from '@/connections/queries/media-server-queries';

@@ -1,6 +1,6 @@
 import type { Host } from '@media-control/services/model/host-monitor';
 import { secondsInDay } from 'date-fns/constants';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';

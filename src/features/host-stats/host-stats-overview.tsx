@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';

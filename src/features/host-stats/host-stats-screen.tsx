@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Activity from 'lucide-react-native/icons/activity';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';

@@ -1,5 +1,5 @@
 import type { Indexer, IndexerStatus } from '@media-control/services/model/indexer-manager';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { AttentionItem } from '@/features/command-centre/overview/attention-source';
 import type { TileSummary } from '@/features/command-centre/overview/overview-tile';

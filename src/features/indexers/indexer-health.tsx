@@ -1,5 +1,6 @@
 import type { Indexer } from '@media-control/services/model/indexer-manager';
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';

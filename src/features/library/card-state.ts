@@ -1,7 +1,7 @@
 import type { DownloadState } from '@media-control/services/model/download-client';
 import type { QueueItem } from '@media-control/services/model/library-manager';
 import { isSameTitle } from '@media-control/services/model/title';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 

@@ -1,5 +1,5 @@
 import type { MediaType } from '@media-control/services/model/title';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 

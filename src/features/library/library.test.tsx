@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
 import { importDownload } from '@dev/fake-services/state/pipeline';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 import { normaliseSearchText } from '@/connections/title-index/search-text';

@@ -1,5 +1,5 @@
 import type { Album } from '@media-control/services/model/album';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import Disc from 'lucide-react-native/icons/disc-3';
 import type { ReactNode } from 'react';
 

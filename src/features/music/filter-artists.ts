@@ -1,5 +1,5 @@
 import type { Artist } from '@media-control/services/model/music-manager';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { normaliseSearchText } from '@/connections/title-index/search-text';
 

@@ -1,5 +1,5 @@
 import { DEVICE_KINDS, type DeviceKind, type NetworkDevice } from '@media-control/services/model/network-controller';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { normaliseSearchText } from '@/connections/title-index/search-text';
 

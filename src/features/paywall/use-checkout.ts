@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useRouter } from 'expo-router';
 
 import { saveEntitlement } from '@/connections/entitlement';

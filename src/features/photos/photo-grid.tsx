@@ -1,5 +1,5 @@
 import type { ViewToken } from '@shopify/flash-list';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useRouter } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, type ReactNode, useState } from 'react';

@@ -1,5 +1,5 @@
 import type { Photo } from '@media-control/services/model/photo-library';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';

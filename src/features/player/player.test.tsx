@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { createNativeVideoPlayer } from '@/platform/media-players/create-native-video-player';
 import { storeVideoFile } from '@dev/fake-services/state/pipeline';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 

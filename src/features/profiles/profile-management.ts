@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import { isCompanion } from '@/connections/companion-service';
 import { activateProfile, reloadActiveProfile } from '@/connections/profile-actions';

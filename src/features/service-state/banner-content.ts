@@ -1,5 +1,6 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
-import { minBy, uniqBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import type { Service } from '@/database/schema/services';

@@ -111,7 +111,7 @@ export const FAMILY_MODE_DESTINATION: Destination = {
 
 export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, ...COMMAND_DESTINATIONS, SETTINGS_DESTINATION];
 
-export function findDestination(routeName = ''): Destination | undefined {
+function findDestination(routeName = ''): Destination | undefined {
   return DESTINATIONS.find((destination) => [destination.routeName, getTabRouteName(destination)].includes(routeName));
 }
 

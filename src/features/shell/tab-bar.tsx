@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { BlurView, type BlurViewProps } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';

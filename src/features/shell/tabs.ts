@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useRouter } from 'expo-router';
 
 import { useRole } from '@/connections/use-role';

@@ -1,6 +1,6 @@
 import type { Drive, DriveAttribute, Pool } from '@media-control/services/model/storage-host';
 import { findAbnormalReading, isDriveOverheating } from '@media-control/services/rules/drive-health';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { AttentionItem } from '@/features/command-centre/overview/attention-source';
 import type { I18n } from '@/i18n/create-i18n';

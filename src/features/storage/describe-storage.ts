@@ -1,7 +1,8 @@
 import type { Drive, DriveHealth, Pool, PoolHealth, PoolUsage } from '@media-control/services/model/storage-host';
 import { type AttributeReading, findAbnormalReading } from '@media-control/services/rules/drive-health';
 import { daysInYear } from 'date-fns/constants';
-import { orderBy, round } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { round } from 'es-toolkit/math/round';
 
 import type { I18n } from '@/i18n/create-i18n';
 import type { Tone } from '@/ui/theme/themes';

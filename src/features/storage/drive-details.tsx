@@ -4,7 +4,8 @@ import {
   isDriveOverheating,
   listAttributeReadings,
 } from '@media-control/services/rules/drive-health';
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import Clock from 'lucide-react-native/icons/clock';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

@@ -1,5 +1,5 @@
 import type { MissingSubtitle } from '@media-control/services/model/subtitle-manager';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { I18n } from '@/i18n/create-i18n';
 import { formatLanguage } from '@/i18n/formatters/format-language';

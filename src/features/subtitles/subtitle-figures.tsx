@@ -1,5 +1,6 @@
 import type { MissingSubtitleList } from '@media-control/services/model/subtitle-manager';
-import { countBy, orderBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';

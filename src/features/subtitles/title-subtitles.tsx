@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
-import { attemptAsync, debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { useEffect } from 'react';
 
 import type { Runtime } from '@/connections/runtime';

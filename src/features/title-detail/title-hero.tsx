@@ -1,6 +1,6 @@
 import type { Title } from '@media-control/services/model/title';
 import { secondsInMinute } from 'date-fns/constants';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,6 @@
 import type { Title } from '@media-control/services/model/title';
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
 import { lookupTitleQuery } from '@/connections/queries/library-manager-queries';

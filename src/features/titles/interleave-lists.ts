@@ -1,4 +1,5 @@
-import { compact, zip } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { zip } from 'es-toolkit/array/zip';
 
 /** Takes one item from each of `lists` in turn, which keeps each service's own ranking. */
 export function interleaveLists<Item extends object>(lists: Item[][]): Item[] {

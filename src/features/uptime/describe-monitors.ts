@@ -1,5 +1,5 @@
 import type { Monitor, MonitorStatus } from '@media-control/services/model/uptime-monitor';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { AttentionItem } from '@/features/command-centre/overview/attention-source';
 import type { TileSummary } from '@/features/command-centre/overview/overview-tile';

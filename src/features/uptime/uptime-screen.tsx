@@ -1,5 +1,5 @@
 import type { Monitor } from '@media-control/services/model/uptime-monitor';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';

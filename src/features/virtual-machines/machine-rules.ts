@@ -1,5 +1,7 @@
 import type { PowerAction, VirtualMachine, VirtualMachineState } from '@media-control/services/model/hypervisor';
-import { chunk, groupBy, sortBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Tone } from '@/ui/theme/themes';
 

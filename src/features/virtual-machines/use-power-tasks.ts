@@ -1,6 +1,6 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { PowerAction, VirtualMachine } from '@media-control/services/model/hypervisor';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 
 import type { Service } from '@/database/schema/services';

@@ -1,5 +1,7 @@
 import type { VirtualMachine } from '@media-control/services/model/hypervisor';
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 
 import { useServiceQuery } from '@/connections/queries/use-service-query';

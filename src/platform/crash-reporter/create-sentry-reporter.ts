@@ -1,5 +1,6 @@
 import type * as Sentry from '@sentry/react-native';
-import { limitAsync, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 import type { CrashReporter } from './crash-reporter';
 import { SCREEN_BREADCRUMB_CATEGORY, scrubBreadcrumb, scrubEvent } from './scrub-event';

@@ -1,6 +1,7 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import { createStackParser, type ErrorEvent, exceptionFromError, nodeStackLineParser } from '@sentry/core';
-import { attemptAsync, invariant } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { scrubEvent } from './scrub-event';
 

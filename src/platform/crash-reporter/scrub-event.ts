@@ -1,6 +1,6 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { Breadcrumb, ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 export const SCREEN_BREADCRUMB_CATEGORY = 'screen';
 

@@ -1,4 +1,6 @@
-import { minBy, noop, once } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 
 import type { Entitlement, EntitlementProvider, PurchaseListener, PurchaseResult } from './entitlement-provider';
 import { PRODUCT_IDS, PRODUCT_KINDS } from './products';

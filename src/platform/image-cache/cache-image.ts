@@ -1,6 +1,7 @@
 import { readBodyChunks } from '@media-control/services/http/response-body';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { memoize, Semaphore } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { Semaphore } from 'es-toolkit/promise/semaphore';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';

@@ -1,4 +1,5 @@
-import { invariant, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { ReactNode } from 'react';
 import {
   CastButton,

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { createVideoPlayer, isPictureInPictureSupported, VideoAirPlayButton, VideoView } from 'expo-video';
 import { createRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';

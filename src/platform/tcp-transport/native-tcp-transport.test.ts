@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { nativeTcpTransport } from './native-tcp-transport';
 

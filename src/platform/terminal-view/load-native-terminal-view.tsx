@@ -1,5 +1,5 @@
 import pageAssetId from '@media-control/terminal/page.html';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';

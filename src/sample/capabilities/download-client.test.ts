@@ -1,5 +1,5 @@
 import { isDownloadStalled } from '@media-control/services/rules/download-stall';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import {
   createSampleStack,

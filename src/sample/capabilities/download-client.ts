@@ -1,5 +1,5 @@
 import type { DownloadClient, DownloadItem } from '@media-control/services/model/download-client';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { requireValue } from '../errors';
 import { activateDownload, addLinkedTransfer, deleteTransfer } from '../pipeline/downloads';

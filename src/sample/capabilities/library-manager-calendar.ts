@@ -3,7 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { isWithinInterval } from 'date-fns/isWithinInterval';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Video } from '../catalog/catalog';
 import { SCENE_MOVIE_DATES } from '../scene/schedule';

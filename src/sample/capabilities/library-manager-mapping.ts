@@ -10,7 +10,7 @@ import type {
 } from '@media-control/services/model/library-manager';
 import type { MediaFile, StoredTitle } from '@media-control/services/model/title';
 import { subDays } from 'date-fns/subDays';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
 import { listEpisodeNumbers, selectSeasonVideos } from '../catalog/catalog-queries';

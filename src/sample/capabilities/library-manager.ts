@@ -1,6 +1,10 @@
 import type { LibraryManager, TitlePart } from '@media-control/services/model/library-manager';
 import { isSameTitle } from '@media-control/services/model/title';
-import { difference, omit, orderBy, sortBy, union } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { union } from 'es-toolkit/array/union';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { Video } from '../catalog/catalog';
 import {

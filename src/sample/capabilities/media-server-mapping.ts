@@ -6,7 +6,7 @@ import type {
   Viewer,
   WatchedTitle,
 } from '@media-control/services/model/media-server';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
 import { getTitleBySlug } from '../catalog/catalog-queries';

@@ -6,7 +6,9 @@ import {
   type RowOptions,
   type ViewerScope,
 } from '@media-control/services/model/media-server';
-import { omit, orderBy, uniq } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { omit } from 'es-toolkit/object/omit';
 
 import { CATALOG, type SampleTitle } from '../catalog/catalog';
 import { createRejection, requireValue } from '../errors';

@@ -6,7 +6,7 @@ import type {
   MediaRequest,
   RequestTarget,
 } from '@media-control/services/model/request-manager';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
 import { selectSeasonVideos } from '../catalog/catalog-queries';

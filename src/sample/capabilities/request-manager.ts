@@ -7,7 +7,9 @@ import type {
   RequestManager,
 } from '@media-control/services/model/request-manager';
 import type { MediaType } from '@media-control/services/model/title';
-import { orderBy, uniq, without } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
 
 import { CATALOG, type SampleTitle } from '../catalog/catalog';
 import { getTitleByIdentity, getTitleBySlug, searchCatalog, selectSeasonVideos } from '../catalog/catalog-queries';

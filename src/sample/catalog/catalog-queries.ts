@@ -1,5 +1,6 @@
 import { isSameTitle, type EpisodeNumber, type TitleIdentity } from '@media-control/services/model/title';
-import { deburr, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import { requireValue } from '../errors';
 import { CATALOG, type SampleTitle, type Video } from './catalog';

@@ -6,7 +6,8 @@ import type {
   QueryStats,
 } from '@media-control/services/model/dns-blocker';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import { range, sumBy } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getFluctuation } from './fluctuation';
 

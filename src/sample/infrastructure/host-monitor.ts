@@ -1,6 +1,7 @@
 import type { HostMonitor, HostSample } from '@media-control/services/model/host-monitor';
 import { secondsInDay } from 'date-fns/constants';
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 
 import { requireValue } from '../errors';
 import { getFluctuation } from './fluctuation';

@@ -1,6 +1,6 @@
 import type { Hypervisor, MachineReference, VirtualMachine } from '@media-control/services/model/hypervisor';
 import { millisecondsInDay } from 'date-fns/constants';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { requireValue } from '../errors';
 import { getFluctuation } from './fluctuation';

@@ -1,6 +1,6 @@
 import type { NetworkController, NetworkDevice } from '@media-control/services/model/network-controller';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
-import { kebabCase } from 'es-toolkit';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 
 import { getFluctuation } from './fluctuation';
 

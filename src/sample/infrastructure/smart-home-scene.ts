@@ -5,7 +5,7 @@ import type {
   HomeSnapshot,
   SensorState,
 } from '@media-control/services/model/smart-home';
-import { kebabCase } from 'es-toolkit';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 
 function createThermometer(value: number): SensorState {
   return { kind: 'sensor', quantity: 'temperature', value, unit: '°C', fractionDigits: 1 };

@@ -6,7 +6,8 @@ import type {
   SmartHome,
 } from '@media-control/services/model/smart-home';
 import { applyEntityCommand } from '@media-control/services/rules/entity-command';
-import { attemptAsync, delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { requireValue } from '../errors';
 import { getFluctuation } from './fluctuation';

@@ -4,7 +4,7 @@ import type { QueueItem } from '@media-control/services/model/library-manager';
 import type { Artist, MusicItem } from '@media-control/services/model/music-manager';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { requireValue } from '../errors';
 import {

@@ -3,7 +3,7 @@ import type { ImageReference } from '@media-control/services/model/image';
 import type { Artist, ArtistAddChoices, LookupArtist } from '@media-control/services/model/music-manager';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import { kebabCase } from 'es-toolkit';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 
 import { LIDARR } from '../sample-services';
 

@@ -1,5 +1,6 @@
 import type { MissingSubtitle, SubtitleManager } from '@media-control/services/model/subtitle-manager';
-import { partition, uniqBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { findTitleByIdentity, getTitleBySlug, selectVideos, type VideoSelector } from '../catalog/catalog-queries';
 

@@ -1,7 +1,9 @@
 import type { MediaServer } from '@media-control/services/model/media-server';
 import type { Play, WatchTracker } from '@media-control/services/model/watch-tracker';
 import { millisecondsInHour } from 'date-fns/constants';
-import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getTitleBySlug, selectVideos } from '../catalog/catalog-queries';
 import { TAUTULLI } from '../sample-services';

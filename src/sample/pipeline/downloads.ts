@@ -1,6 +1,6 @@
 import type { NewDownload } from '@media-control/services/model/download-client';
 import type { HistoryEvent } from '@media-control/services/model/library-manager';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import { listEpisodeNumbers } from '../catalog/catalog-queries';
 import { DOWNLOAD_CATEGORIES } from '../scene/downloads';

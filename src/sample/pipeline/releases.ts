@@ -1,4 +1,7 @@
-import { compact, deburr, groupBy, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
 import { listEpisodeNumbers } from '../catalog/catalog-queries';

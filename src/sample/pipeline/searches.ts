@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import type { Video } from '../catalog/catalog';
 import type { SampleState, SearchRecord, TitleRecord } from '../state/state';

@@ -1,4 +1,5 @@
-import { union, without } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 
 import type { SampleTitle, Video } from '../catalog/catalog';
 import type { Manager } from '../scene/managers';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from './typography';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { type AnyAuthMethod, utils } from 'ssh2';
 
 import { createAuthSequence, unlockPrivateKey } from './authentication';

@@ -2,7 +2,8 @@ import { createHash } from 'crypto';
 import type { Duplex } from 'stream';
 
 import type { Terminal } from '@xterm/xterm';
-import { invariant, once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { invariant } from 'es-toolkit/util/invariant';
 import { type Algorithms, Client, type ClientChannel, type NextAuthHandler, utils } from 'ssh2';
 
 import { postToApp, waitForAppMessage } from '../app-channel';

@@ -1,7 +1,8 @@
 import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
 import type { CodeSignIn } from '@media-control/services/model/code-sign-in';
 import type { Adapter, AdapterContext, ServiceDefinition } from '@media-control/services/model/service-definition';
-import { flatMapAsync, invariant } from 'es-toolkit';
+import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { getAdapterMethods } from '@dev/query-service/adapter-methods';
 

@@ -1,5 +1,5 @@
 import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 type MethodName<Capability> = {
   [Name in keyof Capability]-?: NonNullable<Capability[Name]> extends (options: never) => unknown ? Name : never;

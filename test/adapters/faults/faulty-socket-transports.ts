@@ -1,6 +1,8 @@
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
 import type { TcpTransport } from '@media-control/services/http/tcp-transport';
-import { attemptAsync, delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { FaultInjector } from './fault-injector';
 import type { Fault } from './faults';

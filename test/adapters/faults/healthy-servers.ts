@@ -2,7 +2,7 @@ import type { HttpTransport } from '@media-control/services/http/http-transport'
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
 import type { Credentials } from '@media-control/services/model/service-definition';
 import { SERVICE_DEFINITIONS, type ServiceType } from '@media-control/services/registry';
-import { remove } from 'es-toolkit';
+import { remove } from 'es-toolkit/array/remove';
 import { Hono } from 'hono';
 
 import { createInProcessTransport } from '@dev/companion/in-process-companion';

@@ -5,7 +5,8 @@ import { Readable, type Writable } from 'node:stream';
 import { sshDefinition } from '@media-control/services/adapters/ssh/definition';
 import { DEFAULT_TIMEOUT_MS } from '@media-control/services/http/exchange';
 import { ServiceError } from '@media-control/services/http/service-error';
-import { noop, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { noop } from 'es-toolkit/function/noop';
 import { z } from 'zod';
 
 import { createNodeHttpClient } from '@dev/node/node-adapter';

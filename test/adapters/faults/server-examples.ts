@@ -1,5 +1,5 @@
 import { getContainerReference } from '@media-control/services/model/container-host';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { type ExampleFactories, getFirstItem } from './example-types';
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import {
   createPattern,

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { type Context, Hono } from 'hono';
 
 import { requireFound } from '@dev/fake-services/http/responses';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { getCreatedAtMs, getItemWatchState, getWatchState, type Item } from '@dev/fake-services/jellyfin/items';
 import { getFilePath } from '@dev/fake-services/state/library';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { defineScenes } from '../define-scenes';
 import { pressControl, revealText, setAvailability, type Step, waitForContent } from '../steps';

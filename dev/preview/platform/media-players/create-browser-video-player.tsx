@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import Hls from 'hls.js';
 
 import type { MediaRequest, VideoPlayer } from '@/platform/media-players/media-players';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { HttpTransport } from '../http/http-transport';
 import { createNtfyTransport, SERVICE_MESSAGE_TAG } from './ntfy';

@@ -1,7 +1,7 @@
 import { formatAlertLink, parseAlertLink } from '@media-control/companion-protocol/alert-links';
 import type { NtfyTarget } from '@media-control/companion-protocol/alert-relay';
 import { type Alert, alertSchema } from '@media-control/companion-protocol/alerts';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import { createHttpClient, type HttpClient } from '../http/http-client';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { z } from 'zod';
 
 import { decodeJsonBody, parseJson } from '../parsing/parse-json';

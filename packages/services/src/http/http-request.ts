@@ -1,4 +1,4 @@
-import { mapKeys } from 'es-toolkit';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
 
 import type { HttpHeaders, HttpMethod } from './http-transport';
 import { encodeParameters, type QueryParameters } from './query-string';

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import { parseJson } from '../parsing/parse-json';

@@ -1,4 +1,4 @@
-import { forEachAsync } from 'es-toolkit';
+import { forEachAsync } from 'es-toolkit/array/forEachAsync';
 
 /**
  * Maps at most `concurrency` items at a time. Unlike es-toolkit's `mapAsync`, it starts no further item after a

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import * as fc from 'fast-check';
 
 import { type PagingOptions, readAllPages } from './paging';

@@ -1,4 +1,5 @@
-import { attemptAsync, delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 const MIN_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 30_000;

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { createHttpClient } from './http-client';
 import type { HttpTransport } from './http-transport';

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 
 import type { HttpClient, StreamHandlers } from './http-client';
 import type { HttpRequest } from './http-request';

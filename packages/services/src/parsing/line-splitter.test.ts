@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import * as fc from 'fast-check';
 
 import { createLineSplitter, MAX_LINE_LENGTH } from './line-splitter';

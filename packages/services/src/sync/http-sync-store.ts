@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { HttpClient } from '../http/http-client';
 import type { HttpHeaders } from '../http/http-transport';

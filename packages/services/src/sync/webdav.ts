@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { type BasicCredentials, formatBasicAuthorization } from '../http/basic-auth';
 import type { HttpClient } from '../http/http-client';

@@ -1,5 +1,5 @@
 import type { PushDelivery, PushTransport } from '@media-control/services/model/alerts';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import { listAlerts } from '@/database/repositories/alert-repository';

@@ -3,7 +3,9 @@ import { subscribeToAlerts } from '@media-control/services/alerts/subscribe-to-a
 import { hasErrorKind, type ServiceError, toServiceError } from '@media-control/services/http/service-error';
 import type { PushDelivery } from '@media-control/services/model/alerts';
 import { millisecondsInHour } from 'date-fns/constants';
-import { attemptAsync, delay, limitAsync } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { scheduleDigests } from '../digest/schedule-digests';
 import type { AlertContext } from './alert-context';

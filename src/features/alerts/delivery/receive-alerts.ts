@@ -1,7 +1,10 @@
 import { type Alert, ALERT_EVENTS } from '@media-control/companion-protocol/alerts';
 import type { PushDelivery } from '@media-control/services/model/alerts';
 import { millisecondsInDay } from 'date-fns/constants';
-import { clamp, compact, difference, union } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { addAlerts, deleteAlertsBefore } from '@/database/repositories/alert-repository';
 import {

@@ -4,7 +4,8 @@ import type {
   WatchedService,
 } from '@media-control/companion-protocol/alert-relay';
 import { SUMMARY_KEYS } from '@media-control/companion-protocol/alerts';
-import { compact, intersection } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import { forceWriteToService, writeToService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';

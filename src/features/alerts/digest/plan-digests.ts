@@ -1,6 +1,7 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
 import { parseISO } from 'date-fns/parseISO';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 export interface ReleaseDay {
   /** `YYYY-MM-DD` in the device's time zone. */

@@ -1,7 +1,7 @@
 import { ntfyTopicSchema } from '@media-control/companion-protocol/alert-relay';
 import { ALERT_EVENTS, type ThresholdMetric, thresholdsSchema } from '@media-control/companion-protocol/alerts';
 import { isPlainHttpUrl, isPrivateUrl, parseServiceUrl } from '@media-control/services/http/service-url';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 

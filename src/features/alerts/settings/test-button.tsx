@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 

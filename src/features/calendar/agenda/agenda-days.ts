@@ -1,5 +1,5 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { getEntryDate } from '../entries/merge-entries';
 

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useScrollToTop } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useRef, useState } from 'react';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as fc from 'fast-check';
 
 import { createEpisodeEntry, createMovieEntry } from '@test/factories/calendar';

@@ -1,6 +1,9 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import { getTitleKey } from '@media-control/services/model/title';
-import { groupBy, partition, sortBy, uniqBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { toCalendarDate } from '../dates';
 

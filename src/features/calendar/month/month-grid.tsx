@@ -1,7 +1,7 @@
 import type { ScheduledRelease } from '@media-control/services/model/calendar';
 import type { Day } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useCalendars, Weekday } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
-import { sortBy, zip } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { zip } from 'es-toolkit/array/zip';
 
 import { areLiveViewsLocked } from '@/connections/companion-service';
 import type { ServiceQuery } from '@/connections/queries/service-query';

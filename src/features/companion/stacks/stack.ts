@@ -1,5 +1,7 @@
 import type { Container } from '@media-control/services/model/container-host';
-import { compact, groupBy, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { ContainerEntry } from '@/features/containers/container-entry';
 import { getContainerStatus, getLifecycleActions, STATUS_TONES } from '@/features/containers/container-status';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 

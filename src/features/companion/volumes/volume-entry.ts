@@ -1,5 +1,6 @@
 import type { Volume, VolumeSize } from '@media-control/companion-protocol/volumes';
-import { orderBy, sumBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 export const VOLUME_FILTERS = ['all', 'inUse', 'unused'] as const;
 

@@ -1,5 +1,5 @@
 import type { LogLine } from '@media-control/services/model/container-host';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createLogLine } from '@test/factories/containers';
 

@@ -1,6 +1,6 @@
 import type { LogLine } from '@media-control/services/model/container-host';
 import Anser from 'anser';
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { ColorName } from '@/ui/theme/themes';
 

@@ -1,5 +1,7 @@
 import type { ContainerHost, ContainerReference, ContainerStats } from '@media-control/services/model/container-host';
-import { attemptAsync, delay, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { delay } from 'es-toolkit/promise/delay';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const SAMPLE_INTERVAL_MS = 3_000;

@@ -1,5 +1,5 @@
 import type { Container, ContainerStats } from '@media-control/services/model/container-host';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,5 +1,5 @@
 import type { DiscoverFeed } from '@media-control/services/model/request-manager';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

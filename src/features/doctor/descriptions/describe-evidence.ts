@@ -1,5 +1,5 @@
 import type { Diagnosis } from '@media-control/services/rules/doctor/diagnosis';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatIdleDuration } from '@/features/downloads/entries/describe-entry';
 import type { I18n } from '@/i18n/create-i18n';

@@ -1,5 +1,6 @@
 import type { Diagnosis } from '@media-control/services/rules/doctor/diagnosis';
-import { compact, upperFirst } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { useService } from '@/connections/use-services';
 import { describeContent } from '@/features/downloads/entries/describe-entry';

@@ -1,5 +1,5 @@
 import type { Diagnosis, FixStep } from '@media-control/services/rules/doctor/diagnosis';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { Finding } from '@/database/schema/findings';
 import type { Service } from '@/database/schema/services';

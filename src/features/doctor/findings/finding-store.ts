@@ -1,4 +1,5 @@
-import { difference, differenceBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { Runtime } from '@/connections/runtime';
 import {

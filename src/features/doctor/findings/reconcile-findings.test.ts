@@ -1,5 +1,5 @@
 import type { StackSnapshot } from '@media-control/services/rules/doctor/snapshot';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Finding } from '@/database/schema/findings';
 import {

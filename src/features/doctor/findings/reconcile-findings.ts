@@ -3,7 +3,8 @@ import type { Diagnosis } from '@media-control/services/rules/doctor/diagnosis';
 import { canReassess } from '@media-control/services/rules/doctor/reassessment';
 import type { StackSnapshot } from '@media-control/services/rules/doctor/snapshot';
 import { millisecondsInWeek } from 'date-fns/constants';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Finding } from '@/database/schema/findings';
 

@@ -1,5 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
-import { debounce, noop } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 
 import type { Runtime } from '@/connections/runtime';

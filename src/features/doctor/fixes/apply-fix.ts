@@ -2,7 +2,9 @@ import { type ServiceErrorKind, toServiceError } from '@media-control/services/h
 import type { ImportFile } from '@media-control/services/model/manager-maintenance';
 import { diagnoseStack } from '@media-control/services/rules/doctor/diagnose-stack';
 import type { Diagnosis } from '@media-control/services/rules/doctor/diagnosis';
-import { intersection, invariant, isEqual } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Runtime } from '@/connections/runtime';
 import { type WriteBlock, WriteBlockedError } from '@/connections/write-gate';

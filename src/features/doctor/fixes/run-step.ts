@@ -2,7 +2,8 @@ import type { DownloadClient } from '@media-control/services/model/download-clie
 import type { LibraryManager, TitlePart } from '@media-control/services/model/library-manager';
 import type { ImportFile } from '@media-control/services/model/manager-maintenance';
 import type { ClientStep, FixStep, ManagerStep } from '@media-control/services/rules/doctor/diagnosis';
-import { invariant, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { writeToService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';

@@ -1,5 +1,6 @@
 import type { ManagedEpisode } from '@media-control/services/model/library-manager';
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type ReactNode, useState } from 'react';
 
 import { managedEpisodesQuery } from '@/connections/queries/library-manager-queries';

@@ -1,7 +1,8 @@
 import type { ManagedEpisode } from '@media-control/services/model/library-manager';
 import type { ImportCandidate, ImportFile } from '@media-control/services/model/manager-maintenance';
 import { parseReleaseName } from '@media-control/services/rules/release-name';
-import { maxBy, uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 /** The film is the largest file that is not a sample. */
 export function suggestFilmPath(candidates: ImportCandidate[]): string | undefined {

@@ -1,6 +1,6 @@
 import type { StoredTitle } from '@media-control/services/model/title';
 import { useQuery } from '@tanstack/react-query';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 

@@ -1,6 +1,7 @@
 import type { TorrentDetails } from '@media-control/services/model/download-client';
 import type { Title } from '@media-control/services/model/title';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';

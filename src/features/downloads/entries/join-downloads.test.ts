@@ -1,7 +1,8 @@
 import type { DownloadItem, DownloadState } from '@media-control/services/model/download-client';
 import type { QueueItem } from '@media-control/services/model/library-manager';
 import type { StoredTitle } from '@media-control/services/model/title';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as fc from 'fast-check';
 
 import { createResult } from '@test/factories/download-entries';

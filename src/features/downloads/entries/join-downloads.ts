@@ -2,7 +2,7 @@ import type { DownloadItem, DownloadState } from '@media-control/services/model/
 import { isQueueItemMatched, type QueueItem } from '@media-control/services/model/library-manager';
 import { isDownloadFinished } from '@media-control/services/rules/download-progress';
 import { isDownloadStalled, isQueueItemStalled } from '@media-control/services/rules/download-stall';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import type { Service } from '@/database/schema/services';

@@ -2,7 +2,7 @@ import type { DownloadItem, DownloadState } from '@media-control/services/model/
 import type { QueueItem } from '@media-control/services/model/library-manager';
 import { getServiceDefinition } from '@media-control/services/registry';
 import { isDownloadFinished } from '@media-control/services/rules/download-progress';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Service } from '@/database/schema/services';
 

@@ -1,5 +1,5 @@
 import type { DownloadState } from '@media-control/services/model/download-client';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,6 +1,8 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import type { DownloadState } from '@media-control/services/model/download-client';
-import { maxBy, orderBy, sortBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import type { Service } from '@/database/schema/services';

@@ -1,6 +1,7 @@
 import type { MemberSignIn } from '@media-control/services/model/member-accounts';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { MemberService } from '@/connections/family-mode-actions';
 import type { PinHash } from '@/connections/family-secrets';

@@ -1,5 +1,5 @@
 import { MAX_PAIRING_CODE_BYTES, type PairingCodeProblem } from '@media-control/companion-protocol/pairing-code';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { fromUint8Array, toUint8Array } from 'js-base64';
 

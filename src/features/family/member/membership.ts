@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { enterFamilyMode, leaveFamilyMode } from '@/connections/family-mode-actions';
 import { selectRole } from '@/connections/role';

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';

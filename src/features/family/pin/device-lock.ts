@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { PinHash } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';

@@ -1,5 +1,5 @@
 import type { MemberPermissions } from '@media-control/services/model/member-accounts';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { hasCapability } from '@/connections/use-services';
 import type { FamilyMember } from '@/database/schema/family';

@@ -1,4 +1,5 @@
-import { attemptAsync, invariant } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import type { MemberSecrets } from '@/connections/family-secrets';

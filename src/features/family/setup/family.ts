@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 import { type MemberSecrets, type PinHash, readMemberSecrets, readPinHash } from '@/connections/family-secrets';
 import type { Runtime } from '@/connections/runtime';

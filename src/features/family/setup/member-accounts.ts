@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { fromUint8Array } from 'js-base64';
 
 import { forceWriteToService, writeToService } from '@/connections/call-service';

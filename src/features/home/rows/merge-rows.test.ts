@@ -1,7 +1,8 @@
 import type { CalendarEntry } from '@media-control/services/model/library-manager';
 import type { PlaybackSession } from '@media-control/services/model/media-server';
 import type { TitleIdentity } from '@media-control/services/model/title';
-import { orderBy, uniq } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as fc from 'fast-check';
 
 import { createLibraryTitle, createPlayableItem } from '@test/factories/media-server';

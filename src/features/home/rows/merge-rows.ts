@@ -2,7 +2,9 @@ import type { CalendarEntry } from '@media-control/services/model/library-manage
 import type { LibraryTitle, PlayableItem, PlaybackSession } from '@media-control/services/model/media-server';
 import type { MediaRequest } from '@media-control/services/model/request-manager';
 import { isSameTitle, type StoredTitle } from '@media-control/services/model/title';
-import { orderBy, uniqBy, uniqWith } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
 
 import { toCalendarDate } from '@/features/calendar/dates';
 import { getEntryDate, mergeCalendarEntries } from '@/features/calendar/entries/merge-entries';

@@ -1,4 +1,5 @@
-import { compact, without } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { without } from 'es-toolkit/array/without';
 import type { ReactNode } from 'react';
 
 import type { QueryTarget } from '@/connections/queries/service-query';

@@ -1,5 +1,5 @@
 import type { LibraryTitle } from '@media-control/services/model/media-server';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';

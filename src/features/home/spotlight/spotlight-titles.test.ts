@@ -1,6 +1,6 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import { millisecondsInDay } from 'date-fns/constants';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createTestI18n } from '@test/create-test-i18n';
 import { createLibraryTitle } from '@test/factories/media-server';

@@ -1,5 +1,5 @@
 import type { Artist } from '@media-control/services/model/music-manager';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useRouter } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Music from 'lucide-react-native/icons/music';

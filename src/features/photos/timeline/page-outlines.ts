@@ -1,6 +1,9 @@
 import type { CursorPage } from '@media-control/services/model/cursor-page';
 import type { Photo } from '@media-control/services/model/photo-library';
-import { countBy, groupBy, sum, sumBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** The photos within this distance of the visible one stay in memory. It is less than a page, so opening reads one. */
 const WINDOW_RADIUS = 175;

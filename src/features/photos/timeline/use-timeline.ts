@@ -1,7 +1,8 @@
 import type { CursorPage } from '@media-control/services/model/cursor-page';
 import type { Photo } from '@media-control/services/model/photo-library';
 import { replaceEqualDeep, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { invariant, zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useEffect } from 'react';
 
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';

@@ -1,5 +1,5 @@
 import type { Photo } from '@media-control/services/model/photo-library';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactNode, useState } from 'react';
 import { VirtualizedList } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { createSeriesItem } from '@dev/fake-services/jellyfin/items';
 import type { MediaFormat } from '@dev/fake-services/state/media-format';

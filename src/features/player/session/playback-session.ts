@@ -1,4 +1,5 @@
-import { clamp, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { clamp } from 'es-toolkit/math/clamp';
 import { createStore } from 'zustand/vanilla';
 
 import type { PlayerLink } from '@/features/titles/player-link';

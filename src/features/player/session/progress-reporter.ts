@@ -1,6 +1,6 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import type { PlaybackSource, ProgressReport } from '@media-control/services/model/playback';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { sendProgressReport } from '@/connections/watch-progress';
 

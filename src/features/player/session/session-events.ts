@@ -1,5 +1,6 @@
 import { hasErrorKind } from '@media-control/services/http/service-error';
-import { compact, debounce } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { debounce } from 'es-toolkit/function/debounce';
 
 import type { RuntimeState } from '@/connections/runtime';
 import { selectDeviceEndpoint } from '@/connections/stream-endpoint';

@@ -1,5 +1,5 @@
 import type { TmdbReference } from '@media-control/services/model/request-manager';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 
 import { canUseRoutingRules } from '@/connections/entitlement';

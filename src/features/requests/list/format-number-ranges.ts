@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 
 /** "1–3, 5" for the distinct integers 1, 2, 3 and 5, in any order. */
 export function formatNumberRanges(numbers: number[]): string {

@@ -1,5 +1,6 @@
 import type { MediaRequest, RequestStatus } from '@media-control/services/model/request-manager';
-import { orderBy, partition } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import type { Service } from '@/database/schema/services';

@@ -1,5 +1,5 @@
 import type { MediaType } from '@media-control/services/model/title';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { RuleGenreId } from '@/database/schema/routing-rules';
 import type { I18n } from '@/i18n/create-i18n';

@@ -1,4 +1,5 @@
-import { compact, upperFirst } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { RoutingRule } from '@/database/schema/routing-rules';
 import type { I18n } from '@/i18n/create-i18n';

@@ -1,5 +1,7 @@
 import { getHostName } from '@media-control/services/http/service-url';
-import { partition, uniqBy, xor } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';

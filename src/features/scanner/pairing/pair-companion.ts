@@ -5,7 +5,8 @@ import { companionDefinition } from '@media-control/services/adapters/companion/
 import { previewPairing, redeemPairingToken } from '@media-control/services/adapters/companion/pairing';
 import type { HttpClient } from '@media-control/services/http/http-client';
 import { isPlainHttpUrl } from '@media-control/services/http/service-url';
-import { invariant, trimEnd } from 'es-toolkit';
+import { trimEnd } from 'es-toolkit/string/trimEnd';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { isCompanion } from '@/connections/companion-service';
 import { getOrCreateOwnProfile } from '@/connections/profile-actions';

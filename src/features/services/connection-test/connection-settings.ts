@@ -1,5 +1,5 @@
 import { isPlainHttpUrl, isPrivateUrl } from '@media-control/services/http/service-url';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { ServiceDraft } from '@/connections/service-actions';
 import type { Route, ServiceAddress } from '@/database/schema/services';

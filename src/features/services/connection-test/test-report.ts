@@ -1,5 +1,5 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { ProbeResult } from '@/connections/routing/probe-address';

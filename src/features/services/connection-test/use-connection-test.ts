@@ -1,6 +1,6 @@
 import type { Credentials } from '@media-control/services/model/service-definition';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
 import type { ConnectionSummary } from '@/connections/routing/connection-summary';

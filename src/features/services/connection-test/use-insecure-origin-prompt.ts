@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 import { useState } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';

@@ -1,6 +1,6 @@
 import { isPrivateUrl, parseServiceUrl, type ServiceUrlResult } from '@media-control/services/http/service-url';
 import type { ServiceDefinition } from '@media-control/services/model/service-definition';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 const SCHEME_OR_PORT_PATTERN = /:\/\/|:\d+(?:[/?#]|$)/;
 const FIRST_SEGMENT_PATTERN = /^\/[^/]+/;

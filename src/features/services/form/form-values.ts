@@ -1,7 +1,7 @@
 import { normaliseCredentials } from '@media-control/services/model/credentials';
 import { CREDENTIAL_FIELDS } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { ProxySecrets, ServiceSecrets } from '@/connections/service-secrets';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { ConnectionSummary } from '@/connections/routing/connection-summary';

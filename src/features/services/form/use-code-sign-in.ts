@@ -1,7 +1,7 @@
 import type { HttpClient } from '@media-control/services/http/http-client';
 import { hasErrorKind, type ServiceError, toServiceError } from '@media-control/services/http/service-error';
 import type { CodeSignIn, SignInChallenge } from '@media-control/services/model/code-sign-in';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { openURL } from 'expo-linking';
 import { useEffect, useRef, useState } from 'react';
 

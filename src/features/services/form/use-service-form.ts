@@ -1,7 +1,7 @@
 import type { HttpClient } from '@media-control/services/http/http-client';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
 import { useMutation } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useNavigation } from 'expo-router';
 import { useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';

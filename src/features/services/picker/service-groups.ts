@@ -1,6 +1,8 @@
 import type { ServiceCategory, ServiceDefinition } from '@media-control/services/model/service-definition';
 import { SERVICE_DEFINITIONS, type ServiceType } from '@media-control/services/registry';
-import { deburr, partition, uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import type { FormatMessage } from '@/i18n/catalog';
 

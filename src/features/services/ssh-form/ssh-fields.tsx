@@ -1,5 +1,5 @@
 import { getServiceDefinition } from '@media-control/services/registry';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 

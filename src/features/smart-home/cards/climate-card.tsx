@@ -1,5 +1,6 @@
 import type { ClimateState } from '@media-control/services/model/smart-home';
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Power from 'lucide-react-native/icons/power';

@@ -1,5 +1,8 @@
 import type { Entity, Room } from '@media-control/services/model/smart-home';
-import { groupBy, minBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { normaliseSearchText } from '@/connections/title-index/search-text';
 

@@ -6,7 +6,7 @@ import type {
   Room,
 } from '@media-control/services/model/smart-home';
 import { applyEntityCommand } from '@media-control/services/rules/entity-command';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore, type StoreApi } from 'zustand';
 
 import { type EntityPlacement, getPlacement } from './entity-placement';

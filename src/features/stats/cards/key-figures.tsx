@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 
 import type { TitleCounts } from '@/database/repositories/title-count-repository';

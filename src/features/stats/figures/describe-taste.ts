@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { formatGenre } from '@/features/titles/format-genre';
 import type { I18n } from '@/i18n/create-i18n';

@@ -1,5 +1,5 @@
 import type { WatchedTitle } from '@media-control/services/model/media-server';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createTestI18n } from '@test/create-test-i18n';
 import { createWatchedTitles } from '@test/factories/watched-titles';

@@ -1,4 +1,7 @@
-import { orderBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { sumByDecade } from './periods';
 import { addToTotal, listTopTotals, type Totals } from './totals';

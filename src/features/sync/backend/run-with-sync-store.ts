@@ -1,6 +1,6 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
 import { createWebDavStore, type WebDavStore } from '@media-control/services/sync/webdav';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import type { Runtime } from '@/connections/runtime';
 import { createServiceHttpClient } from '@/connections/service-http-client';

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { countBy, uniq } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useRouter } from 'expo-router';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactNode } from 'react';

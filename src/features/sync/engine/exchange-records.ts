@@ -1,5 +1,5 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
-import { isEmptyObject } from 'es-toolkit';
+import { isEmptyObject } from 'es-toolkit/predicate/isEmptyObject';
 
 import type { Runtime } from '@/connections/runtime';
 

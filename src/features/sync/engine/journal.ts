@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { readDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';
 import type { Journal } from '@/database/sync-state';

@@ -1,4 +1,5 @@
-import { isEmptyObject, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { isEmptyObject } from 'es-toolkit/predicate/isEmptyObject';
 
 import { isCompanion } from '@/connections/companion-service';
 import type { Runtime } from '@/connections/runtime';

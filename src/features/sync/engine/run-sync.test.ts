@@ -1,5 +1,5 @@
 import { WEBDAV_BLOB_PATH } from '@media-control/services/sync/webdav';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
 import { startTestRuntime } from '@test/start-test-runtime';

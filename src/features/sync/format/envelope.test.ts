@@ -1,5 +1,5 @@
 import { MAX_BLOB_SIZE_BYTES } from '@media-control/services/model/sync-store';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import * as fc from 'fast-check';
 
 import { fastCryptography } from '@test/fakes/fast-cryptography';

@@ -1,7 +1,7 @@
 import { MAX_BLOB_SIZE_BYTES } from '@media-control/services/model/sync-store';
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { fromUint8Array, toUint8Array } from 'js-base64';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import type { RecordSet, SyncRecord } from '../format/sync-document';
 

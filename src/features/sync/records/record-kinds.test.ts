@@ -1,5 +1,6 @@
 import type { SyncStore } from '@media-control/services/model/sync-store';
-import { invariant, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { enterSampleMode, FIRST_PROFILE_ID } from '@/connections/profile-actions';
 import { MEMBER_PROFILE_ID } from '@/connections/role';

@@ -1,5 +1,5 @@
 import { isServiceType } from '@media-control/services/registry';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { isCompanion } from '@/connections/companion-service';

@@ -1,4 +1,5 @@
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { readDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';

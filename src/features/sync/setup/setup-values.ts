@@ -1,5 +1,5 @@
 import { parseServiceUrl, type ServiceUrlResult } from '@media-control/services/http/service-url';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { z } from 'zod';
 
 import type { FormatMessage } from '@/i18n/catalog';

@@ -1,7 +1,8 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { RemoteShell } from '@media-control/services/model/remote-shell';
 import type { HostKey, PageMessage } from '@media-control/terminal/protocol';
-import { invariant, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { writeToService } from '@/connections/call-service';
 import type { Runtime } from '@/connections/runtime';

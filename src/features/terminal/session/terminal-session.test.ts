@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { findHostKeyRecord } from '@/database/repositories/host-key-repository';
 import { createSshPlatform, SSH_DRAFT } from '@test/ssh-platform';

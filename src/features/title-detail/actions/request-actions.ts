@@ -1,6 +1,6 @@
 import type { TitleIdentity } from '@media-control/services/model/title';
 import { isTitleRequestable } from '@media-control/services/rules/requestable-title';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Service } from '@/database/schema/services';
 

@@ -1,5 +1,6 @@
 import type { LibraryTitleDetail } from '@media-control/services/model/media-server';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { libraryEpisodesQuery, libraryTitleQuery } from '@/connections/queries/media-server-queries';
 import { type ServiceResult, useTargetQueries } from '@/connections/queries/use-service-query';

@@ -1,5 +1,6 @@
 import type { MediaFile } from '@media-control/services/model/title';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatLanguage } from '@/i18n/formatters/format-language';
 import { joinDetails } from '@/i18n/join-details';

@@ -1,5 +1,5 @@
 import type { HistoryEvent } from '@media-control/services/model/library-manager';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';

@@ -1,5 +1,6 @@
 import type { ManagedTitle } from '@media-control/services/model/library-manager';
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import type { HistoryEvent } from '@media-control/services/model/library-manager';
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import type { ManagerRecord, TitleRecords } from '../records/title-records';
 

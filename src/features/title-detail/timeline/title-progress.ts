@@ -2,7 +2,7 @@ import type { DownloadState } from '@media-control/services/model/download-clien
 import type { HistoryEvent } from '@media-control/services/model/library-manager';
 import type { MediaRequest } from '@media-control/services/model/request-manager';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import type { TitleDownload } from '../records/title-downloads';
 import { hasAnyFile, type LibraryRecord, type ManagerRecord, type TitleRecords } from '../records/title-records';

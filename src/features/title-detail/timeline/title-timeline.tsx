@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 
 import type { TitleRecords } from '../records/title-records';

@@ -1,5 +1,5 @@
 import type { ReleaseFacts } from '@media-control/services/model/library-manager';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 export const RELEASE_ORDERS = ['rank', 'seeders', 'largest', 'smallest', 'newest'] as const;
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { CryptoModule } from '../../cryptography/crypto-module';
 import type { Entitlement } from '../entitlement-provider';

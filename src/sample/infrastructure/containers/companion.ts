@@ -3,7 +3,8 @@ import type { UpdateJob, UpdateStatus } from '@media-control/companion-protocol/
 import type { Capabilities } from '@media-control/services/model/capabilities';
 import type { ContainerReference } from '@media-control/services/model/container-host';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { delay, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { delay } from 'es-toolkit/promise/delay';
 import { createStore } from 'zustand/vanilla';
 
 import { requireValue } from '../../errors';

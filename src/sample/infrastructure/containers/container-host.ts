@@ -6,7 +6,7 @@ import type {
   ContainerStats,
 } from '@media-control/services/model/container-host';
 import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { requireValue } from '../../errors';
 import { getFluctuation } from '../fluctuation';

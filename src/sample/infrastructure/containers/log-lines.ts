@@ -1,5 +1,5 @@
 import type { LogLine } from '@media-control/services/model/container-host';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 const LINE_INTERVAL_MS = 1_700;
 const INFO = '\u001B[32mINF\u001B[0m';

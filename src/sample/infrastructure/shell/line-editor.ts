@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { OUTPUT_LINES_BY_COMMAND, PROMPT } from './script';
 

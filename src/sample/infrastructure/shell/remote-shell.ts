@@ -1,5 +1,6 @@
 import type { RemoteShell } from '@media-control/services/model/remote-shell';
-import { noop, once } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 
 import { createLineEditor } from './line-editor';
 import { INITIAL_COMMANDS, PROMPT } from './script';

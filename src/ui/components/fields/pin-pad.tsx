@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Delete from 'lucide-react-native/icons/delete';
 import { type ReactNode, useState } from 'react';

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { invariant, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { type LayoutRectangle, Text } from 'react-native';

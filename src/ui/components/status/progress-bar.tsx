@@ -1,4 +1,5 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';

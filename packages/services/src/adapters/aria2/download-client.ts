@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { ServiceError } from '../../http/service-error';
 import type { DownloadClient, DownloadState } from '../../model/download-client';

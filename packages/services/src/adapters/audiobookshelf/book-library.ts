@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import type { HttpClient } from '../../http/http-client';
 import type { Book, BookLibrary } from '../../model/book-library';

@@ -1,4 +1,4 @@
-import { unescape } from 'es-toolkit';
+import { unescape } from 'es-toolkit/string/unescape';
 import { z } from 'zod';
 
 import { makeOptional } from '../../parsing/tolerant-schemas';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { BookLibrary } from '../../model/book-library';
 import { BOOK_PAGE_SIZE, getNextCursor, getPageIndex } from '../book-library/paging';

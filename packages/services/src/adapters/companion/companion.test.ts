@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { createHttpClient } from '../../http/http-client';
 import type { HttpTransport } from '../../http/http-transport';

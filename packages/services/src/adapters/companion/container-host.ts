@@ -11,7 +11,7 @@ import {
   getUpdateJobPath,
 } from '@media-control/companion-protocol/paths';
 import { updateJobSchema, updateListSchema, type UpdateStatus } from '@media-control/companion-protocol/updates';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';

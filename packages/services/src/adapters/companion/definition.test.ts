@@ -1,5 +1,6 @@
 import type { Permission } from '@media-control/companion-protocol/permissions';
-import { invariant, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Hono } from 'hono';
 
 import { connectFakeServer, overrideResponse } from '@test/adapters/connect-fake-server';

@@ -1,5 +1,5 @@
 import { errorBodySchema, type ErrorCode } from '@media-control/companion-protocol/errors';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { HttpResponse } from '../../http/response-failure';
 import { ServiceError, type ServiceErrorKind, type ServiceErrorReason } from '../../http/service-error';

@@ -1,4 +1,5 @@
-import { attemptAsync, delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { LogLine, LogStreamOptions } from '../../model/container-host';
 

@@ -1,4 +1,6 @@
-import { isEqual, sortBy, uniqWith } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import type { PublishedPort } from '../../model/container-host';

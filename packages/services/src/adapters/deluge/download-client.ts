@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 
 import type { DownloadClient, DownloadItem } from '../../model/download-client';
 import { createListReconciler } from '../download-client/download-identity';

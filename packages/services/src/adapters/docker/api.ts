@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { HttpClient } from '../../http/http-client';
 import type { HttpResponse } from '../../http/response-failure';

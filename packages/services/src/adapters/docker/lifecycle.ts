@@ -1,4 +1,4 @@
-import { filterAsync } from 'es-toolkit';
+import { filterAsync } from 'es-toolkit/array/filterAsync';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { ContainerAction } from '../../model/container-host';

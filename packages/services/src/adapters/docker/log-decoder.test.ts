@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import * as fc from 'fast-check';
 
 import { encodeFrame } from '@dev/fake-services/docker/log-stream';

@@ -1,4 +1,5 @@
-import { compact, delay } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { ContainerReference, ContainerStats } from '../../model/container-host';
 import type { ResourceUsage } from '../container-host/stats-text';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import { mapConcurrently } from '../../http/map-concurrently';

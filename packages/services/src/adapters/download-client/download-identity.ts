@@ -1,4 +1,5 @@
-import { isEqual, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { DownloadItem } from '../../model/download-client';
 

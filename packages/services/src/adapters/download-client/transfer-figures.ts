@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /** From 0 to 1, and 0 while the size is unknown. */
 export function calculateProgress(doneBytes: number, sizeBytes: number): number {

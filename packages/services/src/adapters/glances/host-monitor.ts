@@ -1,4 +1,5 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HostMonitor, HostSample } from '../../model/host-monitor';
 import type { GlancesApi } from './api';

@@ -1,4 +1,4 @@
-import { invert } from 'es-toolkit';
+import { invert } from 'es-toolkit/object/invert';
 import { z } from 'zod';
 
 import type { BinarySensorState, ClimateMode, CoverAction, EntityState } from '../../model/smart-home';

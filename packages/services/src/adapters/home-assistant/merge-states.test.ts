@@ -1,4 +1,8 @@
-import { difference, isEqual, mapValues, omit, pickBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as fc from 'fast-check';
 
 import { mergeStateEvent, type RawState } from './merge-states';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Room } from '../../model/smart-home';
 import type { CommandChannel } from './command-channel';

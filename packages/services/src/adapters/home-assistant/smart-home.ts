@@ -1,4 +1,7 @@
-import { delay, Mutex, noop, once } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
+import { delay } from 'es-toolkit/promise/delay';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import { ServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { connectFakeServer, type ConnectionOptions, overrideResponse } from '@test/adapters/connect-fake-server';
 import { ALBUM_ID, createFakeImmich, type FakeImmichOptions, getAssetId } from '@test/fakes/fake-immich';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { HttpClient } from '../../http/http-client';
 import type { Indexer, IndexerManager, IndexerRelease, IndexerStatus } from '../../model/indexer-manager';

@@ -1,4 +1,5 @@
-import { mapKeys, upperFirst } from 'es-toolkit';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { z } from 'zod';
 
 import { makeRowList } from '../../parsing/tolerant-schemas';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { type ConnectionOptions, connectFakeServer, overrideResponse } from '@test/adapters/connect-fake-server';
 import { fetchContainer, followLog, getContainerHost } from '@test/adapters/container-hosts';

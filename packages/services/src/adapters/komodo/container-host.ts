@@ -1,4 +1,8 @@
-import { compact, intersectionBy, keyBy, mapAsync, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { mapAsync } from 'es-toolkit/array/mapAsync';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { ServiceError } from '../../http/service-error';
 import {

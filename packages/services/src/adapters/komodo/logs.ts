@@ -1,4 +1,5 @@
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { ServiceError } from '../../http/service-error';
 import type { ContainerReference, LogLine } from '../../model/container-host';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { formatId } from '@dev/fake-services/jellyfin/ids';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { HttpRequest } from '../../http/http-request';
 import type { ItemScope, ViewerScope } from '../../model/media-server';

@@ -1,4 +1,6 @@
-import { groupBy, orderBy, uniqBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as fc from 'fast-check';
 
 import { storeVideoFile } from '@dev/fake-services/state/pipeline';

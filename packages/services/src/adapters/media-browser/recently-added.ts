@@ -1,4 +1,5 @@
-import { compact, keyBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import type { LibraryTitle } from '../../model/media-server';
 import { EPISODES_PER_TITLE, selectNewestAdditions } from '../media-server/additions';

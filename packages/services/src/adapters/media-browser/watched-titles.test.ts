@@ -1,4 +1,5 @@
-import { range, sumBy } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 
 import { createFakeStack } from '@dev/fake-services/fake-stack';

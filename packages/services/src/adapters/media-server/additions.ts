@@ -1,4 +1,5 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 /** Episodes arrive a season at a time, so one title in the row takes this many episodes on average. */
 export const EPISODES_PER_TITLE = 10;

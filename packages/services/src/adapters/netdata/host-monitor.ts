@@ -1,4 +1,5 @@
-import { sortBy, sum } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { HostMonitor, HostSample } from '../../model/host-monitor';
 import { BYTES_PER_MEBIBYTE } from '../../parsing/byte-units';

@@ -1,4 +1,5 @@
-import { sortBy, zip } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { zip } from 'es-toolkit/array/zip';
 import { z } from 'zod';
 
 import {

@@ -1,4 +1,5 @@
-import { inRange, isEqual } from 'es-toolkit';
+import { inRange } from 'es-toolkit/math/inRange';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { NzbgetApi } from './api';
 import type { Group, HistoryEntry } from './schemas';

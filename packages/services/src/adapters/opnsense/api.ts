@@ -1,4 +1,5 @@
-import { camelCase, flatMapAsync } from 'es-toolkit';
+import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
+import { camelCase } from 'es-toolkit/string/camelCase';
 import type { z } from 'zod';
 
 import { withBasicAuthentication } from '../../http/basic-auth-client';

@@ -1,4 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { NetworkDevice } from '../../model/network-controller';
 import type { ArpEntry, Lease } from './schemas';

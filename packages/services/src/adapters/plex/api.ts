@@ -1,4 +1,5 @@
-import { attempt, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import type { HttpClient } from '../../http/http-client';

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import type { HttpClient } from '../../http/http-client';
 import { CLIENT_NAME, type Device } from '../../model/device';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { z } from 'zod';
 
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';

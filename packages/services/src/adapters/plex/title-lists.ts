@@ -1,4 +1,9 @@
-import { compact, groupBy, keyBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HttpClient } from '../../http/http-client';
 import type { LibraryTitle, PlayableItem, WatchedTitle } from '../../model/media-server';

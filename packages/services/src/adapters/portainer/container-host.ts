@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { ServiceError } from '../../http/service-error';
 import type { ContainerHost, UpdateBlocker } from '../../model/container-host';

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';

@@ -1,4 +1,4 @@
-import { isEmptyObject } from 'es-toolkit';
+import { isEmptyObject } from 'es-toolkit/predicate/isEmptyObject';
 
 import { ServiceError } from '../../http/service-error';
 import { defineService } from '../../model/service-definition';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Pool, PoolHealth } from '../../model/storage-host';
 import { createPoolUsage, mapZfsHealth } from '../server/pool-mapping';

@@ -1,4 +1,4 @@
-import { limitAsync } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 import type { Drive, StorageHost } from '../../model/storage-host';
 import { readIfAvailable } from '../server/read-if-available';

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { readCookieHeader } from '../../http/cookies';
 import type { HttpClient } from '../../http/http-client';

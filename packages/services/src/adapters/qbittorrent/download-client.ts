@@ -1,4 +1,4 @@
-import { limitAsync } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 import { ServiceError } from '../../http/service-error';
 import type { DownloadClient, DownloadItem } from '../../model/download-client';

@@ -1,4 +1,7 @@
-import { difference, isEqual, mapValues, pickBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as fc from 'fast-check';
 
 import { mainDataSchema } from './schemas';

@@ -1,4 +1,6 @@
-import { chunk, compact, without } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { compact } from 'es-toolkit/array/compact';
+import { without } from 'es-toolkit/array/without';
 
 import type { DownloadClient, DownloadItem } from '../../model/download-client';
 import { createListReconciler } from '../download-client/download-identity';

@@ -1,4 +1,4 @@
-import { isNotNil } from 'es-toolkit';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 
 import type { DownloadClientStatus, DownloadItem, DownloadPhase, DownloadState } from '../../model/download-client';
 import { BYTES_PER_GIBIBYTE, BYTES_PER_KIBIBYTE, BYTES_PER_MEBIBYTE } from '../../parsing/byte-units';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { readCookieHeader } from '../../http/cookies';
 import type { HttpClient } from '../../http/http-client';

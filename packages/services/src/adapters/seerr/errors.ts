@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { HttpResponse } from '../../http/response-failure';
 import { ServiceError, type ServiceErrorKind, type ServiceErrorReason } from '../../http/service-error';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { ImageReference } from '../../model/image';
 import type { CatalogSeason, CatalogTitle, CatalogTitleDetail, MediaRequest } from '../../model/request-manager';

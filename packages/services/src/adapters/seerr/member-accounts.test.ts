@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { type ConnectionOptions, overrideResponse } from '@test/adapters/connect-fake-server';
 import { connectSeerr, MEMBER_CREDENTIALS } from '@test/adapters/seerr';

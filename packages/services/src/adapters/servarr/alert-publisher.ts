@@ -1,5 +1,5 @@
 import { INBOX_LINK } from '@media-control/companion-protocol/alert-links';
-import { trimEnd } from 'es-toolkit';
+import { trimEnd } from 'es-toolkit/string/trimEnd';
 import { z } from 'zod';
 
 import { SERVICE_MESSAGE_TAG } from '../../alerts/ntfy';

@@ -1,4 +1,5 @@
-import { compact, orderBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { HistoryEvent } from '../../model/library-manager';
 import { getClientDownloadId, normaliseEpisodes } from './mapping';

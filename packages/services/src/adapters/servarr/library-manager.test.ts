@@ -1,4 +1,5 @@
-import { delay, invariant } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Hono } from 'hono';
 
 import { connectManager, connectStubManager } from '@test/adapters/servarr';

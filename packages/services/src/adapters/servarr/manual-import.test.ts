@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { Hono } from 'hono';
 
 import { completeTorrent } from '@dev/fake-services/state/torrents';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { z } from 'zod';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';

@@ -1,4 +1,7 @@
-import { compact, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Release } from '../../model/library-manager';
 import type { EpisodeNumber, MediaFile, StoredTitle, Title } from '../../model/title';

@@ -1,4 +1,6 @@
-import { clamp, compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { DownloadState } from '../../model/download-client';
 import type { QueueRecord } from './schemas';

@@ -1,4 +1,8 @@
-import { chunk, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 import { Hono } from 'hono';
 

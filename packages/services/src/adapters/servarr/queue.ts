@@ -1,4 +1,7 @@
-import { compact, groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { z } from 'zod';
 
 import type { QueryParameters } from '../../http/query-string';

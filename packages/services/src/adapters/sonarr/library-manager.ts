@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { LibraryManager, LookupTitle } from '../../model/library-manager';
 import type { TitleIdentity } from '../../model/title';

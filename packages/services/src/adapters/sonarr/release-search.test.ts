@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { deleteVideoFiles } from '@dev/fake-services/state/library';
 import { connectManager } from '@test/adapters/servarr';

@@ -1,4 +1,4 @@
-import { capitalize } from 'es-toolkit';
+import { capitalize } from 'es-toolkit/string/capitalize';
 
 import type { Drive, DriveHealth, Pool, PoolHealth, StorageHost } from '../../model/storage-host';
 import { assessDriveHealth } from '../../rules/drive-health';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { overrideAllResponses } from '@test/adapters/override-all-responses';
 import { connectTransmission } from '@test/adapters/transmission';

@@ -1,4 +1,7 @@
-import { compact, inRange, limitAsync, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { inRange } from 'es-toolkit/math/inRange';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 import type { DownloadClient, DownloadItem } from '../../model/download-client';
 import { listPausedIds, listRunningIds } from '../download-client/download-selection';

@@ -1,4 +1,4 @@
-import { zipObject } from 'es-toolkit';
+import { zipObject } from 'es-toolkit/array/zipObject';
 import { z } from 'zod';
 
 import {

@@ -1,4 +1,5 @@
-import { isEqual, keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as fc from 'fast-check';
 
 import { connectTransmission } from '@test/adapters/transmission';

@@ -1,4 +1,5 @@
-import { limitAsync, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { z } from 'zod';
 
 import { hasErrorKind, ServiceError } from '../../http/service-error';

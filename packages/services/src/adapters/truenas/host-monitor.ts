@@ -1,4 +1,5 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HostMonitor, HostSample } from '../../model/host-monitor';
 import { isPhysicalInterface } from '../server/network-interfaces';

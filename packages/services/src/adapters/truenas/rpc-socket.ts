@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { HttpClient } from '../../http/http-client';
 import { ServiceError } from '../../http/service-error';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { StorageHost } from '../../model/storage-host';
 import { makeRowList } from '../../parsing/tolerant-schemas';

@@ -1,4 +1,5 @@
-import { compact, differenceBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { DeviceKind, NetworkDevice } from '../../model/network-controller';
 import type { Client, Equipment } from './account-schemas';

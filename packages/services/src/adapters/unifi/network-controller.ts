@@ -1,4 +1,4 @@
-import { flatMapAsync } from 'es-toolkit';
+import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
 
 import type { NetworkController } from '../../model/network-controller';
 import type { UnifiApi } from './api';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Container, ContainerAction, ContainerState, UpdateBlocker } from '../../model/container-host';
 import { parseStatusText } from '../container-host/status-text';

@@ -1,4 +1,6 @@
-import { attempt, attemptAsync, delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { attempt } from 'es-toolkit/util/attempt';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { ServiceError } from '../../http/service-error';
 import type { Socket } from '../../http/socket-transport';

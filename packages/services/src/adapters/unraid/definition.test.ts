@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import { connectFakeServer, type ConnectionOptions } from '@test/adapters/connect-fake-server';
 import { createFakeUnraid, type FakeUnraidOptions, UNRAID_CONTAINER_ID } from '@test/fakes/fake-unraid';

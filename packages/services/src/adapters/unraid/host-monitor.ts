@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HostMonitor } from '../../model/host-monitor';
 import { cacheResults } from '../server/cache-results';

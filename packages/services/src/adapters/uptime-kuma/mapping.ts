@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { Monitor, MonitorStatus } from '../../model/uptime-monitor';
 import type { MetricSample } from './parse-metrics';

@@ -1,5 +1,6 @@
 import type { Alert, AlertOf } from '@media-control/companion-protocol/alerts';
-import { sortBy, unionBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { type EpisodeNumber, isSameTitle } from '../../model/title';
 

@@ -1,5 +1,5 @@
 import type { ThresholdMetric, Thresholds } from '@media-control/companion-protocol/alerts';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { Host } from '../../model/host-monitor';
 import type { Pool } from '../../model/storage-host';

@@ -1,4 +1,6 @@
-import { compact, invariant, without } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { without } from 'es-toolkit/array/without';
+import { invariant } from 'es-toolkit/util/invariant';
 
 import { detectMissingCategory } from './category-rule';
 import { detectAllTorrentsStalled, detectDiskFull, detectStorageOffline } from './client-rules';

@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Evidence } from './diagnosis';
 import type { DownloadContext } from './snapshot';

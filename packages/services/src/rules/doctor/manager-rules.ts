@@ -1,4 +1,5 @@
-import { minBy, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { SharedRuleResult } from './diagnosis';
 import { collectMessages } from './evidence';
