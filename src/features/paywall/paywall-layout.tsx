@@ -16,8 +16,15 @@ import { BenefitList } from './benefit-list';
 
 const OPAQUE_HEADER_OFFSET = 40;
 
+interface PaywallLayoutProps {
+  headline: string;
+  /** Shown below the scroll view. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** Artwork, `headline` and the benefits above `children`. The artwork takes the height that is left over. */
-export function PaywallLayout({ headline, children }: { headline: string; children: ReactNode }): ReactNode {
+export function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): ReactNode {
   const productName = useI18n().formatMessage('paywall.productName');
   const widthStyle = useContentWidthStyle('readable');
   const { isPastThreshold, onScroll } = useScrollThreshold(OPAQUE_HEADER_OFFSET);
@@ -43,6 +50,7 @@ export function PaywallLayout({ headline, children }: { headline: string; childr
           {children}
         </View>
       </ScrollScreen>
+      {footer}
     </>
   );
 }

@@ -7,8 +7,10 @@ import { useI18n } from '@/i18n/use-i18n';
 import { CurrentPlan } from './current-plan';
 import { PAID_FEATURES } from './paid-features';
 import { PaywallLayout } from './paywall-layout';
+import { PurchaseFooter } from './purchase-footer';
 import { PurchaseOptions } from './purchase-options';
 import { useCheckout } from './use-checkout';
+import { usePlans } from './use-plans';
 
 export function PaywallScreen(): ReactNode {
   const { formatMessage } = useI18n();
@@ -16,9 +18,11 @@ export function PaywallScreen(): ReactNode {
   const entitlement = useRuntimeState((state) => state.entitlement);
   // A purchase unmounts PurchaseOptions before the checkout has closed the screen, so its state is held here.
   const checkout = useCheckout();
+  const isPro = entitlement.tier === 'pro';
+  const plans = usePlans({ isEnabled: !isPro });
   const feature = PAID_FEATURES.find(({ id }) => id === routeParameters.feature);
 
-  if (entitlement.tier === 'pro') {
+  if (isPro) {
     return (
       <PaywallLayout headline={formatMessage('paywall.pro.headline')}>
         <CurrentPlan entitlement={entitlement} />
@@ -26,8 +30,11 @@ export function PaywallScreen(): ReactNode {
     );
   }
   return (
-    <PaywallLayout headline={formatMessage(feature ? `paywall.${feature.id}.headline` : 'paywall.headline')}>
-      <PurchaseOptions checkout={checkout} />
+    <PaywallLayout
+      headline={formatMessage(feature ? `paywall.${feature.id}.headline` : 'paywall.headline')}
+      footer={plans.selectedOffering && <PurchaseFooter offering={plans.selectedOffering} checkout={checkout} />}
+    >
+      <PurchaseOptions plans={plans} checkout={checkout} />
     </PaywallLayout>
   );
 }

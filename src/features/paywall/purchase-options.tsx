@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useRuntime } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
 import { PRODUCT_KINDS } from '@/platform/entitlement/products';
 import { Button } from '@/ui/components/controls/button';
@@ -15,25 +13,19 @@ import { CheckoutBanner } from './checkout-banner';
 import { LegalLinks } from './legal-links';
 import { PlanPicker } from './plan-picker';
 import type { Checkout } from './use-checkout';
+import type { Plans } from './use-plans';
 
-export function PurchaseOptions({ checkout }: { checkout: Checkout }): ReactNode {
-  const { entitlementProvider } = useRuntime().platform;
+export function PurchaseOptions({ plans, checkout }: { plans: Plans; checkout: Checkout }): ReactNode {
   const { formatMessage } = useI18n();
-  const offeringsQuery = useQuery({ queryKey: ['offerings'], queryFn: () => entitlementProvider.getOfferings() });
-  const offerings = offeringsQuery.data ?? [];
   const { runningAction, failure, startAction } = checkout;
 
   return (
     <>
-      {offerings.length > 0 ? (
-        <PlanPicker offerings={offerings} checkout={checkout} />
+      {plans.offerings.length > 0 ? (
+        <PlanPicker plans={plans} isBusy={runningAction !== undefined} />
       ) : (
         <>
-          {offeringsQuery.isFetching ? (
-            <PlanSkeleton />
-          ) : (
-            <StoreErrorMessage onRetry={() => void offeringsQuery.refetch()} />
-          )}
+          {plans.isLoading ? <PlanSkeleton /> : <StoreErrorMessage onRetry={plans.reloadOfferings} />}
           {failure === 'nothingToRestore' && <CheckoutBanner failure={failure} />}
         </>
       )}
