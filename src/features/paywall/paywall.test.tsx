@@ -5,6 +5,7 @@ import { createSamplePlatform } from '@test/connected-platform';
 import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
 import { renderApp } from '@test/render-app';
 import { pressButton } from '@test/screen-actions';
+import { createDeviceWithRadarr } from '@test/service-device';
 
 const SUBSCRIBE_BUTTON = 'Subscribe for £14.99 a year';
 const SUBSCRIPTION: Entitlement = { tier: 'pro', source: 'monthly', expiresAtMs: null };
@@ -46,6 +47,17 @@ test('a purchase returns to the previous screen with Pro', async () => {
 
   expect(await screen.findByRole('button', { name: /^Pro.*Annual subscription/ })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/settings');
+});
+
+test('a purchase from the service picker continues to the form of the selected service', async () => {
+  const { platform } = await createDeviceWithRadarr();
+  const app = await renderApp({ platform, initialUrl: '/services' });
+  await pressButton(/^Sonarr/);
+
+  await pressButton(SUBSCRIBE_BUTTON);
+
+  expect(await screen.findByLabelText('At home')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/services/add/sonarr');
 });
 
 test.each([

@@ -1,11 +1,8 @@
-import type { ServiceType } from '@media-control/services/registry';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 
 import { isCompanion } from '@/connections/companion-service';
-import { canAddService } from '@/connections/entitlement';
-import { useRuntimeState } from '@/connections/runtime-context';
 import { ScanCodeRow } from '@/features/scanner/scan-code-row';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
@@ -18,21 +15,18 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { ServiceLogo } from '../service-logo';
 import { listServiceGroups } from './service-groups';
+import { useOpenServiceForm } from './use-open-service-form';
 
 export function ServicePickerScreen(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { capability } = useLocalSearchParams<{ capability?: string }>();
-  const isWithinLimit = useRuntimeState(canAddService);
+  const openServiceForm = useOpenServiceForm();
   const [query, setQuery] = useState('');
   const groups = listServiceGroups({ query, capability }, formatMessage);
 
   function openScanner(): void {
     router.replace('/scanner');
-  }
-
-  function selectType(type: ServiceType): void {
-    router.push(isWithinLimit ? `/services/add/${type}` : '/paywall?feature=services');
   }
 
   return (
@@ -54,7 +48,7 @@ export function ServicePickerScreen(): ReactNode {
                   leading={<ServiceLogo type={type} />}
                   title={displayName}
                   subtitle={formatMessage(`service.${type}.description`)}
-                  onPress={isCompanion({ type }) ? openScanner : () => selectType(type)}
+                  onPress={isCompanion({ type }) ? openScanner : () => openServiceForm(type)}
                 />
               ))}
             </ListGroup>
