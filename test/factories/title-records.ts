@@ -93,7 +93,7 @@ export function createManagerRecord({
       ...title,
     },
     downloads: [],
-    isQueueKnown: true,
+    queueStatus: 'loaded',
     history: [],
     ...overrides,
   };

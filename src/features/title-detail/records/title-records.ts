@@ -18,8 +18,8 @@ export interface ManagerRecord {
   service: Service;
   title: ManagedTitleDetail;
   downloads: TitleDownload[];
-  /** False until the manager has listed its queue. Until then, an empty `downloads` proves nothing. */
-  isQueueKnown: boolean;
+  /** An empty `downloads` is conclusive only when this is `loaded`. */
+  queueStatus: 'loading' | 'loaded' | 'failed';
   /** Newest first. */
   history: HistoryEvent[];
   /** When this device last started an automatic search for any part of the title. */

@@ -19,6 +19,13 @@ interface ManagerState extends Pick<TitleRecords, 'managers' | 'managerRecords'>
   results: ServiceResult<unknown>[];
 }
 
+function getQueueStatus(result: ServiceResult<unknown> | undefined): ManagerRecord['queueStatus'] {
+  if (result?.data !== undefined) {
+    return 'loaded';
+  }
+  return result?.error ? 'failed' : 'loading';
+}
+
 function mapIndexEntry(entry: IndexEntry): ManagedTitleDetail {
   return { isMonitored: false, fileStatus: 'missing', sizeBytes: 0, ...entry, seasons: [] };
 }
@@ -43,7 +50,7 @@ function useTitleDownloads(
   return heldTitles.map((heldTitle, index) => ({
     ...heldTitle,
     downloads: selectTitleDownloads(entries, heldTitle.title),
-    isQueueKnown: queueResults[index]?.data !== undefined,
+    queueStatus: getQueueStatus(queueResults[index]),
   }));
 }
 

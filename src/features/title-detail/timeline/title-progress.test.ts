@@ -84,6 +84,15 @@ describe('searches', () => {
     expect(findProgress({ managerRecords })?.status).toBe(expectedStatus);
   });
 
+  test.each([
+    ['loading', 'approved'],
+    ['failed', 'queueUnknown'],
+  ] as const)('a missing title with queueStatus %s gives %s', (queueStatus, expectedStatus) => {
+    const managerRecords = [createManagerRecord({ queueStatus })];
+
+    expect(findProgress({ managerRecords })?.status).toBe(expectedStatus);
+  });
+
   test('a series with some files is searching while a requested season has none', () => {
     const catalogRecord = createRequestedRecord({ mediaType: 'tv', seasons: [2] });
     const managerRecords = [createManagerRecord({ title: { fileStatus: 'partial' } })];

@@ -46,6 +46,13 @@ export interface TitleProgress {
   libraryRecord?: LibraryRecord;
 }
 
+/** While the queue loads, the title keeps the status that it had before its manager listed it. */
+const SEARCH_STATUSES: Record<ManagerRecord['queueStatus'], ProgressStatus> = {
+  loading: 'approved',
+  loaded: 'searching',
+  failed: 'queueUnknown',
+};
+
 /** Of several downloads, the timeline follows the one with the lowest `rank`. */
 const DOWNLOAD_STATUSES: Record<DownloadState, { status: ProgressStatus; rank: number }> = {
   downloading: { status: 'downloading', rank: 0 },
@@ -108,11 +115,7 @@ function findSearchProgress(records: TitleRecords, nowMs: number): TitleProgress
       ({ title }) => title.fileStatus === 'missing' || (title.fileStatus === 'partial' && request !== undefined),
     );
   if (searchingRecord) {
-    return {
-      status: searchingRecord.isQueueKnown ? 'searching' : 'queueUnknown',
-      request,
-      managerRecord: searchingRecord,
-    };
+    return { status: SEARCH_STATUSES[searchingRecord.queueStatus], request, managerRecord: searchingRecord };
   }
 
   const unreleasedRecord = monitoredRecords.find(({ title }) => title.fileStatus === 'unreleased');
