@@ -15,6 +15,9 @@ import { usePlaybackState } from '../session-context';
 import { usePlayerLayout } from '../use-player-layout';
 import { PICKER_NAMES, type PickerName } from './picker-options';
 
+/** Four labels share the width of a phone. */
+const MAX_FONT_SCALE = 1.3;
+
 const PICKER_ICONS: Record<PickerName, IconComponent> = {
   subtitles: Captions,
   audio: AudioLines,
@@ -51,7 +54,13 @@ export function PickerButtons({ onOpenPicker }: { onOpenPicker: (name: PickerNam
             style={[styles.button, isWide ? styles.compactButton : styles.stretchedButton]}
           >
             <Icon icon={PICKER_ICONS[name]} size={22} color={color} />
-            <Text variant="footnoteStrong" color={color} numberOfLines={1}>
+            <Text
+              variant="footnoteStrong"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {formatMessage(`player.picker.${name}`)}
             </Text>
           </Pressable>
