@@ -9,9 +9,11 @@ function BridgedImage({ image, ...props }: ImageProps & { image: RemoteImage }):
     loadRemoteImage(image).then(setObjectUrl, (error: unknown) => props.onError?.({ error: String(error) }));
   });
 
+  // A source gains its headers once its service's route is known, possibly before the request without them has failed.
+  const headersKey = JSON.stringify(image.headers);
   useEffect(() => {
     loadImage();
-  }, []);
+  }, [headersKey]);
 
   return <Image {...props} source={objectUrl} />;
 }

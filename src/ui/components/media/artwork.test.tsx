@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 
@@ -49,6 +50,16 @@ test('loads the same URI again once it has headers', async () => {
   await failImageLoad();
 
   await screen.rerender(<Poster uri="http://radarr.test/1.jpg" headers={{ 'x-api-key': 'key' }} />);
+
+  expect(screen.getByTestId('image', INCLUDE_HIDDEN)).toBeOnTheScreen();
+});
+
+test('loads a failed image again when the app returns to the foreground', async () => {
+  await render(<Poster uri="http://jellyfin.test/1.jpg" />);
+  await failImageLoad();
+  await act(() => focusManager.setFocused(false));
+
+  await act(() => focusManager.setFocused(true));
 
   expect(screen.getByTestId('image', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });

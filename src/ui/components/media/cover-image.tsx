@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import type { ImageProps, ImageSource } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useNativeViews } from '../../native-views/native-views';
 import { durationsMs } from '../../theme/tokens';
@@ -23,6 +24,18 @@ export function CoverImage({ source, fallback, ...imageProps }: CoverImageProps)
   const { uri, headers, cacheKey }: ImageSource = typeof source === 'number' ? { uri: String(source) } : (source ?? {});
   // A source gains its headers once its service's route is known, and a server refuses it until then.
   const requestKey = JSON.stringify([uri, headers]);
+
+  // A tab stays mounted for days, so a failed image is requested again when the app returns to the foreground.
+  useEffect(() => {
+    if (failedRequestKey === undefined) {
+      return;
+    }
+    return focusManager.subscribe((isInForeground) => {
+      if (isInForeground) {
+        setFailedRequestKey(undefined);
+      }
+    });
+  }, [failedRequestKey]);
 
   if (uri === undefined || requestKey === failedRequestKey) {
     return fallback;
