@@ -1,7 +1,6 @@
-module.exports = (api) => {
-  api.cache(true);
-  return {
-    presets: ['babel-preset-expo'],
-    plugins: [['react-native-unistyles/plugin', { root: '../src' }]],
-  };
-};
+const createAppConfig = require('../babel.config');
+
+module.exports = (api) => ({
+  ...createAppConfig(api),
+  plugins: [['react-native-unistyles/plugin', { root: '../src' }]],
+});

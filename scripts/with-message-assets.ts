@@ -14,6 +14,6 @@ export function withMessageAssets(config: MetroConfig): MetroConfig {
   for (const locale of LOCALES) {
     writeFileSync(path.join(OUTPUT_DIRECTORY, `${locale}.arb`), JSON.stringify(getCatalogMessages(locale)));
   }
-  const assetExts = [...(config.resolver?.assetExts ?? []), 'arb'];
+  const assetExts = [...config.resolver.assetExts, 'arb'];
   return { ...config, resolver: { ...config.resolver, assetExts } };
 }

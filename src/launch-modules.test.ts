@@ -11,7 +11,9 @@ const staticImportsPlugin: Plugin = {
   name: 'static-imports',
   setup: (pluginBuild) =>
     pluginBuild.onResolve({ filter: /./ }, ({ kind, path: specifier }) =>
-      kind === 'dynamic-import' || !PROJECT_IMPORT.test(specifier) ? { external: true } : undefined,
+      kind === 'dynamic-import' || specifier.endsWith('.arb') || !PROJECT_IMPORT.test(specifier)
+        ? { external: true }
+        : undefined,
     ),
 };
 

@@ -4,8 +4,8 @@ import { range } from 'es-toolkit/math/range';
 import { startLocalCompanion } from '@dev/companion/start-dev-companion';
 import { createNodeHttpClient } from '@dev/node/node-adapter';
 import { fetchErrorCode } from '@test/companion/companion-client';
-import { decodePairingCode } from '@test/companion/decode-pairing-code';
 import { defineCompanionTests } from '@test/companion/companion-suite';
+import { decodePairingCode } from '@test/companion/decode-pairing-code';
 import { startFakeEngine } from '@test/companion/start-fake-engine';
 import { createServerGroup } from '@test/servers/server-group';
 

@@ -3,7 +3,12 @@ import { ANIME_MANAGER, type Manager, MOVIE_4K_MANAGER, SERIES_MANAGER } from '.
 
 const SCIENCE_FICTION_GENRE_ID = 878;
 
-function createTarget({ mediaType, serverId, profiles }: Manager) {
+interface RuleTarget extends Pick<Manager, 'mediaType' | 'serverId'> {
+  serviceId: string;
+  qualityProfileId: number;
+}
+
+function createTarget({ mediaType, serverId, profiles }: Manager): RuleTarget {
   return { mediaType, serviceId: SEERR.id, serverId, qualityProfileId: profiles[0].id };
 }
 

@@ -108,19 +108,26 @@ describe('the owner', () => {
     expect(stack.state.addedUsers).toEqual({ jellyfin: [], seerr: [] });
   });
 
-  test.each([
-    ['button', 'Create invite', '/family/add-member'],
-    ['button', 'Remove from family', '/family/member'],
-    ['switch', /approv/i, '/family'],
-    ['switch', 'Seerr', '/family'],
-  ] as const)('cannot use the %s %s while Seerr is offline', async (role, name, path) => {
+  async function openWithOfflineSeerr(path: string) {
     const { platform, setReachable } = await createConnectedPlatform(['seerr']);
     const { member } = await storeFamily(platform);
     setReachable('http://seerr.test', false);
-
     await renderApp({ platform, initialUrl: `${path}?memberId=${member.id}`, routeOverrides: EMPTY_HOME });
+  }
 
-    expect(await screen.findByRole(role, { name, disabled: true })).toBeOnTheScreen();
+  test.each([
+    ['Create invite', '/family/add-member'],
+    ['Remove from family', '/family/member'],
+  ])('cannot press %s while Seerr is offline', async (name, path) => {
+    await openWithOfflineSeerr(path);
+
+    expect(await screen.findByRole('button', { name, disabled: true })).toBeOnTheScreen();
+  });
+
+  test.each([/approv/i, 'Seerr'])('cannot change the switch %s while Seerr is offline', async (label) => {
+    await openWithOfflineSeerr('/family');
+
+    await waitFor(() => expect(screen.getByLabelText(label)).toBeDisabled());
   });
 
   test.each(['/family', '/family/member'])('cannot update accounts at %s while Seerr is offline', async (path) => {

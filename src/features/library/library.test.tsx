@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { noop } from 'es-toolkit/function/noop';
 
+import type { Platform } from '@/platform/platform';
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
 import { importDownload } from '@dev/fake-services/state/pipeline';
 import { createConnectedPlatform, createSamplePlatform, runEarlierLaunch } from '@test/connected-platform';
@@ -65,11 +66,17 @@ test('does not download a library again while its index is fresh', async () => {
   expect(requests.filter(({ url }) => url.includes('/api/v3/movie'))).toHaveLength(1);
 });
 
-test('shows the stored titles while a slow refresh runs', async () => {
-  const { platform } = await createIndexedPlatform(['radarr']);
+/** Returns the mock that receives each request for Radarr's library, and never answers it. */
+function suspendLibraryRequests(platform: Pick<Platform, 'httpTransport'>) {
   const { httpTransport } = platform;
   const readLibrary = jest.fn(() => new Promise<Response>(noop));
   platform.httpTransport = (request) => (request.url.includes('/v3/movie') ? readLibrary() : httpTransport(request));
+  return readLibrary;
+}
+
+test('shows the stored titles while a slow refresh runs', async () => {
+  const { platform } = await createIndexedPlatform(['radarr']);
+  const readLibrary = suspendLibraryRequests(platform);
   jest.useFakeTimers({ now: Date.now() + 60_000 });
 
   await openLibrary({ platform });

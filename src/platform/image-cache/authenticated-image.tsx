@@ -17,16 +17,17 @@ function KeyedImage({ source, onLoad, onError, ...imageProps }: ImageProps & { s
   const canDownload = Object.keys(headers).length > 0 && cacheKey !== downloadedKey;
   const needsDownload = canDownload && (cacheKey === evictedKey || !cachedImageKeys.has(cacheKey));
 
-  const downloadSource = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      await cacheImage(cacheKey, { uri, headers }, signal);
-      signal.throwIfAborted();
-      setDownloadedKey(cacheKey);
-    } catch (error) {
-      if (!signal.aborted) {
-        onError?.({ error: String(error) });
-      }
-    }
+  const downloadSource = useEffectEvent((signal: AbortSignal) => {
+    cacheImage(cacheKey, { uri, headers }, signal)
+      .then(() => {
+        signal.throwIfAborted();
+        setDownloadedKey(cacheKey);
+      })
+      .catch((error: unknown) => {
+        if (!signal.aborted) {
+          onError?.({ error: String(error) });
+        }
+      });
   });
 
   useEffect(() => {
@@ -34,7 +35,7 @@ function KeyedImage({ source, onLoad, onError, ...imageProps }: ImageProps & { s
       return;
     }
     const abortController = new AbortController();
-    void downloadSource(abortController.signal);
+    downloadSource(abortController.signal);
     return () => abortController.abort();
   }, [needsDownload, uri, cacheKey]);
 

@@ -27,8 +27,10 @@ export interface AdapterCall {
   prepareCall: (connection: Connection) => Promise<PerformCall>;
 }
 
-async function createExamples<Name extends CapabilityName>(capabilities: Partial<Capabilities>, capabilityName: Name) {
-  const capability: Capabilities[Name] | undefined = capabilities[capabilityName];
+async function createExamples<Name extends CapabilityName>(
+  capabilityName: Name,
+  capability: Capabilities[Name] | undefined,
+) {
   invariant(capability, `The adapter lacks capability ${capabilityName}`);
   const examples: Record<string, object> = await EXAMPLE_FACTORIES[capabilityName](capability);
   return new Map(Object.entries(examples).map(([methodName, options]) => [`${capabilityName}.${methodName}`, options]));
@@ -37,12 +39,12 @@ async function createExamples<Name extends CapabilityName>(capabilities: Partial
 /** Leaves out the optional methods that the adapter lacks. */
 async function listCapabilityCalls(adapter: Adapter, capabilityName: CapabilityName): Promise<AdapterCall[]> {
   const methods = getAdapterMethods(adapter, [capabilityName]);
-  return [...(await createExamples(adapter, capabilityName)).keys()]
+  return [...(await createExamples(capabilityName, adapter[capabilityName])).keys()]
     .filter((name) => methods.has(name))
     .map((name) => ({
       name,
       async prepareCall(healthyConnection) {
-        const options = (await createExamples(healthyConnection.adapter, capabilityName)).get(name);
+        const options = (await createExamples(capabilityName, healthyConnection.adapter[capabilityName])).get(name);
         return (connection, signal) =>
           getAdapterMethods(connection.adapter, [capabilityName]).get(name)?.({ ...options, signal });
       },

@@ -17,6 +17,14 @@ function getMaxDurationMs({ callName }: Trial): number {
   return (TASK_CALL_PATTERN.test(callName) ? TASK_TIMEOUT_MS : LONG_TIMEOUT_MS) + 90_000;
 }
 
+function exceedsMaxDuration(trial: Trial): boolean {
+  return trial.outcome !== 'aborted' && trial.durationMs > getMaxDurationMs(trial);
+}
+
+function isSuccessfulWrite(trial: Trial, faultName: string): boolean {
+  return isWrite(trial) && trial.fault.name === faultName && trial.outcome === 'success';
+}
+
 describe.each(SERVICE_VARIANTS)('$name', (variant) => {
   let reports: CallReport[];
 
@@ -32,9 +40,8 @@ describe.each(SERVICE_VARIANTS)('$name', (variant) => {
 
   test('every example that reaches the server succeeds without a fault', () => {
     const failedCalls = reports
-      .filter(
-        ({ trials, healthyResult }) => trials.length > 0 && !['success', 'aborted'].includes(healthyResult.outcome),
-      )
+      .filter(({ trials }) => trials.length > 0)
+      .filter(({ healthyResult }) => !['success', 'aborted'].includes(healthyResult.outcome))
       .map(({ callName, healthyResult }) => ({ callName, ...healthyResult }));
 
     expect(failedCalls).toEqual([]);
@@ -45,15 +52,11 @@ describe.each(SERVICE_VARIANTS)('$name', (variant) => {
   });
 
   test.each(['HTML page', 'status 500'])('no write succeeds on the fault "%s"', (faultName) => {
-    expect(
-      describeTrials((trial) => isWrite(trial) && trial.fault.name === faultName && trial.outcome === 'success'),
-    ).toEqual([]);
+    expect(describeTrials((trial) => isSuccessfulWrite(trial, faultName))).toEqual([]);
   });
 
   test('every call ends in bounded time', () => {
-    expect(
-      describeTrials((trial) => trial.outcome !== 'aborted' && trial.durationMs > getMaxDurationMs(trial)),
-    ).toEqual([]);
+    expect(describeTrials(exceedsMaxDuration)).toEqual([]);
   });
 
   test('no call reads on after a body has exceeded the size limit', () => {

@@ -38,7 +38,7 @@ function connectAdapter(
   definition: ServiceDefinition,
   server: HealthyServer,
   healthyTransport: HttpTransport = createHealthyTransport(server),
-  injector: FaultInjector = createFaultInjector(),
+  injector = createFaultInjector(),
 ): Connection {
   const transport = createFaultyHttpTransport(healthyTransport, injector);
   const context: AdapterContext = {

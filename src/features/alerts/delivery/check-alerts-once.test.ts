@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { toCalendarDate } from '@/features/calendar/dates';
 import { enableAlerts, saveNtfyPreferences } from '@test/alert-preferences';

@@ -52,7 +52,7 @@ export function PhotoPager({
       onScroll={({ nativeEvent }) =>
         onIndexChange(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, photoCount - 1))
       }
-      renderItem={({ item: photo }) => (
+      renderItem={({ item: photo }: { item: Photo | undefined }) => (
         <ZoomView
           layout={{ viewport, aspectRatio: photo?.aspectRatio ?? width / height }}
           isZoomed={isZoomed}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { PairingSection } from '@/features/companion/pairing-section';
-import { useI18n } from '@/i18n/use-i18n';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { FormScreen } from '@/ui/navigation/form-screen';
 
@@ -15,7 +14,6 @@ import { type ServiceFormOptions, useServiceForm } from './use-service-form';
 /** The form of Add Service and Edit Service, generated from the service's definition. */
 export function ServiceForm(options: ServiceFormOptions): ReactNode {
   const { editedService } = options;
-  const { formatMessage } = useI18n();
   const { form, fieldProps, hasTested, isTesting, isSaving, startTest, startSave, closeForm } = useServiceForm(options);
 
   const footer = (

@@ -19,8 +19,10 @@ export interface PressableProps extends Omit<NativePressableProps, ManagedProp> 
   children?: ReactNode;
 }
 
+type SelectionProps = Pick<ViewProps, 'accessibilityState' | 'aria-selected'> & { 'aria-pressed'?: boolean };
+
 /** iOS and Android have a selected state for every role. In ARIA, that of a button is `aria-pressed`. */
-function getSelectionProps(role: PressableProps['role'], isSelected: boolean | undefined) {
+function getSelectionProps(role: PressableProps['role'], isSelected: boolean | undefined): SelectionProps {
   return role === 'button'
     ? { accessibilityState: { selected: isSelected }, 'aria-pressed': isSelected }
     : { 'aria-selected': isSelected };

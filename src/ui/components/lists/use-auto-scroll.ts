@@ -1,7 +1,9 @@
+import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
+  type FrameInfo,
   measure,
   scrollTo,
   type SharedValue,
@@ -40,20 +42,25 @@ export function useAutoScroll(scrollViewRef: AnimatedRef<Animated.ScrollView>): 
   const distance = useSharedValue(0);
   const dragY = useSharedValue(0);
 
-  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
-    'worklet';
-    const measurements = origin.get();
-    if (measurements === null || timeSincePreviousFrame === null) {
-      return;
-    }
-    const { offset, list, viewport } = measurements;
-    const speed = MAX_SPEED_POINTS_PER_MS * getEdgeProximity(viewport, list.top + dragY.get());
-    const newDistance = clampScrollDistance(distance.get() + speed * timeSincePreviousFrame, list, viewport);
-    if (newDistance !== distance.get()) {
-      distance.set(newDistance);
-      scrollTo(scrollViewRef, 0, offset + newDistance, false);
-    }
-  }, false);
+  // Reanimated registers the callback on the UI thread again whenever its identity changes.
+  const scrollFrame = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const measurements = origin.get();
+      if (measurements === null || timeSincePreviousFrame === null) {
+        return;
+      }
+      const { offset, list, viewport } = measurements;
+      const speed = MAX_SPEED_POINTS_PER_MS * getEdgeProximity(viewport, list.top + dragY.get());
+      const newDistance = clampScrollDistance(distance.get() + speed * timeSincePreviousFrame, list, viewport);
+      if (newDistance !== distance.get()) {
+        distance.set(newDistance);
+        scrollTo(scrollViewRef, 0, offset + newDistance, false);
+      }
+    },
+    [distance, dragY, origin, scrollViewRef],
+  );
+  const { setActive } = useFrameCallback(scrollFrame, false);
 
   function startAutoScroll(list: VerticalRange): void {
     'worklet';

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
-import type { ImageProps, ImageSource } from 'expo-image';
+import type { ImageProps, ImageSource } from 'expo-ima
+ge';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useNativeViews } from '../../native-views/native-views';

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import { ServiceError } from '../../http/service-error';
 import type { MusicManager } from '../../model/music-manager';
@@ -10,7 +12,8 @@ import { lookupArtistSchema, musicRootFolderListSchema } from './schemas';
 type ArtistAddition = Pick<MusicManager, 'lookUpArtists' | 'getAddChoices' | 'addArtist'>;
 
 export function createArtistAddition(api: ServarrApi): ArtistAddition {
-  const fetchRootFolders = () => api.requestJson(musicRootFolderListSchema, { path: '/rootfolder' });
+  const fetchRootFolders = (): Promise<z.infer<typeof musicRootFolderListSchema>> =>
+    api.requestJson(musicRootFolderListSchema, { path: '/rootfolder' });
 
   return {
     lookUpArtists: ({ query }) =>
