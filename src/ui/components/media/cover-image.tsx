@@ -1,6 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import type { ImageProps, ImageSource } from 'expo-ima
-ge';
+import type { ImageProps, ImageSource } from 'expo-image';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useNativeViews } from '../../native-views/native-views';
