@@ -48,5 +48,6 @@ Object.assign(globalThis.expo.modules, {
     setValueWithKeyAsync: async (value: string, key: string) => secureStoreItems.set(key, value),
     deleteValueWithKeyAsync: async (key: string) => secureStoreItems.delete(key),
   },
+  ExpoUI: { getMaterialColors: () => ({}) },
   PinnedTls: {},
 });
