@@ -6,6 +6,7 @@ import { Text } from '../components/text';
 
 // The height of the native bar does not grow with the text.
 const MAX_FONT_SCALE = 1.15;
+const MAX_CAPTION_WIDTH = 220;
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (
@@ -22,6 +23,22 @@ export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: str
   );
 }
 
+/** The subtitle of a large title, as an item of the bar. */
+export function HeaderCaption({ text }: { text: string }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.caption}
+    >
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
+  caption: { maxWidth: MAX_CAPTION_WIDTH },
 });

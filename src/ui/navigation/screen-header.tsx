@@ -8,12 +8,12 @@ import type { Theme } from '../theme/themes';
 import { useIsWide } from '../theme/use-is-wide';
 import { CloseButton } from './close-button';
 import { DismissalContext } from './dismissal-context';
-import { HeaderTitle } from './header-title';
+import { HeaderCaption, HeaderTitle } from './header-title';
 import { IsInTabContext } from './navigation-metrics';
 
 interface ScreenHeaderProps {
   title: string;
-  /** Not shown under a large title, for which the native bar has no subtitle. */
+  /** A native large title has no subtitle, so a wide screen shows it before `trailing`, and a phone's tab omits it. */
   subtitle?: string;
   /**
    * `topLevel` has a large title and no back button while the tab bar or the sidebar leads to the screen.
@@ -87,12 +87,21 @@ export function ScreenHeader({
   const isOverlay = variant === 'overlay';
   const isOverArtwork = isOverlay && !isOpaque;
   const closeButton = dismissal === 'close' && <CloseButton isOverArtwork={isOverArtwork} />;
+  const trailingItems =
+    hasLargeTitle && isWide && subtitle !== undefined ? (
+      <>
+        <HeaderCaption text={subtitle} />
+        {trailing}
+      </>
+    ) : (
+      trailing
+    );
 
   // Options are merged into the previous ones, so `undefined` is what restores a platform default.
   const options: NativeStackNavigationOptions = {
     ...(hasLargeTitle ? createLargeTitleOptions(title, theme) : createTitleOptions(title, subtitle, theme)),
     ...(isOverArtwork && { headerTitle: '' }),
-    ...createButtonOptions(leading ?? closeButton, trailing),
+    ...createButtonOptions(leading ?? closeButton, trailingItems),
     headerBackVisible: hasLargeTitle ? false : undefined,
     headerTintColor: isOverArtwork ? theme.colors.onArtwork : theme.colors.text,
     headerUserInterfaceStyle: isOverArtwork ? 'dark' : undefined,
