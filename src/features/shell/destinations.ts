@@ -111,8 +111,20 @@ export const FAMILY_MODE_DESTINATION: Destination = {
 
 export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, ...COMMAND_DESTINATIONS, SETTINGS_DESTINATION];
 
+/** Maps `containers/logs` to `containers/index`. The companion's screens open from Containers too. */
+function getIndexRouteName(routeName: string): string {
+  const [directory, fileName] = routeName.split('/');
+  if (fileName === undefined) {
+    return routeName;
+  }
+  return directory === 'companion' ? 'containers/index' : `${directory}/index`;
+}
+
 function findDestination(routeName = ''): Destination | undefined {
-  return DESTINATIONS.find((destination) => [destination.routeName, getTabRouteName(destination)].includes(routeName));
+  const indexRouteName = getIndexRouteName(routeName);
+  return DESTINATIONS.find((destination) =>
+    [destination.routeName, getTabRouteName(destination)].includes(indexRouteName),
+  );
 }
 
 /** Undefined for a destination that cannot be a tab. */

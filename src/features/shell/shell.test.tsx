@@ -106,6 +106,15 @@ describe('on a wide window', () => {
 
     expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
   });
+
+  test.each([
+    { initialUrl: '/companion/stacks', expected: 'Containers' },
+    { initialUrl: '/settings/about', expected: 'Settings' },
+  ])('a deep link to $initialUrl selects $expected', async ({ initialUrl, expected }) => {
+    await renderSampleApp({ initialUrl });
+
+    expect(screen.getByRole('tab', { name: expected })).toBeSelected();
+  });
 });
 
 describe('after a failure', () => {
