@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Service } from '@/database/schema/services';
 import { type ContainerEntry, getUpdateAvailability } from '@/features/containers/container-entry';
 import { useContainerActions } from '@/features/containers/detail/use-container-actions';
+import { formatImageName } from '@/features/containers/format-image-name';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { joinLabels } from '@/ui/components/join-labels';
@@ -23,7 +24,7 @@ export function AvailableUpdateRow({ service, entry }: { service: Service; entry
   return (
     <ListRow
       title={name}
-      subtitle={image}
+      subtitle={formatImageName(image)}
       control={
         <Button
           {...action}

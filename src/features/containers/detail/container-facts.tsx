@@ -7,6 +7,7 @@ import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
 
 import type { ContainerProps } from '../container-route';
+import { formatImageName } from '../format-image-name';
 
 function formatPort({ hostPort, containerPort, protocol }: PublishedPort): string {
   return `${hostPort} → ${containerPort}/${protocol}`;
@@ -19,7 +20,7 @@ export function ContainerFacts({ service, entry: { container, environmentName } 
   return (
     <Section title={formatMessage('containers.facts.title')}>
       <ListGroup>
-        <ListRow title={formatMessage('containers.facts.image')} value={image} />
+        <ListRow title={formatMessage('containers.facts.image')} value={formatImageName(image)} />
         {stackName !== undefined && <ListRow title={formatMessage('containers.facts.stack')} value={stackName} />}
         <ListRow title={formatMessage('containers.facts.host')} value={environmentName ?? service.name} />
         {ports.length > 0 && (
