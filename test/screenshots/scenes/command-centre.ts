@@ -1,3 +1,4 @@
+import { createFakeProxmox } from '@test/fakes/fake-proxmox';
 import { createFakeUnraid } from '@test/fakes/fake-unraid';
 import { createFakeUptimeKuma } from '@test/fakes/fake-uptime-kuma';
 
@@ -19,6 +20,15 @@ defineScenes('command-centre', {
   oneService: { url: '/command', standaloneFake: uptimeKuma, steps: [waitForText(/^Blog/)] },
   noService: { url: '/command', seed: ['radarr'] },
   hostStats: { url: '/command', steps: [pressControl(/^atlas/)] },
+  hostStatsEmpty: {
+    url: '/host-stats',
+    standaloneFake: {
+      type: 'proxmox',
+      createFake: createFakeProxmox,
+      overrides: { '/api2/json/nodes': (context) => context.json({ data: [] }) },
+    },
+    steps: [waitForText('hostStats.empty.title')],
+  },
   hostStatsNoService: { url: '/host-stats', seed: ['radarr'] },
   uptime: { url: '/uptime' },
   loading: { url: '/command', standaloneFake: unraid, setup: [setAvailability('hanging')], isLoading: true },

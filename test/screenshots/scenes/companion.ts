@@ -1,3 +1,5 @@
+import type { LiveView } from '@/features/companion/live-views';
+
 import { controlCompanion, pairWithCompanion } from '../companion-steps';
 import { defineScenes } from '../define-scenes';
 import type { Scene } from '../scene';
@@ -8,8 +10,22 @@ const revokeDevices = controlCompanion(async ({ listDevices, revokeDevice }) =>
 );
 
 /** Opens `url` on a paired device. Its event stream stays open, so `steps` must wait for the content. */
-function createPairedScene(url: string, steps: Step[]): Scene {
-  return { url: '/scanner', seed: null, isLoading: true, steps: [...pairWithCompanion(), relaunchApp(url), ...steps] };
+function createPairedScene(url: string, steps: Step[], stepsAfterPairing: Step[] = []): Scene {
+  return {
+    url: '/scanner',
+    seed: null,
+    isLoading: true,
+    steps: [...pairWithCompanion(), ...stepsAfterPairing, relaunchApp(url), ...steps],
+  };
+}
+
+const clearEngine: Step = ({ fakeServices: { dockerEngine } }) => {
+  dockerEngine.containers.splice(0);
+  dockerEngine.volumes.splice(0);
+};
+
+function createEmptyScene(view: LiveView): Scene {
+  return createPairedScene(`/companion/${view}`, [revealText(`companion.${view}.empty.title`)], [clearEngine]);
 }
 
 defineScenes('companion', {
@@ -25,6 +41,9 @@ defineScenes('companion', {
       revealText('companion.updates.status.recreating'),
     ],
   },
+  stacksEmpty: createEmptyScene('stacks'),
+  volumesEmpty: createEmptyScene('volumes'),
+  updatesEmpty: createEmptyScene('updates'),
   noCompanion: { url: '/companion/stacks', seed: ['radarr'] },
   locked: { ...createPairedScene('/containers', [revealText('companion.locked.title')]), tier: 'free' },
   lockedTile: { ...createPairedScene('/command', [revealText('companion.locked.tileUnit')]), tier: 'free' },

@@ -1,3 +1,4 @@
+import { createFakeProxmox } from '@test/fakes/fake-proxmox';
 import { createFakeUnraid } from '@test/fakes/fake-unraid';
 
 import { defineScenes } from '../define-scenes';
@@ -19,6 +20,15 @@ defineScenes('storage', {
     steps: [fillField('serviceForm.address.local', 'http://127.0.0.1'), pressControl('serviceForm.test')],
   },
   degraded: { url: '/storage', standaloneFake, steps: [waitForText(/^disk2/)] },
+  empty: {
+    url: '/storage',
+    standaloneFake: {
+      type: 'proxmox',
+      createFake: createFakeProxmox,
+      overrides: { '/api2/json/nodes': (context) => context.json({ data: [] }) },
+    },
+    steps: [waitForText('storage.empty.title')],
+  },
   loading: { url: '/storage', standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url: '/storage', standaloneFake, setup: [setAvailability('refusing')] },
   offline: { url: '/storage', standaloneFake, steps: [waitForText(/^disk2/), ...reopenOffline()] },

@@ -34,6 +34,14 @@ defineScenes('virtual-machines', {
       createFake: () => createFakeProxmox({ permissions: { '/vms': { 'VM.Audit': 1 } } }),
     },
   },
+  empty: {
+    url,
+    standaloneFake: {
+      ...standaloneFake,
+      overrides: { '/api2/json/cluster/resources': (context) => context.json({ data: [] }) },
+    },
+    steps: [waitForText('machines.empty.title')],
+  },
   loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url, standaloneFake, setup: [setAvailability('refusing')] },
   offline: { url, standaloneFake, steps: [waitForText(/^pve-1/), ...reopenOffline()] },
