@@ -41,11 +41,12 @@ function StorageContent({ service, title, switcher }: CapabilityContentProps): R
   const pools = useServiceQuery(poolsQuery, target, { pollIntervalMs: POOL_POLL_INTERVAL_MS });
   const drives = useServiceQuery(drivesQuery, target, { pollIntervalMs: DRIVE_POLL_INTERVAL_MS });
   const paneDrive = usePaneDrive(drives.data);
-  const driveCount = drives.data && formatMessage('storage.driveCount', { count: drives.data.length });
+  const driveCount = drives.data?.length ?? 0;
+  const summary = driveCount > 0 ? formatMessage('storage.driveCount', { count: driveCount }) : undefined;
 
   return (
     <>
-      <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, driveCount])} />
+      <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, summary])} />
       <View style={styles.columns}>
         <View style={styles.list}>
           <ScrollScreen width="full" onRefresh={refreshQueries}>

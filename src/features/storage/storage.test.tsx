@@ -39,6 +39,12 @@ describe('on a wide screen', () => {
     return renderApp({ platform: await createSamplePlatform(), initialUrl: '/storage' });
   }
 
+  test('names the service and its drive count in the header', async () => {
+    await openWideStorage();
+
+    expect(await screen.findByText(/^TrueNAS\s·\s\d+ drives$/)).toBeOnTheScreen();
+  });
+
   test('starts with the drive that has a problem', async () => {
     await openWideStorage();
 
