@@ -6,7 +6,7 @@ import { type IndexedState, indexEntries, type IndexEntry } from '../schema/inde
 import type { Service } from '../schema/services';
 
 /** The number of entries in one statement. Encoding or parsing that many takes a few milliseconds. */
-export const ENTRY_BATCH_SIZE = 500;
+export const ENTRY_BATCH_SIZE = 250;
 
 /** One service's entries, as its selected viewer sees them. */
 export type IndexScope = Pick<Service, 'id' | 'viewerId'>;

@@ -15,18 +15,17 @@ type Dimension = 'mediaType' | 'year' | 'genre';
 
 /** The id that a manager gives every title: TVDB for a series and TMDB for a film. */
 function selectPrimaryId(tableName: string): SQL {
-  return sql.raw(`iif(${tableName}.entry ->> 'mediaType' = 'tv', ${tableName}.tvdb_id, ${tableName}.tmdb_id)`);
+  return sql.raw(`iif(${tableName}.media_type = 'tv', ${tableName}.tvdb_id, ${tableName}.tmdb_id)`);
 }
 
 /** An entry without the primary id takes it from an entry that shares another id. */
 function selectCopies(scopes: IndexScope[]): SQL {
   return sql`
-    select entry ->> 'mediaType' as media_type, entry ->> 'year' as year, entry -> 'genres' as genres,
-      entry ->> 'fileStatus' as file_status,
+    select media_type, year, genres, file_status,
       coalesce(
         ${selectPrimaryId('index_entries')},
         (select max(${selectPrimaryId('other')}) from ${indexEntries} as other
-          where other.entry ->> 'mediaType' = index_entries.entry ->> 'mediaType'
+          where other.media_type = index_entries.media_type
             and (other.tmdb_id = index_entries.tmdb_id
               or other.tvdb_id = index_entries.tvdb_id
               or other.imdb_id = index_entries.imdb_id)),
@@ -38,10 +37,9 @@ function selectCopies(scopes: IndexScope[]): SQL {
 
 /** Counts the titles that have a file. SQLite is faster at it than loading the entries, and runs off the JS thread. */
 export async function countStoredTitles(database: Queryable, scopes: IndexScope[]): Promise<TitleCounts> {
-  // Unless `copies` is materialised, SQLite sorts whole entries and parses each one twice.
-  // It takes a group's bare columns from the row that supplies max(), so a media server's row, with no file_status, wins.
+  // SQLite takes a group's bare columns from the row that supplies max(), so a media server's row, with no file_status, wins.
   const rows = await database.values<[dimension: Dimension, value: string, count: number]>(sql`
-    with copies as materialized (${selectCopies(scopes)}),
+    with copies as (${selectCopies(scopes)}),
       titles as (select media_type, year, genres, max(file_status is null) from copies
         where coalesce(file_status, 'complete') in ('complete', 'partial') group by title_key, media_type),
       genre_lists as (select genres, count(*) as title_count from titles group by genres)

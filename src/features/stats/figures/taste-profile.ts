@@ -28,16 +28,21 @@ export interface TasteProfile {
 
 type ResolveKey = (titleKey: string) => string;
 
-/** The returned function gives all copies that share any id the same key. */
+/** The returned function maps the key of a copy that lacks an id to the key of a copy that has it. */
 function createKeyResolver(records: WatchRecord[]): ResolveKey {
-  const sharedKeys = new Map<string, string>();
-  const resolveKey: ResolveKey = (key) => sharedKeys.get(key) ?? key;
+  const titleKeys = new Set(records.map(({ titleKey }) => titleKey));
+  const primaryKeys = new Map<string, string>();
   for (const { titleKey, secondaryKeys } of records) {
-    const sharedKey = resolveKey(secondaryKeys.find((key) => sharedKeys.has(key)) ?? titleKey);
-    sharedKeys.set(titleKey, sharedKey);
-    secondaryKeys.forEach((key) => sharedKeys.set(key, sharedKey));
+    for (const secondaryKey of secondaryKeys) {
+      if (titleKeys.has(secondaryKey)) {
+        primaryKeys.set(secondaryKey, titleKey);
+      }
+    }
   }
-  return resolveKey;
+  return function resolveKey(key) {
+    const primaryKey = primaryKeys.get(key);
+    return primaryKey === undefined ? key : resolveKey(primaryKey);
+  };
 }
 
 /** Servers often mirror each other's watch state, so a title counts once, with its longest time. */
