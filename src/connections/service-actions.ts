@@ -1,7 +1,9 @@
+import type { HostKey } from '@media-control/terminal/protocol';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Queryable } from '@/database/database';
 import { deleteCachedQueries } from '@/database/repositories/cached-query-repository';
+import { pinHostKey } from '@/database/repositories/host-key-repository';
 import { deleteServiceEntries } from '@/database/repositories/index-entry-repository';
 import { deleteService, updateService, upsertService } from '@/database/repositories/service-repository';
 import type { Route, Service } from '@/database/schema/services';
@@ -23,6 +25,8 @@ export interface ServiceDraft extends Pick<Service, 'type' | 'name' | 'addresses
   isLocalAddressVerified: boolean;
   /** The routes that refused the credential during the test. */
   refusedRoutes?: Route[];
+  /** The SSH host key that the user approved during the test. */
+  hostKey?: HostKey;
 }
 
 /** Whether `draft` signs in to the same server as `service`, with the same credential. */
@@ -55,13 +59,14 @@ export async function saveService(
     return 'limitReached';
   }
 
-  const { secrets, isLocalAddressVerified, refusedRoutes = [], ...fields } = draft;
+  const { secrets, isLocalAddressVerified, refusedRoutes = [], hostKey, ...fields } = draft;
   const keepsAccount = editedService !== undefined && (await isSameAccount(runtime, editedService, draft));
   const savedProfileId = await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
     const profileId = editedService?.profileId ?? (await getOrCreateOwnProfile(runtime, transaction)).id;
+    const id = editedService?.id ?? platform.generateUuid();
     await upsertService(transaction, {
       ...fields,
-      id: editedService?.id ?? platform.generateUuid(),
+      id,
       profileId,
       secretRef: await createSecretEntry(secrets),
       // Another credential may not be allowed to read the chosen viewer's watch state.
@@ -69,6 +74,9 @@ export async function saveService(
       refusedRoutes,
       createdAtMs: editedService?.createdAtMs ?? Date.now(),
     });
+    if (hostKey) {
+      await pinHostKey(transaction, id, hostKey);
+    }
     if (isLocalAddressVerified) {
       await networkTrust.trustCurrentNetwork(profileId, transaction);
     }

@@ -103,6 +103,33 @@ test('pins the host key, and authenticates to no other', async ({ page, sshd }) 
   });
 });
 
+test('proves the password in the form', async ({ page, sshd }) => {
+  await test.step('shows the fingerprint before any authentication', async () => {
+    await fillSshHost(page, sshd);
+    await fillField(page, 'Password', 'incorrect');
+    await pressButton(page, 'Test');
+    await expect(page.getByText(/^SHA256:/)).toHaveText(sshd.getFingerprint());
+    expect(await sshd.readLog()).not.toContain(AUTHENTICATION_ATTEMPT);
+  });
+
+  await test.step('reports a wrong password', async () => {
+    await pressButton(page, 'Trust and connect');
+    await expect(page.getByText('Unauthorised.')).toBeVisible();
+  });
+
+  await test.step('signs in with the corrected password', async () => {
+    await fillField(page, 'Password', SSH_PASSWORD);
+    await pressButton(page, 'Test again');
+    await expect(page.getByText(/^\d+\sms$/)).toBeVisible();
+    expect(await sshd.readLog()).toContain('Accepted password');
+  });
+
+  await test.step('opens the saved service without asking about the key again', async () => {
+    await saveServiceForm(page);
+    await expect(page.getByText('Connected · key verified')).toBeVisible();
+  });
+});
+
 test('signs in with a generated Ed25519 key', async ({ page, sshd }) => {
   await fillSshHost(page, sshd);
   await chooseSignIn(page, 'Key');

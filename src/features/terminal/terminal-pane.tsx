@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/connections/runtime-context';
 import type { Service } from '@/database/schema/services';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 
@@ -17,18 +15,7 @@ import type { TerminalSession } from './session/terminal-session';
 import { useTerminalSession } from './session/use-terminal-session';
 import { StatusPanel } from './status/status-panel';
 import { TerminalHeader } from './terminal-header';
-
-function TerminalPage({ session: { attachView, receiveMessage } }: { session: TerminalSession }): ReactNode {
-  const { platform } = useRuntime();
-  const { data: TerminalView } = useQuery({
-    queryKey: ['terminalView'],
-    queryFn: platform.loadTerminalView,
-    staleTime: 'static',
-    throwOnError: true,
-  });
-
-  return TerminalView && <TerminalView ref={attachView} onMessage={receiveMessage} />;
-}
+import { TerminalPage } from './terminal-page';
 
 /** One service's shell. While another is selected, it keeps its page and its size but draws nothing. */
 export function TerminalPane({ service, isSelected }: { service: Service; isSelected: boolean }): ReactNode {

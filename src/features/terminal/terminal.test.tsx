@@ -27,6 +27,18 @@ async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
+async function testPasswordForm() {
+  const device = await createSshPlatform({ drafts: [], hosts: ['atlas.test', 'other.test'] });
+  await renderApp({ platform: device.platform, initialUrl: '/services/add/ssh' });
+  await fillField('Name', 'atlas');
+  await fillField('At home', 'atlas.test');
+  await fillField('Username', 'alex');
+  await fillField('Password', 'secret');
+  await pressButton('Test');
+  await screen.findByText('SHA256:first');
+  return device;
+}
+
 test('labels the scripted shell as a sample', async () => {
   await openSampleTerminal();
 
@@ -120,6 +132,53 @@ test('signs in with a key that the form generated', async () => {
     type: 'authenticate',
     credentials: { username: 'alex', privateKey: SSH_KEY_PAIR.privateKey },
   });
+});
+
+test('Test sends no password when the host key is declined', async () => {
+  const { page } = await testPasswordForm();
+
+  await pressButton('Cancel');
+  await screen.findByText('You closed the connection to atlas.');
+
+  expect(JSON.stringify(page.receivedMessages)).not.toContain('secret');
+});
+
+test('does not save a password that Test saw refused', async () => {
+  const { page } = await testPasswordForm();
+  page.signInReply = { type: 'connectionEnded', reason: 'authenticationFailed' };
+  await pressButton('Trust and connect');
+  await screen.findByText('Unauthorised.');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Check your sign-in, then test again.')).toBeOnTheScreen();
+});
+
+test('does not pin an approved key for a host that replaced the tested one', async () => {
+  const { page } = await testPasswordForm();
+  await pressButton('Trust and connect');
+  await screen.findByRole('button', { name: 'Test again' });
+  page.hostKey = { keyType: 'ssh-rsa', fingerprint: 'SHA256:second' };
+
+  await fillField('At home', 'other.test');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Is this atlas?')).toBeOnTheScreen();
+});
+
+test('Test sends no password to a saved service whose host key has changed', async () => {
+  const { platform, page } = await createSshPlatform();
+  await renderApp({ platform, initialUrl: '/terminal' });
+  await pressButton('Trust and connect');
+  await screen.findByText('Connected · key verified');
+  await selectMenuItem('More actions', 'Service settings');
+  page.hostKey = { keyType: 'ssh-rsa', fingerprint: 'SHA256:second' };
+  page.receivedMessages = [];
+
+  await pressButton('Test');
+
+  expect(await screen.findByRole('button', { name: 'Trust the new key' })).toBeOnTheScreen();
+  expect(JSON.stringify(page.receivedMessages)).not.toContain('secret');
 });
 
 test('refuses a pasted public key', async () => {

@@ -46,11 +46,11 @@ export const sshMessages = defineMessages({
     es: 'No ha respondido ningún servidor SSH. Revisa la dirección y el puerto.',
     de: 'Kein SSH-Server hat geantwortet. Prüfe Adresse und Port.',
   },
-  'sshForm.testNote': {
-    en: 'Test only finds the server. Your sign-in is checked when the terminal opens.',
-    fr: 'Le test cherche seulement le serveur. Vos identifiants sont vérifiés à l’ouverture du terminal.',
-    es: 'La prueba solo busca el servidor. Tus credenciales se comprueban al abrir el terminal.',
-    de: 'Der Test sucht nur den Server. Deine Zugangsdaten werden beim Öffnen des Terminals geprüft.',
+  'sshForm.otherHostKey': {
+    en: 'This server’s key isn’t the one you trusted, so your sign-in wasn’t sent.',
+    fr: 'La clé de ce serveur n’est pas celle que vous avez approuvée. Vos identifiants n’ont donc pas été envoyés.',
+    es: 'La clave de este servidor no es la que aprobaste, así que tus credenciales no se han enviado.',
+    de: 'Dieser Server hat nicht den Schlüssel, dem du vertraust. Deine Zugangsdaten wurden daher nicht gesendet.',
   },
   'sshForm.passphraseHint': { en: 'Optional', fr: 'Facultative', es: 'Opcional', de: 'Optional' },
   'sshForm.key.generate': {

@@ -21,6 +21,8 @@ const fillForm: Step[] = [
   fillField('serviceForm.credential.username', 'alex'),
   pressControl('serviceForm.credential.sshPrompts'),
 ];
+const generateKey = [...fillForm, pressControl('serviceForm.credential.sshKey'), pressControl('sshForm.key.generate')];
+const testKey = [...generateKey, pressControl('serviceForm.test'), revealText('hostKey.trust')];
 const saveService = [
   ...fillForm,
   pressControl('common.save'),
@@ -58,13 +60,16 @@ defineScenes('terminal', {
   editCommands: { url, steps: [waitForPrompt, pressControl('common.edit')] },
   commandEditor: { url, steps: [waitForPrompt, pressControl('common.edit'), pressControl(/^Jellyfin log/)] },
   form: { ...formScene, steps: [pressControl('serviceForm.credential.sshKey')] },
-  generatedKey: {
+  generatedKey: { ...formScene, steps: [...generateKey, revealText(/authorized_keys/)] },
+  testHostKey: { ...formScene, steps: testKey },
+  testRefused: {
     ...formScene,
     steps: [
-      ...fillForm,
-      pressControl('serviceForm.credential.sshKey'),
-      pressControl('sshForm.key.generate'),
-      pressControl('serviceForm.test'),
+      ...testKey,
+      pressControl('hostKey.trust'),
+      fillField(/^Verification code/, '0'),
+      pressControl('common.continue'),
+      revealText('serviceForm.testAgain'),
       revealText(/authorized_keys/),
     ],
   },

@@ -10,7 +10,7 @@ export interface CandidateAddress extends ServiceAddress {
 }
 
 /** Everything in the form that the result of a test depends on. */
-export interface ConnectionSettings extends Pick<ServiceDraft, 'type' | 'authKind' | 'secrets'> {
+export interface ConnectionSettings extends Pick<ServiceDraft, 'type' | 'authKind' | 'secrets' | 'hostKey'> {
   addresses: Partial<Record<Route, CandidateAddress>>;
 }
 

@@ -8,16 +8,7 @@ import { Badge } from '@/ui/components/status/badge';
 
 import type { AddressResult } from './test-report';
 
-interface ResultBadgeProps {
-  result: AddressResult;
-  /** When false, a passed test only says that the server was found. */
-  isCredentialTested?: boolean;
-}
-
-export function ResultBadge({
-  result: { stage, status, probe },
-  isCredentialTested = true,
-}: ResultBadgeProps): ReactNode {
+export function ResultBadge({ result: { stage, status, probe } }: { result: AddressResult }): ReactNode {
   const { formatMessage } = useI18n();
 
   if (status === 'running') {
@@ -27,7 +18,6 @@ export function ResultBadge({
     return <Badge tone="danger" label={formatMessage('serviceTest.status.failed')} />;
   }
   const latency = formatMessage('serviceTest.latency', { latencyMs: probe.latencyMs });
-  const isSignedIn = status === 'passed' && isCredentialTested;
-  const label = isSignedIn ? latency : joinDetails([formatMessage('serviceTest.found'), latency]);
+  const label = status === 'passed' ? latency : joinDetails([formatMessage('serviceTest.found'), latency]);
   return <Badge tone="success" icon={Check} label={label} />;
 }

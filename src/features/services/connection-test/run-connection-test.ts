@@ -1,5 +1,6 @@
 import { hasErrorKind, ServiceError, toServiceError } from '@media-control/services/http/service-error';
 import { createMemorySessionStore, type SessionStore } from '@media-control/services/http/session';
+import type { RemoteShell } from '@media-control/services/model/remote-shell';
 import type { AdapterContext } from '@media-control/services/model/service-definition';
 import { getServiceDefinition } from '@media-control/services/registry';
 
@@ -24,10 +25,12 @@ interface TestOptions {
   wasCredentialRefused?: boolean;
   /** Ends the test of each address after its identity stage. */
   isProbeOnly?: boolean;
+  /** Signs in to the SSH server at `url`, which its adapter cannot do. Without it, finding that server is a pass. */
+  testShellSignIn?: (remoteShell: RemoteShell, url: string) => Promise<void>;
   onProgress?: (report: TestReport) => void;
 }
 
-interface TestContext extends TestEnvironment {
+interface TestContext extends TestEnvironment, Pick<TestOptions, 'testShellSignIn'> {
   settings: ConnectionSettings;
   sessionStore: SessionStore;
 }
@@ -68,7 +71,7 @@ function assertSameInstance({ instanceId }: AddressProbe, localResult: AddressRe
 }
 
 async function verifyCredential(
-  { platform, device, settings, sessionStore }: TestContext,
+  { platform, device, settings, sessionStore, testShellSignIn }: TestContext,
   address: ServiceAddress,
 ): Promise<void> {
   const { type, secrets } = settings;
@@ -81,6 +84,9 @@ async function verifyCredential(
     device,
   });
   await adapter.testConnection().finally(() => adapter.closeSockets?.());
+  if (adapter.remoteShell) {
+    await testShellSignIn?.(adapter.remoteShell, address.url);
+  }
 }
 
 function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {
@@ -98,9 +104,15 @@ function getFailedStage(error: unknown, hasProbePassed: boolean): TestStage {
 export async function runConnectionTest(
   { platform, device }: TestEnvironment,
   settings: ConnectionSettings,
-  { isLocalAddressTrusted = true, wasCredentialRefused = false, isProbeOnly = false, onProgress }: TestOptions = {},
+  {
+    isLocalAddressTrusted = true,
+    wasCredentialRefused = false,
+    isProbeOnly = false,
+    testShellSignIn,
+    onProgress,
+  }: TestOptions = {},
 ): Promise<TestReport> {
-  const context = { platform, device, settings, sessionStore: createMemorySessionStore() };
+  const context = { platform, device, settings, testShellSignIn, sessionStore: createMemorySessionStore() };
   let report: TestReport = { settings, results: {} };
 
   function recordResult(route: Route, result: AddressResult): void {

@@ -15,7 +15,11 @@ interface ResultSources {
   summary?: ConnectionSummary;
 }
 
-function getTestedResult({ settings, report }: ResultSources, route: Route): AddressResult | undefined {
+/** The result for `route`, unless its address or the secrets have changed since the test. */
+export function getTestedResult(
+  { settings, report }: Pick<ResultSources, 'settings' | 'report'>,
+  route: Route,
+): AddressResult | undefined {
   const isCurrent =
     isEqual(report?.settings.addresses[route], settings.addresses[route]) &&
     isEqual(report?.settings.secrets, settings.secrets);

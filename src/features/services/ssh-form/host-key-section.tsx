@@ -15,13 +15,15 @@ import { Section } from '@/ui/components/layout/section';
 import { ActionRow } from '@/ui/components/lists/action-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
+export const HOST_KEY_QUERY_KEY = ['hostKey'];
+
 /** Shows the pinned host key. This is the only place where a changed key can be trusted. */
 export function HostKeySection({ service }: { service: Service }): ReactNode {
   const { database } = useRuntime();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
   const { data: record, refetch } = useQuery({
-    queryKey: ['hostKey', service.id],
+    queryKey: [...HOST_KEY_QUERY_KEY, service.id],
     queryFn: () => findHostKeyRecord(database, service.id),
     gcTime: 0,
   });

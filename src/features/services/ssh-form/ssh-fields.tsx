@@ -1,5 +1,5 @@
+import type { ServiceError } from '@media-control/services/http/service-error';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
@@ -8,23 +8,45 @@ import type { Route } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
+import { FieldError } from '@/ui/components/fields/field-error';
 import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
 import { ResultBadge } from '../connection-test/result-badge';
 import type { TestReport } from '../connection-test/test-report';
+import { getTestedResult } from '../form/select-results';
 import { PrivateKeyField } from './private-key-field';
 import { readSshSettings, type SshFormValues } from './ssh-form-values';
+import { findCurrentRefusal, SignInError } from './verify-sign-in';
 
 const EXAMPLE_HOSTS: Record<Route, string> = { local: '192.168.1.20', remote: 'home.example.com' };
 
-export function HostFields({ control, report }: { control: Control<SshFormValues>; report?: TestReport }): ReactNode {
+interface FieldsProps {
+  control: Control<SshFormValues>;
+  report: TestReport | undefined;
+}
+
+export function HostFields({ control, report }: FieldsProps): ReactNode {
   const { formatMessage } = useI18n();
-  const { addresses } = useWatch({ control, compute: readSshSettings });
+  const settings = useWatch({ control, compute: readSshSettings });
+  const serviceName = useWatch({ control, name: 'name' });
+
+  /** Undefined for a refusal that the sign-in fields show. */
+  function describeError(error: ServiceError): string | undefined {
+    if (error.kind === 'unauthorised' && findCurrentRefusal(settings, report)) {
+      return undefined;
+    }
+    if (!(error instanceof SignInError)) {
+      return formatMessage('sshForm.noServer');
+    }
+    return error.failure === 'hostKeyChanged'
+      ? formatMessage('sshForm.otherHostKey')
+      : formatMessage(`terminal.ended.${error.failure}.message`, { service: serviceName, authKind: settings.authKind });
+  }
 
   function renderHostField(route: Route): ReactNode {
-    const result = isEqual(report?.settings.addresses[route], addresses[route]) ? report?.results[route] : undefined;
+    const result = getTestedResult({ settings, report }, route);
     return (
       <ControlledTextField
         key={route}
@@ -33,8 +55,8 @@ export function HostFields({ control, report }: { control: Control<SshFormValues
         label={formatMessage(`serviceForm.address.${route}`)}
         placeholder={formatMessage('serviceForm.address.example', { address: EXAMPLE_HOSTS[route] })}
         inputMode="url"
-        trailing={result && <ResultBadge result={result} isCredentialTested={false} />}
-        errorMessage={result?.error && formatMessage('sshForm.noServer')}
+        trailing={result && <ResultBadge result={result} />}
+        errorMessage={result?.error && describeError(result.error)}
       />
     );
   }
@@ -45,14 +67,19 @@ export function HostFields({ control, report }: { control: Control<SshFormValues
         {ROUTES.map(renderHostField)}
         <ControlledTextField control={control} name="port" label={formatMessage('sshForm.port')} inputMode="numeric" />
       </ListGroup>
-      <Footnote>{formatMessage('sshForm.testNote')}</Footnote>
     </Section>
   );
 }
 
-export function SignInFields({ control }: { control: Control<SshFormValues> }): ReactNode {
+export function SignInFields({ control, report }: FieldsProps): ReactNode {
   const { formatMessage } = useI18n();
   const { value: authKind, onChange } = useController({ control, name: 'authKind' }).field;
+  const serviceName = useWatch({ control, name: 'name' });
+  const refusal = findCurrentRefusal(useWatch({ control, compute: readSshSettings }), report);
+  const error = refusal && {
+    title: refusal === 'authenticationFailed' ? formatMessage('serviceTest.unauthorised.title') : undefined,
+    message: formatMessage(`terminal.ended.${refusal}.message`, { service: serviceName, authKind }),
+  };
   const title = formatMessage('serviceForm.signIn');
   const options = getServiceDefinition('ssh').authKinds.map((value) => ({
     value,
@@ -76,11 +103,14 @@ export function SignInFields({ control }: { control: Control<SshFormValues> }): 
             label={formatMessage('serviceForm.credential.password')}
             autoComplete="off"
             isSecret
+            errorTitle={error?.title}
+            errorMessage={error?.message}
           />
         )}
       </ListGroup>
+      {error && authKind !== 'password' && <FieldError {...error} />}
       {authKind === 'sshKey' && <PrivateKeyField control={control} />}
-      <Footnote>{formatMessage('service.ssh.help', { authKind })}</Footnote>
+      {!error && <Footnote>{formatMessage('service.ssh.help', { authKind })}</Footnote>}
     </Section>
   );
 }

@@ -106,7 +106,9 @@ export function createSshFormValues(
 }
 
 /** Keeps only the secrets of the chosen way to sign in. */
-function readSecrets({ authKind, username, password, keyPair, passphrase }: SshFormValues): ServiceSecrets {
+function readSecrets(values: SshFormValues): ServiceSecrets {
+  const { authKind, password, keyPair, passphrase } = values;
+  const username = values.username.trim();
   if (authKind === 'sshKey' && keyPair) {
     return { credentials: { username }, sshKey: { ...keyPair, passphrase: passphrase || undefined } };
   }

@@ -2,12 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { type Href, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 
 import { useRuntime } from '@/connections/runtime-context';
 import type { ServiceSecrets } from '@/connections/service-secrets';
 import type { Service } from '@/database/schema/services';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
+import { SignInPrompt } from '@/features/terminal/status/sign-in-prompt';
+import { TerminalPage } from '@/features/terminal/terminal-page';
 import { useI18n } from '@/i18n/use-i18n';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
@@ -21,11 +25,13 @@ import { RemoveServiceButton } from '../form/remove-service-button';
 import { useCloseForm } from '../form/use-close-form';
 import { useSaveTestedService } from '../form/use-save-tested-service';
 import { ServiceRow } from '../service-row';
-import { HostKeySection } from './host-key-section';
+import { HOST_KEY_QUERY_KEY, HostKeySection } from './host-key-section';
 import { HostFields, SignInFields } from './ssh-fields';
 import { createSshFormSchema, createSshFormValues, readSshSettings, type SshFormValues } from './ssh-form-values';
+import { useSignInTest } from './use-sign-in-test';
+import { findCurrentRefusal } from './verify-sign-in';
 
-/** Its test finds the server but does not sign in, so saving a new service opens the terminal, which does. */
+/** Test signs in. Save only finds the server, so that a key can be saved before the server has its public half. */
 export function SshForm({ editedService, secrets }: { editedService?: Service; secrets?: ServiceSecrets }): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
@@ -35,6 +41,8 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
     resolver: createFormResolver(createSshFormSchema(formatMessage)),
   });
   const [report, setReport] = useState<TestReport>();
+  const { session, testSignIn, findApprovedKey } = useSignInTest(editedService);
+  const hasPrompt = useStore(session.store, ({ shell }) => ['hostKeyUnknown', 'challenged'].includes(shell.status));
   const closeForm = useCloseForm(useFormState({ control }).isDirty);
 
   function getDestination(): Href | undefined {
@@ -46,13 +54,25 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
 
   const saveTestedService = useSaveTestedService(editedService, () => closeForm(getDestination()));
 
-  function testValues(values: SshFormValues): Promise<TestReport> {
+  async function testValues(values: SshFormValues): Promise<void> {
     Keyboard.dismiss();
-    return runConnectionTest(runtime, readSshSettings(values), { onProgress: setReport });
+    const settings = readSshSettings(values);
+    await runConnectionTest(runtime, settings, {
+      testShellSignIn: (remoteShell, url) => testSignIn(settings, remoteShell, url),
+      onProgress: setReport,
+    });
+    await runtime.queryClient.invalidateQueries({ queryKey: HOST_KEY_QUERY_KEY });
   }
 
   async function saveValues(values: SshFormValues): Promise<void> {
-    const finalReport = await testValues(values);
+    Keyboard.dismiss();
+    const settings = readSshSettings(values);
+    const wasCredentialRefused = values.authKind === 'password' && findCurrentRefusal(settings, report) !== undefined;
+    const finalReport = await runConnectionTest(
+      runtime,
+      { ...settings, hostKey: findApprovedKey(settings) },
+      { wasCredentialRefused, onProgress: setReport },
+    );
     // The user may have discarded the form while the test ran.
     if (navigation.isFocused()) {
       await saveTestedService(values.name, finalReport);
@@ -72,8 +92,8 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
     />
   );
 
-  return (
-    <FormScreen footer={footer}>
+  const fields = (
+    <>
       {editedService && (
         <>
           <ListGroup>
@@ -89,10 +109,32 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
         placeholder={formatMessage('sshForm.nameHint')}
       />
       <HostFields control={control} report={report} />
-      <SignInFields control={control} />
+      <SignInFields control={control} report={report} />
       {editedService && (
         <RemoveServiceButton service={editedService} isDisabled={saving.isPending} onConfirm={closeForm} />
       )}
-    </FormScreen>
+    </>
+  );
+
+  return (
+    <>
+      <FormScreen footer={!hasPrompt && footer}>
+        {hasPrompt && testing.isPending ? (
+          <SignInPrompt serviceName={testing.variables.name} session={session} />
+        ) : (
+          fields
+        )}
+      </FormScreen>
+      {!testing.isIdle && (
+        <View aria-hidden style={styles.hiddenPage}>
+          <TerminalPage session={session} />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The page holds the SSH client. With `display: 'none'`, React Native would destroy the native web view.
+  hiddenPage: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+});

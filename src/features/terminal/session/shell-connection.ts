@@ -1,21 +1,13 @@
-import { ServiceError } from '@media-control/services/http/service-error';
 import type { RemoteShell } from '@media-control/services/model/remote-shell';
 import type { HostKey, PageMessage } from '@media-control/terminal/protocol';
 import { noop } from 'es-toolkit/function/noop';
-import { invariant } from 'es-toolkit/util/invariant';
-
-import { writeToService } from '@/connections/call-service';
-import type { Runtime } from '@/connections/runtime';
-import { readServiceSecrets } from '@/connections/service-secrets';
-import { findHostKeyRecord, pinHostKey, recordChangedHostKey } from '@/database/repositories/host-key-repository';
-import type { Service } from '@/database/schema/services';
 
 import type { Disconnection, DisconnectReason, ShellState } from './session-state';
+import type { ShellTarget } from './shell-target';
 import { createSocketRelay, type PostToPage } from './socket-relay';
 
 interface ShellConnectionOptions {
-  runtime: Runtime;
-  service: Service;
+  target: ShellTarget;
   postToPage: PostToPage;
   onStateChange: (state: ShellState) => void;
 }
@@ -26,13 +18,7 @@ export interface ShellConnection {
 }
 
 /** The app's side of one connection: the socket, the host key's pin and the credentials. */
-export function openShellConnection({
-  runtime,
-  service,
-  postToPage,
-  onStateChange,
-}: ShellConnectionOptions): ShellConnection {
-  const { database, platform } = runtime;
+export function openShellConnection({ target, postToPage, onStateChange }: ShellConnectionOptions): ShellConnection {
   const relay = createSocketRelay(postToPage);
   let kind: RemoteShell['kind'] = 'ssh';
   let hasPageStarted = false;
@@ -55,24 +41,23 @@ export function openShellConnection({
   }
 
   async function checkHostKey(hostKey: HostKey): Promise<void> {
-    const record = await findHostKeyRecord(database, service.id);
+    const pinnedKey = await target.findPinnedKey();
     if (hasEnded) {
       return;
     }
-    if (!record) {
+    if (!pinnedKey) {
       onStateChange({ status: 'hostKeyUnknown', hostKey });
-    } else if (record.pinnedKey.fingerprint === hostKey.fingerprint) {
+    } else if (pinnedKey.fingerprint === hostKey.fingerprint) {
       postToPage({ type: 'approveHostKey' });
     } else {
-      await recordChangedHostKey(database, service.id, hostKey);
-      endConnection({ status: 'hostKeyChanged', pinnedKey: record.pinnedKey, changedKey: hostKey });
+      await target.recordChangedKey?.(hostKey);
+      endConnection({ status: 'hostKeyChanged', pinnedKey, changedKey: hostKey });
     }
   }
 
   async function sendCredentials(verifiedKey: HostKey): Promise<void> {
-    await pinHostKey(database, service.id, verifiedKey);
-    const secrets = await readServiceSecrets(platform.secretStore, service.secretRef);
-    invariant(secrets, `The secure store has no secrets for service ${service.id}`);
+    await target.pinKey(verifiedKey);
+    const secrets = await target.readSecrets();
     const { username = '', password } = secrets.credentials;
     const { privateKey, passphrase } = secrets.sshKey ?? {};
     if (!hasEnded) {
@@ -80,15 +65,10 @@ export function openShellConnection({
     }
   }
 
-  async function relayUntilEnded(remoteShell: RemoteShell): Promise<void> {
+  async function relayUntilEnded(remoteShell: RemoteShell): Promise<Disconnection> {
     kind = remoteShell.kind;
     await relay.open(remoteShell);
-    const disconnection = await disconnected;
-    const isRefused = disconnection.status === 'disconnected' && disconnection.reason === 'authenticationFailed';
-    // As with every service, a refused password is not sent again until the user has edited it.
-    if (isRefused && service.authKind === 'password') {
-      throw new ServiceError('unauthorised', 'The server refused the password');
-    }
+    return disconnected;
   }
 
   function handlePageMessage(message: PageMessage): void {
@@ -123,8 +103,6 @@ export function openShellConnection({
   }
 
   onStateChange({ status: 'connecting' });
-  writeToService(runtime, { serviceId: service.id, capability: 'remoteShell' }, relayUntilEnded).catch(() =>
-    closeConnection('unreachable'),
-  );
+  target.runConnection(relayUntilEnded).catch(() => closeConnection('unreachable'));
   return { handlePageMessage, close: closeConnection };
 }

@@ -4,6 +4,7 @@ import { findHostKeyRecord } from '@/database/repositories/host-key-repository';
 import { createSshPlatform, SSH_DRAFT } from '@test/ssh-platform';
 import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
 
+import { createServiceTarget } from './shell-target';
 import { PAUSE_THRESHOLD } from './socket-relay';
 import { createTerminalSession } from './terminal-session';
 
@@ -15,14 +16,15 @@ async function startSession(device?: Awaited<ReturnType<typeof createSshPlatform
   const { platform, page, peers } = device ?? (await createSshPlatform());
   const runtime = await startTestRuntime(platform);
   const service = getServiceAt(runtime);
+  const target = createServiceTarget(runtime, service);
   const session = createTerminalSession(runtime);
   session.attachView(page.view);
   page.loadPage(session.receiveMessage);
-  session.connect(service);
+  session.connect(target);
   await deliverMessages();
   const peer = peers.at(-1);
   invariant(peer, 'Expected a TCP connection');
-  return { runtime, service, session, page, peer, getShell: () => session.store.getState().shell };
+  return { runtime, service, target, session, page, peer, getShell: () => session.store.getState().shell };
 }
 
 async function openShell(device?: Awaited<ReturnType<typeof createSshPlatform>>) {
@@ -50,18 +52,18 @@ test('pins no key until the page reports it as verified', async () => {
 });
 
 test('connects to a pinned key without asking', async () => {
-  const { service, session, getShell } = await openShell();
+  const { target, session, getShell } = await openShell();
 
-  session.connect(service);
+  session.connect(target);
   await deliverMessages();
 
   expect(getShell().status).toBe('connected');
 });
 
 test('ignores the late end of the previous connection', async () => {
-  const { service, session, page, getShell } = await openShell();
+  const { target, session, page, getShell } = await openShell();
 
-  session.connect(service);
+  session.connect(target);
   page.postToApp({ type: 'connectionEnded', reason: 'connectionLost' });
   await deliverMessages();
 
@@ -69,11 +71,11 @@ test('ignores the late end of the previous connection', async () => {
 });
 
 test('gives the page no credentials after the host key has changed', async () => {
-  const { service, session, page, getShell } = await openShell();
+  const { target, session, page, getShell } = await openShell();
   page.hostKey = { keyType: 'ssh-rsa', fingerprint: 'SHA256:second' };
   page.receivedMessages = [];
 
-  session.connect(service);
+  session.connect(target);
   await deliverMessages();
 
   expect(getShell().status).toBe('hostKeyChanged');

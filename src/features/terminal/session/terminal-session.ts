@@ -8,11 +8,11 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Runtime } from '@/connections/runtime';
-import type { Service } from '@/database/schema/services';
 import type { TerminalViewHandle } from '@/platform/terminal-view/terminal-view';
 
 import type { SessionState } from './session-state';
 import { openShellConnection, type ShellConnection } from './shell-connection';
+import type { ShellTarget } from './shell-target';
 import type { PostToPage } from './socket-relay';
 
 /** One terminal page and its successive connections. */
@@ -22,7 +22,7 @@ export interface TerminalSession {
   receiveMessage: (json: string) => void;
   postToPage: PostToPage;
   setAppearance: (appearance: Appearance) => void;
-  connect: (service: Service) => void;
+  connect: (target: ShellTarget) => void;
   disconnect: () => void;
   /** Returns to the `waiting` status. */
   requestReconnection: () => void;
@@ -97,11 +97,10 @@ export function createTerminalSession(runtime: Runtime): TerminalSession {
       appearance = newAppearance;
       sendAppearance();
     },
-    connect(service) {
+    connect(target) {
       connection?.close('closedByUser');
       connection = openShellConnection({
-        runtime,
-        service,
+        target,
         postToPage,
         onStateChange: (shell) => store.setState({ shell, modifiers: NO_MODIFIERS }),
       });

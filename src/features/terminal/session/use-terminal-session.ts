@@ -14,6 +14,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { useNativeViews } from '@/ui/native-views/native-views';
 import { createTerminalColors } from '@/ui/theme/terminal-colors';
 
+import { createServiceTarget } from './shell-target';
 import { createTerminalSession, type TerminalSession } from './terminal-session';
 
 function usePageAppearance(session: TerminalSession): void {
@@ -45,9 +46,9 @@ export function useTerminalSession(service: Service, isSelected: boolean): Termi
 
   useEffect(() => {
     if (shouldConnect) {
-      session.connect(service);
+      session.connect(createServiceTarget(runtime, service));
     }
-  }, [session, service, shouldConnect]);
+  }, [runtime, session, service, shouldConnect]);
 
   useEffect(() => {
     if (!isVisible) {

@@ -2,21 +2,20 @@ import type { Challenge } from '@media-control/terminal/protocol';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 
-import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { TextField } from '@/ui/components/fields/text-field';
 
 import { PromptLayout } from './prompt-layout';
 
 interface ChallengeFormProps {
-  service: Service;
+  serviceName: string;
   challenge: Challenge;
   onSubmit: (answers: string[]) => void;
   onCancel: () => void;
 }
 
 /** Asks for what signing in needs and the app has not stored. The answers are not kept. */
-export function ChallengeForm({ service, challenge, onSubmit, onCancel }: ChallengeFormProps): ReactNode {
+export function ChallengeForm({ serviceName, challenge, onSubmit, onCancel }: ChallengeFormProps): ReactNode {
   const { formatMessage } = useI18n();
   const [answersByIndex, setAnswersByIndex] = useState<Record<number, string>>({});
   const { instructions, prompts } =
@@ -35,7 +34,7 @@ export function ChallengeForm({ service, challenge, onSubmit, onCancel }: Challe
     <PromptLayout
       icon={KeyRound}
       tone="accent"
-      title={formatMessage('terminal.challenge.title', { service: service.name })}
+      title={formatMessage('terminal.challenge.title', { service: serviceName })}
       message={instructions || formatMessage('terminal.challenge.message')}
       action={{ label: formatMessage('common.continue'), onPress: submitAnswers }}
       secondaryAction={{ label: formatMessage('common.cancel'), onPress: onCancel }}

@@ -12,20 +12,25 @@ import { FingerprintCommandRow, HostKeyRow } from './host-key-row';
 import { PromptLayout } from './prompt-layout';
 
 interface UnknownHostKeyPromptProps {
-  service: Service;
+  serviceName: string;
   hostKey: HostKey;
   onTrust: () => void;
   onCancel: () => void;
 }
 
-export function UnknownHostKeyPrompt({ service, hostKey, onTrust, onCancel }: UnknownHostKeyPromptProps): ReactNode {
+export function UnknownHostKeyPrompt({
+  serviceName,
+  hostKey,
+  onTrust,
+  onCancel,
+}: UnknownHostKeyPromptProps): ReactNode {
   const { formatMessage } = useI18n();
 
   return (
     <PromptLayout
       icon={ShieldCheck}
       tone="accent"
-      title={formatMessage('hostKey.unknown.title', { service: service.name })}
+      title={formatMessage('hostKey.unknown.title', { service: serviceName })}
       message={formatMessage('hostKey.unknown.message')}
       action={{ label: formatMessage('hostKey.trust'), onPress: onTrust }}
       secondaryAction={{ label: formatMessage('common.cancel'), onPress: onCancel }}

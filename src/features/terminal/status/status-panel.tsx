@@ -16,9 +16,9 @@ import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Text } from '@/ui/components/text';
 
 import type { TerminalSession } from '../session/terminal-session';
-import { ChallengeForm } from './challenge-form';
 import { DisconnectionMessage } from './disconnection-message';
-import { ChangedHostKeyMessage, UnknownHostKeyPrompt } from './host-key-prompts';
+import { ChangedHostKeyMessage } from './host-key-prompts';
+import { SignInPrompt } from './sign-in-prompt';
 
 interface StatusPanelProps {
   service: Service;
@@ -68,7 +68,7 @@ function WaitingMessage({ service }: { service: Service }): ReactNode {
 
 function StatusContent({ service, session }: StatusPanelProps): ReactNode {
   const shell = useStore(session.store, (state) => state.shell);
-  const { approveHostKey, answerChallenge, disconnect, requestReconnection } = session;
+  const { disconnect, requestReconnection } = session;
 
   switch (shell.status) {
     case 'waiting':
@@ -76,20 +76,10 @@ function StatusContent({ service, session }: StatusPanelProps): ReactNode {
     case 'connecting':
       return <ConnectingMessage service={service} onCancel={disconnect} />;
     case 'hostKeyUnknown':
-      return (
-        <UnknownHostKeyPrompt
-          service={service}
-          hostKey={shell.hostKey}
-          onTrust={approveHostKey}
-          onCancel={disconnect}
-        />
-      );
+    case 'challenged':
+      return <SignInPrompt serviceName={service.name} session={session} />;
     case 'hostKeyChanged':
       return <ChangedHostKeyMessage service={service} keys={shell} onRetry={requestReconnection} />;
-    case 'challenged':
-      return (
-        <ChallengeForm service={service} challenge={shell.challenge} onSubmit={answerChallenge} onCancel={disconnect} />
-      );
     case 'disconnected':
       return (
         <DisconnectionMessage
