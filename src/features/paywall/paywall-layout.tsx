@@ -56,7 +56,7 @@ export function PaywallLayout({ headline, footer, children }: PaywallLayoutProps
 }
 
 const styles = StyleSheet.create((theme) => ({
-  artwork: { flexGrow: 1, minHeight: 150, backgroundColor: theme.colors.artworkScrim },
+  artwork: { flexGrow: 1, minHeight: { compact: 150, wide: 120 }, backgroundColor: theme.colors.artworkScrim },
   content: {
     gap: theme.spacing.sm,
     marginTop: -theme.radii.sheet,
