@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { noop } from 'es-toolkit/function/noop';
 import { once } from 'es-toolkit/function/once';
 import getPort from 'get-port';
 
@@ -67,12 +68,14 @@ export async function startRegistryEngine(): Promise<RegistryEngine> {
           Volumes: { [IMAGE_VOLUME_PATH]: {} },
         },
       });
-      await api.sendRequest({
+      await api.streamBody({
         method: 'POST',
         path: `/images/${repository}/push`,
         query: { tag: 'latest' },
         // The Engine requires the header even for a registry without authentication.
         headers: { 'x-registry-auth': btoa('{}') },
+        signal: new AbortController().signal,
+        onChunk: noop,
       });
       // Only the registry keeps the image, so that the Engine has to pull it.
       await api.sendRequest({ method: 'DELETE', path: `/images/${repository}:latest` });
