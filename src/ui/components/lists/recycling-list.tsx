@@ -1,7 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
+import type { LayoutChangeEvent, ViewProps } from 'react-native';
+
+import { PlainView } from './plain-view';
 
 type RecyclingListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
@@ -27,7 +29,8 @@ function Cell({ onLayout, ...viewProps }: ViewProps): ReactNode {
     }
   }
 
-  return <View {...viewProps} onLayout={handleLayout} />;
+  // Unistyles' View would register the cell's style again for every new offset, although it has no theme value.
+  return <PlainView {...viewProps} onLayout={handleLayout} />;
 }
 
 /** A FlashList that keeps its scroll offset when its rows reorder, and is mounted again if it renders a stale index. */
