@@ -87,7 +87,9 @@ export function Sidebar(): ReactNode {
             )}
           </ScrollView>
         </View>
-        <TabList>{renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}</TabList>
+        <View style={styles.footer}>
+          <TabList>{renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}</TabList>
+        </View>
       </View>
     </View>
   );
@@ -95,8 +97,9 @@ export function Sidebar(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   sidebar: { backgroundColor: theme.colors.surface },
-  content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md },
+  content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md, paddingBottom: theme.spacing.sm },
   viewport: { flex: 1 },
+  footer: { paddingTop: theme.spacing.xs, borderTopWidth: 1, borderTopColor: theme.colors.separator },
   sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },
   laterSection: { marginTop: theme.spacing.lg },
 }));
