@@ -6,9 +6,11 @@ import { type CapabilityContentProps, CapabilityScreen } from '@/features/comman
 import { QueryView } from '@/features/service-state/query-view';
 import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
+import { SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { PosterGridSkeleton } from '@/ui/components/media/card-skeletons';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { sizes } from '@/ui/theme/tokens';
 
 import { BookGrid } from './book-grid';
 import { EmptyBooksMessage } from './empty-books-message';
@@ -45,6 +47,8 @@ function BooksContent({ service, title, switcher }: CapabilityContentProps): Rea
         <BookGrid service={service} libraryId={library.id} selectors={selectors} />
       ) : (
         <ScrollScreen width="full" onRefresh={refreshQueries}>
+          {/* Reserves the height of BookGrid's search field. */}
+          {result.isLoading && <SkeletonBlock height={sizes.touchTarget} />}
           {selectors}
           <QueryView result={result} skeleton={<PosterGridSkeleton />}>
             {() => <EmptyBooksMessage service={service} />}

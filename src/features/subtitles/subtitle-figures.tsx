@@ -15,7 +15,8 @@ const MAX_LANGUAGE_COUNT = 4;
 export function SubtitleFigures({ list }: { list: MissingSubtitleList }): ReactNode {
   const i18n = useI18n();
   const { formatMessage, formatNumber } = i18n;
-  const countsByLanguage = countBy(list.subtitles, (subtitle) => formatSubtitleLanguage(subtitle, i18n));
+  const { subtitles, movieCount, episodeCount } = list;
+  const countsByLanguage = countBy(subtitles, (subtitle) => formatSubtitleLanguage(subtitle, i18n));
   const bars = Object.entries(countsByLanguage).map(([label, value]) => ({
     label,
     value,
@@ -26,8 +27,8 @@ export function SubtitleFigures({ list }: { list: MissingSubtitleList }): ReactN
     <>
       <StatGroup
         stats={[
-          { label: formatMessage('subtitles.films'), value: formatNumber(list.movieCount) },
-          { label: formatMessage('subtitles.episodes'), value: formatNumber(list.episodeCount) },
+          { label: formatMessage('subtitles.films', { count: movieCount }), value: formatNumber(movieCount) },
+          { label: formatMessage('subtitles.episodes', { count: episodeCount }), value: formatNumber(episodeCount) },
         ]}
       />
       {bars.length > 1 && (

@@ -57,7 +57,7 @@ export const indexersMessages = defineMessages({
     en: 'of {count, number} working',
     fr: 'sur {count, number} en service',
     es: 'de {count, number} en servicio',
-    de: 'von {count, number} aktiv',
+    de: 'von {count, number} bereit',
   },
   'indexers.untestedUnit': {
     en: '{count, plural, one {untested} other {untested}}',

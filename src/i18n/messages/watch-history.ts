@@ -37,7 +37,7 @@ export const watchHistoryMessages = defineMessages({
     en: 'Who watched most',
     fr: 'Qui regarde le plus',
     es: 'Quién ha visto más',
-    de: 'Wer am meisten sah',
+    de: 'Top-Zuschauer',
   },
   'watchHistory.period': {
     en: '{count, number} days',
