@@ -82,11 +82,13 @@ export function RoomList({ service, title, switcher, result, initialSnapshot }: 
         title={title}
         subtitle={joinDetails([service.name, isLive ? formatMessage('smartHome.live') : undefined])}
         trailing={
-          <IconButton
-            icon={isSearching ? X : Search}
-            label={formatMessage(isSearching ? 'common.cancel' : 'common.search')}
-            onPress={() => setQuery(isSearching ? undefined : '')}
-          />
+          (groups.length > 0 || isSearching) && (
+            <IconButton
+              icon={isSearching ? X : Search}
+              label={formatMessage(isSearching ? 'common.cancel' : 'common.search')}
+              onPress={() => setQuery(isSearching ? undefined : '')}
+            />
+          )
         }
       />
       <RecyclingList
