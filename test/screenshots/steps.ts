@@ -120,9 +120,21 @@ export function updateFakeState(update: (state: StackState) => unknown): Step {
   return ({ fakeServices }) => void update(fakeServices.state);
 }
 
+/** On a busy machine the first address probe can time out. The app then shows an error until its next probe. */
+function waitForRecovery({ page, formatMessage }: StepContext): Promise<void> {
+  return expect(page.getByRole('button', { name: formatMessage('common.retry'), exact: true })).toHaveCount(0);
+}
+
 /** The steps that load the screen, then reopen it from its cache with every service unreachable. */
 export function reopenOffline(): Step[] {
-  return [waitForContent, setAvailability('refusing'), relaunchApp(), revealText('serviceState.offline')];
+  return [
+    waitForContent,
+    waitForRecovery,
+    waitForContent,
+    setAvailability('refusing'),
+    relaunchApp(),
+    revealText('serviceState.offline'),
+  ];
 }
 
 /** Waits until the fonts and the images in the viewport are decoded and a frame has been drawn with them. */
