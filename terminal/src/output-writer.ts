@@ -1,10 +1,12 @@
-const FLUSH_INTERVAL_MS = 100;
+const CTRL_C = 0x03;
+export const FLUSH_INTERVAL_MS = 100;
 const MAX_FLUSH_COUNT = 10;
 export const MAX_FLUSH_BYTES = 16 * 1024;
 
 export interface OutputWriter {
   writeOutput: (chunk: Buffer) => void;
-  handleInterrupt: () => void;
+  /** Call it with everything that is sent to the shell. */
+  handleInput: (bytes: Buffer) => void;
 }
 
 /**
@@ -13,19 +15,23 @@ export interface OutputWriter {
  */
 export function createOutputWriter(write: (chunk: Buffer) => void): OutputWriter {
   let heldChunks: Buffer[] | undefined;
+  let remainingFlushCount = 0;
+  let isLastInputInterrupt = false;
 
-  function flushOutput(flushCount: number): void {
+  function flushOutput(): void {
     const output = Buffer.concat(heldChunks ?? []);
-    write(output.subarray(-MAX_FLUSH_BYTES));
     heldChunks = undefined;
-    if (output.length > MAX_FLUSH_BYTES && flushCount < MAX_FLUSH_COUNT) {
-      holdOutput(flushCount);
+    remainingFlushCount -= 1;
+    // An interval can be empty while the socket resumes, so a short one ends the skipping only after further input.
+    if (remainingFlushCount > 0 && (isLastInputInterrupt || output.length > MAX_FLUSH_BYTES)) {
+      holdOutput();
     }
+    write(output.subarray(-MAX_FLUSH_BYTES));
   }
 
-  function holdOutput(flushCount: number): void {
+  function holdOutput(): void {
     heldChunks = [];
-    setTimeout(() => flushOutput(flushCount + 1), FLUSH_INTERVAL_MS);
+    setTimeout(flushOutput, FLUSH_INTERVAL_MS);
   }
 
   return {
@@ -36,9 +42,14 @@ export function createOutputWriter(write: (chunk: Buffer) => void): OutputWriter
         write(chunk);
       }
     },
-    handleInterrupt() {
+    handleInput(bytes) {
+      isLastInputInterrupt = bytes.includes(CTRL_C);
+      if (!isLastInputInterrupt) {
+        return;
+      }
+      remainingFlushCount = MAX_FLUSH_COUNT;
       if (!heldChunks) {
-        holdOutput(0);
+        holdOutput();
       }
     },
   };

@@ -4,6 +4,7 @@ import type { Terminal } from '@xterm/xterm';
 import { noop } from 'es-toolkit/function/noop';
 
 import { addAppListener, postToApp } from './app-channel';
+import { createChunkQueue } from './chunk-queue';
 
 /** The page's end of the TCP connection that the app holds. */
 export function createRelaySocket(terminal: Terminal, signal: AbortSignal): Duplex {
@@ -16,14 +17,26 @@ export function createRelaySocket(terminal: Terminal, signal: AbortSignal): Dupl
     },
   });
 
-  function receiveData({ base64 }: { base64: string }): void {
+  // xterm.js cannot discard the output that it has queued, so the backlog stays here, where an interrupt can skip it.
+  const { addChunk, takePendingChunks } = createChunkQueue((base64, onProcessed) => {
+    if (signal.aborted) {
+      return;
+    }
     socket.push(Buffer.from(base64, 'base64'));
     // Pushing has queued the output in the terminal, so this callback runs once that output is parsed.
-    terminal.write('', () => postToApp({ type: 'socketDataProcessed', length: base64.length }));
+    terminal.write('', () => {
+      postToApp({ type: 'socketDataProcessed', length: base64.length });
+      onProcessed();
+    });
+  });
+
+  function endSocket(): void {
+    takePendingChunks().forEach((base64) => socket.push(Buffer.from(base64, 'base64')));
+    socket.push(null);
   }
 
-  addAppListener('socketData', receiveData, { signal });
-  addAppListener('socketClosed', () => socket.push(null), { signal, once: true });
+  addAppListener('socketData', ({ base64 }) => addChunk(base64), { signal });
+  addAppListener('socketClosed', endSocket, { signal, once: true });
   signal.addEventListener('abort', () => socket.destroy());
   return socket;
 }
