@@ -2,6 +2,8 @@ import type { ServiceError } from '@media-control/services/http/service-error';
 import { getServiceDefinition } from '@media-control/services/registry';
 import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { Route } from '@/database/schema/services';
@@ -14,6 +16,7 @@ import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
 import { ResultBadge } from '../connection-test/result-badge';
+import { StageList } from '../connection-test/stage-list';
 import type { TestReport } from '../connection-test/test-report';
 import { getTestedResult } from '../form/select-results';
 import { PrivateKeyField } from './private-key-field';
@@ -48,16 +51,22 @@ export function HostFields({ control, report }: FieldsProps): ReactNode {
   function renderHostField(route: Route): ReactNode {
     const result = getTestedResult({ settings, report }, route);
     return (
-      <ControlledTextField
-        key={route}
-        control={control}
-        name={route}
-        label={formatMessage(`serviceForm.address.${route}`)}
-        placeholder={formatMessage('serviceForm.address.example', { address: EXAMPLE_HOSTS[route] })}
-        inputMode="url"
-        trailing={result && <ResultBadge result={result} />}
-        errorMessage={result?.error && describeError(result.error)}
-      />
+      <View key={route}>
+        <ControlledTextField
+          control={control}
+          name={route}
+          label={formatMessage(`serviceForm.address.${route}`)}
+          placeholder={formatMessage('serviceForm.address.example', { address: EXAMPLE_HOSTS[route] })}
+          inputMode="url"
+          trailing={result && <ResultBadge result={result} />}
+          errorMessage={result?.error && describeError(result.error)}
+        />
+        {result && (
+          <View style={styles.stages}>
+            <StageList result={result} productName={getServiceDefinition('ssh').displayName} />
+          </View>
+        )}
+      </View>
     );
   }
 
@@ -114,3 +123,7 @@ export function SignInFields({ control, report }: FieldsProps): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  stages: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.md },
+}));

@@ -19,7 +19,7 @@ import { ListGroup } from '@/ui/components/lists/list-group';
 import { FormScreen } from '@/ui/navigation/form-screen';
 
 import { runConnectionTest } from '../connection-test/run-connection-test';
-import type { TestReport } from '../connection-test/test-report';
+import { hasPassedAddress, type TestReport } from '../connection-test/test-report';
 import { FormButtons } from '../form/form-buttons';
 import { RemoveServiceButton } from '../form/remove-service-button';
 import { useCloseForm } from '../form/use-close-form';
@@ -71,8 +71,12 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
     const finalReport = await runConnectionTest(
       runtime,
       { ...settings, hostKey: findApprovedKey(settings) },
-      { wasCredentialRefused, onProgress: setReport },
+      { wasCredentialRefused },
     );
+    // A pass is not shown, because it does not include signing in.
+    if (!hasPassedAddress(finalReport)) {
+      setReport(finalReport);
+    }
     // The user may have discarded the form while the test ran.
     if (navigation.isFocused()) {
       await saveTestedService(values.name, finalReport);
