@@ -11,13 +11,13 @@ export const companionMessages = defineMessages({
     en: 'Companion live views',
     fr: 'Vues en direct du compagnon',
     es: 'Vistas en directo del complemento',
-    de: 'Live-Ansichten des Companions',
+    de: 'Companion-Livedaten',
   },
   'paywall.liveViews.detail': {
     en: 'Containers, stacks, volumes and updates',
     fr: 'Conteneurs, stacks, volumes et mises à jour',
     es: 'Contenedores, stacks, volúmenes y actualizaciones',
-    de: 'Container, Stacks, Volumes und Updates',
+    de: 'Container, Stacks und Updates',
   },
   'companion.live': { en: 'live', fr: 'en direct', es: 'en directo', de: 'live' },
   'companion.locked.title': {
