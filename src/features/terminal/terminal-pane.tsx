@@ -11,7 +11,6 @@ import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { CopyButton } from './copy-button';
 import { KeyRow } from './key-row';
 import { CommandDrawer } from './saved-commands/command-drawer';
-import type { TerminalSession } from './session/terminal-session';
 import { useTerminalSession } from './session/use-terminal-session';
 import { StatusPanel } from './status/status-panel';
 import { TerminalHeader } from './terminal-header';

@@ -134,7 +134,7 @@ test('signs in with a key that the form generated', async () => {
   });
 });
 
-test('Test sends no password when the host key is declined', async () => {
+test('pressing Test sends no password when the host key is declined', async () => {
   const { page } = await testPasswordForm();
 
   await pressButton('Cancel');
@@ -166,7 +166,7 @@ test('does not pin an approved key for a host that replaced the tested one', asy
   expect(await screen.findByText('Is this atlas?')).toBeOnTheScreen();
 });
 
-test('Test sends no password to a saved service whose host key has changed', async () => {
+test('pressing Test sends no password to a saved service whose host key has changed', async () => {
   const { platform, page } = await createSshPlatform();
   await renderApp({ platform, initialUrl: '/terminal' });
   await pressButton('Trust and connect');

@@ -39,7 +39,7 @@ function createKeyResolver(records: WatchRecord[]): ResolveKey {
       }
     }
   }
-  return function resolveKey(key) {
+  return function resolveKey(key): string {
     const primaryKey = primaryKeys.get(key);
     return primaryKey === undefined ? key : resolveKey(primaryKey);
   };
