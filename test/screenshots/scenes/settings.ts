@@ -27,7 +27,7 @@ defineScenes('settings', {
     ],
   },
   freeTier: { url, seed: ['jellyfin'], tier: 'free', steps: [revealText('serviceForm.status.ok')] },
-  privacy: { url, seed: ['jellyfin'], steps: [revealText('about.title')] },
+  privacy: { url, seed: ['jellyfin'], steps: [revealText('settings.plan')] },
   profiles: { url: '/profiles', seed: 'all' },
   newProfile: { url: '/profiles', seed: 'all', steps: [pressControl('profiles.add'), pressControl('common.save')] },
   deleteProfile: {
