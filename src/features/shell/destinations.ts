@@ -111,13 +111,21 @@ export const FAMILY_MODE_DESTINATION: Destination = {
 
 export const DESTINATIONS = [...ENTERTAINMENT_DESTINATIONS, ...COMMAND_DESTINATIONS, SETTINGS_DESTINATION];
 
-/** Maps `containers/logs` to `containers/index`. The companion's screens open from Containers too. */
+/** For a route directory without a destination, the directory of the destination from which it opens. */
+const PARENT_DIRECTORIES: Record<string, string> = {
+  companion: 'containers',
+  family: 'settings',
+  'routing-rules': 'settings',
+  sync: 'settings',
+};
+
+/** Maps `containers/logs` to `containers/index`. */
 function getIndexRouteName(routeName: string): string {
-  const [directory, fileName] = routeName.split('/');
+  const [directory = '', fileName] = routeName.split('/');
   if (fileName === undefined) {
     return routeName;
   }
-  return directory === 'companion' ? 'containers/index' : `${directory}/index`;
+  return `${PARENT_DIRECTORIES[directory] ?? directory}/index`;
 }
 
 function findDestination(routeName = ''): Destination | undefined {

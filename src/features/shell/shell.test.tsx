@@ -110,6 +110,7 @@ describe('on a wide window', () => {
   test.each([
     { initialUrl: '/companion/stacks', expected: 'Containers' },
     { initialUrl: '/settings/about', expected: 'Settings' },
+    { initialUrl: '/family', expected: 'Settings' },
   ])('a deep link to $initialUrl selects $expected', async ({ initialUrl, expected }) => {
     await renderSampleApp({ initialUrl });
 
