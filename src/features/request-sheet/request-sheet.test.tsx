@@ -119,7 +119,7 @@ describe('requesting', () => {
     device.setReachable('http://seerr.test', false);
     await advanceTime(61_000);
 
-    expect(screen.getByText('Not available while Seerr is offline.')).toBeVisible();
+    expect(screen.getByText('Actions are unavailable while Seerr is offline.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
 });

@@ -97,7 +97,7 @@ describe('requesting', () => {
 
     await openTitleOnDevice(device, 'the-long-burn');
 
-    expect(await screen.findByText('Not available while Seerr is offline.')).toBeVisible();
+    expect(await screen.findByText('Actions are unavailable while Seerr is offline.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Request' })).toBeDisabled();
   });
 

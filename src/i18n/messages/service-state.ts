@@ -53,10 +53,10 @@ export const serviceStateMessages = defineMessages({
     de: 'Einige Inhalte fehlen',
   },
   'writeBlock.offline': {
-    en: 'Not available while {service} is offline.',
-    fr: 'Indisponible tant que {service} est hors ligne.',
-    es: 'No disponible mientras {service} esté sin conexión.',
-    de: 'Nicht verfügbar, solange {service} offline ist.',
+    en: 'Actions are unavailable while {service} is offline.',
+    fr: 'Actions indisponibles tant que {service} est hors ligne.',
+    es: 'Acciones no disponibles mientras {service} esté sin conexión.',
+    de: 'Keine Aktionen möglich, solange {service} offline ist.',
   },
   'writeBlock.unauthorised': {
     en: 'Sign in to {service} again to do this.',
