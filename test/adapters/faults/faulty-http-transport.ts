@@ -32,7 +32,7 @@ export function createFaultyHttpTransport(transport: HttpTransport, injector: Fa
     const chunks = [Buffer.from(text), ...(ending === 'flood' ? [OVERSIZED_LINE, OVERSIZED_BODY, OVERSIZED_BODY] : [])];
     let sizeBytes = 0;
 
-    async function pull(controller: ReadableStreamDefaultController<Uint8Array>): Promise<void> {
+    async function enqueueNextChunk(controller: ReadableStreamDefaultController<Uint8Array>): Promise<void> {
       request.signal.throwIfAborted();
       const chunk = chunks.shift();
       if (chunk) {
@@ -44,7 +44,7 @@ export function createFaultyHttpTransport(transport: HttpTransport, injector: Fa
         controller.close();
       }
     }
-    return new ReadableStream({ pull }, { highWaterMark: 0 });
+    return new ReadableStream({ pull: enqueueNextChunk }, { highWaterMark: 0 });
   }
 
   return async (request) => {
