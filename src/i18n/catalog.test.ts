@@ -11,6 +11,8 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { catalog } from './catalog';
 
+const messages = Object.values(catalog).flatMap((translations) => Object.values(translations));
+
 function collectArgumentNames(element: MessageFormatElement): string[] {
   if (isLiteralElement(element) || isPoundElement(element)) {
     return [];
@@ -31,7 +33,11 @@ test.each(Object.entries(catalog))('%s is valid ICU with the same arguments in e
 
 // In ICU an ASCII apostrophe before a brace starts quoted text, which hides the argument.
 test('no message contains an ASCII apostrophe', () => {
-  const messages = Object.values(catalog).flatMap((translations) => Object.values(translations));
-
   expect(messages.filter((message) => message.includes("'"))).toEqual([]);
+});
+
+test('no message has a breaking space between a number and a unit symbol', () => {
+  const breakingUnitPattern = /[\d#}] (ms|s|min|Min\.|h|Std\.|Tg\.|[kMGT][Bo]|Mbps|Mbit|dBm|%)(?![\p{L}’])/u;
+
+  expect(messages.filter((message) => breakingUnitPattern.test(message))).toEqual([]);
 });

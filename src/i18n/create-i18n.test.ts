@@ -21,44 +21,44 @@ describe('formatPercent', () => {
 
 describe('formatBytes', () => {
   test.each([
-    [-1, '0 B'],
-    [999, '999 B'],
-    [1_000, '1 kB'],
-    [412_400_000, '412 MB'],
-    [999_600_000, '1 GB'],
-    [14_200_000_000, '14.2 GB'],
-    [9_400_000_000_000, '9.4 TB'],
+    [-1, '0\u00A0B'],
+    [999, '999\u00A0B'],
+    [1_000, '1\u00A0kB'],
+    [412_400_000, '412\u00A0MB'],
+    [999_600_000, '1\u00A0GB'],
+    [14_200_000_000, '14.2\u00A0GB'],
+    [9_400_000_000_000, '9.4\u00A0TB'],
   ])('formats %d as %s', (sizeBytes, expected) => {
     expect(english.formatBytes(sizeBytes)).toBe(expected);
   });
 
   test('uses octets and a decimal comma in French', () => {
-    expect(french.formatBytes(14_200_000_000)).toBe('14,2 Go');
+    expect(french.formatBytes(14_200_000_000)).toBe('14,2\u00A0Go');
   });
 });
 
 test.each([
-  [512 * 2 ** 20, '512 MB'],
-  [16 * 2 ** 30, '16 GB'],
+  [512 * 2 ** 20, '512\u00A0MB'],
+  [16 * 2 ** 30, '16\u00A0GB'],
 ])('formatMemory formats %d as %s', (sizeBytes, expected) => {
   expect(english.formatMemory(sizeBytes)).toBe(expected);
 });
 
 test('formatByteProgress uses the unit of the total for both amounts', () => {
-  expect(english.formatByteProgress(600_000_000, 14_200_000_000)).toBe('0.6 of 14.2 GB');
+  expect(english.formatByteProgress(600_000_000, 14_200_000_000)).toBe('0.6 of 14.2\u00A0GB');
 });
 
 test('formatSpeed formats a size per second', () => {
-  expect(english.formatSpeed(21_000_000)).toBe('21 MB/s');
+  expect(english.formatSpeed(21_000_000)).toBe('21\u00A0MB/s');
 });
 
 test.each([
-  [0, '0 min'],
-  [59, '< 1 min'],
-  [240, '4 min'],
-  [3_590, '1 h'],
-  [8_340, '2 h 19 min'],
-  [275_400, '3 d 4 h'],
+  [0, '0\u00A0min'],
+  [59, '<\u00A01\u00A0min'],
+  [240, '4\u00A0min'],
+  [3_590, '1\u00A0h'],
+  [8_340, '2\u00A0h 19\u00A0min'],
+  [275_400, '3\u00A0d 4\u00A0h'],
 ])('formatDuration formats %d seconds as %s', (durationSec, expected) => {
   expect(english.formatDuration(durationSec)).toBe(expected);
 });
@@ -66,12 +66,12 @@ test.each([
 describe('formatAge', () => {
   test.each([
     ['2027-01-09T19:59:30Z', 'just now'],
-    ['2027-01-09T19:59Z', '1 minute ago'],
-    ['2027-01-09T19:40Z', '20 minutes ago'],
-    ['2027-01-09T17:01Z', '2 hours ago'],
-    ['2027-01-06T20:00Z', '3 days ago'],
-    ['2026-11-01T20:00Z', '2 months ago'],
-    ['2025-06-01T20:00Z', '1 year ago'],
+    ['2027-01-09T19:59Z', '1\u00A0minute ago'],
+    ['2027-01-09T19:40Z', '20\u00A0minutes ago'],
+    ['2027-01-09T17:01Z', '2\u00A0hours ago'],
+    ['2027-01-06T20:00Z', '3\u00A0days ago'],
+    ['2026-11-01T20:00Z', '2\u00A0months ago'],
+    ['2025-06-01T20:00Z', '1\u00A0year ago'],
   ])('formats %s as %s', (instant, expected) => {
     expect(english.formatAge(Date.parse(instant), EVENING_MS)).toBe(expected);
   });

@@ -43,10 +43,10 @@ export const hostStatsMessages = defineMessages({
   },
   'hostStats.loadDetail': { en: 'load {load}', fr: 'charge {load}', es: 'carga {load}', de: 'Last {load}' },
   'hostStats.dayCount': {
-    en: '{count, plural, one {# day} other {# days}}',
-    fr: '{count, plural, one {# jour} other {# jours}}',
-    es: '{count, plural, one {# día} other {# días}}',
-    de: '{count, plural, one {# Tag} other {# Tage}}',
+    en: '{count, plural, one {#\u00A0day} other {#\u00A0days}}',
+    fr: '{count, plural, one {#\u00A0jour} other {#\u00A0jours}}',
+    es: '{count, plural, one {#\u00A0día} other {#\u00A0días}}',
+    de: '{count, plural, one {#\u00A0Tag} other {#\u00A0Tage}}',
   },
   'hostStats.hostCount': {
     en: '{count, plural, one {# host} other {# hosts}}',

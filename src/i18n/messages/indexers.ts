@@ -68,7 +68,7 @@ export const indexersMessages = defineMessages({
   'indexers.open': { en: 'Open Indexers', fr: 'Voir les indexeurs', es: 'Ver indexadores', de: 'Indexer öffnen' },
   'indexers.usage': {
     en: 'Last 24 hours: {queryCount, plural, one {# query} other {# queries}}, {grabCount, plural, one {# download} other {# downloads}}',
-    fr: 'Dernières 24 h : {queryCount, plural, one {# requête} other {# requêtes}}, {grabCount, plural, one {# téléchargement} other {# téléchargements}}',
+    fr: 'Dernières 24\u00A0h : {queryCount, plural, one {# requête} other {# requêtes}}, {grabCount, plural, one {# téléchargement} other {# téléchargements}}',
     es: 'Últimas 24 horas: {queryCount, plural, one {# consulta} other {# consultas}}, {grabCount, plural, one {# descarga} other {# descargas}}',
     de: 'Letzte 24 Stunden: {queryCount, plural, one {# Abfrage} other {# Abfragen}}, {grabCount, plural, one {# Download} other {# Downloads}}',
   },

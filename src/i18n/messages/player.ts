@@ -19,7 +19,7 @@ export const playerMessages = defineMessages({
     es: 'Avanzar {count} segundos',
     de: '{count} Sekunden vor',
   },
-  'player.seconds': { en: '{count} s', fr: '{count} s', es: '{count} s', de: '{count} s' },
+  'player.seconds': { en: '{count}\u00A0s', fr: '{count}\u00A0s', es: '{count}\u00A0s', de: '{count}\u00A0s' },
   'player.showControls': {
     en: 'Show controls',
     fr: 'Afficher les commandes',
@@ -94,10 +94,10 @@ export const playerMessages = defineMessages({
   },
   'player.nextEpisode': { en: 'Next episode', fr: 'Épisode suivant', es: 'Siguiente episodio', de: 'Nächste Folge' },
   'player.countdown': {
-    en: 'Next episode in {count} s',
-    fr: 'Épisode suivant dans {count} s',
-    es: 'Siguiente episodio en {count} s',
-    de: 'Nächste Folge in {count} s',
+    en: 'Next episode in {count}\u00A0s',
+    fr: 'Épisode suivant dans {count}\u00A0s',
+    es: 'Siguiente episodio en {count}\u00A0s',
+    de: 'Nächste Folge in {count}\u00A0s',
   },
   'player.cancelCountdown': {
     en: 'Watch the credits',

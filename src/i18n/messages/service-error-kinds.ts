@@ -116,9 +116,9 @@ export const serviceErrorKindMessages = defineMessages({
     de: '{service} hat zu viele Daten gesendet',
   },
   'serviceError.responseTooLarge.message': {
-    en: 'Its answer was over 128 MB, which is more than the app can read.',
-    fr: 'Sa réponse dépassait 128 Mo, la limite de l’app.',
-    es: 'Su respuesta superaba los 128 MB, el límite de la app.',
-    de: 'Die Antwort war größer als 128 MB. Mehr kann die App nicht lesen.',
+    en: 'Its answer was over 128\u00A0MB, which is more than the app can read.',
+    fr: 'Sa réponse dépassait 128\u00A0Mo, la limite de l’app.',
+    es: 'Su respuesta superaba los 128\u00A0MB, el límite de la app.',
+    de: 'Die Antwort war größer als 128\u00A0MB. Mehr kann die App nicht lesen.',
   },
 });

@@ -32,10 +32,10 @@ export const serviceErrorReasonMessages = defineMessages({
     de: 'Eine Zeile ist zu lang',
   },
   'serviceError.lineTooLong.message': {
-    en: '{service} sent a line of more than 1 MB, which the app can’t read.',
-    fr: '{service} a envoyé une ligne de plus de 1 Mo, que l’app ne peut pas lire.',
-    es: '{service} ha enviado una línea de más de 1 MB, que la app no puede leer.',
-    de: '{service} hat eine Zeile mit mehr als 1 MB gesendet, die die App nicht lesen kann.',
+    en: '{service} sent a line of more than 1\u00A0MB, which the app can’t read.',
+    fr: '{service} a envoyé une ligne de plus de 1\u00A0Mo, que l’app ne peut pas lire.',
+    es: '{service} ha enviado una línea de más de 1\u00A0MB, que la app no puede leer.',
+    de: '{service} hat eine Zeile mit mehr als 1\u00A0MB gesendet, die die App nicht lesen kann.',
   },
   'serviceError.otherInstance.title': {
     en: 'Another server answered',

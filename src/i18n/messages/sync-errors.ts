@@ -44,10 +44,10 @@ export const syncErrorMessages = defineMessages({
     de: '{source, select, file {Diese Datei ist zu groß} other {Die Sync-Daten sind zu groß}}',
   },
   'syncError.tooLarge.message': {
-    en: 'The limit is 20 MB, far more than a setup needs. Nothing was changed.',
-    fr: 'La limite est de 20 Mo, bien plus qu’il n’en faut. Rien n’a été modifié.',
-    es: 'El límite es de 20 MB, mucho más de lo necesario. No se ha cambiado nada.',
-    de: 'Die Grenze liegt bei 20 MB, weit mehr als nötig. Es wurde nichts geändert.',
+    en: 'The limit is 20\u00A0MB, far more than a setup needs. Nothing was changed.',
+    fr: 'La limite est de 20\u00A0Mo, bien plus qu’il n’en faut. Rien n’a été modifié.',
+    es: 'El límite es de 20\u00A0MB, mucho más de lo necesario. No se ha cambiado nada.',
+    de: 'Die Grenze liegt bei 20\u00A0MB, weit mehr als nötig. Es wurde nichts geändert.',
   },
   'syncError.newerFormat.title': {
     en: 'This needs a newer app',

@@ -14,10 +14,10 @@ function createEntry(fields: Partial<DownloadItem>) {
 }
 
 test.each<[Partial<DownloadItem>, string]>([
-  [{ etaSec: 240 }, '4 min left'],
+  [{ etaSec: 240 }, '4\u00A0min left'],
   [{ phase: 'fetchingMetadata' }, 'Fetching details'],
   [{ state: 'checking', phase: 'unpacking' }, 'Unpacking'],
-  [{ state: 'stalled', lastProgressAtMs: 0 }, 'No progress for 3 h'],
+  [{ state: 'stalled', lastProgressAtMs: 0 }, 'No progress for 3\u00A0h'],
   [{ state: 'failed', progress: 1, failure: { cause: 'diskFull' } }, 'The disk is full'],
   [{ state: 'seeding', torrent: { ratio: 1.5, uploadSpeedBps: 0 } }, 'Ratio 1.50'],
   [{ state: 'paused', etaSec: 240 }, 'Paused'],
@@ -26,8 +26,8 @@ test.each<[Partial<DownloadItem>, string]>([
 });
 
 test.each<[Partial<DownloadItem>, string]>([
-  [{ sizeBytes: 10e9, progress: 0.4, speedBps: 2e6 }, '4 of 10 GB · 2 MB/s'],
-  [{ sizeBytes: 10e9, progress: 0.4, speedBps: 2e6, state: 'paused' }, '4 of 10 GB'],
+  [{ sizeBytes: 10e9, progress: 0.4, speedBps: 2e6 }, '4 of 10\u00A0GB · 2\u00A0MB/s'],
+  [{ sizeBytes: 10e9, progress: 0.4, speedBps: 2e6, state: 'paused' }, '4 of 10\u00A0GB'],
   [{ sizeBytes: 0, progress: 0 }, ''],
 ])('the transfer of %j is "%s"', (fields, expectedText) => {
   expect(describeTransfer(createEntry(fields), i18n).replace(/\s/g, ' ')).toBe(expectedText);

@@ -27,8 +27,8 @@ test('leaves out the cached titles of an offline server', () => {
 });
 
 test.each([
-  [6, 'Just added · 2024 · Drama · 2 h 28 min'],
-  [7, '2024 · Drama · 2 h 28 min'],
+  [6, 'Just added · 2024 · Drama · 2\u00A0h 28\u00A0min'],
+  [7, '2024 · Drama · 2\u00A0h 28\u00A0min'],
 ])('the details of a title added %i days ago are "%s"', (ageDays, expectedDetails) => {
   const title = createLibraryTitle({ addedAtMs: 0, year: 2024, genres: ['Drama', 'History'], runtimeMinutes: 148 });
 
