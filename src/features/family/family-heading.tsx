@@ -6,28 +6,40 @@ import { SHOWCASE_POSTERS } from '@/connections/showcase-posters';
 import { PosterWall } from '@/ui/components/media/poster-wall';
 import { Text } from '@/ui/components/text';
 
-const POSTER_WALL_HEIGHT = 140;
+const SIZES = {
+  regular: { wallHeight: 140, posterWidth: 72, maxTextWidth: 340, titleVariant: 'title' },
+  large: { wallHeight: 300, posterWidth: 112, maxTextWidth: 720, titleVariant: 'largeTitle' },
+} as const;
 const ILLUSTRATION_OVERLAP = 52;
 
 interface FamilyHeadingProps {
   illustration: ReactNode;
   /** Draws posters behind the upper half of `illustration`, which must then be round. */
   hasPosters?: boolean;
+  size?: keyof typeof SIZES;
   title: string;
   message: string;
 }
 
-export function FamilyHeading({ illustration, hasPosters = false, title, message }: FamilyHeadingProps): ReactNode {
+export function FamilyHeading({
+  illustration,
+  hasPosters = false,
+  size = 'regular',
+  title,
+  message,
+}: FamilyHeadingProps): ReactNode {
+  const { wallHeight, posterWidth, maxTextWidth, titleVariant } = SIZES[size];
+
   return (
     <View style={styles.heading}>
       {hasPosters && (
-        <View style={styles.posters}>
-          <PosterWall sources={SHOWCASE_POSTERS} posterWidth={72} />
+        <View style={[styles.posters, { height: wallHeight }]}>
+          <PosterWall sources={SHOWCASE_POSTERS} posterWidth={posterWidth} />
         </View>
       )}
       <View style={hasPosters && styles.ring}>{illustration}</View>
-      <View style={styles.text}>
-        <Text role="heading" variant="title" align="center">
+      <View style={[styles.text, { maxWidth: maxTextWidth }]}>
+        <Text role="heading" variant={titleVariant} align="center">
           {title}
         </Text>
         <Text variant="paragraph" color="textSecondary" align="center">
@@ -42,7 +54,6 @@ const styles = StyleSheet.create((theme) => ({
   heading: { alignItems: 'center' },
   posters: {
     alignSelf: 'stretch',
-    height: POSTER_WALL_HEIGHT,
     marginBottom: -ILLUSTRATION_OVERLAP,
     overflow: 'hidden',
     borderRadius: theme.radii.card,
@@ -50,5 +61,5 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.artworkScrim,
   },
   ring: { padding: 6, borderRadius: theme.radii.pill, backgroundColor: theme.colors.background },
-  text: { width: '100%', maxWidth: 340, gap: theme.spacing.sm, paddingVertical: theme.spacing.md },
+  text: { width: '100%', gap: theme.spacing.sm, paddingVertical: theme.spacing.md },
 }));

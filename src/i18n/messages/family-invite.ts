@@ -26,6 +26,13 @@ export const familyInviteMessages = defineMessages({
     es: 'Tu acceso al proxy nunca se comparte. Si este miembro necesita uno, escribe el suyo.',
     de: 'Dein Proxy-Zugang wird nie geteilt. Braucht dieses Mitglied einen, gib seinen eigenen ein.',
   },
+  'family.member.new': { en: 'New member', fr: 'Nouveau membre', es: 'Nuevo miembro', de: 'Neues Mitglied' },
+  'family.member.summary': {
+    en: 'Joins by scanning the invite with this app, then watches and requests for free.',
+    fr: 'Scanne l’invitation avec cette app, puis regarde et demande gratuitement.',
+    es: 'Escaneará la invitación con esta app y podrá ver y solicitar gratis.',
+    de: 'Scannt die Einladung mit dieser App und kann dann kostenlos ansehen und anfragen.',
+  },
   'family.member.create': {
     en: 'Create invite',
     fr: 'Créer l’invitation',

@@ -15,7 +15,9 @@ import { useBlockedService } from '@/features/services/use-blocked-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
+import { Columns } from '@/ui/components/layout/columns';
 import { Section } from '@/ui/components/layout/section';
+import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
@@ -29,6 +31,7 @@ import { hasManagedAccounts } from '../sharing';
 import { getMemberHref, PAYWALL_HREF } from './family-links';
 import { FamilyLoader } from './family-loader';
 import { createMemberFormSchema, type MemberFormValues } from './member-form-schema';
+import { MemberPreview } from './member-preview';
 import { useFamilyMutation } from './use-family';
 
 const EMPTY_VALUES: MemberFormValues = { name: '', proxy: { username: '', password: '', headers: [] } };
@@ -36,6 +39,7 @@ const EMPTY_VALUES: MemberFormValues = { name: '', proxy: { username: '', passwo
 function MemberForm({ family }: { family: Family }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
+  const hasColumns = useHasColumns();
   const existingNames = family.members.map(({ name }) => name);
   const form = useForm({
     defaultValues: EMPTY_VALUES,
@@ -62,37 +66,44 @@ function MemberForm({ family }: { family: Family }): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <FormScreen footer={createButton}>
-        <FormTextField
-          name="name"
-          label={formatMessage('serviceForm.name')}
-          autoCapitalize="words"
-          autoFocus
-          maxLength={MAX_NAME_LENGTH}
+      <FormScreen width="full" footer={createButton}>
+        <Columns
+          primary={
+            <>
+              <FormTextField
+                name="name"
+                label={formatMessage('serviceForm.name')}
+                autoCapitalize="words"
+                autoFocus
+                maxLength={MAX_NAME_LENGTH}
+              />
+              {family.sharedServices.length > 0 && (
+                <Section title={formatMessage('family.member.access')}>
+                  <ListGroup>
+                    {family.sharedServices.map((service) => (
+                      <ListRow
+                        key={service.id}
+                        leading={<ServiceLogo type={service.type} />}
+                        title={service.name}
+                        subtitle={formatMessage(
+                          hasManagedAccounts(service) ? 'family.member.newAccount' : 'family.member.existingAccount',
+                        )}
+                      />
+                    ))}
+                  </ListGroup>
+                  {blockedService && <WriteBlockNote service={blockedService} />}
+                </Section>
+              )}
+              {family.proxiedServiceIds.length > 0 && (
+                <>
+                  <Footnote icon={ShieldCheck}>{formatMessage('family.member.proxyNote')}</Footnote>
+                  <ProxyFields />
+                </>
+              )}
+            </>
+          }
+          secondary={hasColumns && <MemberPreview />}
         />
-        {family.sharedServices.length > 0 && (
-          <Section title={formatMessage('family.member.access')}>
-            <ListGroup>
-              {family.sharedServices.map((service) => (
-                <ListRow
-                  key={service.id}
-                  leading={<ServiceLogo type={service.type} />}
-                  title={service.name}
-                  subtitle={formatMessage(
-                    hasManagedAccounts(service) ? 'family.member.newAccount' : 'family.member.existingAccount',
-                  )}
-                />
-              ))}
-            </ListGroup>
-            {blockedService && <WriteBlockNote service={blockedService} />}
-          </Section>
-        )}
-        {family.proxiedServiceIds.length > 0 && (
-          <>
-            <Footnote icon={ShieldCheck}>{formatMessage('family.member.proxyNote')}</Footnote>
-            <ProxyFields />
-          </>
-        )}
       </FormScreen>
     </FormProvider>
   );

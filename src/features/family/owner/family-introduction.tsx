@@ -1,7 +1,4 @@
 import { useRouter } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
-import Popcorn from 'lucide-react-native/icons/popcorn';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,27 +11,21 @@ import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { Icon } from '@/ui/components/icon';
-import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
-import { IconTile } from '@/ui/components/status/icon-tile';
+import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { FamilyHeading } from '../family-heading';
 import { isShareable } from '../sharing';
+import { FamilyBenefits } from './family-benefits';
 import { PAYWALL_HREF } from './family-links';
-
-const BENEFITS = [
-  { id: 'watch', icon: Popcorn, tone: 'accent' },
-  { id: 'keys', icon: KeyRound, tone: 'success' },
-  { id: 'pin', icon: Lock, tone: 'warning' },
-] as const;
 
 export function FamilyIntroduction(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
   const hasShareableService = useServices().some(isShareable);
+  const hasColumns = useHasColumns();
 
   if (isUnlocked && !hasShareableService) {
     return (
@@ -57,9 +48,10 @@ export function FamilyIntroduction(): ReactNode {
   );
 
   return (
-    <FormScreen footer={startButton}>
+    <FormScreen width="full" footer={startButton}>
       <FamilyHeading
         hasPosters
+        size={hasColumns ? 'large' : 'regular'}
         illustration={
           <View style={styles.disc}>
             <Icon icon={Users} size={40} color="onAccent" />
@@ -68,16 +60,7 @@ export function FamilyIntroduction(): ReactNode {
         title={formatMessage('family.introduction.title')}
         message={formatMessage('family.introduction.message')}
       />
-      <ListGroup>
-        {BENEFITS.map(({ id, icon, tone }) => (
-          <ListRow
-            key={id}
-            leading={<IconTile icon={icon} tone={tone} />}
-            title={formatMessage(`family.benefit.${id}.title`)}
-            subtitle={formatMessage(`family.benefit.${id}.detail`)}
-          />
-        ))}
-      </ListGroup>
+      <FamilyBenefits />
     </FormScreen>
   );
 }

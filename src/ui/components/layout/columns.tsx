@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useScreenWidth } from '../../navigation/navigation-metrics';
-import { useFontScale } from '../../theme/use-font-scale';
-
-const MIN_TWO_COLUMN_WIDTH = 760;
+import { useHasColumns } from './use-has-columns';
 
 interface ColumnsProps {
   primary: ReactNode;
@@ -16,7 +13,7 @@ interface ColumnsProps {
 
 /** Two columns where the screen has room for them; otherwise `secondary` is below `primary`. */
 export function Columns({ primary, secondary, widthRatio = 1 }: ColumnsProps): ReactNode {
-  const isSideBySide = useScreenWidth() >= MIN_TWO_COLUMN_WIDTH * useFontScale();
+  const isSideBySide = useHasColumns();
 
   return (
     <View style={isSideBySide ? styles.row : styles.column}>
