@@ -17,6 +17,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
@@ -111,29 +112,36 @@ type InventoryPlaceholderProps = Pick<ContainerEntries, 'result'> & Omit<Capabil
 function InventoryPlaceholder({ result, title, switcher }: InventoryPlaceholderProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
+  const hasDetailPane = useHasDetailPane();
 
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={result.service.name} />
-      <ScrollScreen width="full" onRefresh={refreshQueries}>
-        {switcher}
-        <QueryView result={result} skeleton={<ListSkeleton leading="none" rowCount={8} />}>
-          {() => (
-            <>
-              <InventoryBanner result={result} />
-              <StateMessage
-                icon={ContainerIcon}
-                title={formatMessage('containers.empty.title')}
-                message={formatMessage('containers.empty.message', { service: result.service.name })}
-              />
-            </>
-          )}
-        </QueryView>
-      </ScrollScreen>
+      <View style={styles.columns}>
+        <View style={styles.list}>
+          <ScrollScreen width="full" onRefresh={refreshQueries}>
+            {switcher}
+            <QueryView result={result} skeleton={<ListSkeleton leading="none" rowCount={8} />}>
+              {() => (
+                <>
+                  <InventoryBanner result={result} />
+                  <StateMessage
+                    icon={ContainerIcon}
+                    title={formatMessage('containers.empty.title')}
+                    message={formatMessage('containers.empty.message', { service: result.service.name })}
+                  />
+                </>
+              )}
+            </QueryView>
+          </ScrollScreen>
+        </View>
+        {hasDetailPane && result.isLoading && <DetailPaneSkeleton />}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
 });

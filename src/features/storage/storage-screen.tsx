@@ -13,6 +13,7 @@ import { ServiceErrorMessage } from '@/features/service-state/service-error-mess
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
+import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
@@ -40,6 +41,7 @@ function StorageContent({ service, title, switcher }: CapabilityContentProps): R
   const target = { service, parameters: {} };
   const pools = useServiceQuery(poolsQuery, target, { pollIntervalMs: POOL_POLL_INTERVAL_MS });
   const drives = useServiceQuery(drivesQuery, target, { pollIntervalMs: DRIVE_POLL_INTERVAL_MS });
+  const hasDetailPane = useHasDetailPane();
   const paneDrive = usePaneDrive(drives.data);
   const driveCount = drives.data?.length ?? 0;
   const summary = driveCount > 0 ? formatMessage('storage.driveCount', { count: driveCount }) : undefined;
@@ -55,6 +57,7 @@ function StorageContent({ service, title, switcher }: CapabilityContentProps): R
           </ScrollScreen>
         </View>
         {paneDrive && <DrivePane key={paneDrive.id} drive={paneDrive} />}
+        {hasDetailPane && drives.isLoading && <DetailPaneSkeleton />}
       </View>
     </>
   );

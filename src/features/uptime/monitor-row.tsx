@@ -35,11 +35,7 @@ export function MonitorRow({ monitor }: { monitor: Monitor }): ReactNode {
       <IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />
       <View style={styles.titles}>
         <Text variant="headline">{name}</Text>
-        <Text
-          variant="caption"
-          color={certificateExpiry ? 'warning' : 'textSecondary'}
-          numberOfLines={certificateExpiry ? undefined : 1}
-        >
+        <Text variant="caption" color={certificateExpiry ? 'warning' : 'textSecondary'}>
           {joinDetails([formatMessage(`uptime.status.${status}`), certificateExpiry ?? host])}
         </Text>
       </View>

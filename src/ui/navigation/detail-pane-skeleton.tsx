@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Skeleton, SkeletonBlock } from '../components/feedback/skeleton';
+import { ListSkeleton } from '../components/lists/list-skeleton';
+import { DetailPane } from './detail-pane';
+
+/** The pane beside a loading list. It is hidden from screen readers, since the list's skeleton announces the state. */
+export function DetailPaneSkeleton(): ReactNode {
+  return (
+    <DetailPane>
+      <View aria-hidden style={styles.content}>
+        <Skeleton style={styles.titles}>
+          <SkeletonBlock width="45%" height={28} radius="thumbnail" />
+          <SkeletonBlock width="65%" height={10} />
+        </Skeleton>
+        <ListSkeleton leading="tile" rowCount={1} />
+        <ListSkeleton leading="none" rowCount={1} hasProgressBar />
+        <ListSkeleton leading="none" rowCount={4} />
+      </View>
+    </DetailPane>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  content: { gap: theme.spacing.md },
+  titles: { gap: theme.spacing.sm, paddingVertical: theme.spacing.xs },
+}));
