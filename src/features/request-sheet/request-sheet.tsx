@@ -14,7 +14,7 @@ export function RequestSheet(): ReactNode {
   const { formatMessage } = useI18n();
   const routeParameters = useLocalSearchParams();
   const link = parseTitleLink(routeParameters);
-  const [service] = useServices('requestManager');
+  const hasRequestManager = useServices('requestManager').length > 0;
 
   if (!link) {
     return (
@@ -24,8 +24,8 @@ export function RequestSheet(): ReactNode {
     );
   }
   const { mediaType, tmdbId, tvdbId, imdbId } = link;
-  return service && tmdbId !== undefined ? (
-    <RequestTitleSheet service={service} reference={{ mediaType, tmdbId }} is4k={routeParameters.is4k === 'true'} />
+  return hasRequestManager && tmdbId !== undefined ? (
+    <RequestTitleSheet reference={{ mediaType, tmdbId }} is4k={routeParameters.is4k === 'true'} />
   ) : (
     <AddTitleSheet identity={{ mediaType, tmdbId, tvdbId, imdbId }} />
   );

@@ -30,7 +30,10 @@ function getIsoLanguage({ originalLanguage }: CatalogTitleDetail): string | unde
   return originalLanguage === 'cn' ? 'zh' : originalLanguage;
 }
 
-function matchesTitle({ mediaType, genreId, language, minYear }: RoutingRule, title: CatalogTitleDetail): boolean {
+export function matchesTitle(
+  { mediaType, genreId, language, minYear }: RoutingRule,
+  title: CatalogTitleDetail,
+): boolean {
   return (
     mediaType === title.mediaType &&
     (genreId === null || hasGenre(title, genreId)) &&

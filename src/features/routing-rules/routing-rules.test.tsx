@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
 import type { RoutingRule } from '@/database/schema/routing-rules';
-import { createConnectedPlatform, createSamplePlatform, runEarlierLaunch } from '@test/connected-platform';
+import { createFakeStack } from '@dev/fake-services/fake-stack';
+import {
+  createConnectedPlatform,
+  createSamplePlatform,
+  createServiceDraft,
+  runEarlierLaunch,
+  storeServices,
+} from '@test/connected-platform';
 import { createRoutingRule } from '@test/factories/requests';
 import { createFakeEntitlementProvider } from '@test/fakes/create-fake-platform';
 import { renderApp } from '@test/render-app';
@@ -110,6 +117,46 @@ test('asks for a name and a server before it saves', async () => {
 
   expect(await screen.findByText('Give the rule a name.')).toBeVisible();
   expect(screen.getByText('Choose a server to send these requests to.')).toBeVisible();
+});
+
+describe('with two request managers', () => {
+  const CABIN_URL = 'http://cabin.test';
+
+  async function renderWithTwoManagers(initialUrl: string) {
+    const { seerr } = createFakeStack().services;
+    const { platform, requests } = await createConnectedPlatform(['seerr'], { extraServers: { [CABIN_URL]: seerr } });
+    const addresses = { local: { url: CABIN_URL } };
+    const secrets = { credentials: seerr.credentials };
+    await storeServices(platform, [createServiceDraft('seerr', { name: 'Cabin', addresses, secrets })]);
+    await renderApp({ platform, initialUrl });
+    return { listPosts: () => requests.filter(({ method }) => method === 'POST') };
+  }
+
+  test('a rule sends the request to a server of the second', async () => {
+    const { listPosts } = await renderWithTwoManagers(RULES_URL);
+    await pressButton('Add a rule');
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Films');
+    await selectMenuItem('Send via, Seerr', 'Cabin');
+    await selectMenuItem(/^Server/, 'Anime');
+    await pressButton('Save');
+    await screen.findByText('Cabin · Anime · HD-1080p');
+
+    await act(() => router.push(ENGLISH_ANIMATION_SHEET_URL));
+    await pressButton('Send request');
+
+    expect(listPosts().map(({ url }) => url)).toEqual([`${CABIN_URL}/api/v1/request`]);
+    expect(listPosts()[0]?.body).toContain(`"serverId":${ANIME_SERVER_ID}`);
+  });
+
+  test('the sheet sends the request only to the chosen one', async () => {
+    const { listPosts } = await renderWithTwoManagers(ENGLISH_ANIMATION_SHEET_URL);
+    await screen.findByRole('button', { name: 'Server, Radarr' });
+
+    await selectMenuItem('Send via, Seerr', 'Cabin');
+    await pressButton('Send request');
+
+    expect(listPosts().map(({ url }) => url)).toEqual([`${CABIN_URL}/api/v1/request`]);
+  });
 });
 
 describe('on the free tier', () => {

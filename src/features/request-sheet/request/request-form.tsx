@@ -22,9 +22,10 @@ interface RequestFormProps {
   heading: string;
   service: Service;
   context: RequestContext;
+  managerPicker: ReactNode;
 }
 
-export function RequestForm({ heading, service, context }: RequestFormProps): ReactNode {
+export function RequestForm({ heading, service, context, managerPicker }: RequestFormProps): ReactNode {
   const { formatMessage } = useI18n();
   const [input, setInput] = useState(() => createInitialInput(context));
   const mutation = useCreateRequest(service, context);
@@ -57,6 +58,7 @@ export function RequestForm({ heading, service, context }: RequestFormProps): Re
         />
       }
     >
+      {managerPicker}
       {targets.length > 0 && (
         <TargetPickers
           targets={targets}

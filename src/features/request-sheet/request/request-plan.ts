@@ -46,7 +46,7 @@ function isPermitted({ permissions, title }: RequestContext, is4k: boolean): boo
   return (is4k ? permissions.canRequest4k : permissions.canRequest)[title.mediaType];
 }
 
-function findSubmitBlock(context: RequestContext, is4k: boolean): SubmitBlock | undefined {
+export function findSubmitBlock(context: RequestContext, is4k: boolean): SubmitBlock | undefined {
   const { title } = context;
   if (!isPermitted(context, is4k)) {
     return 'notPermitted';

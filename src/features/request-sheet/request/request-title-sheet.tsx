@@ -1,54 +1,53 @@
 import type { TmdbReference } from '@media-control/services/model/request-manager';
-import { compact } from 'es-toolkit/array/compact';
-import type { ReactNode } from 'react';
+import { invariant } from 'es-toolkit/util/invariant';
+import { type ReactNode, useState } from 'react';
 
 import { canUseRoutingRules } from '@/connections/entitlement';
-import {
-  catalogTitleQuery,
-  requestPermissionsQuery,
-  requestTargetsQuery,
-} from '@/connections/queries/request-manager-queries';
-import { useServiceQuery, useTargetQueries } from '@/connections/queries/use-service-query';
 import { useRuntimeState } from '@/connections/runtime-context';
-import type { Service } from '@/database/schema/services';
+import { ManagerPicker } from '@/features/routing-rules/manager-picker';
 import { useRoutingRules } from '@/features/routing-rules/use-routing-rules';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { FieldsPlaceholder, TitleSheet } from '../title-sheet';
 import { RequestForm } from './request-form';
+import { selectInitialManager } from './request-managers';
+import { useRequestManagers } from './use-request-managers';
 
-interface RequestTitleSheetProps {
-  service: Service;
-  reference: TmdbReference;
-  is4k: boolean;
-}
-
-/** Loads everything that the form's initial values depend on. */
-export function RequestTitleSheet({ service, reference, is4k }: RequestTitleSheetProps): ReactNode {
-  const { formatMessage, locale } = useI18n();
-  const { mediaType } = reference;
+/** Chooses the request manager, and shows its form once that has loaded. */
+export function RequestTitleSheet({ reference, is4k }: { reference: TmdbReference; is4k: boolean }): ReactNode {
+  const { formatMessage } = useI18n();
   const storedRules = useRoutingRules();
-  const canUseRules = useRuntimeState(canUseRoutingRules);
-  const titleResult = useServiceQuery(catalogTitleQuery, { service, parameters: { ...reference, language: locale } });
-  const permissionsResult = useServiceQuery(requestPermissionsQuery, { service, parameters: {} });
-  const permissions = permissionsResult.data;
-  const [targetsResult] = useTargetQueries(
-    requestTargetsQuery,
-    permissions?.canChooseTarget ? [{ service, parameters: { mediaType } }] : [],
-  );
+  const rules = useRuntimeState(canUseRoutingRules) ? storedRules : [];
+  const managers = useRequestManagers(reference, { rules, is4k });
+  const [chosenServiceId, setChosenServiceId] = useState<string>();
 
-  const title = titleResult.data;
-  const targets = targetsResult ? targetsResult.data : [];
-  const rules = canUseRules ? storedRules : [];
-  const heading = formatMessage('requestSheet.request.heading', { mediaType });
+  const manager =
+    managers.find(({ serviceId }) => serviceId === chosenServiceId) ?? selectInitialManager(managers, rules ?? []);
+  invariant(manager, 'RequestTitleSheet requires a request manager');
+  const { service, title, context, results } = manager;
+  // A later read must not replace a form that is on screen.
+  if (context && chosenServiceId === undefined) {
+    setChosenServiceId(service.id);
+  }
 
-  if (title && permissions && targets && rules) {
-    const context = { serviceId: service.id, title, permissions, targets, rules, is4k };
-    return <RequestForm heading={heading} service={service} context={context} />;
+  const heading = formatMessage('requestSheet.request.heading', { mediaType: reference.mediaType });
+  const managerPicker = <ManagerPicker serviceId={service.id} onChange={setChosenServiceId} />;
+
+  if (context) {
+    return (
+      <RequestForm
+        key={service.id}
+        heading={heading}
+        service={service}
+        context={context}
+        managerPicker={managerPicker}
+      />
+    );
   }
   return (
-    <TitleSheet heading={heading} title={title}>
-      {rules && <FieldsPlaceholder results={compact([titleResult, permissionsResult, targetsResult])} />}
+    <TitleSheet heading={heading} title={title ?? managers.find((other) => other.title)?.title}>
+      {rules && managerPicker}
+      {rules && <FieldsPlaceholder results={results} />}
     </TitleSheet>
   );
 }

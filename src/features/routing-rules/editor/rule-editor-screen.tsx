@@ -35,9 +35,10 @@ export function RuleEditorScreen(): ReactNode {
 
 function EditorBody({ ruleId }: { ruleId: string | undefined }): ReactNode {
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
-  const [service] = useServices('requestManager');
+  const services = useServices('requestManager');
   const rules = useRoutingRules();
   const rule = rules?.find(({ id }) => id === ruleId);
+  const service = services.find(({ id }) => id === rule?.serviceId) ?? services[0];
 
   if (!isUnlocked || !service) {
     return <ScrollScreen>{isUnlocked ? <NoRequestManagerMessage /> : <LockedMessage />}</ScrollScreen>;
@@ -45,7 +46,9 @@ function EditorBody({ ruleId }: { ruleId: string | undefined }): ReactNode {
   if (rule) {
     return <StoredRuleEditor service={service} rule={rule} />;
   }
-  return rules && <RuleEditor service={service} initialInput={NEW_RULE_INPUT} />;
+  return (
+    rules && <RuleEditor profileId={service.profileId} initialInput={{ ...NEW_RULE_INPUT, serviceId: service.id }} />
+  );
 }
 
 function StoredRuleEditor({ service, rule }: { service: Service; rule: RoutingRule }): ReactNode {
@@ -60,5 +63,6 @@ function StoredRuleEditor({ service, rule }: { service: Service; rule: RoutingRu
     );
   }
   const { kind } = resolveRuleTarget(rule, { serviceId: service.id, targets });
-  return <RuleEditor service={service} ruleId={rule.id} initialInput={createRuleInput(rule, kind)} />;
+  const initialInput = { ...createRuleInput(rule, kind), serviceId: service.id };
+  return <RuleEditor profileId={rule.profileId} ruleId={rule.id} initialInput={initialInput} />;
 }

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 
 import { useRuntime } from '@/connections/runtime-context';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
-import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
@@ -20,13 +19,13 @@ import { MAX_NAME_LENGTH, type RuleFormInput, type RuleFormOutput, ruleFormSchem
 import { TargetFields } from './target-fields';
 
 interface RuleEditorProps {
-  service: Service;
+  profileId: string;
   /** Undefined for a new rule. */
   ruleId?: string;
   initialInput: RuleFormInput;
 }
 
-export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): ReactNode {
+export function RuleEditor({ profileId, ruleId, initialInput }: RuleEditorProps): ReactNode {
   const router = useRouter();
   const { platform } = useRuntime();
   const { formatMessage } = useI18n();
@@ -52,10 +51,7 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
 
   function saveRule({ target, ...fields }: RuleFormOutput): void {
     const id = ruleId ?? platform.generateUuid();
-    upsert.mutate(
-      { ...fields, ...target, id, profileId: service.profileId, serviceId: service.id },
-      { onSuccess: closeEditor },
-    );
+    upsert.mutate({ ...fields, ...target, id, profileId }, { onSuccess: closeEditor });
   }
 
   return (
@@ -79,7 +75,7 @@ export function RuleEditor({ service, ruleId, initialInput }: RuleEditorProps): 
         maxLength={MAX_NAME_LENGTH}
       />
       <ConditionFields control={control} setValue={setValue} />
-      <TargetFields service={service} control={control} />
+      <TargetFields control={control} />
     </FormScreen>
   );
 }

@@ -22,6 +22,7 @@ export const ruleFormSchema = z.object({
   genreId: z.union([z.number(), z.literal('anime')]).nullable(),
   language: z.string().nullable(),
   minYear: yearTextSchema,
+  serviceId: z.string(),
   target: z
     .custom<TargetChoice | null>()
     .pipe(z.object({ serverId: z.number(), qualityProfileId: z.number().nullable() })),
@@ -33,7 +34,7 @@ export type RuleFormOutput = z.output<typeof ruleFormSchema>;
 
 export type RuleForm = UseFormReturn<RuleFormInput, unknown, RuleFormOutput>;
 
-export const NEW_RULE_INPUT: RuleFormInput = {
+export const NEW_RULE_INPUT: Omit<RuleFormInput, 'serviceId'> = {
   name: '',
   mediaType: 'movie',
   genreId: null,
@@ -44,11 +45,19 @@ export const NEW_RULE_INPUT: RuleFormInput = {
 
 /** Leaves out the part of the target that no longer exists, so that saving the rule repairs it. */
 export function createRuleInput(rule: RoutingRule, resolutionKind: TargetResolution['kind']): RuleFormInput {
-  const { name, mediaType, genreId, language, minYear, serverId, qualityProfileId } = rule;
+  const { name, mediaType, genreId, language, minYear, serviceId, serverId, qualityProfileId } = rule;
   const targets = {
     found: { serverId, qualityProfileId },
     profileMissing: createTargetChoice(serverId),
     serverMissing: null,
   };
-  return { name, mediaType, genreId, language, minYear: minYear?.toString() ?? '', target: targets[resolutionKind] };
+  return {
+    name,
+    mediaType,
+    genreId,
+    language,
+    minYear: minYear?.toString() ?? '',
+    serviceId,
+    target: targets[resolutionKind],
+  };
 }

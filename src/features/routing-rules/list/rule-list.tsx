@@ -1,10 +1,13 @@
+import type { RequestTarget } from '@media-control/services/model/request-manager';
+import type { MediaType } from '@media-control/services/model/title';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { requestTargetsQuery } from '@/connections/queries/request-manager-queries';
 import { STALE_TIME_MS } from '@/connections/queries/service-query';
 import { useRefresh } from '@/connections/queries/use-refresh';
-import { useServiceQuery } from '@/connections/queries/use-service-query';
+import { useServiceQueries } from '@/connections/queries/use-service-query';
+import { useServices } from '@/connections/use-services';
 import { reorderRoutingRules } from '@/database/repositories/routing-rule-repository';
 import type { RoutingRule } from '@/database/schema/routing-rules';
 import type { Service } from '@/database/schema/services';
@@ -26,6 +29,7 @@ import { RuleRow } from './rule-row';
 // This screen reports missing servers, so it accepts a less stale list than the request sheet does.
 const QUERY_OPTIONS = { staleTimeMs: STALE_TIME_MS.short };
 
+/** `service` is the request manager that gets the requests which no rule matches. */
 export function RuleList({ service, rules }: { service: Service; rules: RoutingRule[] }): ReactNode {
   const { formatMessage } = useI18n();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
@@ -35,10 +39,18 @@ export function RuleList({ service, rules }: { service: Service; rules: RoutingR
     onRefresh: useRefresh().refreshQueries,
   });
   const reordering = useRuleMutation(reorderRoutingRules);
+  const services = useServices('requestManager');
   const results = {
-    movie: useServiceQuery(requestTargetsQuery, { service, parameters: { mediaType: 'movie' } }, QUERY_OPTIONS),
-    tv: useServiceQuery(requestTargetsQuery, { service, parameters: { mediaType: 'tv' } }, QUERY_OPTIONS),
+    movie: useServiceQueries(requestTargetsQuery, { mediaType: 'movie' }, QUERY_OPTIONS),
+    tv: useServiceQueries(requestTargetsQuery, { mediaType: 'tv' }, QUERY_OPTIONS),
   };
+
+  function findTargets({ id }: Service, mediaType: MediaType): RequestTarget[] | undefined {
+    return results[mediaType].find((result) => result.service.id === id)?.data;
+  }
+
+  const movieTargets = findTargets(service, 'movie');
+  const tvTargets = findTargets(service, 'tv');
 
   return (
     <Animated.ScrollView
@@ -47,7 +59,7 @@ export function RuleList({ service, rules }: { service: Service; rules: RoutingR
       scrollToOverflowEnabled
       contentContainerStyle={[contentContainerStyle, { gap: spacing.md }]}
     >
-      <ServiceBanner results={Object.values(results)} />
+      <ServiceBanner results={[...results.movie, ...results.tv]} />
       <Columns
         widthRatio={1.4}
         primary={
@@ -58,19 +70,22 @@ export function RuleList({ service, rules }: { service: Service; rules: RoutingR
               autoScroll={autoScroll}
               onReorder={reordering.mutateAsync}
               renderRow={(rule, moveActions) => {
-                const targets = results[rule.mediaType].data;
-                const resolution = targets && resolveRuleTarget(rule, { serviceId: service.id, targets });
-                return <RuleRow rule={rule} resolution={resolution} moveActions={moveActions} />;
+                // A rule whose request manager was removed resolves against `service`, as serverMissing.
+                const manager = services.find(({ id }) => id === rule.serviceId) ?? service;
+                const targets = findTargets(manager, rule.mediaType);
+                const resolution = targets && resolveRuleTarget(rule, { serviceId: manager.id, targets });
+                const managerName = services.length > 1 ? manager.name : undefined;
+                return (
+                  <RuleRow rule={rule} resolution={resolution} managerName={managerName} moveActions={moveActions} />
+                );
               }}
             />
             <Footnote>{formatMessage('routing.orderHint')}</Footnote>
           </Section>
         }
         secondary={
-          results.movie.data &&
-          results.tv.data && (
-            <DefaultTargets service={service} targetsByMediaType={{ movie: results.movie.data, tv: results.tv.data }} />
-          )
+          movieTargets &&
+          tvTargets && <DefaultTargets service={service} targetsByMediaType={{ movie: movieTargets, tv: tvTargets }} />
         }
       />
     </Animated.ScrollView>

@@ -22,10 +22,12 @@ interface RuleRowProps {
   rule: RoutingRule;
   /** Undefined until the request manager's servers are known. */
   resolution: TargetResolution | undefined;
+  /** Undefined when there is only one request manager. */
+  managerName: string | undefined;
   moveActions: MenuItem[];
 }
 
-export function RuleRow({ rule, resolution, moveActions }: RuleRowProps): ReactNode {
+export function RuleRow({ rule, resolution, managerName, moveActions }: RuleRowProps): ReactNode {
   const router = useRouter();
   const i18n = useI18n();
 
@@ -40,7 +42,7 @@ export function RuleRow({ rule, resolution, moveActions }: RuleRowProps): ReactN
         <Text variant="caption" color="textSecondary">
           {describeConditions(rule, i18n)}
         </Text>
-        {resolution && <RuleTarget rule={rule} resolution={resolution} />}
+        {resolution && <RuleTarget rule={rule} resolution={resolution} managerName={managerName} />}
       </Pressable>
       <RuleMenu
         rule={rule}
@@ -50,7 +52,11 @@ export function RuleRow({ rule, resolution, moveActions }: RuleRowProps): ReactN
   );
 }
 
-function RuleTarget({ rule, resolution }: { rule: RoutingRule; resolution: TargetResolution }): ReactNode {
+interface RuleTargetProps extends Pick<RuleRowProps, 'rule' | 'managerName'> {
+  resolution: TargetResolution;
+}
+
+function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNode {
   const { formatMessage } = useI18n();
   const isFound = resolution.kind === 'found';
   const color = isFound ? 'accent' : 'warning';
@@ -60,7 +66,7 @@ function RuleTarget({ rule, resolution }: { rule: RoutingRule; resolution: Targe
       <Icon icon={isFound ? CornerDownRight : TriangleAlert} size={16} color={color} />
       <Text variant="captionStrong" color={color} style={styles.targetName}>
         {isFound
-          ? joinDetails([resolution.target.name, findChosenProfile(resolution.target, rule)?.name])
+          ? joinDetails([managerName, resolution.target.name, findChosenProfile(resolution.target, rule)?.name])
           : formatMessage(`routing.${resolution.kind}`)}
       </Text>
     </View>

@@ -6,6 +6,7 @@ import { useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 
 import type { PollIntervalsMs } from '../timeline/poll-intervals';
+import { selectCatalogResult } from './select-catalog-result';
 import type { TitleRecords } from './title-records';
 
 interface CatalogState extends Pick<TitleRecords, 'requestManager' | 'requestPermissions' | 'catalogRecord'> {
@@ -14,14 +15,18 @@ interface CatalogState extends Pick<TitleRecords, 'requestManager' | 'requestPer
 
 export function useCatalogRecord({ mediaType, tmdbId }: TitleIdentity, pollIntervalsMs: PollIntervalsMs): CatalogState {
   const { locale } = useI18n();
-  const [service] = useServices('requestManager');
+  const services = useServices('requestManager');
   const results = useTargetQueries(
     catalogTitleQuery,
-    service && tmdbId !== undefined ? [{ service, parameters: { mediaType, tmdbId, language: locale } }] : [],
+    tmdbId === undefined
+      ? []
+      : services.map((service) => ({ service, parameters: { mediaType, tmdbId, language: locale } })),
     { pollIntervalMs: pollIntervalsMs.requestManager },
   );
+  const result = selectCatalogResult(results);
+  const service = result?.service ?? services[0];
   const [permissionsResult] = useTargetQueries(requestPermissionsQuery, service ? [{ service, parameters: {} }] : []);
-  const title = results[0]?.data;
+  const title = result?.data;
 
   return {
     requestManager: service,
