@@ -8,6 +8,7 @@ import { failFilmDownload } from '@test/fakes/fail-film-download';
 import { createFakeNotifications } from '@test/fakes/fake-notifications';
 import { renderApp } from '@test/render-app';
 import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
+import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
 
 const initialUrl = '/settings/alerts';
 
@@ -27,6 +28,16 @@ test('an alert opens its subject', async () => {
   await pressButton(/^The Aphelion Hour, Now in your library/);
 
   expect(app.getPathname()).toBe('/title');
+});
+
+test('on a wide window, an alert opens in the pane, whose button leads to its subject', async () => {
+  setWindowSize(WIDE_WINDOW);
+  const app = await renderApp({ platform: await createSamplePlatform(), initialUrl: '/alerts' });
+
+  await pressButton(/^Whorl, Import blocked/);
+  await pressButton('Open Doctor');
+
+  expect(app.getPathname()).toBe('/doctor');
 });
 
 test('a cleared inbox offers to set alerts up', async () => {

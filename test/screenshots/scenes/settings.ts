@@ -1,5 +1,13 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, relaunchApp, revealText, setAvailability, type StepContext, waitForDuration } from '../steps';
+import {
+  fillField,
+  pressControl,
+  relaunchApp,
+  revealText,
+  setAvailability,
+  type StepContext,
+  waitForDuration,
+} from '../steps';
 
 const url = '/settings';
 
@@ -28,7 +36,20 @@ defineScenes('settings', {
   },
   freeTier: { url, seed: ['jellyfin'], tier: 'free', steps: [revealText('serviceForm.status.ok')] },
   privacy: { url, seed: ['jellyfin'], steps: [revealText('settings.plan')] },
-  profiles: { url: '/profiles', seed: 'all' },
+  profiles: {
+    url: '/profiles',
+    seed: 'all',
+    steps: [
+      pressControl('profiles.add'),
+      fillField('serviceForm.name', 'Chalet'),
+      pressControl('common.save'),
+      revealText('home.noService.title'),
+      relaunchApp('/profiles'),
+      pressControl('profiles.defaultName'),
+      revealText('home.row.continueWatching'),
+      relaunchApp('/profiles'),
+    ],
+  },
   newProfile: { url: '/profiles', seed: 'all', steps: [pressControl('profiles.add'), pressControl('common.save')] },
   deleteProfile: {
     url: '/profiles',

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -10,9 +10,12 @@ import { useI18n } from '@/i18n/use-i18n';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
+import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
+import { SplitView } from '@/ui/navigation/split-view';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { useNowMs } from '@/ui/use-now-ms';
 
+import { AlertPane } from './alert-pane';
 import { AlertRow } from './alert-row';
 
 /** Indexed by the number of days before today. */
@@ -35,28 +38,39 @@ function isDayBoundary(alert: StoredAlert, neighbour: StoredAlert | undefined): 
 }
 
 export function InboxList({ alerts, banner }: { alerts: StoredAlert[]; banner: ReactElement }): ReactNode {
-  const scrollProps = useScreenScrollProps({ width: 'readable' });
+  const scrollProps = useScreenScrollProps({ width: 'full' });
+  const hasDetailPane = useHasDetailPane();
+  const [selectedId, setSelectedId] = useState(alerts[0]?.id);
+  const paneAlert = hasDetailPane ? (alerts.find(({ id }) => id === selectedId) ?? alerts[0]) : undefined;
   const items = alerts.map((alert, index) => ({
     ...alert,
     isFirst: isDayBoundary(alert, alerts[index - 1]),
     isLast: isDayBoundary(alert, alerts[index + 1]),
+    isSelected: alert === paneAlert,
   }));
 
   return (
-    <RecyclingList
-      {...scrollProps}
-      data={items}
-      keyExtractor={({ id }) => id}
-      ListHeaderComponent={banner}
-      renderItem={({ item }) => (
-        <>
-          {item.isFirst && <DayHeader instantMs={item.occurredAtMs} />}
-          <ListGroupCell isFirst={item.isFirst} isLast={item.isLast}>
-            <AlertRow alert={item.alert} status={item.status} />
-          </ListGroupCell>
-        </>
-      )}
-    />
+    <SplitView pane={paneAlert && <AlertPane key={paneAlert.id} alert={paneAlert.alert} />}>
+      <RecyclingList
+        {...scrollProps}
+        data={items}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={banner}
+        renderItem={({ item }) => (
+          <>
+            {item.isFirst && <DayHeader instantMs={item.occurredAtMs} />}
+            <ListGroupCell isFirst={item.isFirst} isLast={item.isLast}>
+              <AlertRow
+                alert={item.alert}
+                status={item.status}
+                isSelected={item.isSelected}
+                onSelect={hasDetailPane ? () => setSelectedId(item.id) : undefined}
+              />
+            </ListGroupCell>
+          </>
+        )}
+      />
+    </SplitView>
   );
 }
 
