@@ -4,11 +4,16 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useRuntime } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
+import type { ButtonAction } from '@/ui/components/controls/button';
 
 import { FailureView } from './failure-view';
 
+interface ErrorScreenProps extends ErrorBoundaryProps {
+  secondaryAction?: ButtonAction;
+}
+
 /** Replaces a screen that threw while rendering. */
-export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorScreen({ error, retry, secondaryAction }: ErrorScreenProps): ReactNode {
   const { formatMessage } = useI18n();
   const { crashReporter } = useRuntime().platform;
 
@@ -21,6 +26,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       title={formatMessage('shell.screenError.title')}
       message={formatMessage('shell.screenError.message')}
       action={{ label: formatMessage('common.retry'), onPress: () => void retry() }}
+      secondaryAction={secondaryAction}
     />
   );
 }

@@ -119,13 +119,13 @@ describe('on a wide window', () => {
 });
 
 describe('after a failure', () => {
-  const Library = jest.fn();
-  const routeOverrides = { '(tabs)/library/index': Library };
+  const FailingScreen = jest.fn();
+  const routeOverrides = { '(tabs)/library/index': FailingScreen };
   let consoleError: jest.SpyInstance;
 
   beforeEach(() => {
     consoleError = jest.spyOn(console, 'error').mockImplementation(noop);
-    Library.mockImplementation(() => {
+    FailingScreen.mockImplementation(() => {
       throw new Error('Rendering failed');
     });
   });
@@ -141,11 +141,22 @@ describe('after a failure', () => {
 
   test('Retry renders the screen again', async () => {
     await renderSampleApp({ initialUrl: '/library', routeOverrides });
-    Library.mockImplementation(() => <Text>Recovered</Text>);
+    FailingScreen.mockImplementation(() => <Text>Recovered</Text>);
 
     await pressButton('Retry');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { path: '/player', routeName: 'player' },
+    { path: '/library', routeName: '(tabs)/library/index' },
+  ])('Go to Home leaves $path', async ({ path, routeName }) => {
+    const app = await renderSampleApp({ initialUrl: path, routeOverrides: { [routeName]: FailingScreen } });
+
+    await pressButton('Go to Home');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   test('a database that does not open shows a message', async () => {
