@@ -81,6 +81,18 @@ test('a hidden kind stays hidden after a restart', async () => {
   expect(screen.queryByRole('button', { name: DISC_ROW })).not.toBeOnTheScreen();
 });
 
+test('reports a filter that cannot be stored', async () => {
+  const platform = await createSamplePlatform();
+  const executeSql = jest.spyOn(platform, 'executeSql');
+  await renderApp({ platform, initialUrl: '/calendar' });
+  await screen.findByRole('button', { name: EPISODE_ROW });
+  executeSql.mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await selectMenuItem('Filter releases', 'Disc');
+
+  expect(await screen.findByText('That couldn’t be saved')).toBeOnTheScreen();
+});
+
 test('Show all clears the filter', async () => {
   await openSampleCalendar();
   await selectMenuItem('Filter releases', 'Disc');

@@ -4,7 +4,8 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/connections/use-services';
-import { useSettings, useUpdateSettings } from '@/connections/use-settings';
+import { useSettings } from '@/connections/use-settings';
+import { useSaveSettings } from '@/features/settings/use-save-settings';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { MenuButton } from '@/ui/components/controls/menu-button';
@@ -15,7 +16,7 @@ const VIDEO_KINDS: ScheduledRelease['kind'][] = ['episode', 'cinema', 'digital',
 export function KindFilterMenu(): ReactNode {
   const { formatMessage } = useI18n();
   const { hiddenCalendarKinds } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const saveSettings = useSaveSettings();
   const kinds = useServices('musicManager').length > 0 ? VIDEO_KINDS.concat('album') : VIDEO_KINDS;
 
   return (
@@ -26,7 +27,7 @@ export function KindFilterMenu(): ReactNode {
       items={kinds.map((kind) => ({
         label: formatMessage(`calendar.kind.${kind}`),
         isSelected: !hiddenCalendarKinds.includes(kind),
-        onSelect: () => void updateSettings({ hiddenCalendarKinds: xor(hiddenCalendarKinds, [kind]) }),
+        onSelect: () => saveSettings({ hiddenCalendarKinds: xor(hiddenCalendarKinds, [kind]) }),
       }))}
     />
   );
@@ -36,7 +37,7 @@ export function KindFilterMenu(): ReactNode {
 export function KindFilterBanner(): ReactNode {
   const { formatMessage } = useI18n();
   const { hiddenCalendarKinds } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const saveSettings = useSaveSettings();
 
   if (hiddenCalendarKinds.length === 0) {
     return null;
@@ -48,7 +49,7 @@ export function KindFilterBanner(): ReactNode {
       message={joinDetails(hiddenCalendarKinds.map((kind) => formatMessage(`calendar.kind.${kind}`)))}
       action={{
         label: formatMessage('calendar.filter.reset'),
-        onPress: () => void updateSettings({ hiddenCalendarKinds: [] }),
+        onPress: () => saveSettings({ hiddenCalendarKinds: [] }),
       }}
     />
   );

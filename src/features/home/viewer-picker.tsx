@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useRuntime } from '@/connections/runtime-context';
 import { selectViewer } from '@/connections/service-actions';
 import { useMemberName } from '@/connections/use-role';
+import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Icon } from '@/ui/components/icon';
@@ -33,6 +34,7 @@ export function ViewerPicker({ choices, variant, isCompact = false }: ViewerPick
   const { Menu } = useNativeViews();
   const { formatMessage } = useI18n();
 
+  const showStorageError = useShowStorageError();
   const memberName = useMemberName();
   const switchableChoices = memberName === undefined ? choices.filter(({ viewers }) => viewers.length > 1) : [];
   const name = memberName ?? getViewerName(choices);
@@ -46,7 +48,7 @@ export function ViewerPicker({ choices, variant, isCompact = false }: ViewerPick
       isSelected: viewer === selectedViewer,
       onSelect: () => {
         playSelectionHaptic();
-        void selectViewer(runtime, service.id, viewer.id);
+        selectViewer(runtime, service.id, viewer.id).catch(showStorageError);
       },
     })),
   );

@@ -2,8 +2,9 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/connections/use-services';
-import { useSettings, useUpdateSettings } from '@/connections/use-settings';
+import { useSettings } from '@/connections/use-settings';
 import type { LibrarySortOrder } from '@/database/settings';
+import { useSaveSettings } from '@/features/settings/use-save-settings';
 import { useI18n } from '@/i18n/use-i18n';
 import { MenuButton } from '@/ui/components/controls/menu-button';
 import { createChoiceMenuItems } from '@/ui/components/controls/options';
@@ -13,7 +14,7 @@ const SORT_ORDERS: LibrarySortOrder[] = ['recentlyAdded', 'name', 'year', 'ratin
 export function SortMenu(): ReactNode {
   const { formatMessage } = useI18n();
   const settings = useSettings();
-  const updateSettings = useUpdateSettings();
+  const saveSettings = useSaveSettings();
   const hasSizes = useServices('libraryManager').length > 0;
   const options = SORT_ORDERS.filter((sortOrder) => sortOrder !== 'size' || hasSizes).map((sortOrder) => ({
     value: sortOrder,
@@ -27,7 +28,7 @@ export function SortMenu(): ReactNode {
       items={createChoiceMenuItems({
         options,
         value: settings.librarySortOrder,
-        onChange: (librarySortOrder) => void updateSettings({ librarySortOrder }),
+        onChange: (librarySortOrder) => saveSettings({ librarySortOrder }),
       })}
     />
   );

@@ -7,6 +7,7 @@ import { useRuntime } from '@/connections/runtime-context';
 import { confirmHomeNetwork } from '@/connections/service-actions';
 import { useRole } from '@/connections/use-role';
 import type { Service } from '@/database/schema/services';
+import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { describeServiceError, type ErrorDescription } from './describe-service-error';
@@ -29,6 +30,7 @@ export function useErrorPresentation(service: Service, error: ServiceError): Err
   const router = useRouter();
   const { formatMessage } = useI18n();
   const { isRefreshing, startRefresh } = useRefresh();
+  const showStorageError = useShowStorageError();
   const role = useRole();
   const ownerDescription = describeServiceError(refineRefusal(service, error), service.name, formatMessage);
   const description = adaptRemedyToRole(ownerDescription, role, service, formatMessage);
@@ -37,7 +39,7 @@ export function useErrorPresentation(service: Service, error: ServiceError): Err
     if (description.remedy === 'retry') {
       startRefresh();
     } else if (description.remedy === 'confirmNetwork') {
-      void confirmHomeNetwork(runtime, service.profileId);
+      confirmHomeNetwork(runtime, service.profileId).catch(showStorageError);
     } else {
       router.push(getRemedyHref(description.remedy, service));
     }
