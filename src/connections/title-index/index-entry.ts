@@ -1,8 +1,7 @@
 import type { StoredTitle } from '@media-control/services/model/title';
+import { normaliseSearchText } from '@media-control/services/text/normalise-search-text';
 
 import type { IndexedState, IndexEntry } from '@/database/schema/index-entries';
-
-import { normaliseSearchText } from './search-text';
 
 /** A media server's or a library manager's title. */
 export type IndexableTitle = StoredTitle & IndexedState;

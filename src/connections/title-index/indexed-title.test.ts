@@ -7,6 +7,12 @@ describe('mergeEntries', () => {
     expect(createIndexedTitle({ year: 2020 }, { year: 2021, rating: 7 })).toMatchObject({ year: 2020, rating: 7 });
   });
 
+  test('keeps the name that each service has for searching', () => {
+    const title = createIndexedTitle({ name: 'Deux Parapluies' }, { name: 'Two Umbrellas' });
+
+    expect(title.searchText).toBe('deux parapluies two umbrellas');
+  });
+
   test('adds up the sizes on several managers', () => {
     expect(createIndexedTitle({ sizeBytes: 10 }, { sizeBytes: 40 }).sizeBytes).toBe(50);
   });

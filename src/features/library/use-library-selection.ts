@@ -1,10 +1,10 @@
+import { searchEntries } from '@media-control/services/text/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { IndexedTitle } from '@/connections/title-index/indexed-title';
 import type { LibrarySortOrder } from '@/database/settings';
 
 import { filterTitles, type LibraryFilters } from './filter-titles';
-import { searchTitles } from './search-titles';
 import { sortTitles } from './sort-titles';
 
 export interface LibrarySelection {
@@ -25,7 +25,7 @@ export function useLibrarySelection(titles: IndexedTitle[], sortOrder: LibrarySo
   // The React Compiler would memoise the three steps as one, and every keystroke would sort the library again.
   const sortedTitles = useMemo(() => sortTitles(titles, sortOrder), [titles, sortOrder]);
   const filteredTitles = useMemo(() => filterTitles(sortedTitles, filters), [sortedTitles, filters]);
-  const visibleTitles = useMemo(() => searchTitles(filteredTitles, deferredQuery), [filteredTitles, deferredQuery]);
+  const visibleTitles = useMemo(() => searchEntries(filteredTitles, deferredQuery), [filteredTitles, deferredQuery]);
 
   return { query, setQuery, filters, setFilters, filteredTitleCount: filteredTitles.length, visibleTitles };
 }

@@ -2,7 +2,7 @@ import type { Artist } from '@media-control/services/model/music-manager';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Music from 'lucide-react-native/icons/music';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -24,7 +24,7 @@ import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { LookupResults } from './add/lookup-results';
 import { ArtistCard } from './artist-card';
-import { filterArtists, hasMissingTracks } from './filter-artists';
+import { createArtistSearch, hasMissingTracks } from './filter-artists';
 
 // The service lists the albums of a new artist some time after the addition.
 const POLL_INTERVAL_MS = 60_000;
@@ -42,7 +42,8 @@ function MusicContent({ service, title, switcher }: CapabilityContentProps): Rea
   const result = useServiceQuery(artistsQuery, { service, parameters: {} }, { pollIntervalMs: POLL_INTERVAL_MS });
   const query = searchText.trim();
   const isSearch = query !== '';
-  const matches = filterArtists(result.data ?? [], { query, isMissingOnly: isMissingOnly && !isSearch });
+  const searchArtists = useMemo(() => createArtistSearch(result.data ?? []), [result.data]);
+  const matches = isMissingOnly && !isSearch ? searchArtists('').filter(hasMissingTracks) : searchArtists(query);
 
   const header = (
     <View style={styles.header}>

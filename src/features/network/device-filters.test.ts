@@ -1,6 +1,6 @@
 import { createNetworkDevice } from '@test/factories/network-devices';
 
-import { listFilters, searchDevices } from './device-filters';
+import { createDeviceSearch, listFilters } from './device-filters';
 
 const phone = createNetworkDevice({
   name: 'Zoë’s phone',
@@ -8,16 +8,23 @@ const phone = createNetworkDevice({
   ipAddresses: ['192.168.1.10', 'fd00::1a'],
   macAddress: '02:ab:cd:11:20:0f',
 });
+const searchDevices = createDeviceSearch([phone]);
 
-test.each(['', ' zoe ', 'PHONE zoë', '1.10', 'FD00::1A', '02:AB:CD', '02-ab-cd', '02abcd'])(
+test.each(['', '192', 'zoe 1.10', ' zoe ', 'PHONE zoë', '1.10', 'FD00::1A', '02:AB:CD', '02-ab-cd', '02abcd'])(
   'finds a device by "%s"',
   (query) => {
-    expect(searchDevices([phone], query)).toEqual([phone]);
+    expect(searchDevices(query)).toEqual([phone]);
   },
 );
 
-test.each(['zoe laptop', '1.120'])('finds no device by "%s"', (query) => {
-  expect(searchDevices([phone], query)).toEqual([]);
+test.each(['zoe laptop', '1.120', '681', 'laptop 1.10'])('finds no device by "%s"', (query) => {
+  expect(searchDevices(query)).toEqual([]);
+});
+
+test('sorts by name, with numbers in numeric order', () => {
+  const devices = ['node-10', 'node-9'].map((name) => createNetworkDevice({ name }));
+
+  expect(createDeviceSearch(devices)('')).toMatchObject([{ name: 'node-9' }, { name: 'node-10' }]);
 });
 
 test('offers a filter for each kind in a mixed list', () => {

@@ -1,7 +1,9 @@
 import { DEVICE_KINDS, type DeviceKind, type NetworkDevice } from '@media-control/services/model/network-controller';
-import { compact } from 'es-toolkit/array/compact';
+import { createSearch, type Search } from '@media-control/services/text/search';
+import { sortByName } from '@media-control/services/text/sort';
+import { partition } from 'es-toolkit/array/partition';
 
-import { normaliseSearchText } from '@/connections/title-index/search-text';
+import { getDeviceName } from './describe-device';
 
 export type DeviceFilter = 'all' | 'online' | 'offline' | DeviceKind;
 
@@ -26,21 +28,24 @@ export function listFilters(devices: NetworkDevice[], selectedFilter: DeviceFilt
   return ['all', 'online', 'offline', ...kinds];
 }
 
-function matchesTerm(device: NetworkDevice, term: string): boolean {
-  const hasMatchingAddress = device.ipAddresses.some((address) => address.includes(term.toLowerCase()));
-  // Without its dots, a part of an IP address could match the digits of a MAC address.
-  if (hasMatchingAddress || IPV4_FRAGMENT_PATTERN.test(term)) {
-    return hasMatchingAddress;
-  }
+function getSearchableText(device: NetworkDevice): string {
   const { name, hostName, macAddress, manufacturer, model, operatingSystem, networkName, siteName } = device;
-  const text = compact([name, hostName, macAddress, manufacturer, model, operatingSystem, networkName, siteName]).join(
+  const addressParts = device.ipAddresses.join(' ').replaceAll('.', ' ');
+  return [name, hostName, addressParts, macAddress, manufacturer, model, operatingSystem, networkName, siteName].join(
     ' ',
   );
-  return normaliseSearchText(text).includes(normaliseSearchText(term));
 }
 
-/** Returns the devices that match every word of `query`. A MAC address matches with any separator or none. */
-export function searchDevices(devices: NetworkDevice[], query: string): NetworkDevice[] {
-  const terms = compact(query.split(/\s+/));
-  return devices.filter((device) => terms.every((term) => matchesTerm(device, term)));
+/** The search returns the devices that match every word, by name. A MAC address matches with any separator or none. */
+export function createDeviceSearch(devices: NetworkDevice[]): Search<NetworkDevice> {
+  const searchTexts = createSearch(sortByName(devices, getDeviceName), getSearchableText);
+  return (query) => {
+    // Without its dots, a part of an IP address could match the digits of a MAC address.
+    const [fragments, words] = partition(query.split(/\s+/), (term) => IPV4_FRAGMENT_PATTERN.test(term));
+    let matches = searchTexts(words.join(' '));
+    for (const fragment of fragments) {
+      matches = matches.filter(({ ipAddresses }) => ipAddresses.some((address) => address.includes(fragment)));
+    }
+    return matches;
+  };
 }

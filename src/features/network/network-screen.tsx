@@ -1,6 +1,6 @@
 import Network from 'lucide-react-native/icons/network';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
@@ -13,7 +13,7 @@ import { SearchField } from '@/ui/components/fields/search-field';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
-import { countDevices, type DeviceFilter, filterDevices, searchDevices } from './device-filters';
+import { countDevices, createDeviceSearch, type DeviceFilter, filterDevices } from './device-filters';
 import { DeviceList } from './device-list';
 import { FilterChips } from './filter-chips';
 import { useDevices } from './queries';
@@ -28,6 +28,7 @@ function NetworkContent({ service, title, switcher }: CapabilityContentProps): R
   const [filter, setFilter] = useState<DeviceFilter>('all');
   const result = useDevices(service);
   const devices = result.data ?? [];
+  const searchDevices = useMemo(() => createDeviceSearch(result.data ?? []), [result.data]);
   const hasDevices = devices.length > 0;
   const summary = hasDevices ? formatMessage('network.onlineCount', countDevices(devices)) : undefined;
 
@@ -42,7 +43,7 @@ function NetworkContent({ service, title, switcher }: CapabilityContentProps): R
       <DeviceList
         serviceId={service.id}
         devices={devices}
-        visibleDevices={searchDevices(filterDevices(devices, filter), query)}
+        visibleDevices={filterDevices(searchDevices(query), filter)}
         header={
           <>
             {switcher}

@@ -1,6 +1,7 @@
 import { isSameTitle, type EpisodeNumber, type TitleIdentity } from '@media-control/services/model/title';
+import { normaliseSearchText } from '@media-control/services/text/normalise-search-text';
+import { createSearch } from '@media-control/services/text/search';
 import { pick } from 'es-toolkit/object/pick';
-import { deburr } from 'es-toolkit/string/deburr';
 
 import { requireValue } from '../errors';
 import { CATALOG, type SampleTitle, type Video } from './catalog';
@@ -26,17 +27,11 @@ export function getTitleByIdentity(identity: TitleIdentity): SampleTitle {
   return requireValue(findTitleByIdentity(identity), `Title ${JSON.stringify(ids)}`);
 }
 
-function normaliseText(text: string): string {
-  return deburr(text).toLowerCase().replace(/['’]/g, '');
-}
+const searchTitles = createSearch(CATALOG, ({ metadata }) => metadata.name);
 
-/** Returns the titles whose name contains every word of `query`, ignoring case, accents and apostrophes. */
+/** Returns the titles whose name contains every word of `query`, and none for a blank query. */
 export function searchCatalog(query: string): SampleTitle[] {
-  const words = normaliseText(query).match(/\S+/g);
-  if (!words) {
-    return [];
-  }
-  return CATALOG.filter((title) => words.every((word) => normaliseText(title.metadata.name).includes(word)));
+  return normaliseSearchText(query) === '' ? [] : searchTitles(query);
 }
 
 export function selectVideos({ slug, seasonNumber, episodeNumbers }: VideoSelector): Video[] {

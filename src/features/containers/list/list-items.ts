@@ -1,5 +1,5 @@
+import { sortByKey } from '@media-control/services/text/sort';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { type ContainerEntry, countEntries } from '../container-entry';
 
@@ -50,34 +50,34 @@ function matchesSelection(entry: ContainerEntry, { filter, query = '' }: Contain
   );
 }
 
+function getSortKey({ container: { name, stackName }, environmentName }: ContainerEntry): string {
+  // A line feed sorts before every character of a name.
+  return [environmentName, stackName === undefined ? 1 : 0, stackName, name].join('\n').toLowerCase();
+}
+
+function getStackKey({ container }: ContainerEntry): string {
+  return `stack:${container.environmentId}:${container.stackName ?? ''}`;
+}
+
 /** Groups by environment and stack, in alphabetical order, with the containers that have no stack last. */
 export function createListItems(entries: ContainerEntry[], selection: ContainerSelection): ContainerListItem[] {
   const hasSeveralEnvironments = new Set(entries.map(({ container }) => container.environmentId)).size > 1;
-  const groups = groupBy(entries, ({ container }) => `stack:${container.environmentId}:${container.stackName ?? ''}`);
-  const stacks = Object.entries(groups).map(([key, stackEntries]) => ({
-    key,
-    stackEntries,
-    stackName: stackEntries[0]?.container.stackName,
-    environmentName: hasSeveralEnvironments ? stackEntries[0]?.environmentName : undefined,
-  }));
-  const sortedStacks = sortBy(stacks, [
-    ({ environmentName = '' }) => environmentName.toLowerCase(),
-    ({ stackName }) => stackName === undefined,
-    ({ stackName = '' }) => stackName.toLowerCase(),
-  ]);
+  const entriesByStack = groupBy(sortByKey(entries, getSortKey), getStackKey);
 
-  return sortedStacks.flatMap(({ stackEntries, ...stack }): ContainerListItem[] => {
+  return Object.entries(entriesByStack).flatMap(([key, stackEntries]): ContainerListItem[] => {
+    const stackName = stackEntries[0]?.container.stackName;
+    const environmentName = hasSeveralEnvironments ? stackEntries[0]?.environmentName : undefined;
     const { runningCount, totalCount } = countEntries(stackEntries);
     const selectedEntries = stackEntries.filter((entry) => matchesSelection(entry, selection));
-    const rows = sortBy(selectedEntries, [({ container }) => container.name.toLowerCase()]).map(
-      (entry, index): RowItem => ({
-        kind: 'container',
-        key: entry.key,
-        entry,
-        isFirst: index === 0,
-        isLast: index === selectedEntries.length - 1,
-      }),
-    );
-    return rows.length === 0 ? [] : [{ kind: 'stack', ...stack, runningCount, totalCount }, ...rows];
+    const rows = selectedEntries.map((entry, index): RowItem => ({
+      kind: 'container',
+      key: entry.key,
+      entry,
+      isFirst: index === 0,
+      isLast: index === selectedEntries.length - 1,
+    }));
+    return rows.length === 0
+      ? []
+      : [{ kind: 'stack', key, stackName, environmentName, runningCount, totalCount }, ...rows];
   });
 }

@@ -1,6 +1,7 @@
 import type { StoredTitle } from '@media-control/services/model/title';
+import { searchEntries } from '@media-control/services/text/search';
+import { sortByKey } from '@media-control/services/text/sort';
 import { useQuery } from '@tanstack/react-query';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 
@@ -10,7 +11,6 @@ import { getIndexQueryKey } from '@/connections/title-index/index-cache';
 import { managerRefreshQuery } from '@/connections/title-index/refresh-queries';
 import { listEntries } from '@/database/repositories/index-entry-repository';
 import type { Service } from '@/database/schema/services';
-import { searchTitles } from '@/features/library/search-titles';
 import { QueryView } from '@/features/service-state/query-view';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
@@ -38,9 +38,9 @@ export function TitlePicker({ manager, onSelect, onCancel }: TitlePickerProps): 
   const refreshResult = useServiceQuery(managerRefreshQuery, { service: manager, parameters: {} });
   const { data: titles = [], isFetching } = useQuery({
     queryKey: getIndexQueryKey([manager], 'sortedEntries'),
-    queryFn: async () => sortBy(await listEntries(database, manager), ['searchText']),
+    queryFn: async () => sortByKey(await listEntries(database, manager), ({ searchText }) => searchText),
   });
-  const matches = searchTitles(titles, query).slice(0, MAX_ROW_COUNT);
+  const matches = searchEntries(titles, query).slice(0, MAX_ROW_COUNT);
   const isLoaded = titles.length > 0 || (refreshResult.data !== undefined && !isFetching);
 
   return (

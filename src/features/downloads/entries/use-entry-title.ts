@@ -1,11 +1,11 @@
 import { isQueueItemMatched } from '@media-control/services/model/library-manager';
 import type { Title } from '@media-control/services/model/title';
 import { type ParsedReleaseName, parseReleaseName } from '@media-control/services/rules/release-name';
+import { normaliseSearchText } from '@media-control/services/text/normalise-search-text';
 import { useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '@/connections/runtime-context';
 import { getIndexQueryKey } from '@/connections/title-index/index-cache';
-import { normaliseSearchText } from '@/connections/title-index/search-text';
 import { useIndexedServices } from '@/connections/title-index/use-indexed-services';
 import { listEntriesByName } from '@/database/repositories/index-entry-repository';
 

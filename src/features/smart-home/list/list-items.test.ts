@@ -1,5 +1,5 @@
 import type { EntityPlacement } from '../state/entity-placement';
-import { createListItems, groupByRoom, searchGroups } from './list-items';
+import { createGroupSearch, createListItems, groupByRoom } from './list-items';
 
 const HALL = { id: 'hall', name: 'Entrée', summarySensorIds: ['thermometer'] };
 
@@ -22,7 +22,7 @@ test.each([undefined, 'deleted'])('lists an entity with roomId %s last', (roomId
 test('searches the names of the room and the entity without accents', () => {
   const groups = [{ room: HALL, placements: [createPlacement('Lamp'), createPlacement('Bell')] }];
 
-  expect(searchGroups(groups, 'lamp entree')).toMatchObject([{ placements: [{ id: 'Lamp' }] }]);
+  expect(createGroupSearch(groups)('lamp entree')).toMatchObject([{ placements: [{ id: 'Lamp' }] }]);
 });
 
 test('starts a new row for a card that does not fit', () => {

@@ -1,10 +1,9 @@
 import type { Entity, Room } from '@media-control/services/model/smart-home';
+import { createSearch, type Search } from '@media-control/services/text/search';
+import { sortByName } from '@media-control/services/text/sort';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { minBy } from 'es-toolkit/array/minBy';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
-
-import { normaliseSearchText } from '@/connections/title-index/search-text';
 
 import type { EntityPlacement } from '../state/entity-placement';
 
@@ -38,11 +37,10 @@ export type HomeListItem = { key: string } & ({ kind: 'header'; room: Room } | {
 /** The rooms that have entities, each in display order. Entities without a room come last, under `unassignedName`. */
 export function groupByRoom(rooms: Room[], placements: EntityPlacement[], unassignedName: string): RoomGroup[] {
   const roomIds = new Set(rooms.map(({ id }) => id));
-  const sortedPlacements = sortBy(placements, [
-    ({ kind }) => KIND_ORDER.indexOf(kind),
-    ({ isWide }) => (isWide ? 0 : 1),
-    'name',
-  ]);
+  const sortedPlacements = sortByName(
+    placements,
+    ({ kind, isWide, name }) => `${KIND_ORDER.indexOf(kind)} ${isWide ? 0 : 1} ${name}`,
+  );
   const placementsByRoom = groupBy(sortedPlacements, ({ roomId }) =>
     roomId && roomIds.has(roomId) ? roomId : UNASSIGNED_ROOM_ID,
   );
@@ -52,19 +50,16 @@ export function groupByRoom(rooms: Room[], placements: EntityPlacement[], unassi
     .filter((group) => group.placements.length > 0);
 }
 
-/** Keeps the entities whose name or room contains every word of `query`. */
-export function searchGroups(groups: RoomGroup[], query: string): RoomGroup[] {
-  if (query === '') {
-    return groups;
-  }
-  const terms = normaliseSearchText(query).split(' ');
-  return groups.flatMap(({ room, placements }) => {
-    const matches = placements.filter(({ name }) => {
-      const searchText = normaliseSearchText(`${room.name} ${name}`);
-      return terms.every((term) => searchText.includes(term));
-    });
-    return matches.length > 0 ? [{ room, placements: matches }] : [];
-  });
+/** The search keeps the entities whose name or room contains every word. */
+export function createGroupSearch(groups: RoomGroup[]): Search<RoomGroup> {
+  const roomSearches = groups.map(({ room, placements }) => ({
+    room,
+    searchPlacements: createSearch(placements, ({ name }) => `${room.name} ${name}`),
+  }));
+  return (query) =>
+    roomSearches
+      .map(({ room, searchPlacements }) => ({ room, placements: searchPlacements(query) }))
+      .filter(({ placements }) => placements.length > 0);
 }
 
 /** Gives the row's unused columns to its narrowest cells. A cell grows to two columns, or to half of a longer row. */

@@ -3,7 +3,7 @@ import Lamp from 'lucide-react-native/icons/lamp';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
@@ -27,7 +27,7 @@ import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 import { useHomeControls } from '../state/use-home-controls';
 import { useLiveHome } from '../state/use-live-home';
 import { HomeListCell } from './home-list-cell';
-import { createListItems, groupByRoom, searchGroups } from './list-items';
+import { createGroupSearch, createListItems, groupByRoom } from './list-items';
 import { useCardColumnCount } from './use-card-column-count';
 
 interface RoomListProps extends CapabilityContentProps {
@@ -48,9 +48,11 @@ export function RoomList({ service, title, switcher, result, initialSnapshot }: 
   const [query, setQuery] = useState<string>();
 
   const isSearching = query !== undefined;
-  const groups = groupByRoom(rooms, placements, formatMessage('smartHome.noRoom'));
+  const unassignedName = formatMessage('smartHome.noRoom');
+  const groups = useMemo(() => groupByRoom(rooms, placements, unassignedName), [rooms, placements, unassignedName]);
+  const searchGroups = useMemo(() => createGroupSearch(groups), [groups]);
   const selectedGroup = groups.find(({ room }) => room.id === roomId);
-  const visibleGroups = selectedGroup && !isSearching ? [selectedGroup] : searchGroups(groups, query ?? '');
+  const visibleGroups = selectedGroup && !isSearching ? [selectedGroup] : searchGroups(query ?? '');
 
   const header = (
     <View style={styles.header}>

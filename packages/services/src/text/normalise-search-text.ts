@@ -1,8 +1,12 @@
 import { deburr } from 'es-toolkit/string/deburr';
 
+// `deburr` loops over every character in JavaScript, so it gets only those outside printable ASCII.
+const NON_ASCII_PATTERN = /[^ -~]+/g;
+
 /** Removes case, accents and punctuation: "Amélie's Café, Part II" becomes "amelies cafe part ii". */
 export function normaliseSearchText(text: string): string {
-  return deburr(text)
+  return text
+    .replace(NON_ASCII_PATTERN, deburr)
     .toLowerCase()
     .replace(/[\p{P}\p{S}]/gu, '')
     .replace(/\s+/g, ' ')
