@@ -1,6 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { uniq } from 'es-toolkit/array/uniq';
 import { without } from 'es-toolkit/array/without';
+import { delay } from 'es-toolkit/promise/delay';
 import { invariant } from 'es-toolkit/util/invariant';
 
 import type { FakeServiceType } from '@dev/fake-services/fake-stack';
@@ -138,6 +139,25 @@ test('adds a magnet link to a category', async () => {
 
   expect(await screen.findByText('Mumblemoss')).toBeVisible();
   expect(state.torrents.at(-1)).toMatchObject({ category: 'radarr' });
+});
+
+test('an addition that ends after its sheet was closed does not close another sheet', async () => {
+  const { platform } = await createConnectedPlatform(['qbittorrent']);
+  const { httpTransport } = platform;
+  const transportSpy = jest.spyOn(platform, 'httpTransport');
+  const app = await renderApp({ platform, initialUrl: '/downloads' });
+  await advanceTime(1_000);
+  await pressButton('Add a download');
+  await userEvent.paste(screen.getByLabelText('Magnet link or URL'), `magnet:?xt=urn:btih:${'a1'.repeat(20)}`);
+  transportSpy.mockImplementation((request) => delay(2_000).then(() => httpTransport(request)));
+  await pressButton('Add');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+  await pressButton(/No limit/);
+  await screen.findByText('Sent to qBittorrent');
+
+  expect(app.getPathname()).toBe('/downloads/speed-limit');
 });
 
 test('sets a speed limit', async () => {

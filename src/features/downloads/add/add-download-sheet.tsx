@@ -60,13 +60,17 @@ function AddDownloadForm({ clients }: { clients: [Service, ...Service[]] }): Rea
     service,
     capability: 'downloadClient',
     write: (client, download: NewDownload) => client.addDownload(download),
-    onSuccess: () => {
-      disableGuard();
-      router.back();
-      showToast({ kind: 'success', title: formatMessage('downloads.add.done', { service: service.name }) });
-    },
+    onSuccess: () =>
+      showToast({ kind: 'success', title: formatMessage('downloads.add.done', { service: service.name }) }),
   });
-  const submitForm = handleSubmit(({ link }) => addition.mutate({ link, category }));
+
+  function closeSheet(): void {
+    disableGuard();
+    router.back();
+  }
+
+  // A callback of `mutate` does not run after unmounting, so a late response cannot close another screen.
+  const submitForm = handleSubmit(({ link }) => addition.mutate({ link, category }, { onSuccess: closeSheet }));
 
   return (
     <Sheet

@@ -1,4 +1,4 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect, useNavigation, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
@@ -14,11 +14,15 @@ import { useFamily, useFamilyMutation } from './use-family';
 
 export function FamilyPinScreen(): ReactNode {
   const router = useRouter();
+  const navigation = useNavigation();
   const { formatMessage } = useI18n();
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
   const existingFamily = useFamily().data;
   const change = useFamilyMutation(setFamilyPin, () => {
-    router.back();
+    // The user may have closed the screen while the PIN was hashed.
+    if (navigation.isFocused()) {
+      router.back();
+    }
     if (existingFamily) {
       showToast({
         kind: 'success',

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/connections/use-services';
@@ -16,13 +16,17 @@ import { useAccountChangeBlocker, useFamilyMutation } from './use-family';
 
 export function RemoveMemberButton({ family, member }: MemberProps): ReactNode {
   const router = useRouter();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
   const services = useServices();
   const { name } = member;
   const blockedService = useAccountChangeBlocker(services.filter(({ id }) => id in member.accounts));
   const removal = useFamilyMutation(removeMember, () => {
-    router.dismissTo('/family');
+    // The user may have left the screen while the requests ran.
+    if (navigation.isFocused()) {
+      router.dismissTo('/family');
+    }
     showToast({ kind: 'success', title: formatMessage('family.member.removed', { name }) });
   });
 
