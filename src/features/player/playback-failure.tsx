@@ -8,6 +8,7 @@ import { confirmHomeNetwork } from '@/connections/service-actions';
 import { useRole } from '@/connections/use-role';
 import { describeServiceError, type ErrorDescription } from '@/features/service-state/describe-service-error';
 import { adaptRemedyToRole, getRemedyHref } from '@/features/service-state/remedies';
+import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
 import { useLiveAnnouncement } from '@/ui/announcements';
 import { Button } from '@/ui/components/controls/button';
@@ -22,6 +23,7 @@ import { usePlayerLayout } from './use-player-layout';
 export function PlaybackFailure(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
+  const showStorageError = useShowStorageError();
   const role = useRole();
   const { margins } = usePlayerLayout();
   const { runtime, service, retryPlayback } = usePlaybackSession();
@@ -43,7 +45,7 @@ export function PlaybackFailure(): ReactNode {
       runtime.connections.getConnection(service.id).requestCheck();
       retryPlayback();
     } else if (remedy === 'confirmNetwork') {
-      void confirmHomeNetwork(runtime, service.profileId);
+      confirmHomeNetwork(runtime, service.profileId).catch(showStorageError);
     } else {
       router.replace(getRemedyHref(remedy, service));
     }
