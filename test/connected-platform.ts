@@ -14,9 +14,11 @@ import { createFakeStackTransport, type FakeServer, mapServicesByOrigin } from '
 /** Runs `work` in an earlier launch of the app, which leaves its database and secure store behind on `platform`. */
 export async function runEarlierLaunch<Result>(platform: Platform, work: (runtime: Runtime) => Promise<Result>) {
   const runtime = await startRuntime(platform);
-  const result = await work(runtime);
-  runtime.stop();
-  return result;
+  try {
+    return await work(runtime);
+  } finally {
+    runtime.stop();
+  }
 }
 
 export function createServiceDraft(type: ServiceType, overrides: Partial<ServiceDraft> = {}): ServiceDraft {
