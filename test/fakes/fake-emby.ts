@@ -42,6 +42,7 @@ export function createFakeEmby(state: StackState) {
   const app = new Hono().basePath('/emby');
   const users = Object.values(state.users);
   const findCaller = (context: Context) => state.jellyfinLogins.find(({ token }) => token === readToken(context))?.user;
+  const getUser = (userId: string) => requireFound(users.find(({ id }) => formatId('user', id) === userId));
 
   async function forwardRequest(context: Context, path = context.req.path.replace('/emby', ''), extraQuery = {}) {
     const token = readToken(context) === EMBY_API_KEY ? JELLYFIN_API_KEY : readToken(context);
@@ -81,9 +82,23 @@ export function createFakeEmby(state: StackState) {
       ? context.text('Forbidden', 403)
       : context.json({ Items: users.map(serialiseUser) }),
   );
-  app.get('/Users/:id', (context) =>
-    context.json(serialiseUser(requireFound(users.find(({ id }) => formatId('user', id) === context.req.param('id'))))),
-  );
+  app.get('/Users/:id', (context) => context.json(serialiseUser(getUser(context.req.param('id')))));
+
+  app.post('/Users/:id/Policy', async (context) => {
+    if (findCaller(context)?.isAdmin === false) {
+      return context.text('Forbidden', 403);
+    }
+    const user = getUser(context.req.param('id'));
+    const policy = resourceSchema.parse(await context.req.json());
+    if (policy.IsDisabled === true) {
+      if (user.isAdmin) {
+        return context.text('Administrators cannot be disabled.', 400);
+      }
+      state.jellyfinLogins = state.jellyfinLogins.filter((login) => login.user !== user);
+    }
+    user.jellyfinPolicy = policy;
+    return context.body(null, 204);
+  });
 
   app.on('GET', ['/Items', '/Shows/:id/Episodes'], async (context) => context.json(await readPage(context)));
 

@@ -15,13 +15,15 @@ export const familySetups = sqliteTable('family_setups', {
 
 export type FamilySetup = typeof familySetups.$inferSelect;
 
-/** A user that the app created on a server. */
+/** A user that the app created on a server, or an existing one that the owner linked to the member. */
 export interface MemberAccount {
   accountId: string;
   /** The server on which `accountId` is valid. Absent when the server states no id. */
   instanceId?: string;
   /** Names the server after its service has been removed from the app. */
   serviceName: string;
+  /** The name of a linked account. Absent for one that the app created. */
+  linkedName?: string;
   /** What the server last accepted. */
   permissions?: MemberPermissions;
 }

@@ -8,14 +8,13 @@ import { startRuntime } from '@/connections/start-runtime';
 import { updateFamilySetup } from '@/database/repositories/family-repository';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
 import type { Platform } from '@/platform/platform';
-import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { UNREQUESTED_MOVIE } from '@test/adapters/seerr';
-import { createConnectedPlatform, createServiceDraft, runEarlierLaunch, storeServices } from '@test/connected-platform';
+import { createConnectedPlatform, runEarlierLaunch } from '@test/connected-platform';
+import { createEmbyPlatform } from '@test/emby-platform';
 import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
-import { createFakeEmby } from '@test/fakes/fake-emby';
 import { createFamily, createMemberPlatform, FAMILY_PIN } from '@test/family';
 import { renderApp } from '@test/render-app';
-import { advanceTime, pressButton } from '@test/screen-actions';
+import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
 import { getServiceAt } from '@test/start-test-runtime';
 
 import { formatInviteCode, parseInviteCode } from './invite/invite-code';
@@ -106,6 +105,22 @@ describe('the owner', () => {
 
     expect(await screen.findByText('Nora was removed')).toBeOnTheScreen();
     expect(stack.state.addedUsers).toEqual({ jellyfin: [], seerr: [] });
+  });
+
+  test('revokes the Emby account that they chose, after a confirmation that names it', async () => {
+    const { platform, listDisabledUserNames } = await createEmbyPlatform();
+    await storeFamily(platform);
+    await renderApp({ platform, initialUrl: '/family', routeOverrides: EMPTY_HOME });
+    await pressButton(/Nora/);
+    await selectMenuItem('Emby, Not set', 'Maya');
+    await screen.findByRole('button', { name: 'Emby, Maya' });
+
+    await pressButton('Remove from family');
+    await screen.findByText(/^Access ends for Maya \(Emby\)/);
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Nora was removed')).toBeOnTheScreen();
+    expect(listDisabledUserNames()).toEqual(['Maya']);
   });
 
   async function openWithOfflineSeerr(path: string) {
@@ -211,11 +226,7 @@ describe('a member', () => {
   });
 
   test('signs in to Emby with their own account', async () => {
-    const extraServers = { 'http://emby.test': createFakeEmby(createFakeStack().state) };
-    const { platform } = await createConnectedPlatform([], { extraServers });
-    await storeServices(platform, [
-      createServiceDraft('emby', { name: 'Emby', addresses: { remote: { url: 'http://emby.test' } } }),
-    ]);
+    const { platform } = await createEmbyPlatform();
     await renderApp({ platform: await createJoinedPlatform(platform) });
 
     await pressButton('Sign in');

@@ -39,6 +39,19 @@ export const familyInviteMessages = defineMessages({
     es: 'Crear invitación',
     de: 'Einladung erstellen',
   },
+  'family.linked.title': { en: 'Signs in as', fr: 'Compte utilisé', es: 'Cuenta que usa', de: 'Verwendetes Konto' },
+  'family.linked.note': {
+    en: 'The account you choose loses its access when you remove {name} from the family.',
+    fr: 'Le compte choisi perd son accès quand vous retirez {name} de la famille.',
+    es: 'La cuenta que elijas perderá el acceso cuando quites a {name} de la familia.',
+    de: 'Das gewählte Konto verliert seinen Zugang, wenn du {name} aus der Familie entfernst.',
+  },
+  'family.linked.empty': {
+    en: 'No account to choose. Give them access on the server first.',
+    fr: 'Aucun compte à choisir. Donnez-lui d’abord accès sur le serveur.',
+    es: 'No hay cuentas para elegir. Dale acceso primero en el servidor.',
+    de: 'Kein Konto zur Auswahl. Gib den Zugang zuerst auf dem Server frei.',
+  },
   'family.member.remove': {
     en: 'Remove from family',
     fr: 'Retirer de la famille',

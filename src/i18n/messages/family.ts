@@ -149,6 +149,18 @@ export const familyMessages = defineMessages({
     es: 'Se eliminan sus cuentas ({services}), con su historial y sus solicitudes. Tu contenido se conserva.',
     de: 'Die Konten ({services}) werden samt Verlauf und Anfragen gelöscht. Deine Medien bleiben erhalten.',
   },
+  'family.revoke.linked': {
+    en: 'Access ends for {accounts}, in every app. You can restore it on the server.',
+    fr: 'L’accès de {accounts} prend fin, dans toutes les apps. Vous pourrez le rétablir sur le serveur.',
+    es: 'Se retira el acceso de {accounts} en todas las apps. Puedes restablecerlo en el servidor.',
+    de: 'Der Zugang für {accounts} endet in allen Apps. Du kannst ihn auf dem Server wiederherstellen.',
+  },
+  'family.revoke.unlinked': {
+    en: 'An account on {services} keeps its access unless you first choose it under “Signs in as”.',
+    fr: 'Un compte sur {services} garde son accès, sauf si vous le choisissez d’abord sous «\u00A0Compte utilisé\u00A0».',
+    es: 'Una cuenta de {services} conserva su acceso si no la eliges antes en «Cuenta que usa».',
+    de: 'Ein Konto bei {services} behält seinen Zugang, wenn du es nicht vorher unter „Verwendetes Konto“ wählst.',
+  },
   'family.revoke.manual': {
     en: 'The app can’t end their access to {services}. Remove it there yourself.',
     fr: 'L’app ne peut pas retirer l’accès à {services}. Faites-le sur le serveur.',

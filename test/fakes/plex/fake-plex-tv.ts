@@ -4,6 +4,7 @@ import { requireFound } from '@dev/fake-services/http/responses';
 import type { StackState, User } from '@dev/fake-services/state/stack-state';
 
 export const MACHINE_ID = 'plex-machine-id';
+export const OTHER_MACHINE_ID = 'other-machine-id';
 
 interface Pin {
   id: number;
@@ -24,11 +25,17 @@ export function getUserUuid(user: User) {
   return `${user.name.toLowerCase()}-uuid`;
 }
 
-/** plex.tv for one Home: Alex owns the server, and Theo has a PIN. */
+/** plex.tv for one Home: Alex owns the server and a second one. Theo has a PIN, and has not accepted his share. */
 export function createFakePlexTv(state: StackState) {
-  const app = new Hono<{ Variables: { caller: User } }>().basePath('/api/v2');
+  const app = new Hono<{ Variables: { caller: User } }>();
+  const v2Routes = app.basePath('/api/v2');
   const users = Object.values(state.users);
   const pins: Pin[] = [];
+  let shares = [
+    { id: 101, machineIdentifier: OTHER_MACHINE_ID, user: state.users.maya, status: 'accepted' },
+    { id: 102, machineIdentifier: MACHINE_ID, user: state.users.maya, status: 'accepted' },
+    { id: 103, machineIdentifier: MACHINE_ID, user: state.users.theo, status: 'pending' },
+  ];
 
   const serialiseUser = (user: User) => ({
     uuid: getUserUuid(user),
@@ -38,7 +45,7 @@ export function createFakePlexTv(state: StackState) {
     protected: user === state.users.theo,
   });
 
-  app.post('/pins', (context) => {
+  v2Routes.post('/pins', (context) => {
     const clientIdentifier = context.req.header('X-Plex-Client-Identifier');
     if (!clientIdentifier) {
       return context.json({ errors: [{ code: 1000 }] }, 400);
@@ -48,7 +55,7 @@ export function createFakePlexTv(state: StackState) {
     return context.json(pin, 201);
   });
 
-  app.get('/pins/:id', (context) => {
+  v2Routes.get('/pins/:id', (context) => {
     const clientPins = pins.filter((pin) => pin.clientIdentifier === context.req.header('X-Plex-Client-Identifier'));
     return context.json(requireFound(clientPins.find(({ id }) => id === Number(context.req.param('id')))));
   });
@@ -62,22 +69,49 @@ export function createFakePlexTv(state: StackState) {
     return next();
   });
 
-  app.get('/user', (context) => context.json(serialiseUser(context.var.caller)));
-  app.get('/home/users', (context) => context.json({ users: users.map(serialiseUser) }));
+  v2Routes.get('/user', (context) => context.json(serialiseUser(context.var.caller)));
+  v2Routes.get('/home/users', (context) => context.json({ users: users.map(serialiseUser) }));
 
-  app.post('/home/users/:uuid/switch', (context) => {
+  v2Routes.post('/home/users/:uuid/switch', (context) => {
     const user = requireFound(users.find((candidate) => getUserUuid(candidate) === context.req.param('uuid')));
     return serialiseUser(user).protected
       ? context.json({ errors: [{ code: 1041 }] }, 403)
       : context.json({ ...serialiseUser(user), authToken: getAccountToken(user) }, 201);
   });
 
-  app.get('/resources', (context) =>
+  v2Routes.get('/resources', (context) =>
     context.json([
       { clientIdentifier: 'a-player', provides: 'player', accessToken: null },
       { clientIdentifier: MACHINE_ID, provides: 'server', accessToken: getServerToken(context.var.caller) },
     ]),
   );
+
+  v2Routes.get('/shared_servers/owned/:status', (context) =>
+    context.json(
+      shares
+        .filter(({ status }) => context.var.caller.isAdmin && status === context.req.param('status'))
+        .map(({ id, machineIdentifier, user }) => ({
+          id,
+          machineIdentifier,
+          invitedId: user.id,
+          invited: serialiseUser(user),
+          deletedAt: null,
+        })),
+    ),
+  );
+
+  app.delete('/api/servers/:machineId/shared_servers/:id', (context) => {
+    const { machineId, id } = context.req.param();
+    const deletedShare = requireFound(
+      shares.find((share) => share.machineIdentifier === machineId && share.id === Number(id)),
+    );
+    shares = shares.filter((share) => share !== deletedShare);
+    return context.body('<Response code="200" status="OK"/>', 200, { 'Content-Type': 'application/xml' });
+  });
+
+  function listSharedMachineIds(user: User) {
+    return shares.filter((share) => share.user === user).map(({ machineIdentifier }) => machineIdentifier);
+  }
 
   /** Does what `user` does on the approval page at `url`. */
   function approvePin(url: string | undefined, user: User) {
@@ -88,5 +122,5 @@ export function createFakePlexTv(state: StackState) {
     requireFound(pin).authToken = getAccountToken(user);
   }
 
-  return { app, approvePin };
+  return { app, approvePin, listSharedMachineIds };
 }

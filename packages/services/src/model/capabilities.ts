@@ -1,3 +1,4 @@
+import type { AccessControl } from './access-control';
 import type { AlertRelay } from './alerts';
 import type { BookLibrary } from './book-library';
 import type { Companion } from './companion';
@@ -26,6 +27,7 @@ export interface Capabilities {
   mediaServer: MediaServer;
   requestManager: RequestManager;
   memberAccounts: MemberAccounts;
+  accessControl: AccessControl;
   libraryManager: LibraryManager;
   musicManager: MusicManager;
   downloadTracker: DownloadTracker;

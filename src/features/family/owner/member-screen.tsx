@@ -19,6 +19,7 @@ import { createInvite } from '../invite/create-invite';
 import { hasUsableAccounts, listServicesToProvision } from '../setup/account-plan';
 import { reconcileAccounts } from '../setup/family-actions';
 import { InviteCard } from './invite-card';
+import { LinkedAccountsSection } from './linked-accounts-section';
 import { MemberLoader, type MemberProps } from './member-loader';
 import { RemoveMemberButton } from './remove-member-button';
 import { useAccountChangeBlocker, useFamilyMutation } from './use-family';
@@ -89,6 +90,7 @@ function MemberDetails({ family, member }: MemberProps): ReactNode {
                 onPress={() => router.push({ pathname: '/family/lock-device', params: { memberId: member.id } })}
               />
             </ListGroup>
+            <LinkedAccountsSection family={family} member={member} />
             <RemoveMemberButton family={family} member={member} />
           </>
         }

@@ -16,9 +16,11 @@ import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { SwitchRow } from '@/ui/components/lists/switch-row';
 
+import { planServiceRevocation } from '../setup/account-plan';
 import type { Family } from '../setup/family';
 import { changeFamilySetup } from '../setup/family-actions';
 import { hasManagedAccounts, isShareable } from '../sharing';
+import { describeRevocation } from './describe-revocation';
 import { useFamilyMutation } from './use-family';
 
 export function SharedServicesSection({ family }: { family: Family }): ReactNode {
@@ -29,15 +31,17 @@ export function SharedServicesSection({ family }: { family: Family }): ReactNode
   const change = useFamilyMutation(changeFamilySetup);
   const { allowedServiceIds } = change.isPending ? { ...family.setup, ...change.variables } : family.setup;
   const hasMembers = family.members.length > 0;
-  // Only these switches write to a server: they create or delete the members' accounts.
-  const blockedServices = useDisconnectedServices(hasMembers ? services.filter(hasManagedAccounts) : []);
+  // Only these switches write to a server: they create or revoke the members' accounts.
+  const blockedServices = useDisconnectedServices(
+    services.filter((service) =>
+      family.members.some(({ accounts }) => hasManagedAccounts(service) || service.id in accounts),
+    ),
+  );
 
   function confirmUnsharing(service: Service): Promise<boolean> {
     return confirm({
       title: formatMessage('family.unshare.title', { service: service.name }),
-      message: formatMessage(`family.revoke.${hasManagedAccounts(service) ? 'automatic' : 'manual'}`, {
-        services: service.name,
-      }),
+      message: describeRevocation(planServiceRevocation(family.members, [service]), formatMessage),
       confirmLabel: formatMessage('family.unshare.confirm'),
       isDestructive: true,
     });

@@ -1,4 +1,6 @@
 import type { MemberPermissions } from '@media-control/services/model/member-accounts';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { hasCapability } from '@/connections/use-services';
@@ -38,19 +40,40 @@ export function listOutdatedServices(family: Family, member: FamilyMember, servi
   return [...listServicesToProvision(family, member), ...listServicesToRevoke(family, member, services)];
 }
 
-/** The names of the servers on which the app ends a member's access, and of those on which the owner has to. */
 export interface RevocationPlan {
+  /** The servers on which the app deletes the accounts that it created. */
   automaticNames: string[];
+  /** The existing accounts whose access the app revokes. */
+  linkedAccounts: { name: string; serviceName: string }[];
+  /** The servers on which a member has no linked account, and so keeps their access. */
+  unlinkedNames: string[];
+  /** The servers that the app is no longer connected to. */
   manualNames: string[];
 }
 
+/** The effects of revoking the access of `members` to `services`. */
+export function planServiceRevocation(members: FamilyMember[], services: Service[]): RevocationPlan {
+  const [managedServices, otherServices] = partition(services, hasManagedAccounts);
+  return {
+    automaticNames: managedServices.map(({ name }) => name),
+    linkedAccounts: otherServices.flatMap(({ id, name: serviceName }) =>
+      compact(members.map(({ accounts }) => accounts[id]?.linkedName)).map((name) => ({ name, serviceName })),
+    ),
+    unlinkedNames: otherServices
+      .filter(({ id }) => members.some(({ accounts }) => !(id in accounts)))
+      .map(({ name }) => name),
+    manualNames: [],
+  };
+}
+
+/** The effects of removing `member`. */
 export function planRevocation({ sharedServices }: Family, member: FamilyMember, services: Service[]): RevocationPlan {
-  const removedServiceNames = Object.entries(member.accounts)
+  const servicesWithAccount = services.filter(({ id }) => id in member.accounts);
+  const unlinkedServices = sharedServices.filter(
+    (service) => !hasManagedAccounts(service) && !(service.id in member.accounts),
+  );
+  const manualNames = Object.entries(member.accounts)
     .filter(([serviceId]) => !services.some(({ id }) => id === serviceId))
     .map(([, { serviceName }]) => serviceName);
-  const unmanagedNames = sharedServices.filter((service) => !hasManagedAccounts(service)).map(({ name }) => name);
-  return {
-    automaticNames: services.filter(({ id }) => id in member.accounts).map(({ name }) => name),
-    manualNames: [...unmanagedNames, ...removedServiceNames],
-  };
+  return { ...planServiceRevocation([member], [...servicesWithAccount, ...unlinkedServices]), manualNames };
 }

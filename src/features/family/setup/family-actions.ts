@@ -1,3 +1,4 @@
+import type { AccountWithAccess } from '@media-control/services/model/access-control';
 import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { invariant } from 'es-toolkit/util/invariant';
 
@@ -11,6 +12,7 @@ import {
   findFamilySetup,
   insertFamilyMember,
   insertFamilySetup,
+  setMemberAccount,
   updateFamilySetup,
 } from '@/database/repositories/family-repository';
 import type { FamilySetup } from '@/database/schema/family';
@@ -118,7 +120,25 @@ export async function addMember(
   return id;
 }
 
-/** The member stays listed until every connected server has deleted their account. */
+interface AccountLink {
+  memberId: string;
+  service: Service;
+  /** Undefined removes the link. */
+  account: AccountWithAccess | undefined;
+}
+
+/** Stores which existing account is the member's, so that its access can be revoked. It changes no server. */
+export function linkAccount({ database }: Runtime, { memberId, service, account }: AccountLink): Promise<void> {
+  const memberAccount = account && {
+    accountId: account.id,
+    linkedName: account.name,
+    instanceId: service.instanceId ?? undefined,
+    serviceName: service.name,
+  };
+  return setMemberAccount(database, memberId, service.id, memberAccount);
+}
+
+/** The member stays listed until every connected server has revoked their account. */
 export async function removeMember(runtime: Runtime, memberId: string): Promise<void> {
   const { store } = runtime;
   const member = (await requireFamily(runtime)).members.find(({ id }) => id === memberId);

@@ -6,9 +6,10 @@ import { type MemberSecrets, readMemberSecrets } from '@/connections/family-secr
 import type { Runtime } from '@/connections/runtime';
 import { runSecretTransaction } from '@/connections/secret-entries';
 import { findFamilyMember, setMemberAccount, updateFamilyMember } from '@/database/repositories/family-repository';
-import type { FamilyMember } from '@/database/schema/family';
+import type { FamilyMember, MemberAccount } from '@/database/schema/family';
 import type { Service } from '@/database/schema/services';
 
+import { hasManagedAccounts } from '../sharing';
 import { getExpectedPermissions } from './account-plan';
 import type { Family } from './family';
 
@@ -68,11 +69,23 @@ export async function provisionAccount(
 }
 
 /** Skips the write gate, so that access can be revoked after the subscription has lapsed. */
+async function revokeOnServer(runtime: Runtime, service: Service, account: MemberAccount): Promise<void> {
+  const serviceId = service.id;
+  if (hasManagedAccounts(service)) {
+    await forceWriteToService(runtime, { serviceId, capability: 'memberAccounts' }, (accounts) =>
+      accounts.deleteAccount(account),
+    );
+  } else {
+    await forceWriteToService(runtime, { serviceId, capability: 'accessControl' }, (accessControl) =>
+      accessControl.revokeAccess(account),
+    );
+  }
+}
+
 export async function revokeAccount(runtime: Runtime, member: FamilyMember, service: Service): Promise<void> {
   const account = member.accounts[service.id];
   if (account) {
-    const target = { serviceId: service.id, capability: 'memberAccounts' } as const;
-    await forceWriteToService(runtime, target, (accounts) => accounts.deleteAccount(account));
+    await revokeOnServer(runtime, service, account);
     await deleteSignIn(runtime, member, service.id);
     await setMemberAccount(runtime.database, member.id, service.id, undefined);
   }

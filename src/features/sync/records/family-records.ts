@@ -17,6 +17,7 @@ const accountSchema = z.object({
   accountId: z.string(),
   instanceId: z.string().optional(),
   serviceName: z.string(),
+  linkedName: z.string().optional(),
   permissions: z.object({ requiresApproval: z.boolean(), canChooseTarget: z.boolean() }).optional(),
 });
 

@@ -1,5 +1,6 @@
 import { defineService } from '../../model/service-definition';
 import { createMediaBrowserApi } from '../media-browser/api';
+import { createAccessControl } from './access-control';
 import { embyDialect } from './dialect';
 import { createMediaServer } from './media-server';
 import { publicSystemInfoSchema } from './schemas';
@@ -11,7 +12,7 @@ export const embyDefinition = defineService({
   defaultPort: 8096,
   authKinds: ['password', 'apiKey'],
   allowsEmptyPassword: true,
-  capabilities: ['mediaServer'],
+  capabilities: ['mediaServer', 'accessControl'],
   pathSegments: ['web', 'emby'],
 
   async probeIdentity(http) {
@@ -21,6 +22,10 @@ export const embyDefinition = defineService({
 
   createAdapter(context) {
     const api = createMediaBrowserApi(embyDialect, context);
-    return { testConnection: () => api.testConnection(), mediaServer: createMediaServer(context, api) };
+    return {
+      testConnection: () => api.testConnection(),
+      mediaServer: createMediaServer(context, api),
+      accessControl: createAccessControl(api),
+    };
   },
 });

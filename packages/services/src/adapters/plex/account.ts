@@ -20,6 +20,18 @@ const ownUserSchema = userSchema.extend({ home: makeOptional(z.boolean()) });
 const homeSchema = z.object({ users: makeRowList(userSchema.extend({ protected: makeOptional(z.boolean()) })) });
 const switchedUserSchema = z.object({ authToken: z.string() });
 const resourceListSchema = makeRowList(z.object({ clientIdentifier: z.string(), accessToken: z.string() }));
+const shareListSchema = makeRowList(
+  z.object({
+    id: z.number(),
+    machineIdentifier: z.string(),
+    invitedId: z.number(),
+    invited: z.object({ title: z.string() }),
+    deletedAt: optionalTextSchema,
+  }),
+);
+
+/** One account's access to one server. */
+export type Share = z.infer<typeof shareListSchema>[number];
 
 /** The credential's account on plex.tv. */
 export interface PlexAccount {
@@ -27,6 +39,9 @@ export interface PlexAccount {
   listViewers(): Promise<Viewer[]>;
   /** Resolves to undefined when the viewer has no access to the server `machineId`. */
   findServerToken(viewerId: string, machineId: string): Promise<string | undefined>;
+  /** Includes the shares whose invitation has not been accepted yet. */
+  listShares(machineId: string): Promise<Share[]>;
+  deleteShare(share: Share): Promise<void>;
 }
 
 /** plex.tv refuses a token that is valid for one server only, which does not make it a wrong credential. */
@@ -35,13 +50,12 @@ function refineError(error: ServiceError): ServiceError {
 }
 
 export function createPlexAccount({ createPublicHttpClient, device }: AdapterContext, token: string): PlexAccount {
-  const http = createPublicHttpClient(PLEX_TV_ORIGIN)
-    .withPathPrefix('/api/v2')
-    .withDefaults({
-      headers: getClientParameters(device),
-      timeoutMs: ACCOUNT_TIMEOUT_MS,
-      refineError,
-    });
+  const rootClient = createPublicHttpClient(PLEX_TV_ORIGIN).withDefaults({
+    headers: getClientParameters(device),
+    timeoutMs: ACCOUNT_TIMEOUT_MS,
+    refineError,
+  });
+  const http = rootClient.withPathPrefix('/api/v2');
   const ownClient = addToken(http, token);
 
   async function createViewerClient(viewerId: string): Promise<HttpClient> {
@@ -72,6 +86,21 @@ export function createPlexAccount({ createPublicHttpClient, device }: AdapterCon
         query: { includeHttps: 1 },
       });
       return resources.find((resource) => resource.clientIdentifier === machineId)?.accessToken;
+    },
+
+    async listShares(machineId) {
+      // A share moves from the pending list to the accepted one, so this order of reads misses none.
+      const pendingShares = await ownClient.requestJson(shareListSchema, { path: '/shared_servers/owned/pending' });
+      const acceptedShares = await ownClient.requestJson(shareListSchema, { path: '/shared_servers/owned/accepted' });
+      return [...acceptedShares, ...pendingShares].filter(
+        (share) => share.machineIdentifier === machineId && !share.deletedAt,
+      );
+    },
+
+    // Unlike the v2 routes for friends, this one leaves the account's access to the owner's other servers.
+    async deleteShare({ id, machineIdentifier }) {
+      const path = `/api/servers/${encodeURIComponent(machineIdentifier)}/shared_servers/${id}`;
+      await addToken(rootClient, token).sendRequest({ method: 'DELETE', path });
     },
   };
 }

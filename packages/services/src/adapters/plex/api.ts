@@ -18,6 +18,7 @@ const tokensByViewerIdSchema = z.record(z.string(), z.string());
 
 export interface PlexApi {
   account: PlexAccount;
+  getMachineId(): Promise<string>;
   /** The own viewer's token for the server, or the credential before the first login. */
   getOwnToken(): string;
   /** Watch state belongs to a token, so each viewer has their own. */
@@ -53,10 +54,13 @@ export function createPlexApi(context: AdapterContext): PlexApi {
   const http = context.http.withDefaults({ headers: getClientParameters(device), refineError });
   const account = createPlexAccount(context, credential);
 
+  async function getMachineId(): Promise<string> {
+    return (await http.requestJson(identitySchema, { path: '/identity' })).machineIdentifier;
+  }
+
   async function logIn(viewerId: string): Promise<string> {
     const isOwnViewer = viewerId === OWN_VIEWER_ID;
-    const { machineIdentifier } = await http.requestJson(identitySchema, { path: '/identity' });
-    const lookup = account.findServerToken(viewerId, machineIdentifier);
+    const lookup = account.findServerToken(viewerId, await getMachineId());
     // Without plex.tv the credential itself is tried: a server accepts its owner's token and its own access tokens.
     const token = await (isOwnViewer ? lookup.catch(() => credential) : lookup);
     if (token === undefined) {
@@ -74,6 +78,7 @@ export function createPlexApi(context: AdapterContext): PlexApi {
 
   return {
     account,
+    getMachineId,
     getOwnToken: () => createViewerSessionStore(sessionStore, OWN_VIEWER_ID).readSession() ?? credential,
     runAsViewer: ({ viewerId = OWN_VIEWER_ID }, operation) =>
       getSessionRunner(viewerId)((token) => operation(addToken(http, token), token)),

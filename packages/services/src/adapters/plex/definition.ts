@@ -1,4 +1,5 @@
 import { defineService } from '../../model/service-definition';
+import { createAccessControl } from './access-control';
 import { createPlexApi } from './api';
 import { listSections } from './item-queries';
 import { createMediaServer } from './media-server';
@@ -12,7 +13,7 @@ export const plexDefinition = defineService({
   defaultPort: 32400,
   authKinds: ['code', 'token'],
   codeSignIn: pinSignIn,
-  capabilities: ['mediaServer'],
+  capabilities: ['mediaServer', 'accessControl'],
   pathSegments: ['web', 'library', 'identity'],
 
   async probeIdentity(http) {
@@ -29,6 +30,7 @@ export const plexDefinition = defineService({
       },
       imageHeaders: { 'X-Plex-Token': api.getOwnToken() },
       mediaServer: createMediaServer(context, api),
+      accessControl: createAccessControl(api),
     };
   },
 });
