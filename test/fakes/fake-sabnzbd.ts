@@ -46,6 +46,17 @@ export function createFakeSabnzbd({ queue, queueSlots = [], historySlots = [] }:
   const app = new Hono();
   const actions: object[] = [];
 
+  function getHistoryPage({ start = '0', limit = '10', failed_only }: Record<string, string | undefined>): object {
+    const slots = historySlots
+      .map((slot, index) => ({ ...HISTORY_SLOT, nzo_id: `history-${index + 1}`, ...slot }))
+      .filter(({ status }) => failed_only !== '1' || status === 'Failed');
+    return {
+      slots: slots.slice(Number(start), Number(start) + Number(limit)),
+      noofslots: slots.length,
+      last_history_update: LAST_HISTORY_UPDATE,
+    };
+  }
+
   function handleCall(query: Record<string, string | undefined>): object {
     const { mode = '', name } = query;
     if (mode === 'queue' && !name) {
@@ -53,9 +64,8 @@ export function createFakeSabnzbd({ queue, queueSlots = [], historySlots = [] }:
       return { queue: { ...QUEUE, ...queue, slots } };
     }
     if (mode === 'history' && !name) {
-      const slots = historySlots.map((slot, index) => ({ ...HISTORY_SLOT, nzo_id: `history-${index + 1}`, ...slot }));
       const hasChanged = Number(query.last_history_update) !== LAST_HISTORY_UPDATE;
-      return { history: hasChanged && { slots, last_history_update: LAST_HISTORY_UPDATE } };
+      return { history: hasChanged && getHistoryPage(query) };
     }
     if (mode === 'get_cats') {
       return { categories: ['*', 'movies', 'tv'] };

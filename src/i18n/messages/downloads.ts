@@ -1,6 +1,12 @@
 import { defineMessages } from '../define-messages';
 
 export const downloadMessages = defineMessages({
+  'downloads.historyLimit': {
+    en: 'These are the latest {count} downloads, and every older one that failed.',
+    fr: 'Voici les {count} derniers téléchargements, ainsi que tous les échecs plus anciens.',
+    es: 'Estas son las últimas {count} descargas y todas las anteriores que fallaron.',
+    de: 'Das sind die letzten {count} Downloads und alle älteren, die fehlgeschlagen sind.',
+  },
   'downloads.count': {
     en: '{count, plural, one {# download} other {# downloads}}',
     fr: '{count, plural, one {# téléchargement} other {# téléchargements}}',

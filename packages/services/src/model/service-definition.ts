@@ -104,6 +104,8 @@ export interface ServiceDefinition<Type extends string = string> {
   downloadFeatures?: readonly DownloadFeature[];
   /** The client has no deltas, so every `listDownloads` transfers all of its downloads. */
   sendsFullDownloadList?: boolean;
+  /** `listDownloads` has only this many of the newest finished downloads, and the older ones that failed. */
+  downloadHistoryLimit?: number;
   /** The first path segments of the service's own web pages and API. A pasted URL is cut before the first of them. */
   pathSegments: readonly string[];
   /** Sends no credential. Fails with `invalidResponse` or `rejected` when another product answers. */

@@ -6,6 +6,7 @@ import { ServiceErrorMessage } from '@/features/service-state/service-error-mess
 import type { I18n } from '@/i18n/create-i18n';
 import { useI18n } from '@/i18n/use-i18n';
 import { SectionHeader } from '@/ui/components/layout/section-header';
+import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroupCell } from '@/ui/components/lists/list-group-cell';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 
@@ -42,6 +43,12 @@ export function DownloadListCell({ item, isSelected }: { item: DownloadListItem;
           <DownloadRow entry={item.entry} isSelected={isSelected} />
         </ListGroupCell>
       );
+    case 'historyLimit':
+      return (
+        <View style={styles.note}>
+          <Footnote>{i18n.formatMessage('downloads.historyLimit', { count: item.limit })}</Footnote>
+        </View>
+      );
     case 'loading':
       return <ListSkeleton rowCount={2} hasProgressBar />;
     case 'error':
@@ -52,5 +59,6 @@ export function DownloadListCell({ item, isSelected }: { item: DownloadListItem;
 }
 
 const styles = StyleSheet.create((theme) => ({
+  note: { paddingTop: theme.spacing.sm },
   header: { paddingTop: theme.spacing.lg, paddingBottom: theme.spacing.sm },
 }));

@@ -52,3 +52,19 @@ test.each([
 ] as const)('lists a %s %s download under %s', (state, protocol, expectedFilter) => {
   expect(getEntryFilter(createDownloadEntry({ state, download: createDownload({ protocol }) }))).toBe(expectedFilter);
 });
+
+test.each([
+  ['sabnzbd', 60, 'historyLimit'],
+  ['sabnzbd', 59, 'entry'],
+  ['aria2', 60, 'entry'],
+] as const)('ends the history of %s with %i downloads in an item of the kind %s', (type, length, expectedKind) => {
+  const result = createResult(type, { data: [] });
+  const download = createDownload({ isArchived: true });
+  const entries = Array.from({ length }, () =>
+    createDownloadEntry({ service: result.service, state: 'completed', download }),
+  );
+
+  const items = createListItems({ entries, clientResults: [result], queueResults: [] }, 'history');
+
+  expect(items.at(-1)?.kind).toBe(expectedKind);
+});

@@ -1,5 +1,6 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import type { DownloadState } from '@media-control/services/model/download-client';
+import { getServiceDefinition } from '@media-control/services/registry';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -18,6 +19,7 @@ export type DownloadFilter = (typeof DOWNLOAD_FILTERS)[number];
 export type DownloadListItem = { key: string } & (
   | { kind: 'header'; service: Service; isLoading: boolean; speedBps: number; entryCount: number }
   | { kind: 'entry'; entry: DownloadEntry; isFirst: boolean; isLast: boolean }
+  | { kind: 'historyLimit'; limit: number }
   | { kind: 'loading' }
   | { kind: 'error'; service: Service; error: ServiceError }
   | { kind: 'empty'; filter: DownloadFilter; lastFinishedEntry?: DownloadEntry }
@@ -61,6 +63,13 @@ function createPlaceholder(
   return { key, kind: 'empty', filter, lastFinishedEntry: maxBy(finishedEntries, getFinishedAtMs) };
 }
 
+/** Empty unless the client may hold finished downloads that it did not list. */
+function createHistoryLimitNote(service: Service, entries: DownloadEntry[]): DownloadListItem[] {
+  const { downloadHistoryLimit: limit = Infinity } = getServiceDefinition(service.type);
+  const archivedCount = entries.filter(({ download }) => download?.isArchived).length;
+  return archivedCount >= limit ? [{ key: `historyLimit:${service.id}`, kind: 'historyLimit', limit }] : [];
+}
+
 function createSection(
   result: ServiceResult<unknown>,
   allEntries: DownloadEntry[],
@@ -82,6 +91,7 @@ function createSection(
   return [
     { key: `header:${service.id}`, kind: 'header', service, isLoading, speedBps, entryCount },
     ...(entryCount > 0 ? rows : [createPlaceholder(result, entries, filter)]),
+    ...(filter === 'history' ? createHistoryLimitNote(service, entries) : []),
   ];
 }
 

@@ -10,6 +10,10 @@ function connectSabnzbd(options: FakeSabnzbdOptions & ConnectionOptions = {}) {
   return connectDownloadClient(sabnzbdDefinition, createFakeSabnzbd(options), options);
 }
 
+function createSlots(length: number, status: string) {
+  return Array.from({ length }, () => ({ status }));
+}
+
 function listDownloads(options: FakeSabnzbdOptions) {
   return connectSabnzbd(options).client.listDownloads();
 }
@@ -158,6 +162,25 @@ describe('history', () => {
     ['Extracting', undefined],
   ])('gives a job with the status %s the completedAtMs %s', async (status, completedAtMs) => {
     expect(await listDownloads({ historySlots: [{ status, completed: 5 }] })).toMatchObject([{ completedAtMs }]);
+  });
+
+  test('lists a failed job that is older than the newest 60', async () => {
+    const downloads = await listDownloads({ historySlots: [...createSlots(100, 'Completed'), { status: 'Failed' }] });
+
+    expect(downloads.slice(60)).toMatchObject([{ id: 'history-101', state: 'failed' }]);
+  });
+
+  test('lists each failed job of several pages once', async () => {
+    expect(await listDownloads({ historySlots: createSlots(450, 'Failed') })).toHaveLength(450);
+  });
+
+  test('does not read the failed jobs again while the history is unchanged', async () => {
+    const { client, requests } = connectSabnzbd({ historySlots: createSlots(61, 'Failed') });
+    await client.listDownloads();
+
+    await client.listDownloads();
+
+    expect(requests.filter(({ url }) => url.includes('failed_only'))).toHaveLength(1);
   });
 
   test('keeps its items when the server reports no change', async () => {

@@ -1,5 +1,5 @@
 import { defineService } from '../../model/service-definition';
-import { createSabnzbdApi } from './api';
+import { createSabnzbdApi, HISTORY_SLOT_LIMIT } from './api';
 import { createDownloadClient } from './download-client';
 import { probeIdentity } from './identity';
 
@@ -11,6 +11,7 @@ export const sabnzbdDefinition = defineService({
   authKinds: ['apiKey'],
   capabilities: ['downloadClient'],
   downloadFeatures: ['deleteFiles', 'categories', 'retry'],
+  downloadHistoryLimit: HISTORY_SLOT_LIMIT,
   pathSegments: ['api', 'config', 'login', 'wizard'],
   probeIdentity,
   createAdapter: (context) => {

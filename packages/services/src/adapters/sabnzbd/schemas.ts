@@ -68,6 +68,8 @@ export type HistorySlot = z.infer<typeof historySlotSchema>;
 
 export const historySchema = z.object({
   last_history_update: makeOptional(z.number()),
+  /** The number of jobs on all pages. */
+  noofslots: makeOptional(z.number()),
   slots: makeRowList(historySlotSchema),
 });
 
