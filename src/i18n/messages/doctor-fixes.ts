@@ -68,6 +68,30 @@ export const doctorFixMessages = defineMessages({
     es: '{extent, select, partial {Sigue en {client}: un tracker privado puede exigir que la siembres} other {Sus archivos siguen en {client} hasta que los elimines}}',
     de: '{extent, select, partial {Bleibt in {client}, da ein privater Tracker Seeding erwarten kann} other {Die Dateien bleiben in {client}, bis du sie entfernst}}',
   },
+  'doctor.step.markFailed.title': {
+    en: 'Mark it as failed in {manager}',
+    fr: 'Le marquer comme échoué dans {manager}',
+    es: 'Marcarla como fallida en {manager}',
+    de: 'In {manager} als fehlgeschlagen markieren',
+  },
+  'doctor.step.markFailed.detail': {
+    en: '{manager} may delete all {size} if it’s set to remove failed downloads',
+    fr: '{manager} peut tout supprimer ({size}) s’il est réglé pour retirer les téléchargements échoués',
+    es: '{manager} puede eliminarlo todo ({size}) si está configurado para quitar las descargas fallidas',
+    de: '{manager} kann alles löschen ({size}), wenn es fehlgeschlagene Downloads entfernen soll',
+  },
+  'doctor.step.redownload.title': {
+    en: 'Download it again',
+    fr: 'Le télécharger à nouveau',
+    es: 'Volver a descargarla',
+    de: 'Erneut herunterladen',
+  },
+  'doctor.step.redownload.detail': {
+    en: '{client} may delete the {size} it has and start over',
+    fr: '{client} peut supprimer les données déjà reçues ({size}) et repartir de zéro',
+    es: '{client} puede eliminar lo ya descargado ({size}) y empezar de cero',
+    de: '{client} kann die bisherigen Daten ({size}) löschen und von vorn beginnen',
+  },
   'doctor.step.blocklist.title': {
     en: 'Block this release in {manager}',
     fr: 'Bloquer cette version dans {manager}',

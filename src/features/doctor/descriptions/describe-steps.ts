@@ -2,7 +2,8 @@ import type { Diagnosis, FixStep } from '@media-control/services/rules/doctor/di
 
 import type { I18n } from '@/i18n/create-i18n';
 
-type StepEffect = Exclude<FixStep['action'], 'removeFromQueue'> | 'delete' | 'untrack' | 'blocklist';
+type StepEffect =
+  Exclude<FixStep['action'], 'removeFromQueue'> | 'delete' | 'untrack' | 'markFailed' | 'blocklist' | 'redownload';
 
 export interface ServiceNames {
   client: string;
@@ -17,9 +18,17 @@ export interface StepDescription {
 }
 
 /** A manager removes and blocklists in one request, and the user is told of each effect. */
-function listEffects(step: FixStep): StepEffect[] {
+function listEffects(step: FixStep, { cause, subject }: Diagnosis): StepEffect[] {
+  // NZBGet retries such a job by discarding its files.
+  if (step.action === 'retry' && cause === 'missingArticles') {
+    return ['redownload'];
+  }
   if (step.action !== 'removeFromQueue') {
     return [step.action];
+  }
+  // Blocklisting marks a download as failed, so the manager's "Remove Failed" setting applies to it once it is complete.
+  if (step.shouldBlocklist && subject?.progress === 1) {
+    return ['markFailed', 'blocklist'];
   }
   const removal = step.shouldDeleteFiles ? 'delete' : 'untrack';
   return step.shouldBlocklist ? [removal, 'blocklist'] : [removal];
@@ -35,7 +44,7 @@ export function describeSteps(diagnosis: Diagnosis, names: ServiceNames, i18n: I
       extent: progress < 1 ? 'partial' : 'complete',
       category: step.action === 'setCategory' ? step.category : '',
     };
-    return listEffects(step).map((effect) => ({
+    return listEffects(step, diagnosis).map((effect) => ({
       stepIndex,
       title: i18n.formatMessage(`doctor.step.${effect}.title`, values),
       detail: i18n.formatMessage(`doctor.step.${effect}.detail`, values),

@@ -1,7 +1,7 @@
-import { createMatchedQueueItem } from '@test/factories/doctor';
+import { createMatchedQueueItem, createStalledTorrent } from '@test/factories/doctor';
 import { createAlbum } from '@test/factories/music';
 
-import { planManualImport, planReplacement } from './fix-plans';
+import { planManualImport, planRemoval, planReplacement } from './fix-plans';
 import type { DownloadContext } from './snapshot';
 
 const ALBUM_DOWNLOAD: DownloadContext = {
@@ -19,4 +19,16 @@ test('replaces the release of an album', () => {
 
 test('offers no manual import for music', () => {
   expect(planManualImport(ALBUM_DOWNLOAD)).toEqual([]);
+});
+
+test.each([
+  [{ state: 'downloading' }, true],
+  [{ state: 'checking' }, false],
+  [{ state: 'failed', failure: { cause: 'missingFiles' } }, false],
+] as const)('for a public torrent at 40%% with %j, shouldDeleteFiles is %s', (overrides, shouldDeleteFiles) => {
+  const download = createStalledTorrent({ progress: 0.4, ...overrides }, { isPrivate: false });
+
+  expect(planRemoval({ ...ALBUM_DOWNLOAD, download }, { shouldBlocklist: false })).toMatchObject([
+    { shouldDeleteFiles },
+  ]);
 });

@@ -19,6 +19,10 @@ function canDeleteDownload(download: DownloadItem | undefined): boolean {
   if (download === undefined || download.progress >= 1) {
     return false;
   }
+  // During a check, and while the files are on a disconnected drive, `progress` understates the data.
+  if (download.state === 'checking' || download.failure?.cause === 'missingFiles') {
+    return false;
+  }
   return download.protocol !== 'torrent' || download.torrent?.isPrivate === false;
 }
 

@@ -83,7 +83,7 @@ export function detectSampleFile(context: DownloadContext): DownloadRuleResult |
   return isOnlySample ? createResult('sampleFile', context, planReplacement(context)) : undefined;
 }
 
-/** The fix deletes the whole download, so no file in it may be rejected for a reason that the user could overrule. */
+/** The fix removes the whole download from the queue, so no file in it may be rejected for a reason that the user could overrule. */
 export function detectNotAnUpgrade(context: DownloadContext): DownloadRuleResult | undefined {
   const { notAnUpgrade, sample, partialImportSummary } = PATTERNS;
   const isRedundant =
