@@ -47,6 +47,12 @@ test.each([
   expect(createProfile([firstIds], [secondIds]).titleCount).toBe(1);
 });
 
+test('counts two copies of a series once when they share only their IMDb id', () => {
+  const series = { mediaType: 'tv', imdbId: 'tt1' } as const;
+
+  expect(createProfile([{ ...series, tvdbId: 1 }], [{ ...series, tmdbId: 2 }]).titleCount).toBe(1);
+});
+
 test('counts a film and a series with the same TMDB id separately', () => {
   expect(createProfile([{ tmdbId: 1 }, { tmdbId: 1, mediaType: 'tv' }]).titleCount).toBe(2);
 });

@@ -28,21 +28,24 @@ export interface TasteProfile {
 
 type ResolveKey = (titleKey: string) => string;
 
-/** The returned function maps the key of a copy that lacks an id to the key of a copy that has it. */
+/** The returned function maps the keys of copies that share any external id to one key. */
 function createKeyResolver(records: WatchRecord[]): ResolveKey {
-  const titleKeys = new Set(records.map(({ titleKey }) => titleKey));
-  const primaryKeys = new Map<string, string>();
+  const parentKeys = new Map<string, string>();
+
+  function resolveKey(key: string): string {
+    const parentKey = parentKeys.get(key);
+    return parentKey === undefined ? key : resolveKey(parentKey);
+  }
+
   for (const { titleKey, secondaryKeys } of records) {
-    for (const secondaryKey of secondaryKeys) {
-      if (titleKeys.has(secondaryKey)) {
-        primaryKeys.set(secondaryKey, titleKey);
+    const rootKey = resolveKey(titleKey);
+    for (const otherRootKey of secondaryKeys.map(resolveKey)) {
+      if (otherRootKey !== rootKey) {
+        parentKeys.set(otherRootKey, rootKey);
       }
     }
   }
-  return function resolveKey(key): string {
-    const primaryKey = primaryKeys.get(key);
-    return primaryKey === undefined ? key : resolveKey(primaryKey);
-  };
+  return resolveKey;
 }
 
 /** Servers often mirror each other's watch state, so a title counts once, with its longest time. */
