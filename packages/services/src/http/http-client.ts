@@ -6,7 +6,13 @@ import { DEFAULT_TIMEOUT_MS, type Endpoint, runExchange } from './exchange';
 import { applyDefaults, type HttpRequest, mergeHeaders, type RequestDefaults } from './http-request';
 import type { HttpTransport, TransportResponse } from './http-transport';
 import { readBodyChunks, readResponseText } from './response-body';
-import { classifyResponse, type HttpResponse, isJsonDocument, isStreamAccepted } from './response-failure';
+import {
+  classifyResponse,
+  type HttpResponse,
+  isBodyMissing,
+  isJsonDocument,
+  isStreamAccepted,
+} from './response-failure';
 import { ServiceError } from './service-error';
 import { getHostName } from './service-url';
 import type { Socket, SocketHandlers, SocketTransport } from './socket-transport';
@@ -60,6 +66,9 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const error = request.isExpectedResponse?.(response) ? undefined : classifyResponse(response);
     if (error) {
       throw request.refineError?.(error, response) ?? error;
+    }
+    if (request.requiresResponseBody && isBodyMissing(response)) {
+      throw new ServiceError('invalidResponse', `${path} answered ${status} without a body`, { status });
     }
     // Most writes ignore their response's body, so a truncated one would pass for a confirmation.
     if (method !== 'GET' && isJsonDocument(response)) {

@@ -24,6 +24,8 @@ export interface HttpRequest extends RequestDefaults {
   form?: QueryParameters;
   /** A body that is sent as it is. */
   text?: string;
+  /** For a write whose result the service reports in the body. An empty 2xx response then fails, unless it is a 204. */
+  requiresResponseBody?: boolean;
 }
 
 /** Merges header sets case-insensitively; `overrides` wins. The result has lower-case names. */

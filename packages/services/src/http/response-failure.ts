@@ -43,6 +43,11 @@ export function isJsonDocument({ headers, text }: HttpResponse): boolean {
   return /json/i.test(headers.get('content-type') ?? '') && /^\s*[[{]/.test(text);
 }
 
+/** A reverse proxy can answer with an empty 200 without reaching the service. Only a 204 states that no body is due. */
+export function isBodyMissing({ status, text }: HttpResponse): boolean {
+  return isSuccessStatus(status) && status !== 204 && text === '';
+}
+
 function isProxyChallenge(response: HttpResponse): boolean {
   if (response.status === 401 || response.status === 403) {
     return isHtmlDocument(response) || /^basic\b/i.test(response.headers.get('www-authenticate') ?? '');

@@ -26,6 +26,7 @@ export const embyDialect: Dialect = {
     userItems: `${USER_PATH}/Items`,
     playedItems: `${USER_PATH}/PlayedItems`,
   },
+  returnsSavedUserData: false,
   fragmentedMp4Container: 'm4s',
   manifestSubtitleOptions: { ManifestSubtitles: 'vtt' },
   createDeviceClient,

@@ -7,6 +7,7 @@ export const jellyfinDialect: Dialect = {
   pathPrefix: '',
   tokenParameterName: 'ApiKey',
   viewerPaths: { items: '/Items', userItems: '/UserItems', playedItems: '/UserPlayedItems' },
+  returnsSavedUserData: true,
   fragmentedMp4Container: 'mp4',
   manifestSubtitleOptions: { EnableSubtitlesInManifest: true },
 

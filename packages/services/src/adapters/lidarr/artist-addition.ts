@@ -59,6 +59,7 @@ export function createArtistAddition(api: ServarrApi): ArtistAddition {
           monitorNewItems: monitoredAlbums === 'all' ? 'all' : 'new',
           addOptions: { monitor: monitoredAlbums, searchForMissingAlbums: true },
         },
+        requiresResponseBody: true,
         timeoutMs: LONG_TIMEOUT_MS,
       });
     },

@@ -31,11 +31,11 @@ export function createMusicManager(api: ServarrApi): MusicManager {
 
     async setMonitored({ item, isMonitored: monitored }) {
       const ids = [Number(item.id)];
-      await api.sendRequest(
+      const request =
         item.kind === 'artist'
-          ? { method: 'PUT', path: '/artist/editor', json: { artistIds: ids, monitored } }
-          : { method: 'PUT', path: '/album/monitor', json: { albumIds: ids, monitored } },
-      );
+          ? { path: '/artist/editor', json: { artistIds: ids, monitored } }
+          : { path: '/album/monitor', json: { albumIds: ids, monitored } };
+      await api.sendRequest({ ...request, method: 'PUT', requiresResponseBody: true });
     },
 
     startAutomaticSearch: ({ kind, id }) =>

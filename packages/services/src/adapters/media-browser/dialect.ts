@@ -12,6 +12,8 @@ export interface Dialect {
   tokenParameterName: string;
   /** The parent paths of one item, of `Resume` and an item's `UserData`, and of an item's played flag. */
   viewerPaths: { items: string; userItems: string; playedItems: string };
+  /** Whether the response to a write of `UserData` has a body. */
+  returnsSavedUserData: boolean;
   fragmentedMp4Container: string;
   /** The properties of a transcoding profile that put the text subtitles in the HLS manifest. */
   manifestSubtitleOptions: QueryParameters;

@@ -57,7 +57,8 @@ export function createSharedMediaServer(context: AdapterContext, api: MediaBrows
 
     async setPlayed({ itemId, isPlayed, ...scope }) {
       const path = `${api.dialect.viewerPaths.playedItems}/${encodeURIComponent(itemId)}`;
-      await api.createViewerClient(scope).sendRequest({ method: isPlayed ? 'POST' : 'DELETE', path });
+      const method = isPlayed ? 'POST' : 'DELETE';
+      await api.createViewerClient(scope).sendRequest({ method, path, requiresResponseBody: true });
     },
 
     getPlayableItem: (scope) => getPlayableItem(serviceId, api, scope),

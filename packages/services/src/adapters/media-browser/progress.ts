@@ -43,6 +43,7 @@ function createUserDataRequest(dialect: Dialect, itemId: string, position: Playb
       Played: isPlayed ? true : undefined,
       LastPlayedDate: new Date().toISOString(),
     },
+    requiresResponseBody: dialect.returnsSavedUserData,
   };
 }
 

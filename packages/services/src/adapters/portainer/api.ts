@@ -54,6 +54,7 @@ export function createPortainerApi(context: AdapterContext): PortainerApi {
         method: 'POST',
         path: `/api/docker/${encodeURIComponent(environmentId)}${getContainerPath(containerId)}/recreate`,
         json: { PullImage: true },
+        requiresResponseBody: true,
         timeoutMs: RECREATE_TIMEOUT_MS,
       });
     },

@@ -95,6 +95,7 @@ export function createIndexerManager(api: ServarrApi): IndexerManager {
         method: 'POST',
         path: '/search',
         json: { guid, indexerId: Number(indexerId) },
+        requiresResponseBody: true,
         timeoutMs: LONG_TIMEOUT_MS,
         refineError: refineGrabError,
       });

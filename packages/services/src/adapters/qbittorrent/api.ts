@@ -61,6 +61,7 @@ export function createQbittorrentApi(context: AdapterContext): QbittorrentApi {
         method: 'POST',
         path: '/api/v2/torrents/add',
         form: { urls: link, category },
+        requiresResponseBody: true,
         isExpectedResponse: ({ status }) => status === 409,
       });
       return response.status !== 409 && response.text !== 'Fails.';

@@ -57,7 +57,8 @@ export async function editMovie(
   itemId: string,
   changes: { monitored?: boolean; qualityProfileId?: number },
 ): Promise<void> {
-  await api.sendRequest({ method: 'PUT', path: '/movie/editor', json: { movieIds: [Number(itemId)], ...changes } });
+  const json = { movieIds: [Number(itemId)], ...changes };
+  await api.sendRequest({ method: 'PUT', path: '/movie/editor', json, requiresResponseBody: true });
 }
 
 export async function deleteMovie(api: ServarrApi, itemId: string, query: { deleteFiles: boolean }): Promise<void> {

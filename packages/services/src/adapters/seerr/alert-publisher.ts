@@ -30,7 +30,7 @@ async function fetchAgentOptions(api: SeerrApi, path: string): Promise<z.infer<t
 
 async function enableAgent(api: SeerrApi, path: string, options: object): Promise<void> {
   const json = { enabled: true, types: MEDIA_PENDING | MEDIA_AUTO_APPROVED, options };
-  await api.sendWrite({ method: 'POST', path, json });
+  await api.sendWrite({ method: 'POST', path, json, requiresResponseBody: true });
 }
 
 async function addWebhook(api: SeerrApi, target: WebhookTarget): Promise<ConnectionOutcome> {

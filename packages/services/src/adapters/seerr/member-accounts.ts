@@ -35,7 +35,8 @@ export function createMemberAccounts(api: SeerrApi): MemberAccounts {
 
     async setPermissions({ accountId, ...permissions }) {
       const json = { permissions: getMemberPermissionBits(permissions) };
-      await api.sendWrite({ method: 'POST', path: `${getUserPath(accountId)}/settings/permissions`, json });
+      const path = `${getUserPath(accountId)}/settings/permissions`;
+      await api.sendWrite({ method: 'POST', path, json, requiresResponseBody: true });
     },
 
     async issueSignIn({ accountId, memberId, password }) {
@@ -46,7 +47,7 @@ export function createMemberAccounts(api: SeerrApi): MemberAccounts {
 
     async deleteAccount({ accountId }) {
       try {
-        await api.sendWrite({ method: 'DELETE', path: getUserPath(accountId) });
+        await api.sendWrite({ method: 'DELETE', path: getUserPath(accountId), requiresResponseBody: true });
       } catch (error) {
         if (toServiceError(error).details.status !== 404) {
           throw error;

@@ -40,7 +40,7 @@ export function createRequestManager(context: MappingContext, api: SeerrApi): Re
 
   async function reviewRequest(requestId: string, decision: 'approve' | 'decline'): Promise<void> {
     const path = `${REQUESTS_PATH}/${encodeURIComponent(requestId)}/${decision}`;
-    await api.sendWrite({ method: 'POST', path, refineError: refineReviewError });
+    await api.sendWrite({ method: 'POST', path, requiresResponseBody: true, refineError: refineReviewError });
   }
 
   return {

@@ -86,7 +86,13 @@ export function createAlertPublisher(api: ServarrApi): AlertPublisher {
         ...(template.supportsOnImportComplete ? { onImportComplete: true } : { onDownload: true, onUpgrade: true }),
       };
       // The server sends a test event to the target before it answers.
-      await api.sendRequest({ method: 'POST', path: '/notification', json, timeoutMs: LONG_TIMEOUT_MS });
+      await api.sendRequest({
+        method: 'POST',
+        path: '/notification',
+        json,
+        requiresResponseBody: true,
+        timeoutMs: LONG_TIMEOUT_MS,
+      });
       return 'created';
     },
   };

@@ -36,7 +36,7 @@ export async function listUnpagedRows<Row, Result>(
 
 /** Resolves when the command is queued, not when it has run. */
 export async function startCommand(api: ServarrApi, command: Command): Promise<void> {
-  await api.sendRequest({ method: 'POST', path: '/command', json: command });
+  await api.sendRequest({ method: 'POST', path: '/command', json: command, requiresResponseBody: true });
 }
 
 /** Keeps the server's order, which is its order of preference. */
@@ -67,6 +67,7 @@ export function createSharedMethods(api: ServarrApi): SharedMethods {
         method: 'POST',
         path: '/release',
         json: { guid, indexerId },
+        requiresResponseBody: true,
         timeoutMs: LONG_TIMEOUT_MS,
         refineError: refineGrabError,
       });

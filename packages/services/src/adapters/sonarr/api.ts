@@ -73,7 +73,8 @@ export async function editSeries(
   itemId: string,
   changes: { monitored?: boolean; qualityProfileId?: number },
 ): Promise<void> {
-  await api.sendRequest({ method: 'PUT', path: '/series/editor', json: { seriesIds: [Number(itemId)], ...changes } });
+  const json = { seriesIds: [Number(itemId)], ...changes };
+  await api.sendRequest({ method: 'PUT', path: '/series/editor', json, requiresResponseBody: true });
 }
 
 export async function deleteSeries(api: ServarrApi, itemId: string, query: { deleteFiles: boolean }): Promise<void> {

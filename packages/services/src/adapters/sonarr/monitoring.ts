@@ -5,7 +5,8 @@ import { editSeries } from './api';
 import { episodeSchema } from './schemas';
 
 async function setEpisodesMonitored(api: ServarrApi, episodeIds: number[], isMonitored: boolean): Promise<void> {
-  await api.sendRequest({ method: 'PUT', path: '/episode/monitor', json: { episodeIds, monitored: isMonitored } });
+  const json = { episodeIds, monitored: isMonitored };
+  await api.sendRequest({ method: 'PUT', path: '/episode/monitor', json, requiresResponseBody: true });
 }
 
 /** `/seasonpass` sets only the season's own flag, while searches go by the flags of its episodes. */
