@@ -26,6 +26,12 @@ export const httpRequestSchema = z.object({
 
 export const probeCertificateSchema = z.object({ host: z.string(), port: z.number() });
 export const startProxySchema = probeCertificateSchema.extend({ fingerprint: z.string() });
+export const startStreamProxySchema = probeCertificateSchema.extend({
+  isTls: z.boolean(),
+  fingerprint: z.string().optional(),
+  token: z.string(),
+  headers: z.record(z.string(), z.string()),
+});
 export const stopProxySchema = z.object({ localPort: z.number() });
 
 export type ResponseHead = z.infer<typeof responseHeadSchema>;
@@ -36,6 +42,7 @@ export interface BridgeRequests {
   '/http': z.infer<typeof httpRequestSchema>;
   '/tls/probe-certificate': z.infer<typeof probeCertificateSchema>;
   '/tls/start-proxy': z.infer<typeof startProxySchema>;
+  '/tls/start-stream-proxy': z.infer<typeof startStreamProxySchema>;
   '/tls/stop-proxy': z.infer<typeof stopProxySchema>;
 }
 

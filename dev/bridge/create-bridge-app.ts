@@ -10,6 +10,7 @@ import {
   RESPONSE_HEAD_HEADER,
   type ResponseHead,
   startProxySchema,
+  startStreamProxySchema,
   stopProxySchema,
 } from './bridge-protocol';
 import { readSampleArtwork } from './sample-artwork';
@@ -66,6 +67,11 @@ export function createBridgeApp(
   app.post('/tls/start-proxy', async (context) => {
     const { host, port, fingerprint } = startProxySchema.parse(await context.req.json());
     return context.json(await pinnedTls.startProxy(host, port, fingerprint));
+  });
+
+  app.post('/tls/start-stream-proxy', async (context) => {
+    const options = startStreamProxySchema.parse(await context.req.json());
+    return context.json(await pinnedTls.startStreamProxy(options));
   });
 
   app.post('/tls/stop-proxy', async (context) => {

@@ -1,11 +1,20 @@
+import { validateHeaderName, validateHeaderValue } from 'node:http';
+
 import type { PinnedTls } from '@/platform/pinned-tls/pinned-tls';
 
-import { type PinnedProxy, startPinnedProxy } from './pinned-proxy';
+import { type LoopbackProxy, type ProxyTarget, startLoopbackProxy } from './loopback-proxy';
 import { getPeerFingerprint, openTlsSocket } from './tls-connection';
 
 /** The Node equivalent of `modules/pinned-tls`. */
 export function createNodePinnedTls(): PinnedTls {
-  const proxiesByUpstream = new Map<string, Promise<PinnedProxy>>();
+  const proxiesByUpstream = new Map<string, Promise<LoopbackProxy>>();
+
+  async function getOrStartProxy(upstream: ProxyTarget): Promise<number> {
+    const upstreamKey = JSON.stringify(upstream);
+    const pendingProxy = proxiesByUpstream.get(upstreamKey) ?? startLoopbackProxy(upstream);
+    proxiesByUpstream.set(upstreamKey, pendingProxy);
+    return (await pendingProxy).localPort;
+  }
 
   return {
     async probeCertificate(host, port) {
@@ -15,11 +24,14 @@ export function createNodePinnedTls(): PinnedTls {
       return certificate;
     },
 
-    async startProxy(host, port, fingerprint) {
-      const upstreamKey = `${host} ${port} ${fingerprint}`;
-      const pendingProxy = proxiesByUpstream.get(upstreamKey) ?? startPinnedProxy({ host, port, fingerprint });
-      proxiesByUpstream.set(upstreamKey, pendingProxy);
-      return (await pendingProxy).localPort;
+    startProxy: (host, port, fingerprint) => getOrStartProxy({ host, port, isTls: true, fingerprint }),
+
+    async startStreamProxy(options) {
+      for (const [name, value] of Object.entries(options.headers)) {
+        validateHeaderName(name);
+        validateHeaderValue(name, value);
+      }
+      return getOrStartProxy(options);
     },
 
     async stopProxy(localPort) {

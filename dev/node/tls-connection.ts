@@ -1,15 +1,13 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { isIP } from 'node:net';
+import { createConnection, isIP, type Socket } from 'node:net';
 import { connect, type TLSSocket } from 'node:tls';
+
+import type { StreamProxyOptions } from '@/platform/pinned-tls/pinned-tls';
 
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 
-export interface PinnedServer {
-  host: string;
-  port: number;
-  fingerprint: string;
-}
+export type ServerOrigin = Pick<StreamProxyOptions, 'host' | 'port' | 'isTls' | 'fingerprint'>;
 
 /** Completes a handshake with any certificate. The caller decides whether to trust it. */
 export async function openTlsSocket(host: string, port: number): Promise<TLSSocket> {
@@ -28,13 +26,20 @@ export function getPeerFingerprint(socket: TLSSocket): string {
   return createHash('sha256').update(socket.getPeerCertificate().raw).digest('hex');
 }
 
-/** Resolves only when the leaf certificate has `fingerprint`, so that nothing can be written to another server. */
-export async function openPinnedSocket({ host, port, fingerprint }: PinnedServer): Promise<TLSSocket> {
+/** Over TLS, resolves only for a trusted certificate, so that nothing can be written to another server. */
+export async function openServerSocket({ host, port, isTls, fingerprint }: ServerOrigin): Promise<Socket> {
+  if (!isTls) {
+    const tcpSocket = createConnection({ host, port });
+    await once(tcpSocket, 'connect');
+    return tcpSocket;
+  }
+
   const socket = await openTlsSocket(host, port);
   const presentedFingerprint = getPeerFingerprint(socket);
-  if (presentedFingerprint !== fingerprint) {
+  const isTrusted = fingerprint === undefined ? socket.authorized : presentedFingerprint === fingerprint;
+  if (!isTrusted) {
     socket.destroy();
-    throw new Error(`Expected certificate ${fingerprint}; got ${presentedFingerprint}`);
+    throw new Error(`Certificate ${presentedFingerprint} is not trusted`);
   }
   return socket;
 }

@@ -2,14 +2,15 @@ import type { HttpHeaders } from '@media-control/services/http/http-transport';
 import type { Adapter } from '@media-control/services/model/service-definition';
 
 import type { ConnectionSummary } from './routing/connection-summary';
+import type { StreamProxyEndpoint } from './stream-proxy';
 
 /** Where an image view or a player reaches a service on its active route. */
 export interface MediaEndpoint {
   baseUrl: string;
   headers: HttpHeaders;
-  /** Whether a proxy in front of the service depends on `headers`. */
-  hasProxyHeaders?: boolean;
   getImageAuthorization?: Adapter['getImageAuthorization'];
+  /** Set for a media server with proxy headers, which a player must not receive. */
+  streamProxy?: StreamProxyEndpoint;
 }
 
 export interface ConnectionSnapshot {

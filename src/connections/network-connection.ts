@@ -150,6 +150,7 @@ export function createNetworkConnection({
       isStopped = true;
       clearTimeout(recheckTimer);
       closeSockets();
+      usedRoutes.forEach((route) => getRouteClient(route).stopStreamProxy());
       releaseWaiters();
     },
   };

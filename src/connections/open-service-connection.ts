@@ -32,7 +32,11 @@ export async function openServiceConnection(
   onChange: () => void,
 ): Promise<Connection> {
   const { platform, database, requestGate } = context;
-  const gatedContext = { ...context, platform: guardTransports(platform, requestGate.guardRequest) };
+  const gatedContext = {
+    ...context,
+    platform: guardTransports(platform, requestGate.guardRequest),
+    generateUuid: platform.generateUuid,
+  };
   const storedSecrets = await readServiceSecrets(platform.secretStore, service.secretRef);
   const secrets = storedSecrets ?? { credentials: {} };
 

@@ -5,19 +5,21 @@ import { createService } from '@test/factories/services';
 
 import type { ConnectionSnapshot } from './connection';
 import type { ConnectionSummary } from './routing/connection-summary';
-import { getMediaLocation, selectReceiverBlock, selectReceiverEndpoint } from './stream-endpoint';
+import { getMediaLocation, selectDeviceEndpoint, selectReceiverBlock, selectReceiverEndpoint } from './stream-endpoint';
+import type { StreamProxyEndpoint } from './stream-proxy';
 
 const PINNED_ADDRESS = { url: 'https://192.168.1.20', fingerprint: 'ab12' };
 const PUBLIC_ADDRESS = { url: 'https://media.example.com' };
+const STREAM_PROXY = { baseUrl: 'http://127.0.0.1:5001', headers: { 'x-stream-token': 'token' } };
 
 function createState(
   addresses: Service['addresses'],
   summary: Partial<ConnectionSummary> = {},
-  hasProxyHeaders = false,
+  streamProxy?: StreamProxyEndpoint,
 ) {
   const snapshot: ConnectionSnapshot = {
     summary: { status: 'ok', activeRoute: 'local', lastOkAtMs: null, needsNetworkConfirmation: false, ...summary },
-    mediaEndpoint: { baseUrl: 'http://127.0.0.1:5000', headers: {}, hasProxyHeaders },
+    mediaEndpoint: { baseUrl: 'http://127.0.0.1:5000', headers: { 'x-plex-token': 'secret' }, streamProxy },
   };
   return {
     services: [{ ...createService('jellyfin'), id: 'server', addresses }],
@@ -50,14 +52,13 @@ test.each([
 });
 
 test('blocks receivers when a proxy needs headers', () => {
-  expect(selectReceiverBlock(createState({ local: PUBLIC_ADDRESS }, {}, true), 'server')).toBe('proxyHeaders');
+  expect(selectReceiverBlock(createState({ local: PUBLIC_ADDRESS }, {}, STREAM_PROXY), 'server')).toBe('proxyHeaders');
 });
 
-test('gives a stream no headers when no proxy needs them', () => {
-  const endpoint = { baseUrl: PUBLIC_ADDRESS.url, headers: { 'x-plex-token': 'secret' } };
+test("gives a player none of the images' headers", () => {
+  const endpoint = selectDeviceEndpoint(createState({ local: PUBLIC_ADDRESS }), 'server');
 
-  expect(getMediaLocation({ kind: 'service', serviceId: 'server', path: '/stream' }, endpoint)).toHaveProperty(
-    'headers',
-    {},
-  );
+  const location = getMediaLocation({ kind: 'service', serviceId: 'server', path: '/stream' }, endpoint);
+
+  expect(location).toHaveProperty('headers', {});
 });

@@ -1,14 +1,18 @@
+import type { HttpHeaders } from '@media-control/services/http/http-transport';
 import type { StreamReference } from '@media-control/services/model/playback';
 
 import type { Route } from '@/database/schema/services';
 import type { MediaLocation } from '@/platform/media-players/media-players';
 import sampleClip from '@assets/sample/clip.mp4';
 
-import type { MediaEndpoint } from './connection';
 import type { RuntimeState } from './runtime';
 
-export interface StreamEndpoint extends MediaEndpoint {
+export interface StreamEndpoint {
   route: Route;
+  baseUrl: string;
+  artworkBaseUrl: string;
+  /** Set when `baseUrl` is a stream proxy. */
+  tokenHeaders?: HttpHeaders;
 }
 
 /** Why an AirPlay or Cast receiver, which requests the stream itself, cannot reach a service. */
@@ -20,14 +24,23 @@ type ConnectionsState = Pick<RuntimeState, 'services' | 'connectionSnapshots'>;
 export function selectDeviceEndpoint(state: ConnectionsState, serviceId: string): StreamEndpoint | undefined {
   const snapshot = state.connectionSnapshots[serviceId];
   const route = snapshot?.summary.activeRoute ?? 'none';
-  return route === 'none' ? undefined : snapshot?.mediaEndpoint && { ...snapshot.mediaEndpoint, route };
+  if (route === 'none' || !snapshot?.mediaEndpoint) {
+    return undefined;
+  }
+  const { baseUrl, streamProxy } = snapshot.mediaEndpoint;
+  return {
+    route,
+    baseUrl: streamProxy?.baseUrl ?? baseUrl,
+    artworkBaseUrl: baseUrl,
+    tokenHeaders: streamProxy?.headers,
+  };
 }
 
 /** Where a receiver streams from: the active address, else a working remote one, if it needs no pin and no header. */
 export function selectReceiverEndpoint(state: ConnectionsState, serviceId: string): StreamEndpoint | undefined {
   const deviceEndpoint = selectDeviceEndpoint(state, serviceId);
   const addresses = state.services.find(({ id }) => id === serviceId)?.addresses;
-  if (!deviceEndpoint || !addresses || deviceEndpoint.hasProxyHeaders) {
+  if (!deviceEndpoint || !addresses || deviceEndpoint.tokenHeaders) {
     return undefined;
   }
   if (addresses[deviceEndpoint.route]?.fingerprint === undefined) {
@@ -37,7 +50,7 @@ export function selectReceiverEndpoint(state: ConnectionsState, serviceId: strin
   const { remote } = addresses;
   const remoteError = state.connectionSnapshots[serviceId]?.summary.errorsByRoute?.remote;
   return remote && remote.fingerprint === undefined && !remoteError
-    ? { baseUrl: remote.url, headers: {}, route: 'remote' }
+    ? { route: 'remote', baseUrl: remote.url, artworkBaseUrl: remote.url }
     : undefined;
 }
 
@@ -46,15 +59,15 @@ export function selectReceiverBlock(state: ConnectionsState, serviceId: string):
   if (!deviceEndpoint || selectReceiverEndpoint(state, serviceId)) {
     return undefined;
   }
-  return deviceEndpoint.hasProxyHeaders ? 'proxyHeaders' : 'pinnedCertificate';
+  return deviceEndpoint.tokenHeaders ? 'proxyHeaders' : 'pinnedCertificate';
 }
 
-/** A stream's path contains the service's credential, so only a proxy needs headers. */
+/** A stream's path contains the service's credential, so the service needs no header. */
 export function getMediaLocation(
   stream: StreamReference,
-  endpoint: MediaEndpoint | undefined,
+  endpoint: StreamEndpoint | undefined,
 ): MediaLocation | undefined {
   return stream.kind === 'bundled'
     ? { assetId: sampleClip }
-    : endpoint && { uri: endpoint.baseUrl + stream.path, headers: endpoint.hasProxyHeaders ? endpoint.headers : {} };
+    : endpoint && { uri: endpoint.baseUrl + stream.path, headers: endpoint.tokenHeaders ?? {} };
 }

@@ -1,5 +1,5 @@
 import { ServiceError } from '@media-control/services/http/service-error';
-import { getHostName } from '@media-control/services/http/service-url';
+import { getHostName, isPlainHttpUrl } from '@media-control/services/http/service-url';
 import { differenceWith } from 'es-toolkit/array/differenceWith';
 import { uniqWith } from 'es-toolkit/array/uniqWith';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -20,21 +20,24 @@ interface Pin {
   fingerprint: string;
 }
 
-function getTlsPort(url: string): number {
-  return Number(new URL(url).port || 443);
+export function getPort(url: string): number {
+  return Number(new URL(url).port || (isPlainHttpUrl(url) ? 80 : 443));
+}
+
+export function getLoopbackUrl(url: string, localPort: number): string {
+  return `http://127.0.0.1:${localPort}${url.slice(new URL(url).origin.length)}`;
 }
 
 /** Returns the loopback URL through which the HTTPS `url` is reached with its certificate pinned. Never store it. */
 export async function getPinnedUrl(pinnedTls: PinnedTls, url: string, fingerprint: string): Promise<string> {
-  const localPort = await pinnedTls.startProxy(getHostName(url), getTlsPort(url), fingerprint);
-  return `http://127.0.0.1:${localPort}${url.slice(new URL(url).origin.length)}`;
+  return getLoopbackUrl(url, await pinnedTls.startProxy(getHostName(url), getPort(url), fingerprint));
 }
 
 function listPins(services: Service[]): Pin[] {
   return services
     .flatMap(({ addresses }) => Object.values(addresses))
     .flatMap(({ url, fingerprint }) =>
-      fingerprint ? [{ host: getHostName(url), port: getTlsPort(url), fingerprint }] : [],
+      fingerprint ? [{ host: getHostName(url), port: getPort(url), fingerprint }] : [],
     );
 }
 
@@ -57,7 +60,7 @@ async function findCertificateError(
   fingerprint?: string,
 ): Promise<ServiceError | undefined> {
   const [, certificate] = await attemptAsync(() =>
-    withTimeout(() => pinnedTls.probeCertificate(getHostName(url), getTlsPort(url)), CERTIFICATE_PROBE_TIMEOUT_MS),
+    withTimeout(() => pinnedTls.probeCertificate(getHostName(url), getPort(url)), CERTIFICATE_PROBE_TIMEOUT_MS),
   );
   if (!certificate) {
     return undefined;

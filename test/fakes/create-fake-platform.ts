@@ -16,6 +16,7 @@ import { fastCryptography } from './fast-cryptography';
 import { openMemorySqlite } from './memory-sqlite';
 
 export const HOME_NETWORK: Network = { type: 'lan', name: 'Home' };
+export const STREAM_PROXY_PORT = 50_100;
 export const PRO_ENTITLEMENT: Entitlement = { tier: 'pro', source: 'lifetime', expiresAtMs: null };
 
 export const SSH_KEY_PAIR = {
@@ -71,7 +72,12 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): FakePlatf
     cryptography: fastCryptography,
     httpTransport: refuseConnection,
     socketTransport: refuseConnection,
-    pinnedTls: { probeCertificate: refuseConnection, startProxy: refuseConnection, stopProxy: refuseConnection },
+    pinnedTls: {
+      probeCertificate: refuseConnection,
+      startProxy: refuseConnection,
+      startStreamProxy: async () => STREAM_PROXY_PORT,
+      stopProxy: refuseConnection,
+    },
     networkMonitor: {
       getNetwork: async () => networkStore.getState(),
       subscribeToNetwork: networkStore.subscribe,

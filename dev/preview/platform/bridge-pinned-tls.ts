@@ -17,6 +17,11 @@ export const bridgePinnedTls: PinnedTls = {
     return z.number().parse(await response.json());
   },
 
+  async startStreamProxy(options) {
+    const response = await callBridge('/tls/start-stream-proxy', options);
+    return z.number().parse(await response.json());
+  },
+
   async stopProxy(localPort) {
     await callBridge('/tls/stop-proxy', { localPort });
   },

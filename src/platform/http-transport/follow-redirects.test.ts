@@ -9,20 +9,21 @@ async function requestPoster(locationsByUrl: Record<string, string>) {
     const location = locationsByUrl[url];
     return location === undefined ? new Response('image') : new Response(null, { status: 302, headers: { location } });
   });
-  const { resource } = await followRedirects(transport, POSTER, new AbortController().signal);
-  return { resource, lastRequest: transport.mock.lastCall?.[0] };
+  await followRedirects(transport, POSTER, new AbortController().signal);
+  const lastRequest = transport.mock.lastCall?.[0];
+  return { uri: lastRequest?.url, headers: lastRequest?.headers };
 }
 
-test('returns the resource itself when it is not redirected', async () => {
-  const { resource } = await requestPoster({});
+test('sends the headers to a resource that is not redirected', async () => {
+  const lastRequest = await requestPoster({});
 
-  expect(resource).toEqual(POSTER);
+  expect(lastRequest).toEqual(POSTER);
 });
 
 test('keeps the headers on a redirect within the origin', async () => {
-  const { resource } = await requestPoster({ [POSTER.uri]: '/cache/poster' });
+  const lastRequest = await requestPoster({ [POSTER.uri]: '/cache/poster' });
 
-  expect(resource).toEqual({ uri: 'https://media.example/cache/poster', headers: POSTER.headers });
+  expect(lastRequest).toEqual({ uri: 'https://media.example/cache/poster', headers: POSTER.headers });
 });
 
 test.each([
@@ -30,18 +31,18 @@ test.each([
   ['port', 'https://media.example:8443/poster'],
   ['scheme', 'http://media.example/poster'],
 ])('sends no header to another %s', async (_difference, location) => {
-  const { lastRequest } = await requestPoster({ [POSTER.uri]: location });
+  const lastRequest = await requestPoster({ [POSTER.uri]: location });
 
-  expect([lastRequest?.url, lastRequest?.headers]).toEqual([location, {}]);
+  expect(lastRequest).toEqual({ uri: location, headers: {} });
 });
 
 test('does not restore the headers when another origin redirects back', async () => {
-  const { resource } = await requestPoster({
+  const lastRequest = await requestPoster({
     [POSTER.uri]: 'https://cdn.example/poster',
     'https://cdn.example/poster': 'https://media.example/shutdown',
   });
 
-  expect(resource).toEqual({ uri: 'https://media.example/shutdown', headers: {} });
+  expect(lastRequest).toEqual({ uri: 'https://media.example/shutdown', headers: {} });
 });
 
 test('rejects a redirect loop', async () => {

@@ -14,18 +14,18 @@ function getRedirectTarget({ uri, headers }: RemoteResource, location: string): 
   return { uri: target.href, headers: target.origin === new URL(uri).origin ? headers : {} };
 }
 
-/** Sends a GET request and follows its redirects. Returns the final resource, and its response with the body unread. */
+/** Sends a GET request and follows its redirects. Returns the final response with its body unread. */
 export async function followRedirects(
   transport: HttpTransport,
   initialResource: RemoteResource,
   signal: AbortSignal,
-): Promise<{ resource: RemoteResource; response: TransportResponse }> {
+): Promise<TransportResponse> {
   let resource = initialResource;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
     const response = await transport({ method: 'GET', url: resource.uri, headers: resource.headers, signal });
     const location = response.headers.get('location');
     if (location === null || !REDIRECT_STATUSES.includes(response.status)) {
-      return { resource, response };
+      return response;
     }
     resource = getRedirectTarget(resource, location);
   }

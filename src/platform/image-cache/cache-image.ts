@@ -18,7 +18,7 @@ const getOriginSemaphore = memoize<(origin: string) => Semaphore>(() => new Sema
 
 async function downloadImage(resource: RemoteResource, signal: AbortSignal): Promise<Uint8Array> {
   const requestSignal = AbortSignal.any([signal, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)]);
-  const { response } = await followRedirects(nativeHttpTransport, resource, requestSignal);
+  const response = await followRedirects(nativeHttpTransport, resource, requestSignal);
   const contentType = response.headers.get('content-type') ?? '';
   // A proxy's sign-in page has status 200.
   if (response.status !== 200 || contentType.startsWith('text/')) {

@@ -3,10 +3,8 @@ import { createVideoPlayer, isPictureInPictureSupported, VideoAirPlayButton, Vid
 import { createRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { nativeHttpTransport } from '../http-transport/native-http-transport';
 import type { MediaRequest, ReceiverButtonProps, VideoPlayer } from './media-players';
 import { createPlayerEmitter } from './player-emitter';
-import { resolveMediaLocation } from './resolve-media-location';
 import { isSameLanguage } from './track-language';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.5;
@@ -74,15 +72,10 @@ export function createNativeVideoPlayer(): VideoPlayer {
       positionSec: requestedPositionSec,
       playbackRate: requestedRate,
     } = request);
-    const location = await resolveMediaLocation(nativeHttpTransport, request.location);
-    if (request !== currentRequest) {
-      return;
-    }
-
     const { title, subtitle, artworkUrl } = request.metadata;
     player.allowsExternalPlayback = request.isAirPlayAllowed;
     await player.replaceAsync({
-      ...location,
+      ...request.location,
       contentType: request.isHls ? 'hls' : 'auto',
       metadata: { title, artist: subtitle, artwork: artworkUrl },
     });

@@ -2,6 +2,7 @@ import type { HttpHeaders } from '@media-control/services/http/http-transport';
 import type { PlaybackTarget } from '@media-control/services/model/playback';
 import type { ComponentType } from 'react';
 
+/** A player sends `headers` to every origin that a redirect or a playlist names, so they must hold no secret. */
 export type MediaLocation = { uri: string; headers: HttpHeaders } | { assetId: number };
 
 export interface MediaRequest {

@@ -52,6 +52,12 @@ export function startJvmPinnedTls(trustedCertificatePem: string): JvmPinnedTls {
       const [localPort] = await invokeFunction('startProxy', host, port, fingerprint);
       return Number(localPort);
     },
+    async startStreamProxy({ host, port, isTls, fingerprint = 'null', token, headers }) {
+      const headerPairs = new URLSearchParams(headers).toString().split('&');
+      const parameters = [host, port, String(isTls), fingerprint, token, ...headerPairs];
+      const [localPort] = await invokeFunction('startStreamProxy', ...parameters);
+      return Number(localPort);
+    },
     async stopProxy(localPort) {
       await invokeFunction('stopProxy', localPort);
     },

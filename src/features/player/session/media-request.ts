@@ -38,7 +38,7 @@ export function createMediaRequest(context: SessionContext, item: PlayableItem, 
       subtitle: item.episode?.name,
       artworkUrl:
         endpoint && item.thumbnail?.kind === 'service'
-          ? endpoint.baseUrl + appendQuery(item.thumbnail.path, source.imageQuery)
+          ? endpoint.artworkBaseUrl + appendQuery(item.thumbnail.path, source.imageQuery)
           : undefined,
     },
     positionSec,

@@ -31,6 +31,15 @@ export function subscribeToSessionEvents(
     }
   }
 
+  function handleSystemPauseChange(isPaused: boolean): void {
+    store.setState({ isPaused });
+    reporter.reportPosition();
+    // iOS may have suspended the paused app and reclaimed its loopback proxies. A probe starts them again.
+    if (!isPaused && !runtime.store.getState().isInForeground) {
+      runtime.connections.getConnection(service.id).requestCheck();
+    }
+  }
+
   function handleEnd(): void {
     const { durationSec, nextItem, isCountdownCancelled } = store.getState();
     store.setState({ phase: 'ended', positionSec: durationSec, isPaused: true });
@@ -63,8 +72,7 @@ export function subscribeToSessionEvents(
     } else if (event.type === 'positionChanged' && isReady) {
       handlePosition({ positionSec: event.positionSec, bufferedPositionSec: event.bufferedPositionSec });
     } else if (event.type === 'pauseChanged' && isReady && event.isPaused !== state.isPaused) {
-      store.setState({ isPaused: event.isPaused });
-      reporter.reportPosition();
+      handleSystemPauseChange(event.isPaused);
     } else if (event.type === 'ended' && isReady) {
       handleEnd();
     }
