@@ -176,7 +176,7 @@ CREATE TABLE `services` (
 	`secret_ref` text NOT NULL,
 	`instance_id` text,
 	`viewer_id` text,
-	`refused_routes` text DEFAULT '[]' NOT NULL,
+	`refusals_by_route` text DEFAULT '{}' NOT NULL,
 	`last_ok_at_ms` integer,
 	`created_at_ms` integer NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade

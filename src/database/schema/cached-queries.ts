@@ -18,3 +18,5 @@ export const cachedQueries = sqliteTable(
 );
 
 export type CachedQuery = Omit<typeof cachedQueries.$inferSelect, 'modelVersion'>;
+
+export type CachedQueryKey = Pick<CachedQuery, 'serviceId' | 'name' | 'parameters'>;

@@ -6,6 +6,9 @@ import { profiles } from './profiles';
 
 export type Route = 'local' | 'remote';
 
+/** A failure that a server counts as a failed login. */
+export type Refusal = 'credentialRefused' | 'proxyCredentialRefused' | 'authorizationHeaderInUse';
+
 export interface ServiceAddress {
   url: string;
   /** The SHA-256 fingerprint of the one certificate that the user trusts for this address. */
@@ -27,8 +30,8 @@ export const services = sqliteTable('services', {
   instanceId: text(),
   /** The media server's viewer whose watch state is shown. Null stands for the credential's own. */
   viewerId: text(),
-  /** The routes that refused the credential. They receive no request until the service is saved again. */
-  refusedRoutes: text({ mode: 'json' }).$type<Route[]>().notNull().default([]),
+  /** A route with a refusal receives no request until the service is saved again. */
+  refusalsByRoute: text({ mode: 'json' }).$type<Partial<Record<Route, Refusal>>>().notNull().default({}),
   lastOkAtMs: integer(),
   createdAtMs: integer().notNull(),
 });
