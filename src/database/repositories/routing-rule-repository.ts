@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../database';
 import { type RoutingRule, routingRules } from '../schema/routing-rules';
 
-export type RoutingRuleDraft = Omit<typeof routingRules.$inferInsert, 'position'>;
+export type RoutingRuleDraft = Omit<typeof routingRules.$inferInsert, 'position'> & { position?: number };
 
 /** In order of evaluation. */
 export function listRoutingRules(database: Queryable, profileId: string): Promise<RoutingRule[]> {
@@ -14,12 +14,12 @@ export function listRoutingRules(database: Queryable, profileId: string): Promis
     .orderBy(routingRules.position);
 }
 
-/** A new rule becomes the last one. An existing rule keeps its position. */
+/** Without `rule.position`, a new rule becomes the last one and an existing rule keeps its position. */
 export async function upsertRoutingRule(database: Queryable, rule: RoutingRuleDraft): Promise<void> {
-  const position = sql`(select coalesce(max(${routingRules.position}) + 1, 0) from ${routingRules})`;
+  const nextPosition = sql`(select coalesce(max(${routingRules.position}) + 1, 0) from ${routingRules})`;
   await database
     .insert(routingRules)
-    .values({ ...rule, position })
+    .values({ ...rule, position: rule.position ?? nextPosition })
     .onConflictDoUpdate({ target: routingRules.id, set: rule });
 }
 

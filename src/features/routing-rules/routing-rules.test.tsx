@@ -26,8 +26,8 @@ async function createPlatformWithRules(rules: Partial<RoutingRule>[]) {
   const { platform } = await createConnectedPlatform(['seerr']);
   await runEarlierLaunch(platform, async (runtime) => {
     const { id: serviceId, profileId } = getServiceAt(runtime);
-    for (const rule of rules) {
-      await upsertRoutingRule(runtime.database, createRoutingRule({ serviceId, profileId, ...rule }));
+    for (const [position, rule] of rules.entries()) {
+      await upsertRoutingRule(runtime.database, createRoutingRule({ serviceId, profileId, position, ...rule }));
     }
   });
   return platform;

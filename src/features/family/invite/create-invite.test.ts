@@ -1,9 +1,13 @@
+import { invariant } from 'es-toolkit/util/invariant';
+
 import { MEMBER_PROFILE_ID } from '@/connections/role';
 import { saveService } from '@/connections/service-actions';
-import { listRoutingRules } from '@/database/repositories/routing-rule-repository';
+import { listRoutingRules, upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
 import { createServiceDraft } from '@test/connected-platform';
+import { createRoutingRule } from '@test/factories/requests';
 import { createFamily, loadFirstMember } from '@test/family';
 import { addAnimeRule, getSeerrTarget, getService, startMember, startOwner } from '@test/family-runtimes';
+import { getServiceAt } from '@test/start-test-runtime';
 
 import { changeFamilySetup } from '../setup/family-actions';
 import { formatInviteCode, parseInviteCode } from './invite-code';
@@ -55,6 +59,26 @@ describe('an invite', () => {
 
     const { invite } = await loadFirstMember(owner);
     expect(invite.services.map(({ type }) => type)).toEqual(['seerr', 'jellyfin']);
+  });
+
+  test('keeps the order of rules across two request managers', async () => {
+    const { owner, stack } = await startOwner();
+    await saveService(
+      owner,
+      createServiceDraft('seerr', { secrets: { credentials: stack.services.seerr.credentials } }),
+    );
+    const { id: serviceId, profileId } = getServiceAt(owner, 3);
+    await upsertRoutingRule(owner.database, createRoutingRule({ name: 'Second manager', serviceId, profileId }));
+    await addAnimeRule(owner);
+    const decoded = parseInviteCode(formatInviteCode((await createFamily(owner)).invite));
+    invariant('invite' in decoded, 'Expected a valid invite code');
+
+    const member = await startMember(owner, decoded.invite);
+
+    expect(await listRoutingRules(member.database, MEMBER_PROFILE_ID)).toMatchObject([
+      { name: 'Second manager' },
+      { name: 'Anime' },
+    ]);
   });
 
   test('gives the member the owner’s routing rules', async () => {

@@ -22,7 +22,7 @@ function createMemberService(family: Family, member: FamilyMember, service: Serv
     ...pick(service, ['type', 'name', 'addresses', 'instanceId']),
     authKind,
     secrets: { ...proxy, credentials },
-    rules: rules.map((rule) => omit(rule, ['id', 'profileId', 'serviceId', 'position'])),
+    rules: rules.map((rule) => omit(rule, ['id', 'profileId', 'serviceId'])),
   };
 }
 

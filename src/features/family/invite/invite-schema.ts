@@ -24,6 +24,8 @@ const secretsSchema = z.object({
 });
 
 const ruleSchema = z.object({
+  /** Orders the rules across services. */
+  position: z.int().optional(),
   name: z.string(),
   mediaType: z.enum(['movie', 'tv']),
   genreId: z.union([z.int(), z.literal('anime')]).nullish(),
