@@ -1,9 +1,11 @@
 import { ALERT_EVENTS } from '@media-control/companion-protocol/alerts';
+import { range } from 'es-toolkit/math/range';
 
 import { connectFakeServer } from '@test/adapters/connect-fake-server';
 import { connectSeerr, UNREQUESTED_MOVIE } from '@test/adapters/seerr';
 import { connectManager, NOW_MS } from '@test/adapters/servarr';
 import { THRESHOLDS } from '@test/factories/alerts';
+import { createMediaRequest } from '@test/factories/title-records';
 import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
 
 import { lidarrDefinition } from '../adapters/lidarr/definition';
@@ -57,6 +59,21 @@ test('reports a request that was made since the last check', async () => {
   const { alerts } = await checkService(adapter, { ...options, state });
 
   expect(alerts).toMatchObject([{ event: 'request', media: UNREQUESTED_MOVIE }]);
+});
+
+test('reports all of 25 requests that were made since the last check', async () => {
+  const { adapter, requestManager } = connectSeerr();
+  const requests = range(25).map((index) =>
+    createMediaRequest({ ...UNREQUESTED_MOVIE, id: String(index), createdAtMs: NOW_MS }),
+  );
+  jest.spyOn(requestManager, 'listRequests').mockImplementation(async (options) => requests.slice(0, options?.limit));
+
+  const { alerts } = await checkService(adapter, {
+    ...OPTIONS,
+    state: { ...INITIAL_WATCH_STATE, checkedAtMs: NOW_MS },
+  });
+
+  expect(alerts).toHaveLength(25);
 });
 
 test('reports a threshold at the first check', async () => {

@@ -1,6 +1,7 @@
 import type { AlertEvent, AlertOf, Thresholds } from '@media-control/companion-protocol/alerts';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { mapConcurrently } from '../http/map-concurrently';
 import type { Capabilities, CapabilityName } from '../model/capabilities';
 import type { DownloadTracker } from '../model/library-manager';
 import type { MediaRequest, RequestManager } from '../model/request-manager';
@@ -18,7 +19,8 @@ export const WATCHED_CAPABILITIES: CapabilityName[] = [
 
 /** Successive checks overlap by this much, because the service's clock can be behind. */
 const CLOCK_SKEW_MS = 5 * 60_000;
-const REQUEST_LIMIT = 20;
+const INITIAL_REQUEST_LIMIT = 20;
+const MAX_CONCURRENT_TITLE_READS = 5;
 
 /** What one check of a service passes to the next. */
 export interface WatchState {
@@ -58,14 +60,24 @@ async function listDownloadAlerts(manager: DownloadTracker, options: CheckOption
     .filter(({ event }) => events.includes(event));
 }
 
+/** The list has no time filter, so `limit` doubles until the list reaches an older request or its end. */
+async function listRequestsSince(
+  manager: RequestManager,
+  sinceMs: number,
+  limit = INITIAL_REQUEST_LIMIT,
+): Promise<MediaRequest[]> {
+  const requests = (await manager.listRequests({ limit })).filter(({ createdAtMs }) => createdAtMs >= sinceMs);
+  return requests.length < limit ? requests : listRequestsSince(manager, sinceMs, limit * 2);
+}
+
 async function listRequestAlerts(manager: RequestManager, options: CheckOptions): Promise<EventAlert[]> {
   async function fetchRequestAlert(request: MediaRequest): Promise<EventAlert> {
     const { name } = await manager.getTitle({ mediaType: request.mediaType, tmdbId: request.tmdbId });
     return createRequestAlert(request, name);
   }
 
-  const requests = options.events.includes('request') ? await manager.listRequests({ limit: REQUEST_LIMIT }) : [];
-  return Promise.all(requests.filter(({ createdAtMs }) => createdAtMs >= getSinceMs(options)).map(fetchRequestAlert));
+  const requests = options.events.includes('request') ? await listRequestsSince(manager, getSinceMs(options)) : [];
+  return mapConcurrently(requests, fetchRequestAlert, MAX_CONCURRENT_TITLE_READS);
 }
 
 async function fetchReadings({ hostMonitor, storageHost }: Partial<Capabilities>): Promise<Reading[]> {
