@@ -1,9 +1,10 @@
 import { Hono } from 'hono';
 import { basicAuth } from 'hono/basic-auth';
 
+import { NON_ASCII_PASSWORD } from '../non-ascii-password';
 import { createFakeBooks, type FakeBook, LIBRARIES, METADATA, requireBook, searchBooks } from './fake-books';
 
-const CREDENTIALS = { username: 'reader', password: 'calibre-password' };
+const CREDENTIALS = { username: 'reader', password: NON_ASCII_PASSWORD };
 
 function serialiseBook({ id, title }: FakeBook) {
   return { application_id: id, title, authors: [METADATA.author], comments: METADATA.summary, tags: [METADATA.genre] };

@@ -1,5 +1,6 @@
 import { overrideResponse } from '@test/adapters/connect-fake-server';
 import { connectMediaServer } from '@test/adapters/media-servers';
+import { NON_ASCII_PASSWORD } from '@test/fakes/non-ascii-password';
 
 import { parseServiceUrl } from '../../http/service-url';
 import { embyDefinition } from './definition';
@@ -32,6 +33,15 @@ test.each([{ apiKey: 'emby-api-key' }, MEMBER_CREDENTIALS])(
     expect(await adapter.testConnection()).toEqual({ version: '4.10.2.0' });
   },
 );
+
+test('signs in with a password that has punctuation and non-ASCII letters', async () => {
+  const { adapter, state } = connectMediaServer('emby', {
+    credentials: { username: 'maya', password: NON_ASCII_PASSWORD },
+  });
+  state.users.maya.password = NON_ASCII_PASSWORD;
+
+  expect(await adapter.testConnection()).toEqual({ version: '4.10.2.0' });
+});
 
 test.each([{ apiKey: 'wrong' }, { username: 'maya', password: 'wrong' }])(
   'refuses %j after one request',
