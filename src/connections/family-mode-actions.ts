@@ -10,13 +10,13 @@ import { SAMPLE_SERVICES } from '@/sample/sample-services';
 import { activateProfile } from './profile-actions';
 import { getServiceQueryKey } from './queries/query-cache';
 import { MEMBER_PROFILE_ID } from './role';
-import { ROUTES } from './routing/connection-state';
+import { SIGNED_OUT_REFUSALS } from './routing/connection-state';
 import type { Runtime } from './runtime';
 import { resetSampleProfile, SAMPLE_PROFILE_ID } from './sample-profile';
 import { runSecretTransaction, type SecretTransaction } from './secret-entries';
 import type { ServiceDraft } from './service-actions';
 
-export interface MemberService extends Omit<ServiceDraft, 'isLocalAddressVerified' | 'refusedRoutes'> {
+export interface MemberService extends Omit<ServiceDraft, 'isLocalAddressVerified' | 'refusalsByRoute'> {
   rules: Omit<RoutingRuleDraft, 'id' | 'profileId' | 'serviceId'>[];
 }
 
@@ -48,7 +48,7 @@ async function storeMemberProfile(
       id,
       profileId,
       secretRef: await createSecretEntry(service.secrets),
-      refusedRoutes: requiresSignIn(service) ? [...ROUTES] : [],
+      refusalsByRoute: requiresSignIn(service) ? SIGNED_OUT_REFUSALS : {},
       createdAtMs,
     });
     for (const rule of service.rules) {

@@ -12,7 +12,12 @@ import type { Connection } from './connection';
 import { createNetworkConnection } from './network-connection';
 import type { RequestGate } from './request-gate';
 import { createRouteClient, guardTransports, type RouteClientContext } from './route-client';
-import { type ConnectionState, createConnectionState, getRefusedRoutes, ROUTES } from './routing/connection-state';
+import {
+  type ConnectionState,
+  createConnectionState,
+  findAddressRefusal,
+  SIGNED_OUT_REFUSALS,
+} from './routing/connection-state';
 import { readServiceSecrets, updateStoredSession } from './service-secrets';
 
 export interface ServiceConnectionContext extends RouteClientContext {
@@ -21,8 +26,9 @@ export interface ServiceConnectionContext extends RouteClientContext {
   requestGate: RequestGate;
 }
 
-function getConnectionRecord(state: ConnectionState): Pick<Service, 'refusedRoutes' | 'lastOkAtMs'> {
-  return { refusedRoutes: getRefusedRoutes(state), lastOkAtMs: state.lastOkAtMs };
+function getConnectionRecord(state: ConnectionState): Pick<Service, 'refusalsByRoute' | 'lastOkAtMs'> {
+  const refusalsByRoute = { local: findAddressRefusal(state.local), remote: findAddressRefusal(state.remote) };
+  return { refusalsByRoute, lastOkAtMs: state.lastOkAtMs };
 }
 
 /** Reads a saved service's secrets and returns its connection, which stores new sessions and refusals. */
@@ -54,7 +60,7 @@ export async function openServiceConnection(
 
   return createNetworkConnection({
     // Without its secrets the service has to be signed in to again, exactly as after a refusal.
-    initialState: createConnectionState(storedSecrets ? service : { ...service, refusedRoutes: [...ROUTES] }),
+    initialState: createConnectionState(storedSecrets ? service : { ...service, refusalsByRoute: SIGNED_OUT_REFUSALS }),
     createClient(route, guardRequest) {
       const address = service.addresses[route];
       invariant(address, `Service ${service.id} has no ${route} address`);

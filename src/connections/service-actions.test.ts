@@ -73,6 +73,43 @@ describe('after a refused credential', () => {
   });
 });
 
+describe('after a refused proxy password', () => {
+  const secrets = { credentials: {}, proxyCredentials: { username: 'alex', password: 'wrong' } };
+  const draft = createServiceDraft('radarr', { secrets });
+
+  async function restartAfterRefusal() {
+    const refuseRequest = () => new Response(null, { status: 401, headers: { 'www-authenticate': 'Basic' } });
+    const extraServers = { 'http://radarr.test': { app: { fetch: refuseRequest } } };
+    const { platform, requests } = await createConnectedPlatform([], { extraServers });
+    await storeServices(platform, [draft]);
+    await runEarlierLaunch(platform, waitForConnection);
+    requests.length = 0;
+    const runtime = await startTestRuntime(platform);
+    return { runtime, requests, summary: await waitForConnection(runtime) };
+  }
+
+  test('a restart sends no request', async () => {
+    const { requests } = await restartAfterRefusal();
+
+    expect(requests).toEqual([]);
+  });
+
+  test('a restart still names the proxy as the cause', async () => {
+    const { summary } = await restartAfterRefusal();
+
+    expect(summary.error?.details.reason).toBe('proxyCredentialRefused');
+  });
+
+  test('saving the service probes it again', async () => {
+    const { runtime, requests } = await restartAfterRefusal();
+
+    await saveService(runtime, draft, getServiceAt(runtime));
+    await waitForConnection(runtime);
+
+    expect(requests).toHaveLength(1);
+  });
+});
+
 test('a service whose secrets are missing requires a sign-in', async () => {
   const { platform } = await createConnectedPlatform(['radarr']);
   platform.secrets.clear();

@@ -6,7 +6,7 @@ import { deleteCachedQueries } from '@/database/repositories/cached-query-reposi
 import { pinHostKey } from '@/database/repositories/host-key-repository';
 import { deleteServiceEntries } from '@/database/repositories/index-entry-repository';
 import { deleteService, updateService, upsertService } from '@/database/repositories/service-repository';
-import type { Route, Service } from '@/database/schema/services';
+import type { Service } from '@/database/schema/services';
 
 import { isCompanion } from './companion-service';
 import { canAddService } from './entitlement';
@@ -23,8 +23,8 @@ export interface ServiceDraft extends Pick<Service, 'type' | 'name' | 'addresses
   secrets: ServiceSecrets;
   /** Whether the local address passed the test, which shows that the current network is a home network. */
   isLocalAddressVerified: boolean;
-  /** The routes that refused the credential during the test. */
-  refusedRoutes?: Route[];
+  /** The refusals that occurred during the test. */
+  refusalsByRoute?: Service['refusalsByRoute'];
   /** The SSH host key that the user approved during the test. */
   hostKey?: HostKey;
 }
@@ -59,7 +59,7 @@ export async function saveService(
     return 'limitReached';
   }
 
-  const { secrets, isLocalAddressVerified, refusedRoutes = [], hostKey, ...fields } = draft;
+  const { secrets, isLocalAddressVerified, refusalsByRoute = {}, hostKey, ...fields } = draft;
   const keepsAccount = editedService !== undefined && (await isSameAccount(runtime, editedService, draft));
   const savedProfileId = await runSecretTransaction(runtime, async ({ transaction, createSecretEntry }) => {
     const profileId = editedService?.profileId ?? (await getOrCreateOwnProfile(runtime, transaction)).id;
@@ -71,7 +71,7 @@ export async function saveService(
       secretRef: await createSecretEntry(secrets),
       // Another credential may not be allowed to read the chosen viewer's watch state.
       viewerId: keepsAccount ? editedService.viewerId : null,
-      refusedRoutes,
+      refusalsByRoute,
       createdAtMs: editedService?.createdAtMs ?? Date.now(),
     });
     if (hostKey) {

@@ -14,7 +14,7 @@ export function createService(type: ServiceType): Service {
     secretRef: 'secret-1',
     instanceId: null,
     viewerId: null,
-    refusedRoutes: [],
+    refusalsByRoute: {},
     lastOkAtMs: null,
     createdAtMs: 0,
   };

@@ -27,7 +27,7 @@ function createFailure(route: Route, kind: ServiceErrorKind = 'timeout'): Connec
 /** Starts a check of a service that has both addresses, applies `events` and returns the last transition. */
 function applyEvents(...events: ConnectionEvent[]) {
   const addresses = { local: { url: 'http://nas' }, remote: { url: 'https://example.com' } };
-  const initialState = createConnectionState({ addresses, refusedRoutes: [], lastOkAtMs: null });
+  const initialState = createConnectionState({ addresses, refusalsByRoute: {}, lastOkAtMs: null });
   const { state, effects } = [CHECK_REQUESTED, ...events].reduce<Transition>(
     (transition, event) => applyConnectionEvent(transition.state, event),
     { state: initialState, effects: [] },

@@ -2,7 +2,14 @@ import type { ServiceError } from '@media-control/services/http/service-error';
 
 import type { Route } from '@/database/schema/services';
 
-import { type AddressState, type ConnectionState, getActiveRoute, hasHealth, ROUTES } from './connection-state';
+import {
+  type AddressState,
+  type ConnectionState,
+  findAddressRefusal,
+  getActiveRoute,
+  hasHealth,
+  ROUTES,
+} from './connection-state';
 
 export type CheckResult =
   | { type: 'probeSucceeded'; latencyMs: number }
@@ -36,15 +43,9 @@ function startEffects(state: ConnectionState, type: ConnectionEffect['type'], ro
   return { state: nextState, effects: routes.map((route) => ({ type, route, networkEpoch: state.networkEpoch })) };
 }
 
-/**
- * Repeated probes can lock a client out: Transmission 3 counts requests without a credential, qBittorrent 5.2
- * counts a proxy's forwarded Authorization header as a failed login, and fail2ban counts a proxy's own refusals.
- */
+/** An unconfirmed address would get only probes, and Transmission 3 locks after many requests without a credential. */
 function isSafeToProbe(address: AddressState): boolean {
-  const { health } = address;
-  const reason = health.kind === 'failed' ? health.error.details.reason : undefined;
-  const countsAsFailedLogin = reason === 'authorizationHeaderInUse' || reason === 'proxyCredentialRefused';
-  return !countsAsFailedLogin && !hasHealth(address, 'absent', 'refused', 'unconfirmed');
+  return findAddressRefusal(address) === undefined && !hasHealth(address, 'absent', 'unconfirmed');
 }
 
 function startProbes(state: ConnectionState): Transition {

@@ -1,9 +1,15 @@
-import type { ServiceError } from '@media-control/services/http/service-error';
+import { ServiceError } from '@media-control/services/http/service-error';
 
-import type { Route, Service } from '@/database/schema/services';
+import type { Refusal, Route, Service } from '@/database/schema/services';
 
 /** In order of preference. */
 export const ROUTES = ['local', 'remote'] as const;
+
+/** The refusals of a service that has no credential yet. */
+export const SIGNED_OUT_REFUSALS: Service['refusalsByRoute'] = {
+  local: 'credentialRefused',
+  remote: 'credentialRefused',
+};
 
 /** What is known about an address. It keeps its last value while the address is checked again. */
 export type AddressHealth =
@@ -32,14 +38,26 @@ export interface ConnectionState extends Record<Route, AddressState> {
   lastOkAtMs: number | null;
 }
 
+function getInitialHealth(refusal: Refusal | undefined): AddressHealth {
+  if (refusal === undefined) {
+    return { kind: 'unknown' };
+  }
+  return refusal === 'credentialRefused'
+    ? { kind: 'refused' }
+    : {
+        kind: 'failed',
+        error: new ServiceError('proxyLogin', `The route has the stored refusal ${refusal}`, { reason: refusal }),
+      };
+}
+
 export function createConnectionState(
-  service: Pick<Service, 'addresses' | 'refusedRoutes' | 'lastOkAtMs'>,
+  service: Pick<Service, 'addresses' | 'refusalsByRoute' | 'lastOkAtMs'>,
 ): ConnectionState {
   function createAddressState(route: Route): AddressState {
     if (!service.addresses[route]) {
       return { health: { kind: 'absent' }, checkPhase: 'idle' };
     }
-    return { health: { kind: service.refusedRoutes.includes(route) ? 'refused' : 'unknown' }, checkPhase: 'idle' };
+    return { health: getInitialHealth(service.refusalsByRoute[route]), checkPhase: 'idle' };
   }
 
   return {
@@ -59,6 +77,18 @@ export function getActiveRoute(state: ConnectionState): Route | undefined {
   return ROUTES.find((route) => hasHealth(state[route], 'reachable', 'verified'));
 }
 
-export function getRefusedRoutes(state: ConnectionState): Route[] {
-  return ROUTES.filter((route) => hasHealth(state[route], 'refused'));
+/**
+ * Even a probe repeats these refusals: fail2ban counts a proxy's own, and qBittorrent 5.2 counts a proxy's forwarded
+ * Authorization header as a failed login.
+ */
+export function findProxyRefusal(error: ServiceError | undefined): Refusal | undefined {
+  const reason = error?.details.reason;
+  return reason === 'proxyCredentialRefused' || reason === 'authorizationHeaderInUse' ? reason : undefined;
+}
+
+export function findAddressRefusal({ health }: AddressState): Refusal | undefined {
+  if (health.kind === 'refused') {
+    return 'credentialRefused';
+  }
+  return health.kind === 'failed' ? findProxyRefusal(health.error) : undefined;
 }

@@ -2,7 +2,7 @@ import { hasErrorKind, ServiceError } from '@media-control/services/http/service
 
 import type { Route } from '@/database/schema/services';
 
-import { type ConnectionState, getActiveRoute, getRefusedRoutes, hasHealth, ROUTES } from './connection-state';
+import { type ConnectionState, getActiveRoute, hasHealth, ROUTES } from './connection-state';
 
 export type ConnectionStatus = 'unknown' | 'ok' | 'unreachable' | 'unauthorised';
 
@@ -25,7 +25,7 @@ function getRouteError(state: ConnectionState, route: Route): ServiceError | und
 }
 
 function selectError(state: ConnectionState): ServiceError {
-  if (getRefusedRoutes(state).length > 0) {
+  if (ROUTES.some((route) => hasHealth(state[route], 'refused'))) {
     return new ServiceError('unauthorised', 'The service refused the credential');
   }
   if (hasHealth(state.local, 'unconfirmed')) {

@@ -28,7 +28,7 @@ export async function updateService(database: Queryable, serviceId: string, chan
 export async function updateConnectionRecord(
   database: Queryable,
   secretRef: string,
-  record: Pick<Service, 'refusedRoutes' | 'lastOkAtMs'>,
+  record: Pick<Service, 'refusalsByRoute' | 'lastOkAtMs'>,
 ): Promise<void> {
   await database.update(services).set(record).where(eq(services.secretRef, secretRef));
 }

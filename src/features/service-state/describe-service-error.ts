@@ -52,6 +52,7 @@ const STYLE_BY_REASON: Partial<Record<ServiceErrorReason, Partial<ErrorStyle>>> 
   redirected: { icon: Signpost, remedy: 'editService' },
   unconfirmedNetwork: { icon: Wifi, tone: 'accent', remedy: 'confirmNetwork' },
   certificateChanged: { remedy: 'compareCertificates' },
+  authorizationHeaderInUse: { icon: Signpost, remedy: 'editService' },
   addressBanned: { remedy: 'retry' },
   deviceRevoked: { remedy: 'pairAgain' },
   permissionMissing: { remedy: 'pairAgain' },

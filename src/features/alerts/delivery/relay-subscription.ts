@@ -8,6 +8,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { intersection } from 'es-toolkit/array/intersection';
 
 import { forceWriteToService, writeToService } from '@/connections/call-service';
+import { findProxyRefusal } from '@/connections/routing/connection-state';
 import type { Runtime } from '@/connections/runtime';
 import { getProxyHeaders, readServiceSecrets } from '@/connections/service-secrets';
 import { readRelaySubscription, writeRelaySubscription } from '@/database/repositories/alert-settings-repository';
@@ -34,10 +35,11 @@ function getSubscriptionVersion(
     : [context.preferences.updatedAtMs, context.i18n.locale, ...secretRefs].join();
 }
 
-/** Undefined for a service that has refused its credential, which the companion would send again. */
+/** Undefined for a service whose credential or proxy password was refused, which the companion would send again. */
 async function readWatchedService({ platform, store }: Runtime, service: Service): Promise<WatchedService | undefined> {
   const { id, type, addresses, secretRef } = service;
-  if (store.getState().connectionSnapshots[id]?.summary.status === 'unauthorised') {
+  const summary = store.getState().connectionSnapshots[id]?.summary;
+  if (summary?.status === 'unauthorised' || findProxyRefusal(summary?.error)) {
     return undefined;
   }
   const address = addresses.local ?? addresses.remote;

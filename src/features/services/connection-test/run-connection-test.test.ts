@@ -143,7 +143,7 @@ describe('the draft', () => {
       { remote: REMOTE_URL },
     );
 
-    expect(draft.refusedRoutes).toEqual(['local']);
+    expect(draft.refusalsByRoute).toEqual({ local: 'credentialRefused' });
   });
 
   test('has the instance id and the session', async () => {

@@ -1,10 +1,10 @@
 import type { ServiceError } from '@media-control/services/http/service-error';
 import { omit } from 'es-toolkit/object/omit';
 
-import { ROUTES } from '@/connections/routing/connection-state';
+import { findProxyRefusal, ROUTES } from '@/connections/routing/connection-state';
 import type { ProbeResult } from '@/connections/routing/probe-address';
 import type { ServiceDraft } from '@/connections/service-actions';
-import type { Route, ServiceAddress } from '@/database/schema/services';
+import type { Refusal, Route, ServiceAddress } from '@/database/schema/services';
 
 import type { ConnectionSettings } from './connection-settings';
 
@@ -65,6 +65,10 @@ export function isCredentialRefused(report: TestReport): boolean {
   return !hasPassedAddress(report) && findRefusal(report.results) !== undefined;
 }
 
+function classifyRefusal(error: ServiceError | undefined): Refusal | undefined {
+  return error?.kind === 'unauthorised' ? 'credentialRefused' : findProxyRefusal(error);
+}
+
 /** Keeps an address that failed, because one of the two is normally out of reach. */
 export function createDraftFromReport(name: string, report: TestReport): ServiceDraft {
   const { settings, results, session } = report;
@@ -82,6 +86,6 @@ export function createDraftFromReport(name: string, report: TestReport): Service
     secrets: { ...settings.secrets, credentials: omit(settings.secrets.credentials, ['oneTimeCode']), session },
     instanceId: findPassedResult(report)?.probe?.instanceId ?? null,
     isLocalAddressVerified: results.local?.status === 'passed',
-    refusedRoutes: ROUTES.filter((route) => results[route]?.error?.kind === 'unauthorised'),
+    refusalsByRoute: { local: classifyRefusal(results.local?.error), remote: classifyRefusal(results.remote?.error) },
   };
 }

@@ -156,7 +156,7 @@ test('what belongs to one device is absent even after decryption', async () => {
   const plaintext = JSON.stringify((await readBlob(store)).records);
 
   expect(plaintext).not.toMatch(
-    /login-session|device-token|sample|family-member|lifetime|activeProfileId|secretRef|refusedRoutes|lastOkAtMs|viewerId/,
+    /login-session|device-token|sample|family-member|lifetime|activeProfileId|secretRef|refusalsByRoute|lastOkAtMs|viewerId/,
   );
   expect(plaintext).not.toContain(phone.device.id);
 });

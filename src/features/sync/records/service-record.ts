@@ -17,7 +17,7 @@ import { type Service, services } from '@/database/schema/services';
 import type { RecordContext, RecordStorage } from './record-kind';
 import { authKindSchema, serviceSecretsSchema } from './secret-schemas';
 
-type DeviceColumn = 'secretRef' | 'viewerId' | 'refusedRoutes' | 'lastOkAtMs';
+type DeviceColumn = 'secretRef' | 'viewerId' | 'refusalsByRoute' | 'lastOkAtMs';
 
 const addressSchema = z.object({ url: z.url({ protocol: /^(https?|ssh)$/ }), fingerprint: z.string().optional() });
 
@@ -56,7 +56,7 @@ async function writeService(context: RecordContext, { secrets, ...fields }: Serv
     ...fields,
     // A secretRef without an entry makes the service ask for a sign-in.
     secretRef: secrets ? await createSecretEntry(secrets) : runtime.platform.generateUuid(),
-    refusedRoutes: [],
+    refusalsByRoute: {},
     viewerId: keepsAccount ? existing.viewerId : null,
   });
   if (existing && !keepsAccount) {
