@@ -1,7 +1,6 @@
 import type { WatchedService } from '@media-control/companion-protocol/alert-relay';
 import { checkService, INITIAL_WATCH_STATE, type WatchState } from '@media-control/services/alerts/check-service';
 import { createHttpClient } from '@media-control/services/http/http-client';
-import { hasErrorKind } from '@media-control/services/http/service-error';
 import { createMemorySessionStore } from '@media-control/services/http/session';
 import type { Adapter } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, isServiceType } from '@media-control/services/registry';
@@ -12,6 +11,7 @@ import packageManifest from '../../package.json';
 import type { Database } from '../database/database';
 import { getErrorMessage } from '../error-message';
 import type { AlertLog } from './alert-log';
+import { deleteRefusal, hasRefusal, isRefusal, saveRefusal } from './refusals';
 import type { CreateTransports } from './service-transports';
 import { listSubscriptions, saveWatchStates, type StoredSubscription } from './subscriptions';
 
@@ -48,8 +48,8 @@ function getAdapterKey(deviceId: string, service: WatchedService): string {
 }
 
 export function createWatcher({ database, logger, alertLog, createTransports }: WatcherOptions): Watcher {
-  // An adapter is kept for its login session. A refused credential is not sent again, because servers ban for that.
-  const adaptersByKey = new Map<string, Adapter | 'refused'>();
+  // An adapter is kept for its login session.
+  const adaptersByKey = new Map<string, Adapter>();
 
   /** Resolves to undefined when the service fails. */
   async function runWithAdapter<Result>(
@@ -57,18 +57,20 @@ export function createWatcher({ database, logger, alertLog, createTransports }: 
     service: WatchedService,
     work: (adapter: Adapter) => Promise<Result>,
   ): Promise<Result | undefined> {
-    const key = getAdapterKey(deviceId, service);
-    let adapter = adaptersByKey.get(key);
-    if (adapter === 'refused') {
+    // Servers ban an address that repeats a refused credential.
+    if (await hasRefusal(database, deviceId, service.id)) {
       return undefined;
     }
+    const key = getAdapterKey(deviceId, service);
+    let adapter = adaptersByKey.get(key);
     try {
       adapter ??= createAdapter(service, createTransports);
       adaptersByKey.set(key, adapter);
       return await work(adapter);
     } catch (error) {
-      if (hasErrorKind(error, 'unauthorised')) {
-        adaptersByKey.set(key, 'refused');
+      // The device may have sent a new credential meanwhile, which has its own adapter.
+      if (isRefusal(error, service) && adaptersByKey.get(key) === adapter) {
+        await saveRefusal(database, deviceId, service.id);
       }
       logger.warn({ deviceId, serviceType: service.type, reason: getErrorMessage(error) }, 'Service check failed');
       return undefined;
@@ -115,6 +117,7 @@ export function createWatcher({ database, logger, alertLog, createTransports }: 
   return {
     async testService(deviceId, service) {
       adaptersByKey.delete(getAdapterKey(deviceId, service));
+      await deleteRefusal(database, deviceId, service.id);
       return (await runWithAdapter(deviceId, service, (adapter) => adapter.testConnection())) !== undefined;
     },
     async checkSubscriptions() {

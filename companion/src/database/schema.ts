@@ -3,7 +3,7 @@ import type { RelayAlert } from '@media-control/companion-protocol/alerts';
 import type { Permission } from '@media-control/companion-protocol/permissions';
 import type { UpdateStatus } from '@media-control/companion-protocol/updates';
 import type { WatchState } from '@media-control/services/alerts/check-service';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RestorePoint } from '../updates/restore-point';
 
@@ -51,6 +51,18 @@ export const alertSubscriptions = sqliteTable('alert_subscriptions', {
   /** By service id. */
   watchStates: text({ mode: 'json' }).$type<Record<string, WatchState>>().notNull(),
 });
+
+/** The watched services that refused a credential. They get no request until the device sends its subscription again. */
+export const refusedServices = sqliteTable(
+  'refused_services',
+  {
+    deviceId: text()
+      .notNull()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    serviceId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.deviceId, table.serviceId] })],
+);
 
 /** One for each service, whichever devices watch it, because Seerr can have only one webhook. */
 export const webhooks = sqliteTable('webhooks', {
