@@ -13,13 +13,16 @@ import { ServiceErrorMessage } from '@/features/service-state/service-error-mess
 import { useI18n } from '@/i18n/use-i18n';
 import { Button, type ButtonAction } from '@/ui/components/controls/button';
 import { StateMessage } from '@/ui/components/feedback/state-message';
+import { useColumnCount } from '@/ui/components/layout/use-column-count';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
-import { COLUMN_PADDING, useColumnListProps } from '@/ui/navigation/use-column-list-props';
+import { MIN_COLUMN_WIDTH } from '@/ui/navigation/use-column-list-props';
+import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { getMonthRange } from '../dates';
 import { useCalendarEntries } from '../entries/use-calendar-entries';
 import { KindFilterBanner } from '../kind-filter';
+import { AgendaDayRow } from './agenda-day-row';
 import { AgendaDaySection } from './agenda-day-section';
 import { type AgendaDay, listAgendaDays } from './agenda-days';
 
@@ -30,7 +33,8 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
   const { refreshQueries } = useRefresh();
   const listRef = useRef<FlashListRef<AgendaDay>>(null);
   useScrollToTop(listRef);
-  const listProps = useColumnListProps({ onRefresh: refreshQueries });
+  const scrollProps = useScreenScrollProps({ width: 'full', onRefresh: refreshQueries });
+  const Day = useColumnCount(MIN_COLUMN_WIDTH) > 1 ? AgendaDayRow : AgendaDaySection;
   const [monthCount, setMonthCount] = useState(INITIAL_MONTH_COUNT);
   const { results, entries } = useCalendarEntries(range(monthCount).map((offset) => getMonthRange(today, offset)));
 
@@ -45,14 +49,13 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
 
   return (
     <RecyclingList
-      {...listProps}
+      {...scrollProps}
       ref={listRef}
-      masonry
       data={days}
       keyExtractor={({ date }) => date}
       renderItem={({ item: day }) => (
         <View style={styles.day}>
-          <AgendaDaySection day={day} today={today} />
+          <Day day={day} today={today} />
         </View>
       )}
       ListHeaderComponent={
@@ -61,16 +64,13 @@ export function AgendaView({ today, viewPicker }: { today: string; viewPicker: R
           {state.kind !== 'failed' && <ServiceBanner results={results} fallback={<KindFilterBanner />} />}
         </View>
       }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          <AgendaFooter state={state} nextMonthAction={nextMonthAction} />
-        </View>
-      }
+      ListEmptyComponent={<AgendaPlaceholder state={state} nextMonthAction={nextMonthAction} />}
+      ListFooterComponent={days.length > 0 ? <Button {...nextMonthAction} variant="plain" /> : null}
     />
   );
 }
 
-function AgendaFooter({ state, nextMonthAction }: { state: FeedState; nextMonthAction: ButtonAction }): ReactNode {
+function AgendaPlaceholder({ state, nextMonthAction }: { state: FeedState; nextMonthAction: ButtonAction }): ReactNode {
   const { formatMessage } = useI18n();
 
   switch (state.kind) {
@@ -78,8 +78,6 @@ function AgendaFooter({ state, nextMonthAction }: { state: FeedState; nextMonthA
       return <ListSkeleton rowCount={6} />;
     case 'failed':
       return <ServiceErrorMessage service={state.service} error={state.error} />;
-    case 'loaded':
-      return <Button {...nextMonthAction} variant="plain" />;
     default:
       return (
         <StateMessage
@@ -93,7 +91,6 @@ function AgendaFooter({ state, nextMonthAction }: { state: FeedState; nextMonthA
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.sm, paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.sm },
-  day: { paddingHorizontal: COLUMN_PADDING, paddingBottom: theme.spacing.md },
-  footer: { paddingHorizontal: COLUMN_PADDING },
+  header: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
+  day: { paddingBottom: theme.spacing.md },
 }));

@@ -6,11 +6,18 @@ import { ListGroup } from '@/ui/components/lists/list-group';
 import { EntryRow } from './entry-row';
 import { getEntryKey } from './merge-entries';
 
-export function EntryList({ entries, today }: { entries: ScheduledRelease[]; today: string }): ReactNode {
+interface EntryListProps {
+  entries: ScheduledRelease[];
+  today: string;
+  /** Adds a column with each title's overview. */
+  hasOverview?: boolean;
+}
+
+export function EntryList({ entries, today, hasOverview = false }: EntryListProps): ReactNode {
   return (
     <ListGroup>
       {entries.map((entry) => (
-        <EntryRow key={getEntryKey(entry)} entry={entry} today={today} />
+        <EntryRow key={getEntryKey(entry)} entry={entry} today={today} hasOverview={hasOverview} />
       ))}
     </ListGroup>
   );

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/ui/components/text';
 import type { ColorName } from '@/ui/theme/themes';
 
 import { isEntryMissing } from '../entries/describe-entry';
@@ -12,8 +11,9 @@ import { getEntryKey } from '../entries/merge-entries';
 
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 5;
-const POSTER_SLOT_COUNT = 2;
-const POSTER_WIDTH = 28;
+const MAX_POSTER_COUNT = 3;
+const POSTER_WIDTH = 38;
+const POSTER_OVERLAP = 27;
 
 function getDotColor(entry: ScheduledRelease, today: string): ColorName {
   if (entry.hasFile) {
@@ -32,22 +32,17 @@ export function DayDots({ entries, today }: { entries: ScheduledRelease[]; today
   );
 }
 
-/** When the posters do not fit, the last slot counts the remaining entries. */
 export function DayPosters({ entries }: { entries: ScheduledRelease[] }): ReactNode {
-  const posterCount = entries.length > POSTER_SLOT_COUNT ? POSTER_SLOT_COUNT - 1 : entries.length;
+  // The last poster is drawn on top.
+  const stackedEntries = entries.slice(0, MAX_POSTER_COUNT).reverse();
 
   return (
     <View role="img" aria-hidden style={styles.posters}>
-      {entries.slice(0, posterCount).map((entry) => (
-        <EntryArtwork key={getEntryKey(entry)} entry={entry} width={POSTER_WIDTH} />
-      ))}
-      {entries.length > posterCount && (
-        <View style={styles.remainder}>
-          <Text variant="footnoteStrong" color="textSecondary" allowFontScaling={false}>
-            {`+${entries.length - posterCount}`}
-          </Text>
+      {stackedEntries.map((entry) => (
+        <View key={getEntryKey(entry)} style={styles.poster}>
+          <EntryArtwork entry={entry} width={POSTER_WIDTH} />
         </View>
-      )}
+      ))}
     </View>
   );
 }
@@ -60,18 +55,15 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors[color],
   }),
   posters: {
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     alignItems: 'center',
-    gap: 3,
     height: POSTER_WIDTH * 1.5,
     marginVertical: theme.spacing.xs,
+    paddingLeft: POSTER_OVERLAP,
   },
-  remainder: {
-    width: POSTER_WIDTH,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
+  poster: {
+    marginLeft: -POSTER_OVERLAP,
     borderRadius: theme.radii.thumbnail,
-    backgroundColor: theme.colors.surfaceRaised,
+    boxShadow: `2px 0 0 ${theme.colors.surface}`,
   },
 }));
