@@ -31,6 +31,18 @@ test('ignores the downloads of other and of unmatched titles', () => {
   expect(getCardState(title, [createQueueItem({ title: createEntry({ tmdbId: 2 }) }), createQueueItem()])).toEqual({});
 });
 
+test.each([
+  { failedManagerId: 'radarr', expectedStatus: 'noFile' },
+  { failedManagerId: 'sonarr', expectedStatus: 'missing' },
+])(
+  'reports a film without a file as $expectedStatus when the queue of $failedManagerId is unknown',
+  ({ failedManagerId, expectedStatus }) => {
+    const film = createIndexedTitle({ serviceId: 'radarr', fileStatus: 'missing' });
+
+    expect(getCardState(film, [], [failedManagerId]).status).toBe(expectedStatus);
+  },
+);
+
 test('prefers missing episodes to the watch state', () => {
   expect(getCardState(createIndexedTitle({ isPlayed: true }, { fileStatus: 'partial' }), []).status).toBe('partial');
 });

@@ -17,7 +17,7 @@ const QUEUE_STATES = [
   'queued',
 ] as const satisfies DownloadState[];
 
-export type CardStatus = (typeof QUEUE_STATES)[number] | 'missing' | 'partial' | 'unreleased' | 'watched';
+export type CardStatus = (typeof QUEUE_STATES)[number] | 'missing' | 'noFile' | 'partial' | 'unreleased' | 'watched';
 
 export interface CardState {
   status?: CardStatus;
@@ -31,12 +31,18 @@ function calculateProgress(queueItems: QueueItem[]): number | undefined {
   return completedBytes > 0 && completedBytes < totalBytes ? completedBytes / totalBytes : undefined;
 }
 
-/** A card has room for one status: a download, else a lack of files, else the watch state. */
-export function getCardState(title: IndexedTitle, queueItems: QueueItem[]): CardState {
+/**
+ * A card has room for one status: a download, else a lack of files, else the watch state.
+ * A title on one of `failedManagerIds` may be downloading, so it is `noFile` instead of `missing`.
+ */
+export function getCardState(title: IndexedTitle, queueItems: QueueItem[], failedManagerIds: string[] = []): CardState {
   const ownItems = queueItems.filter((item) => item.title && isSameTitle(item.title, title));
   const queueState = QUEUE_STATES.find((state) => ownItems.some((item) => item.state === state));
   if (queueState) {
     return { status: queueState, progress: calculateProgress(ownItems) };
+  }
+  if (title.fileStatus === 'missing' && title.serviceIds.some((serviceId) => failedManagerIds.includes(serviceId))) {
+    return { status: 'noFile' };
   }
   if (title.fileStatus !== 'complete') {
     return { status: title.fileStatus };

@@ -27,6 +27,7 @@ const STATUS_STYLES: Record<CardStatus, Pick<CardBadge, 'icon' | 'tone'> & { lab
   paused: { icon: CirclePause, tone: 'neutral', labelId: 'downloads.state.paused' },
   queued: { icon: ArrowDown, tone: 'neutral', labelId: 'downloads.state.queued' },
   missing: { icon: CircleDashed, tone: 'warning', labelId: 'library.status.missing' },
+  noFile: { icon: CircleDashed, tone: 'neutral', labelId: 'library.status.noFile' },
   partial: { icon: CircleDashed, tone: 'warning', labelId: 'library.status.partial' },
   unreleased: { icon: Clock, tone: 'neutral', labelId: 'library.status.unreleased' },
   watched: { icon: Check, tone: 'success', labelId: 'library.status.watched' },

@@ -23,7 +23,7 @@ import { NoMatchMessage } from './library-messages';
 import type { Library } from './use-library';
 import { useLibrarySelection } from './use-library-selection';
 
-export function LibraryGrid({ titles, isLoading, queueItems, refreshResults }: Library): ReactNode {
+export function LibraryGrid({ titles, isLoading, queueItems, failedManagerIds, refreshResults }: Library): ReactNode {
   const { formatMessage } = useI18n();
   const sortOrder = useSettings().librarySortOrder;
   const selection = useLibrarySelection(titles, sortOrder);
@@ -45,7 +45,9 @@ export function LibraryGrid({ titles, isLoading, queueItems, refreshResults }: L
       keyboardDismissMode="on-drag"
       items={selection.visibleTitles}
       getKey={getIndexedTitleKey}
-      renderCard={(title) => <LibraryCard title={title} sortOrder={sortOrder} {...getCardState(title, queueItems)} />}
+      renderCard={(title) => (
+        <LibraryCard title={title} sortOrder={sortOrder} {...getCardState(title, queueItems, failedManagerIds)} />
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           <SearchField placeholder={searchPlaceholder} value={selection.query} onChangeText={selection.setQuery} />

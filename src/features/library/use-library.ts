@@ -16,6 +16,8 @@ export interface Library {
   /** Whether more titles may still arrive, from the database or from a service's first refresh. */
   isLoading: boolean;
   queueItems: QueueItem[];
+  /** The library managers whose queue could not be read. */
+  failedManagerIds: string[];
   refreshResults: ServiceResult<IndexRefresh>[];
 }
 
@@ -37,6 +39,7 @@ export function useLibrary(): Library {
     queueItems: entries.flatMap(({ queueItem, state, progress }) =>
       queueItem ? [{ ...queueItem, state, progress }] : [],
     ),
+    failedManagerIds: queueResults.filter(({ error }) => error).map(({ service }) => service.id),
     refreshResults,
   };
 }

@@ -38,6 +38,7 @@ export const libraryMessages = defineMessages({
   },
   'library.status.watched': { en: 'Watched', fr: 'Vu', es: 'Visto', de: 'Gesehen' },
   'library.status.missing': { en: 'Missing', fr: 'Manquant', es: 'Falta', de: 'Fehlt' },
+  'library.status.noFile': { en: 'No file yet', fr: 'Pas de fichier', es: 'Sin archivo', de: 'Keine Datei' },
   'library.status.partial': { en: 'Incomplete', fr: 'Incomplet', es: 'Incompleto', de: 'Teilweise' },
   'library.status.unreleased': { en: 'Upcoming', fr: 'À venir', es: 'Próximamente', de: 'Demnächst' },
   'library.status.downloading': { en: 'Downloading', fr: 'En cours', es: 'Descargando', de: 'Lädt' },
@@ -45,13 +46,13 @@ export const libraryMessages = defineMessages({
     en: 'All your titles in one place',
     fr: 'Tous vos titres au même endroit',
     es: 'Todos tus títulos en un solo lugar',
-    de: 'Alle deine Titel an einem Ort',
+    de: 'Alle Titel an einem Ort',
   },
   'library.noService.message': {
     en: 'Connect a media server, Radarr or Sonarr to browse your films and series, even offline.',
     fr: 'Connectez un serveur multimédia, Radarr ou Sonarr pour parcourir vos films et séries, même hors ligne.',
     es: 'Conecta un servidor multimedia, Radarr o Sonarr para explorar tus películas y series, incluso sin conexión.',
-    de: 'Verbinde einen Medienserver, Radarr oder Sonarr, um in deinen Filmen und Serien zu stöbern, auch offline.',
+    de: 'Mit einem Medienserver, Radarr oder Sonarr stöberst du hier in Filmen und Serien, auch offline.',
   },
   'library.empty.title': {
     en: 'No titles yet',

@@ -5,10 +5,12 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getManageHref } from '@/features/title-management/managed-title-link';
+import type { FormatMessage } from '@/i18n/catalog';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
+import type { BadgeProps } from '@/ui/components/status/badge';
 import type { Tone } from '@/ui/theme/themes';
 
 import type { LibraryRecord, ManagerRecord, TitleRecords } from '../records/title-records';
@@ -63,7 +65,18 @@ function MediaServerRow({ service, title, episodes }: LibraryRecord): ReactNode 
   );
 }
 
-function ManagerRow({ service, title, downloads }: ManagerRecord): ReactNode {
+function createFileBadge({ title, downloads, queueStatus }: ManagerRecord, formatMessage: FormatMessage): BadgeProps {
+  if (downloads.length > 0) {
+    return { label: formatMessage('title.files.inQueue'), tone: 'accent' };
+  }
+  if (title.fileStatus === 'missing' && queueStatus === 'failed') {
+    return { label: formatMessage('library.status.noFile') };
+  }
+  return { label: formatMessage(`title.files.${title.fileStatus}`), tone: FILE_STATUS_TONES[title.fileStatus] };
+}
+
+function ManagerRow(record: ManagerRecord): ReactNode {
+  const { service, title } = record;
   const router = useRouter();
   const { formatMessage, formatBytes } = useI18n();
 
@@ -74,11 +87,7 @@ function ManagerRow({ service, title, downloads }: ManagerRecord): ReactNode {
         formatMessage(title.isMonitored ? 'title.monitored' : 'title.unmonitored'),
         title.sizeBytes > 0 ? formatBytes(title.sizeBytes) : undefined,
       ])}
-      badge={
-        downloads.length > 0
-          ? { label: formatMessage('title.files.inQueue'), tone: 'accent' }
-          : { label: formatMessage(`title.files.${title.fileStatus}`), tone: FILE_STATUS_TONES[title.fileStatus] }
-      }
+      badge={createFileBadge(record, formatMessage)}
       files={compact([title.file])}
       path={title.sizeBytes > 0 ? title.path : undefined}
       onPress={() => router.push(getManageHref(title))}
