@@ -53,7 +53,7 @@ export function SubmitFooter<Variables, Result>({
       {submitBlock && mutation.isIdle && (
         <Footnote icon={Info}>{formatMessage(`requestSheet.block.${submitBlock}`, { service: service.name })}</Footnote>
       )}
-      <WriteBlockNote service={service} />
+      {!failure && <WriteBlockNote service={service} />}
       <Button
         label={label}
         isLoading={mutation.isPending || mutation.isSuccess}

@@ -105,7 +105,7 @@ test('reads the titles of only the rendered rows among 300 requests', async () =
   expect(titleReadCount).toBeLessThan(20);
 });
 
-test('shows the stored requests offline, with their actions disabled', async () => {
+test('shows the stored requests offline, with their actions disabled and the reason', async () => {
   const { platform, setReachable } = await createConnectedPlatform(['seerr']);
   const firstLaunch = await renderApp({ platform, initialUrl });
   await screen.findByRole('button', { name: 'Approve, Moth Parish' });
@@ -116,6 +116,7 @@ test('shows the stored requests offline, with their actions disabled', async () 
 
   expect(await screen.findByText('You’re offline')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Approve, Moth Parish' })).toBeDisabled();
+  expect(screen.getByText('Actions are unavailable while Seerr is offline.')).toBeVisible();
 });
 
 test('leads from an empty list to Discover', async () => {

@@ -27,5 +27,5 @@ defineScenes('request-sheet', {
     isLoading: true,
   },
   error: { url: sheetUrl, seed: ['seerr'], setup: [setAvailability('refusing')] },
-  noService: { url: sheetUrl, seed: ['jellyfin'] },
+  noService: { url: sheetUrl, seed: ['qbittorrent'] },
 });

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
+import { useRole } from '@/connections/use-role';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
@@ -27,6 +28,7 @@ interface RequestListProps {
 
 export function RequestList({ items, results }: RequestListProps): ReactNode {
   const { formatMessage } = useI18n();
+  const isOwner = useRole() === 'owner';
   const [status, setStatus] = useState<RequestStatus>();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
@@ -56,12 +58,8 @@ export function RequestList({ items, results }: RequestListProps): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           <StatusChips items={items} selectedStatus={status} onChange={setStatus} />
-          <ServiceBanner
-            results={results}
-            fallback={results.map(({ service }) => (
-              <WriteBlockNote key={service.id} service={service} />
-            ))}
-          />
+          <ServiceBanner results={results} />
+          {isOwner && results.map(({ service }) => <WriteBlockNote key={service.id} service={service} />)}
         </View>
       }
       ListEmptyComponent={
