@@ -38,7 +38,7 @@ function Title({ options }: HeaderProps): ReactNode {
   }
   if (options.headerLargeTitleEnabled) {
     return (
-      <Text role="heading" variant="largeTitle" numberOfLines={1}>
+      <Text role="heading" variant="largeTitle" numberOfLines={1} allowFontScaling={false}>
         {headerTitle}
       </Text>
     );

@@ -11,10 +11,13 @@ import { createChoiceMenuItems } from '@/ui/components/controls/options';
 import { Icon } from '@/ui/components/icon';
 import { Text } from '@/ui/components/text';
 import { useNativeViews } from '@/ui/native-views/native-views';
-import { SIDEBAR_WIDTH } from '@/ui/navigation/navigation-metrics';
+import { useSidebarWidth } from '@/ui/navigation/navigation-metrics';
 
 import { getProfileName } from './profile-name';
 import { useOwnProfiles, useSwitchProfile } from './use-profiles';
+
+// Above this scale, one word can be wider than the sidebar.
+const MAX_FONT_SCALE = 1.5;
 
 /** The sidebar's heading. For the owner it opens the list of profiles. */
 export function ProfileMenu({ activeProfile }: { activeProfile: Profile }): ReactNode {
@@ -24,11 +27,12 @@ export function ProfileMenu({ activeProfile }: { activeProfile: Profile }): Reac
   const isOwner = useRole() === 'owner';
   const profiles = useOwnProfiles() ?? [];
   const switchProfile = useSwitchProfile();
+  const sidebarWidth = useSidebarWidth();
 
   const name = getProfileName(activeProfile, formatMessage);
   const heading = (
-    <View style={styles.heading}>
-      <Text variant="heading" numberOfLines={1} style={styles.name}>
+    <View style={styles.heading(sidebarWidth)}>
+      <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
         {name}
       </Text>
       {isOwner && <Icon icon={ChevronDown} color="textSecondary" />}
@@ -54,13 +58,13 @@ export function ProfileMenu({ activeProfile }: { activeProfile: Profile }): Reac
 
 const styles = StyleSheet.create((theme) => ({
   menu: { alignItems: 'flex-start' },
-  heading: {
+  heading: (sidebarWidth: number) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: SIDEBAR_WIDTH - 2 * theme.spacing.md,
+    maxWidth: sidebarWidth - 2 * theme.spacing.md,
     paddingHorizontal: theme.spacing.md,
     paddingVertical: theme.spacing.lg,
-  },
+  }),
   name: { flexShrink: 1 },
 }));

@@ -11,8 +11,9 @@ import { hasCapability, useServices } from '@/connections/use-services';
 import { ProfileMenu } from '@/features/profiles/profile-menu';
 import { useI18n } from '@/i18n/use-i18n';
 import { TabList } from '@/ui/components/controls/tab-list';
+import { Scrim } from '@/ui/components/media/scrim';
 import { Text } from '@/ui/components/text';
-import { SIDEBAR_WIDTH } from '@/ui/navigation/navigation-metrics';
+import { useSidebarWidth } from '@/ui/navigation/navigation-metrics';
 
 import {
   COMMAND_DESTINATIONS,
@@ -26,6 +27,8 @@ import { canOpenPath } from './route-access';
 import { SidebarItem } from './sidebar-item';
 import { useRevealSelection } from './use-reveal-selection';
 
+const FADE_HEIGHT = 48;
+
 export function Sidebar(): ReactNode {
   const { formatMessage } = useI18n();
   const profile = useActiveProfile();
@@ -33,9 +36,13 @@ export function Sidebar(): ReactNode {
   const role = useRole();
   const router = useRouter();
   const { top, left, bottom } = useSafeAreaInsets();
+  const width = useSidebarWidth();
   const selectedDestination = useNavigationState((state) => findSelectedDestination(state.routes));
   const hasPushedScreens = useNavigationState((state) => state.index > 0);
-  const { scrollViewRef, viewportRef, selectedItemRef, onScroll } = useRevealSelection(selectedDestination?.routeName);
+  const { scrollViewRef, viewportRef, selectedItemRef, onScroll } = useRevealSelection(
+    selectedDestination?.routeName,
+    FADE_HEIGHT,
+  );
 
   function openDestination({ href }: Destination): void {
     if (hasPushedScreens) {
@@ -69,10 +76,15 @@ export function Sidebar(): ReactNode {
 
   return (
     <View style={[styles.sidebar, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { width }]}>
         {profile && <ProfileMenu activeProfile={profile} />}
         <View ref={viewportRef} style={styles.viewport}>
-          <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} onScroll={onScroll}>
+          <ScrollView
+            ref={scrollViewRef}
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ paddingBottom: FADE_HEIGHT }}
+            onScroll={onScroll}
+          >
             <Text role="heading" variant="footnote" color="textSecondary" style={styles.sectionTitle}>
               {formatMessage('shell.entertainment')}
             </Text>
@@ -86,6 +98,7 @@ export function Sidebar(): ReactNode {
               </View>
             )}
           </ScrollView>
+          <Scrim color="surface" extent={FADE_HEIGHT} />
         </View>
         <View style={styles.footer}>
           <TabList>{renderItem(role === 'owner' ? SETTINGS_DESTINATION : FAMILY_MODE_DESTINATION)}</TabList>
@@ -97,7 +110,7 @@ export function Sidebar(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   sidebar: { backgroundColor: theme.colors.surface },
-  content: { flex: 1, width: SIDEBAR_WIDTH, padding: theme.spacing.md, paddingBottom: theme.spacing.sm },
+  content: { flex: 1, padding: theme.spacing.md, paddingBottom: theme.spacing.sm },
   viewport: { flex: 1 },
   footer: { paddingTop: theme.spacing.xs, borderTopWidth: 1, borderTopColor: theme.colors.separator },
   sectionTitle: { paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs, paddingBottom: theme.spacing.sm },

@@ -7,6 +7,7 @@ import { Pressable } from '@/ui/components/controls/pressable';
 import { Icon } from '@/ui/components/icon';
 import { CountBadge } from '@/ui/components/status/count-badge';
 import { Text } from '@/ui/components/text';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 import type { Destination } from './destinations';
 import { useDestinationBadge } from './use-destination-badge';
@@ -23,6 +24,7 @@ interface TabBarItemProps {
 export function TabBarItem({ destination, isSelected, onPress }: TabBarItemProps): ReactNode {
   const label = useI18n().formatMessage(destination.tabLabelId ?? destination.labelId);
   const color = isSelected ? 'accent' : 'text';
+  const isNarrow = useIsNarrow();
   const { count, accessibleName } = useDestinationBadge(destination);
 
   return (
@@ -41,7 +43,7 @@ export function TabBarItem({ destination, isSelected, onPress }: TabBarItemProps
         variant="tabLabel"
         color={color}
         align="center"
-        style={styles.label}
+        style={styles.label(isNarrow)}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
@@ -73,5 +75,5 @@ const styles = StyleSheet.create((theme) => ({
   },
   badge: { position: 'absolute', top: theme.spacing.xxs, left: '50%', marginLeft: 5 },
   // Items with short labels get equal widths, and one with a long label gets what it needs.
-  label: { minWidth: 56 },
+  label: (isNarrow: boolean) => ({ minWidth: isNarrow ? 40 : 56 }),
 }));

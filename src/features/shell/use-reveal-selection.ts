@@ -9,8 +9,8 @@ interface SelectionRefs {
   onScroll: ScrollViewProps['onScroll'];
 }
 
-/** When `selectionKey` changes, scrolls by the least distance that shows the whole selected item. */
-export function useRevealSelection(selectionKey: string | undefined): SelectionRefs {
+/** When `selectionKey` changes, scrolls by the least distance that shows the selected item above `bottomInset`. */
+export function useRevealSelection(selectionKey: string | undefined, bottomInset: number): SelectionRefs {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const viewportRef = useRef<ComponentRef<typeof View>>(null);
   const selectedItemRef = useRef<ComponentRef<typeof View>>(null);
@@ -19,11 +19,12 @@ export function useRevealSelection(selectionKey: string | undefined): SelectionR
   useEffect(() => {
     viewportRef.current?.measureInWindow((_viewportLeft, viewportTop, _viewportWidth, viewportHeight) => {
       selectedItemRef.current?.measureInWindow((_left, top, _width, height) => {
-        const distance = Math.min(top - viewportTop, Math.max(top + height - viewportTop - viewportHeight, 0));
+        const visibleBottom = viewportTop + viewportHeight - bottomInset;
+        const distance = Math.min(top - viewportTop, Math.max(top + height - visibleBottom, 0));
         scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + distance, animated: false });
       });
     });
-  }, [selectionKey]);
+  }, [selectionKey, bottomInset]);
 
   return {
     scrollViewRef,

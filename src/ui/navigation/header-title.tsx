@@ -5,17 +5,17 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../components/text';
 
 // The height of the native bar does not grow with the text.
-const MAX_FONT_SCALE = 1.15;
+export const MAX_BAR_FONT_SCALE = 1.15;
 const MAX_CAPTION_WIDTH = 220;
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (
     <View style={styles.container}>
-      <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {subtitle}
         </Text>
       )}
@@ -30,7 +30,7 @@ export function HeaderCaption({ text }: { text: string }): ReactNode {
       variant="caption"
       color="textSecondary"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={styles.caption}
     >
       {text}

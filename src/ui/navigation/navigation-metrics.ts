@@ -3,9 +3,11 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme/tokens';
+import { useHasLargeText } from '../theme/use-font-scale';
 import { useIsWide } from '../theme/use-is-wide';
 
-export const SIDEBAR_WIDTH = 250;
+const SIDEBAR_WIDTH = 250;
+const LARGE_TEXT_SIDEBAR_WIDTH = 310;
 export const TAB_BAR_HEIGHT = 62;
 const MIN_SPLIT_WIDTH = 820;
 
@@ -28,10 +30,16 @@ export function useBottomInset(): number {
   return isInTab && !isWide ? tabBarOffset + TAB_BAR_HEIGHT : insets.bottom;
 }
 
+/** 0 on a window that is not wide. */
+export function useSidebarWidth(): number {
+  const width = useHasLargeText() ? LARGE_TEXT_SIDEBAR_WIDTH : SIDEBAR_WIDTH;
+  return useIsWide() ? width : 0;
+}
+
 /** The width of a tab or a pushed screen, which excludes the sidebar. */
 export function useScreenWidth(): number {
   const insets = useSafeAreaInsets();
-  const sidebarWidth = useIsWide() ? SIDEBAR_WIDTH : 0;
+  const sidebarWidth = useSidebarWidth();
   return useWindowDimensions().width - insets.left - insets.right - sidebarWidth;
 }
 

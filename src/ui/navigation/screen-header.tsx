@@ -10,6 +10,7 @@ import { CloseButton } from './close-button';
 import { DismissalContext } from './dismissal-context';
 import { HeaderCaption, HeaderTitle } from './header-title';
 import { IsInTabContext } from './navigation-metrics';
+import { useBarTitleFont } from './use-bar-title-font';
 
 interface ScreenHeaderProps {
   title: string;
@@ -27,25 +28,21 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-function createTitleOptions(title: string, subtitle: string | undefined, theme: Theme): NativeStackNavigationOptions {
+function createTitleOptions(title: string, subtitle: string | undefined): NativeStackNavigationOptions {
   return {
     title,
     headerLargeTitleEnabled: false,
     headerTitleAlign: 'center',
-    headerTitleStyle: { ...theme.typography.headline, color: theme.colors.text },
     headerTitle: subtitle === undefined ? title : () => <HeaderTitle title={title} subtitle={subtitle} />,
   };
 }
 
 function createLargeTitleOptions(title: string, { typography, colors }: Theme): NativeStackNavigationOptions {
-  // Android's bar has no collapsing title, so its only title is the large one.
-  const barTypography = Platform.OS === 'android' ? typography.title : typography.headline;
   return {
     title,
     headerLargeTitleEnabled: true,
     headerLargeTitleStyle: { ...typography.largeTitle, color: colors.text },
     headerTitleAlign: 'left',
-    headerTitleStyle: { ...barTypography, color: colors.text },
     headerTitle: title,
   };
 }
@@ -84,6 +81,7 @@ export function ScreenHeader({
   const isWide = useIsWide();
 
   const hasLargeTitle = variant === 'topLevel' && (isInTab || isWide);
+  const barTitleFont = useBarTitleFont(hasLargeTitle);
   const isOverlay = variant === 'overlay';
   const isOverArtwork = isOverlay && !isOpaque;
   const closeButton = dismissal === 'close' && <CloseButton isOverArtwork={isOverArtwork} />;
@@ -99,9 +97,10 @@ export function ScreenHeader({
 
   // Options are merged into the previous ones, so `undefined` is what restores a platform default.
   const options: NativeStackNavigationOptions = {
-    ...(hasLargeTitle ? createLargeTitleOptions(title, theme) : createTitleOptions(title, subtitle, theme)),
+    ...(hasLargeTitle ? createLargeTitleOptions(title, theme) : createTitleOptions(title, subtitle)),
     ...(isOverArtwork && { headerTitle: '' }),
     ...createButtonOptions(leading ?? closeButton, trailingItems),
+    headerTitleStyle: { ...barTitleFont, color: theme.colors.text },
     headerBackVisible: hasLargeTitle ? false : undefined,
     headerTintColor: isOverArtwork ? theme.colors.onArtwork : theme.colors.text,
     headerUserInterfaceStyle: isOverArtwork ? 'dark' : undefined,

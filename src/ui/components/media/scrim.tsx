@@ -16,8 +16,8 @@ interface ScrimProps {
   edge?: keyof typeof DIRECTIONS;
   /** The distance from `edge` at which the scrim is transparent. Text has AA contrast in the first half. */
   extent?: number | `${number}%`;
-  /** Use `onArtwork` text over `artworkScrim`, and the theme's `text` over `background`. */
-  color?: 'artworkScrim' | 'background';
+  /** Use `onArtwork` text over `artworkScrim`, and the theme's `text` over the others. */
+  color?: 'artworkScrim' | 'background' | 'surface';
   opacity?: number;
 }
 
