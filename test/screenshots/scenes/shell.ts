@@ -1,6 +1,15 @@
 import { defineScenes } from '../define-scenes';
+import { pressControl, waitForContent, waitForText } from '../steps';
 
 defineScenes('shell', {
   onboarding: { seed: null },
+  toast: {
+    url: '/requests',
+    steps: [
+      waitForContent,
+      pressControl('requests.approve'),
+      waitForText(['requests.approve.done', { title: 'The Gilt' }]),
+    ],
+  },
   notFound: { url: '/no-such-route' },
 });

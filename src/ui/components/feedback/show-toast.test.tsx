@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { renderComponent } from '@test/render-component';
 
@@ -12,7 +13,11 @@ const ANNOUNCE_METHOD_NAME = Platform.OS === 'ios' ? 'announceForAccessibilityWi
 jest.useFakeTimers();
 
 async function renderToast(overrides: Partial<ToastProps>): Promise<void> {
-  await renderComponent(<Toaster />);
+  await renderComponent(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <Toaster />
+    </SafeAreaInsetsContext>,
+  );
   await act(() => showToast({ kind: 'error', title: 'Not paused', ...overrides }));
 }
 
