@@ -14,11 +14,10 @@ import { HistorySection } from './sections/history-section';
 import { Overview } from './sections/overview';
 import { ServersSection } from './sections/servers-section';
 import { TitleTimeline } from './timeline/title-timeline';
+import { TitleColumns } from './title-columns';
 import { OverviewSkeleton } from './title-skeleton';
 import type { TitleDetail } from './use-title-detail';
 import { useTitleLayout } from './use-title-layout';
-
-const MIN_SIDE_COLUMN_WIDTH = 348;
 
 /** Everything below the hero. */
 export function TitleContent({
@@ -33,6 +32,7 @@ export function TitleContent({
   const creditLists = compact([records.catalogRecord, ...records.libraryRecords]).map((record) => record.title.credits);
   const credits = creditLists.find((creditList) => creditList.length > 0) ?? [];
 
+  const isSeries = title.mediaType === 'tv';
   const isPlayable = records.libraryRecords.length > 0;
   const timeline = progress && <TitleTimeline progress={progress} records={records} />;
   const status = (
@@ -46,7 +46,7 @@ export function TitleContent({
   const description = (
     <>
       {title.overview === undefined && isLoading ? <OverviewSkeleton /> : <Overview title={title} credits={credits} />}
-      {title.mediaType === 'tv' && <SeasonsSection records={records} status={progress?.status} />}
+      {isSeries && <SeasonsSection records={records} status={progress?.status} />}
     </>
   );
   const servers = (
@@ -69,29 +69,27 @@ export function TitleContent({
       </View>
     );
   }
+  // The episodes make the main column of a series the longer one, so its history is in the side column.
   return (
-    <View style={styles.columns}>
-      <View style={styles.mainColumn}>
-        {description}
-        {cast}
-        {history}
-      </View>
-      <View style={styles.sideColumn}>
-        {status}
-        {servers}
-      </View>
-    </View>
+    <TitleColumns
+      main={
+        <>
+          {description}
+          {cast}
+          {!isSeries && history}
+        </>
+      }
+      side={
+        <>
+          {status}
+          {servers}
+          {isSeries && history}
+        </>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   singleColumn: { gap: theme.spacing.md, paddingHorizontal: theme.screenInset },
-  columns: {
-    flexDirection: 'row',
-    gap: theme.spacing.xxl,
-    paddingTop: theme.spacing.sm,
-    paddingHorizontal: theme.screenInset,
-  },
-  mainColumn: { flex: 3, gap: theme.spacing.md },
-  sideColumn: { flex: 2, gap: theme.spacing.md, minWidth: MIN_SIDE_COLUMN_WIDTH },
 }));

@@ -17,7 +17,7 @@ import { Text } from '@/ui/components/text';
 import { useTitleLayout } from './use-title-layout';
 
 const MAX_GENRE_COUNT = 2;
-const HEADER_CLEARANCE = 110;
+export const HEADER_CLEARANCE = 110;
 
 export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: BadgeProps | undefined }): ReactNode {
   const { formatDuration, formatMessage } = useI18n();
@@ -35,7 +35,7 @@ export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: B
 
   return (
     <View style={styles.hero(minHeroHeight)}>
-      <TitleArtwork shape="fill" image={title.backdrop ?? title.poster} style={styles.backdrop} />
+      <TitleArtwork shape="hero" image={title.backdrop ?? title.poster} style={styles.backdrop} />
       <Scrim edge="top" extent={HEADER_CLEARANCE} opacity={0.5} />
       <View style={styles.summary}>
         <Scrim color="background" />
@@ -46,7 +46,9 @@ export function TitleHero({ title, statusBadge }: { title: Title; statusBadge: B
           <Text role="heading" variant={hasTwoColumns ? 'display' : 'title'}>
             {title.name}
           </Text>
-          <Text variant={hasTwoColumns ? 'body' : 'caption'}>{compact([facts, genres]).join('\n')}</Text>
+          <Text variant={hasTwoColumns ? 'body' : 'caption'}>
+            {hasTwoColumns ? joinDetails([facts, genres]) : compact([facts, genres]).join('\n')}
+          </Text>
           <View style={styles.badges}>
             {title.rating !== undefined && <RatingBadge rating={title.rating} />}
             {statusBadge && <Badge {...statusBadge} />}

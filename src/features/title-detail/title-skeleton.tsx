@@ -6,6 +6,7 @@ import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { ASPECT_RATIOS } from '@/ui/components/media/card-layout';
 import { sizes } from '@/ui/theme/tokens';
 
+import { TitleColumns } from './title-columns';
 import { useTitleLayout } from './use-title-layout';
 
 function ParagraphBlocks(): ReactNode {
@@ -27,7 +28,9 @@ export function OverviewSkeleton(): ReactNode {
 }
 
 export function TitleSkeleton(): ReactNode {
-  const { minHeroHeight, posterWidth } = useTitleLayout();
+  const { hasTwoColumns, minHeroHeight, posterWidth } = useTitleLayout();
+  const button = <SkeletonBlock height={sizes.button} />;
+  const card = <SkeletonBlock height={140} radius="card" />;
 
   return (
     <Skeleton style={styles.screen}>
@@ -39,16 +42,43 @@ export function TitleSkeleton(): ReactNode {
           <SkeletonBlock width="40%" height={20} />
         </View>
       </View>
-      <SkeletonBlock height={sizes.button} />
-      <ParagraphBlocks />
-      <SkeletonBlock height={140} radius="card" />
+      {hasTwoColumns ? (
+        <TitleColumns
+          main={
+            <>
+              <ParagraphBlocks />
+              {card}
+            </>
+          }
+          side={
+            <>
+              {button}
+              {card}
+            </>
+          }
+        />
+      ) : (
+        <View style={styles.singleColumn}>
+          {button}
+          <ParagraphBlocks />
+          {card}
+        </View>
+      )}
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  screen: { gap: theme.spacing.lg, paddingHorizontal: theme.screenInset },
-  hero: (height: number) => ({ height, flexDirection: 'row', alignItems: 'flex-end', gap: 14 }),
+  screen: { gap: theme.spacing.md },
+  singleColumn: { gap: theme.spacing.lg, paddingHorizontal: theme.screenInset },
+  hero: (height: number) => ({
+    height,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: { compact: 14, wide: theme.spacing.xl },
+    paddingBottom: theme.spacing.xs,
+    paddingHorizontal: theme.screenInset,
+  }),
   heading: { flex: 1, gap: theme.spacing.md },
   lines: { gap: 10, paddingVertical: theme.spacing.sm },
 }));

@@ -42,9 +42,9 @@ function Backdrop({ title }: { title: LibraryTitle }): ReactNode {
   const color = useUnistyles().theme.isDark ? 'background' : 'artworkScrim';
 
   return (
-    <TitleArtwork shape="fill" image={title.backdrop} style={styles.backdrop}>
+    <TitleArtwork shape="hero" image={title.backdrop} style={styles.backdrop}>
       {isWide ? <Scrim edge="left" extent="75%" opacity={0.8} /> : <Scrim edge="top" extent="28%" opacity={0.7} />}
-      <Scrim color={color} extent={isWide ? '70%' : '58%'} />
+      <Scrim color={color} extent="58%" />
     </TitleArtwork>
   );
 }

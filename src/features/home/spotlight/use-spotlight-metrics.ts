@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenWidth } from '@/ui/navigation/navigation-metrics';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
-const WINDOW_HEIGHT_RATIOS = { compact: 0.585, wide: 0.44 };
+const WINDOW_HEIGHT_RATIOS = { compact: 0.585, wide: 0.5 };
 const MIN_HEIGHT = 340;
 const MAX_HEIGHT = 560;
 const CAPTION_HEIGHT = 180;

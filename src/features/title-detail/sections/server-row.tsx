@@ -12,6 +12,8 @@ import { Text } from '@/ui/components/text';
 
 import { listFileFacts } from './file-facts';
 
+const MIN_SUMMARY_WIDTH = 124;
+
 interface ServerRowProps {
   service: Service;
   summary: string;
@@ -31,6 +33,7 @@ export function ServerRow({ service, summary, badge, files = [], path, onPress }
         leading={<ServiceLogo type={service.type} />}
         title={service.name}
         subtitle={summary}
+        minTitleWidth={MIN_SUMMARY_WIDTH}
         trailing={<Badge {...badge} />}
         onPress={onPress}
       />

@@ -10,11 +10,12 @@ import { ASPECT_RATIOS, type CardShape } from './card-layout';
 import { type ArtworkSource, CoverImage } from './cover-image';
 
 const MAX_THUMBNAIL_WIDTH = 72;
+const HERO_POSITION = { top: '15%', left: '50%' } as const;
 
 interface ArtworkProps {
   source: ArtworkSource | undefined;
-  /** `fill` covers the parent and has square corners, for the image at the top of a screen. */
-  shape: CardShape | 'fill';
+  /** `fill` and `hero` cover the parent and have square corners. `hero` crops little of the top, where faces are. */
+  shape: CardShape | 'fill' | 'hero';
   /** Defaults to the parent's width. */
   width?: number;
   /** Shown on the placeholder. */
@@ -37,7 +38,7 @@ export function Artwork({
 }: ArtworkProps): ReactNode {
   const isThumbnail = width !== undefined && width <= MAX_THUMBNAIL_WIDTH;
   const shapeStyle =
-    shape === 'fill'
+    shape === 'fill' || shape === 'hero'
       ? styles.fill
       : styles.card(ASPECT_RATIOS[shape], radii[isThumbnail ? 'thumbnail' : shape], width ?? '100%');
   const placeholder = (
@@ -54,7 +55,11 @@ export function Artwork({
   return (
     <View style={[styles.frame, shapeStyle, style]}>
       <View aria-hidden style={styles.fill}>
-        <CoverImage source={source} fallback={placeholder} />
+        <CoverImage
+          source={source}
+          fallback={placeholder}
+          contentPosition={shape === 'hero' ? HERO_POSITION : undefined}
+        />
       </View>
       {children}
     </View>

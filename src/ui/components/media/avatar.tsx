@@ -13,20 +13,27 @@ interface AvatarProps {
   tone?: 'accent' | 'neutral';
 }
 
-const FONT_SIZE_RATIO = 0.44;
+const MAX_INITIAL_COUNT = 2;
+const FONT_SIZE_RATIOS = { oneInitial: 0.44, twoInitials: 0.36 };
 
-/** A person's picture, or the initial of `name`. Hidden from screen readers. */
+function listInitials(name: string): string[] {
+  const words = name.trim().toUpperCase().split(/\s+/, MAX_INITIAL_COUNT);
+  // Destructuring reads a whole code point, where word[0] would split a surrogate pair.
+  return words.map(([initial = '']) => initial);
+}
+
+/** A person's picture, or the initials of `name`. Hidden from screen readers. */
 export function Avatar({ name, source, size = 30, tone = 'accent' }: AvatarProps): ReactNode {
-  // Destructuring reads a whole code point, where name[0] would split a surrogate pair.
-  const [initial] = name.trim().toUpperCase();
+  const initials = listInitials(name);
+  const fontSize = size * FONT_SIZE_RATIOS[initials.length === 1 ? 'oneInitial' : 'twoInitials'];
   const fallback = (
     <Text
       variant="heading"
       color={tone === 'accent' ? 'onAccent' : 'textSecondary'}
       allowFontScaling={false}
-      style={styles.initial(size)}
+      style={styles.initials(size, fontSize)}
     >
-      {initial}
+      {initials.join('')}
     </Text>
   );
 
@@ -48,5 +55,5 @@ const styles = StyleSheet.create((theme) => ({
   }),
   accent: { backgroundColor: theme.colors.accent },
   neutral: { backgroundColor: theme.colors.surfaceRaised },
-  initial: (size: number) => ({ fontSize: size * FONT_SIZE_RATIO, lineHeight: size, letterSpacing: 0 }),
+  initials: (size: number, fontSize: number) => ({ fontSize, lineHeight: size, letterSpacing: 0 }),
 }));

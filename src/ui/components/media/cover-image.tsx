@@ -8,7 +8,10 @@ import { durationsMs } from '../../theme/tokens';
 /** A remote image, or the module id of a bundled one. */
 export type ArtworkSource = ImageSource | number;
 
-interface CoverImageProps extends Pick<ImageProps, 'allowDownscaling' | 'blurRadius' | 'contentFit'> {
+interface CoverImageProps extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'blurRadius' | 'contentFit' | 'contentPosition'
+> {
   source: ArtworkSource | undefined;
   /** Shown when `source` is undefined or fails to load. */
   fallback: ReactNode;
