@@ -1,4 +1,4 @@
-import { formatLanguage } from './format-language';
+import { formatLanguage, translateLanguageName } from './format-language';
 
 test.each([
   ['fre', 'en', 'French'],
@@ -7,4 +7,11 @@ test.each([
   ['Klingon', 'fr', 'Klingon'],
 ] as const)('formats %s in locale %s as %s', (languageCode, locale, expectedName) => {
   expect(formatLanguage(languageCode, locale)).toBe(expectedName);
+});
+
+test.each([
+  { englishName: 'French', expectedName: 'Französisch' },
+  { englishName: 'Portuguese (Brazil)', expectedName: 'Portuguese (Brazil)' },
+])('translates the name $englishName to $expectedName in German', ({ englishName, expectedName }) => {
+  expect(translateLanguageName(englishName, 'de')).toBe(expectedName);
 });

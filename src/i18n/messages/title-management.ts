@@ -188,10 +188,10 @@ export const titleManagementMessages = defineMessages({
   },
   'releases.usenet': { en: 'Usenet', fr: 'Usenet', es: 'Usenet', de: 'Usenet' },
   'releases.score': {
-    en: 'Score {score, number}',
-    fr: 'Score {score, number}',
-    es: 'Puntuación {score, number}',
-    de: '{score, number} Punkte',
+    en: 'Score\u00A0{score, number}',
+    fr: 'Score\u00A0{score, number}',
+    es: 'Puntuación\u00A0{score, number}',
+    de: '{score, number}\u00A0Punkte',
   },
   'releases.grab': {
     en: 'Download {name}',

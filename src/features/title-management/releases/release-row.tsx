@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { translateLanguageName } from '@/i18n/formatters/format-language';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Icon } from '@/ui/components/icon';
@@ -30,11 +31,12 @@ function getSeederColor(seederCount: number): ColorName {
 
 export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps): ReactNode {
   const { seederCount, publishedAtMs, customFormatScore = 0, languages = [], rejections = [] } = release;
-  const { formatMessage, formatBytes, formatAge } = useI18n();
+  const { formatMessage, formatBytes, formatAge, locale } = useI18n();
   const details = joinDetails([
     release.indexerName,
     publishedAtMs === undefined ? undefined : formatAge(publishedAtMs, nowMs),
-    languages.join(', '),
+    languages.map((language) => translateLanguageName(language, locale)).join(', '),
+    customFormatScore === 0 ? undefined : formatMessage('releases.score', { score: customFormatScore }),
   ]);
 
   return (
@@ -43,15 +45,6 @@ export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps
         <View style={styles.heading}>
           <Text variant="headline">{heading ?? release.quality ?? release.indexerName}</Text>
           <Badge label={formatBytes(release.sizeBytes)} />
-          {customFormatScore !== 0 && (
-            <Text
-              variant="footnoteStrong"
-              color="textSecondary"
-              aria-label={formatMessage('releases.score', { score: customFormatScore })}
-            >
-              {customFormatScore > 0 ? `+${customFormatScore}` : customFormatScore}
-            </Text>
-          )}
         </View>
         <Text variant="footnote" color="textSecondary">
           {release.name}
