@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
+import { selectBannerContent } from '@/features/service-state/banner-content';
 import { selectFeedState } from '@/features/service-state/feed-state';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
@@ -31,6 +32,7 @@ export function TitleGrid({ list, header, empty }: TitleGridProps): ReactNode {
   const gridRef = useRef<FlashListRef<DiscoverTitle>>(null);
   useScrollToTop(gridRef);
   const state = selectFeedState(results, titles.length);
+  const hasBanner = state.kind !== 'failed' && selectBannerContent(results) !== undefined;
 
   function renderPlaceholder(): ReactElement {
     if (state.kind === 'failed') {
@@ -50,9 +52,9 @@ export function TitleGrid({ list, header, empty }: TitleGridProps): ReactNode {
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={(Boolean(header) || hasBanner) && styles.header}>
           {header}
-          {state.kind !== 'failed' && <ServiceBanner results={results} />}
+          {hasBanner && <ServiceBanner results={results} />}
         </View>
       }
       ListEmptyComponent={renderPlaceholder()}

@@ -58,7 +58,7 @@ export const homeMessages = defineMessages({
     en: 'Your films and series go here',
     fr: 'Vos films et séries s’afficheront ici',
     es: 'Aquí irán tus películas y series',
-    de: 'Platz für deine Filme und Serien',
+    de: 'Platz für Filme und Serien',
   },
   'home.noService.message': {
     en: 'Add a media server such as Jellyfin to see what’s new and pick up where you left off. Seerr, Radarr and Sonarr add requests and upcoming releases.',
@@ -70,7 +70,7 @@ export const homeMessages = defineMessages({
     en: '{service} is set up, and you’ll find it in Downloads. To fill Home, add a media server such as Jellyfin, or Seerr, Radarr or Sonarr.',
     fr: '{service} est configuré et se trouve dans Téléchargements. Pour remplir l’accueil, ajoutez un serveur multimédia comme Jellyfin, ou bien Seerr, Radarr ou Sonarr.',
     es: '{service} ya está configurado y lo tienes en Descargas. Para llenar Inicio, añade un servidor multimedia como Jellyfin, o bien Seerr, Radarr o Sonarr.',
-    de: '{service} ist eingerichtet und unter Downloads zu finden. Für die Startseite brauchst du einen Medienserver wie Jellyfin oder Seerr, Radarr oder Sonarr.',
+    de: '{service} findest du unter Downloads. Für Titel brauchst du z. B. Jellyfin, Seerr oder Radarr.',
   },
   'home.noService.openDownloads': {
     en: 'Open Downloads',

@@ -90,7 +90,7 @@ export const routingRuleMessages = defineMessages({
     es: 'Se omite: su perfil de calidad ya no existe',
     de: 'Übersprungen: Qualitätsprofil fehlt',
   },
-  'routing.fromYear': { en: 'From {year}', fr: 'Depuis {year}', es: 'Desde {year}', de: 'Ab {year}' },
+  'routing.fromYear': { en: 'From {year}', fr: 'Depuis {year}', es: 'Desde {year}', de: 'Ab\u00A0{year}' },
   'routing.delete.question': {
     en: 'Delete “{name}”?',
     fr: 'Supprimer « {name} » ?',

@@ -19,16 +19,19 @@ import { usePlaybackSession } from '../session-context';
 import { usePlayerLayout } from '../use-player-layout';
 
 const MAX_CARD_WIDTH = 380;
+// In landscape, a wider card would reach the play button.
+const LANDSCAPE_WIDTH_RATIO = 0.47;
 
 export function NextEpisodeCard({ item, remainingSec }: { item: PlayableItem; remainingSec: number }): ReactNode {
   const i18n = useI18n();
-  const { contentWidth } = usePlayerLayout();
+  const { contentWidth, isLandscape } = usePlayerLayout();
+  const availableWidth = isLandscape ? contentWidth * LANDSCAPE_WIDTH_RATIO : contentWidth;
   const { playNextItem, cancelCountdown } = usePlaybackSession();
   const name = joinDetails([formatItemNumber(item, i18n), item.episode?.name]);
   const countdown = i18n.formatMessage('player.countdown', { count: remainingSec });
 
   return (
-    <View style={[styles.card, { width: Math.min(contentWidth, MAX_CARD_WIDTH) }]}>
+    <View style={[styles.card, { width: Math.min(availableWidth, MAX_CARD_WIDTH) }]}>
       <Pressable
         aria-label={i18n.formatMessage('player.playItem', { name })}
         onPress={playNextItem}
