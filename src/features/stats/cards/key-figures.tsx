@@ -1,14 +1,19 @@
 import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 
 import type { TitleCounts } from '@/database/repositories/title-count-repository';
 import { useI18n } from '@/i18n/use-i18n';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { Card } from '@/ui/components/layout/card';
+import { Grid } from '@/ui/components/layout/grid';
 import { StatGroup } from '@/ui/components/layout/stat-group';
 
 import type { TasteProfile } from '../figures/taste-profile';
 import type { StatsPart } from '../use-stats';
 import { formatWatchTime } from './format-watch-time';
+
+const FIGURE_COUNT = 3;
 
 interface KeyFiguresProps {
   library: StatsPart<TitleCounts>;
@@ -34,8 +39,14 @@ export function KeyFigures({ library, taste }: KeyFiguresProps): ReactNode {
   return stats.length > 0 ? (
     <StatGroup stats={stats} />
   ) : (
-    <Skeleton>
-      <SkeletonBlock height={67} radius="card" />
-    </Skeleton>
+    <Card>
+      <Skeleton>
+        <Grid columnCount={FIGURE_COUNT}>
+          {range(FIGURE_COUNT).map((index) => (
+            <SkeletonBlock key={index} width={52} height={35} radius="thumbnail" />
+          ))}
+        </Grid>
+      </Skeleton>
+    </Card>
   );
 }

@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { TitleArtwork } from '@/features/titles/title-artwork';
 import { useI18n } from '@/i18n/use-i18n';
+import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { Card } from '@/ui/components/layout/card';
+import { ASPECT_RATIOS } from '@/ui/components/media/card-layout';
 import { Text } from '@/ui/components/text';
 
 import { describeTaste } from '../figures/describe-taste';
@@ -41,9 +43,25 @@ export function TasteCard({ profile, viewerName }: { profile: TasteProfile; view
   );
 }
 
+export function TasteCardSkeleton(): ReactNode {
+  return (
+    <Card>
+      <Skeleton style={styles.card}>
+        <View style={styles.skeletonLines}>
+          <SkeletonBlock width="35%" height={10} />
+          <SkeletonBlock width="80%" height={16} />
+          <SkeletonBlock width="60%" height={16} />
+        </View>
+        <SkeletonBlock width={POSTER_WIDTH} aspectRatio={ASPECT_RATIOS.poster} radius="thumbnail" />
+      </Skeleton>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create((theme, runtime) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.md },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 124 * runtime.fontScale, gap: theme.spacing.xxs },
+  skeletonLines: { flex: 1, gap: 10 },
   posters: { flexDirection: 'row', paddingLeft: POSTER_OVERLAP + theme.spacing.xs, paddingRight: theme.spacing.xs },
   poster: (angleDegrees: number) => ({
     marginLeft: -POSTER_OVERLAP,

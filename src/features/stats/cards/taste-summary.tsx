@@ -7,11 +7,10 @@ import type { FeedState } from '@/features/service-state/feed-state';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { useI18n } from '@/i18n/use-i18n';
-import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 
 import type { TasteProfile } from '../figures/taste-profile';
-import { TasteCard } from './taste-card';
+import { TasteCard, TasteCardSkeleton } from './taste-card';
 
 interface TasteSummaryProps {
   state: FeedState;
@@ -29,11 +28,7 @@ export function TasteSummary({ state, profile, viewerName, layout }: TasteSummar
     case 'loaded':
       return <TasteCard profile={profile} viewerName={viewerName} />;
     case 'loading':
-      return (
-        <Skeleton>
-          <SkeletonBlock height={127} radius="card" />
-        </Skeleton>
-      );
+      return <TasteCardSkeleton />;
     case 'failed':
       return <ServiceErrorMessage layout={layout} service={state.service} error={state.error} />;
     case 'noService':
