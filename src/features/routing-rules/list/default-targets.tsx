@@ -1,7 +1,5 @@
 import type { RequestTarget } from '@media-control/services/model/request-manager';
 import type { MediaType } from '@media-control/services/model/title';
-import Film from 'lucide-react-native/icons/film';
-import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
 
 import type { Service } from '@/database/schema/services';
@@ -10,14 +8,11 @@ import { Section } from '@/ui/components/layout/section';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
-import { IconTile } from '@/ui/components/status/icon-tile';
 
 import { findDefaultTarget } from '../target-choice';
+import { TargetLogo } from './target-logo';
 
-const ROWS = [
-  { mediaType: 'movie', icon: Film },
-  { mediaType: 'tv', icon: Tv },
-] as const;
+const MEDIA_TYPES = ['movie', 'tv'] as const;
 
 interface DefaultTargetsProps {
   service: Service;
@@ -31,12 +26,12 @@ export function DefaultTargets({ service, targetsByMediaType }: DefaultTargetsPr
   return (
     <Section title={formatMessage('routing.defaults.title')}>
       <ListGroup>
-        {ROWS.map(({ mediaType, icon }) => (
+        {MEDIA_TYPES.map((mediaType) => (
           <ListRow
             key={mediaType}
-            leading={<IconTile icon={icon} />}
+            leading={<TargetLogo mediaType={mediaType} />}
             title={formatMessage(`mediaType.plural.${mediaType}`)}
-            value={
+            subtitle={
               findDefaultTarget(targetsByMediaType[mediaType], { is4k: false })?.name ?? formatMessage('common.notSet')
             }
           />

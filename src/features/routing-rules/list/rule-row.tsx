@@ -17,6 +17,7 @@ import type { TargetResolution } from '../match-rules';
 import { findChosenProfile } from '../target-choice';
 import { describeConditions } from './describe-conditions';
 import { RuleMenu } from './rule-menu';
+import { TargetLogo } from './target-logo';
 
 interface RuleRowProps {
   rule: RoutingRule;
@@ -64,6 +65,7 @@ function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNo
   return (
     <View style={styles.target}>
       <Icon icon={isFound ? CornerDownRight : TriangleAlert} size={16} color={color} />
+      {isFound && <TargetLogo mediaType={rule.mediaType} size={20} />}
       <Text variant="captionStrong" color={color} style={styles.targetName}>
         {isFound
           ? joinDetails([managerName, resolution.target.name, findChosenProfile(resolution.target, rule)?.name])
@@ -76,6 +78,6 @@ function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNo
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.spacing.xs },
   content: { flex: 1, paddingLeft: theme.spacing.lg, paddingVertical: 14, outlineOffset: -2 },
-  target: { flexDirection: 'row', gap: 6, paddingTop: 6 },
+  target: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 6 },
   targetName: { flex: 1 },
 }));
