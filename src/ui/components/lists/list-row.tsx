@@ -56,7 +56,11 @@ export function ListRow({
           </Text>
           {subtitle !== undefined && (
             <View style={styles.subtitleLine}>
-              {subtitleIcon && <Icon icon={subtitleIcon} size={14} color="textSecondary" />}
+              {subtitleIcon && (
+                <View style={styles.subtitleIcon}>
+                  <Icon icon={subtitleIcon} size={14} color="textSecondary" />
+                </View>
+              )}
               <Text variant="caption" color="textSecondary" style={styles.subtitle}>
                 {subtitle}
               </Text>
@@ -123,7 +127,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
     rowGap: theme.spacing.xs,
   },
   titles: (minWidth: number) => ({ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * runtime.fontScale }),
-  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitleLine: { flexDirection: 'row', gap: 6 },
+  subtitleIcon: { height: theme.typography.caption.lineHeight * runtime.fontScale, justifyContent: 'center' },
   subtitle: { flex: 1, minWidth: 0 },
   value: { flexShrink: 1 },
   control: {
