@@ -1,1 +1,1 @@
-export { ProfileEditorScreen as default } from '@/features/profiles/profile-editor-screen';
+export { ProfileEditorSheet as default } from '@/features/profiles/profile-editor-sheet';

@@ -56,7 +56,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="settings/about" />
         <Stack.Screen name="settings/licence" />
         <Stack.Screen name="profiles/index" />
-        <Stack.Screen name="profiles/edit" options={options.modal} />
+        <Stack.Screen name="profiles/edit" options={options.sheet} />
         <Stack.Screen name="player" options={options.player} />
         <Stack.Screen name="title/index" />
         <Stack.Screen name="title/manage" options={options.sheet} />

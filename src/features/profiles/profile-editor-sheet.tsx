@@ -8,8 +8,7 @@ import { Button } from '@/ui/components/controls/button';
 import { ControlledTextField } from '@/ui/components/fields/controlled-text-field';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { Footnote } from '@/ui/components/lists/footnote';
-import { FormScreen } from '@/ui/navigation/form-screen';
-import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { Sheet } from '@/ui/navigation/sheet';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
 
 import { createProfile, renameProfile } from './profile-management';
@@ -57,7 +56,10 @@ function ProfileForm({ profiles, profileId }: { profiles: Profile[]; profileId?:
   const isSaving = creation.isPending || renaming.isPending;
 
   return (
-    <FormScreen footer={<Button label={formatMessage('common.save')} isLoading={isSaving} onPress={submitForm} />}>
+    <Sheet
+      title={formatMessage(editedProfile ? 'profiles.rename' : 'profiles.add')}
+      footer={<Button label={formatMessage('common.save')} isLoading={isSaving} onPress={submitForm} />}
+    >
       <ControlledTextField
         control={control}
         name="name"
@@ -69,19 +71,13 @@ function ProfileForm({ profiles, profileId }: { profiles: Profile[]; profileId?:
         onSubmitEditing={submitForm}
       />
       {!editedProfile && <Footnote>{formatMessage('profiles.add.note')}</Footnote>}
-    </FormScreen>
+    </Sheet>
   );
 }
 
-export function ProfileEditorScreen(): ReactNode {
-  const { formatMessage } = useI18n();
+export function ProfileEditorSheet(): ReactNode {
   const { profileId } = useLocalSearchParams<{ profileId?: string }>();
   const profiles = useOwnProfiles();
 
-  return (
-    <>
-      <ScreenHeader title={formatMessage(profileId === undefined ? 'profiles.add' : 'profiles.rename')} />
-      {profiles && <ProfileForm profiles={profiles} profileId={profileId} />}
-    </>
-  );
+  return profiles && <ProfileForm profiles={profiles} profileId={profileId} />;
 }
