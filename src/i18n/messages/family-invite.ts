@@ -89,7 +89,7 @@ export const familyInviteMessages = defineMessages({
     de: 'Einladung für {name}',
   },
   'family.invite.instruction': {
-    en: 'On their phone, open this app and choose “Scan a code”.',
+    en: 'On their phone, open this app and choose “Scan\u00A0a\u00A0code”.',
     fr: 'Sur son téléphone, ouvrez cette app et choisissez «\u00A0Scanner un code\u00A0».',
     es: 'En su móvil, abre esta app y elige «Escanear un código».',
     de: 'Öffne diese App auf dem anderen Handy und wähle „Code scannen“.',

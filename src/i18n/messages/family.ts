@@ -21,6 +21,13 @@ export const familyMessages = defineMessages({
     es: 'Invítalos a ver y solicitar gratis',
     de: 'Für Mitglieder kostenlos',
   },
+  'family.overview.title': { en: 'Your family', fr: 'Votre famille', es: 'Tu familia', de: 'Deine Familie' },
+  'family.overview.memberCount': {
+    en: '{count, plural, =0 {Add someone to create their invite} one {# member} other {# members}}',
+    fr: '{count, plural, =0 {Ajoutez un proche pour créer son invitation} one {# membre} other {# membres}}',
+    es: '{count, plural, =0 {Añade a alguien para crear su invitación} one {# miembro} other {# miembros}}',
+    de: '{count, plural, =0 {Füge jemanden hinzu, um eine Einladung zu erstellen} one {# Mitglied} other {# Mitglieder}}',
+  },
   'family.introduction.title': {
     en: 'Your library, for everyone at home',
     fr: 'Votre bibliothèque, pour toute la maison',

@@ -10,17 +10,13 @@ import { MAX_NAME_LENGTH } from '@/features/services/form/form-schema';
 import { FormTextField } from '@/features/services/form/form-text-field';
 import { readProxySecrets } from '@/features/services/form/form-values';
 import { ProxyFields } from '@/features/services/form/proxy-fields';
-import { ServiceLogo } from '@/features/services/service-logo';
 import { useBlockedService } from '@/features/services/use-blocked-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { Columns } from '@/ui/components/layout/columns';
-import { Section } from '@/ui/components/layout/section';
 import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { Footnote } from '@/ui/components/lists/footnote';
-import { ListGroup } from '@/ui/components/lists/list-group';
-import { ListRow } from '@/ui/components/lists/list-row';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
@@ -28,6 +24,7 @@ import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guar
 import type { Family } from '../setup/family';
 import { addMember, reconcileAccounts } from '../setup/family-actions';
 import { hasManagedAccounts } from '../sharing';
+import { AccessSection } from './access-section';
 import { getMemberHref, PAYWALL_HREF } from './family-links';
 import { FamilyLoader } from './family-loader';
 import { createMemberFormSchema, type MemberFormValues } from './member-form-schema';
@@ -77,23 +74,8 @@ function MemberForm({ family }: { family: Family }): ReactNode {
                 autoFocus
                 maxLength={MAX_NAME_LENGTH}
               />
-              {family.sharedServices.length > 0 && (
-                <Section title={formatMessage('family.member.access')}>
-                  <ListGroup>
-                    {family.sharedServices.map((service) => (
-                      <ListRow
-                        key={service.id}
-                        leading={<ServiceLogo type={service.type} />}
-                        title={service.name}
-                        subtitle={formatMessage(
-                          hasManagedAccounts(service) ? 'family.member.newAccount' : 'family.member.existingAccount',
-                        )}
-                      />
-                    ))}
-                  </ListGroup>
-                  {blockedService && <WriteBlockNote service={blockedService} />}
-                </Section>
-              )}
+              <AccessSection services={family.sharedServices} />
+              {blockedService && <WriteBlockNote service={blockedService} />}
               {family.proxiedServiceIds.length > 0 && (
                 <>
                   <Footnote icon={ShieldCheck}>{formatMessage('family.member.proxyNote')}</Footnote>

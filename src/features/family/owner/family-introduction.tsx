@@ -1,8 +1,6 @@
 import { useRouter } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { canUsePaidFeatures } from '@/connections/entitlement';
 import { useRuntimeState } from '@/connections/runtime-context';
@@ -10,13 +8,13 @@ import { useServices } from '@/connections/use-services';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { Icon } from '@/ui/components/icon';
 import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
 import { FamilyHeading } from '../family-heading';
 import { isShareable } from '../sharing';
+import { FamilyAvatar } from './family-avatar';
 import { FamilyBenefits } from './family-benefits';
 import { PAYWALL_HREF } from './family-links';
 
@@ -52,11 +50,7 @@ export function FamilyIntroduction(): ReactNode {
       <FamilyHeading
         hasPosters
         size={hasColumns ? 'large' : 'regular'}
-        illustration={
-          <View style={styles.disc}>
-            <Icon icon={Users} size={40} color="onAccent" />
-          </View>
-        }
+        illustration={<FamilyAvatar />}
         title={formatMessage('family.introduction.title')}
         message={formatMessage('family.introduction.message')}
       />
@@ -64,7 +58,3 @@ export function FamilyIntroduction(): ReactNode {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  disc: { padding: theme.spacing.xl, borderRadius: theme.radii.pill, backgroundColor: theme.colors.accent },
-}));

@@ -19,7 +19,7 @@ export function FamilyLoader({ children }: { children: (family: Family) => React
     return family ? children(family) : <FamilyIntroduction />;
   }
   return (
-    <ScrollScreen>
+    <ScrollScreen width="full">
       {isError ? (
         <StateMessage
           icon={Database}

@@ -9,13 +9,16 @@ import { useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Banner } from '@/ui/components/feedback/banner';
 import { Columns } from '@/ui/components/layout/columns';
+import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
+import { FamilyHeading } from '../family-heading';
 import { listOutdatedServices } from '../setup/account-plan';
 import type { Family } from '../setup/family';
 import { reconcileAccounts } from '../setup/family-actions';
 import { ControlsSection } from './controls-section';
+import { FamilyAvatar } from './family-avatar';
 import { PAYWALL_HREF } from './family-links';
 import { FamilyLoader } from './family-loader';
 import { MembersSection } from './members-section';
@@ -62,6 +65,7 @@ function FamilyBanner({ family }: { family: Family }): ReactNode {
 
 export function FamilyScreen(): ReactNode {
   const { formatMessage } = useI18n();
+  const hasColumns = useHasColumns();
 
   return (
     <>
@@ -69,6 +73,14 @@ export function FamilyScreen(): ReactNode {
       <FamilyLoader>
         {(family) => (
           <ScrollScreen width="full">
+            {hasColumns && (
+              <FamilyHeading
+                hasPosters
+                illustration={<FamilyAvatar />}
+                title={formatMessage('family.overview.title')}
+                message={formatMessage('family.overview.memberCount', { count: family.members.length })}
+              />
+            )}
             <FamilyBanner family={family} />
             <Columns
               primary={<MembersSection family={family} />}

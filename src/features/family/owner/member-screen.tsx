@@ -18,6 +18,7 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { createInvite } from '../invite/create-invite';
 import { hasUsableAccounts, listServicesToProvision } from '../setup/account-plan';
 import { reconcileAccounts } from '../setup/family-actions';
+import { AccessSection } from './access-section';
 import { InviteCard } from './invite-card';
 import { LinkedAccountsSection } from './linked-accounts-section';
 import { MemberLoader, type MemberProps } from './member-loader';
@@ -83,13 +84,14 @@ function MemberDetails({ family, member }: MemberProps): ReactNode {
           <>
             <ListGroup>
               <ListRow
-                leading={<IconTile icon={TabletSmartphone} />}
+                leading={<IconTile icon={TabletSmartphone} size={40} />}
                 title={formatMessage('family.device.title', { name: member.name })}
                 subtitle={formatMessage('family.device.detail')}
                 isDisabled={!hasUsableAccounts(family, member)}
                 onPress={() => router.push({ pathname: '/family/lock-device', params: { memberId: member.id } })}
               />
             </ListGroup>
+            <AccessSection services={family.sharedServices} />
             <LinkedAccountsSection family={family} member={member} />
             <RemoveMemberButton family={family} member={member} />
           </>
