@@ -30,7 +30,12 @@ const layerZones = Object.entries(ALLOWED_LAYERS).map(([layer, allowedLayers]) =
 
 const importZones = [
   ...layerZones,
-  { target: ['./src/ui', './src/i18n'], from: './packages', message: 'ui and i18n know nothing about services.' },
+  {
+    target: ['./src/ui', './src/i18n'],
+    from: './packages',
+    except: ['./tree-shaken'],
+    message: 'ui and i18n know nothing about services.',
+  },
   { target: './packages', from: ['./src', './assets'], message: 'A package does not import the app.' },
   {
     target: ['./index.ts', './src', './packages', './terminal', './modules'],

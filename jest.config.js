@@ -27,7 +27,6 @@ const untranspiledScreenPackages = [
   '@formatjs',
   '@noble',
   '@shopify/flash-list',
-  'd3-',
   'eventsource-parser',
   'intl-messageformat',
   'react-intl',
@@ -59,9 +58,8 @@ function createScreenProject(platform) {
     ],
     moduleNameMapper: {
       ...pathAliases,
-      // The entries of these packages are .mjs, which the preset does not transform.
+      // The entries of this package are .mjs, which the preset does not transform.
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-      '^(d3-shape|d3-path)$': '<rootDir>/node_modules/$1/dist/$1.js',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', 'react-native-unistyles/mocks'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/screens.ts'],

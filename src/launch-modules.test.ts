@@ -52,7 +52,7 @@ test.each(['src/features/home/home-screen.tsx', 'expo-image'])('opening Home loa
 test.each([
   ['terminal', /^terminal\/|features\/terminal\/|react-native-webview|react-native-tcp-socket/],
   ['player', /features\/player\/|expo-video|react-native-google-cast/],
-  ['chart', /\/charts\/|^d3-/],
+  ['chart', /\/charts\/|d3-shape/],
 ])('opening Home loads no %s code', (_name, pattern) => {
   expect(moduleNames.filter((moduleName) => pattern.test(moduleName))).toEqual([]);
 });

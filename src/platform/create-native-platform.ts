@@ -52,13 +52,12 @@ export function createNativePlatform(): Platform {
     backgroundTask: nativeBackgroundTask,
     appIcons: createNativeAppIcons(),
     deviceSecurity: nativeDeviceSecurity,
-    // The condition is a constant at build time, so a bundle without a DSN omits the SDK.
     crashReporter: process.env.EXPO_PUBLIC_SENTRY_DSN
       ? createSentryReporter({
           dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
           appVersion: appConfig.version,
           operatingSystem: { name: ReactNativePlatform.OS, version: String(ReactNativePlatform.Version) },
-          importSentry: () => import('@sentry/react-native'),
+          errorUtils: ErrorUtils,
         })
       : undefined,
     clearImageCache,

@@ -1,59 +1,61 @@
-import type * as Sentry from '@sentry/react-native';
-import { noop } from 'es-toolkit/function/noop';
-import { limitAsync } from 'es-toolkit/promise/limitAsync';
+import { BrowserClient, defaultStackParser, makeFetchTransport, Scope } from '@media-control/tree-shaken/sentry';
 
 import type { CrashReporter } from './crash-reporter';
-import { SCREEN_BREADCRUMB_CATEGORY, scrubBreadcrumb, scrubEvent } from './scrub-event';
+import { SCREEN_BREADCRUMB_CATEGORY, scrubEvent } from './scrub-event';
 
-type SentrySdk = Pick<typeof Sentry, 'init' | 'close' | 'captureException' | 'addBreadcrumb'>;
-type SentryTask = (sentry: SentrySdk) => unknown;
+const FLUSH_TIMEOUT_MS = 2_000;
 
 interface SentryReporterOptions {
   dsn: string;
   appVersion: string;
   operatingSystem: { name: string; version: string };
-  importSentry: () => Promise<SentrySdk>;
+  errorUtils: typeof ErrorUtils;
 }
 
+/**
+ * `BrowserClient` needs only `fetch`. Sentry's React Native package is not used, because the events of its native SDKs
+ * bypass `beforeSend`.
+ */
 export function createSentryReporter({
   dsn,
   appVersion,
   operatingSystem,
-  importSentry,
+  errorUtils,
 }: SentryReporterOptions): CrashReporter {
   let isEnabled = false;
-  const options: Sentry.ReactNativeOptions = {
+  const client = new BrowserClient({
     dsn,
     release: appVersion,
-    initialScope: { contexts: { os: operatingSystem } },
-    // Native events bypass `beforeSend`, and `enableNativeCrashHandling: false` does not stop all of them on Android.
-    enableNative: false,
+    transport: makeFetchTransport,
+    stackParser: defaultStackParser,
+    integrations: [],
     sendClientReports: false,
-    beforeBreadcrumb: scrubBreadcrumb,
     beforeSend: (event, hint) => (isEnabled ? scrubEvent(event, hint) : null),
-  };
-  // One task at a time, so that `close` has finished before the next `init`.
-  const runTask = limitAsync(async (task: SentryTask) => task(await importSentry()), 1);
+  });
+  const scope = new Scope().setContext('os', operatingSystem);
+  scope.setClient(client);
+  client.init();
 
-  function enqueueTask(task: SentryTask): void {
-    runTask(task).catch(noop);
-  }
+  const previousHandler = errorUtils.getGlobalHandler();
+  errorUtils.setGlobalHandler((error, isFatal) => {
+    scope.captureException(error, {
+      mechanism: { type: 'onerror', handled: !isFatal },
+      captureContext: { level: isFatal ? 'fatal' : 'error' },
+    });
+    // React Native's handler terminates the app after a fatal error, so the event is sent first.
+    void client.flush(FLUSH_TIMEOUT_MS).then(() => previousHandler(error, isFatal));
+  });
 
   return {
     setEnabled(shouldEnable) {
-      if (shouldEnable !== isEnabled) {
-        isEnabled = shouldEnable;
-        enqueueTask(shouldEnable ? (sentry) => sentry.init(options) : (sentry) => sentry.close());
-      }
+      isEnabled = shouldEnable;
     },
     reportError(error) {
-      if (isEnabled) {
-        enqueueTask((sentry) => sentry.captureException(error));
-      }
+      scope.captureException(error);
     },
     recordScreen(routePattern) {
       if (isEnabled) {
-        enqueueTask((sentry) => sentry.addBreadcrumb({ category: SCREEN_BREADCRUMB_CATEGORY, message: routePattern }));
+        scope.addBreadcrumb({ category: SCREEN_BREADCRUMB_CATEGORY, message: routePattern });
       }
     },
   };

@@ -1,6 +1,6 @@
 import { MAX_PAIRING_CODE_BYTES, type PairingCodeProblem } from '@media-control/companion-protocol/pairing-code';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from '@media-control/tree-shaken/fflate';
 import { attempt } from 'es-toolkit/util/attempt';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { fromUint8Array, toUint8Array } from 'js-base64';
 
 import { type Invite, inviteSchema } from './invite-schema';

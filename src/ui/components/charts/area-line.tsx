@@ -1,4 +1,4 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { area, curveMonotoneX, line } from '@media-control/tree-shaken/d3-shape';
 import { type ReactNode, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';

@@ -1,0 +1,1 @@
+export { area, curveMonotoneX, line } from 'd3-shape';
