@@ -22,7 +22,7 @@ test.each<[Partial<DownloadItem>, string]>([
   [{ state: 'seeding', torrent: { ratio: 1.5, uploadSpeedBps: 0 } }, 'Ratio 1.50'],
   [{ state: 'paused', etaSec: 240 }, 'Paused'],
 ])('the status of %j is "%s"', (fields, expectedText) => {
-  expect(describeStatus(createEntry(fields), NOW_MS, i18n).replace(/\s/g, ' ')).toBe(expectedText);
+  expect(describeStatus(createEntry(fields), NOW_MS, i18n)).toBe(expectedText);
 });
 
 test.each<[Partial<DownloadItem>, string]>([
@@ -30,5 +30,5 @@ test.each<[Partial<DownloadItem>, string]>([
   [{ sizeBytes: 10e9, progress: 0.4, speedBps: 2e6, state: 'paused' }, '4 of 10\u00A0GB'],
   [{ sizeBytes: 0, progress: 0 }, ''],
 ])('the transfer of %j is "%s"', (fields, expectedText) => {
-  expect(describeTransfer(createEntry(fields), i18n).replace(/\s/g, ' ')).toBe(expectedText);
+  expect(describeTransfer(createEntry(fields), i18n)).toBe(expectedText);
 });
