@@ -4,13 +4,13 @@ import { createAlertRelay } from '@media-control/services/adapters/companion/ale
 import { CHECK_INTERVAL_MS } from '@media-control/services/alerts/check-service';
 import { createHttpClient } from '@media-control/services/http/http-client';
 import { invariant } from 'es-toolkit/util/invariant';
-import { Hono } from 'hono';
 
 import { createInProcessCompanion } from '@dev/companion/in-process-companion';
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { createWebhookRequest } from '@test/companion/webhook-request';
 import { createRadarrWebhook, createSonarrWebhook, createSubscription, SEERR_WEBHOOK } from '@test/factories/alerts';
 import { failFilmDownload } from '@test/fakes/fail-film-download';
+import { createFakeNtfy } from '@test/fakes/fake-ntfy';
 import { createFakeStackTransport, mapServicesByOrigin } from '@test/fakes/fake-stack-transport';
 import { createServerGroup } from '@test/servers/server-group';
 
@@ -37,13 +37,8 @@ async function watchService(type: 'radarr' | 'sonarr' | 'seerr', options: WatchO
   const startedAtMs = Date.now();
   const stack = createFakeStack({ getNowMs: () => startedAtMs });
   const { permissions = ['alerts'], credentials = stack.services[type].credentials, ...overrides } = options;
-  const ntfyMessages: unknown[] = [];
-  const ntfyApp = new Hono().post('/', async (context) =>
-    context.req.header('authorization') === undefined
-      ? context.json(ntfyMessages.push(await context.req.json()))
-      : context.body(null, 401),
-  );
-  const network = createFakeStackTransport({ ...mapServicesByOrigin(stack.services), [NTFY.url]: { app: ntfyApp } });
+  const ntfy = createFakeNtfy();
+  const network = createFakeStackTransport({ ...mapServicesByOrigin(stack.services), [NTFY.url]: ntfy });
   const database = await openDatabase(IN_MEMORY_PATH);
   const companion = await addServer(createInProcessCompanion({ stack, database, createTransports: () => network }));
 
@@ -60,7 +55,7 @@ async function watchService(type: 'radarr' | 'sonarr' | 'seerr', options: WatchO
     stack,
     network,
     database,
-    ntfyMessages,
+    ntfyMessages: ntfy.messages,
     revokeDevice: () => companion.revokeDevice(device.id),
     listAlerts: async () => (await relay.listAlerts({})).map(({ alert }) => alert),
     postWebhook: (body: object, password = webhook.password) =>

@@ -1,11 +1,13 @@
 import { formatAlertLink, parseAlertLink } from '@media-control/companion-protocol/alert-links';
 import type { NtfyTarget } from '@media-control/companion-protocol/alert-relay';
 import { type Alert, alertSchema } from '@media-control/companion-protocol/alerts';
+import { compact } from 'es-toolkit/array/compact';
 import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import { createHttpClient, type HttpClient } from '../http/http-client';
 import type { HttpTransport } from '../http/http-transport';
+import { ServiceError } from '../http/service-error';
 import { streamWithIdleTimeout } from '../http/stream-with-idle-timeout';
 import type { PushDelivery, PushTransport } from '../model/alerts';
 import { createLineSplitter } from '../parsing/line-splitter';
@@ -65,7 +67,7 @@ export async function publishAlert(
   { alert, text }: { alert: Alert; text: NotificationText },
 ): Promise<void> {
   const json = { topic: target.topic, title: text.title, message: text.body, click: formatAlertLink(alert) };
-  await createNtfyClient(transport, target).sendRequest({ method: 'POST', path: '/', json });
+  await createNtfyClient(transport, target).requestJson(messageSchema, { method: 'POST', path: '/', json });
 }
 
 export function createNtfyTransport(
@@ -85,7 +87,12 @@ export function createNtfyTransport(
 
     async listAlerts({ cursor = 'all' }) {
       const { text } = await http.sendRequest({ path, query: { since: cursor, poll: 1 } });
-      return parseLines(text.split('\n'));
+      // The body is empty when there is no new message.
+      const lines = compact(text.split('\n'));
+      if (!lines.every(parseJsonObject)) {
+        throw new ServiceError('invalidResponse', 'A line of the poll response is not a JSON object');
+      }
+      return parseLines(lines);
     },
 
     sendTestAlert() {
