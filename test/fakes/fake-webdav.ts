@@ -6,7 +6,7 @@ import { basicAuth } from 'hono/basic-auth';
 export const WEBDAV_CREDENTIALS = { username: 'alex', password: 'webdav-password' };
 
 /** One directory. With `honoursPreconditions` false, every PUT succeeds. */
-export function createFakeWebDav({ honoursPreconditions = true } = {}) {
+export function createFakeWebDav({ honoursPreconditions = true, sendsEtags = true } = {}) {
   const files = new Map<string, { text: string; etag: string }>();
   const credentials = { ...WEBDAV_CREDENTIALS };
   const app = new Hono();
@@ -18,7 +18,7 @@ export function createFakeWebDav({ honoursPreconditions = true } = {}) {
   );
   app.get('/:name', (context) => {
     const file = files.get(context.req.path);
-    return file ? context.text(file.text, 200, { etag: file.etag }) : context.notFound();
+    return file ? context.text(file.text, 200, sendsEtags ? { etag: file.etag } : {}) : context.notFound();
   });
   app.put('/:name', async (context) => {
     const text = await context.req.text();

@@ -32,8 +32,11 @@ export function createHttpSyncStore(http: HttpClient, path: string): SyncStore {
       }
       const revision = headers.get('etag');
       if (revision === null) {
-        throw new ServiceError('rejected', `${path} answered without an ETag`, { reason: 'noConditionalWrites' });
+        throw text === ''
+          ? new ServiceError('invalidResponse', `${path} answered without a body or an ETag`, { status })
+          : new ServiceError('rejected', `${path} answered without an ETag`, { reason: 'noConditionalWrites' });
       }
+      // An empty or truncated file is returned too, because replacing it needs its revision.
       return { text, revision };
     },
 

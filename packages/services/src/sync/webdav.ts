@@ -9,6 +9,8 @@ import { createHttpSyncStore } from './http-sync-store';
 
 export const WEBDAV_BLOB_PATH = '/media-control-sync.json';
 
+const PROBE_TEXT = '{}';
+
 /** What servers answer for a directory that is missing, read-only or not served by WebDAV. */
 const NOT_WRITABLE_STATUSES = [403, 404, 405, 409, 501];
 
@@ -26,9 +28,9 @@ function refineError(error: ServiceError, { status }: HttpResponse): ServiceErro
     : error;
 }
 
+/** Requires a blob in `store`. */
 async function honoursPreconditions(store: SyncStore): Promise<boolean> {
-  const text = '{}';
-  await store.putBlob({ text });
+  const text = PROBE_TEXT;
   const blob = await store.getBlob();
   return (
     (await store.putBlob({ text })) === 'conflict' &&
@@ -48,13 +50,17 @@ export function createWebDavStore(directoryHttp: HttpClient, credentials: BasicC
     ...createHttpSyncStore(http, WEBDAV_BLOB_PATH),
     async checkConditionalWrites(probeId) {
       const path = `/media-control-probe-${probeId}.json`;
-      const isHonoured = await honoursPreconditions(createHttpSyncStore(http, path));
-      // Sync itself deletes nothing, so an account without that right is usable.
-      await attemptAsync(() => http.sendRequest({ method: 'DELETE', path }));
-      if (!isHonoured) {
-        throw new ServiceError('rejected', 'The server does not honour If-Match and If-None-Match on PUT', {
-          reason: 'noConditionalWrites',
-        });
+      const probeStore = createHttpSyncStore(http, path);
+      await probeStore.putBlob({ text: PROBE_TEXT });
+      try {
+        if (!(await honoursPreconditions(probeStore))) {
+          throw new ServiceError('rejected', 'The server does not honour If-Match and If-None-Match on PUT', {
+            reason: 'noConditionalWrites',
+          });
+        }
+      } finally {
+        // Sync itself deletes nothing, so an account without that right is usable.
+        await attemptAsync(() => http.sendRequest({ method: 'DELETE', path }));
       }
     },
   };

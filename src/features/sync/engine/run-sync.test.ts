@@ -44,8 +44,11 @@ test('a reinstalled app receives nothing with the key that the secure store has 
   expect(listServiceNames(reinstalledPhone)).toEqual(['Anime']);
 });
 
-test('setup refuses a server that ignores preconditions, and uploads nothing', async () => {
-  const { httpTransport, server } = createWebDavNetwork({ honoursPreconditions: false });
+test.each([
+  ['ignores preconditions', { honoursPreconditions: false }],
+  ['sends no ETag', { sendsEtags: false }],
+])('setup refuses a server that %s, and leaves no file', async (_title, serverOptions) => {
+  const { httpTransport, server } = createWebDavNetwork(serverOptions);
   const phone = await startDevice(['Films'], { httpTransport });
 
   await expect(enableSync(phone, SETUP)).rejects.toMatchObject({ details: { reason: 'noConditionalWrites' } });
@@ -74,13 +77,40 @@ test('after the blob is replaced, another device rejoins with its own services',
   expect(listServiceNames(phone)).toEqual(['Anime', 'Films']);
 });
 
-test('a damaged blob is not overwritten', async () => {
-  const { server, phone, takeRequestMethods } = await startSyncedPhone();
-  server.files.set(WEBDAV_BLOB_PATH, { text: '{"format":"media-control-backup"', etag: '"1"' });
+describe.each([
+  { name: 'an empty blob', text: '', expectedKind: 'foreignFile' },
+  { name: 'a truncated blob', text: '{"format":"media-control-backup"', expectedKind: 'damaged' },
+])('$name', ({ text, expectedKind }) => {
+  const blob = { text, etag: '"1"' };
 
-  await expect(runSync(phone)).rejects.toMatchObject({ kind: 'damaged' });
+  test('is not overwritten by a sync', async () => {
+    const { server, phone, takeRequestMethods } = await startSyncedPhone();
+    server.files.set(WEBDAV_BLOB_PATH, blob);
 
-  expect(takeRequestMethods()).toEqual(['GET']);
+    await expect(runSync(phone)).rejects.toMatchObject({ kind: expectedKind });
+
+    expect(takeRequestMethods()).toEqual(['GET']);
+  });
+
+  test('is not overwritten by setup', async () => {
+    const { httpTransport, server } = createWebDavNetwork();
+    server.files.set(WEBDAV_BLOB_PATH, blob);
+    const phone = await startDevice(['Films'], { httpTransport });
+
+    await expect(enableSync(phone, SETUP)).rejects.toMatchObject({ kind: expectedKind });
+
+    expect(server.files.get(WEBDAV_BLOB_PATH)).toBe(blob);
+  });
+
+  test('is replaced when the user chooses that', async () => {
+    const { httpTransport, server } = createWebDavNetwork();
+    server.files.set(WEBDAV_BLOB_PATH, blob);
+    const phone = await startDevice(['Films'], { httpTransport });
+
+    await enableSync(phone, { ...SETUP, replacesBlob: true });
+
+    expect(server.files.get(WEBDAV_BLOB_PATH)?.text).toContain('ciphertext');
+  });
 });
 
 test('a refused password is sent only once', async () => {
