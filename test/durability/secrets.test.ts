@@ -5,7 +5,8 @@ import { omit } from 'es-toolkit/object/omit';
 import { saveService } from '@/connections/service-actions';
 import { readServiceSecrets } from '@/connections/service-secrets';
 
-import { createHealthyTransport, SERVICE_VARIANTS, type ServiceVariant } from '../adapters/faults/healthy-servers';
+import { SERVICE_CLIENTS, type ServiceClient } from '../adapters/faults/clients';
+import { createHealthyTransport } from '../adapters/faults/healthy-servers';
 import { createServiceDraft } from '../connected-platform';
 import { createFakePlatform } from '../fakes/create-fake-platform';
 import { getServiceAt, startTestRuntime } from '../start-test-runtime';
@@ -20,7 +21,7 @@ const PROXY_SECRET = 'proxy+header/secret';
 /** A session can be a cookie or JSON. The viewer id in that of a media server is no secret. */
 const SESSION_TOKEN_PATTERN = /(?<![\w-]|"defaultViewerId":")[\w-]{16,}/g;
 /** SSH has no query. `runEveryFeature` covers its secrets. */
-const HTTP_VARIANTS = SERVICE_VARIANTS.filter(({ type }) => type !== 'ssh');
+const HTTP_CLIENTS = SERVICE_CLIENTS.filter(({ type }) => type !== 'ssh');
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -30,7 +31,7 @@ const echoRequest: HttpTransport = async (request) => {
   return Response.json({ message, error: message }, { status: 500 });
 };
 
-async function connectService({ type, createServer }: ServiceVariant) {
+async function connectService({ type, createServer }: ServiceClient) {
   const server = await createServer();
   const httpTransport = jest.fn(createHealthyTransport(server));
   const platform = createFakePlatform({ httpTransport });
@@ -62,10 +63,10 @@ test.each([
   expect(findLeakedSecrets(['p@ss/word-1234'])).toHaveLength(1);
 });
 
-test.each(HTTP_VARIANTS)(
+test.each(HTTP_CLIENTS)(
   'no secret of $name reaches SQLite, the console or an error',
-  async (variant) => {
-    const { runtime, httpTransport, listSecrets, findLeakedSecrets } = await connectService(variant);
+  async (client) => {
+    const { runtime, httpTransport, listSecrets, findLeakedSecrets } = await connectService(client);
     const runQueries = await preparePersistedQueries(runtime, getServiceAt(runtime));
 
     const unexpectedErrors = await runQueries();

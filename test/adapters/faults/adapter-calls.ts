@@ -1,31 +1,17 @@
 import type { Capabilities, CapabilityName } from '@media-control/services/model/capabilities';
 import type { CodeSignIn } from '@media-control/services/model/code-sign-in';
-import type { Adapter, AdapterContext, ServiceDefinition } from '@media-control/services/model/service-definition';
+import type { AdapterContext, ServiceDefinition } from '@media-control/services/model/service-definition';
 import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
 import { invariant } from 'es-toolkit/util/invariant';
 
 import { getAdapterMethods } from '@dev/query-service/adapter-methods';
 
+import { type ClientCall, createCall } from './client-call';
 import type { ExampleFactories } from './example-types';
 import { MEDIA_EXAMPLES } from './media-examples';
 import { SERVER_EXAMPLES } from './server-examples';
 
 const EXAMPLE_FACTORIES: ExampleFactories = { ...MEDIA_EXAMPLES, ...SERVER_EXAMPLES };
-
-export interface Connection {
-  context: AdapterContext;
-  adapter: Adapter;
-}
-
-/** `signal` ends a stream. */
-type PerformCall = (connection: Connection, signal: AbortSignal) => unknown;
-
-export interface AdapterCall {
-  /** Such as "downloadClient.pauseDownload". */
-  name: string;
-  /** Looks up the call's argument on a healthy connection. */
-  prepareCall: (connection: Connection) => Promise<PerformCall>;
-}
 
 async function createExamples<Name extends CapabilityName>(
   capabilityName: Name,
@@ -37,16 +23,24 @@ async function createExamples<Name extends CapabilityName>(
 }
 
 /** Leaves out the optional methods that the adapter lacks. */
-async function listCapabilityCalls(adapter: Adapter, capabilityName: CapabilityName): Promise<AdapterCall[]> {
-  const methods = getAdapterMethods(adapter, [capabilityName]);
-  return [...(await createExamples(capabilityName, adapter[capabilityName])).keys()]
-    .filter((name) => methods.has(name))
+async function listCapabilityCalls(
+  definition: ServiceDefinition,
+  healthyContext: AdapterContext,
+  capabilityName: CapabilityName,
+): Promise<ClientCall[]> {
+  const getMethod = (context: AdapterContext, name: string) =>
+    getAdapterMethods(definition.createAdapter(context), [capabilityName]).get(name);
+  const fetchExamples = (context: AdapterContext) =>
+    createExamples(capabilityName, definition.createAdapter(context)[capabilityName]);
+
+  const examples = await fetchExamples(healthyContext);
+  return [...examples.keys()]
+    .filter((name) => getMethod(healthyContext, name) !== undefined)
     .map((name) => ({
       name,
-      async prepareCall(healthyConnection) {
-        const options = (await createExamples(capabilityName, healthyConnection.adapter[capabilityName])).get(name);
-        return (connection, signal) =>
-          getAdapterMethods(connection.adapter, [capabilityName]).get(name)?.({ ...options, signal });
+      async prepareCall(preparationContext) {
+        const options = (await fetchExamples(preparationContext)).get(name);
+        return (context, signal) => getMethod(context, name)?.({ ...options, signal });
       },
     }));
 }
@@ -56,17 +50,16 @@ async function signInWithCode(codeSignIn: CodeSignIn, context: AdapterContext): 
   return (await codeSignIn.startChallenge(http, context.device)).pollToken();
 }
 
-function createCall(name: string, performCall: PerformCall): AdapterCall {
-  return { name, prepareCall: async () => performCall };
-}
-
 /** Lists everything that the app can call on a service. */
-export async function listAdapterCalls(definition: ServiceDefinition, adapter: Adapter): Promise<AdapterCall[]> {
-  const { codeSignIn } = definition;
+export async function listAdapterCalls(
+  definition: ServiceDefinition,
+  healthyContext: AdapterContext,
+): Promise<ClientCall[]> {
+  const { codeSignIn, capabilities } = definition;
   return [
-    createCall('probeIdentity', ({ context }) => definition.probeIdentity(context.http)),
-    createCall('testConnection', (connection) => connection.adapter.testConnection()),
-    ...(codeSignIn ? [createCall('codeSignIn', ({ context }) => signInWithCode(codeSignIn, context))] : []),
-    ...(await flatMapAsync(definition.capabilities, (capabilityName) => listCapabilityCalls(adapter, capabilityName))),
+    createCall('probeIdentity', ({ http }) => definition.probeIdentity(http)),
+    createCall('testConnection', (context) => definition.createAdapter(context).testConnection()),
+    ...(codeSignIn ? [createCall('codeSignIn', (context) => signInWithCode(codeSignIn, context))] : []),
+    ...(await flatMapAsync(capabilities, (name) => listCapabilityCalls(definition, healthyContext, name))),
   ];
 }

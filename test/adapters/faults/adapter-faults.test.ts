@@ -2,8 +2,14 @@ import { LONG_TIMEOUT_MS } from '@media-control/services/http/http-client';
 import { TASK_TIMEOUT_MS } from '@media-control/services/http/poll-task';
 import { MAX_RESPONSE_BYTES } from '@media-control/services/http/response-body';
 
-import { describeExchange, hasExpectedOutcome, isWrite } from './expected-outcomes';
-import { SERVICE_VARIANTS } from './healthy-servers';
+import { CLIENTS } from './clients';
+import {
+  describeExchange,
+  hasAcceptedEmptyBody,
+  hasExpectedOutcome,
+  isWrite,
+  listStatusOnlyPatterns,
+} from './expected-outcomes';
 import { type CallReport, runAllTrials, type Trial } from './run-trials';
 
 /** These wait for a task on the server, or for its drives to spin up. */
@@ -25,7 +31,7 @@ function isSuccessfulWrite(trial: Trial, faultName: string): boolean {
   return isWrite(trial) && trial.fault.name === faultName && trial.outcome === 'success';
 }
 
-describe.each(SERVICE_VARIANTS)('$name', (variant) => {
+describe.each(CLIENTS)('$name', (client) => {
   let reports: CallReport[];
 
   function describeTrials(predicate: (trial: Trial) => boolean): string[] {
@@ -35,7 +41,7 @@ describe.each(SERVICE_VARIANTS)('$name', (variant) => {
   }
 
   beforeAll(async () => {
-    reports = await runAllTrials(variant);
+    reports = await runAllTrials(client);
   });
 
   test('every example that reaches the server succeeds without a fault', () => {
@@ -48,7 +54,15 @@ describe.each(SERVICE_VARIANTS)('$name', (variant) => {
   });
 
   test("every fault gives a ServiceError of the fault's kind", () => {
-    expect(describeTrials((trial) => !hasExpectedOutcome(variant.type, trial))).toEqual([]);
+    expect(describeTrials((trial) => !hasExpectedOutcome(client.type, trial))).toEqual([]);
+  });
+
+  test('every status-only write succeeds on an empty body', () => {
+    const unmatchedPatterns = listStatusOnlyPatterns(client.type).filter(
+      (pattern) => describeTrials((trial) => hasAcceptedEmptyBody(trial, pattern)).length === 0,
+    );
+
+    expect(unmatchedPatterns).toEqual([]);
   });
 
   test.each(['HTML page', 'status 500'])('no write succeeds on the fault "%s"', (faultName) => {

@@ -1,7 +1,7 @@
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
 import type { Credentials } from '@media-control/services/model/service-definition';
-import { SERVICE_DEFINITIONS, type ServiceType } from '@media-control/services/registry';
+import type { ServiceType } from '@media-control/services/registry';
 import { remove } from 'es-toolkit/array/remove';
 import { Hono } from 'hono';
 
@@ -54,13 +54,7 @@ export interface HealthyServer extends FakeServer {
   publicServers?: Record<string, FakeServer>;
 }
 
-type CreateServer = () => HealthyServer | Promise<HealthyServer>;
-
-export interface ServiceVariant {
-  name: string;
-  type: ServiceType;
-  createServer: CreateServer;
-}
+export type CreateServer = () => HealthyServer | Promise<HealthyServer>;
 
 const ALEX_ACCOUNT = { username: 'alex', password: 'alex-password' };
 const ALEX_EMAIL_ACCOUNT = { ...ALEX_ACCOUNT, username: 'alex@example.com' };
@@ -101,7 +95,7 @@ async function createCompanion(): Promise<HealthyServer> {
 }
 
 /** Where a service has a sign-in with a session, its fake's credentials use that one. */
-const SERVER_FACTORIES: Record<ServiceType, CreateServer> = {
+export const SERVER_FACTORIES: Record<ServiceType, CreateServer> = {
   jellyfin: () => ({ ...createFakeStack().services.jellyfin, credentials: ALEX_ACCOUNT }),
   plex: createPlex,
   emby: () => ({ ...createFakeEmby(createFakeStack().state), credentials: ALEX_ACCOUNT }),
@@ -149,12 +143,6 @@ const SERVER_FACTORIES: Record<ServiceType, CreateServer> = {
   opnsense: createFakeOpnsense,
   tailscale: createFakeTailscale,
 };
-
-export const SERVICE_VARIANTS: ServiceVariant[] = [
-  ...SERVICE_DEFINITIONS.map(({ type }) => ({ name: type, type, createServer: SERVER_FACTORIES[type] })),
-  // A key uses another API than an account does.
-  { name: 'unifi with an API key', type: 'unifi', createServer: createFakeUnifi },
-];
 
 /** `server` answers at every origin that is not one of its `publicServers`. */
 export function createHealthyTransport(server: HealthyServer): HttpTransport {

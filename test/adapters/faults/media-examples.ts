@@ -73,6 +73,9 @@ export const MEDIA_EXAMPLES = {
       deleteAccount: account,
     };
   },
+  async accessControl(accessControl) {
+    return { listAccounts: {}, revokeAccess: { accountId: getFirstItem(await accessControl.listAccounts()).id } };
+  },
   downloadTracker: createTrackerExamples,
   async libraryManager(manager) {
     const title = getFirstItem(await manager.listTitles());

@@ -1,16 +1,15 @@
 import { createHttpClient } from '@media-control/services/http/http-client';
 import type { HttpTransport } from '@media-control/services/http/http-transport';
 import { createMemorySessionStore } from '@media-control/services/http/session';
-import type { AdapterContext, ServiceDefinition } from '@media-control/services/model/service-definition';
-import { getServiceDefinition } from '@media-control/services/registry';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
-import { type AdapterCall, type Connection, listAdapterCalls } from './adapter-calls';
+import type { ClientCall, ClientContext } from './client-call';
+import type { Client } from './clients';
 import { createFaultInjector, type FaultInjector, type Protocol } from './fault-injector';
 import { FAULTS } from './faults';
 import { createFaultyHttpTransport } from './faulty-http-transport';
 import { createFaultySocketTransport, createFaultyTcpTransport } from './faulty-socket-transports';
-import { createHealthyTransport, type HealthyServer, type ServiceVariant } from './healthy-servers';
+import { createHealthyTransport, type HealthyServer } from './healthy-servers';
 import { createResponseCache } from './response-cache';
 import { type CallResult, runCall } from './run-call';
 
@@ -34,14 +33,14 @@ export interface CallReport {
   trials: Trial[];
 }
 
-function connectAdapter(
-  definition: ServiceDefinition,
+function createClientContext(
   server: HealthyServer,
   healthyTransport: HttpTransport = createHealthyTransport(server),
   injector = createFaultInjector(),
-): Connection {
+): ClientContext {
   const transport = createFaultyHttpTransport(healthyTransport, injector);
-  const context: AdapterContext = {
+  return {
+    transport,
     serviceId: 'service-1',
     http: createHttpClient({
       baseUrl: 'https://service.test',
@@ -54,16 +53,15 @@ function connectAdapter(
     sessionStore: createMemorySessionStore(),
     device: { id: 'device-1', name: 'Phone', appVersion: '1.2.3' },
   };
-  return { context, adapter: definition.createAdapter(context) };
 }
 
-async function runTrials(definition: ServiceDefinition, server: HealthyServer, call: AdapterCall): Promise<CallReport> {
-  const performCall = await call.prepareCall(connectAdapter(definition, server));
+async function runTrials(server: HealthyServer, call: ClientCall): Promise<CallReport> {
+  const performCall = await call.prepareCall(createClientContext(server));
   const createCachedTransport = createResponseCache(createHealthyTransport(server));
 
   function runWithInjector(injector: FaultInjector, timeoutMs: number): Promise<CallResult> {
-    const connection = connectAdapter(definition, server, createCachedTransport(), injector);
-    return runCall((signal) => performCall(connection, signal), injector, timeoutMs);
+    const context = createClientContext(server, createCachedTransport(), injector);
+    return runCall((signal) => performCall(context, signal), injector, timeoutMs);
   }
 
   const healthyInjector = createFaultInjector();
@@ -93,15 +91,14 @@ async function runTrials(definition: ServiceDefinition, server: HealthyServer, c
 }
 
 /**
- * Runs each call of the service against its healthy fake, and then once for each fault at each of the call's exchanges.
- * Every run has a new adapter, so the exchanges include the sign-in. Requires fake timers.
+ * Runs each call of the client against its healthy fake, and then once for each fault at each of the call's exchanges.
+ * Every run starts without a session, so the exchanges include the sign-in. Requires fake timers.
  */
-export async function runAllTrials({ type, createServer }: ServiceVariant): Promise<CallReport[]> {
-  const definition = getServiceDefinition(type);
-  const { adapter } = connectAdapter(definition, await createServer());
+export async function runAllTrials({ createServer, listCalls }: Client): Promise<CallReport[]> {
+  const calls = await listCalls(createClientContext(await createServer()));
   const reports: CallReport[] = [];
-  for (const call of await listAdapterCalls(definition, adapter)) {
-    reports.push(await runTrials(definition, await createServer(), call));
+  for (const call of calls) {
+    reports.push(await runTrials(await createServer(), call));
   }
   return reports;
 }
