@@ -141,6 +141,17 @@ describe('when the network changes', () => {
     expect(getStreamUrl().href).toBe(href);
   });
 
+  test('stops streaming from the local address on a network that is not confirmed', async () => {
+    const { platform, session, setReachable, videoPlayer } = await startPlayback();
+
+    setReachable(REMOTE_ORIGIN, false);
+    platform.setNetwork({ type: 'lan', name: 'Cafe' });
+    await flushRequests();
+
+    expect(videoPlayer.getMedia()).toBeUndefined();
+    expect(session.store.getState().error?.details.reason).toBe('unconfirmedNetwork');
+  });
+
   test('resumes by itself after an outage', async () => {
     const { session, runtime, setReachable, videoPlayer, playUntil, emitEvent } = await startPlayback();
     await playUntil(420);

@@ -1,4 +1,4 @@
-import { hasErrorKind } from '@media-control/services/http/service-error';
+import { hasErrorKind, type ServiceError } from '@media-control/services/http/service-error';
 import { compact } from 'es-toolkit/array/compact';
 import { debounce } from 'es-toolkit/function/debounce';
 
@@ -14,6 +14,11 @@ import { getCountdownEndSec } from './timeline';
 
 // After a network change the remote route is active until the local probe answers, even at home.
 const ROUTE_DEBOUNCE_MS = 1_000;
+
+function isUntrustedHostError(error: ServiceError | undefined): boolean {
+  const reason = error?.details.reason;
+  return reason === 'unconfirmedNetwork' || reason === 'otherInstance';
+}
 
 /** Applies the events of the players and of the connection to the session. Returns the function that unsubscribes. */
 export function subscribeToSessionEvents(
@@ -114,6 +119,11 @@ export function subscribeToSessionEvents(
   }, ROUTE_DEBOUNCE_MS);
 
   function handleRuntimeChange(state: RuntimeState, previousState: RuntimeState): void {
+    const error = state.connectionSnapshots[service.id]?.summary.error;
+    // The player would keep sending the stream's credential to that host.
+    if (isUntrustedHostError(error) && loader.hasStream() && store.getState().output.kind !== 'chromecast') {
+      loader.failStream(error);
+    }
     if (selectDeviceEndpoint(state, service.id)?.baseUrl !== selectDeviceEndpoint(previousState, service.id)?.baseUrl) {
       handleRouteChange();
     }
