@@ -90,6 +90,12 @@ test.each([
   expect(createTestI18n({ locale: 'en', timeZone: 'UTC', ...settings }).formatTime(EVENING_MS)).toMatch(expected);
 });
 
+test('formatTime pads the hour on a 24-hour clock', () => {
+  const { formatTime } = createTestI18n({ timeZone: 'UTC', uses24HourClock: true });
+
+  expect(formatTime(Date.parse('2027-01-09T02:00Z'))).toBe('02:00');
+});
+
 test('formatDate shows the day of an instant in the local time zone', () => {
   const { formatDate } = createTestI18n({ timeZone: 'Pacific/Auckland' });
 
@@ -109,8 +115,8 @@ describe('formatCalendarDate', () => {
 });
 
 test.each([
-  { i18n: english, expected: 'S2 E3' },
-  { i18n: spanish, expected: 'T2 E3' },
+  { i18n: english, expected: 'S2\u00A0E3' },
+  { i18n: spanish, expected: 'T2\u00A0E3' },
 ])('formatEpisodeNumber formats season 2, episode 3 as $expected', ({ i18n, expected }) => {
   expect(i18n.formatEpisodeNumber(2, 3)).toBe(expected);
 });

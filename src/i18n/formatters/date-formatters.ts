@@ -48,7 +48,7 @@ function getHourCycle(uses24HourClock: boolean | undefined): Intl.DateTimeFormat
 
 export function createDateFormatters({ languageTag, timeZone, uses24HourClock }: DateSettings): DateFormatters {
   const timeFormatter = new Intl.DateTimeFormat(languageTag, {
-    hour: 'numeric',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: getHourCycle(uses24HourClock),
     timeZone,

@@ -40,10 +40,10 @@ export const unitMessages = defineMessages({
   },
   'units.timeLeft': { en: '{duration} left', fr: 'Encore {duration}', es: 'Quedan {duration}', de: 'Noch {duration}' },
   'units.episodeNumber': {
-    en: 'S{seasonNumber} E{episodeNumber}',
-    fr: 'S{seasonNumber} É{episodeNumber}',
-    es: 'T{seasonNumber} E{episodeNumber}',
-    de: 'S{seasonNumber} F{episodeNumber}',
+    en: 'S{seasonNumber}\u00A0E{episodeNumber}',
+    fr: 'S{seasonNumber}\u00A0É{episodeNumber}',
+    es: 'T{seasonNumber}\u00A0E{episodeNumber}',
+    de: 'S{seasonNumber}\u00A0F{episodeNumber}',
   },
   'units.justNow': { en: 'just now', fr: 'à l’instant', es: 'hace un momento', de: 'gerade eben' },
   'units.minutesAgo': {

@@ -8,7 +8,7 @@ const NOW_MS = new Date(2027, 0, 9, 23, 30).getTime();
 
 test.each([
   ['Today · Digital', createMovieEntry({ kind: 'digital', date: '2027-01-09' })],
-  ['Tomorrow · S2 E6', createEpisodeEntry({ airsAtMs: new Date(2027, 0, 10, 0, 30).getTime() })],
+  ['Tomorrow · S2\u00A0E6', createEpisodeEntry({ airsAtMs: new Date(2027, 0, 10, 0, 30).getTime() })],
   ['11 Jan · Cinema', createMovieEntry({ kind: 'cinema', date: '2027-01-11' })],
 ])('formats "%s"', (expectedDetails, entry) => {
   expect(formatUpcomingDetails(entry, NOW_MS, i18n)).toBe(expectedDetails);

@@ -9,8 +9,12 @@ const LONG_NAME = 'The Long Way Round the Rings';
 
 test.each([
   ['a started film', { durationSec: 6_000, positionSec: 1_680 }, '1\u00A0h 12\u00A0min left'],
-  ['a started episode', { episode, durationSec: 3_000, positionSec: 1_740 }, 'S2 E3 · Nightside · 21\u00A0min left'],
-  ['a long episode name', { episode: { ...episode, name: LONG_NAME }, durationSec: 3_000 }, 'S2 E3 · 50\u00A0min'],
+  [
+    'a started episode',
+    { episode, durationSec: 3_000, positionSec: 1_740 },
+    'S2\u00A0E3 · Nightside · 21\u00A0min left',
+  ],
+  ['a long episode name', { episode: { ...episode, name: LONG_NAME }, durationSec: 3_000 }, 'S2\u00A0E3 · 50\u00A0min'],
   ['an episode without numbers or a duration', { episode: { name: LONG_NAME } }, LONG_NAME],
 ])('formats the details of %s', (_description, overrides, expectedDetails) => {
   expect(formatPlayableDetails(createPlayableItem(overrides), i18n)).toBe(expectedDetails);
