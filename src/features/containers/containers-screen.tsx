@@ -3,8 +3,6 @@ import ContainerIcon from 'lucide-react-native/icons/container';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { isCompanion } from '@/connections/companion-service';
 import { useRefresh } from '@/connections/queries/use-refresh';
@@ -15,12 +13,14 @@ import { QueryView } from '@/features/service-state/query-view';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from '@/ui/components/controls/icon-button';
+import { SkeletonChips, SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { SplitView } from '@/ui/navigation/split-view';
 
 import { type ContainerEntry, countEntries } from './container-entry';
 import { ContainerPane } from './detail/container-pane';
@@ -80,7 +80,7 @@ function ContainersContent({ service, title, switcher }: CapabilityContentProps)
           />
         }
       />
-      <View style={styles.columns}>
+      <SplitView pane={paneEntry && <ContainerPane key={paneEntry.key} service={service} entry={paneEntry} />}>
         <ContainerList
           // A new list starts at the top, where the search field appears.
           key={String(isSearching)}
@@ -101,8 +101,7 @@ function ContainersContent({ service, title, switcher }: CapabilityContentProps)
             </>
           }
         />
-        {paneEntry && <ContainerPane key={paneEntry.key} service={service} entry={paneEntry} />}
-      </View>
+      </SplitView>
     </UsageProvider>
   );
 }
@@ -112,36 +111,35 @@ type InventoryPlaceholderProps = Pick<ContainerEntries, 'result'> & Omit<Capabil
 function InventoryPlaceholder({ result, title, switcher }: InventoryPlaceholderProps): ReactNode {
   const { formatMessage } = useI18n();
   const { refreshQueries } = useRefresh();
-  const hasDetailPane = useHasDetailPane();
 
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={result.service.name} />
-      <View style={styles.columns}>
-        <View style={styles.list}>
-          <ScrollScreen width="full" onRefresh={refreshQueries}>
-            {switcher}
-            <QueryView result={result} skeleton={<ListSkeleton leading="none" rowCount={8} />}>
-              {() => (
-                <>
-                  <InventoryBanner result={result} />
-                  <StateMessage
-                    icon={ContainerIcon}
-                    title={formatMessage('containers.empty.title')}
-                    message={formatMessage('containers.empty.message', { service: result.service.name })}
-                  />
-                </>
-              )}
-            </QueryView>
-          </ScrollScreen>
-        </View>
-        {hasDetailPane && result.isLoading && <DetailPaneSkeleton />}
-      </View>
+      <SplitView pane={result.isLoading && <DetailPaneSkeleton />}>
+        <ScrollScreen width="full" onRefresh={refreshQueries}>
+          {switcher}
+          <QueryView
+            result={result}
+            skeleton={
+              <ListSkeleton leading="none" rowCount={7}>
+                <SkeletonChips />
+                <SkeletonHeading />
+              </ListSkeleton>
+            }
+          >
+            {() => (
+              <>
+                <InventoryBanner result={result} />
+                <StateMessage
+                  icon={ContainerIcon}
+                  title={formatMessage('containers.empty.title')}
+                  message={formatMessage('containers.empty.message', { service: result.service.name })}
+                />
+              </>
+            )}
+          </QueryView>
+        </ScrollScreen>
+      </SplitView>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  list: { flex: 1 },
-});

@@ -66,7 +66,7 @@ function ServerDashboard({ service }: Pick<CapabilityContentProps, 'service'>): 
         }
         secondary={
           <>
-            {breakdownResult.isLoading && <ListSkeleton leading="none" />}
+            {breakdownResult.isLoading && <ListSkeleton leading="none" rowCount={7} />}
             {breakdownResult.data && <TopDomains kind="blocked" domains={breakdownResult.data.topBlockedDomains} />}
             {breakdownResult.data && <TopDomains kind="allowed" domains={breakdownResult.data.topAllowedDomains} />}
           </>

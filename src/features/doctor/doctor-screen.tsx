@@ -2,6 +2,7 @@ import { type QueryStatus, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { downloadsQuery } from '@/connections/queries/download-client-queries';
 import { indexersQuery } from '@/connections/queries/indexer-manager-queries';
@@ -15,7 +16,7 @@ import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Columns } from '@/ui/components/layout/columns';
-import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 
@@ -24,8 +25,11 @@ import { useActiveFindings } from './findings/use-findings';
 import { CheckedServices } from './list/checked-services';
 import { FindingHistory } from './list/finding-history';
 import { FindingList } from './list/finding-list';
+import { FindingSkeleton } from './list/finding-skeleton';
 
 const CHECK_INTERVAL_MS = 60_000;
+/** Centres the outcome in its column, which is otherwise only as high as its content. */
+const OUTCOME_COLUMN_HEIGHT = 600;
 
 /** Checks on opening, on pull to refresh, and once a minute while the screen has focus. */
 function useStackCheck(): QueryStatus {
@@ -44,21 +48,25 @@ function CheckResult({ results }: { results: ServiceResult<unknown>[] }): ReactN
   const { formatMessage } = useI18n();
   const checkStatus = useStackCheck();
   const findings = useActiveFindings();
+  const hasColumns = useHasColumns();
 
   if (findings.length > 0) {
     return <FindingList findings={findings} />;
   }
   if (checkStatus === 'pending') {
-    return <ListSkeleton rowCount={2} hasProgressBar />;
+    return <FindingSkeleton />;
   }
   const outcome = checkStatus === 'error' || results.some(({ error }) => error) ? 'incomplete' : 'allClear';
   return (
-    <StateMessage
-      icon={Stethoscope}
-      tone={outcome === 'allClear' ? 'success' : 'neutral'}
-      title={formatMessage(`doctor.${outcome}.title`)}
-      message={formatMessage(`doctor.${outcome}.message`)}
-    />
+    <View style={hasColumns && { minHeight: OUTCOME_COLUMN_HEIGHT }}>
+      {' '}
+      <StateMessage
+        icon={Stethoscope}
+        tone={outcome === 'allClear' ? 'success' : 'neutral'}
+        title={formatMessage(`doctor.${outcome}.title`)}
+        message={formatMessage(`doctor.${outcome}.message`)}
+      />
+    </View>
   );
 }
 

@@ -51,14 +51,16 @@ export function HostCard({ section, service }: TileProps): ReactNode {
   return (
     <Pressable style={styles.pressable} onPress={() => router.push(getSectionHref({ section, service }))}>
       <Card style={styles.content}>
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text variant="headline">{host.name}</Text>
-            <Text variant="caption" color="textSecondary" isTabular>
-              {describeHost(host, i18n) || service.name}
+        <View>
+          <View style={styles.header}>
+            <Text variant="headline" style={styles.name}>
+              {host.name}
             </Text>
+            <RouteBadge service={service} />
           </View>
-          <RouteBadge service={service} />
+          <Text variant="caption" color="textSecondary" isTabular>
+            {describeHost(host, i18n) || service.name}
+          </Text>
         </View>
         <HostTrends service={service} host={host} />
       </Card>
@@ -115,6 +117,6 @@ const styles = StyleSheet.create((theme) => ({
   pressable: { borderRadius: theme.radii.card },
   content: { gap: theme.spacing.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   figure: { marginBottom: theme.spacing.xs },
 }));

@@ -13,6 +13,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Card } from '@/ui/components/layout/card';
 import { Grid } from '@/ui/components/layout/grid';
@@ -108,7 +109,11 @@ function ChartGrid({ children }: { children: ReactNode }): ReactNode {
 
 function HostSkeleton(): ReactNode {
   return (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
+      <SkeletonHeading />
+      <Card>
+        <SkeletonBlock width="60%" height={34} radius="thumbnail" />
+      </Card>
       <ChartGrid>
         {range(4).map((index) => (
           <Card key={index} style={styles.skeletonCard}>
@@ -123,5 +128,6 @@ function HostSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  skeleton: { gap: theme.spacing.md },
   skeletonCard: { gap: theme.spacing.lg },
 }));

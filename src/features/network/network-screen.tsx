@@ -8,6 +8,7 @@ import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
+import { SkeletonChips, SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SearchField } from '@/ui/components/fields/search-field';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
@@ -48,7 +49,7 @@ function NetworkContent({ service, title, switcher }: CapabilityContentProps): R
           <>
             {switcher}
             {result.data && <ServiceBanner results={[result]} />}
-            {hasDevices && (
+            {(hasDevices || result.isLoading) && (
               <SearchField placeholder={formatMessage('network.search')} value={query} onChangeText={setQuery} />
             )}
             {hasDevices && <FilterChips devices={devices} value={filter} onChange={setFilter} />}
@@ -57,7 +58,12 @@ function NetworkContent({ service, title, switcher }: CapabilityContentProps): R
         empty={
           <QueryView
             result={result}
-            skeleton={<ListSkeleton leading="tile" rowCount={8} />}
+            skeleton={
+              <ListSkeleton leading="tile" rowCount={6}>
+                <SkeletonChips />
+                <SkeletonHeading />
+              </ListSkeleton>
+            }
             empty={<NoDevicesMessage serviceName={service.name} />}
           >
             {() => (

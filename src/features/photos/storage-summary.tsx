@@ -17,7 +17,8 @@ export function StorageSummary({ result: { data, isLoading } }: { result: Servic
     return (
       isLoading && (
         <Skeleton style={styles.summary}>
-          <SkeletonBlock width="100%" height={30} />
+          <SkeletonBlock width="30%" height={18} />
+          <SkeletonBlock height={4} />
         </Skeleton>
       )
     );

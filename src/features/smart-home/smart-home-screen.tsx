@@ -7,6 +7,8 @@ import { useServiceQuery } from '@/connections/queries/use-service-query';
 import { type CapabilityContentProps, CapabilityScreen } from '@/features/command-centre/capability-screen';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { SkeletonChips, SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
+import { Card } from '@/ui/components/layout/card';
 import { Grid } from '@/ui/components/layout/grid';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
@@ -44,16 +46,23 @@ function RoomSkeleton(): ReactNode {
 
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width={240} height={36} />
-      <SkeletonBlock width={120} height={20} />
+      <SkeletonChips />
+      <SkeletonHeading />
       <Grid columnCount={wideCardCount}>
         {range(wideCardCount).map((index) => (
-          <SkeletonBlock key={index} height={124} radius="card" />
+          <Card key={index} style={styles.skeleton}>
+            <SkeletonBlock width={34} height={34} radius="poster" />
+            <SkeletonBlock height={44} radius="backdrop" />
+          </Card>
         ))}
       </Grid>
       <Grid columnCount={columnCount}>
         {range(2 * columnCount).map((index) => (
-          <SkeletonBlock key={index} height={116} radius="card" />
+          <Card key={index} style={styles.skeleton}>
+            <SkeletonBlock width={34} height={34} radius="poster" />
+            <SkeletonBlock width="75%" height={14} />
+            <SkeletonBlock width="30%" height={10} />
+          </Card>
         ))}
       </Grid>
     </Skeleton>

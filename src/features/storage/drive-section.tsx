@@ -2,6 +2,8 @@ import type { Drive } from '@media-control/services/model/storage-host';
 import { useRouter } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import { QueryView } from '@/features/service-state/query-view';
@@ -54,7 +56,7 @@ export function DriveSection({ result, paneDriveId }: DriveSectionProps): ReactN
         }
       >
         {(drives) => (
-          <>
+          <View style={styles.cards}>
             <ListGroup>
               {drives.map((drive) => (
                 <DriveRow
@@ -66,9 +68,13 @@ export function DriveSection({ result, paneDriveId }: DriveSectionProps): ReactN
               ))}
             </ListGroup>
             {drives.some(({ isMeasuredOnDemand }) => isMeasuredOnDemand) && <SleepingDrivesNotice service={service} />}
-          </>
+          </View>
         )}
       </QueryView>
     </Section>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  cards: { gap: theme.spacing.md },
+}));

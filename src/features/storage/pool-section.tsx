@@ -1,5 +1,6 @@
 import type { Pool } from '@media-control/services/model/storage-host';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
@@ -18,7 +19,13 @@ export function PoolSection({ result }: { result: ServiceResult<Pool[]> }): Reac
   return (
     <Section title={formatMessage('storage.pools')}>
       <QueryView result={result} errorLayout="notice" skeleton={<PoolSkeleton />}>
-        {(pools) => sortPoolsBySize(pools).map((pool) => <PoolCard key={pool.id} pool={pool} />)}
+        {(pools) => (
+          <View style={styles.cards}>
+            {sortPoolsBySize(pools).map((pool) => (
+              <PoolCard key={pool.id} pool={pool} />
+            ))}
+          </View>
+        )}
       </QueryView>
     </Section>
   );
@@ -38,5 +45,6 @@ function PoolSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  cards: { gap: theme.spacing.md },
   skeleton: { gap: theme.spacing.lg },
 }));

@@ -2,8 +2,6 @@ import type { Drive, Pool } from '@media-control/services/model/storage-host';
 import { useLocalSearchParams } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { useRefresh } from '@/connections/queries/use-refresh';
 import { type ServiceResult, useServiceQuery } from '@/connections/queries/use-service-query';
@@ -17,6 +15,7 @@ import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { SplitView } from '@/ui/navigation/split-view';
 
 import { hasHealthProblem } from './describe-storage';
 import { DrivePane } from './drive-pane';
@@ -41,7 +40,6 @@ function StorageContent({ service, title, switcher }: CapabilityContentProps): R
   const target = { service, parameters: {} };
   const pools = useServiceQuery(poolsQuery, target, { pollIntervalMs: POOL_POLL_INTERVAL_MS });
   const drives = useServiceQuery(drivesQuery, target, { pollIntervalMs: DRIVE_POLL_INTERVAL_MS });
-  const hasDetailPane = useHasDetailPane();
   const paneDrive = usePaneDrive(drives.data);
   const driveCount = drives.data?.length ?? 0;
   const summary = driveCount > 0 ? formatMessage('storage.driveCount', { count: driveCount }) : undefined;
@@ -49,16 +47,16 @@ function StorageContent({ service, title, switcher }: CapabilityContentProps): R
   return (
     <>
       <ScreenHeader variant="topLevel" title={title} subtitle={joinDetails([service.name, summary])} />
-      <View style={styles.columns}>
-        <View style={styles.list}>
-          <ScrollScreen width="full" onRefresh={refreshQueries}>
-            {switcher}
-            <StorageSections pools={pools} drives={drives} paneDriveId={paneDrive?.id} />
-          </ScrollScreen>
-        </View>
-        {paneDrive && <DrivePane key={paneDrive.id} drive={paneDrive} />}
-        {hasDetailPane && drives.isLoading && <DetailPaneSkeleton />}
-      </View>
+      <SplitView
+        pane={
+          paneDrive ? <DrivePane key={paneDrive.id} drive={paneDrive} /> : drives.isLoading && <DetailPaneSkeleton />
+        }
+      >
+        <ScrollScreen width="full" onRefresh={refreshQueries}>
+          {switcher}
+          <StorageSections pools={pools} drives={drives} paneDriveId={paneDrive?.id} />
+        </ScrollScreen>
+      </SplitView>
     </>
   );
 }
@@ -97,8 +95,3 @@ function StorageSections({ pools, drives, paneDriveId }: StorageSectionsProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  list: { flex: 1 },
-});

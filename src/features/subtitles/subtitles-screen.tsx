@@ -16,6 +16,8 @@ import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { DetailPane } from '@/ui/navigation/detail-pane';
+import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { ListScreen } from '@/ui/navigation/list-screen';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -39,6 +41,11 @@ function SubtitlesContent({ service, title, switcher }: CapabilityContentProps):
     { pollIntervalMs: SUBTITLE_POLL_INTERVAL_MS },
   );
   const list = result.data && { ...result.data, subtitles: pages.items };
+  const pane = hasDetailPane && list && list.subtitles.length > 0 && (
+    <DetailPane>
+      <SubtitleFigures list={list} />
+    </DetailPane>
+  );
   // The rows take their posters from the title index.
   useIndexRefresh([]);
 
@@ -49,7 +56,7 @@ function SubtitlesContent({ service, title, switcher }: CapabilityContentProps):
         items={pages.items}
         getKey={({ id }) => id}
         renderRow={(subtitle) => <SubtitleRow service={service} subtitle={subtitle} />}
-        pane={hasDetailPane && list && list.subtitles.length > 0 && <SubtitleFigures list={list} />}
+        pane={result.isLoading ? <DetailPaneSkeleton /> : pane}
         footer={pages.items.length > 0 && <PageFooter pages={pages} skeleton={<ListSkeleton />} empty={null} />}
         onEndReached={pages.loadNextPage}
         onRefresh={refreshQueries}

@@ -15,6 +15,8 @@ import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
+import { DetailPane } from '@/ui/navigation/detail-pane';
+import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { ListScreen } from '@/ui/navigation/list-screen';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
@@ -61,7 +63,7 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
             subtitle={joinDetails([viewerName, deviceName, formatAge(endedAtMs, nowMs)])}
           />
         )}
-        pane={hasPane && activity}
+        pane={hasPane ? <DetailPane>{activity}</DetailPane> : result.isLoading && <DetailPaneSkeleton />}
         footer={
           pages.items.length > 0 && <PageFooter pages={pages} skeleton={<ListSkeleton leading="tile" />} empty={null} />
         }

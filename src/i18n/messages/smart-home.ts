@@ -52,6 +52,12 @@ export const smartHomeMessages = defineMessages({
     es: 'Ningún dispositivo coincide',
     de: 'Keine passenden Geräte',
   },
+  'smartHome.noMatch.action': {
+    en: 'Show all devices',
+    fr: 'Afficher tous les appareils',
+    es: 'Mostrar todos',
+    de: 'Alle Geräte anzeigen',
+  },
   'smartHome.noMatch.message': {
     en: 'Check the spelling, or search for a room.',
     fr: 'Vérifiez l’orthographe ou cherchez une pièce.',

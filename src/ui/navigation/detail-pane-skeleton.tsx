@@ -5,21 +5,26 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Skeleton, SkeletonBlock } from '../components/feedback/skeleton';
 import { ListSkeleton } from '../components/lists/list-skeleton';
 import { DetailPane } from './detail-pane';
+import { useHasDetailPane } from './navigation-metrics';
 
-/** The pane beside a loading list. It is hidden from screen readers, since the list's skeleton announces the state. */
+/** The pane beside a loading list, where it fits. Screen readers get the state from the list's own skeleton. */
 export function DetailPaneSkeleton(): ReactNode {
+  const hasDetailPane = useHasDetailPane();
+
   return (
-    <DetailPane>
-      <View aria-hidden style={styles.content}>
-        <Skeleton style={styles.titles}>
-          <SkeletonBlock width="45%" height={28} radius="thumbnail" />
-          <SkeletonBlock width="65%" height={10} />
-        </Skeleton>
-        <ListSkeleton leading="tile" rowCount={1} />
-        <ListSkeleton leading="none" rowCount={1} hasProgressBar />
-        <ListSkeleton leading="none" rowCount={4} />
-      </View>
-    </DetailPane>
+    hasDetailPane && (
+      <DetailPane>
+        <View aria-hidden style={styles.content}>
+          <Skeleton style={styles.titles}>
+            <SkeletonBlock width="45%" height={28} radius="thumbnail" />
+            <SkeletonBlock width="65%" height={10} />
+          </Skeleton>
+          <ListSkeleton leading="tile" rowCount={1} />
+          <ListSkeleton leading="none" rowCount={1} hasProgressBar />
+          <ListSkeleton leading="none" rowCount={4} />
+        </View>
+      </DetailPane>
+    )
   );
 }
 

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
+import { useConnectionSummary } from '@/connections/use-services';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
 import { Columns } from '@/ui/components/layout/columns';
@@ -58,6 +59,7 @@ function ContainerControls({ service, entry }: ContainerProps): ReactNode {
   const { container, update } = entry;
   const { formatMessage } = useI18n();
   const getButtonAction = useContainerActions(service, container);
+  const isConnected = useConnectionSummary(service.id)?.error === undefined;
 
   return (
     <>
@@ -68,7 +70,7 @@ function ContainerControls({ service, entry }: ContainerProps): ReactNode {
         <Footnote icon={Lock}>{formatMessage('containers.readOnly', { service: service.name })}</Footnote>
       )}
       {update && <UpdateCard service={service} entry={entry} action={getButtonAction('update')} />}
-      {container.state === 'running' && <UsageCard container={container} />}
+      {isConnected && container.state === 'running' && <UsageCard container={container} />}
     </>
   );
 }

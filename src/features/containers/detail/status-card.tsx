@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button, type ButtonAction, type ButtonVariant } from '@/ui/components/controls/button';
 import { ButtonRow } from '@/ui/components/controls/button-row';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 import { describeStatus, getContainerStatus, getLifecycleActions, STATUS_TONES } from '../container-status';
 import { SummaryCard } from './summary-card';
@@ -22,6 +23,7 @@ interface StatusCardProps {
 
 export function StatusCard({ container, getButtonAction }: StatusCardProps): ReactNode {
   const i18n = useI18n();
+  const isNarrow = useIsNarrow();
   const status = getContainerStatus(container);
   const title = i18n.formatMessage(`containers.status.${status}`);
   const description = describeStatus(container, i18n);
@@ -36,9 +38,18 @@ export function StatusCard({ container, getButtonAction }: StatusCardProps): Rea
     >
       {actions.length > 0 && (
         <ButtonRow>
-          {actions.map((action) => (
-            <Button key={action} size="medium" variant={BUTTON_VARIANTS[action]} {...getButtonAction(action)} />
-          ))}
+          {actions.map((action) => {
+            const { icon, ...buttonProps } = getButtonAction(action);
+            return (
+              <Button
+                key={action}
+                {...buttonProps}
+                size="medium"
+                variant={BUTTON_VARIANTS[action]}
+                icon={isNarrow ? undefined : icon}
+              />
+            );
+          })}
         </ButtonRow>
       )}
     </SummaryCard>

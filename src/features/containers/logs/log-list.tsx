@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
 
 import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
@@ -19,6 +20,7 @@ interface LogListProps {
 
 export function LogList({ lines, query, hasTimestamps, isFollowing, onDrag }: LogListProps): ReactNode {
   const { contentContainerStyle, ...scrollProps } = useScreenScrollProps({ width: 'full' });
+  const { colors } = useUnistyles().theme;
   const listRef = useRef<FlashListRef<BufferedLine>>(null);
 
   function revealLastLine(): void {
@@ -33,6 +35,7 @@ export function LogList({ lines, query, hasTimestamps, isFollowing, onDrag }: Lo
     <RecyclingList
       {...scrollProps}
       ref={listRef}
+      style={{ borderTopWidth: 1, borderTopColor: colors.separator }}
       contentContainerStyle={[contentContainerStyle, { paddingBottom: spacing.sm }]}
       data={lines}
       keyExtractor={({ id }) => String(id)}

@@ -1,4 +1,6 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { Finding } from '@/database/schema/findings';
 import { usePosterIndexRefresh } from '@/features/downloads/entries/use-poster-index-refresh';
@@ -18,9 +20,11 @@ export function FindingList({ findings }: { findings: Finding[] }): ReactNode {
 
   return (
     <Section title={formatMessage('doctor.shortcut', { count: findings.length })}>
-      {findings.slice(0, cardCount).map((finding) => (
-        <FindingCard key={finding.id} finding={finding} />
-      ))}
+      <View style={styles.cards}>
+        {findings.slice(0, cardCount).map((finding) => (
+          <FindingCard key={finding.id} finding={finding} />
+        ))}
+      </View>
       {findings.length > cardCount && (
         <Button
           variant="plain"
@@ -31,3 +35,7 @@ export function FindingList({ findings }: { findings: Finding[] }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  cards: { gap: theme.spacing.md },
+}));

@@ -54,6 +54,11 @@ export function RoomList({ service, title, switcher, result, initialSnapshot }: 
   const selectedGroup = groups.find(({ room }) => room.id === roomId);
   const visibleGroups = selectedGroup && !isSearching ? [selectedGroup] : searchGroups(query ?? '');
 
+  function showAllDevices(): void {
+    setQuery(undefined);
+    setRoomId(undefined);
+  }
+
   const header = (
     <View style={styles.header}>
       {switcher}
@@ -102,14 +107,22 @@ export function RoomList({ service, title, switcher, result, initialSnapshot }: 
         getItemType={({ kind }) => kind}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyMessage hasEntities={groups.length > 0} serviceName={service.name} />}
+        ListEmptyComponent={
+          <EmptyMessage hasEntities={groups.length > 0} serviceName={service.name} onShowAll={showAllDevices} />
+        }
         renderItem={({ item }) => <HomeListCell item={item} columnCount={columnCount} controls={controls} />}
       />
     </>
   );
 }
 
-function EmptyMessage({ hasEntities, serviceName }: { hasEntities: boolean; serviceName: string }): ReactNode {
+interface EmptyMessageProps {
+  hasEntities: boolean;
+  serviceName: string;
+  onShowAll: () => void;
+}
+
+function EmptyMessage({ hasEntities, serviceName, onShowAll }: EmptyMessageProps): ReactNode {
   const { formatMessage } = useI18n();
   const cause = hasEntities ? 'noMatch' : 'empty';
   return (
@@ -118,6 +131,7 @@ function EmptyMessage({ hasEntities, serviceName }: { hasEntities: boolean; serv
       icon={hasEntities ? SearchX : Lamp}
       title={formatMessage(`smartHome.${cause}.title`)}
       message={formatMessage(`smartHome.${cause}.message`, { service: serviceName })}
+      action={hasEntities ? { label: formatMessage('smartHome.noMatch.action'), onPress: onShowAll } : undefined}
     />
   );
 }

@@ -10,15 +10,19 @@ interface ListSkeletonProps {
   rowCount?: number;
   leading?: 'poster' | 'tile' | 'none';
   hasProgressBar?: boolean;
+  /** The placeholders of what is above the rows. */
+  children?: ReactNode;
 }
 
 export function ListSkeleton({
   rowCount = 3,
   leading = 'poster',
   hasProgressBar = false,
+  children,
 }: ListSkeletonProps): ReactNode {
   return (
-    <Skeleton>
+    <Skeleton style={styles.blocks}>
+      {children}
       <ListGroup>
         {range(rowCount).map((rowIndex) => (
           <View key={rowIndex} style={styles.row}>
@@ -37,6 +41,7 @@ export function ListSkeleton({
 }
 
 const styles = StyleSheet.create((theme) => ({
+  blocks: { gap: theme.spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

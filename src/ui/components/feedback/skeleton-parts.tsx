@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { SkeletonBlock } from './skeleton';
+
+const CHIP_WIDTHS = [52, 88, 96];
+
+/** The placeholder of a `ChipRow`, inside a `Skeleton`. */
+export function SkeletonChips(): ReactNode {
+  return (
+    <View style={styles.chips}>
+      {CHIP_WIDTHS.map((width) => (
+        <SkeletonBlock key={width} width={width} height={36} />
+      ))}
+    </View>
+  );
+}
+
+/** The placeholder of a `SectionHeader`, inside a `Skeleton`. */
+export function SkeletonHeading(): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <SkeletonBlock width={104} height={15} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  chips: { flexDirection: 'row', gap: theme.spacing.sm, paddingVertical: theme.spacing.xs },
+  heading: { paddingTop: theme.spacing.sm, paddingLeft: theme.spacing.xs },
+}));
