@@ -38,6 +38,8 @@ export interface CommandSection {
   staysMounted?: boolean;
   icon: IconComponent;
   titleId: MessageId;
+  /** Replaces a title that is too long for one line of a tile. */
+  tileTitleId?: MessageId;
   /** Says which services the screen needs. */
   noServiceId: MessageId;
 }

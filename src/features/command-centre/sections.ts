@@ -36,6 +36,7 @@ export const COMMAND_SECTIONS: readonly CommandSection[] = [
     path: 'virtual-machines',
     icon: Monitor,
     titleId: 'command.virtualMachines.title',
+    tileTitleId: 'command.virtualMachines.tileTitle',
     noServiceId: 'command.virtualMachines.noService',
   },
   {

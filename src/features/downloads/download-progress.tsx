@@ -7,11 +7,11 @@ import { ProgressBar } from '@/ui/components/status/progress-bar';
 import { Text } from '@/ui/components/text';
 import { useNowMs } from '@/ui/use-now-ms';
 
-import { describeStatus, describeTransfer, STATE_TONES } from './entries/describe-entry';
+import { describeSize, describeStatus, describeTransfer, STATE_TONES } from './entries/describe-entry';
 import type { DownloadEntry } from './entries/download-entry';
 
 /** An entry's progress bar, size, speed and status. */
-export function DownloadProgress({ entry }: { entry: DownloadEntry }): ReactNode {
+export function DownloadProgress({ entry, hasSpeed = true }: { entry: DownloadEntry; hasSpeed?: boolean }): ReactNode {
   const i18n = useI18n();
   const nowMs = useNowMs();
   const { key, state, progress } = entry;
@@ -31,7 +31,7 @@ export function DownloadProgress({ entry }: { entry: DownloadEntry }): ReactNode
       )}
       <View style={styles.captions}>
         <Text variant="footnote" color="textSecondary" isTabular>
-          {describeTransfer(entry, i18n)}
+          {hasSpeed ? describeTransfer(entry, i18n) : describeSize(entry, i18n)}
         </Text>
         <Text variant="footnote" color="textSecondary" isTabular>
           {describeStatus(entry, nowMs, i18n)}

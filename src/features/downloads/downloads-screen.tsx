@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { SplitView } from '@/ui/navigation/split-view';
 
 import { HeaderButtons } from './actions/header-buttons';
 import { DownloadPane } from './detail/download-pane';
@@ -38,6 +38,7 @@ export function DownloadsScreen(): ReactNode {
   const downloads = useDownloadEntries();
   const [filter, setFilter] = useState<DownloadFilter>('active');
   const hasClient = downloads.clientResults.length > 0;
+  const isLoading = (hasClient ? downloads.clientResults : downloads.queueResults).every((result) => result.isLoading);
   const items = createListItems(downloads, hasClient ? filter : 'active');
   const paneEntry = usePaneEntry(items);
   const hasUntrackedFailure = downloads.entries.some(({ state, queueItem }) => state === 'failed' && !queueItem);
@@ -55,19 +56,18 @@ export function DownloadsScreen(): ReactNode {
           <NoClientMessage />
         </ScrollScreen>
       ) : (
-        <View style={styles.columns}>
+        <SplitView
+          pane={
+            paneEntry ? <DownloadPane key={paneEntry.key} entry={paneEntry} /> : isLoading && <DetailPaneSkeleton />
+          }
+        >
           <DownloadList
             header={<DownloadListHeader downloads={downloads} filter={filter} onFilterChange={setFilter} />}
             items={items}
             selectedKey={paneEntry?.key}
           />
-          {paneEntry && <DownloadPane key={paneEntry.key} entry={paneEntry} />}
-        </View>
+        </SplitView>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-});

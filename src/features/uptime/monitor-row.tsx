@@ -8,8 +8,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
+import { DetailText } from '@/ui/components/detail-text';
 import type { IconComponent } from '@/ui/components/icon';
 import { IconTile } from '@/ui/components/status/icon-tile';
 import { Text } from '@/ui/components/text';
@@ -35,9 +35,10 @@ export function MonitorRow({ monitor }: { monitor: Monitor }): ReactNode {
       <IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />
       <View style={styles.titles}>
         <Text variant="headline">{name}</Text>
-        <Text variant="caption" color={certificateExpiry ? 'warning' : 'textSecondary'}>
-          {joinDetails([formatMessage(`uptime.status.${status}`), certificateExpiry ?? host])}
-        </Text>
+        <DetailText
+          details={[formatMessage(`uptime.status.${status}`), certificateExpiry ?? host]}
+          color={certificateExpiry ? 'warning' : 'textSecondary'}
+        />
       </View>
       <View>
         {responseTimeMs !== undefined && (

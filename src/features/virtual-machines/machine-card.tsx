@@ -10,6 +10,7 @@ import { describeServiceError } from '@/features/service-state/describe-service-
 import type { I18n } from '@/i18n/create-i18n';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
+import { DetailText } from '@/ui/components/detail-text';
 import { Card } from '@/ui/components/layout/card';
 import { IconTile } from '@/ui/components/status/icon-tile';
 import { Text } from '@/ui/components/text';
@@ -24,12 +25,15 @@ interface MachineCardProps extends PowerControlProps {
   task?: PowerTask;
 }
 
-function describeMachine({ state, uptimeSec, kind, cpuCount, memoryTotalBytes }: VirtualMachine, i18n: I18n): string {
-  const { formatMessage, formatDuration, formatMemory } = i18n;
+function describeState({ state, uptimeSec }: VirtualMachine, { formatMessage, formatDuration }: I18n): string {
+  return uptimeSec === undefined
+    ? formatMessage(`machines.state.${state}`)
+    : formatMessage('machines.uptime', { duration: formatDuration(uptimeSec) });
+}
+
+function describeHardware({ kind, cpuCount, memoryTotalBytes }: VirtualMachine, i18n: I18n): string {
+  const { formatMessage, formatMemory } = i18n;
   return joinDetails([
-    uptimeSec === undefined
-      ? formatMessage(`machines.state.${state}`)
-      : formatMessage('machines.uptime', { duration: formatDuration(uptimeSec) }),
     kind === 'container' ? formatMessage('machines.kind.container') : undefined,
     cpuCount && formatMessage('machines.coreCount', { count: cpuCount }),
     memoryTotalBytes && formatMemory(memoryTotalBytes),
@@ -53,9 +57,13 @@ export function MachineCard({ serviceName, task, ...controlProps }: MachineCardP
           <Text variant="headline" numberOfLines={2}>
             {machine.name}
           </Text>
-          <Text variant="caption" color={pendingAction ? 'accent' : 'textSecondary'}>
-            {pendingAction ? i18n.formatMessage(`machines.${pendingAction}.pending`) : describeMachine(machine, i18n)}
-          </Text>
+          {pendingAction ? (
+            <Text variant="caption" color="accent">
+              {i18n.formatMessage(`machines.${pendingAction}.pending`)}
+            </Text>
+          ) : (
+            <DetailText details={[describeState(machine, i18n), describeHardware(machine, i18n)]} />
+          )}
         </View>
         <PowerControl {...controlProps} isPending={pendingAction !== undefined} />
       </View>

@@ -49,6 +49,7 @@ export const commandCentreMessages = defineMessages({
     es: 'Máquinas virtuales',
     de: 'Virtuelle Maschinen',
   },
+  'command.virtualMachines.tileTitle': { en: 'Virtual machines', fr: 'Machines', es: 'Máquinas', de: 'VMs' },
   'command.virtualMachines.noService': {
     en: 'Add Proxmox, Unraid or TrueNAS to start and stop your virtual machines.',
     fr: 'Ajoutez Proxmox, Unraid ou TrueNAS pour démarrer et arrêter vos machines virtuelles.',

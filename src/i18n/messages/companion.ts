@@ -24,7 +24,7 @@ export const companionMessages = defineMessages({
     en: 'Live views are part of Pro',
     fr: 'Les vues en direct font partie de Pro',
     es: 'Las vistas en directo son parte de Pro',
-    de: 'Live-Ansichten gehören zu Pro',
+    de: 'Live-Ansichten mit Pro',
   },
   'companion.locked.message': {
     en: 'See containers, stacks and volumes change as it happens, and install updates that undo themselves if they fail.',
@@ -40,9 +40,9 @@ export const companionMessages = defineMessages({
   },
   'companion.locked.tileUnit': {
     en: 'unlocks this',
-    fr: 'débloque cette vue',
+    fr: 'requis',
     es: 'lo desbloquea',
-    de: 'schaltet das frei',
+    de: 'nötig',
   },
   'companion.missing.title': {
     en: 'No companion paired',

@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const containerDetailMessages = defineMessages({
   'containers.action.start': { en: 'Start', fr: 'Démarrer', es: 'Iniciar', de: 'Starten' },
   'containers.action.stop': { en: 'Stop', fr: 'Arrêter', es: 'Detener', de: 'Stoppen' },
-  'containers.action.restart': { en: 'Restart', fr: 'Redémarrer', es: 'Reiniciar', de: 'Neu starten' },
+  'containers.action.restart': { en: 'Restart', fr: 'Redémarrer', es: 'Reiniciar', de: 'Neustart' },
   'containers.action.update': { en: 'Update', fr: 'Mettre à jour', es: 'Actualizar', de: 'Aktualisieren' },
   'containers.action.success': {
     en: '{action, select, start {{name} started} stop {{name} stopped} restart {{name} restarted} other {{name} updated}}',

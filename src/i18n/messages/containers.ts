@@ -77,7 +77,7 @@ export const containerMessages = defineMessages({
     en: 'out of memory',
     fr: 'mémoire saturée',
     es: 'sin memoria',
-    de: 'zu wenig RAM',
+    de: 'zu\u00A0wenig\u00A0RAM',
   },
   'containers.cause.exitCode': {
     en: 'exit code {exitCode}',

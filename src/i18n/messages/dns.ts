@@ -124,7 +124,7 @@ export const dnsMessages = defineMessages({
     en: 'On blocklists',
     fr: 'Domaines listés',
     es: 'Dominios en listas',
-    de: 'Auf Sperrlisten',
+    de: 'Gelistet',
   },
   'dns.stats.responseTime': {
     en: 'Average response',

@@ -36,7 +36,7 @@ export const doctorMessages = defineMessages({
     en: 'Find out why it’s stuck',
     fr: 'Comprenez ce qui bloque',
     es: 'Descubre por qué no avanza',
-    de: 'Finde heraus, woran es hakt',
+    de: 'Woran hakt es?',
   },
   'doctor.noService.message': {
     en: 'Connect a download client, and Doctor explains stalled downloads and offers a fix.',

@@ -44,7 +44,7 @@ export const indexersMessages = defineMessages({
     es: 'Prueba con menos palabras o con el título original.',
     de: 'Versuche es mit weniger Wörtern oder dem Originaltitel.',
   },
-  'indexers.status.healthy': { en: 'Working', fr: 'Opérationnel', es: 'Funciona', de: 'In Ordnung' },
+  'indexers.status.healthy': { en: 'Working', fr: 'Opérationnel', es: 'Funciona', de: 'Bereit' },
   'indexers.status.failing': { en: 'Failing', fr: 'En échec', es: 'Con fallos', de: 'Gestört' },
   'indexers.status.disabled': { en: 'Turned off', fr: 'Désactivé', es: 'Desactivado', de: 'Deaktiviert' },
   'indexers.status.untested': {
@@ -67,10 +67,10 @@ export const indexersMessages = defineMessages({
   },
   'indexers.open': { en: 'Open Indexers', fr: 'Voir les indexeurs', es: 'Ver indexadores', de: 'Indexer öffnen' },
   'indexers.usage': {
-    en: 'Last 24 hours: {queryCount, plural, one {# query} other {# queries}}, {grabCount, plural, one {# download} other {# downloads}}',
-    fr: 'Dernières 24\u00A0h : {queryCount, plural, one {# requête} other {# requêtes}}, {grabCount, plural, one {# téléchargement} other {# téléchargements}}',
-    es: 'Últimas 24 horas: {queryCount, plural, one {# consulta} other {# consultas}}, {grabCount, plural, one {# descarga} other {# descargas}}',
-    de: 'Letzte 24 Stunden: {queryCount, plural, one {# Abfrage} other {# Abfragen}}, {grabCount, plural, one {# Download} other {# Downloads}}',
+    en: 'Last 24 hours: {queryCount, plural, one {#\u00A0query} other {#\u00A0queries}}, {grabCount, plural, one {#\u00A0download} other {#\u00A0downloads}}',
+    fr: 'Dernières 24\u00A0h : {queryCount, plural, one {#\u00A0requête} other {#\u00A0requêtes}}, {grabCount, plural, one {#\u00A0téléchargement} other {#\u00A0téléchargements}}',
+    es: 'Últimas 24 horas: {queryCount, plural, one {#\u00A0consulta} other {#\u00A0consultas}}, {grabCount, plural, one {#\u00A0descarga} other {#\u00A0descargas}}',
+    de: 'Letzte 24 Stunden: {queryCount, plural, one {#\u00A0Abfrage} other {#\u00A0Abfragen}}, {grabCount, plural, one {#\u00A0Download} other {#\u00A0Downloads}}',
   },
   'indexers.test': { en: 'Test', fr: 'Tester', es: 'Probar', de: 'Testen' },
   'indexers.testNamed': { en: 'Test {name}', fr: 'Tester {name}', es: 'Probar {name}', de: '{name} testen' },

@@ -59,7 +59,7 @@ export const uptimeMessages = defineMessages({
     en: 'Response · uptime over 30 days',
     fr: 'Réponse · disponibilité sur 30 j',
     es: 'Respuesta · disponibilidad en 30 d',
-    de: 'Antwort · 30-Tage-Quote',
+    de: 'Antwort · Uptime in 30\u00A0Tg.',
   },
   'uptime.empty.title': {
     en: 'No monitors yet',

@@ -28,7 +28,7 @@ export const watchHistoryMessages = defineMessages({
   },
   'watchHistory.progress': { en: 'Watched', fr: 'Progression', es: 'Visto', de: 'Gesehen' },
   'watchHistory.recent': {
-    en: 'Recently watched',
+    en: 'Recently Watched',
     fr: 'Vus récemment',
     es: 'Visto recientemente',
     de: 'Zuletzt gesehen',

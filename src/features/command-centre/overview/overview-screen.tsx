@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Server from 'lucide-react-native/icons/server';
@@ -40,6 +41,7 @@ export function OverviewScreen(): ReactNode {
   const titleId = useScreenWidth() >= MIN_FULL_TITLE_WIDTH ? 'command.title' : 'command.tab';
   const tiles = listTiles(useServices());
   const hostTile = tiles.find(({ section }) => section.capability === 'hostMonitor');
+  const gridTiles = tiles.filter((tile) => tile !== hostTile);
   const { entries, results } = useAttention(tiles);
 
   return (
@@ -68,13 +70,11 @@ export function OverviewScreen(): ReactNode {
         <ServiceBanner results={results} />
         {hostTile && <HostCard {...hostTile} />}
         {entries.length > 0 && <AttentionList entries={entries} />}
-        <Grid columnCount={columnCount}>
-          {tiles
-            .filter((tile) => tile !== hostTile)
-            .map(({ section, service }) => {
-              const { Tile } = SECTION_OVERVIEWS[section.capability];
-              return <Tile key={`${service.id}/${section.capability}`} section={section} service={service} />;
-            })}
+        <Grid columnCount={clamp(gridTiles.length, 1, columnCount)}>
+          {gridTiles.map(({ section, service }) => {
+            const { Tile } = SECTION_OVERVIEWS[section.capability];
+            return <Tile key={`${service.id}/${section.capability}`} section={section} service={service} />;
+          })}
         </Grid>
         {tiles.length > 0 && tiles.length <= MAX_TILE_COUNT_WITH_SUGGESTIONS && (
           <SectionSuggestions connectedSections={tiles.map(({ section }) => section)} columnCount={columnCount} />

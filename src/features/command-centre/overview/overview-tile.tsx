@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import { describeServiceError } from '@/features/service-state/describe-service-error';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Pressable } from '@/ui/components/controls/pressable';
+import { DetailText } from '@/ui/components/detail-text';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { Icon } from '@/ui/components/icon';
 import { Card } from '@/ui/components/layout/card';
@@ -52,7 +52,7 @@ export function OverviewTile<Data>({ section, result, getSummary }: OverviewTile
         <View style={styles.header}>
           <Icon icon={section.icon} size={18} color={error ? 'textSecondary' : 'accent'} />
           <Text variant="label" style={styles.title}>
-            {formatMessage(section.titleId)}
+            {formatMessage(section.tileTitleId ?? section.titleId)}
           </Text>
         </View>
         {isLoading && <TileSkeleton />}
@@ -77,9 +77,7 @@ function TileFigure({ summary: { value, unit, detail, meter }, serviceName, isSt
   return (
     <View style={styles.body}>
       <KeyFigure value={value} unit={unit} color={isStale ? 'textSecondary' : 'text'} />
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {joinDetails([serviceName, isStale ? formatMessage('command.tile.stale') : detail])}
-      </Text>
+      <DetailText details={[serviceName, isStale ? formatMessage('command.tile.stale') : detail]} numberOfLines={3} />
       {meter && (
         <View aria-hidden style={[styles.meter, isStale && styles.stale]}>
           {'segments' in meter ? (

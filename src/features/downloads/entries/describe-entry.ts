@@ -53,17 +53,26 @@ export function describeContent(
   };
 }
 
-/** "9.1 of 14.2 GB · 21 MB/s" */
-export function describeTransfer({ state, sizeBytes, progress, download }: DownloadEntry, i18n: I18n): string {
+/** "9.1 of 14.2 GB" */
+export function describeSize({ sizeBytes, progress }: DownloadEntry, i18n: I18n): string | undefined {
   const isPartial = progress > 0 && progress < 1;
   const size = isPartial ? i18n.formatByteProgress(sizeBytes * progress, sizeBytes) : i18n.formatBytes(sizeBytes);
+  return sizeBytes > 0 ? size : undefined;
+}
+
+/** "21 MB/s" */
+export function describeSpeed({ state, download }: DownloadEntry, { formatSpeed }: I18n): string | undefined {
   const { speedBps = 0, torrent } = download ?? {};
   const uploadSpeedBps = torrent?.uploadSpeedBps ?? 0;
-  return joinDetails([
-    sizeBytes > 0 ? size : undefined,
-    state === 'downloading' && speedBps > 0 ? i18n.formatSpeed(speedBps) : undefined,
-    state === 'seeding' && uploadSpeedBps > 0 ? `↑ ${i18n.formatSpeed(uploadSpeedBps)}` : undefined,
-  ]);
+  if (state === 'seeding' && uploadSpeedBps > 0) {
+    return `↑ ${formatSpeed(uploadSpeedBps)}`;
+  }
+  return state === 'downloading' && speedBps > 0 ? formatSpeed(speedBps) : undefined;
+}
+
+/** "9.1 of 14.2 GB · 21 MB/s" */
+export function describeTransfer(entry: DownloadEntry, i18n: I18n): string {
+  return joinDetails([describeSize(entry, i18n), describeSpeed(entry, i18n)]);
 }
 
 /** "40 min", "3 h" */

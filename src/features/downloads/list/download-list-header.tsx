@@ -7,13 +7,12 @@ import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { Card } from '@/ui/components/layout/card';
 
 import { hasDownloadFeature } from '../entries/download-entry';
 import type { DownloadEntries } from '../entries/use-download-entries';
 import { SpeedCard } from '../speed/speed-card';
 import { DOWNLOAD_FILTERS, type DownloadFilter } from './list-items';
-
-const SPEED_CARD_HEIGHT = 86;
 
 interface DownloadListHeaderProps {
   downloads: DownloadEntries;
@@ -36,11 +35,15 @@ export function DownloadListHeader({ downloads, filter, onFilterChange }: Downlo
   const results = [...clientResults, ...queueResults];
 
   return (
-    <View style={styles.header}>
+    <View style={styles.blocks}>
       {!hasSectionError && <ServiceBanner results={results} />}
       {hasClient && clientResults.every(({ isLoading }) => isLoading) && (
-        <Skeleton>
-          <SkeletonBlock width="100%" height={SPEED_CARD_HEIGHT} radius="card" />
+        <Skeleton style={styles.blocks}>
+          <Card style={styles.blocks}>
+            <SkeletonBlock width={112} height={30} radius="thumbnail" />
+            <SkeletonBlock width={148} height={12} />
+          </Card>
+          <SkeletonBlock height={40} />
         </Skeleton>
       )}
       {liveResults.length > 0 && <SpeedCard entries={liveEntries} clientResults={liveResults} />}
@@ -58,5 +61,5 @@ export function DownloadListHeader({ downloads, filter, onFilterChange }: Downlo
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.md },
+  blocks: { gap: theme.spacing.md },
 }));

@@ -13,12 +13,13 @@ import { Pressable } from '@/ui/components/controls/pressable';
 import { SwipeableRow } from '@/ui/components/lists/swipeable-row';
 import { Badge } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 import { useEntryActions } from '../actions/use-entry-actions';
 import { useOpenDetails } from '../detail/use-open-details';
 import { DownloadPoster } from '../download-poster';
 import { DownloadProgress } from '../download-progress';
-import { describeContent, STATE_TONES } from '../entries/describe-entry';
+import { describeContent, describeSpeed, STATE_TONES } from '../entries/describe-entry';
 import { type DownloadEntry, getDownloadId } from '../entries/download-entry';
 
 const PROBLEM_STATES: DownloadState[] = ['stalled', 'importBlocked', 'failed'];
@@ -50,7 +51,10 @@ export const DownloadRow = memo(function DownloadRow({ entry, isSelected }: Down
   const i18n = useI18n();
   const actions = useEntryActions(entry);
   const openDetails = useOpenDetails();
+  // A narrow row has no room for the speed between the size and the time left.
+  const isSpeedAboveBar = useIsNarrow();
   const { name, details } = describeContent(entry, i18n);
+  const speed = describeSpeed(entry, i18n);
   const { key } = entry;
 
   return (
@@ -74,10 +78,15 @@ export const DownloadRow = memo(function DownloadRow({ entry, isSelected }: Down
                   <Text variant="caption" color="textSecondary">
                     {details}
                   </Text>
+                  {isSpeedAboveBar && speed !== undefined && (
+                    <Text variant="footnote" color="textSecondary" isTabular>
+                      {speed}
+                    </Text>
+                  )}
                   <ProblemBadge entry={entry} />
                 </View>
               </View>
-              <DownloadProgress entry={entry} />
+              <DownloadProgress entry={entry} hasSpeed={!isSpeedAboveBar} />
             </View>
           </Pressable>
           <View style={styles.menu}>

@@ -19,6 +19,8 @@ import { appendSpeedSample, type SpeedSample } from './speed-history';
 import { useClientStatuses } from './use-client-statuses';
 
 const GRAPH_HEIGHT = 34;
+// Without headroom, a steady speed would draw a filled box.
+const AXIS_HEADROOM_FACTOR = 1.3;
 
 function useSpeedHistory(sample: SpeedSample): number[] {
   const [samples, setSamples] = useState([sample]);
@@ -66,7 +68,11 @@ export function SpeedCard({ entries, clientResults }: Pick<DownloadEntries, 'ent
             <Text color="textSecondary"> {unit}</Text>
           </Text>
           <View style={styles.graph}>
-            <Sparkline values={speedHistory} height={GRAPH_HEIGHT} />
+            <Sparkline
+              values={speedHistory}
+              height={GRAPH_HEIGHT}
+              axisMax={Math.max(...speedHistory) * AXIS_HEADROOM_FACTOR}
+            />
           </View>
         </View>
         <View style={styles.captions}>

@@ -89,7 +89,8 @@ export function CommandDrawer({ serviceId, placement, onRun }: CommandDrawerProp
   );
 }
 
-const SIDE_PANEL_WIDTH = 320;
+// Leaves the terminal 80 columns on an 11-inch tablet in landscape.
+const SIDE_PANEL_WIDTH = 314;
 
 const styles = StyleSheet.create((theme) => ({
   drawer: { borderCurve: 'continuous', boxShadow: `0 0 0 1px ${theme.colors.surfaceRaised}` },
@@ -97,7 +98,7 @@ const styles = StyleSheet.create((theme) => ({
   side: {
     width: SIDE_PANEL_WIDTH,
     marginVertical: theme.spacing.sm,
-    marginHorizontal: theme.spacing.md,
+    marginRight: theme.spacing.lg,
     borderRadius: theme.radii.sheet,
   },
   header: {

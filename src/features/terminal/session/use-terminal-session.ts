@@ -13,13 +13,18 @@ import type { Service } from '@/database/schema/services';
 import { useI18n } from '@/i18n/use-i18n';
 import { useNativeViews } from '@/ui/native-views/native-views';
 import { createTerminalColors } from '@/ui/theme/terminal-colors';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 import { createServiceTarget } from './shell-target';
 import { createTerminalSession, type TerminalSession } from './terminal-session';
 
+// Gives a window of 320 points 45 columns instead of 40 at the default font size.
+const NARROW_FONT_SCALE = 0.875;
+
 function usePageAppearance(session: TerminalSession): void {
   const { theme } = useUnistyles();
-  const fontSize = useSettings().terminalFontSize * useWindowDimensions().fontScale;
+  const widthScale = useIsNarrow() ? NARROW_FONT_SCALE : 1;
+  const fontSize = useSettings().terminalFontSize * useWindowDimensions().fontScale * widthScale;
   const inputLabel = useI18n().formatMessage('terminal.input');
   const { data: isScreenReaderEnabled = false } = useQuery({
     queryKey: ['isScreenReaderEnabled'],

@@ -10,7 +10,7 @@ export interface Stat {
   value: string;
 }
 
-const MIN_STAT_WIDTH = 76;
+const MIN_STAT_WIDTH = 48;
 
 export function StatGroup({ stats }: { stats: readonly Stat[] }): ReactNode {
   return (
