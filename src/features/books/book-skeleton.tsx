@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Skeleton, SkeletonBlock } from '@/ui/components/feedback/skeleton';
 import { ASPECT_RATIOS } from '@/ui/components/media/card-layout';
-import { COVER_WIDTH } from '@/ui/navigation/cover-screen';
+import { useCoverWidth } from '@/ui/navigation/cover-screen';
 
 export function BookSkeleton(): ReactNode {
+  const coverWidth = useCoverWidth();
+
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width={COVER_WIDTH} aspectRatio={ASPECT_RATIOS.poster} radius="poster" />
+      <SkeletonBlock width={coverWidth} aspectRatio={ASPECT_RATIOS.poster} radius="poster" />
       <SkeletonBlock width="60%" height={26} />
       <SkeletonBlock width="35%" height={14} />
     </Skeleton>

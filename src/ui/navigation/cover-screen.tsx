@@ -14,9 +14,9 @@ import { ScrollScreen } from './scroll-screen';
 import type { ScreenScrollOptions } from './use-screen-scroll-props';
 import { useScrollThreshold } from './use-scroll-threshold';
 
-export const COVER_WIDTH = 176;
+const COVER_WIDTH = { compact: 176, wide: 232 };
 const BLUR_RADIUS = 40;
-const HEADER_CLEARANCE = 64;
+const HEADER_CLEARANCE = { compact: 64, wide: 88 };
 /** The scroll offset at which the header hides the backdrop and shows the title. */
 const OPAQUE_HEADER_OFFSET = 120;
 
@@ -28,6 +28,10 @@ interface CoverScreenProps extends Pick<ScreenScrollOptions, 'onRefresh'> {
   subtitle?: string;
   details?: string;
   children: ReactNode;
+}
+
+export function useCoverWidth(): number {
+  return useIsWide() ? COVER_WIDTH.wide : COVER_WIDTH.compact;
 }
 
 /** The header and body of a screen about something that has a cover but no backdrop. The blurred cover replaces it. */
@@ -42,7 +46,8 @@ export function CoverScreen({
   children,
 }: CoverScreenProps): ReactNode {
   const isWide = useIsWide();
-  const headerHeight = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  const headerHeight = useSafeAreaInsets().top + HEADER_CLEARANCE[isWide ? 'wide' : 'compact'];
+  const coverWidth = useCoverWidth();
   const { isPastThreshold, onScroll } = useScrollThreshold(OPAQUE_HEADER_OFFSET);
   const align = isWide ? undefined : 'center';
 
@@ -55,8 +60,8 @@ export function CoverScreen({
             <CoverImage source={source} blurRadius={BLUR_RADIUS} fallback={null} />
             <Scrim edge="top" extent={2 * headerHeight} opacity={0.5} />
           </View>
-          <Scrim color="background" extent="80%" />
-          <Artwork shape={shape} width={COVER_WIDTH} source={source} placeholderIcon={placeholderIcon} />
+          <Scrim color="background" extent={isWide ? '100%' : '80%'} />
+          <Artwork shape={shape} width={coverWidth} source={source} placeholderIcon={placeholderIcon} />
           <View style={styles.titles}>
             <Text role="heading" variant={isWide ? 'display' : 'title'} align={align}>
               {title}
