@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math/range';
+
 import { createFakePihole } from '@test/fakes/dns/fake-pihole';
 
 import { defineScenes } from '../define-scenes';
@@ -13,8 +15,15 @@ const EMPTY_STATS = {
   history: [],
   domains: [],
 };
+const BUCKET_DURATION_SEC = 600;
+const DAY_HISTORY = range(144).map((index) => ({
+  timestamp: Date.parse('2027-01-09T00:05Z') / 1000 + index * BUCKET_DURATION_SEC,
+  total: index % 4,
+  blocked: Number(index % 4 === 3),
+}));
 
 const sendEmptyStats = () => Response.json(EMPTY_STATS);
+const sendDayHistory = () => Response.json({ history: DAY_HISTORY });
 
 defineScenes('dns', {
   blocking: { url },
@@ -46,6 +55,10 @@ defineScenes('dns', {
       },
     },
   },
-  offline: { url, standaloneFake, steps: [waitForText('dns.domains.blocked'), ...reopenOffline()] },
+  offline: {
+    url,
+    standaloneFake: { ...standaloneFake, overrides: { '/api/history': sendDayHistory } },
+    steps: [waitForText('dns.domains.blocked'), ...reopenOffline()],
+  },
   noService: { url, seed: ['jellyfin'] },
 });

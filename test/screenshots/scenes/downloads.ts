@@ -35,7 +35,7 @@ defineScenes('downloads', {
   clientFailing: { url, seed: 'all', setup: [setAvailability('refusing', ['qbittorrent'])] },
   offline: {
     url,
-    seed: ['qbittorrent'],
+    seed: ['qbittorrent', 'radarr', 'sonarr'],
     steps: [waitForContent, setAvailability('refusing'), revealText('serviceState.offline')],
   },
   noService: { url, seed: ['jellyfin'] },

@@ -14,7 +14,7 @@ defineScenes('network', {
   noMatch: { url, steps: [enterQuery('toaster')] },
   details: { url, steps: [enterQuery('doorbell'), pressControl(/^Doorbell/), revealText('network.fact.signal')] },
   overview: { url: '/command', steps: [revealText(/^UniFi/)] },
-  fixedAddressForm: { url: '/services/add/tailscale' },
+  fixedAddressForm: { url: '/services/add/tailscale', seed: null },
   empty: {
     url,
     standaloneFake: {

@@ -14,10 +14,16 @@ defineScenes('storage', {
   wornDrive: { url: nasUrl, steps: [pressControl(/^Drive 3/)] },
   sleepingDrives: { url: clusterUrl, steps: [revealText('storage.sleep.action')] },
   unmeasuredDrive: { url: clusterUrl, steps: [pressControl(/^sda/)] },
-  missingDrive: { url: '/storage/drive?serviceId=sample-truenas&driveId=removed' },
+  missingDrive: { url: '/storage/drive?serviceId=removed&driveId=removed', seed: ['docker'] },
   tlsRequired: {
     url: '/services/add/truenas',
-    steps: [fillField('serviceForm.address.local', 'http://127.0.0.1'), pressControl('serviceForm.test')],
+    seed: null,
+    steps: [
+      fillField('serviceForm.address.local', 'http://127.0.0.1'),
+      fillField('serviceForm.credential.username', 'alex'),
+      fillField('serviceForm.credential.apiKey', 'truenas-api-key'),
+      pressControl('serviceForm.test'),
+    ],
   },
   degraded: { url: '/storage', standaloneFake, steps: [waitForText(/^disk2/)] },
   empty: {
