@@ -27,7 +27,7 @@ import { canOpenPath } from './route-access';
 import { SidebarItem } from './sidebar-item';
 import { useRevealSelection } from './use-reveal-selection';
 
-const FADE_HEIGHT = 48;
+const FADE_HEIGHT = 64;
 
 export function Sidebar(): ReactNode {
   const { formatMessage } = useI18n();

@@ -55,8 +55,12 @@ export function TitleContent({
       <TitleSubtitles records={records.managerRecords} />
     </>
   );
-  const cast = <CastSection credits={credits} />;
-  const history = <HistorySection records={records.managerRecords} />;
+  const castAndHistory = (
+    <>
+      <CastSection credits={credits} />
+      <HistorySection records={records.managerRecords} />
+    </>
+  );
 
   if (!hasTwoColumns) {
     return (
@@ -64,26 +68,24 @@ export function TitleContent({
         {status}
         {description}
         {servers}
-        {cast}
-        {history}
+        {castAndHistory}
       </View>
     );
   }
-  // The episodes make the main column of a series the longer one, so its history is in the side column.
+  // The episodes fill the main column of a series, so its cast and history are in the side column.
   return (
     <TitleColumns
       main={
         <>
           {description}
-          {cast}
-          {!isSeries && history}
+          {!isSeries && castAndHistory}
         </>
       }
       side={
         <>
           {status}
           {servers}
-          {isSeries && history}
+          {isSeries && castAndHistory}
         </>
       }
     />

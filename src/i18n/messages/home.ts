@@ -70,7 +70,7 @@ export const homeMessages = defineMessages({
     en: '{service} is set up, and you’ll find it in Downloads. To fill Home, add a media server such as Jellyfin, or Seerr, Radarr or Sonarr.',
     fr: '{service} est configuré et se trouve dans Téléchargements. Pour remplir l’accueil, ajoutez un serveur multimédia comme Jellyfin, ou bien Seerr, Radarr ou Sonarr.',
     es: '{service} ya está configurado y lo tienes en Descargas. Para llenar Inicio, añade un servidor multimedia como Jellyfin, o bien Seerr, Radarr o Sonarr.',
-    de: '{service} findest du unter Downloads. Für Titel brauchst du z. B. Jellyfin, Seerr oder Radarr.',
+    de: '{service} findest du unter Downloads. Für Titel brauchst du etwa Jellyfin, Seerr oder Radarr.',
   },
   'home.noService.openDownloads': {
     en: 'Open Downloads',

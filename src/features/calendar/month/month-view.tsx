@@ -21,7 +21,7 @@ import { DayEntries } from './day-entries';
 import { MonthGrid } from './month-grid';
 
 /** How many days with releases a wide screen lists below the selected day. */
-const LATER_DAY_COUNT = 2;
+const LATER_DAY_COUNT = 3;
 
 export function MonthView({ today, viewPicker }: { today: string; viewPicker: ReactNode }): ReactNode {
   const { refreshQueries } = useRefresh();

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -64,8 +63,11 @@ function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNo
 
   return (
     <View style={styles.target}>
-      <Icon icon={isFound ? CornerDownRight : TriangleAlert} size={16} color={color} />
-      {isFound && <TargetLogo mediaType={rule.mediaType} size={20} />}
+      {isFound ? (
+        <TargetLogo mediaType={rule.mediaType} size={20} />
+      ) : (
+        <Icon icon={TriangleAlert} size={16} color={color} />
+      )}
       <Text variant="captionStrong" color={color} style={styles.targetName}>
         {isFound
           ? joinDetails([managerName, resolution.target.name, findChosenProfile(resolution.target, rule)?.name])

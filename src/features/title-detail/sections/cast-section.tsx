@@ -59,6 +59,6 @@ function ActorCard({ actor }: { actor: Credit }): ReactNode {
 const styles = StyleSheet.create((theme, runtime) => ({
   cards: { flexDirection: 'row', gap: theme.spacing.md },
   grid: { flexWrap: 'wrap' },
-  card: { width: { compact: 88 * runtime.fontScale, wide: 112 * runtime.fontScale }, alignItems: 'center' },
+  card: { width: { compact: 88 * runtime.fontScale, wide: 108 * runtime.fontScale }, alignItems: 'center' },
   name: { paddingTop: 6 },
 }));

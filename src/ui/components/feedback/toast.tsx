@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useSidebarWidth } from '../../navigation/navigation-metrics';
 import { TextButton } from '../controls/text-button';
 import { ListRow } from '../lists/list-row';
 import { IconTile } from '../status/icon-tile';
@@ -25,8 +26,10 @@ export interface ToastProps {
 }
 
 export function Toast({ kind, title, message, action }: ToastProps): ReactNode {
+  const sidebarWidth = useSidebarWidth();
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginLeft: sidebarWidth }]}>
       <View style={styles.toast}>
         <ListRow
           leading={<IconTile {...TILE_PROPS[kind]} />}
@@ -47,7 +50,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radii.card,
     borderWidth: 1,
     borderColor: theme.colors.surfaceSelected,
-    backgroundColor: theme.colors.surface,
+    backgroundColor: theme.colors.surfaceFloating,
     boxShadow: `0 8px 24px ${theme.colors.shadow}`,
   },
 }));
