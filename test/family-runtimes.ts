@@ -9,6 +9,7 @@ import type { Invite } from '@/features/family/invite/invite-schema';
 import { UNREQUESTED_MOVIE } from './adapters/seerr';
 import { createConnectedPlatform } from './connected-platform';
 import { PRO_ENTITLEMENT } from './fakes/create-fake-platform';
+import type { FakeServer } from './fakes/fake-stack-transport';
 import { createFamily, createMemberPlatform } from './family';
 import { startTestRuntime } from './start-test-runtime';
 
@@ -18,8 +19,8 @@ export function getService({ store }: Runtime, type: 'seerr' | 'jellyfin') {
   return service;
 }
 
-export async function startOwner() {
-  const device = await createConnectedPlatform(['seerr', 'jellyfin', 'radarr']);
+export async function startOwner(extraServers?: Record<string, FakeServer>) {
+  const device = await createConnectedPlatform(['seerr', 'jellyfin', 'radarr'], { extraServers });
   const owner = await startTestRuntime(device.platform);
   owner.store.setState({ entitlement: PRO_ENTITLEMENT });
   return { ...device, owner };

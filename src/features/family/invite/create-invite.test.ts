@@ -3,6 +3,7 @@ import { invariant } from 'es-toolkit/util/invariant';
 import { MEMBER_PROFILE_ID } from '@/connections/role';
 import { saveService } from '@/connections/service-actions';
 import { listRoutingRules, upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
+import { createFakeStack } from '@dev/fake-services/fake-stack';
 import { createServiceDraft } from '@test/connected-platform';
 import { createRoutingRule } from '@test/factories/requests';
 import { createFamily, loadFirstMember } from '@test/family';
@@ -62,11 +63,11 @@ describe('an invite', () => {
   });
 
   test('keeps the order of rules across two request managers', async () => {
-    const { owner, stack } = await startOwner();
-    await saveService(
-      owner,
-      createServiceDraft('seerr', { secrets: { credentials: stack.services.seerr.credentials } }),
-    );
+    const url = 'http://second-seerr.test';
+    const { seerr } = createFakeStack().services;
+    const { owner } = await startOwner({ [url]: seerr });
+    const secrets = { credentials: seerr.credentials };
+    await saveService(owner, createServiceDraft('seerr', { addresses: { local: { url } }, secrets }));
     const { id: serviceId, profileId } = getServiceAt(owner, 3);
     await upsertRoutingRule(owner.database, createRoutingRule({ name: 'Second manager', serviceId, profileId }));
     await addAnimeRule(owner);
