@@ -12,7 +12,7 @@ test.each([
   { locale: 'en', expected: '2\u00A0hours ago' },
   { locale: 'fr', expected: 'il y a 2\u00A0heures' },
   { locale: 'es', expected: 'hace 2\u00A0horas' },
-  { locale: 'de', expected: 'vor 2\u00A0Stunden' },
+  { locale: 'de', expected: 'vor\u00A02\u00A0Stunden' },
 ] as const)(
   'selects the $locale plural in an engine without Intl.PluralRules or Intl.Locale',
   ({ locale, expected }) => {

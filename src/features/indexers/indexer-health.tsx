@@ -25,6 +25,7 @@ import { listStatusTones, sortIndexers, summariseIndexers } from './describe-ind
 import { IndexerRow } from './indexer-row';
 
 const POLL_INTERVAL_MS = 60_000;
+const SUMMARY_WIDTH_RATIO = 0.6;
 
 export function IndexerHealth({ service }: { service: Service }): ReactNode {
   const { formatMessage } = useI18n();
@@ -33,7 +34,13 @@ export function IndexerHealth({ service }: { service: Service }): ReactNode {
   return (
     <QueryView
       result={result}
-      skeleton={<ListSkeleton leading="tile" rowCount={5} />}
+      skeleton={
+        <Columns
+          widthRatio={SUMMARY_WIDTH_RATIO}
+          primary={<ListSkeleton leading="none" rowCount={1} hasProgressBar />}
+          secondary={<ListSkeleton leading="tile" rowCount={5} />}
+        />
+      }
       empty={
         <StateMessage
           icon={Radar}
@@ -46,7 +53,7 @@ export function IndexerHealth({ service }: { service: Service }): ReactNode {
         <>
           <ServiceBanner results={[result]} />
           <Columns
-            widthRatio={0.6}
+            widthRatio={SUMMARY_WIDTH_RATIO}
             primary={<HealthSummary indexers={indexers} />}
             secondary={
               <ListGroup>

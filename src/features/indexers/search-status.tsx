@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
+import { ReleaseSearchProgress } from '@/features/title-management/releases/release-search-progress';
 import type { ReleaseOrder } from '@/features/title-management/releases/sort-releases';
 import { useI18n } from '@/i18n/use-i18n';
 import { Chip } from '@/ui/components/controls/chip';
 import { ChipRow } from '@/ui/components/controls/chip-row';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
-import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 
 const ORDERS: ReleaseOrder[] = ['seeders', 'newest', 'largest', 'smallest'];
 
@@ -28,12 +28,7 @@ export function SearchStatus({ result, order, onChangeOrder }: SearchStatusProps
   return (
     <QueryView
       result={result}
-      skeleton={
-        <>
-          <SectionHeader title={formatMessage('releases.searching.title')} />
-          <ListSkeleton leading="none" rowCount={5} />
-        </>
-      }
+      skeleton={<ReleaseSearchProgress serviceName={result.service.name} />}
       empty={
         <StateMessage
           icon={SearchX}

@@ -10,6 +10,8 @@ import { type CapabilityContentProps, CapabilityScreen } from '@/features/comman
 import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { useI18n } from '@/i18n/use-i18n';
+import { SkeletonBlock } from '@/ui/components/feedback/skeleton';
+import { SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { Card } from '@/ui/components/layout/card';
 import { Grid } from '@/ui/components/layout/grid';
@@ -66,7 +68,7 @@ function UptimeContent({ service, title, switcher }: CapabilityContentProps): Re
       ) : (
         <ScrollScreen width="full" onRefresh={refreshQueries}>
           {switcher}
-          <QueryView result={result} skeleton={<ListSkeleton leading="tile" rowCount={6} />}>
+          <QueryView result={result} skeleton={<UptimeSkeleton />}>
             {() => (
               <StateMessage
                 icon={HeartPulse}
@@ -97,6 +99,18 @@ function UptimeSummary({ monitors }: { monitors: Monitor[] }): ReactNode {
         detail={i18n.formatMessage(hasUptime ? 'uptime.legend.withUptime' : 'uptime.legend.responseOnly')}
       />
     </>
+  );
+}
+
+function UptimeSkeleton(): ReactNode {
+  return (
+    <ListSkeleton leading="tile" rowCount={5}>
+      <Card style={styles.summary}>
+        <SkeletonBlock width={104} height={34} radius="thumbnail" />
+        <SkeletonBlock height={8} />
+      </Card>
+      <SkeletonHeading />
+    </ListSkeleton>
   );
 }
 

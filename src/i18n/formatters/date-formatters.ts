@@ -39,18 +39,19 @@ export interface DateFormatters {
   formatCalendarDate: (calendarDate: string, format?: DateFormat) => string;
 }
 
-function getHourCycle(uses24HourClock: boolean | undefined): Intl.DateTimeFormatOptions['hourCycle'] {
-  if (uses24HourClock === undefined) {
-    return undefined;
-  }
-  return uses24HourClock ? 'h23' : 'h12';
+function has24HourConvention(languageTag: string): boolean {
+  return new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12 !== true;
 }
 
-export function createDateFormatters({ languageTag, timeZone, uses24HourClock }: DateSettings): DateFormatters {
+export function createDateFormatters({
+  languageTag,
+  timeZone,
+  uses24HourClock = has24HourConvention(languageTag),
+}: DateSettings): DateFormatters {
   const timeFormatter = new Intl.DateTimeFormat(languageTag, {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
-    hourCycle: getHourCycle(uses24HourClock),
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
     timeZone,
   });
   // Hermes constructs an Intl.DateTimeFormat through the platform, which is too slow to repeat for each list row.

@@ -36,7 +36,7 @@ defineScenes('downloads', {
   offline: {
     url,
     seed: ['qbittorrent', 'radarr', 'sonarr'],
-    steps: [waitForContent, setAvailability('refusing'), revealText('serviceState.offline')],
+    steps: [waitForContent, setAvailability('refusing', ['qbittorrent']), revealText('common.retry')],
   },
   noService: { url, seed: ['jellyfin'] },
 });
