@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '../components/text';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
-// The height of the native bar does not grow with the text.
-export const MAX_BAR_FONT_SCALE = 1.15;
 const MAX_CAPTION_WIDTH = 220;
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {

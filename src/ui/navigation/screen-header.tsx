@@ -1,16 +1,17 @@
 import { type NativeStackHeaderItem, type NativeStackNavigationOptions, Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Theme } from '../theme/themes';
+import { useIsNarrow } from '../theme/use-is-narrow';
 import { useIsWide } from '../theme/use-is-wide';
+import { getAndroidTitleFont } from './android-title-font';
 import { CloseButton } from './close-button';
 import { DismissalContext } from './dismissal-context';
 import { HeaderCaption, HeaderTitle } from './header-title';
 import { IsInTabContext } from './navigation-metrics';
-import { useBarTitleFont } from './use-bar-title-font';
 
 interface ScreenHeaderProps {
   title: string;
@@ -79,9 +80,12 @@ export function ScreenHeader({
   const isFocused = useIsFocused();
   const isInTab = use(IsInTabContext);
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
 
   const hasLargeTitle = variant === 'topLevel' && (isInTab || isWide);
-  const barTitleFont = useBarTitleFont(hasLargeTitle);
+  const barTitleFont =
+    Platform.OS === 'android' ? getAndroidTitleFont({ hasLargeTitle, isNarrow, fontScale }) : theme.typography.headline;
   const isOverlay = variant === 'overlay';
   const isOverArtwork = isOverlay && !isOpaque;
   const closeButton = dismissal === 'close' && <CloseButton isOverArtwork={isOverArtwork} />;

@@ -36,6 +36,8 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+/** The height of the native bar does not grow with the text. */
+export const MAX_BAR_FONT_SCALE = 1.15;
 const MAX_FONT_SIZE = 48;
 
 /** Text scales to 200%. Titles stop at `MAX_FONT_SIZE`, above which one word is wider than a small phone. */

@@ -35,6 +35,8 @@ export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps
   const details = joinDetails([
     release.indexerName,
     publishedAtMs === undefined ? undefined : formatAge(publishedAtMs, nowMs),
+  ]);
+  const languagesAndScore = joinDetails([
     languages.map((language) => translateLanguageName(language, locale)).join(', '),
     customFormatScore === 0 ? undefined : formatMessage('releases.score', { score: customFormatScore }),
   ]);
@@ -57,6 +59,11 @@ export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps
           </Text>
           {` · ${details}`}
         </Text>
+        {languagesAndScore !== '' && (
+          <Text variant="footnote" color="textSecondary">
+            {languagesAndScore}
+          </Text>
+        )}
         {rejections.map((rejection, index) => (
           <View key={index} style={styles.rejection}>
             <Icon icon={TriangleAlert} size={16} color="warning" />
