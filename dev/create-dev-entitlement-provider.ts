@@ -2,11 +2,12 @@ import { noop } from 'es-toolkit/function/noop';
 
 import type { Entitlement, EntitlementProvider, Offering } from '@/platform/entitlement/entitlement-provider';
 
-const OFFERINGS: Offering[] = [
-  { kind: 'lifetime', displayPrice: '€39.99', price: 39.99 },
-  { kind: 'annual', displayPrice: '€14.99', price: 14.99 },
-  { kind: 'monthly', displayPrice: '€1.99', price: 1.99 },
-];
+/** Like a store, formats `price` for the device's region. */
+function createOffering(kind: Offering['kind'], price: number): Offering {
+  return { kind, price, displayPrice: price.toLocaleString(undefined, { style: 'currency', currency: 'EUR' }) };
+}
+
+const OFFERINGS = [createOffering('lifetime', 39.99), createOffering('annual', 14.99), createOffering('monthly', 1.99)];
 
 /** The `store` URL parameter of the browser preview. */
 function readStoreFailure(): string | null {

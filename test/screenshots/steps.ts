@@ -74,6 +74,10 @@ export function waitForText(label: Label): Step {
   return (context) => getText(context, label).waitFor();
 }
 
+export function waitForTextRemoval(label: Label): Step {
+  return (context) => getText(context, label).waitFor({ state: 'detached' });
+}
+
 /** Waits for a text that starts with `label`, and scrolls to it if it is outside the viewport. */
 export function revealText(label: Label): Step {
   return (context) => getText(context, label).scrollIntoViewIfNeeded();

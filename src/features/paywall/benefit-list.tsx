@@ -1,16 +1,35 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { Icon } from '@/ui/components/icon';
 import { IconTile } from '@/ui/components/status/icon-tile';
 import { Text } from '@/ui/components/text';
 
 import { PAID_FEATURES } from './paid-features';
 
+/** In a shorter window the details would push the plans out of view. */
+const MIN_DETAILED_WINDOW_HEIGHT = 760;
+
 export function BenefitList(): ReactNode {
   const { formatMessage } = useI18n();
+  const isCompact = useWindowDimensions().height < MIN_DETAILED_WINDOW_HEIGHT;
 
+  if (isCompact) {
+    return (
+      <View style={styles.compactList}>
+        {PAID_FEATURES.map(({ id, icon }) => (
+          <View key={id} style={styles.benefit}>
+            <Icon icon={icon} size={18} color="accent" />
+            <Text variant="bodyMedium" style={styles.text}>
+              {formatMessage(`paywall.${id}.title`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    );
+  }
   return (
     <View style={styles.list}>
       {PAID_FEATURES.map(({ id, icon }) => (
@@ -30,6 +49,7 @@ export function BenefitList(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   list: { gap: theme.spacing.md, paddingVertical: theme.spacing.md },
+  compactList: { gap: 6, paddingVertical: theme.spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   text: { flex: 1 },
 }));

@@ -203,7 +203,7 @@ export const paywallMessages = defineMessages({
     en: 'Billed to your store account',
     fr: 'Facturé sur votre compte de la boutique',
     es: 'Se cobra en tu cuenta de la tienda',
-    de: 'Abrechnung über dein Store-Konto',
+    de: 'Über dein Store-Konto',
   },
   'paywall.pro.manage': {
     en: 'Manage subscription',

@@ -1,30 +1,42 @@
 import { defineScenes } from '../define-scenes';
-import { pressControl, revealText } from '../steps';
+import type { Scene } from '../scene';
+import { pressControl, revealText, waitForText, waitForTextRemoval } from '../steps';
 
-const buyAnnualPlan = pressControl(['paywall.annual.action', { price: '€14.99' }]);
+const freeTier: Scene = { url: '/settings', seed: ['jellyfin'], tier: 'free' };
+const openPaywall = pressControl('settings.plan.free');
+const buyAnnualPlan = pressControl(/^(Subscribe for|Für 14,99)/);
 
 defineScenes('paywall', {
-  services: { url: '/paywall?feature=services', tier: 'free' },
-  routingRules: { url: '/paywall?feature=routingRules', tier: 'free' },
+  services: { ...freeTier, steps: [pressControl('serviceState.addService'), pressControl(/^Radarr/)] },
+  routingRules: { ...freeTier, url: '/routing-rules', steps: [pressControl('routing.locked.action')] },
   nothingToRestore: {
-    url: '/paywall',
-    tier: 'free',
-    steps: [pressControl('paywall.restore'), revealText('paywall.nothingToRestore.title')],
+    ...freeTier,
+    steps: [openPaywall, pressControl('paywall.restore'), revealText('paywall.nothingToRestore.title')],
   },
-  pending: { url: '/paywall?store=pending', tier: 'free', steps: [buyAnnualPlan, revealText('paywall.pending.title')] },
-  refused: { url: '/paywall?store=refused', tier: 'free', steps: [buyAnnualPlan, revealText('paywall.refused.title')] },
-  unreachable: { url: '/paywall?store=unreachable', tier: 'free', steps: [revealText('paywall.unreachable.title')] },
+  pending: {
+    ...freeTier,
+    url: '/settings?store=pending',
+    steps: [openPaywall, buyAnnualPlan, revealText('paywall.pending.title')],
+  },
+  refused: {
+    ...freeTier,
+    url: '/settings?store=refused',
+    steps: [openPaywall, buyAnnualPlan, revealText('paywall.refused.title')],
+  },
+  unreachable: {
+    ...freeTier,
+    url: '/settings?store=unreachable',
+    steps: [openPaywall, revealText('paywall.unreachable.title')],
+  },
   subscriber: {
-    url: '/settings',
-    seed: ['jellyfin'],
-    tier: 'free',
+    ...freeTier,
     steps: [
-      pressControl('settings.plan.free'),
-      pressControl('paywall.annual.name'),
+      openPaywall,
       buyAnnualPlan,
-      revealText('paywall.unlocked'),
+      waitForText('paywall.unlocked'),
+      waitForTextRemoval('paywall.unlocked'),
       pressControl('settings.plan.pro'),
     ],
   },
-  pro: { url: '/paywall' },
+  pro: { url: '/settings', steps: [pressControl('settings.plan.pro')] },
 });
