@@ -12,7 +12,7 @@ export const backupMessages = defineMessages({
     en: 'Save an encrypted file anywhere',
     fr: 'Un fichier chiffré, à garder où vous voulez',
     es: 'Guarda un archivo cifrado donde quieras',
-    de: 'Als verschlüsselte Datei sichern',
+    de: 'Als verschlüsselte Datei',
   },
   'backup.export.title': {
     en: 'Your setup in one file',
@@ -31,13 +31,13 @@ export const backupMessages = defineMessages({
     en: 'Restore a backup',
     fr: 'Restaurer une sauvegarde',
     es: 'Restaurar una copia',
-    de: 'Backup einspielen',
+    de: 'Wiederherstellen',
   },
   'backup.restore.detail': {
     en: 'See what’s in it before anything changes',
     fr: 'Voyez son contenu avant tout changement',
     es: 'Revisa su contenido antes de cambiar nada',
-    de: 'Mit Vorschau, bevor sich etwas ändert',
+    de: 'Mit Vorschau des Backups',
   },
   'backup.restore.confirm': { en: 'Restore', fr: 'Restaurer', es: 'Restaurar', de: 'Wiederherstellen' },
   'backup.restored': {

@@ -7,7 +7,7 @@ import { createFakeWebDav, WEBDAV_CREDENTIALS } from '@test/fakes/fake-webdav';
 import { closeServers, listenOnLoopback } from '@test/servers/pinned-tls/start-https-server';
 
 import { defineScenes } from '../define-scenes';
-import { fillField, pressControl, revealText, type Step } from '../steps';
+import { fillField, pressControl, relaunchApp, revealText, type Step } from '../steps';
 
 const PASSPHRASE = 'orbit maple lantern crème';
 
@@ -49,7 +49,9 @@ defineScenes('sync', {
     url,
     steps: [
       pressControl('sync.toggle'),
+      fillField('sync.address', 'https://nas.localhost/dav'),
       fillField('passphrase.label', 'orbit maple 42'),
+      fillField('passphrase.confirmation', 'orbit maple 24'),
       pressControl('sync.enable'),
       revealText('passphrase.mismatch'),
     ],
@@ -62,13 +64,7 @@ defineScenes('sync', {
   unreachable: {
     url,
     seed: ['radarr'],
-    steps: [
-      ...submitSetup(),
-      revealText('sync.upToDate'),
-      closeServers,
-      pressControl('sync.syncNow'),
-      revealText('remedy.retry'),
-    ],
+    steps: [...submitSetup(), revealText('sync.upToDate'), closeServers, relaunchApp(), revealText('remedy.retry')],
   },
   export: { url, steps: [pressControl('backup.export'), fillField('passphrase.label', PASSPHRASE)] },
   chooseFile: { url, seed: null, steps: [pressControl('backup.restore')] },

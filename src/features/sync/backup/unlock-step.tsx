@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useRuntime } from '@/connections/runtime-context';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { Banner } from '@/ui/components/feedback/banner';
+import { StateMessage } from '@/ui/components/feedback/state-message';
 import { TextField } from '@/ui/components/fields/text-field';
 import { FormScreen } from '@/ui/navigation/form-screen';
 
@@ -48,9 +48,8 @@ export function UnlockStep({ envelope, onUnlock }: UnlockStepProps): ReactNode {
       {error && !fieldError ? (
         <BackupFailure error={error} />
       ) : (
-        <Banner
+        <StateMessage
           icon={FileLock}
-          tone="accent"
           title={formatMessage('backup.unlock.title')}
           message={formatMessage('backup.unlock.message')}
         />

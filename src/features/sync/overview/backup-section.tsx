@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useActiveProfile } from '@/connections/use-active-profile';
 import { useI18n } from '@/i18n/use-i18n';
 import { Section } from '@/ui/components/layout/section';
-import { Footnote } from '@/ui/components/lists/footnote';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
@@ -34,7 +33,6 @@ export function BackupSection(): ReactNode {
           onPress={() => router.push('/sync/restore')}
         />
       </ListGroup>
-      <Footnote>{formatMessage('sync.scope')}</Footnote>
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import { useRuntime } from '@/connections/runtime-context';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
 import { useI18n } from '@/i18n/use-i18n';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
+import { Section } from '@/ui/components/layout/section';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { SwitchRow } from '@/ui/components/lists/switch-row';
@@ -40,22 +41,24 @@ export function SyncControls({ status }: { status: SyncStatus }): ReactNode {
   }
 
   return (
-    <ListGroup>
-      <SwitchRow
-        title={formatMessage('sync.toggle')}
-        value={backend !== undefined}
-        onValueChange={(isEnabled) => (isEnabled ? openSetup() : void disableSync())}
-      />
-      {backend && (
-        <ListRow
-          title={formatMessage('sync.server')}
-          value={getServerName(backend, status) ?? formatMessage('common.notSet')}
-          onPress={openSetup}
+    <Section title={formatMessage('sync.section')}>
+      <ListGroup>
+        <SwitchRow
+          title={formatMessage('sync.toggle')}
+          value={backend !== undefined}
+          onValueChange={(isEnabled) => (isEnabled ? openSetup() : void disableSync())}
         />
-      )}
-      {backend && lastSyncedAtMs !== undefined && (
-        <ListRow title={formatMessage('sync.lastSync')} value={formatAge(lastSyncedAtMs, nowMs)} />
-      )}
-    </ListGroup>
+        {backend && (
+          <ListRow
+            title={formatMessage('sync.server')}
+            value={getServerName(backend, status) ?? formatMessage('common.notSet')}
+            onPress={openSetup}
+          />
+        )}
+        {backend && lastSyncedAtMs !== undefined && (
+          <ListRow title={formatMessage('sync.lastSync')} value={formatAge(lastSyncedAtMs, nowMs)} />
+        )}
+      </ListGroup>
+    </Section>
   );
 }

@@ -1,4 +1,4 @@
-import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { getServerName } from '../describe-sync-error';
 import { type SyncStatus, useSyncStatus } from '../queries';
 import { BackupSection } from './backup-section';
+import { ScopeSection } from './scope-section';
 import { StatusCard } from './status-card';
 import { SyncControls } from './sync-controls';
 import { SyncProgressCard } from './sync-progress-card';
@@ -22,7 +23,7 @@ function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
     <SyncProgressCard backend={backend} serverName={getServerName(backend, status)} />
   ) : (
     <StatusCard
-      icon={TabletSmartphone}
+      icon={Server}
       tone="accent"
       title={formatMessage('sync.introduction.title')}
       message={formatMessage('sync.introduction.message')}
@@ -38,14 +39,15 @@ export function SyncScreen(): ReactNode {
     <>
       <ScreenHeader title={formatMessage('sync.title')} />
       <ScrollScreen width="full">
+        {status ? <SyncSummary status={status} /> : <ListSkeleton />}
         <Columns
-          primary={status ? <SyncSummary status={status} /> : <ListSkeleton />}
-          secondary={
+          primary={
             <>
               {status && <SyncControls status={status} />}
               <BackupSection />
             </>
           }
+          secondary={<ScopeSection />}
         />
       </ScrollScreen>
     </>

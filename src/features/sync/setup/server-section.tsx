@@ -41,7 +41,7 @@ export function ServerSection({ companions }: { companions: Service[] }): ReactN
             onNext={() => setFocus('username')}
             inputMode="url"
             label={formatMessage('sync.address')}
-            placeholder="https://nas.example.com/dav"
+            placeholder={formatMessage('serviceForm.address.example', { address: 'https://nas.example.com/dav' })}
           />
         )}
         {isWebDav && (

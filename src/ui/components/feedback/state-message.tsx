@@ -55,10 +55,12 @@ function ScreenLayout({
           {message}
         </Text>
       </View>
-      <View style={styles.screenActions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button {...secondaryAction} variant="plain" />}
-      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.screenActions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="plain" />}
+        </View>
+      )}
     </View>
   );
 }
