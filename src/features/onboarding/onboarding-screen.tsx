@@ -24,7 +24,9 @@ export function OnboardingScreen(): ReactNode {
       <ScrollView bounces={false} contentInsetAdjustmentBehavior="never" contentContainerStyle={{ flexGrow: 1 }}>
         <View style={styles.panes}>
           <View style={styles.artwork}>
-            <PosterWall sources={SHOWCASE_POSTERS} posterWidth={isWide ? 176 : 114} />
+            <View style={styles.posters}>
+              <PosterWall sources={SHOWCASE_POSTERS} posterWidth={isWide ? 176 : 114} />
+            </View>
             <Scrim edge="top" extent={insets.top * 2.5} opacity={0.8} />
             <Scrim edge={isWide ? 'left' : 'bottom'} extent="34%" />
           </View>
@@ -41,5 +43,7 @@ const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.artworkScrim },
   panes: { flexGrow: 1, flexDirection: { compact: 'column', wide: 'row-reverse' } },
   artwork: { flexGrow: 1, minHeight: 200 },
+  // Pixel rounding would otherwise leave the posters' last row uncovered by the scrim.
+  posters: { flex: 1, marginBottom: { compact: 1, wide: 0 } },
   welcome: { justifyContent: 'center', width: { compact: '100%', wide: '58%' }, maxWidth: { wide: 540 } },
 }));

@@ -9,17 +9,19 @@ import { useSampleMode } from '@/features/settings/use-sample-mode';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { Text } from '@/ui/components/text';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 import { useIsWide } from '@/ui/theme/use-is-wide';
 
 export function WelcomePanel(): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
   const isWide = useIsWide();
+  const phoneTitleVariant = useIsNarrow() ? 'title' : 'largeTitle';
   const { isSwitching, toggleSampleMode } = useSampleMode();
 
   return (
     <View style={styles.panel}>
-      <Text role="heading" variant={isWide ? 'display' : 'largeTitle'} color="onArtwork">
+      <Text role="heading" variant={isWide ? 'display' : phoneTitleVariant} color="onArtwork">
         {formatMessage('onboarding.title')}
       </Text>
       <Text variant="paragraph" color="onArtworkSecondary">

@@ -55,7 +55,7 @@ export const pairingMessages = defineMessages({
     en: 'Their names and addresses',
     fr: 'Leurs noms et leurs adresses',
     es: 'Sus nombres y direcciones',
-    de: 'Ihre Namen und Adressen',
+    de: 'Mit Namen und Adressen',
   },
   'pairing.permission.apiKeys.title': {
     en: 'Read API keys',
@@ -91,7 +91,7 @@ export const pairingMessages = defineMessages({
     en: 'They can contain passwords',
     fr: 'Ils peuvent contenir des mots de passe',
     es: 'Pueden contener contraseñas',
-    de: 'Sie können Passwörter enthalten',
+    de: 'Darin können Passwörter stehen',
   },
   'pairing.permission.control.title': {
     en: 'Control containers',

@@ -32,6 +32,7 @@ export const serviceFormMessages = defineMessages({
   },
   'serviceForm.signIn': { en: 'Sign in', fr: 'Identification', es: 'Inicio de sesión', de: 'Anmeldung' },
   'serviceForm.credential.apiKey': { en: 'API key', fr: 'Clé API', es: 'Clave API', de: 'API-Schlüssel' },
+  'serviceForm.credential.apiKey.short': { en: 'API key', fr: 'Clé API', es: 'Clave API', de: 'Schlüssel' },
   'serviceForm.credential.apiSecret': { en: 'API secret', fr: 'Secret API', es: 'Secreto API', de: 'API-Secret' },
   'serviceForm.credential.keyAndSecret': { en: 'API key', fr: 'Clé API', es: 'Clave API', de: 'API-Schlüssel' },
   'serviceForm.credential.username': { en: 'Username', fr: 'Nom d’utilisateur', es: 'Usuario', de: 'Benutzername' },

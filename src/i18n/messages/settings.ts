@@ -8,6 +8,7 @@ export const settingsMessages = defineMessages({
     es: '{count, plural, one {Mostrar # servicio más} other {Mostrar # servicios más}}',
     de: '{count, plural, one {# weiteren anzeigen} other {# weitere anzeigen}}',
   },
+  'settings.profile': { en: 'Profile', fr: 'Profil', es: 'Perfil', de: 'Profil' },
   'settings.features': { en: 'This profile', fr: 'Ce profil', es: 'Este perfil', de: 'Dieses Profil' },
   'settings.app': { en: 'General', fr: 'Général', es: 'General', de: 'Allgemein' },
   'settings.appearance': { en: 'Appearance', fr: 'Apparence', es: 'Apariencia', de: 'Darstellung' },
@@ -15,7 +16,7 @@ export const settingsMessages = defineMessages({
   'settings.theme.system': { en: 'System', fr: 'Système', es: 'Sistema', de: 'System' },
   'settings.theme.light': { en: 'Light', fr: 'Clair', es: 'Claro', de: 'Hell' },
   'settings.theme.dark': { en: 'Dark', fr: 'Sombre', es: 'Oscuro', de: 'Dunkel' },
-  'settings.theme.black': { en: 'True black', fr: 'Noir absolu', es: 'Negro puro', de: 'Tiefschwarz' },
+  'settings.theme.black': { en: 'True black', fr: 'Noir absolu', es: 'Negro puro', de: 'Schwarz' },
   'settings.language': { en: 'Language', fr: 'Langue', es: 'Idioma', de: 'Sprache' },
   'settings.language.system': { en: 'System', fr: 'Système', es: 'Sistema', de: 'System' },
   'settings.network.message': {

@@ -3,6 +3,7 @@ import { defineScenes } from '../define-scenes';
 import { pressControl, relaunchApp, revealText, setAvailability } from '../steps';
 
 const scanner = { url: '/scanner', seed: null };
+const pairFromSettings = [pressControl('scanner.title'), ...pairWithCompanion()];
 
 defineScenes('scanner', {
   camera: scanner,
@@ -10,12 +11,13 @@ defineScenes('scanner', {
   foreignCode: { ...scanner, steps: submitCode('https://example.com/menu') },
   expiredCode: { ...scanner, steps: [submitPairingCode({ issuedAtMs: Date.now() - 6 * 60_000 })] },
   approval: { ...scanner, steps: [submitPairingCode()] },
-  services: { ...scanner, seed: ['seerr'], steps: pairWithCompanion() },
+  services: { url: '/settings', seed: ['seerr'], steps: pairFromSettings },
   freeTier: { ...scanner, tier: 'free', steps: pairWithCompanion() },
   imported: {
-    ...scanner,
+    url: '/settings',
+    seed: ['seerr'],
     setup: [setAvailability('refusing', ['sonarr'])],
-    steps: [...pairWithCompanion(), pressControl(['discovery.import', { count: 5 }])],
+    steps: [...pairFromSettings, pressControl(['discovery.import', { count: 4 }])],
   },
   nothingFound: {
     ...scanner,

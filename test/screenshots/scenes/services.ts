@@ -12,6 +12,11 @@ const form = { url: '/services/add/radarr', seed: null };
 const enterApiKey = fillField('serviceForm.credential.apiKey', 'radarr-api-key');
 const pressTest = pressControl('serviceForm.test');
 const pressSave = pressControl('common.save');
+const openRadarrForm = [
+  pressControl('serviceState.addService'),
+  revealText('scanner.description'),
+  pressControl(/^Radarr/),
+];
 
 defineScenes('services', {
   picker: { url: '/services', seed: null },
@@ -26,6 +31,7 @@ defineScenes('services', {
       fillField('serviceForm.credential.apiKey', 'wrong'),
       pressTest,
       revealText('serviceTest.unauthorised.title'),
+      revealText('serviceForm.selfSigned'),
     ],
   },
   unreachable: {
@@ -44,7 +50,7 @@ defineScenes('services', {
       revealText('codeSignIn.waiting'),
     ],
   },
-  missing: { url: '/services/edit/unknown' },
+  missing: { url: '/services/edit/unknown', seed: null },
   proxySettings: {
     ...form,
     steps: [
@@ -85,12 +91,18 @@ defineScenes('services', {
     ],
   },
   discardDialog: {
-    url: '/services',
-    steps: [pressControl(/^Radarr/), enterApiKey, pressControl('common.back'), revealText('common.discardChanges')],
+    url: '/settings',
+    steps: [...openRadarrForm, enterApiKey, pressControl('common.back'), revealText('common.discardChanges')],
   },
   leaveSampleDialog: {
-    url: form.url,
-    steps: [enterRadarrAddresses, enterApiKey, pressSave, revealText('serviceDialog.leaveSample.title')],
+    url: '/settings',
+    steps: [
+      ...openRadarrForm,
+      enterRadarrAddresses,
+      enterApiKey,
+      pressSave,
+      revealText('serviceDialog.leaveSample.title'),
+    ],
   },
   edit: { url: '/settings', seed: ['radarr'], steps: [pressControl(/^Radarr/), revealText('serviceForm.addresses')] },
   removeDialog: {

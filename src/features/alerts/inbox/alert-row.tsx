@@ -55,5 +55,5 @@ export function AlertRow({ alert, status, isSelected, onSelect }: AlertRowProps)
 
 const styles = StyleSheet.create((theme) => ({
   selected: { backgroundColor: theme.tints.accent },
-  time: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  time: { alignItems: 'flex-end', gap: theme.spacing.sm },
 }));

@@ -70,7 +70,7 @@ function InboxBody({ alerts }: { alerts: StoredAlert[] | undefined }): ReactNode
 
   if (!alerts || !transport) {
     return (
-      <ScrollScreen>
+      <ScrollScreen width="full">
         <ListSkeleton />
       </ScrollScreen>
     );
@@ -80,7 +80,7 @@ function InboxBody({ alerts }: { alerts: StoredAlert[] | undefined }): ReactNode
     return <InboxList alerts={alerts} banner={banner} />;
   }
   return (
-    <ScrollScreen>
+    <ScrollScreen width="full">
       {banner}
       {transport === 'off' ? (
         <StateMessage

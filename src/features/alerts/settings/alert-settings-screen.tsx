@@ -52,7 +52,7 @@ export function AlertSettingsScreen(): ReactNode {
       {preferences && ntfyToken !== undefined ? (
         <AlertSettingsForm preferences={preferences} ntfyToken={ntfyToken} />
       ) : (
-        <ScrollScreen>
+        <ScrollScreen width="full">
           <ListSkeleton leading="tile" />
         </ScrollScreen>
       )}

@@ -28,7 +28,7 @@ export function TransportFields({ control }: AlertFieldsProps): ReactNode {
             control={control}
             name="ntfyUrl"
             label={formatMessage('alerts.ntfy.url')}
-            placeholder="https://ntfy.example.com"
+            placeholder={formatMessage('serviceForm.address.example', { address: 'https://ntfy.example.com' })}
             inputMode="url"
             returnKeyType="done"
             invalidMessage={formatMessage('alerts.ntfy.url.error')}

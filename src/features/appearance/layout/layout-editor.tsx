@@ -11,6 +11,7 @@ import { Button } from '@/ui/components/controls/button';
 import { MenuButton } from '@/ui/components/controls/menu-button';
 import { Icon, type IconComponent } from '@/ui/components/icon';
 import { Columns } from '@/ui/components/layout/columns';
+import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { SortableList } from '@/ui/components/lists/sortable-list';
 import { useAutoScroll } from '@/ui/components/lists/use-auto-scroll';
@@ -42,6 +43,7 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
   const { Switch } = useNativeViews();
   const { formatMessage } = useI18n();
   const saveSettings = useSaveSettings();
+  const hasColumns = useHasColumns();
   const isEdited = useSettings()[setting].length > 0;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const autoScroll = useAutoScroll(scrollViewRef);
@@ -85,7 +87,7 @@ export function LayoutEditor({ setting, title, note, items }: LayoutEditorProps)
         <Columns
           primary={
             <>
-              <HomePreview alwaysShowsTabs={setting === 'tabLayout'} />
+              <HomePreview alwaysShowsTabs={setting === 'tabLayout'} isCropped={!hasColumns} />
               <Footnote>{note}</Footnote>
             </>
           }

@@ -15,7 +15,8 @@ import { Text } from '@/ui/components/text';
 
 import { PreviewTabBar } from './preview-tab-bar';
 
-const ROW_COUNT = 2;
+const CROPPED_ROW_COUNT = 2;
+const FULL_ROW_COUNT = 5;
 const POSTER_COUNT = 5;
 const POSTER_WIDTH = 46;
 
@@ -37,16 +38,22 @@ function PreviewRow({ rowId }: { rowId: HomeRowId }): ReactNode {
   );
 }
 
+interface HomePreviewProps {
+  alwaysShowsTabs?: boolean;
+  /** Shows only the lower part of the phone. */
+  isCropped?: boolean;
+}
+
 /** A miniature of Home on a phone, with the current theme, accent and layout. */
-export function HomePreview({ alwaysShowsTabs = false }: { alwaysShowsTabs?: boolean }): ReactNode {
+export function HomePreview({ alwaysShowsTabs = false, isCropped = true }: HomePreviewProps): ReactNode {
   const { formatMessage } = useI18n();
   const { visibleRowIds } = useRowLayout();
   const shortcuts = useShortcutLayout().filter(({ isVisible }) => isVisible);
 
   return (
     <Card accessible role="img" aria-label={formatMessage('appearance.preview')} isPadded={false} style={styles.card}>
-      <View aria-hidden style={styles.bezel}>
-        <View style={styles.screen}>
+      <View aria-hidden style={styles.bezel(isCropped)}>
+        <View style={styles.screen(isCropped)}>
           <View style={styles.line}>
             {shortcuts.map(({ id, icon, labelId }) => (
               <View key={id} style={styles.chip}>
@@ -57,7 +64,7 @@ export function HomePreview({ alwaysShowsTabs = false }: { alwaysShowsTabs?: boo
               </View>
             ))}
           </View>
-          {visibleRowIds.slice(0, ROW_COUNT).map((rowId) => (
+          {visibleRowIds.slice(0, isCropped ? CROPPED_ROW_COUNT : FULL_ROW_COUNT).map((rowId) => (
             <PreviewRow key={rowId} rowId={rowId} />
           ))}
           <PreviewTabBar alwaysShowsTabs={alwaysShowsTabs} />
@@ -71,25 +78,25 @@ const BEZEL_WIDTH = 5;
 const SCREEN_RADIUS = 26;
 
 const styles = StyleSheet.create((theme) => ({
-  card: { alignItems: 'center', paddingBottom: theme.spacing.lg, backgroundColor: theme.tints.accent },
-  // The card crops the top of the phone.
-  bezel: {
-    marginTop: -(SCREEN_RADIUS + BEZEL_WIDTH),
+  card: { alignItems: 'center', backgroundColor: theme.tints.accent },
+  bezel: (isCropped: boolean) => ({
+    marginTop: isCropped ? -(SCREEN_RADIUS + BEZEL_WIDTH) : theme.spacing.xxl,
+    marginBottom: isCropped ? theme.spacing.lg : theme.spacing.xxl,
     padding: BEZEL_WIDTH,
     borderRadius: SCREEN_RADIUS + BEZEL_WIDTH,
     backgroundColor: theme.colors.surfaceSelected,
     boxShadow: `0 4px 16px ${theme.colors.shadow}`,
-  },
-  screen: {
+  }),
+  screen: (isCropped: boolean) => ({
     width: 236,
-    height: 232,
+    height: isCropped ? 232 : 520,
     gap: theme.spacing.sm,
     overflow: 'hidden',
     paddingTop: SCREEN_RADIUS + theme.spacing.md,
     paddingLeft: 10,
     borderRadius: SCREEN_RADIUS,
     backgroundColor: theme.colors.background,
-  },
+  }),
   row: { gap: theme.spacing.xs },
   line: { flexDirection: 'row', gap: 5 },
   chip: {

@@ -1,5 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
@@ -24,10 +26,12 @@ export function CertificateApproval({
 
   return (
     <>
-      {pinnedFingerprint !== undefined && (
-        <Fingerprint label={formatMessage('serviceTest.certificate.trusted')} fingerprint={pinnedFingerprint} />
-      )}
-      <Fingerprint label={formatMessage('serviceTest.certificate.presented')} fingerprint={presentedFingerprint} />
+      <View style={styles.fingerprints}>
+        {pinnedFingerprint !== undefined && (
+          <Fingerprint label={formatMessage('serviceTest.certificate.trusted')} fingerprint={pinnedFingerprint} />
+        )}
+        <Fingerprint label={formatMessage('serviceTest.certificate.presented')} fingerprint={presentedFingerprint} />
+      </View>
       <Text variant="caption" color="textSecondary">
         {formatMessage('serviceTest.certificate.advice')}
       </Text>
@@ -42,3 +46,7 @@ export function CertificateApproval({
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  fingerprints: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.xl, rowGap: theme.spacing.md },
+}));

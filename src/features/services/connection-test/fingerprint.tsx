@@ -29,6 +29,6 @@ export function Fingerprint({ label, fingerprint }: { label: string; fingerprint
 }
 
 const styles = StyleSheet.create((theme) => ({
-  fingerprint: { gap: theme.spacing.xs },
+  fingerprint: { maxWidth: '100%', gap: theme.spacing.xs },
   digits: { fontSize: theme.typography.body.fontSize, lineHeight: theme.typography.body.lineHeight },
 }));

@@ -9,6 +9,7 @@ import type { ServiceType } from '@media-control/services/registry';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import type { MessageId } from '@/i18n/catalog';
 import { useI18n } from '@/i18n/use-i18n';
 import { SegmentedControl } from '@/ui/components/controls/segmented-control';
 import { FieldError } from '@/ui/components/fields/field-error';
@@ -33,6 +34,13 @@ interface SignInSectionProps {
 
 function listTextFields(authKind: AuthKind): readonly CredentialField[] {
   return authKind === 'code' || authKind === 'pairing' ? [] : CREDENTIAL_FIELDS[authKind];
+}
+
+function getSegmentLabelId(authKind: AuthKind, hasVendorAccount: boolean): MessageId {
+  if (authKind === 'code' && hasVendorAccount) {
+    return 'serviceForm.credential.account';
+  }
+  return authKind === 'apiKey' ? 'serviceForm.credential.apiKey.short' : `serviceForm.credential.${authKind}`;
 }
 
 export function getCredentialFieldName(authKind: AuthKind, index: number): TextFieldName | undefined {
@@ -86,7 +94,7 @@ export function SignInSection({
           label={title}
           options={definition.authKinds.map((value) => ({
             value,
-            label: formatMessage(`serviceForm.credential.${value === 'code' && hasVendorAccount ? 'account' : value}`),
+            label: formatMessage(getSegmentLabelId(value, hasVendorAccount)),
           }))}
           value={authKind}
           onChange={onChange}
