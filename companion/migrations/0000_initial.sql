@@ -38,6 +38,13 @@ CREATE TABLE `pairing_tokens` (
 	`used_at_ms` integer
 );
 --> statement-breakpoint
+CREATE TABLE `refused_services` (
+	`device_id` text NOT NULL,
+	`service_id` text NOT NULL,
+	PRIMARY KEY(`device_id`, `service_id`),
+	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `sync_blobs` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`text` text NOT NULL,
