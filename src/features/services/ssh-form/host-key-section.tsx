@@ -1,5 +1,5 @@
 import type { HostKey } from '@media-control/terminal/protocol';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 
@@ -15,18 +15,14 @@ import { Section } from '@/ui/components/layout/section';
 import { ActionRow } from '@/ui/components/lists/action-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
-export const HOST_KEY_QUERY_KEY = ['hostKey'];
+import { useHostKeyRecord } from './use-host-key-record';
 
 /** Shows the pinned host key. This is the only place where a changed key can be trusted. */
 export function HostKeySection({ service }: { service: Service }): ReactNode {
   const { database } = useRuntime();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
-  const { data: record, refetch } = useQuery({
-    queryKey: [...HOST_KEY_QUERY_KEY, service.id],
-    queryFn: () => findHostKeyRecord(database, service.id),
-    gcTime: 0,
-  });
+  const { data: record, refetch } = useHostKeyRecord(service.id);
 
   async function confirmAndPinKey(changedKey: HostKey): Promise<void> {
     const isConfirmed = await confirm({

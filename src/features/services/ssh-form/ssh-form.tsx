@@ -24,10 +24,11 @@ import { FormButtons } from '../form/form-buttons';
 import { RemoveServiceButton } from '../form/remove-service-button';
 import { useCloseForm } from '../form/use-close-form';
 import { useSaveTestedService } from '../form/use-save-tested-service';
-import { ServiceRow } from '../service-row';
-import { HOST_KEY_QUERY_KEY, HostKeySection } from './host-key-section';
+import { HostKeySection } from './host-key-section';
 import { HostFields, SignInFields } from './ssh-fields';
 import { createSshFormSchema, createSshFormValues, readSshSettings, type SshFormValues } from './ssh-form-values';
+import { SshServiceRow } from './ssh-service-row';
+import { HOST_KEY_QUERY_KEY } from './use-host-key-record';
 import { useSignInTest } from './use-sign-in-test';
 import { findCurrentRefusal } from './verify-sign-in';
 
@@ -101,7 +102,7 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
       {editedService && (
         <>
           <ListGroup>
-            <ServiceRow service={editedService} />
+            <SshServiceRow service={editedService} />
           </ListGroup>
           <HostKeySection service={editedService} />
         </>
