@@ -68,6 +68,7 @@ function CommandForm({ service, editedCommand }: { service: Service; editedComma
         label={formatMessage('savedCommands.command')}
         keyboardType="ascii-capable"
         multiline
+        isCode
       />
       <Footnote>{formatMessage('savedCommands.note', { service: service.name })}</Footnote>
     </FormScreen>

@@ -21,6 +21,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
   label: string;
   /** Masks the value and adds a button that reveals it. */
   isSecret?: boolean;
+  /** Shows the value in the monospace typeface. */
+  isCode?: boolean;
   trailing?: ReactNode;
   errorTitle?: string;
   errorMessage?: string;
@@ -32,6 +34,7 @@ export function TextField({
   ref,
   label,
   isSecret = false,
+  isCode = false,
   trailing,
   errorTitle,
   errorMessage,
@@ -74,6 +77,7 @@ export function TextField({
               secureTextEntry={isSecret && !isRevealed}
               onFocus={() => setIsFocused(true)}
               onBlur={handleBlur}
+              style={isCode && styles.code}
             />
           </View>
           {trailing}
@@ -115,6 +119,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingVertical: 10,
   },
   labelledInput: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_INPUT_WIDTH * runtime.fontScale },
+  code: { fontFamily: theme.typography.code.fontFamily, fontSize: theme.typography.label.fontSize },
   ring: (color: ColorName) => ({
     position: 'absolute',
     inset: 0,
