@@ -111,7 +111,7 @@ export const titleDetailMessages = defineMessages({
     en: '{seasonNumber, plural, =0 {Specials} other {Season {seasonNumber}}}',
     fr: '{seasonNumber, plural, =0 {Hors-série} other {Saison {seasonNumber}}}',
     es: '{seasonNumber, plural, =0 {Especiales} other {Temporada {seasonNumber}}}',
-    de: '{seasonNumber, plural, =0 {Specials} other {Staffel {seasonNumber}}}',
+    de: '{seasonNumber, plural, =0 {Specials} other {Staffel\u00A0{seasonNumber}}}',
   },
   'title.episode.unaired': {
     en: 'Not aired yet',
