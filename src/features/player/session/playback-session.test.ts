@@ -152,6 +152,17 @@ describe('when the network changes', () => {
     expect(session.store.getState().error?.details.reason).toBe('unconfirmedNetwork');
   });
 
+  test('stops streaming when another product answers at the local address', async () => {
+    const { jellyfinApp, platform, setReachable, videoPlayer } = await startPlayback();
+
+    setReachable(REMOTE_ORIGIN, false);
+    jest.spyOn(jellyfinApp, 'fetch').mockImplementation(() => new Response(null, { status: 404 }));
+    platform.setNetwork({ type: 'lan', name: 'Cafe' });
+    await flushRequests();
+
+    expect(videoPlayer.getMedia()).toBeUndefined();
+  });
+
   test('resumes by itself after an outage', async () => {
     const { session, runtime, setReachable, videoPlayer, playUntil, emitEvent } = await startPlayback();
     await playUntil(420);

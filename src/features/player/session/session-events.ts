@@ -1,7 +1,8 @@
-import { hasErrorKind, type ServiceError } from '@media-control/services/http/service-error';
+import { hasErrorKind } from '@media-control/services/http/service-error';
 import { compact } from 'es-toolkit/array/compact';
 import { debounce } from 'es-toolkit/function/debounce';
 
+import type { ConnectionSummary } from '@/connections/routing/connection-summary';
 import type { RuntimeState } from '@/connections/runtime';
 import { selectDeviceEndpoint } from '@/connections/stream-endpoint';
 import type { PlayerEvent } from '@/platform/media-players/media-players';
@@ -15,9 +16,10 @@ import { getCountdownEndSec } from './timeline';
 // After a network change the remote route is active until the local probe answers, even at home.
 const ROUTE_DEBOUNCE_MS = 1_000;
 
-function isUntrustedHostError(error: ServiceError | undefined): boolean {
-  const reason = error?.details.reason;
-  return reason === 'unconfirmedNetwork' || reason === 'otherInstance';
+/** Whether the local address answers from an unconfirmed network, or as anything but the service. */
+function isLocalHostUntrusted({ needsNetworkConfirmation, errorsByRoute }: ConnectionSummary): boolean {
+  const localError = errorsByRoute?.local;
+  return needsNetworkConfirmation || (localError !== undefined && !hasErrorKind(localError, 'unreachable', 'timeout'));
 }
 
 /** Applies the events of the players and of the connection to the session. Returns the function that unsubscribes. */
@@ -119,10 +121,11 @@ export function subscribeToSessionEvents(
   }, ROUTE_DEBOUNCE_MS);
 
   function handleRuntimeChange(state: RuntimeState, previousState: RuntimeState): void {
-    const error = state.connectionSnapshots[service.id]?.summary.error;
-    // The player would keep sending the stream's credential to that host.
-    if (isUntrustedHostError(error) && loader.hasStream() && store.getState().output.kind !== 'chromecast') {
-      loader.failStream(error);
+    const summary = state.connectionSnapshots[service.id]?.summary;
+    const isLocalStreamOnDevice = loader.hasLocalStream() && store.getState().output.kind !== 'chromecast';
+    // Without another route, the player would keep sending the stream's credential to that host.
+    if (summary?.error && isLocalStreamOnDevice && isLocalHostUntrusted(summary)) {
+      loader.failStream(summary.error);
     }
     if (selectDeviceEndpoint(state, service.id)?.baseUrl !== selectDeviceEndpoint(previousState, service.id)?.baseUrl) {
       handleRouteChange();

@@ -2,6 +2,7 @@ import { type ServiceError, toServiceError } from '@media-control/services/http/
 import type { PlayableItem } from '@media-control/services/model/media-server';
 import type { PlaybackSource } from '@media-control/services/model/playback';
 
+import type { StreamEndpoint } from '@/connections/stream-endpoint';
 import type { PlayerLink } from '@/features/titles/player-link';
 import type { MediaPlayer } from '@/platform/media-players/media-players';
 
@@ -17,6 +18,8 @@ export interface StreamLoader {
   getPlayer(): MediaPlayer;
   /** False from the end of one stream until a player has been given the next. */
   hasStream(): boolean;
+  /** Whether the stream was loaded from the local address. */
+  hasLocalStream(): boolean;
   /** Whether the stream was loaded from an address that the current output should no longer use. */
   hasEndpointChanged(): boolean;
   /** Ends the current stream, applies `changes`, and loads a new stream at the same position. */
@@ -33,7 +36,7 @@ export function createStreamLoader(
   link: PlayerLink,
 ): StreamLoader {
   const { players, store } = context;
-  let stream: { source: PlaybackSource; baseUrl?: string } | undefined;
+  let stream: { source: PlaybackSource; endpoint?: StreamEndpoint } | undefined;
   let loadController = new AbortController();
 
   function getPlayer(): MediaPlayer {
@@ -79,7 +82,7 @@ export function createStreamLoader(
     }
 
     const request = createMediaRequest(context, item, source);
-    stream = { source, baseUrl: getStreamEndpoint(context)?.baseUrl };
+    stream = { source, endpoint: getStreamEndpoint(context) };
     getPlayer().loadMedia(request);
   }
 
@@ -106,7 +109,8 @@ export function createStreamLoader(
   return {
     getPlayer,
     hasStream: () => stream !== undefined,
-    hasEndpointChanged: () => stream !== undefined && stream.baseUrl !== getStreamEndpoint(context)?.baseUrl,
+    hasLocalStream: () => stream?.endpoint?.route === 'local',
+    hasEndpointChanged: () => stream !== undefined && stream.endpoint?.baseUrl !== getStreamEndpoint(context)?.baseUrl,
     loadStream,
     loadNextItem() {
       const state = store.getState();
