@@ -136,7 +136,7 @@ describe('with two request managers', () => {
     const { listPosts } = await renderWithTwoManagers(RULES_URL);
     await pressButton('Add a rule');
     await userEvent.paste(await screen.findByLabelText('Name'), 'Films');
-    await selectMenuItem('Send via, Seerr', 'Cabin');
+    await selectMenuItem('Request via, Seerr', 'Cabin');
     await selectMenuItem(/^Server/, 'Anime');
     await pressButton('Save');
     await screen.findByText('Cabin · Anime · HD-1080p');
@@ -152,7 +152,7 @@ describe('with two request managers', () => {
     const { listPosts } = await renderWithTwoManagers(ENGLISH_ANIMATION_SHEET_URL);
     await screen.findByRole('button', { name: 'Server, Radarr' });
 
-    await selectMenuItem('Send via, Seerr', 'Cabin');
+    await selectMenuItem('Request via, Seerr', 'Cabin');
     await pressButton('Send request');
 
     expect(listPosts().map(({ url }) => url)).toEqual([`${CABIN_URL}/api/v1/request`]);

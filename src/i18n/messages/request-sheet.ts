@@ -43,7 +43,7 @@ export const requestSheetMessages = defineMessages({
     es: '{count, plural, =0 {Añadir y buscar} one {Añadir # temporada} other {Añadir # temporadas}}',
     de: '{count, plural, =0 {Hinzufügen und suchen} one {# Staffel hinzufügen} other {# Staffeln hinzufügen}}',
   },
-  'requestSheet.manager': { en: 'Send via', fr: 'Envoyer via', es: 'Enviar por', de: 'Senden über' },
+  'requestSheet.manager': { en: 'Request via', fr: 'Demander via', es: 'Solicitar con', de: 'Anfragen über' },
   'requestSheet.server': { en: 'Server', fr: 'Serveur', es: 'Servidor', de: 'Server' },
   'requestSheet.quality': { en: 'Quality', fr: 'Qualité', es: 'Calidad', de: 'Qualität' },
   'requestSheet.folder': { en: 'Folder', fr: 'Dossier', es: 'Carpeta', de: 'Ordner' },

@@ -18,6 +18,7 @@ import { ScrollScreen } from '@/ui/navigation/scroll-screen';
 import { createInvite } from '../invite/create-invite';
 import { hasUsableAccounts, listServicesToProvision } from '../setup/account-plan';
 import { reconcileAccounts } from '../setup/family-actions';
+import { hasManagedAccounts } from '../sharing';
 import { AccessSection } from './access-section';
 import { InviteCard } from './invite-card';
 import { LinkedAccountsSection } from './linked-accounts-section';
@@ -91,7 +92,7 @@ function MemberDetails({ family, member }: MemberProps): ReactNode {
                 onPress={() => router.push({ pathname: '/family/lock-device', params: { memberId: member.id } })}
               />
             </ListGroup>
-            <AccessSection services={family.sharedServices} />
+            <AccessSection services={family.sharedServices.filter(hasManagedAccounts)} />
             <LinkedAccountsSection family={family} member={member} />
             <RemoveMemberButton family={family} member={member} />
           </>
