@@ -59,7 +59,6 @@ function CheckResult({ results }: { results: ServiceResult<unknown>[] }): ReactN
   const outcome = checkStatus === 'error' || results.some(({ error }) => error) ? 'incomplete' : 'allClear';
   return (
     <View style={hasColumns && { minHeight: OUTCOME_COLUMN_HEIGHT }}>
-      {' '}
       <StateMessage
         icon={Stethoscope}
         tone={outcome === 'allClear' ? 'success' : 'neutral'}
