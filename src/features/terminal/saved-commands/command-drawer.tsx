@@ -71,18 +71,21 @@ export function CommandDrawer({ serviceId, placement, onRun }: CommandDrawerProp
         ) : (
           <DrawerToggle isExpanded={isExpanded}>{title}</DrawerToggle>
         )}
-        {canEdit && (
+        <View style={styles.buttons}>
+          {' '}
+          {canEdit && (
+            <IconButton
+              icon={isEditing ? Check : Pencil}
+              label={formatMessage(isEditing ? 'common.done' : 'common.edit')}
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          )}
           <IconButton
-            icon={isEditing ? Check : Pencil}
-            label={formatMessage(isEditing ? 'common.done' : 'common.edit')}
-            onPress={() => setIsEditing(!isEditing)}
+            icon={Plus}
+            label={formatMessage('savedCommands.add')}
+            onPress={() => router.push({ pathname: '/saved-command', params: { serviceId } })}
           />
-        )}
-        <IconButton
-          icon={Plus}
-          label={formatMessage('savedCommands.add')}
-          onPress={() => router.push({ pathname: '/saved-command', params: { serviceId } })}
-        />
+        </View>
       </View>
       {isExpanded && commands && <CommandList commands={commands} isEditing={isEditing && canEdit} onRun={onRun} />}
     </View>
@@ -91,8 +94,10 @@ export function CommandDrawer({ serviceId, placement, onRun }: CommandDrawerProp
 
 // Leaves the terminal 80 columns on an 11-inch tablet in landscape.
 const SIDE_PANEL_WIDTH = 314;
+// The buttons wrap below the title when less than this width would remain.
+const MIN_TITLE_WIDTH = 136;
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   drawer: { borderCurve: 'continuous', boxShadow: `0 0 0 1px ${theme.colors.surfaceRaised}` },
   bottom: { maxHeight: '50%', borderTopLeftRadius: theme.radii.sheet, borderTopRightRadius: theme.radii.sheet },
   side: {
@@ -103,13 +108,16 @@ const styles = StyleSheet.create((theme) => ({
   },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: theme.spacing.sm,
     paddingTop: theme.spacing.lg,
     paddingHorizontal: theme.spacing.lg,
   },
   titleArea: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TITLE_WIDTH * runtime.fontScale,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -117,4 +125,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: theme.spacing.xs,
   },
   title: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: theme.spacing.sm },
 }));
