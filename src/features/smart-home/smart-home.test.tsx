@@ -82,6 +82,16 @@ test.each([
   expect(server.serviceCalls).toMatchObject(expectedCalls);
 });
 
+test('a search without a match offers to show all devices', async () => {
+  await renderHome();
+  await pressButton('Search');
+  await fireEvent.changeText(screen.getByRole('searchbox'), 'sauna');
+
+  await pressButton('Show all devices');
+
+  expect(await screen.findByText('Plug 0000')).toBeOnTheScreen();
+});
+
 test('catches up after the socket reconnects', async () => {
   const server = await renderHome();
 
