@@ -72,7 +72,6 @@ export function CommandDrawer({ serviceId, placement, onRun }: CommandDrawerProp
           <DrawerToggle isExpanded={isExpanded}>{title}</DrawerToggle>
         )}
         <View style={styles.buttons}>
-          {' '}
           {canEdit && (
             <IconButton
               icon={isEditing ? Check : Pencil}
