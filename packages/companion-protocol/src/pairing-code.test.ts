@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { encodeURL } from 'js-base64';
 
-import { formatPairingCode, MAX_PAIRING_CODE_BYTES, parsePairingCode } from './pairing-code';
+import { formatPairingCode, parsePairingCode } from './pairing-code';
+import { MAX_CODE_BYTES } from './versioned-code';
 
 const CODE = { url: 'https://192.168.1.20:8920', fingerprint: 'ab'.repeat(32), token: 't'.repeat(43) };
 
@@ -72,8 +73,8 @@ test('reports a later format version', () => {
 });
 
 test.each([
-  [MAX_PAIRING_CODE_BYTES, 'valid'],
-  [MAX_PAIRING_CODE_BYTES + 1, 'tooLarge'],
+  [MAX_CODE_BYTES, 'valid'],
+  [MAX_CODE_BYTES + 1, 'tooLarge'],
 ])('reports a text of %i bytes as %s', (sizeBytes, expectedKind) => {
   expect(parsePairingCode(formatPairingCode(CODE).padEnd(sizeBytes)).kind).toBe(expectedKind);
 });

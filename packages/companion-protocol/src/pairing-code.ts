@@ -2,12 +2,10 @@ import { decode, encodeURL } from 'js-base64';
 import { z } from 'zod';
 
 import { tokenSchema } from './pairing';
-
-export const MAX_PAIRING_CODE_BYTES = 8 * 1024;
+import { type CodeResult, countBytes, MAX_CODE_BYTES, parseVersionedCode } from './versioned-code';
 
 const PREFIX = 'media-control-pair:';
 const FORMAT_VERSION = 1;
-const BODY_PATTERN = /^(\d+):([\w-]+)$/;
 
 const pairingCodeSchema = z.object({
   /** The companion's base URL. */
@@ -23,50 +21,19 @@ const pairingCodeSchema = z.object({
 
 export type PairingCode = z.infer<typeof pairingCodeSchema>;
 
-/**
- * - `tooLarge`: the text exceeds `MAX_PAIRING_CODE_BYTES`.
- * - `foreign`: it is not a pairing code.
- * - `newerVersion`: it has a format that this version cannot read.
- * - `malformed`: it starts as a pairing code, but is truncated or altered.
- */
-export type PairingCodeProblem = 'tooLarge' | 'foreign' | 'newerVersion' | 'malformed';
-
-export type PairingCodeResult = { kind: 'valid'; code: PairingCode } | { kind: PairingCodeProblem };
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
-function decodePayload(payload: string): unknown {
-  try {
-    return JSON.parse(decode(payload));
-  } catch {
-    return undefined;
-  }
+function decodePayload(payload: string): PairingCode {
+  return pairingCodeSchema.parse(JSON.parse(decode(payload)));
 }
 
 /** Returns `media-control-pair:<version>:<JSON in base64url>`. */
 export function formatPairingCode(code: PairingCode): string {
   const text = `${PREFIX}${FORMAT_VERSION}:${encodeURL(JSON.stringify(pairingCodeSchema.parse(code)))}`;
-  if (countBytes(text) > MAX_PAIRING_CODE_BYTES) {
-    throw new RangeError(`code must encode to at most ${MAX_PAIRING_CODE_BYTES} bytes; got ${countBytes(text)}`);
+  if (countBytes(text) > MAX_CODE_BYTES) {
+    throw new RangeError(`code must encode to at most ${MAX_CODE_BYTES} bytes; got ${countBytes(text)}`);
   }
   return text;
 }
 
-/** Ignores whitespace, which a terminal inserts where it wraps the line. */
-export function parsePairingCode(text: string): PairingCodeResult {
-  if (countBytes(text) > MAX_PAIRING_CODE_BYTES) {
-    return { kind: 'tooLarge' };
-  }
-  const compactText = text.replace(/\s/g, '');
-  if (!compactText.startsWith(PREFIX)) {
-    return { kind: 'foreign' };
-  }
-  const [, version, payload = ''] = BODY_PATTERN.exec(compactText.slice(PREFIX.length)) ?? [];
-  if (Number(version) > FORMAT_VERSION) {
-    return { kind: 'newerVersion' };
-  }
-  const { data: code } = pairingCodeSchema.safeParse(decodePayload(payload));
-  return code ? { kind: 'valid', code } : { kind: 'malformed' };
+export function parsePairingCode(text: string): CodeResult<PairingCode> {
+  return parseVersionedCode(text, { prefix: PREFIX, version: FORMAT_VERSION, decodePayload });
 }

@@ -90,7 +90,7 @@ describe('the owner', () => {
     await pressButton('Share');
 
     expect(screen.getByRole('img', { name: 'Invite for Nora' })).toBeOnTheScreen();
-    expect(parseInviteCode(String(share.mock.lastCall?.[0].message))).toMatchObject({ invite: { memberName: 'Nora' } });
+    expect(parseInviteCode(String(share.mock.lastCall?.[0].message))).toMatchObject({ code: { memberName: 'Nora' } });
   });
 
   test('removes a member after a confirmation that names the servers', async () => {

@@ -1,8 +1,5 @@
-import {
-  type PairingCode,
-  type PairingCodeProblem,
-  parsePairingCode,
-} from '@media-control/companion-protocol/pairing-code';
+import { type PairingCode, parsePairingCode } from '@media-control/companion-protocol/pairing-code';
+import type { CodeProblem } from '@media-control/companion-protocol/versioned-code';
 
 import { parseInviteCode } from '@/features/family/invite/invite-code';
 import type { Invite } from '@/features/family/invite/invite-schema';
@@ -20,13 +17,11 @@ interface FamilyCode {
 /** Each kind has a branch in `parseScannedCode` and a flow in `ScannerScreen`. */
 export type ScannedCode = CompanionCode | FamilyCode;
 
-export type CodeProblem = PairingCodeProblem;
-
 export function parseScannedCode(text: string): ScannedCode | { kind: 'invalid'; problem: CodeProblem } {
   const inviteResult = parseInviteCode(text);
   if (inviteResult.kind !== 'foreign') {
     return inviteResult.kind === 'valid'
-      ? { kind: 'family', invite: inviteResult.invite }
+      ? { kind: 'family', invite: inviteResult.code }
       : { kind: 'invalid', problem: inviteResult.kind };
   }
 

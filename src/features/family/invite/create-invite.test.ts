@@ -72,9 +72,9 @@ describe('an invite', () => {
     await upsertRoutingRule(owner.database, createRoutingRule({ name: 'Second manager', serviceId, profileId }));
     await addAnimeRule(owner);
     const decoded = parseInviteCode(formatInviteCode((await createFamily(owner)).invite));
-    invariant('invite' in decoded, 'Expected a valid invite code');
+    invariant(decoded.kind === 'valid', 'Expected a valid invite code');
 
-    const member = await startMember(owner, decoded.invite);
+    const member = await startMember(owner, decoded.code);
 
     expect(await listRoutingRules(member.database, MEMBER_PROFILE_ID)).toMatchObject([
       { name: 'Second manager' },

@@ -25,7 +25,7 @@ function createInvite(serviceFields: Partial<MemberService> = {}): Invite {
 const CODE = formatInviteCode(createInvite());
 
 test('parses the code that it formats', () => {
-  expect(parseInviteCode(CODE)).toEqual({ kind: 'valid', invite: createInvite() });
+  expect(parseInviteCode(CODE)).toEqual({ kind: 'valid', code: createInvite() });
 });
 
 test('ignores line breaks', () => {

@@ -1,3 +1,4 @@
+import type { CodeProblem } from '@media-control/companion-protocol/versioned-code';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useRef, useState } from 'react';
@@ -13,7 +14,7 @@ import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
-import { type CodeProblem, parseScannedCode, type ScannedCode } from '../scanned-code';
+import { parseScannedCode, type ScannedCode } from '../scanned-code';
 import { CameraPanel } from './camera-panel';
 
 type CodeSource = 'camera' | 'field';
