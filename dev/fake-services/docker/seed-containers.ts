@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { addContainer, type ContainerOptions, type EngineState, publishImage } from './engine-state';
 import { ensureVolume } from './volumes';
-
-const DAY_MS = 86_400_000;
 
 const WEB_SERVICES = [
   {
@@ -20,7 +20,7 @@ const WEB_SERVICES = [
 
 /** A media stack with one available update, a container that ran out of memory, and one with a TTY. */
 export function seedContainers(state: EngineState): void {
-  const statusChangedAtMs = state.getNowMs() - 6 * DAY_MS;
+  const statusChangedAtMs = state.getNowMs() - 6 * millisecondsInDay;
   const seedContainer = (options: ContainerOptions): void => {
     addContainer(state, { statusChangedAtMs, ...options });
   };
@@ -67,7 +67,7 @@ export function seedExtraContainers(state: EngineState, containerCount: number):
     addContainer(state, {
       name: `worker-${String(index + 1).padStart(3, '0')}`,
       image: 'example/worker:latest',
-      statusChangedAtMs: state.getNowMs() - 3 * DAY_MS,
+      statusChangedAtMs: state.getNowMs() - 3 * millisecondsInDay,
       stackName: `pool-${String(Math.floor(index / 10) + 1).padStart(2, '0')}`,
     });
   }

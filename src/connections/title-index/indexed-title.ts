@@ -8,6 +8,8 @@ import { invariant } from 'es-toolkit/util/invariant';
 
 import type { IndexEntry } from '@/database/schema/index-entries';
 
+import { findValue } from './find-value';
+
 /** One title across all services. Every title stays in memory, so the record avoids what can be derived. */
 export interface IndexedTitle extends Omit<IndexEntry, 'itemId' | 'imdbId' | 'poster'> {
   /** The id on `serviceId`. Kept only for a title without `tmdbId`. */
@@ -21,10 +23,6 @@ export interface IndexedTitle extends Omit<IndexEntry, 'itemId' | 'imdbId' | 'po
   fileStatus: ManagedTitle['fileStatus'];
   /** The total on all library managers. */
   sizeBytes: number;
-}
-
-function findValue<Key extends keyof IndexEntry>(entries: IndexEntry[], key: Key): IndexEntry[Key] | undefined {
-  return entries.find((entry) => entry[key] !== undefined)?.[key];
 }
 
 function mergeFileStatuses(entries: IndexEntry[]): IndexedTitle['fileStatus'] {

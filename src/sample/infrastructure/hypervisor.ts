@@ -1,4 +1,5 @@
 import type { Hypervisor, MachineReference, VirtualMachine } from '@media-control/services/model/hypervisor';
+import { BYTES_PER_GIBIBYTE } from '@media-control/services/parsing/byte-units';
 import { millisecondsInDay } from 'date-fns/constants';
 import { delay } from 'es-toolkit/promise/delay';
 
@@ -6,7 +7,6 @@ import { requireValue } from '../errors';
 import { getFluctuation } from './fluctuation';
 import { ATLAS, type SceneHost } from './host-monitor';
 
-const GIBIBYTE = 2 ** 30;
 const TASK_DURATION_MS = 2_500;
 
 export const CLUSTER_NODES: SceneHost[] = [
@@ -104,7 +104,7 @@ export const CLUSTER_GUESTS: SceneGuest[] = [
 
 function mapGuest(guest: SceneGuest & { startedAtMs?: number }, nowMs: number): VirtualMachine {
   const { name, kind, nodeName, cpuCount, startedAtMs } = guest;
-  const memoryTotalBytes = guest.memoryGibibytes * GIBIBYTE;
+  const memoryTotalBytes = guest.memoryGibibytes * BYTES_PER_GIBIBYTE;
   const machine = { id: name, name, kind, nodeName, cpuCount, memoryTotalBytes, canControlPower: true };
   if (startedAtMs === undefined) {
     return { ...machine, state: 'stopped' };

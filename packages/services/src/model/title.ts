@@ -33,6 +33,8 @@ export interface StoredTitle extends Title {
   addedAtMs?: number;
 }
 
+export const SPECIALS_SEASON_NUMBER = 0;
+
 export interface EpisodeNumber {
   seasonNumber: number;
   episodeNumber: number;

@@ -15,6 +15,9 @@ export function makeOptionalList<Output>(rowSchema: z.ZodType<Output>): z.ZodCat
   return makeRowList(rowSchema).catch(() => []);
 }
 
+/** A boolean that is false when it is missing, null or malformed. */
+export const flagSchema = z.boolean().catch(false);
+
 /** Text, where servers send an empty string for "none". */
 export const optionalTextSchema = makeOptional(z.string().min(1));
 

@@ -2,8 +2,7 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { ServiceError } from '../http/service-error';
 import type { PlayableItem } from '../model/media-server';
-
-const SPECIALS_SEASON_NUMBER = 0;
+import { SPECIALS_SEASON_NUMBER } from '../model/title';
 
 /** `episodes` are in broadcast order. */
 export function findNextEpisode(episodes: PlayableItem[], itemId: string): PlayableItem | null {

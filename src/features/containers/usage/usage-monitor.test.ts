@@ -1,6 +1,6 @@
-import type { ContainerReference } from '@media-control/services/model/container-host';
+import { type ContainerReference, getReferenceKey } from '@media-control/services/model/container-host';
 
-import { createUsageMonitor, getUsageKey } from './usage-monitor';
+import { createUsageMonitor } from './usage-monitor';
 
 const WEB = { environmentId: 'atlas', containerId: 'web' };
 
@@ -43,7 +43,7 @@ test('keeps the last 40 samples', async () => {
 
   await jest.advanceTimersByTimeAsync(150_000);
 
-  expect(store.getState()[getUsageKey(WEB)]).toHaveLength(40);
+  expect(store.getState()[getReferenceKey(WEB)]).toHaveLength(40);
 });
 
 test('discards the samples when polling resumes after a minute without any', async () => {

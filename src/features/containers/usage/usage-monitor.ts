@@ -1,4 +1,9 @@
-import type { ContainerHost, ContainerReference, ContainerStats } from '@media-control/services/model/container-host';
+import {
+  type ContainerHost,
+  type ContainerReference,
+  type ContainerStats,
+  getReferenceKey,
+} from '@media-control/services/model/container-host';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { delay } from 'es-toolkit/promise/delay';
 import { attemptAsync } from 'es-toolkit/util/attemptAsync';
@@ -12,15 +17,11 @@ const MAX_SAMPLE_COUNT = 40;
 const MAX_SAMPLE_GAP_MS = 30_000;
 
 export interface UsageMonitor {
-  /** The samples of each container, oldest first, by `getUsageKey`. */
+  /** The samples of each container, oldest first, by `getReferenceKey`. */
   store: StoreApi<Record<string, ContainerStats[]>>;
   /** Includes the container in the polls until the returned function is called. */
   watchContainer: (container: ContainerReference) => () => void;
   pollStats: (host: Pick<ContainerHost, 'listContainerStats'>, signal: AbortSignal) => Promise<void>;
-}
-
-export function getUsageKey({ environmentId, containerId }: ContainerReference): string {
-  return `${environmentId}:${containerId}`;
 }
 
 /** Docker needs one request per container, so only those that a mounted component watches are read. */
@@ -35,7 +36,7 @@ export function createUsageMonitor(): UsageMonitor {
     store.setState((histories) =>
       Object.fromEntries(
         samples.map((sample) => {
-          const key = getUsageKey(sample);
+          const key = getReferenceKey(sample);
           return [key, [...(histories[key] ?? []), sample].slice(-MAX_SAMPLE_COUNT)];
         }),
       ),
@@ -46,7 +47,7 @@ export function createUsageMonitor(): UsageMonitor {
     store,
     watchContainer(container) {
       watchedContainers.add(container);
-      if (!(getUsageKey(container) in store.getState())) {
+      if (!(getReferenceKey(container) in store.getState())) {
         nextSampleAtMs = 0;
       }
       return () => void watchedContainers.delete(container);
@@ -58,7 +59,7 @@ export function createUsageMonitor(): UsageMonitor {
       while (!signal.aborted) {
         if (watchedContainers.size > 0 && Date.now() >= nextSampleAtMs) {
           nextSampleAtMs = Date.now() + SAMPLE_INTERVAL_MS;
-          appendSamples(await host.listContainerStats({ containers: uniqBy([...watchedContainers], getUsageKey) }));
+          appendSamples(await host.listContainerStats({ containers: uniqBy([...watchedContainers], getReferenceKey) }));
         }
         await attemptAsync(() => delay(CHECK_INTERVAL_MS, { signal }));
       }

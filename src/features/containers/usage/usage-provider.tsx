@@ -1,4 +1,4 @@
-import type { Container, ContainerStats } from '@media-control/services/model/container-host';
+import { type Container, type ContainerStats, getReferenceKey } from '@media-control/services/model/container-host';
 import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useServiceStream } from '@/connections/use-service-stream';
 import type { Service } from '@/database/schema/services';
 
-import { createUsageMonitor, getUsageKey, type UsageMonitor } from './usage-monitor';
+import { createUsageMonitor, type UsageMonitor } from './usage-monitor';
 
 const UsageContext = createContext<UsageMonitor | undefined>(undefined);
 
@@ -34,7 +34,7 @@ export function useUsageSamples({ environmentId, id: containerId, state }: Conta
   const monitor = use(UsageContext);
   invariant(monitor, 'useUsageSamples requires a UsageProvider');
   const isRunning = state === 'running';
-  const samples = useStore(monitor.store, (histories) => histories[getUsageKey({ environmentId, containerId })]);
+  const samples = useStore(monitor.store, (histories) => histories[getReferenceKey({ environmentId, containerId })]);
 
   useEffect(
     () => (isRunning ? monitor.watchContainer({ environmentId, containerId }) : undefined),

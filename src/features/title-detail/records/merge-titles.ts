@@ -1,8 +1,6 @@
 import type { Title, TitleIdentity } from '@media-control/services/model/title';
 
-function findValue<Source, Key extends keyof Source>(sources: Source[], key: Key): Source[Key] | undefined {
-  return sources.find((source) => source[key] !== undefined)?.[key];
-}
+import { findValue } from '@/connections/title-index/find-value';
 
 /** Fills the ids that `identity` lacks from other records of the same title. */
 export function completeIdentity(identity: TitleIdentity, otherIdentities: TitleIdentity[]): TitleIdentity {

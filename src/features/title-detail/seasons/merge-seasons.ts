@@ -1,14 +1,13 @@
 import type { ManagedEpisode, ManagedSeason } from '@media-control/services/model/library-manager';
 import type { PlayableItem } from '@media-control/services/model/media-server';
 import type { CatalogSeason } from '@media-control/services/model/request-manager';
+import { SPECIALS_SEASON_NUMBER } from '@media-control/services/model/title';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { TitleDownload } from '../records/title-downloads';
-
-const SPECIALS_SEASON_NUMBER = 0;
 
 export interface Episode {
   key: string;

@@ -5,6 +5,7 @@ import type {
   ContainerReference,
   ContainerStats,
 } from '@media-control/services/model/container-host';
+import { BYTES_PER_MEBIBYTE } from '@media-control/services/parsing/byte-units';
 import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
 import { delay } from 'es-toolkit/promise/delay';
 
@@ -15,7 +16,6 @@ import { CONTAINERS_BY_STACK, type SceneContainer } from './scene';
 
 const ENVIRONMENT = { id: 'atlas', name: 'atlas', isReachable: true };
 const HOST_MEMORY_BYTES = 32 * 2 ** 30;
-const BYTES_PER_MEBIBYTE = 2 ** 20;
 const HEALTH_CHECK_DELAY_MS = 8_000;
 const ACTION_DURATION_MS = 800;
 const UPDATE_DURATION_MS = 3_000;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptionalList,
   makeRowList,
   optionalPositiveSchema,
@@ -14,8 +15,8 @@ function makePage<Row>(rowSchema: z.ZodType<Row>): z.ZodType<{ data: Row[]; tota
 const languageSchema = z.object({
   code2: z.string(),
   name: z.string(),
-  forced: z.boolean().catch(false),
-  hi: z.boolean().catch(false),
+  forced: flagSchema,
+  hi: flagSchema,
 });
 export type LanguageResource = z.infer<typeof languageSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   makeRowList,
@@ -16,7 +17,6 @@ const minorVersionSchema = z
 
 const labelsSchema = z.record(z.string(), z.string()).catch({});
 const containerNameSchema = z.string().transform((name) => name.replace(/^\//, ''));
-const flagSchema = z.boolean().catch(false);
 
 export const versionSchema = z
   .object({ Version: z.string(), ApiVersion: minorVersionSchema, MinAPIVersion: minorVersionSchema.catch(0) })

@@ -3,6 +3,7 @@ import type { Device } from '../../model/device';
 import { formatAuthorizationParameters } from '../media-browser/authentication';
 import type { Dialect } from '../media-browser/dialect';
 import { userSchema } from '../media-browser/schemas';
+import { getUserPath } from '../media-browser/users';
 import { userPageSchema } from './schemas';
 
 const USER_PATH = '/Users/{userId}';
@@ -12,10 +13,6 @@ const EXTRA_FIELDS = 'CommunityRating,OfficialRating,ProductionYear,UserDataLast
 
 function createDeviceClient(http: HttpClient, device: Device): HttpClient {
   return http.withDefaults({ headers: { 'x-emby-authorization': `Emby ${formatAuthorizationParameters(device)}` } });
-}
-
-function getUserPath(userId: string): string {
-  return `/Users/${encodeURIComponent(userId)}`;
 }
 
 export const embyDialect: Dialect = {

@@ -1,11 +1,10 @@
-import { z } from 'zod';
-
 import type { HttpRequest } from '../../http/http-request';
 import { ServiceError } from '../../http/service-error';
 import type { MemberAccounts } from '../../model/member-accounts';
 import type { AdapterContext } from '../../model/service-definition';
 import type { MediaBrowserApi } from '../media-browser/api';
 import { userListSchema, userSchema } from '../media-browser/schemas';
+import { getUserPath, updateUserPolicy } from '../media-browser/users';
 import { quickConnect } from './quick-connect';
 
 /** Jellyfin refuses a user name with any other character. */
@@ -22,8 +21,6 @@ const MEMBER_POLICY = {
   EnableRemoteControlOfOtherUsers: false,
 };
 
-const userPolicySchema = z.object({ Policy: z.record(z.string(), z.unknown()) });
-
 function findUnusedName(name: string, existingNames: string[]): string {
   const baseName = name.replace(INVALID_NAME_CHARACTERS, '').trim() || FALLBACK_NAME;
   const usedNames = new Set(existingNames.map((existingName) => existingName.toLowerCase()));
@@ -32,10 +29,6 @@ function findUnusedName(name: string, existingNames: string[]): string {
     candidate = `${baseName} ${suffix}`;
   }
   return candidate;
-}
-
-function getUserPath(accountId: string): string {
-  return `/Users/${encodeURIComponent(accountId)}`;
 }
 
 export function createMemberAccounts({ http, device }: AdapterContext, api: MediaBrowserApi): MemberAccounts {
@@ -51,12 +44,7 @@ export function createMemberAccounts({ http, device }: AdapterContext, api: Medi
       return { accountId: user.Id };
     },
 
-    // The route replaces the whole policy, so the current one supplies the parental controls and library access.
-    async setPermissions({ accountId }) {
-      const path = getUserPath(accountId);
-      const { Policy } = await api.requestJson(userPolicySchema, { path });
-      await sendWrite({ method: 'POST', path: `${path}/Policy`, json: { ...Policy, ...MEMBER_POLICY } });
-    },
+    setPermissions: ({ accountId }) => updateUserPolicy(api, accountId, MEMBER_POLICY),
 
     async issueSignIn({ accountId, memberId, name }) {
       const memberDevice = { ...device, id: memberId, name };

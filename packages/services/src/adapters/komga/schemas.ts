@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   makeRowList,
@@ -14,7 +15,7 @@ export const libraryListSchema = makeRowList(z.object({ id: z.string(), name: z.
 export const bookSchema = z.object({
   id: z.string(),
   seriesTitle: optionalTextSchema,
-  oneshot: z.boolean().catch(false),
+  oneshot: flagSchema,
   media: z.object({ pagesCount: optionalPositiveSchema }),
   metadata: z.object({
     title: z.string(),

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 
-import { makeOptional, makeOptionalList, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import {
+  flagSchema,
+  makeOptional,
+  makeOptionalList,
+  makeRowList,
+  optionalTextSchema,
+} from '../../parsing/tolerant-schemas';
 import { publishedPortsSchema } from '../container-host/published-ports';
 
-const resourceSchema = z.object({ id: z.string(), name: z.string(), template: z.boolean().catch(false) });
-const updateFlagSchema = z.boolean().catch(false);
+const resourceSchema = z.object({ id: z.string(), name: z.string(), template: flagSchema });
 
 export const versionSchema = z.object({ version: z.string() });
 
@@ -30,12 +35,12 @@ export const stacksSchema = makeRowList(
     info: z.object({
       /** A Swarm stack has none, and is left out. */
       server_id: z.string().min(1),
-      services: makeOptionalList(z.object({ service: z.string(), update_available: updateFlagSchema })),
+      services: makeOptionalList(z.object({ service: z.string(), update_available: flagSchema })),
     }),
   }),
 );
 
-export const stackDetailsSchema = z.object({ config: z.object({ destroy_before_deploy: z.boolean().catch(false) }) });
+export const stackDetailsSchema = z.object({ config: z.object({ destroy_before_deploy: flagSchema }) });
 
 /** Leaves out a service that has no container. */
 export const stackServicesSchema = makeRowList(
@@ -47,7 +52,7 @@ export const deploymentsSchema = makeRowList(
     info: z.object({
       server_id: z.string().min(1),
       custom_name: optionalTextSchema,
-      update_available: updateFlagSchema,
+      update_available: flagSchema,
     }),
   }),
 );

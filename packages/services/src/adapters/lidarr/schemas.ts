@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-import { makeOptional, makeOptionalList, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
-import { countSchema, flagSchema, queueRecordSchema } from '../servarr/schemas';
+import {
+  flagSchema,
+  makeOptional,
+  makeOptionalList,
+  makeRowList,
+  optionalTextSchema,
+} from '../../parsing/tolerant-schemas';
+import { countSchema, queueRecordSchema } from '../servarr/schemas';
 
 /** Maps Lidarr's own states to those of Radarr and Sonarr. */
 const STATE_ALIASES = new Map<unknown, string>([

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   makeRowList,
@@ -8,7 +9,7 @@ import {
   optionalTextSchema,
   timestampMsSchema,
 } from '../../parsing/tolerant-schemas';
-import { countSchema, flagSchema } from '../servarr/schemas';
+import { countSchema } from '../servarr/schemas';
 
 const protocolSchema = z.enum(['torrent', 'usenet']).catch('torrent');
 

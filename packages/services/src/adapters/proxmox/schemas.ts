@@ -9,7 +9,7 @@ import {
 } from '../../parsing/tolerant-schemas';
 
 /** Booleans arrive as 0 or 1. */
-const flagSchema = makeOptional(z.union([z.number(), z.boolean()]).transform(Boolean));
+const numericFlagSchema = makeOptional(z.union([z.number(), z.boolean()]).transform(Boolean));
 
 const knownTextSchema = makeOptional(z.string().refine((text) => text !== 'unknown'));
 
@@ -18,7 +18,7 @@ export const realmListSchema = z.array(z.object({ realm: z.string() })).min(1);
 export const versionSchema = z.object({ version: z.string() });
 
 /** The privileges on each path. The value is 1 when the privilege propagates to the paths below. */
-export const permissionsSchema = z.record(z.string(), z.record(z.string(), flagSchema));
+export const permissionsSchema = z.record(z.string(), z.record(z.string(), numericFlagSchema));
 export type Permissions = z.infer<typeof permissionsSchema>;
 
 const usageSchema = z.object({
@@ -38,7 +38,7 @@ export const guestSchema = nodeSchema.extend({
   type: z.enum(['qemu', 'lxc']),
   name: optionalTextSchema,
   lock: optionalTextSchema,
-  template: flagSchema,
+  template: numericFlagSchema,
 });
 export type Guest = z.infer<typeof guestSchema>;
 
@@ -61,8 +61,8 @@ export type MetricRow = z.infer<typeof metricRowSchema>;
 export const storageSchema = z.object({
   storage: z.string(),
   type: z.string(),
-  active: flagSchema,
-  shared: flagSchema,
+  active: numericFlagSchema,
+  shared: numericFlagSchema,
   used: optionalNonNegativeSchema,
   total: optionalPositiveSchema,
 });

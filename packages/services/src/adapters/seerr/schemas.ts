@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   makeRowList,
@@ -9,7 +10,6 @@ import {
   timestampMsSchema,
 } from '../../parsing/tolerant-schemas';
 
-const flagSchema = z.boolean().catch(false);
 const mediaTypeSchema = z.enum(['movie', 'tv']);
 
 // The status enums start at 1, so 0 matches none of their values.

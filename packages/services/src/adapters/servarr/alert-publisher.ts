@@ -5,9 +5,8 @@ import { z } from 'zod';
 import { SERVICE_MESSAGE_TAG } from '../../alerts/ntfy';
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { AlertPublisher, AlertTarget } from '../../model/alerts';
-import { makeRowList } from '../../parsing/tolerant-schemas';
+import { flagSchema, makeRowList } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from './api';
-import { flagSchema } from './schemas';
 
 const CONNECTION_NAME = 'Media Control';
 const IMPLEMENTATIONS = { webhook: 'Webhook', ntfy: 'Ntfy' };

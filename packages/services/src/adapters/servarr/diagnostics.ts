@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import type { ConfiguredClient, HealthIssue, ManagerDiagnostics } from '../../model/manager-maintenance';
-import { makeOptionalList, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import { flagSchema, makeOptionalList, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from './api';
-import { flagSchema } from './schemas';
 
 const CATEGORY_FIELD_NAMES = ['movieCategory', 'tvCategory', 'musicCategory'];
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   makeRowList,
@@ -9,7 +10,6 @@ import {
   timestampMsSchema,
 } from '../../parsing/tolerant-schemas';
 
-export const flagSchema = z.boolean().catch(false);
 export const countSchema = z.number().nonnegative().catch(0);
 
 const qualityNameSchema = makeOptional(

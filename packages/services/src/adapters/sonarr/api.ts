@@ -3,11 +3,11 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { DateRange, LookupTitle, NewManagedTitle } from '../../model/library-manager';
+import { SPECIALS_SEASON_NUMBER } from '../../model/title';
 import { makeRowList } from '../../parsing/tolerant-schemas';
 import type { ServarrApi } from '../servarr/api';
 import { listPagedRecords } from '../servarr/paging';
 import { type HistoryRecord, historyRecordSchema } from '../servarr/schemas';
-import { SPECIALS_SEASON_NUMBER } from './mapping';
 import {
   type CalendarEpisode,
   calendarEpisodeSchema,

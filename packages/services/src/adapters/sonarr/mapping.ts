@@ -6,13 +6,11 @@ import type {
   ManagedTitle,
   ManagedTitleDetail,
 } from '../../model/library-manager';
-import type { StoredTitle, Title } from '../../model/title';
+import { SPECIALS_SEASON_NUMBER, type StoredTitle, type Title } from '../../model/title';
 import type { ServarrApi } from '../servarr/api';
 import { getPublicImage } from '../servarr/images';
 import { mapLibraryFields, mapMediaFile, mapTitleFields } from '../servarr/mapping';
 import type { CalendarEpisode, Episode, LookupSeries, Season, Series, SeriesDetail, SeriesMetadata } from './schemas';
-
-export const SPECIALS_SEASON_NUMBER = 0;
 
 function getFileStatus({ status, statistics }: Series): ManagedTitle['fileStatus'] {
   const { episodeCount, episodeFileCount } = statistics;

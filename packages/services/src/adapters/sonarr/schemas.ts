@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   optionalPositiveSchema,
@@ -12,7 +13,6 @@ import {
   countSchema,
   episodeNumberSchema,
   fileSchema,
-  flagSchema,
   libraryEntrySchema,
   queueRecordSchema,
   titleSchema,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   optionalDecimalTextSchema,
@@ -61,8 +62,8 @@ const diskSchema = z.object({
   smart_status: z.string().catch('unknown'),
   temp: optionalPositiveSchema,
   unc: optionalNonNegativeSchema,
-  exceed_bad_sector_thr: z.boolean().catch(false),
-  below_remain_life_thr: z.boolean().catch(false),
+  exceed_bad_sector_thr: flagSchema,
+  below_remain_life_thr: flagSchema,
 });
 export type Disk = z.infer<typeof diskSchema>;
 

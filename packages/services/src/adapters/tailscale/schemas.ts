@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  flagSchema,
   makeOptional,
   makeOptionalList,
   makeRowList,
@@ -18,7 +19,7 @@ const deviceSchema = z.object({
   hostname: optionalTextSchema,
   addresses: makeOptionalList(z.string()),
   os: optionalTextSchema,
-  connectedToControl: z.boolean().catch(false),
+  connectedToControl: flagSchema,
   lastSeen: optionalInstantSchema,
   updateAvailable: makeOptional(z.boolean()),
   keyExpiryDisabled: makeOptional(z.boolean()),

@@ -1,7 +1,6 @@
 import type { DownloadClientStatus } from '../../model/download-client';
+import { BYTES_PER_KILOBYTE } from '../../parsing/byte-units';
 import type { Session } from './schemas';
-
-const BYTES_PER_KILOBYTE = 1000;
 
 export const STATUS_FIELDS: (keyof Session)[] = [
   'speed-limit-down',

@@ -1,13 +1,11 @@
 import type { Drive, DriveHealth, Pool, PoolHealth, PoolUsage } from '../../model/storage-host';
-import { BYTES_PER_KIBIBYTE } from '../../parsing/byte-units';
+import { BYTES_PER_KIBIBYTE, BYTES_PER_KILOBYTE } from '../../parsing/byte-units';
 import { assessDriveHealth } from '../../rules/drive-health';
 import { createPoolUsage } from '../server/pool-mapping';
 import type { DiskArray, Slot, SmartDisk } from './schemas';
 
 /** Unraid's own name for its main storage, in every language. */
 const ARRAY_NAME = 'Array';
-// Capacities and file systems are counted in kilobytes, and a slot's size in kibibytes.
-const BYTES_PER_KILOBYTE = 1000;
 
 const HEALTH_BY_SLOT_STATUS: Record<string, DriveHealth> = {
   DISK_OK: 'online',
@@ -53,6 +51,7 @@ function getPoolHealth({ state }: DiskArray, slots: Slot[]): PoolHealth {
   return healths.includes('unknown') ? 'online' : 'healthy';
 }
 
+// Capacities and file systems are counted in kilobytes, and a slot's size in kibibytes.
 function mapUsage(usedKilobytes: number | undefined, totalKilobytes: number | undefined): PoolUsage | undefined {
   return createPoolUsage(
     usedKilobytes && usedKilobytes * BYTES_PER_KILOBYTE,
