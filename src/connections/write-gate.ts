@@ -21,8 +21,8 @@ export class WriteBlockedError extends Error {
 }
 
 export function selectWriteBlock(state: RuntimeState, serviceId: string): WriteBlock | undefined {
-  const isBeyondFreeTier = state.ownServiceIds.slice(1).includes(serviceId);
-  if (state.entitlement.tier === 'free' && isBeyondFreeTier) {
+  const exceedsFreeTier = state.ownServiceIds.slice(1).includes(serviceId);
+  if (state.entitlement.tier === 'free' && exceedsFreeTier) {
     return 'subscriptionLapsed';
   }
 

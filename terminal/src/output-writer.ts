@@ -14,30 +14,30 @@ export interface OutputWriter {
  * queue, this draws only the end of what arrives in each interval, for at most a second.
  */
 export function createOutputWriter(write: (chunk: Buffer) => void): OutputWriter {
-  let heldChunks: Buffer[] | undefined;
+  let bufferedChunks: Buffer[] | undefined;
   let remainingFlushCount = 0;
   let isLastInputInterrupt = false;
 
   function flushOutput(): void {
-    const output = Buffer.concat(heldChunks ?? []);
-    heldChunks = undefined;
+    const output = Buffer.concat(bufferedChunks ?? []);
+    bufferedChunks = undefined;
     remainingFlushCount -= 1;
     // An interval can be empty while the socket resumes, so a short one ends the skipping only after further input.
     if (remainingFlushCount > 0 && (isLastInputInterrupt || output.length > MAX_FLUSH_BYTES)) {
-      holdOutput();
+      bufferOutput();
     }
     write(output.subarray(-MAX_FLUSH_BYTES));
   }
 
-  function holdOutput(): void {
-    heldChunks = [];
+  function bufferOutput(): void {
+    bufferedChunks = [];
     setTimeout(flushOutput, FLUSH_INTERVAL_MS);
   }
 
   return {
     writeOutput(chunk) {
-      if (heldChunks) {
-        heldChunks.push(chunk);
+      if (bufferedChunks) {
+        bufferedChunks.push(chunk);
       } else {
         write(chunk);
       }
@@ -48,8 +48,8 @@ export function createOutputWriter(write: (chunk: Buffer) => void): OutputWriter
         return;
       }
       remainingFlushCount = MAX_FLUSH_COUNT;
-      if (!heldChunks) {
-        holdOutput();
+      if (!bufferedChunks) {
+        bufferOutput();
       }
     },
   };

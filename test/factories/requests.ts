@@ -29,7 +29,7 @@ export function createRequestPermissions(overrides: Partial<RequestPermissions> 
     userId: '1',
     canRequest: { movie: true, tv: true },
     canRequest4k: { movie: true, tv: true },
-    canChooseTarget: true,
+    canSelectTarget: true,
     canManageRequests: true,
     ...overrides,
   };

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 
 import { createInspectResource } from '@dev/fake-services/docker/container-resources';
-import { withContainer } from '@dev/fake-services/docker/container-routes';
+import { createContainerHandler } from '@dev/fake-services/docker/container-routes';
 import { createDockerApp } from '@dev/fake-services/docker/docker-app';
 import { createHexId, type EngineState, pullImage } from '@dev/fake-services/docker/engine-state';
 
@@ -30,7 +30,7 @@ export function createFakePortainer(engine: EngineState) {
   app.all('/api/endpoints/:id/docker/*', (context) => context.json({ message: 'Proxy failure' }, 502));
   app.post(
     '/api/docker/3/containers/:id/recreate',
-    withContainer(engine, async (context, container) => {
+    createContainerHandler(engine, async (context, container) => {
       const { PullImage } = await context.req.json<{ PullImage?: boolean }>();
       if (PullImage) {
         container.imageId = pullImage(engine, container.config.Image).id;

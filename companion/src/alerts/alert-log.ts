@@ -10,7 +10,7 @@ import { findSubscription } from './subscriptions';
 
 const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
-interface Follower {
+interface AlertSubscriber {
   deviceId: string;
   cursor: number;
   signal: AbortSignal;
@@ -22,7 +22,7 @@ export interface AlertLog {
   appendAlert(deviceId: string, alert: RelayAlert): Promise<void>;
   listDeliveries(deviceId: string, cursor: number): Promise<PushDelivery[]>;
   /** Delivers the alerts after `cursor`, and then each new one, without a gap. */
-  followAlerts(follower: Follower): Promise<void>;
+  subscribeToAlerts(subscriber: AlertSubscriber): Promise<void>;
   deleteExpiredAlerts(): Promise<void>;
 }
 
@@ -31,7 +31,7 @@ function toDelivery({ cursor, alert }: typeof alerts.$inferSelect): PushDelivery
 }
 
 export function createAlertLog(database: Database, startForwarding: () => void): AlertLog {
-  const followers = new Set<Follower>();
+  const subscribers = new Set<AlertSubscriber>();
   const runExclusively = limitAsync((work: () => Promise<void>) => work(), 1);
 
   async function appendAlert(deviceId: string, incomingAlert: RelayAlert): Promise<void> {
@@ -52,9 +52,9 @@ export function createAlertLog(database: Database, startForwarding: () => void):
     const { id, title } = alert;
     const row = { deviceId, id, title, alert, storedAtMs: Date.now(), needsForwarding };
     const deliveries = (await database.insert(alerts).values(row).returning()).map(toDelivery);
-    for (const follower of followers) {
-      if (follower.deviceId === deviceId) {
-        follower.onDeliveries(deliveries);
+    for (const subscriber of subscribers) {
+      if (subscriber.deviceId === deviceId) {
+        subscriber.onDeliveries(deliveries);
       }
     }
     if (needsForwarding) {
@@ -71,18 +71,18 @@ export function createAlertLog(database: Database, startForwarding: () => void):
     return rows.map(toDelivery);
   }
 
-  async function followAlerts(follower: Follower): Promise<void> {
-    follower.onDeliveries(await listDeliveries(follower.deviceId, follower.cursor));
-    if (!follower.signal.aborted) {
-      followers.add(follower);
-      follower.signal.addEventListener('abort', () => followers.delete(follower));
+  async function subscribeToAlerts(subscriber: AlertSubscriber): Promise<void> {
+    subscriber.onDeliveries(await listDeliveries(subscriber.deviceId, subscriber.cursor));
+    if (!subscriber.signal.aborted) {
+      subscribers.add(subscriber);
+      subscriber.signal.addEventListener('abort', () => subscribers.delete(subscriber));
     }
   }
 
   return {
     listDeliveries,
     appendAlert: (deviceId, alert) => runExclusively(() => appendAlert(deviceId, alert)),
-    followAlerts: (follower) => runExclusively(() => followAlerts(follower)),
+    subscribeToAlerts: (subscriber) => runExclusively(() => subscribeToAlerts(subscriber)),
     async deleteExpiredAlerts() {
       await database.delete(alerts).where(lt(alerts.storedAtMs, Date.now() - RETENTION_MS));
     },

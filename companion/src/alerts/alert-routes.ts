@@ -52,7 +52,7 @@ export function createAlertRoutes(options: AlertRouteOptions): Hono<DeviceEnv> {
     const { cursor } = parseInput(alertQuerySchema, context.req.query());
     const deviceId = context.var.device.id;
     const { response, signal, sendChunk } = streams.openStream(deviceId);
-    await alertLog.followAlerts({
+    await alertLog.subscribeToAlerts({
       deviceId,
       cursor,
       signal,

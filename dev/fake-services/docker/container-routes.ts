@@ -19,7 +19,7 @@ export function readFlag(context: Context, name: string): boolean {
 }
 
 /** Resolves the route's `id` parameter, or answers 404. */
-export function withContainer(
+export function createContainerHandler(
   state: EngineState,
   handleRequest: (context: Context, container: FakeContainer) => Response | Promise<Response>,
 ): Handler {
@@ -42,12 +42,12 @@ export function createContainerRoutes(state: EngineState): Hono {
 
   routes.get(
     '/:id/json',
-    withContainer(state, (context, container) => context.json(createInspectResource(container))),
+    createContainerHandler(state, (context, container) => context.json(createInspectResource(container))),
   );
 
   routes.get(
     '/:id/stats',
-    withContainer(state, (context, container) =>
+    createContainerHandler(state, (context, container) =>
       context.req.query('stream') === undefined || readFlag(context, 'stream')
         ? context.json({ message: 'This fake Engine requires stream=false' }, 501)
         : context.json(createStatsResource(container, state.getNowMs())),
@@ -56,7 +56,7 @@ export function createContainerRoutes(state: EngineState): Hono {
 
   routes.get(
     '/:id/logs',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       const sources = (['stdout', 'stderr'] as const).filter((source) => readFlag(context, source));
       if (sources.length === 0) {
         return context.json({ message: 'Bad parameters: you must choose at least one stream' }, 400);
@@ -74,7 +74,7 @@ export function createContainerRoutes(state: EngineState): Hono {
 
   routes.post(
     '/:id/start',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       if (container.status === 'paused') {
         return context.json({ message: 'cannot start a paused container, try unpause instead' }, 409);
       }
@@ -98,7 +98,7 @@ export function createContainerRoutes(state: EngineState): Hono {
 
   routes.post(
     '/:id/stop',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       if (!isRunning(container)) {
         return context.body(null, 304);
       }
@@ -109,7 +109,7 @@ export function createContainerRoutes(state: EngineState): Hono {
 
   routes.post(
     '/:id/restart',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       if (isRunning(container)) {
         stopContainer(state, container);
       }
@@ -120,7 +120,7 @@ export function createContainerRoutes(state: EngineState): Hono {
 
   routes.post(
     '/:id/unpause',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       if (container.status !== 'paused') {
         return context.json({ message: `Container ${container.id} is not paused` }, 500);
       }

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { Hono } from 'hono';
 
 import { createContainer, type CreationRequest, listRequestedMounts } from './container-creation';
-import { readFlag, withContainer } from './container-routes';
+import { createContainerHandler, readFlag } from './container-routes';
 import { emitEvent, type EngineState, type FakeContainer, isRunning } from './engine-state';
 
 /** The routes that create, rename and delete containers. */
@@ -35,7 +35,7 @@ export function createManagementRoutes(state: EngineState): Hono {
 
   routes.post(
     '/:id/rename',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       const name = context.req.query('name') ?? '';
       if (isNameInUse(name)) {
         return context.json({ message: `Conflict. The container name "/${name}" is already in use` }, 409);
@@ -48,7 +48,7 @@ export function createManagementRoutes(state: EngineState): Hono {
 
   routes.delete(
     '/:id',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       if (isRunning(container) && !readFlag(context, 'force')) {
         return context.json({ message: `You cannot remove a running container ${container.id}` }, 409);
       }

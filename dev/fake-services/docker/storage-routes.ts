@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { Hono } from 'hono';
 import { createTar } from 'nanotar';
 
-import { withContainer } from './container-routes';
+import { createContainerHandler } from './container-routes';
 import type { EngineState, FakeVolume } from './engine-state';
 import { readContainerFile } from './volumes';
 
@@ -40,7 +40,7 @@ export function createStorageRoutes(state: EngineState): Hono {
 
   routes.get(
     '/containers/:id/archive',
-    withContainer(state, (context, container) => {
+    createContainerHandler(state, (context, container) => {
       const path = context.req.query('path') ?? '';
       const text = readContainerFile(state, container, path);
       if (text === undefined) {

@@ -8,7 +8,7 @@ import { Text } from '@/ui/components/text';
 import type { MenuItem, MenuProps } from '@/ui/native-views/native-views';
 
 const MENU_WIDTH = 250;
-const MARGIN = 8;
+const WINDOW_MARGIN = 8;
 
 interface PopoverProps {
   anchor: LayoutRectangle;
@@ -18,12 +18,12 @@ interface PopoverProps {
 
 function Popover({ anchor, items, onClose }: PopoverProps): ReactNode {
   const windowHeight = useWindowDimensions().height;
-  const left = Math.max(anchor.x + anchor.width - MENU_WIDTH, MARGIN);
-  const top = anchor.y + anchor.height + MARGIN;
+  const left = Math.max(anchor.x + anchor.width - MENU_WIDTH, WINDOW_MARGIN);
+  const top = anchor.y + anchor.height + WINDOW_MARGIN;
   const position =
     anchor.y < windowHeight / 2
-      ? { left, top, maxHeight: windowHeight - top - MARGIN }
-      : { left, bottom: windowHeight - anchor.y + MARGIN, maxHeight: anchor.y - 2 * MARGIN };
+      ? { left, top, maxHeight: windowHeight - top - WINDOW_MARGIN }
+      : { left, bottom: windowHeight - anchor.y + WINDOW_MARGIN, maxHeight: anchor.y - 2 * WINDOW_MARGIN };
 
   return (
     <Modal transparent onRequestClose={onClose}>

@@ -19,7 +19,7 @@ const LATENCY_MS = 100;
 const SCHEDULING_MARGIN_MS = 20;
 const RESUME_CARD = /^Ringfall, .* left$/;
 const REQUEST_CARD = 'La Sal y la Sed, Pending';
-const ARRIVAL_CARD = 'Redline Midnight, 1986';
+const ADDED_CARD_LABEL = 'Redline Midnight, 1986';
 
 function createPendingResponse() {
   return new Promise<Response>(noop);
@@ -81,7 +81,7 @@ describe('rows', () => {
     importFilm(stack);
     await advanceTime(31_000);
 
-    expect(screen.getByRole('button', { name: ARRIVAL_CARD })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: ADDED_CARD_LABEL })).toBeOnTheScreen();
   });
 
   test('a new arrival appears on returning to Home', async () => {
@@ -92,7 +92,7 @@ describe('rows', () => {
     await advanceTime(2_000);
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: ARRIVAL_CARD })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: ADDED_CARD_LABEL })).toBeOnTheScreen();
   });
 
   test('"see all" shows the row’s cards when its server has gone offline', async () => {

@@ -14,13 +14,13 @@ import { Text } from '@/ui/components/text';
 interface PlanOptionProps {
   offering: Offering;
   /** From 0 to 1. */
-  saving?: number;
+  savingFraction?: number;
   isSelected: boolean;
   isBusy: boolean;
   onSelect: () => void;
 }
 
-export function PlanOption({ offering, saving, isSelected, isBusy, onSelect }: PlanOptionProps): ReactNode {
+export function PlanOption({ offering, savingFraction, isSelected, isBusy, onSelect }: PlanOptionProps): ReactNode {
   const { formatMessage, formatPercent } = useI18n();
 
   return (
@@ -34,8 +34,8 @@ export function PlanOption({ offering, saving, isSelected, isBusy, onSelect }: P
       <Icon icon={isSelected ? CircleCheck : Circle} size={22} color={isSelected ? 'accent' : 'textSecondary'} />
       <View style={styles.name}>
         <Text variant="headline">{formatMessage(`paywall.${offering.kind}.name`)}</Text>
-        {saving !== undefined && (
-          <Badge tone="success" label={formatMessage('paywall.saving', { percent: formatPercent(saving) })} />
+        {savingFraction !== undefined && (
+          <Badge tone="success" label={formatMessage('paywall.saving', { percent: formatPercent(savingFraction) })} />
         )}
       </View>
       <View>

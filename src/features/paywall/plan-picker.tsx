@@ -25,7 +25,7 @@ export function PlanPicker({ plans, isBusy }: { plans: Plans; isBusy: boolean })
         <PlanOption
           key={offering.kind}
           offering={offering}
-          saving={offering.kind === 'annual' ? calculateAnnualSaving(offerings) : undefined}
+          savingFraction={offering.kind === 'annual' ? calculateAnnualSaving(offerings) : undefined}
           isSelected={offering === selectedOffering}
           isBusy={isBusy}
           onSelect={() => selectPlan(offering.kind)}

@@ -16,6 +16,6 @@ export function createTargetChoice(serverId: number): TargetChoice {
   return { serverId, qualityProfileId: null };
 }
 
-export function findChosenProfile(target: RequestTarget, choice: TargetChoice): QualityProfile | undefined {
+export function findSelectedProfile(target: RequestTarget, choice: TargetChoice): QualityProfile | undefined {
   return target.profiles.find(({ id }) => id === (choice.qualityProfileId ?? target.defaultProfileId));
 }

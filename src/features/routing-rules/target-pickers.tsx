@@ -5,7 +5,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { ListGroup } from '@/ui/components/lists/list-group';
 import { PickerRow } from '@/ui/components/lists/picker-row';
 
-import { createTargetChoice, findChosenProfile, type TargetChoice } from './target-choice';
+import { createTargetChoice, findSelectedProfile, type TargetChoice } from './target-choice';
 
 interface TargetPickersProps {
   targets: RequestTarget[];
@@ -30,7 +30,7 @@ export function TargetPickers({ targets, choice, onChange }: TargetPickersProps)
         <PickerRow
           title={formatMessage('requestSheet.quality')}
           options={target.profiles.map(({ id, name }) => ({ value: id, label: name }))}
-          value={findChosenProfile(target, choice)?.id}
+          value={findSelectedProfile(target, choice)?.id}
           onChange={(qualityProfileId) => onChange({ ...choice, qualityProfileId })}
         />
       )}

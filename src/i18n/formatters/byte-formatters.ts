@@ -27,10 +27,10 @@ const PREFIXED_UNITS: readonly ByteUnit[] = [
 ];
 
 // 999.5 MB rounds to "1,000 MB", so it belongs to the next unit.
-const UNIT_THRESHOLD = 0.9995;
+const MIN_UNIT_FRACTION = 0.9995;
 
 function selectUnit(sizeBytes: number): ByteUnit {
-  return PREFIXED_UNITS.find((unit) => sizeBytes / unit.sizeBytes >= UNIT_THRESHOLD) ?? BYTE_UNIT;
+  return PREFIXED_UNITS.find((unit) => sizeBytes / unit.sizeBytes >= MIN_UNIT_FRACTION) ?? BYTE_UNIT;
 }
 
 export function createByteFormatters(formatMessage: FormatMessage, formatNumber: FormatNumber): ByteFormatters {

@@ -2,7 +2,7 @@ import { createSampleStack, getItemIds, getLatestRequest, getReference } from '@
 
 import { CATALOG } from '../catalog/catalog';
 
-const FOX = getReference('fox-of-the-thousand-gates');
+const ANIME_SERIES = getReference('fox-of-the-thousand-gates');
 
 describe('catalogue', () => {
   test.each([
@@ -63,19 +63,21 @@ describe('createRequest', () => {
   test('lists the new request first', async () => {
     const { seerr } = createSampleStack();
 
-    const request = await seerr.createRequest(FOX);
+    const request = await seerr.createRequest(ANIME_SERIES);
 
     expect(await seerr.listRequests({ limit: 1 })).toEqual([request]);
   });
 
   test('drops a season that is already in the library', async () => {
-    expect(await createSampleStack().seerr.createRequest({ ...FOX, seasons: [1, 2] })).toMatchObject({ seasons: [2] });
+    expect(await createSampleStack().seerr.createRequest({ ...ANIME_SERIES, seasons: [1, 2] })).toMatchObject({
+      seasons: [2],
+    });
   });
 
   test('uses the chosen server and profile', async () => {
     const { seerr, sonarrAnime, advanceClock } = createSampleStack();
 
-    await seerr.createRequest({ ...FOX, serverId: 1, profileId: 3 });
+    await seerr.createRequest({ ...ANIME_SERIES, serverId: 1, profileId: 3 });
     advanceClock({ seconds: 10 });
 
     expect(await sonarrAnime.listQueueItems()).toMatchObject([
@@ -105,7 +107,7 @@ describe('createRequest', () => {
   });
 
   test('forbids a series in 4K', async () => {
-    await expect(createSampleStack().seerr.createRequest({ ...FOX, is4k: true })).rejects.toMatchObject({
+    await expect(createSampleStack().seerr.createRequest({ ...ANIME_SERIES, is4k: true })).rejects.toMatchObject({
       kind: 'forbidden',
     });
   });

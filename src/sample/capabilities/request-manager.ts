@@ -122,7 +122,7 @@ export function createRequestManager(getState: GetState): RequestManager {
         userId: ALEX.id,
         canRequest: { movie: true, tv: true },
         canRequest4k: { movie: true, tv: false },
-        canChooseTarget: true,
+        canSelectTarget: true,
         canManageRequests: true,
       };
     },

@@ -18,7 +18,7 @@ function createMemberMethods(getState: GetState, { name, requiresApproval }: Sam
       userId: requester.id,
       canRequest: { movie: true, tv: true },
       canRequest4k: { movie: false, tv: false },
-      canChooseTarget: true,
+      canSelectTarget: true,
       canManageRequests: false,
     }),
     countPendingRequests: async () => 0,

@@ -28,7 +28,7 @@ export const SECONDARY_DNS_STATS: QueryStats = {
 const BUCKET_COUNT = 48;
 const BUCKET_DURATION_MS = minutesToMilliseconds(30);
 /** How far the totals move around their initial values, as a fraction. */
-const MAX_DRIFT = 0.001;
+const MAX_DRIFT_FRACTION = 0.001;
 /** The household's relative traffic in each hour of the day. */
 const HOURLY_LOADS = [4, 3, 2, 2, 2, 2, 4, 7, 8, 6, 6, 6, 7, 6, 5, 6, 7, 9, 10, 12, 13, 12, 9, 6];
 
@@ -80,7 +80,7 @@ export function createDnsBlocker(getNowMs: () => number, initialStats: QueryStat
     getBlockingState: async () =>
       state.status === 'paused' && state.resumesAtMs <= getNowMs() ? { status: 'enabled' } : state,
     async getQueryStats() {
-      const scale = 1 + MAX_DRIFT * getFluctuation(getNowMs() - startedAtMs, 0);
+      const scale = 1 + MAX_DRIFT_FRACTION * getFluctuation(getNowMs() - startedAtMs, 0);
       return {
         ...initialStats,
         queryCount: Math.round(initialStats.queryCount * scale),

@@ -43,12 +43,12 @@ function* generateFlood(): Generator<Buffer> {
 }
 
 async function connectToServer(server: Server, scheme: string) {
-  const requestArrival = new Promise((resolve) => server.once('request', resolve));
+  const firstRequest = new Promise((resolve) => server.once('request', resolve));
   const disconnection = new Promise((resolve) =>
     server.once('connection', (socket) => socket.on('error', noop).on('close', () => resolve('closed'))),
   );
   const port = await listenOnLoopback(server);
-  return { http: createNodeHttpClient({ url: `${scheme}://127.0.0.1:${port}` }), requestArrival, disconnection };
+  return { http: createNodeHttpClient({ url: `${scheme}://127.0.0.1:${port}` }), firstRequest, disconnection };
 }
 
 function connectToHttpServer(fault: Fault) {
@@ -71,9 +71,9 @@ describe('an HTTP request', () => {
   });
 
   test.each(STALLING_FAULTS)('fails with $errorKind on a real $name and disconnects', async (fault) => {
-    const { http, requestArrival, disconnection } = await connectToHttpServer(fault);
+    const { http, firstRequest, disconnection } = await connectToHttpServer(fault);
     const result = http.requestJson(z.unknown(), { path: '/' });
-    await requestArrival;
+    await firstRequest;
 
     jest.advanceTimersByTime(DEFAULT_TIMEOUT_MS);
 
@@ -93,9 +93,9 @@ describe('a WebSocket handshake', () => {
   });
 
   test('fails with timeout on a real hang and disconnects', async () => {
-    const { http, requestArrival, disconnection } = await connectToHttpServer(HANG);
+    const { http, firstRequest, disconnection } = await connectToHttpServer(HANG);
     const result = http.openSocket(request);
-    await requestArrival;
+    await firstRequest;
 
     jest.advanceTimersByTime(DEFAULT_TIMEOUT_MS);
 

@@ -68,7 +68,7 @@ export const MEDIA_EXAMPLES = {
     const account = await accounts.createAccount(member);
     return {
       createAccount: { ...member, memberId: 'member-2', name: 'Noor' },
-      setPermissions: { ...account, requiresApproval: true, canChooseTarget: false },
+      setPermissions: { ...account, requiresApproval: true, canSelectTarget: false },
       issueSignIn: { ...account, ...member },
       deleteAccount: account,
     };

@@ -8,7 +8,10 @@ const createFamily = [pressControl('family.setUp'), ...choosePin('2580')];
 const openMemberForm = [...createFamily, pressControl('family.addMember'), fillField('serviceForm.name', 'Nora')];
 const openInvite = [...openMemberForm, pressControl('family.member.create'), revealText('family.invite.instruction')];
 const lockDevice = [...openInvite, pressControl(['family.device.title', { name: 'Nora' }]), ...choosePin('1357')];
-const failFourTimes = [4, 3, 2, 1].flatMap((count) => [...enterPin('1111'), revealText(['pin.incorrect', { count }])]);
+const FAILED_PIN_STEPS = [4, 3, 2, 1].flatMap((count) => [
+  ...enterPin('1111'),
+  revealText(['pin.incorrect', { count }]),
+]);
 
 defineScenes('family', {
   introduction: { url },
@@ -55,7 +58,7 @@ defineScenes('family', {
       ...joinFamily,
       pressControl('familyMode.title'),
       pressControl('familyMode.leave'),
-      ...failFourTimes,
+      ...FAILED_PIN_STEPS,
       ...enterPin('1111'),
       revealText('pin.locked.title'),
     ],

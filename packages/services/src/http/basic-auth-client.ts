@@ -3,7 +3,7 @@ import type { HttpClient } from './http-client';
 import { ServiceError } from './service-error';
 
 /** For a service that uses HTTP Basic itself, so that its challenge means a refused credential and not a proxy. */
-export function withBasicAuthentication(
+export function createBasicAuthClient(
   http: HttpClient,
   { username = '', password = '' }: Partial<BasicCredentials>,
 ): HttpClient {

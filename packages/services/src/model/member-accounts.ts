@@ -4,7 +4,7 @@ import type { AuthKind, Credentials } from './service-definition';
 export interface MemberPermissions {
   requiresApproval: boolean;
   /** Routing rules take effect only with this. */
-  canChooseTarget: boolean;
+  canSelectTarget: boolean;
 }
 
 export interface MemberSignIn {

@@ -92,7 +92,7 @@ export interface RequestPermissions {
   canRequest: Record<MediaType, boolean>;
   /** False also when the server has 4K requests switched off. */
   canRequest4k: Record<MediaType, boolean>;
-  canChooseTarget: boolean;
+  canSelectTarget: boolean;
   canManageRequests: boolean;
 }
 

@@ -9,7 +9,7 @@ import { useVisibleTabs } from '@/features/shell/tabs';
 import { Icon } from '@/ui/components/icon';
 
 const HEIGHT = 34;
-const INSET = 10;
+const EDGE_INSET = 10;
 
 export function PreviewTabBar({ alwaysShowsTabs }: { alwaysShowsTabs: boolean }): ReactNode {
   const tabs = useVisibleTabs();
@@ -17,7 +17,7 @@ export function PreviewTabBar({ alwaysShowsTabs }: { alwaysShowsTabs: boolean })
 
   if (cornerButton !== 'off' && !alwaysShowsTabs) {
     return (
-      <View style={[styles.floating, styles.cornerButton, { [cornerButton]: INSET }]}>
+      <View style={[styles.floating, styles.cornerButton, { [cornerButton]: EDGE_INSET }]}>
         <Icon icon={LayoutGrid} size={15} color="onAccent" />
       </View>
     );
@@ -34,7 +34,7 @@ export function PreviewTabBar({ alwaysShowsTabs }: { alwaysShowsTabs: boolean })
 const styles = StyleSheet.create((theme) => ({
   floating: {
     position: 'absolute',
-    bottom: INSET,
+    bottom: EDGE_INSET,
     height: HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -42,6 +42,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radii.pill,
     boxShadow: `0 4px 12px ${theme.colors.shadow}`,
   },
-  bar: { left: INSET, right: INSET, backgroundColor: theme.colors.surfaceFloating },
+  bar: { left: EDGE_INSET, right: EDGE_INSET, backgroundColor: theme.colors.surfaceFloating },
   cornerButton: { width: HEIGHT, backgroundColor: theme.colors.accent },
 }));

@@ -24,32 +24,32 @@ const INDEXERS_FAILING = {
   managers: [createManagerSnapshot([], { healthIssues: [{ kind: 'indexersFailing', message: 'Unavailable' }] })],
 };
 
-function reconcileWith(snapshot: StackSnapshot, ...findings: Finding[]) {
+function reconcileSnapshot(snapshot: StackSnapshot, ...findings: Finding[]) {
   return reconcileFindings(findings, { snapshot, nowMs: NOW_MS, generateId: () => 'new' });
 }
 
 function createStoredFinding(overrides: Partial<Finding> = {}, snapshot = STALLED): Finding {
-  const [finding] = reconcileWith(snapshot);
+  const [finding] = reconcileSnapshot(snapshot);
   invariant(finding, 'snapshot has no problem');
   return JSON.parse(JSON.stringify({ ...finding, id: 'stored', ...overrides })) as Finding;
 }
 
 test('opens an unreviewed finding for a new problem', () => {
-  expect(reconcileWith(STALLED)).toMatchObject([{ status: 'open', isReviewed: false }]);
+  expect(reconcileSnapshot(STALLED)).toMatchObject([{ status: 'open', isReviewed: false }]);
 });
 
 test('returns the same object for an unchanged problem', () => {
   const finding = createStoredFinding();
 
-  expect(reconcileWith(STALLED, finding)[0]).toBe(finding);
+  expect(reconcileSnapshot(STALLED, finding)[0]).toBe(finding);
 });
 
 test('closes a finding whose cause has gone', () => {
-  expect(reconcileWith(PAUSED, createStoredFinding())).toEqual([]);
+  expect(reconcileSnapshot(PAUSED, createStoredFinding())).toEqual([]);
 });
 
 test('needs a new review when the steps change', () => {
-  expect(reconcileWith(STALLED_WITH_SEED, createStoredFinding({ isReviewed: true }))).toMatchObject([
+  expect(reconcileSnapshot(STALLED_WITH_SEED, createStoredFinding({ isReviewed: true }))).toMatchObject([
     { id: 'stored', isReviewed: false },
   ]);
 });
@@ -61,13 +61,13 @@ describe('with data that could not be read', () => {
   ])('keeps a finding unchanged while its %s is offline', (_, snapshot) => {
     const finding = createStoredFinding();
 
-    expect(reconcileWith(snapshot, finding)).toEqual([finding]);
+    expect(reconcileSnapshot(snapshot, finding)).toEqual([finding]);
   });
 
   test('keeps a health finding when only the queue was read', () => {
     const managers = [createManagerSnapshot([], { healthIssues: undefined })];
 
-    expect(reconcileWith({ clients: [], managers }, createStoredFinding({}, INDEXERS_FAILING))).toHaveLength(1);
+    expect(reconcileSnapshot({ clients: [], managers }, createStoredFinding({}, INDEXERS_FAILING))).toHaveLength(1);
   });
 
   test('opens no second finding from the report of the manager alone', () => {
@@ -76,7 +76,7 @@ describe('with data that could not be read', () => {
       [createMatchedQueueItem({ state: 'failed' })],
     );
 
-    expect(reconcileWith({ ...snapshot, clients: [] }, createStoredFinding({}, snapshot))).toMatchObject([
+    expect(reconcileSnapshot({ ...snapshot, clients: [] }, createStoredFinding({}, snapshot))).toMatchObject([
       { id: 'stored' },
     ]);
   });
@@ -88,7 +88,7 @@ describe('a dismissed finding', () => {
     ['a seed appears', STALLED_WITH_SEED],
     ['the download is paused', PAUSED],
   ])('stays dismissed when %s', (_, snapshot) => {
-    expect(reconcileWith(snapshot, createStoredFinding({ status: 'dismissed' }))).toMatchObject([
+    expect(reconcileSnapshot(snapshot, createStoredFinding({ status: 'dismissed' }))).toMatchObject([
       { status: 'dismissed' },
     ]);
   });
@@ -97,7 +97,7 @@ describe('a dismissed finding', () => {
     ['its download', STALLED],
     ['its shared cause', INDEXERS_FAILING],
   ])('is deleted with %s', (_, snapshot) => {
-    expect(reconcileWith(EMPTY, createStoredFinding({ status: 'dismissed' }, snapshot))).toEqual([]);
+    expect(reconcileSnapshot(EMPTY, createStoredFinding({ status: 'dismissed' }, snapshot))).toEqual([]);
   });
 });
 
@@ -108,7 +108,7 @@ describe('an applied finding', () => {
   ])('whose problem remains after %i minutes is %s', (ageMinutes, status) => {
     const finding = createStoredFinding({ status: 'applied', statusChangedAtMs: getPastTimeMs(ageMinutes) });
 
-    expect(reconcileWith(STALLED, finding)).toMatchObject([{ status }]);
+    expect(reconcileSnapshot(STALLED, finding)).toMatchObject([{ status }]);
   });
 
   test('stays applied for a private torrent that was left to seed', () => {
@@ -116,13 +116,13 @@ describe('an applied finding', () => {
     const applied = { status: 'applied', statusChangedAtMs: getPastTimeMs(60) } as const;
     const finding = createStoredFinding(applied, createStackSnapshot(downloads, QUEUE));
 
-    expect(reconcileWith(createStackSnapshot(downloads), finding)).toMatchObject([{ status: 'applied' }]);
+    expect(reconcileSnapshot(createStackSnapshot(downloads), finding)).toMatchObject([{ status: 'applied' }]);
   });
 
   test('is deleted after a week', () => {
     const finding = createStoredFinding({ status: 'applied', statusChangedAtMs: getPastTimeMs(7 * 24 * 60) });
 
-    expect(reconcileWith(EMPTY, finding)).toEqual([]);
+    expect(reconcileSnapshot(EMPTY, finding)).toEqual([]);
   });
 });
 
@@ -135,5 +135,5 @@ test.each([
     failure: { serviceId: 'manager-1', kind: 'timeout', stepIndex },
   });
 
-  expect(reconcileWith(EMPTY, finding)).toHaveLength(findingCount);
+  expect(reconcileSnapshot(EMPTY, finding)).toHaveLength(findingCount);
 });

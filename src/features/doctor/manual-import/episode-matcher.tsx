@@ -20,13 +20,13 @@ export function EpisodeMatcher(props: MatcherProps): ReactNode {
   const { itemId } = props.title;
   const { formatMessage } = useI18n();
   const episodeResult = useServiceQuery(managedEpisodesQuery, { service: manager, parameters: { itemId } });
-  const [chosenSeasonNumber, setChosenSeasonNumber] = useState<number>();
-  const [chosenEpisodesByPath, setChosenEpisodesByPath] = useState<Record<string, ManagedEpisode[]>>({});
+  const [selectedSeasonNumber, setSelectedSeasonNumber] = useState<number>();
+  const [selectedEpisodesByPath, setSelectedEpisodesByPath] = useState<Record<string, ManagedEpisode[]>>({});
 
   const allEpisodes = episodeResult.data ?? [];
   const matches = candidates.map((candidate) => ({
     candidate,
-    episodes: chosenEpisodesByPath[candidate.path] ?? suggestEpisodes(candidate, allEpisodes, chosenSeasonNumber),
+    episodes: selectedEpisodesByPath[candidate.path] ?? suggestEpisodes(candidate, allEpisodes, selectedSeasonNumber),
   }));
   const importedMatches = matches.filter(({ episodes }) => episodes.length > 0);
   const files = importedMatches.map(({ candidate, episodes }) => ({
@@ -35,14 +35,14 @@ export function EpisodeMatcher(props: MatcherProps): ReactNode {
     episodeIds: episodes.map(({ episodeId }) => episodeId),
   }));
   const seasonNumbers = uniq(allEpisodes.map((episode) => episode.seasonNumber));
-  const seasonNumber = chosenSeasonNumber ?? importedMatches[0]?.episodes[0]?.seasonNumber ?? seasonNumbers.at(-1);
+  const seasonNumber = selectedSeasonNumber ?? importedMatches[0]?.episodes[0]?.seasonNumber ?? seasonNumbers.at(-1);
 
   const seasonRow = (
     <PickerRow
       title={formatMessage('doctor.import.season')}
       options={seasonNumbers.map((value) => ({ value, label: formatMessage('title.season', { seasonNumber: value }) }))}
       value={seasonNumber}
-      onChange={setChosenSeasonNumber}
+      onChange={setSelectedSeasonNumber}
     />
   );
 
@@ -56,7 +56,9 @@ export function EpisodeMatcher(props: MatcherProps): ReactNode {
                 <EpisodePicker
                   seasonEpisodes={allEpisodes.filter((episode) => episode.seasonNumber === seasonNumber)}
                   value={episodes}
-                  onChange={(value) => setChosenEpisodesByPath({ ...chosenEpisodesByPath, [candidate.path]: value })}
+                  onChange={(value) =>
+                    setSelectedEpisodesByPath({ ...selectedEpisodesByPath, [candidate.path]: value })
+                  }
                 />
               </FileRow>
             ))}

@@ -51,14 +51,14 @@ function ManualImport({ finding, manager, downloadId }: ManualImportProps): Reac
   const { formatMessage } = useI18n();
   const result = useServiceQuery(importCandidatesQuery, { service: manager, parameters: { downloadId } });
   const [chosenTitle, setChosenTitle] = useState<StoredTitle>();
-  const [isChoosingTitle, setIsChoosingTitle] = useState(false);
+  const [isTitlePickerOpen, setIsTitlePickerOpen] = useState(false);
   const candidates = result.data ?? [];
   const title =
     chosenTitle ?? finding.diagnosis.subject?.queueItem?.title ?? candidates.find((file) => file.title)?.title;
 
   function selectTitle(selectedTitle: StoredTitle): void {
     setChosenTitle(selectedTitle);
-    setIsChoosingTitle(false);
+    setIsTitlePickerOpen(false);
   }
 
   if (candidates.length === 0) {
@@ -76,9 +76,9 @@ function ManualImport({ finding, manager, downloadId }: ManualImportProps): Reac
       </ScrollScreen>
     );
   }
-  if (!title || isChoosingTitle) {
+  if (!title || isTitlePickerOpen) {
     return (
-      <TitlePicker manager={manager} onSelect={selectTitle} onCancel={title && (() => setIsChoosingTitle(false))} />
+      <TitlePicker manager={manager} onSelect={selectTitle} onCancel={title && (() => setIsTitlePickerOpen(false))} />
     );
   }
   const Matcher = title.mediaType === 'movie' ? FilmMatcher : EpisodeMatcher;
@@ -88,7 +88,7 @@ function ManualImport({ finding, manager, downloadId }: ManualImportProps): Reac
       manager={manager}
       candidates={candidates}
       title={title}
-      onChangeTitle={() => setIsChoosingTitle(true)}
+      onChangeTitle={() => setIsTitlePickerOpen(true)}
     />
   );
 }

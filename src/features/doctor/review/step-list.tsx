@@ -23,7 +23,7 @@ const STEP_TONES: Record<StepState, Tone> = {
   skipped: 'neutral',
 };
 
-function StepMarker({ state, position }: { state: StepState; position: number }): ReactNode {
+function StepMarker({ state, stepNumber }: { state: StepState; stepNumber: number }): ReactNode {
   const tone = STEP_TONES[state];
   const color = toneColorNames[tone];
   return (
@@ -32,7 +32,7 @@ function StepMarker({ state, position }: { state: StepState; position: number })
         <Icon icon={state === 'completed' ? Check : X} size={14} strokeWidth={2.5} color={color} />
       ) : (
         <Text variant="captionStrong" color={color}>
-          {position}
+          {stepNumber}
         </Text>
       )}
     </View>
@@ -51,7 +51,7 @@ export function StepList({ finding, steps }: { finding: Finding; steps: StepDesc
           return (
             <ListRow
               key={title}
-              leading={<StepMarker state={state} position={index + 1} />}
+              leading={<StepMarker state={state} stepNumber={index + 1} />}
               title={title}
               subtitle={state === 'pending' ? detail : formatMessage(`doctor.stepState.${state}`)}
             />

@@ -8,7 +8,7 @@ import * as fc from 'fast-check';
 import { createResult } from '@test/factories/download-entries';
 import { createDownload, createQueueItem } from '@test/factories/downloads';
 
-import type { DownloadEntry } from './download-entry';
+import { getDownloadId } from './download-entry';
 import { joinDownloads } from './join-downloads';
 
 const TITLE: StoredTitle = { mediaType: 'movie', name: 'Ringfall', genres: [], serviceId: 'radarr', itemId: '1' };
@@ -18,10 +18,6 @@ function joinLists(downloads: DownloadItem[], radarrItems: QueueItem[], sonarrIt
     clientResults: [createResult('qbittorrent', { data: downloads })],
     queueResults: [createResult('radarr', { data: radarrItems }), createResult('sonarr', { data: sonarrItems })],
   });
-}
-
-function getDownloadId({ download, queueItem }: DownloadEntry) {
-  return download?.id ?? queueItem?.downloadId;
 }
 
 describe('for any downloads and queues', () => {
@@ -52,10 +48,10 @@ describe('for any downloads and queues', () => {
   test('each release that is held back has an entry', async () => {
     await fc.assert(
       fc.property(joinArbitrary, ({ queueItems, entries }) => {
-        const isHeldBack = ({ downloadId }: QueueItem) => downloadId === undefined;
+        const isPendingRelease = ({ downloadId }: QueueItem) => downloadId === undefined;
 
-        expect(compact(entries.map(({ queueItem }) => queueItem)).filter(isHeldBack)).toEqual(
-          queueItems.filter(isHeldBack),
+        expect(compact(entries.map(({ queueItem }) => queueItem)).filter(isPendingRelease)).toEqual(
+          queueItems.filter(isPendingRelease),
         );
       }),
     );

@@ -13,7 +13,7 @@ import type { Family } from './family';
 export function getExpectedPermissions({ setup, rules }: Family, service: Service): MemberPermissions {
   return {
     requiresApproval: setup.requiresApproval && hasCapability(service, 'requestManager'),
-    canChooseTarget: rules.some(({ serviceId }) => serviceId === service.id),
+    canSelectTarget: rules.some(({ serviceId }) => serviceId === service.id),
   };
 }
 

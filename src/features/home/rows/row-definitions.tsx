@@ -53,7 +53,7 @@ const LIBRARY_LIMITS = { shelf: 20, grid: 100 };
 // Each request's card reads its own title from the request manager.
 const REQUEST_LIMITS = { shelf: 10, grid: 100 };
 const SESSION_POLL_INTERVAL_MS = 10_000;
-const ARRIVAL_POLL_INTERVAL_MS = 30_000;
+const RECENTLY_ADDED_POLL_INTERVAL_MS = 30_000;
 
 function defineRow<Item>(definition: RowDefinition<Item>): RowDefinition<Item> {
   return definition;
@@ -97,7 +97,7 @@ export const HOME_ROWS = {
     shape: 'poster',
     query: recentlyAddedQuery,
     limits: LIBRARY_LIMITS,
-    pollIntervalMs: ARRIVAL_POLL_INTERVAL_MS,
+    pollIntervalMs: RECENTLY_ADDED_POLL_INTERVAL_MS,
     mergeLists: mergeRecentlyAdded,
     getKey: getItemKey,
     renderCard: (title) => <TitlePosterCard title={title} />,
@@ -117,7 +117,7 @@ export const HOME_ROWS = {
     href: '/requests',
     query: requestsQuery,
     limits: REQUEST_LIMITS,
-    pollIntervalMs: ARRIVAL_POLL_INTERVAL_MS,
+    pollIntervalMs: RECENTLY_ADDED_POLL_INTERVAL_MS,
     mergeLists: mergeLatestRequests,
     getKey: ({ serviceId, id }) => `${serviceId}/${id}`,
     renderCard: (request) => <RequestCard request={request} />,

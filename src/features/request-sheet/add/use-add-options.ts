@@ -26,9 +26,9 @@ export function useAddOptions(service: Service): AddOptionsState {
   const rootFolders = rootFoldersResult.data ?? [];
   const profiles = profilesResult.data ?? [];
 
-  const chosenOptions = optionsByServiceId[service.id];
-  const rootFolder = rootFolders.find(({ path }) => path === chosenOptions?.rootFolderPath) ?? rootFolders[0];
-  const profile = profiles.find(({ id }) => id === chosenOptions?.qualityProfileId) ?? profiles[0];
+  const selectedOptions = optionsByServiceId[service.id];
+  const rootFolder = rootFolders.find(({ path }) => path === selectedOptions?.rootFolderPath) ?? rootFolders[0];
+  const profile = profiles.find(({ id }) => id === selectedOptions?.qualityProfileId) ?? profiles[0];
 
   return {
     results,

@@ -19,19 +19,19 @@ export function RequestTitleSheet({ reference, is4k }: { reference: TmdbReferenc
   const storedRules = useRoutingRules();
   const rules = useRuntimeState(canUseRoutingRules) ? storedRules : [];
   const managers = useRequestManagers(reference, { rules, is4k });
-  const [chosenServiceId, setChosenServiceId] = useState<string>();
+  const [selectedServiceId, setSelectedServiceId] = useState<string>();
 
   const manager =
-    managers.find(({ serviceId }) => serviceId === chosenServiceId) ?? selectInitialManager(managers, rules ?? []);
+    managers.find(({ serviceId }) => serviceId === selectedServiceId) ?? selectInitialManager(managers, rules ?? []);
   invariant(manager, 'RequestTitleSheet requires a request manager');
   const { service, title, context, results } = manager;
   // A later read must not replace a form that is on screen.
-  if (context && chosenServiceId === undefined) {
-    setChosenServiceId(service.id);
+  if (context && selectedServiceId === undefined) {
+    setSelectedServiceId(service.id);
   }
 
   const heading = formatMessage('requestSheet.request.heading', { mediaType: reference.mediaType });
-  const managerPicker = <ManagerPicker serviceId={service.id} onChange={setChosenServiceId} />;
+  const managerPicker = <ManagerPicker serviceId={service.id} onChange={setSelectedServiceId} />;
 
   if (context) {
     return (

@@ -30,7 +30,7 @@ export function useRequestManagers(
   const targetsResults = useTargetQueries(
     requestTargetsQuery,
     permissionsResults
-      .filter(({ data }) => data?.canChooseTarget)
+      .filter(({ data }) => data?.canSelectTarget)
       .map(({ service }) => ({ service, parameters: { mediaType: reference.mediaType } })),
   );
 

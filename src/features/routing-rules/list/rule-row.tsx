@@ -13,7 +13,7 @@ import { Text } from '@/ui/components/text';
 import type { MenuItem } from '@/ui/native-views/native-views';
 
 import type { TargetResolution } from '../match-rules';
-import { findChosenProfile } from '../target-choice';
+import { findSelectedProfile } from '../target-choice';
 import { describeConditions } from './describe-conditions';
 import { RuleMenu } from './rule-menu';
 import { TargetLogo } from './target-logo';
@@ -70,7 +70,7 @@ function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNo
       )}
       <Text variant="captionStrong" color={color} style={styles.targetName}>
         {isFound
-          ? joinDetails([managerName, resolution.target.name, findChosenProfile(resolution.target, rule)?.name])
+          ? joinDetails([managerName, resolution.target.name, findSelectedProfile(resolution.target, rule)?.name])
           : formatMessage(`routing.${resolution.kind}`)}
       </Text>
     </View>

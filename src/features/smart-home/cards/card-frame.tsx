@@ -13,21 +13,21 @@ import { getEntityIcon } from './entity-icon';
 
 export interface CardProps<State extends EntityState> {
   entity: Entity<State>;
-  isAloneInRow: boolean;
+  isFullWidth: boolean;
   isDisabled: boolean;
   onCommand: (command: EntityCommand) => void;
 }
 
-interface CardFrameProps extends Pick<CardProps<EntityState>, 'entity' | 'isAloneInRow'> {
+interface CardFrameProps extends Pick<CardProps<EntityState>, 'entity' | 'isFullWidth'> {
   /** At the trailing edge of the first line. */
   control?: ReactNode;
   /** Below the name, as wide as the card. */
   children?: ReactNode;
 }
 
-export function CardFrame({ entity, isAloneInRow, control, children }: CardFrameProps): ReactNode {
+export function CardFrame({ entity, isFullWidth, control, children }: CardFrameProps): ReactNode {
   const i18n = useI18n();
-  const hasInlineTitles = isAloneInRow || Boolean(children);
+  const hasInlineTitles = isFullWidth || Boolean(children);
   const titles = (
     <View accessible style={hasInlineTitles && styles.inlineTitles}>
       <Text variant="headline" color={entity.isAvailable ? 'text' : 'textSecondary'} numberOfLines={3}>

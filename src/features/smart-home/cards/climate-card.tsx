@@ -18,7 +18,7 @@ import { playSelectionHaptic } from '@/ui/haptics';
 import { CardFrame, type CardProps } from './card-frame';
 import { formatDegrees } from './describe-entity';
 
-export function ClimateCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<ClimateState>): ReactNode {
+export function ClimateCard({ entity, isFullWidth, isDisabled, onCommand }: CardProps<ClimateState>): ReactNode {
   const { formatMessage } = useI18n();
   const { name, modes, target } = entity;
   const modeItems = modes.map((mode) => ({
@@ -31,7 +31,7 @@ export function ClimateCard({ entity, isAloneInRow, isDisabled, onCommand }: Car
   return (
     <CardFrame
       entity={entity}
-      isAloneInRow={isAloneInRow}
+      isFullWidth={isFullWidth}
       control={
         modes.length > 1 && (
           <MenuButton

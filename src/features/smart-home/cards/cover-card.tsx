@@ -17,7 +17,7 @@ import { CardFrame, type CardProps } from './card-frame';
 
 const ACTION_ICONS = { open: ChevronUp, close: ChevronDown, stop: Pause };
 
-export function CoverCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<CoverState>): ReactNode {
+export function CoverCard({ entity, isFullWidth, isDisabled, onCommand }: CardProps<CoverState>): ReactNode {
   const { formatMessage } = useI18n();
   const confirm = useConfirm();
   const { name, actions, levelPercent, isEntrance } = entity;
@@ -51,7 +51,7 @@ export function CoverCard({ entity, isAloneInRow, isDisabled, onCommand }: CardP
   return (
     <CardFrame
       entity={entity}
-      isAloneInRow={isAloneInRow}
+      isFullWidth={isFullWidth}
       control={actions.filter((action) => !hasSlider || action !== 'stop').map(renderButton)}
     >
       {hasSlider && (

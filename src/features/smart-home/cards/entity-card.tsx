@@ -12,17 +12,17 @@ import { SceneCard } from './scene-card';
 
 interface EntityCardProps {
   entityId: string;
-  isAloneInRow: boolean;
+  isFullWidth: boolean;
   controls: HomeControls;
 }
 
-export function EntityCard({ entityId, isAloneInRow, controls }: EntityCardProps): ReactNode {
+export function EntityCard({ entityId, isFullWidth, controls }: EntityCardProps): ReactNode {
   const entity = useEntity(controls.store, entityId);
   if (!entity) {
     return null;
   }
   const props = {
-    isAloneInRow,
+    isFullWidth,
     isDisabled: controls.isDisabled || !entity.isAvailable,
     onCommand: (command: EntityCommand) => controls.sendCommand(entityId, command),
   };
@@ -42,6 +42,6 @@ export function EntityCard({ entityId, isAloneInRow, controls }: EntityCardProps
       return <SceneCard {...props} entity={entity} />;
     case 'sensor':
     case 'binarySensor':
-      return <CardFrame isAloneInRow={isAloneInRow} entity={entity} />;
+      return <CardFrame isFullWidth={isFullWidth} entity={entity} />;
   }
 }

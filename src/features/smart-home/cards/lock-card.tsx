@@ -9,7 +9,7 @@ import { Badge } from '@/ui/components/status/badge';
 
 import { CardFrame, type CardProps } from './card-frame';
 
-export function LockCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<LockState>): ReactNode {
+export function LockCard({ entity, isFullWidth, isDisabled, onCommand }: CardProps<LockState>): ReactNode {
   const { formatMessage } = useI18n();
   const confirm = useConfirm();
   const { name, status, requiresCode } = entity;
@@ -40,5 +40,5 @@ export function LockCard({ entity, isAloneInRow, isDisabled, onCommand }: CardPr
       onPress={() => void toggleLock()}
     />
   );
-  return <CardFrame entity={entity} isAloneInRow={isAloneInRow} control={control} />;
+  return <CardFrame entity={entity} isFullWidth={isFullWidth} control={control} />;
 }

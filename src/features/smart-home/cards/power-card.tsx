@@ -10,7 +10,7 @@ import { useNativeViews } from '@/ui/native-views/native-views';
 
 import { CardFrame, type CardProps } from './card-frame';
 
-export function PowerCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<PowerState>): ReactNode {
+export function PowerCard({ entity, isFullWidth, isDisabled, onCommand }: CardProps<PowerState>): ReactNode {
   const { formatMessage } = useI18n();
   const { Switch } = useNativeViews();
   const { name, kind, isOn, levelPercent, levelStepPercent } = entity;
@@ -18,7 +18,7 @@ export function PowerCard({ entity, isAloneInRow, isDisabled, onCommand }: CardP
   return (
     <CardFrame
       entity={entity}
-      isAloneInRow={isAloneInRow}
+      isFullWidth={isFullWidth}
       control={
         <Switch
           label={name}

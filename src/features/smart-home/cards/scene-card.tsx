@@ -8,7 +8,7 @@ import { playSelectionHaptic } from '@/ui/haptics';
 
 import { CardFrame, type CardProps } from './card-frame';
 
-export function SceneCard({ entity, isAloneInRow, isDisabled, onCommand }: CardProps<{ kind: 'scene' }>): ReactNode {
+export function SceneCard({ entity, isFullWidth, isDisabled, onCommand }: CardProps<{ kind: 'scene' }>): ReactNode {
   const label = joinLabels([entity.name, useI18n().formatMessage('smartHome.action.activate')]);
 
   function activateScene(): void {
@@ -19,7 +19,7 @@ export function SceneCard({ entity, isAloneInRow, isDisabled, onCommand }: CardP
   return (
     <CardFrame
       entity={entity}
-      isAloneInRow={isAloneInRow}
+      isFullWidth={isFullWidth}
       control={
         <IconButton variant="raised" icon={Play} label={label} isDisabled={isDisabled} onPress={activateScene} />
       }

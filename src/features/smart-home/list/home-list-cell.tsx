@@ -31,7 +31,7 @@ export function HomeListCell({ item, columnCount, controls }: HomeListCellProps)
       {item.cells.map(({ entityId, columnSpan }) => (
         // A recycled switch or slider would animate from the previous entity's value.
         <View key={entityId} style={styles.cell(columnSpan)}>
-          <EntityCard entityId={entityId} isAloneInRow={item.cells.length === 1} controls={controls} />
+          <EntityCard entityId={entityId} isFullWidth={item.cells.length === 1} controls={controls} />
         </View>
       ))}
       {emptyColumnCount > 0 && <View style={styles.cell(emptyColumnCount)} />}

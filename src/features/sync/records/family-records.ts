@@ -18,7 +18,7 @@ const accountSchema = z.object({
   instanceId: z.string().optional(),
   serviceName: z.string(),
   linkedName: z.string().optional(),
-  permissions: z.object({ requiresApproval: z.boolean(), canChooseTarget: z.boolean() }).optional(),
+  permissions: z.object({ requiresApproval: z.boolean(), canSelectTarget: z.boolean() }).optional(),
 });
 
 const signInSchema = z.object({ authKind: authKindSchema, credentials: credentialsSchema });

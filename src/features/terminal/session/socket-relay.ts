@@ -3,8 +3,8 @@ import type { RemoteShell } from '@media-control/services/model/remote-shell';
 import type { AppMessage } from '@media-control/terminal/protocol';
 
 /** In base64 characters that the page has been sent but has not processed. */
-export const PAUSE_THRESHOLD = 512 * 1024;
-const RESUME_THRESHOLD = PAUSE_THRESHOLD / 2;
+export const PAUSE_THRESHOLD_CHARACTERS = 512 * 1024;
+const RESUME_THRESHOLD_CHARACTERS = PAUSE_THRESHOLD_CHARACTERS / 2;
 
 export type PostToPage = (message: AppMessage) => void;
 
@@ -34,7 +34,7 @@ export function createSocketRelay(postToPage: PostToPage): SocketRelay {
     }
     pendingLength += base64.length;
     postToPage({ type: 'socketData', base64 });
-    if (status === 'flowing' && pendingLength > PAUSE_THRESHOLD) {
+    if (status === 'flowing' && pendingLength > PAUSE_THRESHOLD_CHARACTERS) {
       status = 'paused';
       connection?.pause();
     }
@@ -42,7 +42,7 @@ export function createSocketRelay(postToPage: PostToPage): SocketRelay {
 
   function acknowledgeData(length: number): void {
     pendingLength -= length;
-    if (status === 'paused' && pendingLength <= RESUME_THRESHOLD) {
+    if (status === 'paused' && pendingLength <= RESUME_THRESHOLD_CHARACTERS) {
       status = 'flowing';
       connection?.resume();
     }

@@ -5,7 +5,7 @@ import { createSshPlatform, SSH_DRAFT } from '@test/ssh-platform';
 import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
 
 import { createServiceTarget } from './shell-target';
-import { PAUSE_THRESHOLD } from './socket-relay';
+import { PAUSE_THRESHOLD_CHARACTERS } from './socket-relay';
 import { createTerminalSession } from './terminal-session';
 
 jest.useFakeTimers();
@@ -107,16 +107,16 @@ test('uses the remote host on a network that is not a home network', async () =>
 test('stops reading from the socket while the page is behind', async () => {
   const { peer } = await openShell();
 
-  peer.onData('A'.repeat(PAUSE_THRESHOLD + 4));
+  peer.onData('A'.repeat(PAUSE_THRESHOLD_CHARACTERS + 4));
 
   expect(peer.isPaused).toBe(true);
 });
 
 test('reads from the socket again once the page has caught up', async () => {
   const { page, peer } = await openShell();
-  peer.onData('A'.repeat(PAUSE_THRESHOLD + 4));
+  peer.onData('A'.repeat(PAUSE_THRESHOLD_CHARACTERS + 4));
 
-  page.postToApp({ type: 'socketDataProcessed', length: PAUSE_THRESHOLD });
+  page.postToApp({ type: 'socketDataProcessed', length: PAUSE_THRESHOLD_CHARACTERS });
 
   expect(peer.isPaused).toBe(false);
 });

@@ -21,7 +21,7 @@ function createPermissions({ canRequest = true, canRequest4k = false }): Request
     userId: '1',
     canRequest: { movie: canRequest, tv: canRequest },
     canRequest4k: { movie: canRequest4k, tv: canRequest4k },
-    canChooseTarget: false,
+    canSelectTarget: false,
     canManageRequests: false,
   };
 }

@@ -13,7 +13,7 @@ import type { PollIntervalsMs } from '../timeline/poll-intervals';
 import { selectTitleDownloads } from './title-downloads';
 import type { ManagerRecord, TitleRecords } from './title-records';
 
-type HeldTitle = Pick<ManagerRecord, 'service' | 'title'>;
+type ManagerTitle = Pick<ManagerRecord, 'service' | 'title'>;
 
 interface ManagerState extends Pick<TitleRecords, 'managers' | 'managerRecords'> {
   results: ServiceResult<unknown>[];
@@ -30,26 +30,26 @@ function mapIndexEntry(entry: IndexEntry): ManagedTitleDetail {
   return { isMonitored: false, fileStatus: 'missing', sizeBytes: 0, ...entry, seasons: [] };
 }
 
-/** Adds its downloads to each of `heldTitles`. Clients are read only while a manager has the title in its queue. */
+/** Adds its downloads to each of `managerTitles`. Clients are read only while a manager has the title in its queue. */
 function useTitleDownloads(
-  heldTitles: HeldTitle[],
+  managerTitles: ManagerTitle[],
   pollIntervalsMs: PollIntervalsMs,
 ): Omit<ManagerRecord, 'history'>[] {
   const queueResults = useTargetQueries(
     queueItemsQuery,
-    heldTitles.map(({ service }) => ({ service, parameters: {} })),
+    managerTitles.map(({ service }) => ({ service, parameters: {} })),
     { pollIntervalMs: pollIntervalsMs.libraryManager },
   );
-  const isQueued = heldTitles.some(({ title }, index) =>
+  const isQueued = managerTitles.some(({ title }, index) =>
     queueResults[index]?.data?.some((item) => item.title?.itemId === title.itemId),
   );
   const entries = useQueueEntries(queueResults, {
     shouldReadClients: isQueued,
     pollIntervalMs: pollIntervalsMs.downloadClient,
   });
-  return heldTitles.map((heldTitle, index) => ({
-    ...heldTitle,
-    downloads: selectTitleDownloads(entries, heldTitle.title),
+  return managerTitles.map((managerTitle, index) => ({
+    ...managerTitle,
+    downloads: selectTitleDownloads(entries, managerTitle.title),
     queueStatus: getQueueStatus(queueResults[index]),
   }));
 }
@@ -68,7 +68,7 @@ export function useManagerRecords(
     parameters ? managers.map((service) => ({ service, parameters })) : [],
     queryOptions,
   );
-  const heldTitles = results.flatMap(({ service, data }) => {
+  const managerTitles = results.flatMap(({ service, data }) => {
     const indexEntry = indexEntries.find(({ serviceId }) => serviceId === service.id);
     const title = data === undefined && indexEntry ? mapIndexEntry(indexEntry) : data;
     return title ? [{ service, title }] : [];
@@ -76,14 +76,14 @@ export function useManagerRecords(
 
   const historyResults = useTargetQueries(
     historyQuery,
-    heldTitles.map(({ service, title }) => ({ service, parameters: { itemId: title.itemId } })),
+    managerTitles.map(({ service, title }) => ({ service, parameters: { itemId: title.itemId } })),
     queryOptions,
   );
-  const titlesWithDownloads = useTitleDownloads(heldTitles, pollIntervalsMs);
-  const searchStartTimesMs = useSearchStartTimesMs(heldTitles.map(({ title }) => title));
+  const titlesWithDownloads = useTitleDownloads(managerTitles, pollIntervalsMs);
+  const searchStartTimesMs = useSearchStartTimesMs(managerTitles.map(({ title }) => title));
 
-  const managerRecords = titlesWithDownloads.map((heldTitle, index) => ({
-    ...heldTitle,
+  const managerRecords = titlesWithDownloads.map((managerTitle, index) => ({
+    ...managerTitle,
     history: historyResults[index]?.data ?? [],
     searchStartedAtMs: searchStartTimesMs[index],
   }));

@@ -20,11 +20,11 @@ export function findApprovedRequest(records: TitleRecords, episodes: EpisodeNumb
 
 /** The request manager keeps a request approved until its next library scan, or until a season has aired in full. */
 function hasFilesForRequest(records: TitleRecords, request: MediaRequest): boolean {
-  const arrivalTimesMs = [
+  const importTimesMs = [
     findLastImport(records)?.event.occurredAtMs,
     ...records.libraryRecords.map(({ title }) => title.addedAtMs),
   ];
-  if (arrivalTimesMs.some((arrivedAtMs = 0) => arrivedAtMs >= request.createdAtMs)) {
+  if (importTimesMs.some((importedAtMs = 0) => importedAtMs >= request.createdAtMs)) {
     return true;
   }
   if (request.is4k) {

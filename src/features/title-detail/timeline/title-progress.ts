@@ -135,7 +135,7 @@ function containsImport({ episodes }: LibraryRecord, { episodes: [importedEpisod
   );
 }
 
-function findArrivalProgress(records: TitleRecords, nowMs: number): TitleProgress | undefined {
+function findImportedProgress(records: TitleRecords, nowMs: number): TitleProgress | undefined {
   const lastImport = findLastImport(records);
   if (lastImport && nowMs - lastImport.event.occurredAtMs < RECENT_DURATION_MS) {
     const { managerRecord, event: importEvent } = lastImport;
@@ -166,7 +166,7 @@ export function findTitleProgress(records: TitleRecords, nowMs: number): TitlePr
     findDownloadProgress(records, nowMs) ??
     findApprovalProgress(records) ??
     findSearchProgress(records, nowMs) ??
-    findArrivalProgress(records, nowMs) ??
+    findImportedProgress(records, nowMs) ??
     findRefusalProgress(records, nowMs)
   );
 }

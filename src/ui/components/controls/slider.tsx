@@ -11,7 +11,7 @@ import { durationsMs, sizes } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../icon';
 
 /** A drag must be this far sideways before it is this far up or down, or the list scrolls instead. */
-const DRAG_THRESHOLD = 8;
+const MIN_DRAG_DISTANCE = 8;
 const MIN_ACCESSIBILITY_STEP_PERCENT = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -55,8 +55,8 @@ export function Slider({
 
   const panGesture = usePanGesture({
     enabled: !isDisabled,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    activeOffsetX: [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE],
+    failOffsetY: [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE],
     onUpdate: ({ x }) => {
       'worklet';
       drawnPercent.set(Math.min(Math.max((100 * x) / trackWidth.get(), 0), 100));
@@ -72,7 +72,7 @@ export function Slider({
   });
   const tapGesture = useTapGesture({
     enabled: !isDisabled,
-    maxDistance: DRAG_THRESHOLD,
+    maxDistance: MIN_DRAG_DISTANCE,
     onActivate: ({ x }) => {
       'worklet';
       scheduleOnRN(commitPercent, (100 * x) / trackWidth.get());

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ASPECT_RATIOS } from './card-layout';
 import { type ArtworkSource, CoverImage } from './cover-image';
 
-const GAP = 10;
+const POSTER_GAP = 10;
 const ROTATION_DEGREES = 10;
 const ROTATION_SINE = Math.sin((ROTATION_DEGREES * Math.PI) / 180);
 
@@ -21,8 +21,8 @@ export function PosterWall({ sources, posterWidth }: PosterWallProps): ReactNode
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const posterHeight = posterWidth / ASPECT_RATIOS.poster;
   const columnOffset = posterHeight / 4;
-  const columnCount = Math.ceil((width + height * ROTATION_SINE) / (posterWidth + GAP));
-  const rowCount = Math.ceil((height + width * ROTATION_SINE + 2 * columnOffset) / (posterHeight + GAP));
+  const columnCount = Math.ceil((width + height * ROTATION_SINE) / (posterWidth + POSTER_GAP));
+  const rowCount = Math.ceil((height + width * ROTATION_SINE + 2 * columnOffset) / (posterHeight + POSTER_GAP));
 
   return (
     <View aria-hidden style={styles.frame} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -43,8 +43,8 @@ export function PosterWall({ sources, posterWidth }: PosterWallProps): ReactNode
 
 const styles = StyleSheet.create((theme) => ({
   frame: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  grid: { flexDirection: 'row', gap: GAP, transform: [{ rotate: `-${ROTATION_DEGREES}deg` }] },
-  column: (translateY: number) => ({ gap: GAP, transform: [{ translateY }] }),
+  grid: { flexDirection: 'row', gap: POSTER_GAP, transform: [{ rotate: `-${ROTATION_DEGREES}deg` }] },
+  column: (translateY: number) => ({ gap: POSTER_GAP, transform: [{ translateY }] }),
   poster: (width: number, height: number) => ({
     width,
     height,

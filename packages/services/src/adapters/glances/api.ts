@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { withBasicAuthentication } from '../../http/basic-auth-client';
+import { createBasicAuthClient } from '../../http/basic-auth-client';
 import { hasErrorKind } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
 import { makeOptional } from '../../parsing/tolerant-schemas';
@@ -20,7 +20,7 @@ export interface GlancesApi {
 }
 
 export function createGlancesApi(context: AdapterContext): GlancesApi {
-  const http = withBasicAuthentication(context.http, context.credentials);
+  const http = createBasicAuthClient(context.http, context.credentials);
   let latestInfo: ServerInfo | undefined;
 
   async function fetchServerInfo(): Promise<ServerInfo> {

@@ -36,7 +36,7 @@ test('withdraws the right to delete and keeps the parental controls', async () =
     MaxParentalRating: 12,
   };
 
-  await accounts.setPermissions({ ...account, requiresApproval: false, canChooseTarget: false });
+  await accounts.setPermissions({ ...account, requiresApproval: false, canSelectTarget: false });
 
   expect(user.jellyfinPolicy).toMatchObject({ EnableContentDeletion: false, MaxParentalRating: 12 });
 });

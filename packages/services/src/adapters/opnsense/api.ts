@@ -2,7 +2,7 @@ import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
 import { camelCase } from 'es-toolkit/string/camelCase';
 import type { z } from 'zod';
 
-import { withBasicAuthentication } from '../../http/basic-auth-client';
+import { createBasicAuthClient } from '../../http/basic-auth-client';
 import { refinePermissionError } from '../../http/refine-permission-error';
 import { hasErrorKind, toServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';
@@ -20,7 +20,7 @@ interface OpnsenseApi {
 }
 
 export function createOpnsenseApi({ http, credentials: { apiKey, apiSecret } }: AdapterContext): OpnsenseApi {
-  const authenticatedHttp = withBasicAuthentication(http, { username: apiKey, password: apiSecret });
+  const authenticatedHttp = createBasicAuthClient(http, { username: apiKey, password: apiSecret });
 
   async function readPath<Output>(schema: z.ZodType<Output>, path: string): Promise<Output> {
     try {

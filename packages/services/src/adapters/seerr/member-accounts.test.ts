@@ -12,9 +12,9 @@ function connectAccounts(options?: ConnectionOptions) {
 }
 
 test.each([
-  [{ requiresApproval: true, canChooseTarget: false }, 32],
-  [{ requiresApproval: false, canChooseTarget: false }, 32 + 128],
-  [{ requiresApproval: true, canChooseTarget: true }, 32 + 8192],
+  [{ requiresApproval: true, canSelectTarget: false }, 32],
+  [{ requiresApproval: false, canSelectTarget: false }, 32 + 128],
+  [{ requiresApproval: true, canSelectTarget: true }, 32 + 8192],
 ])('sets the permission bits for %j to %i', async (permissions, expectedBits) => {
   const { accounts, users } = connectAccounts();
   const account = await accounts.createAccount(MEMBER);

@@ -8,20 +8,20 @@ test('an admin has every permission', async () => {
     userId: '1',
     canRequest: { movie: true, tv: true },
     canRequest4k: { movie: true, tv: true },
-    canChooseTarget: true,
+    canSelectTarget: true,
     canManageRequests: true,
   });
 });
 
 test.each([
-  [32, { canRequest: { movie: true, tv: true }, canRequest4k: { movie: false, tv: false }, canChooseTarget: false }],
+  [32, { canRequest: { movie: true, tv: true }, canRequest4k: { movie: false, tv: false }, canSelectTarget: false }],
   [262_144, { canRequest: { movie: true, tv: false } }],
   [524_288, { canRequest: { movie: false, tv: true } }],
   [1024, { canRequest4k: { movie: true, tv: true } }],
   [2048, { canRequest4k: { movie: true, tv: false } }],
   [4096, { canRequest4k: { movie: false, tv: true } }],
-  [8192, { canChooseTarget: true, canManageRequests: false }],
-  [16, { canChooseTarget: true, canManageRequests: true }],
+  [8192, { canSelectTarget: true, canManageRequests: false }],
+  [16, { canSelectTarget: true, canManageRequests: true }],
 ])('permission bit %i gives %j', async (permissions, expectedPermissions) => {
   const { requestManager } = connectSeerr({ overrides: overrideResponse('/api/v1/auth/me', { id: 2, permissions }) });
 

@@ -32,9 +32,9 @@ export function canManageRequests(user: CurrentUser): boolean {
   return hasAnyPermission(user, 'manageRequests');
 }
 
-export function getMemberPermissionBits({ requiresApproval, canChooseTarget }: MemberPermissions): number {
+export function getMemberPermissionBits({ requiresApproval, canSelectTarget }: MemberPermissions): number {
   const { request, autoApprove, requestAdvanced } = PERMISSION_BITS;
-  return request | (requiresApproval ? 0 : autoApprove) | (canChooseTarget ? requestAdvanced : 0);
+  return request | (requiresApproval ? 0 : autoApprove) | (canSelectTarget ? requestAdvanced : 0);
 }
 
 export function mapPermissions(user: CurrentUser, settings: PublicSettings): RequestPermissions {
@@ -48,7 +48,7 @@ export function mapPermissions(user: CurrentUser, settings: PublicSettings): Req
       movie: settings.movie4kEnabled && hasAnyPermission(user, 'request4k', 'request4kMovie'),
       tv: settings.series4kEnabled && hasAnyPermission(user, 'request4k', 'request4kSeries'),
     },
-    canChooseTarget: hasAnyPermission(user, 'requestAdvanced', 'manageRequests'),
+    canSelectTarget: hasAnyPermission(user, 'requestAdvanced', 'manageRequests'),
     canManageRequests: canManageRequests(user),
   };
 }

@@ -4,7 +4,7 @@ import { restoreTimeZone, setTimeZone } from '@test/time-zone';
 const SUNDAY_EVENING_IN_NEW_YORK_MS = Date.parse('2027-01-10T21:00:00-05:00');
 
 /** Episode 7 of The Quiet Band airs at `SUNDAY_EVENING_IN_NEW_YORK_MS`. */
-async function listQuietBandEntries(date: string) {
+async function listSeriesEntries(date: string) {
   const entries = await connectManager('sonarr').manager.listCalendarEntries({ startDate: date, endDate: date });
   return entries.filter(({ title }) => title.name === 'The Quiet Band');
 }
@@ -14,7 +14,7 @@ afterEach(restoreTimeZone);
 test('maps an episode and its series', async () => {
   setTimeZone('America/New_York');
 
-  expect(await listQuietBandEntries('2027-01-10')).toEqual([
+  expect(await listSeriesEntries('2027-01-10')).toEqual([
     {
       id: expect.stringMatching(/^service-1:episode:\d+$/),
       kind: 'episode',
@@ -36,11 +36,11 @@ describe.each([
     beforeEach(() => setTimeZone(timeZone));
 
     test(`is listed on ${localDate}`, async () => {
-      expect(await listQuietBandEntries(localDate)).toMatchObject([{ airsAtMs: SUNDAY_EVENING_IN_NEW_YORK_MS }]);
+      expect(await listSeriesEntries(localDate)).toMatchObject([{ airsAtMs: SUNDAY_EVENING_IN_NEW_YORK_MS }]);
     });
 
     test(`is not listed on ${adjacentDate}`, async () => {
-      expect(await listQuietBandEntries(adjacentDate)).toEqual([]);
+      expect(await listSeriesEntries(adjacentDate)).toEqual([]);
     });
   },
 );

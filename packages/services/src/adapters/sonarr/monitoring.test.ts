@@ -3,21 +3,21 @@ import { connectManager, connectStubManager } from '@test/adapters/servarr';
 import type { LibraryManager } from '../../model/library-manager';
 
 /** Whorl has three monitored seasons of six episodes. */
-const WHORL = { mediaType: 'tv', tvdbId: 400_028, itemId: '3' } as const;
-const SECOND_SEASON = { kind: 'season', itemId: WHORL.itemId, seasonNumber: 2 } as const;
+const SERIES = { mediaType: 'tv', tvdbId: 400_028, itemId: '3' } as const;
+const SECOND_SEASON = { kind: 'season', itemId: SERIES.itemId, seasonNumber: 2 } as const;
 
 async function listUnmonitoredEpisodes(manager: LibraryManager) {
-  const episodes = await manager.listEpisodes(WHORL);
+  const episodes = await manager.listEpisodes(SERIES);
   return episodes.filter(({ isMonitored }) => !isMonitored);
 }
 
 test('unmonitoring a series changes no other field', async () => {
   const { manager } = connectManager('sonarr');
-  const originalTitle = await manager.findTitle(WHORL);
+  const originalTitle = await manager.findTitle(SERIES);
 
-  await manager.setMonitored({ part: { kind: 'title', itemId: WHORL.itemId }, isMonitored: false });
+  await manager.setMonitored({ part: { kind: 'title', itemId: SERIES.itemId }, isMonitored: false });
 
-  expect(await manager.findTitle(WHORL)).toEqual({ ...originalTitle, isMonitored: false });
+  expect(await manager.findTitle(SERIES)).toEqual({ ...originalTitle, isMonitored: false });
 });
 
 test('unmonitoring a season leaves the series and its other seasons monitored', async () => {
@@ -25,7 +25,7 @@ test('unmonitoring a season leaves the series and its other seasons monitored', 
 
   await manager.setMonitored({ part: SECOND_SEASON, isMonitored: false });
 
-  expect(await manager.findTitle(WHORL)).toMatchObject({
+  expect(await manager.findTitle(SERIES)).toMatchObject({
     isMonitored: true,
     seasons: [{ isMonitored: true }, { isMonitored: false }, { isMonitored: true }],
   });
@@ -53,7 +53,7 @@ test('unmonitoring an episode changes only that episode', async () => {
   const { manager, getTitle } = connectManager('sonarr');
   const episodeId = String(getTitle('whorl').videos[0]?.id);
 
-  await manager.setMonitored({ part: { kind: 'episode', itemId: WHORL.itemId, episodeId }, isMonitored: false });
+  await manager.setMonitored({ part: { kind: 'episode', itemId: SERIES.itemId, episodeId }, isMonitored: false });
 
   expect(await listUnmonitoredEpisodes(manager)).toMatchObject([{ episodeId }]);
 });

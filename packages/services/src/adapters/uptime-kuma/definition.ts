@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { withBasicAuthentication } from '../../http/basic-auth-client';
+import { createBasicAuthClient } from '../../http/basic-auth-client';
 import { ServiceError } from '../../http/service-error';
 import { defineService } from '../../model/service-definition';
 import { mapMonitors } from './mapping';
@@ -23,7 +23,7 @@ export const uptimeKumaDefinition = defineService({
   },
 
   createAdapter({ http, credentials: { apiKey, username, password } }) {
-    const authenticatedHttp = withBasicAuthentication(http, { username, password: apiKey ?? password });
+    const authenticatedHttp = createBasicAuthClient(http, { username, password: apiKey ?? password });
 
     // The Prometheus route is the only one that reports every monitor's status in all versions.
     async function fetchMetrics(): Promise<MetricSample[]> {

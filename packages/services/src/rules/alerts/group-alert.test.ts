@@ -23,9 +23,9 @@ test.each([
 });
 
 test('recognises an id however late it is repeated', () => {
-  const lateCopy = createImportAlert({ occurredAtMs: 10 * GROUPING_WINDOW_MS });
+  const delayedDuplicate = createImportAlert({ occurredAtMs: 10 * GROUPING_WINDOW_MS });
 
-  expect(groupAlert(lateCopy, [FIRST_IMPORT]).kind).toBe('duplicate');
+  expect(groupAlert(delayedDuplicate, [FIRST_IMPORT]).kind).toBe('duplicate');
 });
 
 test.each([
