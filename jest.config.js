@@ -70,4 +70,6 @@ module.exports = {
   projects: [logicProject, createScreenProject('ios'), createScreenProject('android')],
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1.5GB',
+  // Freeing a heap of that size takes longer than the default 500 ms, after which Jest reports a leak.
+  workerGracefulExitTimeout: 5_000,
 };
