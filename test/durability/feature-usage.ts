@@ -32,10 +32,10 @@ import { createWebDavNetwork, WEBDAV_BACKEND, WEBDAV_URL } from '../webdav-netwo
 import { preparePersistedQueries } from './persisted-queries';
 import { createSecretRecorder } from './secret-recorder';
 
-type Home = Awaited<ReturnType<typeof createCompanionPlatform>>;
+type Fixture = Awaited<ReturnType<typeof createCompanionPlatform>>;
 
 /** Uses one feature, and resolves to the secrets that it involved. */
-type Step = (runtime: Runtime, home: Home) => Promise<string[]>;
+type Step = (runtime: Runtime, fixture: Fixture) => Promise<string[]>;
 
 const saveAddressWithUserinfo: Step = async (runtime, { stack }) => {
   const { apiKey = '' } = stack.services.radarr.credentials;
@@ -49,7 +49,7 @@ const saveAddressWithUserinfo: Step = async (runtime, { stack }) => {
   return [apiKey, 'userinfo/password'];
 };
 
-const pairAndDiscover: Step = async (runtime, { stack, companion, getContainer }) => {
+const discoverServices: Step = async (runtime, { stack, companion, getContainer }) => {
   getContainer('radarr').config.Env = ['DATABASE_PASSWORD=environment-secret'];
   const code = decodePairingCode(await companion.createPairingCode());
   const service = await pairCompanion(runtime, code, [...PERMISSIONS]);
@@ -95,7 +95,7 @@ const saveSshKey: Step = async (runtime) => {
   return Object.values(sshKey);
 };
 
-const shareWithFamily: Step = async (runtime) => {
+const inviteFamilyMember: Step = async (runtime) => {
   const pin = '739164';
   await createFamily(runtime, { proxy: { customHeaders: { 'x-access': 'member-proxy-key' } } });
   await setFamilyPin(runtime, pin);
@@ -109,7 +109,7 @@ const shareWithFamily: Step = async (runtime) => {
   return [`"${pin}"`, invite.pinHash.digest, formatInviteCode(invite), 'member-proxy-key', ...signIns];
 };
 
-const syncAndRestore: Step = async (runtime) => {
+const syncAndRestoreRecords: Step = async (runtime) => {
   await enableSync(runtime, { backend: WEBDAV_BACKEND, passphrase: PASSPHRASE });
   await restoreText(runtime, (await createBackupFile(runtime, PASSPHRASE)).text);
   const configuration = await readSyncConfiguration(runtime);
@@ -119,19 +119,19 @@ const syncAndRestore: Step = async (runtime) => {
 
 const STEPS = [
   saveAddressWithUserinfo,
-  pairAndDiscover,
+  discoverServices,
   browseServices,
   diagnoseDownloads,
   receiveAlerts,
   saveSshKey,
-  shareWithFamily,
-  syncAndRestore,
+  inviteFamilyMember,
+  syncAndRestoreRecords,
 ];
 
 /** Runs every feature that handles a secret on one device, and ends with a sync that the server refuses. */
 export async function runEveryFeature() {
-  const home = await createCompanionPlatform({ savedTypes: ['seerr', 'jellyfin', 'qbittorrent', 'docker'] });
-  const { platform } = home;
+  const fixture = await createCompanionPlatform({ savedTypes: ['seerr', 'jellyfin', 'qbittorrent', 'docker'] });
+  const { platform } = fixture;
   const stackTransport = platform.httpTransport;
   const webDav = createWebDavNetwork();
   platform.httpTransport = (request) =>
@@ -141,7 +141,7 @@ export async function runEveryFeature() {
 
   const secrets: string[] = [];
   for (const runStep of STEPS) {
-    secrets.push(...(await runStep(runtime, home)));
+    secrets.push(...(await runStep(runtime, fixture)));
   }
   webDav.server.credentials.password = 'changed';
   const [syncError] = await attemptAsync(() => runSync(runtime));

@@ -58,9 +58,9 @@ export async function recordOperation({ prepareDevices, runOperation }: Scenario
   const devices = await createRecordedDevices();
   await prepareDevices?.(devices);
   const oldState = await readDeviceState(devices.phone);
-  devices.snapshots.length = 0;
+  const firstSnapshotIndex = devices.snapshots.length;
   await runEarlierLaunch(devices.phone, runOperation);
-  const snapshots = [...devices.snapshots];
+  const snapshots = devices.snapshots.slice(firstSnapshotIndex);
   return { oldState, snapshots, newState: await readDeviceState(devices.phone) };
 }
 

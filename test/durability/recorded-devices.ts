@@ -8,9 +8,11 @@ import { createFakeStackTransport } from '../fakes/fake-stack-transport';
 import { createFakeWebDav } from '../fakes/fake-webdav';
 import { WEBDAV_URL } from '../webdav-network';
 
+type Statement = Parameters<ExecuteSql>;
+
 /** What a kill leaves of one device. */
 interface DeviceSnapshot {
-  committedStatements: Parameters<ExecuteSql>[];
+  committedStatements: Statement[];
   secrets: Map<string, string>;
 }
 
@@ -31,16 +33,22 @@ async function createRecordedDevice(snapshot: DeviceSnapshot | undefined, onWrit
   const platform = createFakePlatform({ entitlementProvider: createFakeEntitlementProvider(PRO_ENTITLEMENT) });
   const { executeSql, secretStore, secrets } = platform;
   let committedStatements = snapshot?.committedStatements ?? [];
-  let openTransaction: Parameters<ExecuteSql>[] = [];
+  let pendingStatements: Statement[] = [];
+  let isInTransaction = false;
   await Promise.all(committedStatements.map((statement) => executeSql(...statement)));
   snapshot?.secrets.forEach((value, key) => secrets.set(key, value));
 
-  function recordStatement(...[sql, parameters]: Parameters<ExecuteSql>) {
-    const isInTransaction = sql === 'begin' || openTransaction.length > 0;
-    openTransaction.push([sql, parameters]);
-    if (!isInTransaction || sql === 'commit' || sql === 'rollback') {
-      committedStatements = [...committedStatements, ...openTransaction];
-      openTransaction = [];
+  function recordStatement(statement: Statement) {
+    const [sql] = statement;
+    if (sql === 'begin') {
+      isInTransaction = true;
+    } else if (sql === 'commit' || sql === 'rollback') {
+      isInTransaction = false;
+    }
+    pendingStatements.push(statement);
+    if (!isInTransaction) {
+      committedStatements = [...committedStatements, ...pendingStatements];
+      pendingStatements = [];
     }
     onWrite();
   }
@@ -48,7 +56,7 @@ async function createRecordedDevice(snapshot: DeviceSnapshot | undefined, onWrit
   platform.executeSql = async (sql, parameters) => {
     const rows = await executeSql(sql, parameters);
     if (!sql.startsWith('select')) {
-      recordStatement(sql, parameters);
+      recordStatement([sql, parameters]);
     }
     return rows;
   };
