@@ -7,7 +7,7 @@ import { createFakeWebDav, WEBDAV_CREDENTIALS } from '@test/fakes/fake-webdav';
 import { closeServers, listenOnLoopback } from '@test/servers/pinned-tls/start-https-server';
 
 import { defineScenes } from '../define-scenes';
-import { fillField, pressControl, relaunchApp, revealText, type Step } from '../steps';
+import { fillField, pressControl, relaunchApp, revealText, type Step, waitForText, waitForTextRemoval } from '../steps';
 
 const PASSPHRASE = 'orbit maple lantern crème';
 
@@ -60,7 +60,11 @@ defineScenes('sync', {
     url,
     steps: [...submitSetup({ honoursPreconditions: false }), revealText('serviceError.noConditionalWrites.message')],
   },
-  on: { url, seed: ['radarr'], steps: [...submitSetup(), revealText('sync.upToDate')] },
+  on: {
+    url,
+    seed: ['radarr'],
+    steps: [...submitSetup(), waitForText('sync.enabled'), waitForTextRemoval('sync.enabled')],
+  },
   unreachable: {
     url,
     seed: ['radarr'],
