@@ -36,13 +36,13 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
   const showWriteError = useShowWriteError();
   const relayService = findRelayService(services);
   const sharedIds = useRelaySubscription(relayService)?.sharedServiceIds ?? [];
-  const [chosenIds, setChosenIds] = useState<string[]>();
+  const [selectionOverride, setSelectionOverride] = useState<string[]>();
   const { formatMessage } = i18n;
 
   const candidates = services.filter((service) =>
     relayService ? isWatchable(service) : preferences.transport === 'ntfy' && findPublisherCapability(service),
   );
-  const selectedIds = chosenIds ?? (sharedIds.length > 0 ? sharedIds : candidates.map(({ id }) => id));
+  const selectedIds = selectionOverride ?? (sharedIds.length > 0 ? sharedIds : candidates.map(({ id }) => id));
   const selectedServices = candidates.filter(({ id }) => selectedIds.includes(id));
   const isRevoking = selectedServices.length === 0 && sharedIds.length > 0;
   const recipients = relayService ? [relayService] : selectedServices;
@@ -86,7 +86,7 @@ function SourcePicker({ preferences }: { preferences: AlertPreferences }): React
             title={name}
             value={selectedIds.includes(id)}
             isDisabled={connection.isPending}
-            onValueChange={() => setChosenIds(xor(selectedIds, [id]))}
+            onValueChange={() => setSelectionOverride(xor(selectedIds, [id]))}
           />
         ))}
       </ListGroup>

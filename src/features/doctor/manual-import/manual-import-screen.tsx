@@ -50,14 +50,14 @@ interface ManualImportProps {
 function ManualImport({ finding, manager, downloadId }: ManualImportProps): ReactNode {
   const { formatMessage } = useI18n();
   const result = useServiceQuery(importCandidatesQuery, { service: manager, parameters: { downloadId } });
-  const [chosenTitle, setChosenTitle] = useState<StoredTitle>();
+  const [titleOverride, setTitleOverride] = useState<StoredTitle>();
   const [isTitlePickerOpen, setIsTitlePickerOpen] = useState(false);
   const candidates = result.data ?? [];
   const title =
-    chosenTitle ?? finding.diagnosis.subject?.queueItem?.title ?? candidates.find((file) => file.title)?.title;
+    titleOverride ?? finding.diagnosis.subject?.queueItem?.title ?? candidates.find((file) => file.title)?.title;
 
   function selectTitle(selectedTitle: StoredTitle): void {
-    setChosenTitle(selectedTitle);
+    setTitleOverride(selectedTitle);
     setIsTitlePickerOpen(false);
   }
 

@@ -37,13 +37,13 @@ export function useServiceImport(candidates: Candidate[]): ServiceImport {
   const promptForNetworkName = useNetworkNamePrompt();
   const showStorageError = useShowStorageError();
   const [earlierServiceIds] = useState(services.map(({ id }) => id));
-  const [chosenNames, setChosenNames] = useState<string[]>();
+  const [selectionOverride, setSelectionOverride] = useState<string[]>();
   const [outcomes, setOutcomes] = useState(new Map<string, ImportOutcome>());
 
   const [earlierServices, addedServices] = partition(services, ({ id }) => earlierServiceIds.includes(id));
   const rows = candidates.map((candidate) => createImportRow(candidate, { earlierServices, addedServices, outcomes }));
   const defaultNames = canSelectSeveral ? candidates.map(({ containerName }) => containerName) : [];
-  const selectedNames = chosenNames ?? defaultNames;
+  const selectedNames = selectionOverride ?? defaultNames;
   const selectedCandidates = rows
     .filter(({ status, candidate }) => status === 'selectable' && selectedNames.includes(candidate.containerName))
     .map(({ candidate }) => candidate);
@@ -85,7 +85,7 @@ export function useServiceImport(candidates: Candidate[]): ServiceImport {
     selectedCandidates,
     toggleCandidate: ({ containerName }) => {
       const names = xor(selectedNames, [containerName]);
-      setChosenNames(canSelectSeveral ? names : names.filter((name) => name === containerName));
+      setSelectionOverride(canSelectSeveral ? names : names.filter((name) => name === containerName));
     },
     importSelection,
   };
