@@ -39,7 +39,6 @@ export function createHistoryEvent(overrides: Partial<HistoryEvent> = {}): Histo
     id: '1',
     kind: 'grabbed',
     occurredAtMs: 0,
-    releaseName: 'Release',
     downloadId: 'a1',
     episodes: [],
     ...overrides,

@@ -3,9 +3,8 @@ import type { MediaFile } from '@media-control/services/model/title';
 import { SUBTITLE_LANGUAGES } from '../scene/releases';
 import type { FileRecord } from '../state/state';
 
-export function toMediaFile({ path, sizeBytes, quality, language }: FileRecord): MediaFile {
+export function toMediaFile({ sizeBytes, quality, language }: FileRecord): MediaFile {
   return {
-    path,
     sizeBytes,
     quality: quality.name,
     videoCodec: quality.videoCodec,

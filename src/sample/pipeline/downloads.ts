@@ -12,7 +12,6 @@ import {
   type TitleRecord,
   type TransferRecord,
 } from '../state/state';
-import { formatReleaseName } from './releases';
 
 /** A new download takes this long whatever its size, so that a request can be followed to its end. */
 const TRANSFER_DURATION_SEC = 34;
@@ -29,7 +28,6 @@ function recordEvent(
     id: allocateId(state),
     kind,
     occurredAtMs: state.nowMs,
-    releaseName: release.name,
     quality: release.quality.name,
     indexerName: release.indexer.name,
     downloadClientName: titleRecord.manager.downloadClient.name,
@@ -87,12 +85,11 @@ export function completeTransfer(state: SampleState, download: TransferRecord): 
 /** Adds the download's videos to the library, replacing the files that its manager has for them. */
 export function importDownload(state: SampleState, download: DownloadRecord): void {
   const { release } = download;
-  const { manager, title, path } = download.titleRecord;
+  const { manager } = download.titleRecord;
   const otherFiles = state.files.filter((file) => file.manager !== manager || !release.videos.includes(file.video));
   const importedFiles = release.videos.map((video) => ({
     manager,
     video,
-    path: `${path}/${formatReleaseName(title, [video], release)}.mkv`,
     quality: release.quality,
     language: release.language,
     sizeBytes: Math.round(release.sizeBytes / release.videos.length),

@@ -35,7 +35,6 @@ export interface TitleRecord {
 export interface FileRecord {
   manager: Manager;
   video: Video;
-  path: string;
   quality: Quality;
   language: Language;
   sizeBytes: number;

@@ -115,7 +115,6 @@ export interface HistoryEvent {
   id: string;
   kind: 'grabbed' | 'imported' | 'failed' | 'deleted' | 'renamed' | 'ignored';
   occurredAtMs: number;
-  releaseName: string;
   quality?: string;
   indexerName?: string;
   downloadClientName?: string;

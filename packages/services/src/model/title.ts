@@ -48,7 +48,6 @@ export interface Credit {
 }
 
 export interface MediaFile {
-  path?: string;
   sizeBytes?: number;
   /** A manager's quality name, such as "Bluray-1080p", or a resolution, such as "1080p". */
   quality?: string;

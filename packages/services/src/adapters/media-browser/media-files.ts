@@ -9,12 +9,11 @@ function listLanguages(streams: MediaStream[]): string[] {
   return uniq(compact(streams.map((stream) => stream.Language)));
 }
 
-export function mapMediaFile({ Path, Size, MediaStreams }: MediaSource): MediaFile {
+export function mapMediaFile({ Size, MediaStreams }: MediaSource): MediaFile {
   const videoStream = MediaStreams.find((stream) => stream.Type === 'Video');
   const audioStreams = MediaStreams.filter((stream) => stream.Type === 'Audio');
   const defaultAudioStream = audioStreams.find((stream) => stream.IsDefault) ?? audioStreams[0];
   return {
-    path: Path,
     sizeBytes: Size,
     quality: videoStream && getResolutionName(videoStream.Width, videoStream.Height),
     videoCodec: videoStream?.Codec,

@@ -91,7 +91,6 @@ export const mediaStreamSchema = z.object({
 });
 
 const mediaSourceSchema = z.object({
-  Path: optionalTextSchema,
   Size: optionalPositiveSchema,
   MediaStreams: makeOptionalList(mediaStreamSchema),
 });

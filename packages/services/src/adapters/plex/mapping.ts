@@ -86,11 +86,10 @@ function mapCredits(serviceId: string, { Director, Role }: TitleDetailItem, acto
 }
 
 function mapMediaFiles({ Part, width, height, videoCodec, audioCodec }: Media): MediaFile[] {
-  return Part.map(({ file, size, Stream }) => {
+  return Part.map(({ size, Stream }) => {
     const listLanguages = (streamType: number): string[] =>
       uniq(compact(Stream.filter((stream) => stream.streamType === streamType).map((stream) => stream.languageCode)));
     return {
-      path: file,
       sizeBytes: size,
       quality: getResolutionName(width, height),
       videoCodec,

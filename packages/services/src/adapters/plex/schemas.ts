@@ -39,7 +39,6 @@ const streamSchema = z.object({
 const partSchema = z.object({
   id: idSchema,
   key: z.string().startsWith('/'),
-  file: optionalTextSchema,
   size: optionalPositiveSchema,
   Stream: makeOptionalList(streamSchema),
 });

@@ -45,7 +45,6 @@ test('listHistory returns the events of one film, newest first', async () => {
     {
       kind: 'grabbed',
       occurredAtMs: Date.parse('2027-01-08T12:01:00Z'),
-      releaseName: 'The.Aphelion.Hour.2024.1080p.WEB-DL.DDP5.1.H.264-LUMEN',
       quality: 'WEBDL-1080p',
       indexerName: 'Example Indexer',
       downloadClientName: 'qBittorrent',

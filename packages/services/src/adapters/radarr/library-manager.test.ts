@@ -55,7 +55,6 @@ describe('findTitle', () => {
     const title = await connectManager('radarr').manager.findTitle(STORED_FILM);
 
     expect(title?.file).toEqual({
-      path: expect.stringMatching(/^\/data\/media\/movies\/.+\.mkv$/),
       sizeBytes: 9_176_000_000,
       quality: 'WEBDL-1080p',
       videoCodec: 'h264',

@@ -27,7 +27,6 @@ function mapHistoryEvent(record: HistoryRecord): HistoryEvent | undefined {
     id: String(record.id),
     kind,
     occurredAtMs: record.date,
-    releaseName: record.sourceTitle,
     quality: record.quality,
     indexerName: record.data?.indexer,
     // `downloadClient` is the product; `downloadClientName` is the name that the user gave it.

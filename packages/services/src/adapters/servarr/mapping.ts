@@ -42,9 +42,8 @@ function parseLanguageCodes(text = ''): string[] {
   return uniq(compact(text.split('/').map((code) => code.trim())));
 }
 
-export function mapMediaFile({ path, size, quality, mediaInfo }: FileResource): MediaFile {
+export function mapMediaFile({ size, quality, mediaInfo }: FileResource): MediaFile {
   return {
-    path,
     sizeBytes: size,
     quality,
     videoCodec: mediaInfo?.videoCodec,

@@ -51,7 +51,6 @@ export const libraryEntrySchema = z.object({
 export type LibraryEntryResource = TitleResource & z.infer<typeof libraryEntrySchema>;
 
 export const fileSchema = z.object({
-  path: optionalTextSchema,
   size: optionalPositiveSchema,
   quality: qualityNameSchema,
   mediaInfo: makeOptional(
