@@ -4,7 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { delay } from 'es-toolkit/promise/delay';
 import { invariant } from 'es-toolkit/util/invariant';
 
-import { appendLog, type EngineState, findContainer, stopContainer } from '@dev/fake-services/docker/engine-state';
+import { appendLog, getContainer, stopContainer } from '@dev/fake-services/docker/engine-state';
 import { createConnectedPlatform, createSamplePlatform } from '@test/connected-platform';
 import { createContainer } from '@test/factories/containers';
 import { renderApp } from '@test/render-app';
@@ -27,12 +27,6 @@ async function renderLog() {
   await pressButton('Log');
   await screen.findByText(/Listening on port 7878/);
   return context;
-}
-
-function getContainer(engine: EngineState, name: string) {
-  const container = findContainer(engine, name);
-  invariant(container, `The fake Engine has no container ${name}`);
-  return container;
 }
 
 function getOpenLogStreams(requests: TransportRequest[]) {

@@ -12,7 +12,7 @@ import { createConnectedPlatform } from '@test/connected-platform';
 import { fakeNativeViews } from '@test/fakes/fake-native-views';
 import { measureTraffic } from '@test/fakes/traffic-meter';
 import { renderApp } from '@test/render-app';
-import { advanceTime } from '@test/screen-actions';
+import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
 import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
 
 const ALL_TYPES: FakeServiceType[] = ['qbittorrent', 'radarr', 'sonarr'];
@@ -30,13 +30,8 @@ function getRow(name: string) {
   return screen.getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
-async function selectMenuItem(menuName: string | RegExp, itemName: string) {
-  await userEvent.press(await screen.findByRole('button', { name: menuName }));
-  await userEvent.press(await screen.findByRole('menuitem', { name: itemName }));
+async function runMenuAction(menuName: string | RegExp, itemName: string) {
+  await selectMenuItem(menuName, itemName);
   await advanceTime(100);
 }
 
@@ -52,8 +47,8 @@ test('shows a stalled download as running once it is resumed', async () => {
   await renderDownloads();
   expect(within(getRow('Schwarzes Eis')).getByText('Stalled')).toBeVisible();
 
-  await selectMenuItem('Actions for Schwarzes Eis', 'Pause');
-  await selectMenuItem('Actions for Schwarzes Eis', 'Resume');
+  await runMenuAction('Actions for Schwarzes Eis', 'Pause');
+  await runMenuAction('Actions for Schwarzes Eis', 'Resume');
   await advanceTime(7_000);
 
   expect(getRow('Schwarzes Eis')).toHaveTextContent(/Downloading/);
@@ -73,7 +68,7 @@ test.each([
   ['Remove and delete files', true],
 ])('"%s" removes through the client and only informs the manager', async (choice, shouldDeleteFiles) => {
   const { requests, torrent } = await renderDownloads();
-  await selectMenuItem('Actions for Redline Midnight', 'Remove');
+  await runMenuAction('Actions for Redline Midnight', 'Remove');
   expect(screen.getByText('Remove “Redline Midnight” from qBittorrent?')).toBeVisible();
 
   await pressButton(choice);
@@ -134,7 +129,7 @@ test('adds a magnet link to a category', async () => {
     screen.getByLabelText('Magnet link or URL'),
     `magnet:?xt=urn:btih:${'a1'.repeat(20)}&dn=Mumblemoss.2019.1080p`,
   );
-  await selectMenuItem(/^Category/, 'radarr');
+  await runMenuAction(/^Category/, 'radarr');
   await pressButton('Add');
 
   expect(await screen.findByText('Mumblemoss')).toBeVisible();
@@ -164,7 +159,7 @@ test('sets a speed limit', async () => {
   const { state } = await renderDownloads();
   await pressButton(/No limit/);
 
-  await selectMenuItem('qBittorrent, No limit', '5 MB/s');
+  await runMenuAction('qBittorrent, No limit', '5 MB/s');
 
   expect(state.speedLimitBps).toBe(5e6);
 });
@@ -173,7 +168,7 @@ test('changes the category in the detail sheet', async () => {
   const { torrent } = await renderDownloads();
   await userEvent.press(getRow('Redline Midnight'));
 
-  await selectMenuItem('Category, radarr', 'tv-sonarr');
+  await runMenuAction('Category, radarr', 'tv-sonarr');
 
   expect(torrent.category).toBe('tv-sonarr');
 });

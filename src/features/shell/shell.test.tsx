@@ -9,6 +9,7 @@ import { Button } from '@/ui/components/controls/button';
 import { createSamplePlatform } from '@test/connected-platform';
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
 import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/screen-actions';
 import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
 
 const EMPTY_SCREENS = {
@@ -27,10 +28,6 @@ async function renderSampleApp(options: Parameters<typeof renderApp>[0] = {}) {
 
 function pressTab(name: string) {
   return userEvent.press(screen.getByRole('tab', { name }));
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('on a phone', () => {

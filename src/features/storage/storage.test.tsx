@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSamplePlatform } from '@test/connected-platform';
 import { createFakeProxmox } from '@test/fakes/fake-proxmox';
@@ -6,7 +6,7 @@ import { createFakeScrutiny } from '@test/fakes/fake-scrutiny';
 import { createFakeSynology, SYNOLOGY_ONE_TIME_CODE } from '@test/fakes/fake-synology';
 import { createFakeTruenas, TRUENAS_ORIGIN } from '@test/fakes/fake-truenas';
 import { renderApp } from '@test/render-app';
-import { advanceTime, pressButton } from '@test/screen-actions';
+import { advanceTime, fillFields, pressButton } from '@test/screen-actions';
 import { createDevice } from '@test/service-device';
 import { createSingleServicePlatform } from '@test/single-service-platform';
 import { setWindowSize, WIDE_WINDOW } from '@test/window-size';
@@ -17,12 +17,6 @@ async function openProxmoxStorage() {
   await renderApp({ platform, initialUrl: '/storage' });
   await screen.findByText('sda');
   return { state: server.state, disconnectServer };
-}
-
-async function fillFields(valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), value);
-  }
 }
 
 test("leads from the Overview's warning to the explanation of the reading", async () => {

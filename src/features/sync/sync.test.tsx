@@ -7,7 +7,7 @@ import { runEarlierLaunch } from '@test/connected-platform';
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
 import { WEBDAV_CREDENTIALS } from '@test/fakes/fake-webdav';
 import { renderApp } from '@test/render-app';
-import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
+import { advanceTime, fillFields, pressButton, selectMenuItem } from '@test/screen-actions';
 import { addService, PASSPHRASE } from '@test/sync-devices';
 import { createWebDavNetwork, WEBDAV_BACKEND, WEBDAV_URL } from '@test/webdav-network';
 
@@ -37,12 +37,6 @@ async function renderSyncedPhone() {
   await advanceTime(5_000);
   phone.takeRequestMethods();
   return phone;
-}
-
-async function fillFields(valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), value);
-  }
 }
 
 async function setSyncSwitch(isOn: boolean) {

@@ -5,7 +5,7 @@ import { createSamplePlatform, createServiceDraft } from '@test/connected-platfo
 import { SSH_KEY_PAIR } from '@test/fakes/create-fake-platform';
 import { createFakeTerminalPage } from '@test/fakes/fake-terminal-page';
 import { renderApp } from '@test/render-app';
-import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
+import { advanceTime, fillField, pressButton, selectMenuItem } from '@test/screen-actions';
 import { createSshPlatform, SSH_DRAFT } from '@test/ssh-platform';
 
 async function openSampleTerminal() {
@@ -21,10 +21,6 @@ async function openKeyForm() {
   await renderApp({ platform: device.platform, initialUrl: '/services/add/ssh' });
   await userEvent.press(await screen.findByText('Key'));
   return device;
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 async function testPasswordForm() {
