@@ -1,7 +1,12 @@
 import { hasErrorKind } from '@media-control/services/http/service-error';
 import { QueryClient } from '@tanstack/react-query';
 
-import { listCachedQueries } from '@/database/repositories/cached-query-repository';
+import {
+  findCachedQuery,
+  listCachedQueries,
+  LISTED_ROWS_PER_QUERY,
+} from '@/database/repositories/cached-query-repository';
+import type { CachedQuery, CachedQueryKey } from '@/database/schema/cached-queries';
 import type { Service } from '@/database/schema/services';
 
 import type { Runtime } from '../runtime';
@@ -28,16 +33,34 @@ export function getServiceQueryKey(serviceId: string): readonly ['service', stri
   return ['service', serviceId];
 }
 
-/** Puts the stored results in memory before the first render, so that screens paint without a request. */
+function restoreResult(
+  queryClient: QueryClient,
+  { serviceId, name, parameters, data, fetchedAtMs }: CachedQuery,
+): void {
+  const queryKey = [...getServiceQueryKey(serviceId), name];
+  queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
+  queryClient.setQueryData([...queryKey, parameters], data, { updatedAt: fetchedAtMs });
+}
+
+/** Puts each query's newest results in memory before the first render, so that screens paint without a request. */
 export async function restoreCachedQueries({ database, queryClient }: Runtime, services: Service[]): Promise<void> {
-  const cachedQueries = await listCachedQueries(
-    database,
-    services.map(({ id }) => id),
-  );
-  for (const { serviceId, name, parameters, data, fetchedAtMs } of cachedQueries) {
-    const queryKey = [...getServiceQueryKey(serviceId), name];
-    queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
-    queryClient.setQueryData([...queryKey, parameters], data, { updatedAt: fetchedAtMs });
+  const serviceIds = services.map(({ id }) => id);
+  for (const cachedQuery of await listCachedQueries(database, serviceIds)) {
+    restoreResult(queryClient, cachedQuery);
+  }
+}
+
+/** Puts a result in memory that `restoreCachedQueries` has left in SQLite, such as a title opened long ago. */
+export async function restoreOlderQuery({ database, queryClient }: Runtime, key: CachedQueryKey): Promise<void> {
+  const queryKey = [...getServiceQueryKey(key.serviceId), key.name];
+  const isInMemory = queryClient.getQueryData([...queryKey, key.parameters]) !== undefined;
+  // A query with so few parameter sets was restored completely, so its request need not wait for the database.
+  if (isInMemory || queryClient.getQueriesData({ queryKey }).length < LISTED_ROWS_PER_QUERY) {
+    return;
+  }
+  const cachedQuery = await findCachedQuery(database, key);
+  if (cachedQuery) {
+    restoreResult(queryClient, cachedQuery);
   }
 }
 

@@ -9,7 +9,7 @@ import type { Service } from '@/database/schema/services';
 
 import { readFromService } from '../call-service';
 import type { Runtime } from '../runtime';
-import { getServiceQueryKey } from './query-cache';
+import { getServiceQueryKey, restoreOlderQuery } from './query-cache';
 
 /** How long a result is used without asking the service again. */
 export const STALE_TIME_MS = { live: 1_000, short: 30_000, long: 10 * 60_000 };
@@ -66,6 +66,9 @@ export function defineServiceQuery<Name extends CapabilityName, Data, Parameters
     return {
       queryKey,
       queryFn: async () => {
+        if (shouldPersist) {
+          await restoreOlderQuery(runtime, { serviceId, name, parameters }).catch(noop);
+        }
         const newData = await readFromService(runtime, { serviceId, capability }, (implementation) =>
           read(implementation, parameters, { database: runtime.database, serviceId }),
         );
