@@ -10,6 +10,10 @@ interface Group {
   parent?: Group;
 }
 
+function createGroupIndex(): Record<(typeof ID_NAMES)[number], Map<number | string, Group>> {
+  return { tmdbId: new Map(), tvdbId: new Map(), imdbId: new Map() };
+}
+
 function findRoot(group: Group): Group {
   return group.parent ? findRoot(group.parent) : group;
 }
@@ -25,16 +29,16 @@ function mergeGroups(first: Group, second: Group): void {
 
 /** Groups the entries of one media type that share an id, directly or through other entries. */
 export async function groupEntriesByTitle(entries: IndexEntry[]): Promise<IndexEntry[][]> {
-  const groupsById = new Map<string, Group>();
+  const indexes = { movie: createGroupIndex(), tv: createGroupIndex() };
 
   function addEntry(entry: IndexEntry): Group {
     const group: Group = { entries: [entry] };
     for (const idName of ID_NAMES) {
       const id = entry[idName];
       if (id !== undefined) {
-        const key = `${entry.mediaType}:${idName}:${id}`;
-        mergeGroups(groupsById.get(key) ?? group, group);
-        groupsById.set(key, group);
+        const groupsById = indexes[entry.mediaType][idName];
+        mergeGroups(groupsById.get(id) ?? group, group);
+        groupsById.set(id, group);
       }
     }
     return group;

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, max, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit/array/compact';
 
 import type { Queryable } from '../database';
@@ -94,20 +94,15 @@ async function readEntryBatch(
   scope: IndexScope,
   afterItemId: string,
 ): Promise<{ entries: IndexEntry[]; lastItemId: string | null }> {
-  const rows = database
-    .select({ itemId: indexEntries.itemId, entry: indexEntries.entry })
-    .from(indexEntries)
-    .where(and(matchScope(scope), gt(indexEntries.itemId, afterItemId)))
-    .orderBy(indexEntries.itemId)
-    .limit(ENTRY_BATCH_SIZE)
-    .as('batch');
-  const [batch] = await database
-    .select({ joinedEntries: sql<string | null>`group_concat(${rows.entry})`, lastItemId: max(rows.itemId) })
-    .from(rows);
-  return {
-    entries: JSON.parse(`[${batch?.joinedEntries ?? ''}]`) as IndexEntry[],
-    lastItemId: batch?.lastItemId ?? null,
-  };
+  // Drizzle's builder takes half as long for this subquery as parsing its result does.
+  const [batch] = await database.values<[string | null, string | null]>(sql`
+    select group_concat(entry), max(item_id)
+    from (
+      select item_id, entry from ${indexEntries}
+      where ${matchScope(scope)} and item_id > ${afterItemId}
+      order by item_id limit ${ENTRY_BATCH_SIZE})`);
+  const [joinedEntries, lastItemId = null] = batch ?? [];
+  return { entries: JSON.parse(`[${joinedEntries ?? ''}]`) as IndexEntry[], lastItemId };
 }
 
 /** `JSON.parse` allocates each occurrence of the service's id separately: 1 MB for 10,000 entries. */
