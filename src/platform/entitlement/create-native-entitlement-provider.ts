@@ -15,6 +15,8 @@ export function createNativeEntitlementProvider(appConfig: AppConfig): Entitleme
 // The imports are dynamic, so that only the first store request evaluates the cryptography library, and so that
 // Metro drops the other platform's branch with its libraries.
 async function loadStore({ ios, android }: AppConfig): Promise<Store> {
+  // The runtime makes that request as it starts, and the evaluation must not delay the first render.
+  await new Promise((resolve) => requestIdleCallback(resolve));
   const crypto = await import('react-native-quick-crypto');
   if (Platform.OS === 'ios') {
     const { createAppStore } = await import('./app-store/create-app-store');
