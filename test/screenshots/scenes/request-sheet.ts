@@ -1,3 +1,5 @@
+import { createFakeStack } from '@dev/fake-services/fake-stack';
+
 import { defineScenes } from '../define-scenes';
 import { pressControl, setAvailability, waitForContent } from '../steps';
 
@@ -14,6 +16,12 @@ defineScenes('request-sheet', {
     steps: [pressControl('title.action.request4k')],
   },
   serverMenu: { url: filmUrl, seed: ['seerr'], steps: [...openSheet, pressControl('requestSheet.server')] },
+  twoManagers: {
+    url: filmUrl,
+    seed: ['seerr'],
+    standaloneFake: { type: 'jellyseerr', createFake: () => createFakeStack().services.seerr },
+    steps: openSheet,
+  },
   sendFailed: {
     url: filmUrl,
     seed: ['seerr'],
