@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { useRuntime } from '@/connections/runtime-context';
 import { useConnectionSummary } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
+import { getHostKeyQuery } from '@/features/terminal/host-key-query';
 import { useI18n } from '@/i18n/use-i18n';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge } from '@/ui/components/status/badge';
@@ -16,16 +19,26 @@ export function ServiceRow({ service, onPress }: { service: Service; onPress?: (
   const nowMs = useNowMs();
   const summary = useConnectionSummary(service.id);
   const status = summary?.status ?? 'unknown';
+  const hostKeyQuery = useQuery(getHostKeyQuery(useRuntime().database, service));
+  const rowProps = { leading: <ServiceLogo type={service.type} />, title: service.name, onPress };
 
+  // The address probe does not see the host key, so its status alone would call a blocked server connected.
+  if (hostKeyQuery.data?.changedKey) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={i18n.formatMessage('hostKey.changed.title')}
+        trailing={<Badge tone="danger" label={i18n.formatMessage('hostKey.blocked')} />}
+      />
+    );
+  }
   return (
     <ListRow
-      leading={<ServiceLogo type={service.type} />}
-      title={service.name}
+      {...rowProps}
       subtitle={
         summary && (describeLastContact(summary, nowMs, i18n) ?? describeRoute(service, summary, i18n.formatMessage))
       }
       trailing={<Badge tone={STATUS_TONES[status]} label={i18n.formatMessage(`serviceForm.status.${status}`)} />}
-      onPress={onPress}
     />
   );
 }

@@ -177,6 +177,19 @@ test('pressing Test sends no password to a saved service whose host key has chan
   expect(JSON.stringify(page.receivedMessages)).not.toContain('secret');
 });
 
+test('shows a service whose host key has changed as blocked', async () => {
+  const { platform, page } = await createSshPlatform();
+  await renderApp({ platform, initialUrl: '/terminal' });
+  await pressButton('Trust and connect');
+  await screen.findByText('Connected · key verified');
+  await selectMenuItem('More actions', 'Service settings');
+  page.hostKey = { keyType: 'ssh-rsa', fingerprint: 'SHA256:second' };
+
+  await pressButton('Test');
+
+  expect(await screen.findByText('Blocked')).toBeOnTheScreen();
+});
+
 test('refuses a pasted public key', async () => {
   const { platform } = await openKeyForm();
   await platform.clipboard.writeText(SSH_KEY_PAIR.publicKey);

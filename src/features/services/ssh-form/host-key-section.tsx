@@ -1,12 +1,13 @@
 import type { HostKey } from '@media-control/terminal/protocol';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 
 import { useRuntime } from '@/connections/runtime-context';
-import { findHostKeyRecord, pinHostKey } from '@/database/repositories/host-key-repository';
+import { pinHostKey } from '@/database/repositories/host-key-repository';
 import type { Service } from '@/database/schema/services';
 import { useShowStorageError } from '@/features/settings/use-show-storage-error';
+import { getHostKeyQuery } from '@/features/terminal/host-key-query';
 import { FingerprintCommandRow, HostKeyRow } from '@/features/terminal/status/host-key-row';
 import { useI18n } from '@/i18n/use-i18n';
 import { showToast } from '@/ui/components/feedback/show-toast';
@@ -15,14 +16,12 @@ import { Section } from '@/ui/components/layout/section';
 import { ActionRow } from '@/ui/components/lists/action-row';
 import { ListGroup } from '@/ui/components/lists/list-group';
 
-import { useHostKeyRecord } from './use-host-key-record';
-
 /** Shows the pinned host key. This is the only place where a changed key can be trusted. */
 export function HostKeySection({ service }: { service: Service }): ReactNode {
   const { database } = useRuntime();
   const confirm = useConfirm();
   const { formatMessage } = useI18n();
-  const { data: record, refetch } = useHostKeyRecord(service.id);
+  const { data: record, refetch } = useQuery(getHostKeyQuery(database, service));
 
   async function confirmAndPinKey(changedKey: HostKey): Promise<void> {
     const isConfirmed = await confirm({

@@ -24,11 +24,10 @@ import { FormButtons } from '../form/form-buttons';
 import { RemoveServiceButton } from '../form/remove-service-button';
 import { useCloseForm } from '../form/use-close-form';
 import { useSaveTestedService } from '../form/use-save-tested-service';
+import { ServiceRow } from '../service-row';
 import { HostKeySection } from './host-key-section';
 import { HostFields, SignInFields } from './ssh-fields';
 import { createSshFormSchema, createSshFormValues, readSshSettings, type SshFormValues } from './ssh-form-values';
-import { SshServiceRow } from './ssh-service-row';
-import { HOST_KEY_QUERY_KEY } from './use-host-key-record';
 import { useSignInTest } from './use-sign-in-test';
 import { findCurrentRefusal } from './verify-sign-in';
 
@@ -62,7 +61,6 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
       testShellSignIn: (remoteShell, url) => testSignIn(settings, remoteShell, url),
       onProgress: setReport,
     });
-    await runtime.queryClient.invalidateQueries({ queryKey: HOST_KEY_QUERY_KEY });
   }
 
   async function saveValues(values: SshFormValues): Promise<void> {
@@ -102,7 +100,7 @@ export function SshForm({ editedService, secrets }: { editedService?: Service; s
       {editedService && (
         <>
           <ListGroup>
-            <SshServiceRow service={editedService} />
+            <ServiceRow service={editedService} />
           </ListGroup>
           <HostKeySection service={editedService} />
         </>

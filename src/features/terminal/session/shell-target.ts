@@ -9,6 +9,7 @@ import { readServiceSecrets, type ServiceSecrets } from '@/connections/service-s
 import { findHostKeyRecord, pinHostKey, recordChangedHostKey } from '@/database/repositories/host-key-repository';
 import type { Service } from '@/database/schema/services';
 
+import { getHostKeyQuery } from '../host-key-query';
 import type { Disconnection } from './session-state';
 
 /** Where a connection gets its socket, its pinned key and its secrets: a saved service, or the values of a form. */
@@ -22,7 +23,7 @@ export interface ShellTarget {
 }
 
 export function createServiceTarget(runtime: Runtime, service: Service): ShellTarget {
-  const { database, platform } = runtime;
+  const { database, platform, queryClient } = runtime;
 
   return {
     runConnection: (relayUntilEnded) =>
@@ -36,7 +37,10 @@ export function createServiceTarget(runtime: Runtime, service: Service): ShellTa
       }),
     findPinnedKey: async () => (await findHostKeyRecord(database, service.id))?.pinnedKey,
     pinKey: (hostKey) => pinHostKey(database, service.id, hostKey),
-    recordChangedKey: (hostKey) => recordChangedHostKey(database, service.id, hostKey),
+    async recordChangedKey(hostKey) {
+      await recordChangedHostKey(database, service.id, hostKey);
+      await queryClient.invalidateQueries(getHostKeyQuery(database, service));
+    },
     async readSecrets() {
       const secrets = await readServiceSecrets(platform.secretStore, service.secretRef);
       invariant(secrets, `The secure store has no secrets for service ${service.id}`);
