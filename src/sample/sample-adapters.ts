@@ -3,6 +3,7 @@ import type { Adapter } from '@media-control/services/model/service-definition';
 
 import { createBookLibrary } from './capabilities/book-library';
 import { createDownloadClient } from './capabilities/download-client';
+import { createEmby } from './capabilities/emby';
 import { createLibraryManager } from './capabilities/library-manager';
 import { createMediaServer } from './capabilities/media-server';
 import { createMemberAccounts } from './capabilities/member-accounts';
@@ -29,6 +30,7 @@ import {
   AUDIOBOOKSHELF,
   BAZARR,
   COMPANION,
+  EMBY,
   HOME_ASSISTANT,
   IMMICH,
   JELLYFIN,
@@ -73,6 +75,7 @@ export function createSampleAdapters({ getNowMs, getMemberName }: SampleContext)
 
   const mediaServer = createMediaServer(getState);
   addAdapter(JELLYFIN, { mediaServer, memberAccounts: createMemberAccounts() });
+  addAdapter(EMBY, createEmby(getState));
   addAdapter(SEERR, createSeerr(getState, getMemberName));
   for (const manager of MANAGERS) {
     const libraryManager = createLibraryManager(getState, manager);

@@ -7,6 +7,7 @@ export interface SampleService {
 }
 
 export const JELLYFIN: SampleService = { id: 'sample-jellyfin', type: 'jellyfin', name: 'Jellyfin' };
+export const EMBY: SampleService = { id: 'sample-emby', type: 'emby', name: 'Emby' };
 export const SEERR: SampleService = { id: 'sample-seerr', type: 'seerr', name: 'Seerr' };
 export const RADARR: SampleService = { id: 'sample-radarr', type: 'radarr', name: 'Radarr' };
 export const RADARR_4K: SampleService = { id: 'sample-radarr-4k', type: 'radarr', name: 'Radarr 4K' };
@@ -42,6 +43,7 @@ export const IMMICH: SampleService = { id: 'sample-immich', type: 'immich', name
 
 export const SAMPLE_SERVICES = [
   JELLYFIN,
+  EMBY,
   SEERR,
   RADARR,
   RADARR_4K,

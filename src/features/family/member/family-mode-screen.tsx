@@ -16,7 +16,7 @@ import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
 import { FamilyHeading } from '../family-heading';
-import { hasManagedAccounts } from '../sharing';
+import { canMemberSignIn } from '../sharing';
 
 export function FamilyModeScreen(): ReactNode {
   const router = useRouter();
@@ -51,7 +51,7 @@ export function FamilyModeScreen(): ReactNode {
                 key={service.id}
                 service={service}
                 onPress={
-                  hasManagedAccounts(service) ? undefined : () => router.push(getRemedyHref('memberSignIn', service))
+                  canMemberSignIn(service) ? () => router.push(getRemedyHref('memberSignIn', service)) : undefined
                 }
               />
             ))}

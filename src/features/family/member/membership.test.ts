@@ -37,7 +37,11 @@ describe('in sample mode', () => {
 
     const member = await startMember(owner, (await createFamily(owner)).invite);
 
-    expect(member.store.getState().services.map(({ id }) => id)).toEqual(['sample-jellyfin', 'sample-seerr']);
+    expect(member.store.getState().services.map(({ id }) => id)).toEqual([
+      'sample-jellyfin',
+      'sample-emby',
+      'sample-seerr',
+    ]);
   });
 
   test('a member sees nobody else’s requests', async () => {
