@@ -237,6 +237,15 @@ describe('a member', () => {
     expect(await screen.findByText('Recently Added')).toBeOnTheScreen();
   });
 
+  test('is asked in Family mode to sign in to Emby', async () => {
+    const platform = await createJoinedPlatform((await createEmbyPlatform()).platform);
+    const app = await renderApp({ platform, initialUrl: '/family-mode', routeOverrides: EMPTY_HOME });
+
+    await pressButton(/^Emby\W+Sign in$/);
+
+    expect(app.getPathname()).toBe('/family-mode/sign-in');
+  });
+
   test('mounts only the allowed screens when every route is opened', async () => {
     const routeFiles = listRouteFiles();
     const screens = Object.fromEntries(routeFiles.map((routeFile) => [routeFile, jest.fn(() => null)]));

@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 
 import { useMemberName } from '@/connections/use-role';
 import { useServices } from '@/connections/use-services';
-import { getRemedyHref } from '@/features/service-state/remedies';
-import { ServiceRow } from '@/features/services/service-row';
 import { NetworkConfirmationBanner } from '@/features/settings/network-confirmation-banner';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
@@ -16,7 +14,7 @@ import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 
 import { FamilyHeading } from '../family-heading';
-import { canMemberSignIn } from '../sharing';
+import { SharedServiceRow } from './shared-service-row';
 
 export function FamilyModeScreen(): ReactNode {
   const router = useRouter();
@@ -47,13 +45,7 @@ export function FamilyModeScreen(): ReactNode {
         <Section title={formatMessage('familyMode.services')}>
           <ListGroup>
             {services.map((service) => (
-              <ServiceRow
-                key={service.id}
-                service={service}
-                onPress={
-                  canMemberSignIn(service) ? () => router.push(getRemedyHref('memberSignIn', service)) : undefined
-                }
-              />
+              <SharedServiceRow key={service.id} service={service} />
             ))}
           </ListGroup>
         </Section>
