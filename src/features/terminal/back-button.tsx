@@ -12,9 +12,13 @@ export function BackButton(): ReactNode {
   const isWide = useIsWide();
   const { formatMessage } = useI18n();
 
-  return (
-    !isWide && (
-      <IconButton icon={ChevronLeft} label={formatMessage('common.back')} onPress={() => router.replace('/command')} />
-    )
-  );
+  function leaveTerminal(): void {
+    if (router.canGoBack()) {
+      router.back();
+    } else {
+      router.replace('/command');
+    }
+  }
+
+  return !isWide && <IconButton icon={ChevronLeft} label={formatMessage('common.back')} onPress={leaveTerminal} />;
 }

@@ -37,6 +37,7 @@ export function TerminalHeader({ service, session }: { service: Service; session
   const isBlocked = useWriteBlock(service.id) !== undefined;
   const shell = useStore(session.store, (state) => state.shell);
   const isConnected = shell.status === 'connected';
+  const isOutputVisible = isConnected || (shell.status === 'disconnected' && shell.wasConnected);
 
   function createFontSizeItem(labelId: MessageId, fontSize: number): MenuItem {
     return {
@@ -48,7 +49,11 @@ export function TerminalHeader({ service, session }: { service: Service; session
 
   const items: MenuItem[] = [
     { label: formatMessage('terminal.paste'), isDisabled: !isConnected, onSelect: () => void session.pasteClipboard() },
-    { label: formatMessage('terminal.selectAll'), onSelect: () => session.postToPage({ type: 'selectAll' }) },
+    {
+      label: formatMessage('terminal.selectAll'),
+      isDisabled: !isOutputVisible,
+      onSelect: () => session.postToPage({ type: 'selectAll' }),
+    },
     createFontSizeItem('terminal.largerText', terminalFontSize + FONT_SIZE_STEP),
     createFontSizeItem('terminal.smallerText', terminalFontSize - FONT_SIZE_STEP),
     { label: formatMessage('terminal.openSettings'), onSelect: () => router.push(`/services/edit/${service.id}`) },

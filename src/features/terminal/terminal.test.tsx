@@ -220,14 +220,24 @@ test('opens no shell beyond the free tier', async () => {
   expect(page.receivedMessages.map(({ type }) => type)).not.toContain('socketOpened');
 });
 
-test('going back returns to the tab that opened the terminal', async () => {
-  const app = await renderApp({ platform: await createSamplePlatform(), initialUrl: '/command' });
+test('disables Select all while a prompt covers the terminal', async () => {
+  const { platform } = await createSshPlatform();
+  await renderApp({ platform, initialUrl: '/terminal' });
+  await screen.findByText('SHA256:first');
+
+  await pressButton('More actions');
+
+  expect(screen.getByRole('menuitem', { name: 'Select all' })).toBeDisabled();
+});
+
+test('the Back button returns to the tab that opened the terminal', async () => {
+  const app = await renderApp({ platform: await createSamplePlatform(), initialUrl: '/downloads' });
   await act(() => router.push('/terminal'));
   await screen.findByText('Free space');
 
-  await act(() => router.back());
+  await pressButton('Back');
 
-  expect(app.getPathname()).toBe('/command');
+  expect(app.getPathname()).toBe('/downloads');
 });
 
 test('the Back button leaves the terminal mounted', async () => {
