@@ -1,10 +1,11 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useTopToastPosition } from '../components/feedback/toast-position';
 import { SheetHeader, type SheetHeaderProps } from '../components/layout/sheet-header';
 import { spacing } from '../theme/tokens';
 import { useIsWide } from '../theme/use-is-wide';
@@ -38,6 +39,7 @@ export function Sheet({ footer, children, ...headerProps }: SheetProps): ReactNo
   const router = useRouter();
   const layout = useSheetLayout();
   const isWide = useIsWide();
+  useTopToastPosition(useIsFocused());
 
   // On iOS, react-native-screens stretches a scroll view over the footer if it is a child of the sheet or on its
   // first-child path. The two views that may not collapse keep it off both.

@@ -11,5 +11,13 @@ defineScenes('shell', {
       waitForText(['requests.approve.done', { title: 'The Gilt' }]),
     ],
   },
+  toastAboveSheet: {
+    url: '/downloads',
+    steps: [
+      pressControl(/^The Long Burn/),
+      pressControl('downloads.action.reannounce'),
+      waitForText(['downloads.action.reannounce.started', { service: 'qBittorrent' }]),
+    ],
+  },
   notFound: { url: '/no-such-route' },
 });
