@@ -169,6 +169,18 @@ export const serviceErrorReasonMessages = defineMessages({
     es: 'Está en la lista de bloqueo de {service} y no se puede solicitar.',
     de: 'Er steht in {service} auf der Sperrliste und kann nicht angefragt werden.',
   },
+  'serviceError.accountIsAdministrator.title': {
+    en: 'That account is now an admin on {service}',
+    fr: 'Ce compte administre désormais {service}',
+    es: 'Esa cuenta ahora administra {service}',
+    de: 'Dieses Konto ist jetzt Admin bei {service}',
+  },
+  'serviceError.accountIsAdministrator.message': {
+    en: 'It keeps its access. Remove its admin rights, or clear it under “Signs in as”.',
+    fr: 'Il garde son accès. Retirez ses droits d’administration, ou désélectionnez-le sous «\u00A0Compte utilisé\u00A0».',
+    es: 'Conserva su acceso. Quítale los permisos de administración o desmárcala en «Cuenta que usa».',
+    de: 'Es behält seinen Zugang. Entziehe ihm die Adminrechte oder wähle es unter „Verwendetes Konto“ ab.',
+  },
   'serviceError.requestNotPending.title': {
     en: 'This request has been decided',
     fr: 'Cette demande a déjà été traitée',

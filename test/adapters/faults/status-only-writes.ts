@@ -24,7 +24,7 @@ export const STATUS_ONLY_WRITES: Partial<Record<ClientType, ResponsesByRequest>>
     'POST /emby/Users/*/Items/*/UserData': 'empty 200',
     'POST /emby/Users/*/Policy': 'empty 200',
   },
-  plex: { 'PUT /:/scrobble': 'empty 200', 'DELETE /api/servers/*/shared_servers/*': 'undocumented' },
+  plex: { 'PUT /:/scrobble': 'empty 200', 'DELETE /api/servers/*/shared_servers/*': 'empty 200' },
   seerr: SEERR,
   overseerr: SEERR,
   jellyseerr: SEERR,

@@ -81,8 +81,13 @@ export function createFakePlexTv(state: StackState) {
 
   v2Routes.get('/resources', (context) =>
     context.json([
-      { clientIdentifier: 'a-player', provides: 'player', accessToken: null },
-      { clientIdentifier: MACHINE_ID, provides: 'server', accessToken: getServerToken(context.var.caller) },
+      { clientIdentifier: 'a-player', provides: 'player', owned: true, accessToken: null },
+      {
+        clientIdentifier: MACHINE_ID,
+        provides: 'server',
+        owned: context.var.caller.isAdmin,
+        accessToken: getServerToken(context.var.caller),
+      },
     ]),
   );
 
@@ -106,7 +111,7 @@ export function createFakePlexTv(state: StackState) {
       shares.find((share) => share.machineIdentifier === machineId && share.id === Number(id)),
     );
     shares = shares.filter((share) => share !== deletedShare);
-    return context.body('<Response code="200" status="OK"/>', 200, { 'Content-Type': 'application/xml' });
+    return context.body(null, 200, { 'Content-Type': 'application/xml' });
   });
 
   function listSharedMachineIds(user: User) {

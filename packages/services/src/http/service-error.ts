@@ -32,6 +32,7 @@ export type ServiceErrorReason =
   | 'keyRevoked'
   | 'noPermissions'
   | 'accountRestricted'
+  | 'accountIsAdministrator'
   | 'oneTimeCodeRequired'
   | 'oneTimeCodeRefused'
   | 'versionTooOld'

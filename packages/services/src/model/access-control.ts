@@ -7,6 +7,9 @@ export interface AccountWithAccess {
 export interface AccessControl {
   /** Without the server's owner and its administrators. */
   listAccounts(): Promise<AccountWithAccess[]>;
-  /** Deletes neither the account nor its watch history. Succeeds when the account already has no access. */
+  /**
+   * Deletes neither the account nor its watch history. Succeeds when the account already has no access, and fails when
+   * it has become an administrator.
+   */
   revokeAccess(options: { accountId: string }): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { ServiceError } from '../../http/service-error';
 import type { AccessControl } from '../../model/access-control';
 import type { MediaBrowserApi } from '../media-browser/api';
 import { listEnabledUsers } from '../media-browser/authentication';
@@ -17,7 +18,13 @@ export function createAccessControl(api: MediaBrowserApi): AccessControl {
 
     // Disabling a user also revokes their tokens.
     async revokeAccess({ accountId }) {
-      if ((await listUsers()).some((user) => user.Id === accountId)) {
+      const user = (await listUsers()).find(({ Id }) => Id === accountId);
+      if (user?.Policy?.IsAdministrator) {
+        throw new ServiceError('rejected', `User ${accountId} is an administrator`, {
+          reason: 'accountIsAdministrator',
+        });
+      }
+      if (user) {
         await updateUserPolicy(api, accountId, { IsDisabled: true });
       }
     },

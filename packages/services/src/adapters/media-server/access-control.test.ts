@@ -1,8 +1,9 @@
 import { invariant } from 'es-toolkit/util/invariant';
 
-import type { ConnectionOptions } from '@test/adapters/connect-fake-server';
+import { createFakeStack } from '@dev/fake-services/fake-stack';
+import { type ConnectionOptions, overrideResponse } from '@test/adapters/connect-fake-server';
 import { connectMediaServer } from '@test/adapters/media-servers';
-import { OTHER_MACHINE_ID } from '@test/fakes/plex/fake-plex-tv';
+import { createFakePlexTv, MACHINE_ID, OTHER_MACHINE_ID } from '@test/fakes/plex/fake-plex-tv';
 
 import type { AccessControl } from '../../model/access-control';
 
@@ -52,6 +53,35 @@ test('Plex keeps the share of the owner’s other server', async () => {
   await accessControl.revokeAccess({ accountId: await getAccountId(accessControl, 'Maya') });
 
   expect(plexTv.listSharedMachineIds(state.users.maya)).toEqual([OTHER_MACHINE_ID]);
+});
+
+test('Plex refuses a revocation by an account that does not own the server', async () => {
+  const { accessControl, state } = connectAccessControl('plex', { credentials: { token: 'maya-account-token' } });
+
+  const revocation = accessControl.revokeAccess({ accountId: String(state.users.theo.id) });
+
+  await expect(revocation).rejects.toMatchObject({ kind: 'forbidden' });
+});
+
+test('Plex lists a share that lacks the name of its account', async () => {
+  const shares = [{ id: 104, machineIdentifier: MACHINE_ID, invitedId: 77, invited: null }];
+  const app = overrideResponse('/api/v2/shared_servers/owned/accepted', shares);
+  app.route('/', createFakePlexTv(createFakeStack().state).app);
+  const { accessControl } = connectAccessControl('plex', { publicServers: { 'https://plex.tv': { app } } });
+
+  expect(await accessControl.listAccounts()).toContainEqual({ id: '77', name: '77' });
+});
+
+test('Emby does not disable a user who has become an administrator', async () => {
+  const { accessControl, state } = connectAccessControl('emby');
+  const accountId = await getAccountId(accessControl, 'Maya');
+  state.users.maya.jellyfinPolicy = { IsAdministrator: true };
+
+  await expect(accessControl.revokeAccess({ accountId })).rejects.toMatchObject({
+    details: { reason: 'accountIsAdministrator' },
+  });
+
+  expect(state.users.maya.jellyfinPolicy).toEqual({ IsAdministrator: true });
 });
 
 test('Emby keeps the parental controls of a disabled user', async () => {

@@ -10,7 +10,10 @@ export function createAccessControl(api: PlexApi): AccessControl {
 
   return {
     async listAccounts() {
-      return (await listShares()).map(({ invitedId, invited }) => ({ id: String(invitedId), name: invited.title }));
+      return (await listShares()).map(({ invitedId, invited }) => ({
+        id: String(invitedId),
+        name: invited?.title ?? String(invitedId),
+      }));
     },
 
     async revokeAccess({ accountId }) {

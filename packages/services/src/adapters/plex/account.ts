@@ -4,7 +4,7 @@ import type { HttpClient } from '../../http/http-client';
 import { ServiceError } from '../../http/service-error';
 import type { Viewer } from '../../model/media-server';
 import type { AdapterContext } from '../../model/service-definition';
-import { makeOptional, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
+import { flagSchema, makeOptional, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';
 import { addToken, getClientParameters } from './client-identity';
 
 export const PLEX_TV_ORIGIN = 'https://plex.tv';
@@ -19,16 +19,20 @@ const userSchema = z.object({ uuid: z.string(), title: z.string(), friendlyName:
 const ownUserSchema = userSchema.extend({ home: makeOptional(z.boolean()) });
 const homeSchema = z.object({ users: makeRowList(userSchema.extend({ protected: makeOptional(z.boolean()) })) });
 const switchedUserSchema = z.object({ authToken: z.string() });
-const resourceListSchema = makeRowList(z.object({ clientIdentifier: z.string(), accessToken: z.string() }));
+const resourceListSchema = makeRowList(
+  z.object({ clientIdentifier: z.string(), accessToken: z.string(), owned: flagSchema }),
+);
 const shareListSchema = makeRowList(
   z.object({
     id: z.number(),
     machineIdentifier: z.string(),
     invitedId: z.number(),
-    invited: z.object({ title: z.string() }),
+    invited: makeOptional(z.object({ title: z.string() })),
     deletedAt: optionalTextSchema,
   }),
 );
+
+type Resource = z.infer<typeof resourceListSchema>[number];
 
 /** One account's access to one server. */
 export type Share = z.infer<typeof shareListSchema>[number];
@@ -39,7 +43,7 @@ export interface PlexAccount {
   listViewers(): Promise<Viewer[]>;
   /** Resolves to undefined when the viewer has no access to the server `machineId`. */
   findServerToken(viewerId: string, machineId: string): Promise<string | undefined>;
-  /** Includes the shares whose invitation has not been accepted yet. */
+  /** Includes the shares whose invitation has not been accepted yet. Fails unless the account owns the server. */
   listShares(machineId: string): Promise<Share[]>;
   deleteShare(share: Share): Promise<void>;
 }
@@ -47,6 +51,11 @@ export interface PlexAccount {
 /** plex.tv refuses a token that is valid for one server only, which does not make it a wrong credential. */
 function refineError(error: ServiceError): ServiceError {
   return error.kind === 'unauthorised' ? new ServiceError('forbidden', error.message, error.details) : error;
+}
+
+async function findServer(client: HttpClient, machineId: string): Promise<Resource | undefined> {
+  const resources = await client.requestJson(resourceListSchema, { path: '/resources', query: { includeHttps: 1 } });
+  return resources.find((resource) => resource.clientIdentifier === machineId);
 }
 
 export function createPlexAccount({ createPublicHttpClient, device }: AdapterContext, token: string): PlexAccount {
@@ -80,15 +89,15 @@ export function createPlexAccount({ createPublicHttpClient, device }: AdapterCon
     },
 
     async findServerToken(viewerId, machineId) {
-      const client = await createViewerClient(viewerId);
-      const resources = await client.requestJson(resourceListSchema, {
-        path: '/resources',
-        query: { includeHttps: 1 },
-      });
-      return resources.find((resource) => resource.clientIdentifier === machineId)?.accessToken;
+      const server = await findServer(await createViewerClient(viewerId), machineId);
+      return server?.accessToken;
     },
 
     async listShares(machineId) {
+      // Any other account gets empty lists, which would mean that nobody has access.
+      if (!(await findServer(ownClient, machineId))?.owned) {
+        throw new ServiceError('forbidden', `The account does not own the server ${machineId}`);
+      }
       // A share moves from the pending list to the accepted one, so this order of reads misses none.
       const pendingShares = await ownClient.requestJson(shareListSchema, { path: '/shared_servers/owned/pending' });
       const acceptedShares = await ownClient.requestJson(shareListSchema, { path: '/shared_servers/owned/accepted' });
