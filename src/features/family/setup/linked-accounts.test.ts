@@ -4,6 +4,7 @@ import { PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
 import { createFamily, loadFirstMember } from '@test/family';
 import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
 
+import { createInvite } from '../invite/create-invite';
 import { planRevocation } from './account-plan';
 import { AccountChangeError, changeFamilySetup, linkAccount, removeMember } from './family-actions';
 import { listLinkableAccounts } from './linkable-accounts';
@@ -52,6 +53,14 @@ test('the member and the link stay when the server does not answer', async () =>
   await expect(removeMember(owner, member.id)).rejects.toThrow(AccountChangeError);
 
   expect((await loadFirstMember(owner)).member.accounts).toEqual(member.accounts);
+});
+
+test('an invite contains neither the id nor the name of the linked account', async () => {
+  const { family, member, account } = await startLinkedFamily();
+
+  const invite = createInvite(family, member, { salt: 'salt', digest: 'digest' });
+
+  expect(JSON.stringify(invite)).not.toMatch(new RegExp(`${account.id}|${account.name}`));
 });
 
 test('the plan of a removal names a server without a linked account', async () => {

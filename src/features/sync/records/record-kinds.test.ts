@@ -78,7 +78,7 @@ async function startPopulatedDevice() {
       id: 'robin',
       profileId,
       name: 'Robin Lee',
-      accounts: {},
+      accounts: { emby: { accountId: '7', instanceId: 'server-1', serviceName: 'Emby', linkedName: 'Robin' } },
       secretRef,
       createdAtMs: 1,
     });
