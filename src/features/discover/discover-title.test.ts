@@ -1,8 +1,9 @@
 import type { LookupTitle } from '@media-control/services/model/library-manager';
 
 import { createCatalogTitle } from '@test/factories/requests';
+import { createMediaRequest } from '@test/factories/title-records';
 
-import { mergeLookupResults, mergePages } from './discover-title';
+import { applyOpenRequests, mergeLookupResults, mergePages } from './discover-title';
 
 function createLookupTitle(overrides: Partial<LookupTitle>): LookupTitle {
   return { mediaType: 'movie', name: 'Fathom Song', genres: [], isAdded: false, seasonNumbers: [], ...overrides };
@@ -24,6 +25,26 @@ test('keeps a film and a series that have the same TMDB id', () => {
   ];
 
   expect(mergePages([{ items }])).toHaveLength(2);
+});
+
+test.each([
+  [{ status: 'pending' }, 'pending'],
+  [{ status: 'approved' }, 'processing'],
+  [{ status: 'declined' }, 'notRequested'],
+  [{ is4k: true }, 'notRequested'],
+  [{ mediaType: 'tv' }, 'notRequested'],
+] as const)('with the request %j on another manager, a film is %s', (overrides, availability) => {
+  const film = createCatalogTitle({ mediaType: 'movie', tmdbId: 1, availability: 'notRequested' });
+
+  expect(applyOpenRequests([film], [createMediaRequest({ tmdbId: 1, ...overrides })])).toMatchObject([
+    { availability },
+  ]);
+});
+
+test('keeps a title available when another manager has a request for it', () => {
+  const film = createCatalogTitle({ tmdbId: 1, availability: 'available' });
+
+  expect(applyOpenRequests([film], [createMediaRequest({ tmdbId: 1 })])).toEqual([film]);
 });
 
 test('interleaves the results of several managers', () => {

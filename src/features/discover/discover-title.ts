@@ -1,10 +1,15 @@
 import type { LookupTitle } from '@media-control/services/model/library-manager';
-import type { CatalogTitle, Page } from '@media-control/services/model/request-manager';
+import type { CatalogTitle, MediaRequest, Page, RequestStatus } from '@media-control/services/model/request-manager';
 import type { Title, TitleIdentity } from '@media-control/services/model/title';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { TitleAvailability } from '@/features/requests/availability';
 import { interleaveLists } from '@/features/titles/interleave-lists';
+
+const AVAILABILITY_BY_OPEN_STATUS: Partial<Record<RequestStatus, TitleAvailability>> = {
+  pending: 'pending',
+  approved: 'processing',
+};
 
 export interface DiscoverTitle extends Title {
   availability: TitleAvailability;
@@ -21,6 +26,19 @@ export function mergePages(pages: Page<CatalogTitle>[]): DiscoverTitle[] {
     pages.flatMap(({ items }) => items),
     getDiscoverTitleKey,
   );
+}
+
+/** Gives each unrequested title the status of its open request in `requests`. As on the server, 4K is left out. */
+export function applyOpenRequests(titles: DiscoverTitle[], requests: MediaRequest[]): DiscoverTitle[] {
+  const availabilitiesByKey = new Map(
+    requests
+      .filter(({ is4k, status }) => !is4k && status in AVAILABILITY_BY_OPEN_STATUS)
+      .map((request) => [getDiscoverTitleKey(request), AVAILABILITY_BY_OPEN_STATUS[request.status]]),
+  );
+  return titles.map((title) => {
+    const availability = availabilitiesByKey.get(getDiscoverTitleKey(title));
+    return availability && title.availability === 'notRequested' ? { ...title, availability } : title;
+  });
 }
 
 /** Interleaves the managers' results, so that each one's best match is near the top, and lists each title once. */

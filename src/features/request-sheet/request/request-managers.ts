@@ -22,12 +22,13 @@ function isRuleApplicable(rule: RoutingRule, context: RequestContext): boolean {
 }
 
 /**
- * Returns the manager of the first matching rule, or else the first one on which the user may request. A manager
- * without a `context` is not skipped, so that an outage never sends a request elsewhere unless the user chooses so.
+ * Returns the manager of the first matching rule. Without one, it returns a manager on which the user may request,
+ * preferably one with a request for the title, because only that one knows which seasons are left. A manager without
+ * a `context` is not skipped, so that an outage never sends a request elsewhere unless the user chooses so.
  */
 export function selectInitialManager<Manager extends ManagerState>(
   managers: Manager[],
-  rules: RoutingRule[],
+  { rules, is4k }: Pick<RequestContext, 'rules' | 'is4k'>,
 ): Manager | undefined {
   const title = managers.find((manager) => manager.title)?.title;
   const [ruleManager] = rules
@@ -37,8 +38,11 @@ export function selectInitialManager<Manager extends ManagerState>(
         ({ serviceId, context }) => serviceId === rule.serviceId && (!context || isRuleApplicable(rule, context)),
       ),
     );
-  const permittedManager = managers.find(
-    ({ context }) => !context || findSubmitBlock(context, context.is4k) !== 'notPermitted',
+  const permittedManagers = managers.filter(
+    ({ context }) => !context || findSubmitBlock(context, is4k) !== 'notPermitted',
   );
-  return ruleManager ?? permittedManager ?? managers[0];
+  const managerWithRequest = permittedManagers.find((manager) =>
+    manager.title?.requests.some((request) => request.is4k === is4k && request.status !== 'declined'),
+  );
+  return ruleManager ?? managerWithRequest ?? permittedManagers[0] ?? managers[0];
 }

@@ -22,7 +22,8 @@ export function RequestTitleSheet({ reference, is4k }: { reference: TmdbReferenc
   const [selectedServiceId, setSelectedServiceId] = useState<string>();
 
   const manager =
-    managers.find(({ serviceId }) => serviceId === selectedServiceId) ?? selectInitialManager(managers, rules ?? []);
+    managers.find(({ serviceId }) => serviceId === selectedServiceId) ??
+    selectInitialManager(managers, { rules: rules ?? [], is4k });
   invariant(manager, 'RequestTitleSheet requires a request manager');
   const { service, title, context, results } = manager;
   // A later read must not replace a form that is on screen.
