@@ -4,7 +4,19 @@ import { OUTPUT_LINES_BY_COMMAND, PROMPT } from './script';
 
 const CLEAR_SCREEN = '\x1b[H\x1b[2J';
 const ERASE_CHARACTER = '\b \b';
-const KEYS = { enter: '\r', tab: '\t', backspace: '\x7f', ctrlC: '\x03', ctrlU: '\x15', up: '\x1b[A', down: '\x1b[B' };
+const KEYS = {
+  enter: '\r',
+  tab: '\t',
+  backspace: '\x7f',
+  ctrlC: '\x03',
+  ctrlU: '\x15',
+  up: '\x1b[A',
+  down: '\x1b[B',
+  right: '\x1b[C',
+  left: '\x1b[D',
+  home: '\x1b[H',
+  end: '\x1b[F',
+};
 const COMMANDS = [...OUTPUT_LINES_BY_COMMAND.keys(), 'clear', 'help'];
 
 function runCommand(command: string): string {
@@ -20,15 +32,32 @@ export function createLineEditor(): (input: string) => string {
   const history: string[] = [];
   let historyIndex = 0;
   let line = '';
+  let cursorIndex = 0;
+
+  function moveCursor(targetIndex: number): string {
+    const previousIndex = cursorIndex;
+    cursorIndex = clamp(targetIndex, 0, line.length);
+    return cursorIndex < previousIndex
+      ? '\b'.repeat(previousIndex - cursorIndex)
+      : line.slice(previousIndex, cursorIndex);
+  }
+
+  /** Replaces the characters from `startIndex` up to the cursor with `text`, and redraws the rest of the line. */
+  function replaceBeforeCursor(startIndex: number, text: string): string {
+    const suffix = line.slice(cursorIndex);
+    const erasure = suffix + ERASE_CHARACTER.repeat(line.length - startIndex);
+    line = line.slice(0, startIndex) + text + suffix;
+    cursorIndex = startIndex + text.length;
+    return erasure + text + suffix + '\b'.repeat(suffix.length);
+  }
 
   function replaceLine(newLine: string): string {
-    const output = ERASE_CHARACTER.repeat(line.length) + newLine;
-    line = newLine;
-    return output;
+    return moveCursor(line.length) + replaceBeforeCursor(0, newLine);
   }
 
   function submitLine(command: string): string {
     line = '';
+    cursorIndex = 0;
     if (command !== '') {
       history.push(command);
     }
@@ -42,9 +71,7 @@ export function createLineEditor(): (input: string) => string {
   }
 
   function insertCharacter(key: string): string {
-    const character = /^[ -~]$/.test(key) ? key : '';
-    line += character;
-    return character;
+    return /^[ -~]$/.test(key) ? replaceBeforeCursor(cursorIndex, key) : '';
   }
 
   function handleKey(key: string): string {
@@ -54,15 +81,23 @@ export function createLineEditor(): (input: string) => string {
       case KEYS.ctrlC:
         return `^C${submitLine('')}`;
       case KEYS.ctrlU:
-        return replaceLine('');
+        return replaceBeforeCursor(0, '');
       case KEYS.backspace:
-        return replaceLine(line.slice(0, -1));
+        return replaceBeforeCursor(Math.max(cursorIndex - 1, 0), '');
       case KEYS.tab:
         return replaceLine(COMMANDS.find((command) => command.startsWith(line)) ?? line);
       case KEYS.up:
         return recallHistory(-1);
       case KEYS.down:
         return recallHistory(1);
+      case KEYS.left:
+        return moveCursor(cursorIndex - 1);
+      case KEYS.right:
+        return moveCursor(cursorIndex + 1);
+      case KEYS.home:
+        return moveCursor(0);
+      case KEYS.end:
+        return moveCursor(line.length);
       default:
         return insertCharacter(key);
     }
