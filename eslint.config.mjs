@@ -44,10 +44,18 @@ const importZones = [
   },
 ];
 
-const barrelImports = ['date-fns', 'es-toolkit', 'lucide-react-native'].map((name) => ({
+const barrelImports = [
+  '@sentry/browser',
+  'd3-shape',
+  'date-fns',
+  'es-toolkit',
+  'fflate',
+  'lucide-react-native',
+  'zod',
+].map((name) => ({
   name,
   allowTypeImports: true,
-  message: 'Import from a subpath. Metro bundles everything that the root of a package exports.',
+  message: 'Metro bundles everything that a package exports. Import a subpath of it, or of @media-control/tree-shaken.',
 }));
 
 const previewSyntax = [

@@ -2,7 +2,8 @@
 FROM node:24-slim AS build
 WORKDIR /source
 COPY . .
-RUN npm ci --ignore-scripts --workspace companion && npm run --workspace companion build
+RUN npm ci --ignore-scripts --workspace packages/tree-shaken --workspace companion
+RUN npm run --workspace packages/tree-shaken --workspace companion build
 
 FROM node:24-slim
 # The companion refuses to update a container that has this label, which includes its own.

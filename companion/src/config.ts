@@ -1,8 +1,8 @@
 import { networkInterfaces } from 'node:os';
 
+import { z } from '@media-control/tree-shaken/zod';
 import { omitBy } from 'es-toolkit/object/omitBy';
 import { trimEnd } from 'es-toolkit/string/trimEnd';
-import { z } from 'zod';
 
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|veth|virbr|podman|cni)/;
 

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import Constants from 'expo-constants';
-import { z } from 'zod';
 
 const appConfigSchema = z.object({
   name: z.string(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 const hostKeySchema = z.object({
   /** As in `authorized_keys`, for example `ssh-ed25519`. */

@@ -6,10 +6,10 @@ import { parseSeerrWebhook } from '@media-control/services/adapters/seerr/webhoo
 import { parseServarrWebhook } from '@media-control/services/adapters/servarr/download-outcomes';
 import { formatBasicAuthorization } from '@media-control/services/http/basic-auth';
 import { createDownloadAlert } from '@media-control/services/rules/alerts/media-alerts';
+import { z } from '@media-control/tree-shaken/zod';
 import { eq } from 'drizzle-orm';
 import { Hono } from 'hono';
 import type { Logger } from 'pino';
-import { z } from 'zod';
 
 import type { Database } from '../database/database';
 import { webhooks } from '../database/schema';

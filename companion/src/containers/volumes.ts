@@ -7,8 +7,8 @@ import {
   makeRowList,
   timestampMsSchema,
 } from '@media-control/services/parsing/tolerant-schemas';
+import { z } from '@media-control/tree-shaken/zod';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { z } from 'zod';
 
 const GENERATED_NAME_PATTERN = /^[0-9a-f]{64}$/;
 

@@ -1,8 +1,8 @@
 import { makeOptional, optionalTextSchema } from '@media-control/services/parsing/tolerant-schemas';
+import { z } from '@media-control/tree-shaken/zod';
 import { XMLParser } from 'fast-xml-parser';
 import { parse as parseIni } from 'ini';
 import { FAILSAFE_SCHEMA, load as parseYaml } from 'js-yaml';
-import { z } from 'zod';
 
 export interface ServiceSettings {
   apiKey?: string;

@@ -1,7 +1,7 @@
 import { type DockerApi, ignoreErrorStatus } from '@media-control/services/adapters/docker/api';
 import { makeOptionalList, makeRowList, optionalTextSchema } from '@media-control/services/parsing/tolerant-schemas';
+import { z } from '@media-control/tree-shaken/zod';
 import { mapValues } from 'es-toolkit/object/mapValues';
-import { z } from 'zod';
 
 // These drivers give a container its own address on the host's network.
 const LAN_DRIVERS = ['macvlan', 'ipvlan'];

@@ -1,7 +1,7 @@
 import type { HttpResponse } from '@media-control/services/http/response-failure';
 import { ServiceError } from '@media-control/services/http/service-error';
+import { z } from '@media-control/tree-shaken/zod';
 import { attempt } from 'es-toolkit/util/attempt';
-import { z } from 'zod';
 
 const errorBodySchema = z.object({ message: z.string() });
 

@@ -1,5 +1,5 @@
 import { type DockerApi, getContainerPath } from '@media-control/services/adapters/docker/api';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 // An update copies these objects, so unknown fields are kept and a mismatch fails instead of falling back to a default.
 

@@ -1,8 +1,8 @@
 import type { DockerApi } from '@media-control/services/adapters/docker/api';
 import type { HttpRequest } from '@media-control/services/http/http-request';
 import { createLineSplitter } from '@media-control/services/parsing/line-splitter';
+import type { z } from '@media-control/tree-shaken/zod';
 import { compact } from 'es-toolkit/array/compact';
-import type { z } from 'zod';
 
 import { addEngineMessage } from './engine-errors';
 

@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import { z } from 'zod';
 
 import { ApiError } from './api-error';
 

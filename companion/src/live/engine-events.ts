@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@media-control/companion-protocol/events';
 import type { DockerApi } from '@media-control/services/adapters/docker/api';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { streamJsonLines } from '../docker/json-lines';
 

@@ -1,7 +1,7 @@
 import { type DockerApi, getContainerPath } from '@media-control/services/adapters/docker/api';
 import type { HttpRequest } from '@media-control/services/http/http-request';
 import { ServiceError } from '@media-control/services/http/service-error';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { addEngineMessage, ignoreNotFound } from '../docker/engine-errors';
 import { parseImageReference } from '../docker/image-reference';

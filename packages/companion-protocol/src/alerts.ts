@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 /** The events that a user can switch on and off. */
 export const ALERT_EVENTS = ['import', 'failure', 'request', 'threshold'] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 export const MAX_STATS_CONTAINER_COUNT = 100;
 const MAX_TAIL_LINE_COUNT = 10_000;

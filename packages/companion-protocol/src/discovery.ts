@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 const discoveredServiceSchema = z.object({
   /** A service type such as `radarr`. It may be one that this version of the app lacks. */

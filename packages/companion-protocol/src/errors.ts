@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 /** The HTTP status of each error code. */
 export const ERROR_STATUSES = {

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { createParser } from 'eventsource-parser';
-import { z } from 'zod';
 
 import { inventorySchema, logLineSchema } from './containers';
 import { updateJobListSchema, updateListSchema } from './updates';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 export const PRODUCT_NAME = 'media-control-companion';
 

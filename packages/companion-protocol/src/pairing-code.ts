@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { decode, encodeURL } from 'js-base64';
-import { z } from 'zod';
 
 import { tokenSchema } from './pairing';
 import { type CodeResult, countBytes, MAX_CODE_BYTES, parseVersionedCode } from './versioned-code';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { Profile } from '@/database/schema/profiles';
 import type { FormatMessage } from '@/i18n/catalog';

@@ -1,7 +1,7 @@
 import type { ManagedTitle, TitlePart } from '@media-control/services/model/library-manager';
 import type { TitleIdentity } from '@media-control/services/model/title';
+import { z } from '@media-control/tree-shaken/zod';
 import type { Href } from 'expo-router';
-import { z } from 'zod';
 
 import { getTitleHref } from '@/features/titles/title-link';
 

@@ -1,6 +1,6 @@
 import type { MediaType } from '@media-control/services/model/title';
+import { z } from '@media-control/tree-shaken/zod';
 import type { Href } from 'expo-router';
-import { z } from 'zod';
 
 export interface PlayerLink {
   serviceId: string;

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import type { Href } from 'expo-router';
-import { z } from 'zod';
 
 const optionalIdSchema = z.coerce.number().int().positive().optional();
 

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import type { ErrorCode, Purchase, RequestPurchaseProps } from 'expo-iap';
-import { z } from 'zod';
 
 import type { ProductKind } from './entitlement-provider';
 import { PRODUCT_IDS } from './products';

@@ -1,9 +1,9 @@
 import { formatAlertLink, parseAlertLink } from '@media-control/companion-protocol/alert-links';
 import type { NtfyTarget } from '@media-control/companion-protocol/alert-relay';
 import { type Alert, alertSchema } from '@media-control/companion-protocol/alerts';
+import { z } from '@media-control/tree-shaken/zod';
 import { compact } from 'es-toolkit/array/compact';
 import { attempt } from 'es-toolkit/util/attempt';
-import { z } from 'zod';
 
 import { createHttpClient, type HttpClient } from '../http/http-client';
 import type { HttpTransport } from '../http/http-transport';

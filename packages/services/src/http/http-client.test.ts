@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { createHttpClient, type HttpClientOptions } from './http-client';
 import type { HttpTransport, TransportRequest } from './http-transport';

@@ -1,5 +1,5 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { invariant } from 'es-toolkit/util/invariant';
-import type { z } from 'zod';
 
 import { decodeJsonBody, parseJson } from '../parsing/parse-json';
 import { DEFAULT_TIMEOUT_MS, type Endpoint, runExchange } from './exchange';

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { attempt } from 'es-toolkit/util/attempt';
-import { z } from 'zod';
 
 import { parseJson } from '../parsing/parse-json';
 import type { HttpClient } from './http-client';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 /** A field that a row is usable without: a missing, null or malformed value becomes undefined. */
 export function makeOptional<Output>(schema: z.ZodType<Output>): z.ZodCatch<z.ZodOptional<z.ZodType<Output>>> {

@@ -1,9 +1,9 @@
 import { ntfyTopicSchema } from '@media-control/companion-protocol/alert-relay';
 import { ALERT_EVENTS, type ThresholdMetric, thresholdsSchema } from '@media-control/companion-protocol/alerts';
 import { isPlainHttpUrl, isPrivateUrl, parseServiceUrl } from '@media-control/services/http/service-url';
+import { z } from '@media-control/tree-shaken/zod';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
 
 import type { AlertPreferences } from '@/database/schema/alerts';
 

@@ -1,7 +1,7 @@
 import type { DiscoverFeed } from '@media-control/services/model/request-manager';
+import { z } from '@media-control/tree-shaken/zod';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { useI18n } from '@/i18n/use-i18n';

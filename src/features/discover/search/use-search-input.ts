@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
 
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 

@@ -1,8 +1,8 @@
 import type { NewDownload } from '@media-control/services/model/download-client';
+import { z } from '@media-control/tree-shaken/zod';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useServices } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 // A version 1 info hash in hexadecimal or Base32, or a version 2 multihash.
 const MAGNET_LINK_PATTERN = /^magnet:\?(?:.*&)?xt=urn:(?:btih:(?:[\da-f]{40}|[a-z2-7]{32})|btmh:[\da-f]{68})(?:&.*)?$/i;

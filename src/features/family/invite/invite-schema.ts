@@ -1,5 +1,5 @@
 import { SERVICE_DEFINITIONS } from '@media-control/services/registry';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { Membership } from '@/connections/family-mode-actions';
 import type { PinHash } from '@/connections/family-secrets';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { createProxySchema, MAX_NAME_LENGTH, type ServiceFormValues } from '@/features/services/form/form-schema';
 import type { FormatMessage } from '@/i18n/catalog';

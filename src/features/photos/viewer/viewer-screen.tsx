@@ -1,9 +1,9 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { z } from 'zod';
 
 import { useService } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 
 import type { RoutingRule } from '@/database/schema/routing-rules';
 

@@ -4,7 +4,7 @@ import {
   type CredentialField,
   type ServiceDefinition,
 } from '@media-control/services/model/service-definition';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { Route } from '@/database/schema/services';
 import type { FormatMessage } from '@/i18n/catalog';

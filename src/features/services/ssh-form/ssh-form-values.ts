@@ -1,7 +1,7 @@
 import { getHostName } from '@media-control/services/http/service-url';
 import type { AuthKind } from '@media-control/services/model/service-definition';
 import { getServiceDefinition } from '@media-control/services/registry';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { ROUTES } from '@/connections/routing/connection-state';
 import type { ServiceSecrets } from '@/connections/service-secrets';

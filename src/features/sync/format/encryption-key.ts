@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { fromUint8Array, toUint8Array } from 'js-base64';
-import { z } from 'zod';
 
 import type { Argon2idCost, Cryptography } from '@/platform/cryptography/cryptography';
 

@@ -1,9 +1,9 @@
 import { MAX_BLOB_SIZE_BYTES } from '@media-control/services/model/sync-store';
+import { z } from '@media-control/tree-shaken/zod';
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { attempt } from 'es-toolkit/util/attempt';
 import { fromUint8Array, toUint8Array } from 'js-base64';
-import { z } from 'zod';
 
 import type { Cryptography } from '@/platform/cryptography/cryptography';
 

@@ -1,5 +1,5 @@
 import { ALERT_EVENTS, thresholdsSchema } from '@media-control/companion-protocol/alerts';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { readNtfyToken } from '@/connections/ntfy-token';
 import { type AlertPreferences, alertPreferences } from '@/database/schema/alerts';

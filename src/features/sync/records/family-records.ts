@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { readMemberSecrets, readPinHash } from '@/connections/family-secrets';
 import { type FamilyMember, familyMembers, type FamilySetup, familySetups } from '@/database/schema/family';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { MEMBER_PROFILE_ID } from '@/connections/role';
 import { SAMPLE_PROFILE_ID } from '@/connections/sample-profile';

@@ -1,6 +1,6 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { and, eq } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { z } from 'zod';
 
 import type { Runtime } from '@/connections/runtime';
 import type { SecretTransaction } from '@/connections/secret-entries';

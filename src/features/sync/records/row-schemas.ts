@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { HostKeyRecord } from '@/database/schema/host-keys';
 import type { RoutingRule } from '@/database/schema/routing-rules';

@@ -1,5 +1,5 @@
 import { type AuthKind, CREDENTIAL_FIELDS } from '@media-control/services/model/service-definition';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { ServiceSecrets } from '@/connections/service-secrets';
 

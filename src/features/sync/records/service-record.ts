@@ -1,6 +1,6 @@
 import { isServiceType } from '@media-control/services/registry';
+import { z } from '@media-control/tree-shaken/zod';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { z } from 'zod';
 
 import { isCompanion } from '@/connections/companion-service';
 import { clearServiceCache, deleteCachedRows } from '@/connections/service-actions';

@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { z } from 'zod';
 
 import { readDeviceValue, writeDeviceValue } from '@/database/repositories/device-value-repository';
 import { deviceValues } from '@/database/schema/device-values';

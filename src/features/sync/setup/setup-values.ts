@@ -1,6 +1,6 @@
 import { parseServiceUrl, type ServiceUrlResult } from '@media-control/services/http/service-url';
+import { z } from '@media-control/tree-shaken/zod';
 import { invariant } from 'es-toolkit/util/invariant';
-import { z } from 'zod';
 
 import type { FormatMessage } from '@/i18n/catalog';
 

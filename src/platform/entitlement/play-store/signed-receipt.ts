@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { toUint8Array } from 'js-base64';
-import { z } from 'zod';
 
 import type { CryptoModule } from '../../cryptography/crypto-module';
 import { encodePem } from '../../cryptography/encode-pem';

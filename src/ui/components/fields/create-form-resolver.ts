@@ -1,6 +1,6 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type FieldErrors, type FieldValues, type Resolver, set } from 'react-hook-form';
-import type { z } from 'zod';
 
 /**
  * Validates a form with `schema`, and reports the first issue of each field.

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { createJsonRpcClient } from '../../http/json-rpc';
 import { ServiceError } from '../../http/service-error';

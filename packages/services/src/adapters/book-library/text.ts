@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { unescape } from 'es-toolkit/string/unescape';
-import { z } from 'zod';
 
 import { makeOptional } from '../../parsing/tolerant-schemas';
 

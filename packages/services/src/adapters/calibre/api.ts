@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { formatBasicAuthorization } from '../../http/basic-auth';
 import { formatDigestAuthorization } from '../../http/digest-auth';

@@ -1,5 +1,5 @@
 import { createEventDecoder, HEARTBEAT_INTERVAL_MS } from '@media-control/companion-protocol/events';
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import type { HttpClient, StreamHandlers } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';

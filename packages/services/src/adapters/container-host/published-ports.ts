@@ -1,7 +1,7 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqWith } from 'es-toolkit/array/uniqWith';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { z } from 'zod';
 
 import type { PublishedPort } from '../../model/container-host';
 import { makeOptionalList } from '../../parsing/tolerant-schemas';

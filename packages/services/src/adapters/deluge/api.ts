@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { AdapterContext } from '../../model/service-definition';
 import { BYTES_PER_KIBIBYTE } from '../../parsing/byte-units';

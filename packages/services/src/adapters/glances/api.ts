@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { createBasicAuthClient } from '../../http/basic-auth-client';
 import { hasErrorKind } from '../../http/service-error';

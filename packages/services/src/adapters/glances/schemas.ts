@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
-import { z } from 'zod';
 
 import {
   makeOptional,

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { ServiceError } from '../../http/service-error';
 import type { Socket } from '../../http/socket-transport';

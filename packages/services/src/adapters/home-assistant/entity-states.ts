@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { invert } from 'es-toolkit/object/invert';
-import { z } from 'zod';
 
 import type { BinarySensorState, ClimateMode, CoverAction, EntityState } from '../../model/smart-home';
 import {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { makeOptional, makeRowList, optionalPositiveSchema, optionalTextSchema } from '../../parsing/tolerant-schemas';
 

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { unescape } from 'es-toolkit/string/unescape';
-import { z } from 'zod';
 
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { QueryParameters } from '../../http/query-string';

@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
-import { z } from 'zod';
 
 import { makeRowList } from '../../parsing/tolerant-schemas';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { refinePermissionError } from '../../http/refine-permission-error';
 import { defineService } from '../../model/service-definition';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { makeOptionalList, makeRowList, optionalPositiveSchema } from '../../parsing/tolerant-schemas';
 import { descriptionSchema } from '../book-library/text';

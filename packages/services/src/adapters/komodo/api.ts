@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { pollTask } from '../../http/poll-task';
 import { refinePermissionError } from '../../http/refine-permission-error';

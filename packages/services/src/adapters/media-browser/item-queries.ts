@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';

@@ -1,5 +1,5 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { chunk } from 'es-toolkit/array/chunk';
-import type { z } from 'zod';
 
 import type { QueryParameters } from '../../http/query-string';
 import type { WatchedTitle } from '../../model/media-server';

@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { zip } from 'es-toolkit/array/zip';
-import { z } from 'zod';
 
 import {
   makeOptional,

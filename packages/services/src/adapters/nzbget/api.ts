@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { formatBasicAuthorization } from '../../http/basic-auth';
 import type { HttpHeaders } from '../../http/http-transport';

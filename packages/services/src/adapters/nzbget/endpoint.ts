@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import type { HttpClient } from '../../http/http-client';
 import { type ClassifyFault, createJsonRpcClient, type JsonRpcClient, parseJsonRpcResult } from '../../http/json-rpc';

@@ -1,6 +1,6 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { flatMapAsync } from 'es-toolkit/array/flatMapAsync';
 import { camelCase } from 'es-toolkit/string/camelCase';
-import type { z } from 'zod';
 
 import { createBasicAuthClient } from '../../http/basic-auth-client';
 import { refinePermissionError } from '../../http/refine-permission-error';

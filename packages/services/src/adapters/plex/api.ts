@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { memoize } from 'es-toolkit/function/memoize';
 import { attempt } from 'es-toolkit/util/attempt';
-import { z } from 'zod';
 
 import type { HttpClient } from '../../http/http-client';
 import type { HttpResponse } from '../../http/response-failure';

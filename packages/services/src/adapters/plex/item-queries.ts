@@ -1,5 +1,5 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { chunk } from 'es-toolkit/array/chunk';
-import type { z } from 'zod';
 
 import { type HttpClient, LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';

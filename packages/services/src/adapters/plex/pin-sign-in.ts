@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { encodeParameters } from '../../http/query-string';
 import type { CodeSignIn } from '../../model/code-sign-in';

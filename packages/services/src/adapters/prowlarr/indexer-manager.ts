@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { millisecondsInDay } from 'date-fns/constants';
 import { compact } from 'es-toolkit/array/compact';
-import { z } from 'zod';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import type { Indexer, IndexerManager, IndexerRelease } from '../../model/indexer-manager';

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { z } from 'zod';
 
 import type { HttpClient } from '../../http/http-client';
 import type { HttpRequest } from '../../http/http-request';

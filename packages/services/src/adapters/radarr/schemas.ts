@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { makeOptional, optionalPositiveSchema, optionalTextSchema } from '../../parsing/tolerant-schemas';
 import { importRecordSchema } from '../servarr/manual-import';

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { z } from 'zod';
 
 import { readAllPages } from '../../http/paging';
 import type { AdapterContext } from '../../model/service-definition';

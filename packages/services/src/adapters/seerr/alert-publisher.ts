@@ -1,5 +1,5 @@
 import type { NtfyTarget, WebhookTarget } from '@media-control/companion-protocol/alert-relay';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { SERVICE_MESSAGE_TAG } from '../../alerts/ntfy';
 import { formatBasicAuthorization } from '../../http/basic-auth';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { readCookieHeader } from '../../http/cookies';
 import type { HttpClient } from '../../http/http-client';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { ServiceError, toServiceError } from '../../http/service-error';
 import type { MemberAccounts } from '../../model/member-accounts';

@@ -1,5 +1,5 @@
 import type { AlertOf } from '@media-control/companion-protocol/alerts';
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { createRequestAlert } from '../../rules/alerts/media-alerts';
 

@@ -1,6 +1,6 @@
 import { INBOX_LINK } from '@media-control/companion-protocol/alert-links';
+import { z } from '@media-control/tree-shaken/zod';
 import { trimEnd } from 'es-toolkit/string/trimEnd';
-import { z } from 'zod';
 
 import { SERVICE_MESSAGE_TAG } from '../../alerts/ntfy';
 import { LONG_TIMEOUT_MS } from '../../http/http-client';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { ConfiguredClient, HealthIssue, ManagerDiagnostics } from '../../model/manager-maintenance';
 import { flagSchema, makeOptionalList, makeRowList, optionalTextSchema } from '../../parsing/tolerant-schemas';

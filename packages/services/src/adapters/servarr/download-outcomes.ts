@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import type { QueryParameters } from '../../http/query-string';
 import type { DownloadOutcome, DownloadOutcomeSource, MediaSubject } from '../../model/alerts';

@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { pick } from 'es-toolkit/object/pick';
-import { z } from 'zod';
 
 import { LONG_TIMEOUT_MS } from '../../http/http-client';
 import { ServiceError } from '../../http/service-error';

@@ -1,8 +1,8 @@
+import type { z } from '@media-control/tree-shaken/zod';
 import { compact } from 'es-toolkit/array/compact';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import type { z } from 'zod';
 
 import type { QueryParameters } from '../../http/query-string';
 import type { Album } from '../../model/album';

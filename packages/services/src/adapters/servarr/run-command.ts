@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { pollTask } from '../../http/poll-task';
 import { ServiceError } from '../../http/service-error';

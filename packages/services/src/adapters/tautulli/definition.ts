@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { defineService } from '../../model/service-definition';
 import { createCommandRunner } from './api';

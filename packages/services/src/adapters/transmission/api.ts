@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { ServiceError } from '../../http/service-error';
 import type { AdapterContext } from '../../model/service-definition';

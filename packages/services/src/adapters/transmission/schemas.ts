@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { zipObject } from 'es-toolkit/array/zipObject';
-import { z } from 'zod';
 
 import {
   makeOptional,

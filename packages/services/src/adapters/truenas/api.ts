@@ -1,6 +1,6 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { noop } from 'es-toolkit/function/noop';
 import { limitAsync } from 'es-toolkit/promise/limitAsync';
-import { z } from 'zod';
 
 import { hasErrorKind, ServiceError } from '../../http/service-error';
 import { isPlainHttpUrl } from '../../http/service-url';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { ServiceError, type ServiceErrorKind } from '../../http/service-error';
 import type { Fault, Message } from './schemas';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@media-control/tree-shaken/zod';
 
 import { memoizeSuccess } from '../../http/memoize-success';
 import { ServiceError } from '../../http/service-error';

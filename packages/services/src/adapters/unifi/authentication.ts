@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { readCookieHeader } from '../../http/cookies';
 import type { HttpHeaders } from '../../http/http-transport';

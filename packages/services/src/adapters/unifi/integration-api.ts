@@ -1,5 +1,5 @@
+import { z } from '@media-control/tree-shaken/zod';
 import { compact } from 'es-toolkit/array/compact';
-import { z } from 'zod';
 
 import { readAllPages } from '../../http/paging';
 import type { DeviceKind, NetworkDevice } from '../../model/network-controller';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@media-control/tree-shaken/zod';
 
 import { createBasicAuthClient } from '../../http/basic-auth-client';
 import { ServiceError } from '../../http/service-error';
