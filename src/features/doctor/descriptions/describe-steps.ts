@@ -15,6 +15,8 @@ export interface StepDescription {
   stepIndex: number;
   title: string;
   detail: string;
+  /** Whether `detail` warns that a server may delete data that the fix does not ask it to. */
+  isWarning: boolean;
 }
 
 /** A manager removes and blocklists in one request, and the user is told of each effect. */
@@ -48,6 +50,7 @@ export function describeSteps(diagnosis: Diagnosis, names: ServiceNames, i18n: I
       stepIndex,
       title: i18n.formatMessage(`doctor.step.${effect}.title`, values),
       detail: i18n.formatMessage(`doctor.step.${effect}.detail`, values),
+      isWarning: effect === 'markFailed' || effect === 'redownload',
     }));
   });
 }

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -46,14 +47,17 @@ export function StepList({ finding, steps }: { finding: Finding; steps: StepDesc
   return (
     <Section title={formatMessage(hasRun ? 'doctor.review.stepsRun' : 'doctor.review.steps')}>
       <ListGroup>
-        {steps.map(({ stepIndex, title, detail }, index) => {
+        {steps.map(({ stepIndex, title, detail, isWarning }, index) => {
           const state = getStepState(finding, stepIndex);
+          const showsWarning = isWarning && state === 'pending';
           return (
             <ListRow
               key={title}
               leading={<StepMarker state={state} stepNumber={index + 1} />}
               title={title}
               subtitle={state === 'pending' ? detail : formatMessage(`doctor.stepState.${state}`)}
+              subtitleIcon={showsWarning ? TriangleAlert : undefined}
+              subtitleColor={showsWarning ? 'warning' : undefined}
             />
           );
         })}

@@ -14,6 +14,7 @@ export interface ListRowProps extends AccessibilityProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleIcon?: IconComponent;
+  subtitleColor?: ColorName;
   /** Secondary text at the trailing edge. */
   value?: string;
   leading?: ReactNode;
@@ -34,6 +35,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleIcon,
+  subtitleColor = 'textSecondary',
   value,
   leading,
   trailing,
@@ -58,10 +60,10 @@ export function ListRow({
             <View style={styles.subtitleLine}>
               {subtitleIcon && (
                 <View style={styles.subtitleIcon}>
-                  <Icon icon={subtitleIcon} size={14} color="textSecondary" />
+                  <Icon icon={subtitleIcon} size={14} color={subtitleColor} />
                 </View>
               )}
-              <Text variant="caption" color="textSecondary" style={styles.subtitle}>
+              <Text variant="caption" color={subtitleColor} style={styles.subtitle}>
                 {subtitle}
               </Text>
             </View>
