@@ -7,6 +7,7 @@ const url = '/family';
 const createFamily = [pressControl('family.setUp'), ...choosePin('2580')];
 const openMemberForm = [...createFamily, pressControl('family.addMember'), fillField('serviceForm.name', 'Nora')];
 const openInvite = [...openMemberForm, pressControl('family.member.create'), revealText('family.invite.instruction')];
+const linkAccount = [...openInvite, pressControl(/^Emby/), pressControl(/^Robin/), revealText(/^Robin/)];
 const lockDevice = [...openInvite, pressControl(['family.device.title', { name: 'Nora' }]), ...choosePin('1357')];
 const FAILED_PIN_STEPS = [4, 3, 2, 1].flatMap((count) => [
   ...enterPin('1111'),
@@ -46,7 +47,10 @@ defineScenes('family', {
     seed: ['seerr'],
     steps: [...createFamily, revealText('family.addMember'), relaunchApp('/family/member')],
   },
+  accountMenu: { url, steps: [...openInvite, pressControl(/^Emby/)] },
+  linkedAccount: { url, steps: [...linkAccount, revealText('family.member.remove')] },
   removeDialog: { url, steps: [...openInvite, pressControl('family.member.remove')] },
+  removeLinkedDialog: { url, steps: [...linkAccount, pressControl('family.member.remove')] },
   memberHome: { url, steps: [...lockDevice, revealText('shell.discover')] },
   familyMode: { url, steps: [...lockDevice, pressControl('familyMode.title')] },
   join: { url: '/scanner', seed: null, steps: scanInvite },
