@@ -61,20 +61,30 @@ test('reports a request that was made since the last check', async () => {
   expect(alerts).toMatchObject([{ event: 'request', media: UNREQUESTED_MOVIE }]);
 });
 
-test('reports all of 25 requests that were made since the last check', async () => {
-  const { adapter, requestManager } = connectSeerr();
-  const requests = range(25).map((index) =>
-    createMediaRequest({ ...UNREQUESTED_MOVIE, id: String(index), createdAtMs: NOW_MS }),
-  );
-  jest.spyOn(requestManager, 'listRequests').mockImplementation(async (options) => requests.slice(0, options?.limit));
+test.each([
+  { droppedIds: [], expectedCount: 25 },
+  { droppedIds: ['3'], expectedCount: 24 },
+])(
+  'reports $expectedCount of 25 new requests when the adapter drops $droppedIds',
+  async ({ droppedIds, expectedCount }) => {
+    const { adapter, requestManager } = connectSeerr();
+    const requests = range(25).map((index) =>
+      createMediaRequest({ ...UNREQUESTED_MOVIE, id: String(index), createdAtMs: NOW_MS }),
+    );
+    jest
+      .spyOn(requestManager, 'listRequests')
+      .mockImplementation(async (options) =>
+        requests.slice(0, options?.limit).filter(({ id }) => !droppedIds.includes(id)),
+      );
 
-  const { alerts } = await checkService(adapter, {
-    ...OPTIONS,
-    state: { ...INITIAL_WATCH_STATE, checkedAtMs: NOW_MS },
-  });
+    const { alerts } = await checkService(adapter, {
+      ...OPTIONS,
+      state: { ...INITIAL_WATCH_STATE, checkedAtMs: NOW_MS },
+    });
 
-  expect(alerts).toHaveLength(25);
-});
+    expect(alerts).toHaveLength(expectedCount);
+  },
+);
 
 test('reports a threshold at the first check', async () => {
   const listHosts = async () => [{ id: 'a', name: 'atlas', sample: { sampledAtMs: 0, temperatureCelsius: 85 } }];

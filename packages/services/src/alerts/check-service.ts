@@ -60,14 +60,20 @@ async function listDownloadAlerts(manager: DownloadTracker, options: CheckOption
     .filter(({ event }) => events.includes(event));
 }
 
-/** The list has no time filter, so `limit` doubles until the list reaches an older request or its end. */
+/**
+ * The list has no time filter, so `limit` doubles until the list reaches an older request or stops growing.
+ * A list that is shorter than `limit` may continue, because an adapter drops malformed rows.
+ */
 async function listRequestsSince(
   manager: RequestManager,
   sinceMs: number,
   limit = INITIAL_REQUEST_LIMIT,
+  previousCount = 0,
 ): Promise<MediaRequest[]> {
-  const requests = (await manager.listRequests({ limit })).filter(({ createdAtMs }) => createdAtMs >= sinceMs);
-  return requests.length < limit ? requests : listRequestsSince(manager, sinceMs, limit * 2);
+  const requests = await manager.listRequests({ limit });
+  const newRequests = requests.filter(({ createdAtMs }) => createdAtMs >= sinceMs);
+  const isComplete = newRequests.length < requests.length || requests.length <= previousCount;
+  return isComplete ? newRequests : listRequestsSince(manager, sinceMs, limit * 2, requests.length);
 }
 
 async function listRequestAlerts(manager: RequestManager, options: CheckOptions): Promise<EventAlert[]> {
