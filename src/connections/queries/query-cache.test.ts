@@ -5,6 +5,7 @@ import { createConnectedPlatform, runEarlierLaunch } from '@test/connected-platf
 import { getServiceAt, startTestRuntime } from '@test/start-test-runtime';
 
 import type { Runtime } from '../runtime';
+import { restoreOlderQuery } from './query-cache';
 import { defineServiceQuery, STALE_TIME_MS } from './service-query';
 
 const QUERY_NAME = 'details';
@@ -63,4 +64,28 @@ test('the answer to its request replaces an older result', async () => {
   await runtime.queryClient.query(options);
 
   expect(runtime.queryClient.getQueryData(options.queryKey)).toBe('fetched');
+});
+
+test('an older result does not replace one that arrives while it is being read', async () => {
+  const runtime = await startWithStoredResults();
+  const { queryKey } = getOptions(runtime, 0);
+  const key = { serviceId: getServiceAt(runtime).id, name: QUERY_NAME, parameters: { index: 0 } };
+
+  const restoration = restoreOlderQuery(runtime, key);
+  runtime.queryClient.setQueryData(queryKey, 'pushed');
+  await restoration;
+
+  expect(runtime.queryClient.getQueryData(queryKey)).toBe('pushed');
+});
+
+test('an unused result that is not persisted leaves memory, although its query has restored results', async () => {
+  const runtime = await startWithStoredResults();
+  const { queryKey } = getOptions(runtime, 12);
+  runtime.queryClient.setDefaultOptions({ queries: { gcTime: 1_000 } });
+  jest.useFakeTimers();
+
+  runtime.queryClient.setQueryData(queryKey, 'search result');
+  jest.advanceTimersByTime(1_000);
+
+  expect(runtime.queryClient.getQueryData(queryKey)).toBeUndefined();
 });

@@ -37,9 +37,13 @@ function restoreResult(
   queryClient: QueryClient,
   { serviceId, name, parameters, data, fetchedAtMs }: CachedQuery,
 ): void {
-  const queryKey = [...getServiceQueryKey(serviceId), name];
-  queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
-  queryClient.setQueryData([...queryKey, parameters], data, { updatedAt: fetchedAtMs });
+  const queryKey = [...getServiceQueryKey(serviceId), name, parameters];
+  // `setQueryDefaults` matches a key prefix, so it would also retain the query's searches and later pages.
+  const query = queryClient.getQueryCache().build(queryClient, { queryKey, gcTime: Infinity });
+  // A result that arrived while the database was being read is newer.
+  if (query.state.data === undefined) {
+    queryClient.setQueryData(queryKey, data, { updatedAt: fetchedAtMs });
+  }
 }
 
 /** Puts each query's newest results in memory before the first render, so that screens paint without a request. */
