@@ -109,6 +109,25 @@ test('sends nothing after reports are turned off', async () => {
   expect(envelopes).toEqual([]);
 });
 
+test('does not send an error that was reported while reports were off', async () => {
+  const { reporter, throwFatalError } = createReporter();
+  reporter.setEnabled(false);
+  reporter.reportError(new Error());
+  reporter.setEnabled(true);
+
+  await throwFatalError(new Error());
+
+  expect(parseEvents()).toMatchObject([{ level: 'fatal' }]);
+});
+
+test('passes the error to React Native without a delay when reports are off', async () => {
+  const { reporter, throwFatalError } = createReporter();
+  const error = new Error();
+  reporter.setEnabled(false);
+
+  expect(await Promise.race([throwFatalError(error), Promise.resolve('pending')])).toBe(error);
+});
+
 test('passes the error to React Native when Sentry is unreachable', async () => {
   const { throwFatalError } = createReporter();
   const error = new Error();

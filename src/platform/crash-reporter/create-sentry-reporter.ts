@@ -22,6 +22,7 @@ export function createSentryReporter({
   operatingSystem,
   errorUtils,
 }: SentryReporterOptions): CrashReporter {
+  // Checked before each capture, because the SDK reports a failure of its own without calling `beforeSend`.
   let isEnabled = false;
   const client = new BrowserClient({
     dsn,
@@ -30,7 +31,7 @@ export function createSentryReporter({
     stackParser: defaultStackParser,
     integrations: [],
     sendClientReports: false,
-    beforeSend: (event, hint) => (isEnabled ? scrubEvent(event, hint) : null),
+    beforeSend: scrubEvent,
   });
   const scope = new Scope().setContext('os', operatingSystem);
   scope.setClient(client);
@@ -38,6 +39,10 @@ export function createSentryReporter({
 
   const previousHandler = errorUtils.getGlobalHandler();
   errorUtils.setGlobalHandler((error, isFatal) => {
+    if (!isEnabled) {
+      previousHandler(error, isFatal);
+      return;
+    }
     scope.captureException(error, {
       mechanism: { type: 'onerror', handled: !isFatal },
       captureContext: { level: isFatal ? 'fatal' : 'error' },
@@ -51,7 +56,9 @@ export function createSentryReporter({
       isEnabled = shouldEnable;
     },
     reportError(error) {
-      scope.captureException(error);
+      if (isEnabled) {
+        scope.captureException(error);
+      }
     },
     recordScreen(routePattern) {
       if (isEnabled) {
