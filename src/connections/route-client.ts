@@ -54,7 +54,8 @@ export function createRouteClient(
     sessionStore,
     device,
   });
-  const proxyHeaders = getProxyHeaders(secrets);
+  // Of two names that differ only in case, the stream proxy would send an arbitrary one.
+  const proxyHeaders = mergeHeaders(getProxyHeaders(secrets));
   const streamProxy =
     adapter.mediaServer && !isEmptyObject(proxyHeaders)
       ? createStreamProxy(platform.pinnedTls, address, { token: generateUuid(), headers: proxyHeaders })

@@ -31,6 +31,16 @@ test("gives the headers to each address's stream proxy", async () => {
   ]);
 });
 
+test("gives the stream proxy only the proxy password's Authorization header, as an API request has", async () => {
+  const secrets = { customHeaders: { Authorization: 'Bearer 1' }, proxyCredentials: { username: 'a', password: 'b' } };
+  const { platform, runtime } = await startPlayback({ secrets });
+  const startStreamProxy = jest.spyOn(platform.pinnedTls, 'startStreamProxy');
+
+  runtime.connections.checkConnections();
+
+  expect(startStreamProxy.mock.calls[0]?.[0].headers).toEqual({ authorization: 'Basic YTpi' });
+});
+
 test("gives the player only the stream proxy's token", async () => {
   const { runtime, videoPlayer, startStreamProxy } = await startProxiedPlayback();
 
