@@ -1,15 +1,20 @@
+import { readdir, readFile } from 'node:fs/promises';
 import type { RequestListener } from 'node:http';
+import path from 'node:path';
+import { crc32 } from 'node:zlib';
 
 import { getRequestListener } from '@hono/node-server';
 import type { SocketTransport } from '@media-control/services/http/socket-transport';
 import { CREDENTIAL_FIELDS, type Credentials } from '@media-control/services/model/service-definition';
 import { getServiceDefinition, type ServiceType } from '@media-control/services/registry';
-import { type Handler, Hono } from 'hono';
+import { type Context, type Handler, Hono } from 'hono';
 
 import { createUpgradeListener } from '@dev/fake-services/create-upgrade-listener';
 
 import { enterAddressOfHandler } from './service-form-steps';
 import { fillField, pressControl, relaunchApp, runSteps, type StepContext, waitForText } from './steps';
+
+const SAMPLE_DIRECTORY = path.join(__dirname, '../../assets/sample');
 
 /** A fake service that runs outside the fake stack. */
 export interface StandaloneFake {
@@ -27,8 +32,8 @@ export async function addStandaloneFake(
   const { displayName, authKinds } = getServiceDefinition(type);
   const { app, credentials, socketTransport } = createFake();
   const routes = new Hono();
-  for (const [path, handler] of Object.entries(overrides)) {
-    routes.get(path, handler);
+  for (const [routePath, handler] of Object.entries(overrides)) {
+    routes.get(routePath, handler);
   }
   const listener = getRequestListener(routes.route('/', app).fetch, { overrideGlobalObjects: false });
 
@@ -52,6 +57,16 @@ export async function addStandaloneFake(
     ],
     context,
   );
+}
+
+/** Responds with sample artwork. The request's path selects the image. */
+export function createArtworkHandler(directory: 'posters' | 'backdrops'): (context: Context) => Promise<Response> {
+  return async (context) => {
+    const fileNames = await readdir(path.join(SAMPLE_DIRECTORY, directory));
+    const fileName = fileNames[crc32(context.req.path) % fileNames.length] ?? '';
+    const image = await readFile(path.join(SAMPLE_DIRECTORY, directory, fileName));
+    return context.body(new Uint8Array(image), 200, { 'Content-Type': 'image/webp' });
+  };
 }
 
 export function sendServerError(): Response {

@@ -22,7 +22,7 @@ function serialiseItem({ id, libraryId, title }: FakeBook) {
     libraryId: String(libraryId),
     mediaType: 'book',
     media: {
-      coverPath: null,
+      coverPath: `/metadata/items/${id}/cover.jpg`,
       duration: PAGE_COUNT * SECONDS_PER_PAGE,
       metadata: {
         title,

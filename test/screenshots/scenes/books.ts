@@ -1,7 +1,7 @@
 import { createFakeAudiobookshelf } from '@test/fakes/books/fake-audiobookshelf';
 
 import { defineScenes } from '../define-scenes';
-import { type StandaloneFake } from '../standalone-fake';
+import { createArtworkHandler, type StandaloneFake } from '../standalone-fake';
 import { enterQuery, pressControl, reopenOffline, revealText, setAvailability } from '../steps';
 
 const url = '/books';
@@ -15,5 +15,9 @@ defineScenes('books', {
   empty: { url, standaloneFake: { ...standaloneFake, createFake: () => createFakeAudiobookshelf([]) } },
   loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url, standaloneFake, setup: [setAvailability('refusing')] },
-  offline: { url, standaloneFake, steps: reopenOffline() },
+  offline: {
+    url,
+    standaloneFake: { ...standaloneFake, overrides: { '/api/items/:id/cover': createArtworkHandler('posters') } },
+    steps: reopenOffline(),
+  },
 });

@@ -39,6 +39,7 @@ defineScenes('command-centre', {
     setup: [setAvailability('hanging')],
     isLoading: true,
   },
+  uptimeLoading: { url: '/uptime', standaloneFake: uptimeKuma, setup: [setAvailability('hanging')], isLoading: true },
   uptimeOffline: { url: '/uptime', standaloneFake: uptimeKuma, steps: [waitForText(/^Blog/), ...reopenOffline()] },
   uptimeEmpty: {
     url: '/uptime',

@@ -1,3 +1,5 @@
+import type { Handler } from 'hono';
+
 import { createFakeBazarr } from '@test/fakes/media-tools/fake-bazarr';
 import { createFakeJackett } from '@test/fakes/media-tools/fake-jackett';
 import { createFakeLidarr } from '@test/fakes/media-tools/fake-lidarr';
@@ -5,7 +7,7 @@ import { createFakeProwlarr } from '@test/fakes/media-tools/fake-prowlarr';
 import { createFakeTautulli } from '@test/fakes/media-tools/fake-tautulli';
 
 import { defineScenes } from '../define-scenes';
-import { sendServerError, type StandaloneFake } from '../standalone-fake';
+import { createArtworkHandler, sendServerError, type StandaloneFake } from '../standalone-fake';
 import { enterQuery, pressControl, reopenOffline, revealText, setAvailability, type Step } from '../steps';
 
 const prowlarr: StandaloneFake = { type: 'prowlarr', createFake: createFakeProwlarr };
@@ -19,6 +21,9 @@ const tautulli: StandaloneFake = { type: 'tautulli', createFake: createFakeTautu
 
 const sendEmptyPage = () => Response.json({ data: [], total: 0 });
 const sendEmptyList = () => Response.json([]);
+const sendBackdrop = createArtworkHandler('backdrops');
+const sendProxiedImage: Handler = (context, next) =>
+  context.req.query('cmd') === 'pms_image_proxy' ? sendBackdrop(context) : next();
 const submitQuery: Step = ({ page }) => page.getByRole('searchbox').press('Enter');
 
 defineScenes('media-tools', {
@@ -33,6 +38,7 @@ defineScenes('media-tools', {
     url: '/indexers',
     standaloneFake: { ...prowlarr, overrides: { '/api/v1/indexer': sendServerError } },
   },
+  indexersLoading: { url: '/indexers', standaloneFake: prowlarr, setup: [setAvailability('hanging')], isLoading: true },
   music: { url: '/music' },
   artist: { url: '/music', steps: [pressControl(/^Amber Static/)] },
   artistLookup: { url: '/music', steps: [enterQuery('amber'), revealText(/^Amber Pines/)] },
@@ -40,7 +46,11 @@ defineScenes('media-tools', {
   musicNoMatch: { url: '/music', steps: [enterQuery('zebra'), revealText('music.noMatch.title')] },
   musicEmpty: { url: '/music', standaloneFake: { ...lidarr, overrides: { '/api/v1/artist': sendEmptyList } } },
   musicLoading: { url: '/music', standaloneFake: lidarr, setup: [setAvailability('hanging')], isLoading: true },
-  musicOffline: { url: '/music', standaloneFake: lidarr, steps: reopenOffline() },
+  musicOffline: {
+    url: '/music',
+    standaloneFake: { ...lidarr, overrides: { '/api/v1/mediacover/*': sendBackdrop } },
+    steps: reopenOffline(),
+  },
   subtitles: { url: '/subtitles' },
   subtitlesComplete: {
     url: '/subtitles',
@@ -49,9 +59,21 @@ defineScenes('media-tools', {
       overrides: { '/api/movies/wanted': sendEmptyPage, '/api/episodes/wanted': sendEmptyPage },
     },
   },
-  subtitlesOffline: { url: '/subtitles', standaloneFake: bazarr, steps: reopenOffline() },
+  subtitlesLoading: { url: '/subtitles', standaloneFake: bazarr, setup: [setAvailability('hanging')], isLoading: true },
+  // The posters come from the library managers.
+  subtitlesOffline: { url: '/subtitles', seed: ['radarr', 'sonarr'], standaloneFake: bazarr, steps: reopenOffline() },
   subtitlesNoService: { url: '/subtitles', seed: ['jellyfin'] },
   watchHistory: { url: '/watch-history' },
-  watchHistoryOffline: { url: '/watch-history', standaloneFake: tautulli, steps: reopenOffline() },
+  watchHistoryLoading: {
+    url: '/watch-history',
+    standaloneFake: tautulli,
+    setup: [setAvailability('hanging')],
+    isLoading: true,
+  },
+  watchHistoryOffline: {
+    url: '/watch-history',
+    standaloneFake: { ...tautulli, overrides: { '/api/v2': sendProxiedImage } },
+    steps: reopenOffline(),
+  },
   overview: { url: '/command', steps: [revealText(/^Tautulli/)] },
 });

@@ -1,7 +1,7 @@
 import { createFakeImmich } from '@test/fakes/fake-immich';
 
 import { defineScenes } from '../define-scenes';
-import { type StandaloneFake } from '../standalone-fake';
+import { createArtworkHandler, type StandaloneFake } from '../standalone-fake';
 import { pressControl, reopenOffline, setAvailability } from '../steps';
 
 const url = '/photos';
@@ -16,5 +16,12 @@ defineScenes('photos', {
   empty: { url, standaloneFake: { ...standaloneFake, createFake: () => createFakeImmich({ assetCount: 0 }) } },
   loading: { url, standaloneFake, setup: [setAvailability('hanging')], isLoading: true },
   error: { url, standaloneFake, setup: [setAvailability('refusing')] },
-  offline: { url, standaloneFake, steps: reopenOffline() },
+  offline: {
+    url,
+    standaloneFake: {
+      ...standaloneFake,
+      overrides: { '/api/assets/:id/thumbnail': createArtworkHandler('backdrops') },
+    },
+    steps: reopenOffline(),
+  },
 });
