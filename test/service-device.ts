@@ -1,6 +1,7 @@
 import type { ServiceDraft } from '@/connections/service-actions';
 import { createDatabase } from '@/database/database';
-import { listServices } from '@/database/repositories/service-repository';
+import { listServices, updateConnectionRecord } from '@/database/repositories/service-repository';
+import type { Refusal } from '@/database/schema/services';
 import type { Platform } from '@/platform/platform';
 import { createFakeStack } from '@dev/fake-services/fake-stack';
 
@@ -45,6 +46,14 @@ export function createProxy(upstream: FakeServer, headerName: string, expectedVa
 
 export function listSavedServices({ executeSql }: Platform) {
   return listServices(createDatabase(executeSql));
+}
+
+/** Stores `refusal` for every service's local address, as an earlier launch would after a temporary 401. */
+export async function storeRefusal(platform: Platform, refusal: Refusal) {
+  const record = { refusalsByRoute: { local: refusal }, lastOkAtMs: null };
+  for (const { secretRef } of await listSavedServices(platform)) {
+    await updateConnectionRecord(createDatabase(platform.executeSql), secretRef, record);
+  }
 }
 
 export async function createDeviceWithRadarr(addresses: ServiceDraft['addresses'] = { local: { url: LOCAL_URL } }) {

@@ -13,6 +13,7 @@ import {
   LOCAL_URL,
   REMOTE_URL,
   SELF_SIGNED_URL,
+  storeRefusal,
 } from '@test/service-device';
 import { addQbittorrentFromPicker, openEditForm, openFilledForm } from '@test/service-form-actions';
 
@@ -108,6 +109,16 @@ describe('Save', () => {
 
     await screen.findByText('Couldn’t save');
     expect(requests.filter(({ headers }) => Object.values(headers).includes('wrong'))).toHaveLength(1);
+  });
+
+  test('tests an unchanged key that an earlier launch saw refused', async () => {
+    const { platform } = await createDeviceWithRadarr();
+    await storeRefusal(platform, 'credentialRefused');
+    await openEditForm(platform);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Radarr saved')).toBeOnTheScreen();
   });
 
   test('stores a new name while the server is down', async () => {

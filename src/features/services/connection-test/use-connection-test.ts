@@ -16,7 +16,7 @@ import { isCredentialRefused, type TestReport } from './test-report';
 import { useInsecureOriginPrompt } from './use-insecure-origin-prompt';
 
 export interface RunTestOptions {
-  /** True only for the Test button: nothing else sends a refused credential again. */
+  /** True only for the Test button and an untested form's Save: nothing else sends a refused credential again. */
   canRepeatRefusedLogin?: boolean;
   /** Finds the service without a credential, for a sign-in by code. */
   isProbeOnly?: boolean;

@@ -94,15 +94,16 @@ export function useServiceForm({ type, initialValues, editedService, summary }: 
     const submittedSettings = readConnectionSettings(type, values);
     const hasPassed = report !== undefined && hasPassedAddress(report) && isEqual(report.settings, submittedSettings);
 
-    // A new name needs no server. Saving an unreachable service unchanged tests it again, as after a reinstallation.
-    const isRetry = summary?.status === 'unreachable' && values.name === editedService?.name;
+    // A new name needs no server. Saving a failing service unchanged tests it again, as after a reinstallation.
+    const isRetry = summary?.error !== undefined && values.name === editedService?.name;
     if (editedService && isEqual(submittedSettings, initialSettings) && !hasPassed && !isRetry) {
       await renameService(runtime, editedService.id, values.name);
       closeForm();
       return;
     }
 
-    const finalReport = hasPassed ? report : await runTest(submittedSettings);
+    const canRepeatRefusedLogin = isRetry && report === undefined;
+    const finalReport = hasPassed ? report : await runTest(submittedSettings, { canRepeatRefusedLogin });
     // The user may have discarded the form while the test ran.
     if (finalReport && navigation.isFocused()) {
       await saveTestedService(values.name, finalReport);
