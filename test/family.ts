@@ -9,8 +9,8 @@ import { loadFamily } from '@/features/family/setup/family';
 import { addMember, reconcileAccounts, setFamilyPin } from '@/features/family/setup/family-actions';
 import type { Platform } from '@/platform/platform';
 
-import { runEarlierLaunch } from './connected-platform';
-import { createFakePlatform } from './fakes/create-fake-platform';
+import { createConnectedPlatform, runEarlierLaunch } from './connected-platform';
+import { createFakePlatform, PRO_ENTITLEMENT } from './fakes/create-fake-platform';
 import { getServiceAt } from './start-test-runtime';
 
 export const FAMILY_PIN = '2580';
@@ -41,4 +41,16 @@ export async function createMemberPlatform({ httpTransport }: Platform, invite: 
     await runtime.networkTrust.trustCurrentNetwork(getServiceAt(runtime).profileId);
   });
   return { ...platform, httpTransport };
+}
+
+export function storeFamily(platform: Platform) {
+  return runEarlierLaunch(platform, (runtime) => {
+    runtime.store.setState({ entitlement: PRO_ENTITLEMENT });
+    return createFamily(runtime);
+  });
+}
+
+export async function createJoinedPlatform(ownerPlatform?: Platform) {
+  const platform = ownerPlatform ?? (await createConnectedPlatform(['jellyfin', 'seerr'])).platform;
+  return createMemberPlatform(platform, (await storeFamily(platform)).invite);
 }

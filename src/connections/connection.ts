@@ -24,6 +24,8 @@ export interface Connection {
   /** Waits for a route, then calls `work` once. Rejects without a request when no route can be used. */
   runWithAdapter<Result>(work: (adapter: Adapter) => Promise<Result>): Promise<Result>;
   requestCheck(): void;
+  /** Sends a refused credential once more. Servers ban for repeating it, so only a user's action calls this. */
+  retryRefusedRoutes(): void;
   handleNetworkChange(): void;
   /** Closes the sockets that the service's adapters keep between calls. */
   closeSockets(): void;

@@ -141,6 +141,7 @@ export function createNetworkConnection({
       }
     },
     requestCheck: () => dispatchEvent({ type: 'checkRequested' }),
+    retryRefusedRoutes: () => dispatchEvent({ type: 'retryRequested' }),
     handleNetworkChange() {
       closeSockets();
       dispatchEvent({ type: 'networkChanged' });

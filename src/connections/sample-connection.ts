@@ -13,6 +13,7 @@ export function createSampleConnection(adapter: Adapter): Connection {
     getSnapshot: () => SAMPLE_SNAPSHOT,
     runWithAdapter: (work) => work(adapter),
     requestCheck: noop,
+    retryRefusedRoutes: noop,
     handleNetworkChange: noop,
     closeSockets: noop,
     stop: noop,

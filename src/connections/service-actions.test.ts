@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createConnectedPlatform, createServiceDraft, runEarlierLaunch, storeServices } from '@test/connected-platform';
 import { createFakePlatform } from '@test/fakes/create-fake-platform';
 import { createDevice, FINGERPRINT, SELF_SIGNED_URL } from '@test/service-device';
@@ -98,6 +100,17 @@ describe('after a refused proxy password', () => {
     const { summary } = await restartAfterRefusal();
 
     expect(summary.error?.details.reason).toBe('proxyCredentialRefused');
+  });
+
+  test('a retry sends one request, and a later check none', async () => {
+    const { runtime, requests } = await restartAfterRefusal();
+
+    runtime.connections.getConnection(getServiceAt(runtime).id).retryRefusedRoutes();
+    await waitForConnection(runtime);
+    runtime.connections.checkConnections();
+    await setImmediate();
+
+    expect(requests).toHaveLength(1);
   });
 
   test('saving the service probes it again', async () => {

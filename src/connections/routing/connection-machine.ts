@@ -19,6 +19,8 @@ export type CheckResult =
 
 export type ConnectionEvent =
   | { type: 'checkRequested' }
+  /** A check that the user has asked for, which includes the refused addresses. */
+  | { type: 'retryRequested' }
   /** Starts no probe by itself, so that an app in the background makes no request. */
   | { type: 'networkChanged' }
   | { type: 'credentialRefused'; route: Route }
@@ -76,6 +78,10 @@ function resetForNewNetwork({ local, remote, networkEpoch, lastOkAtMs }: Connect
   };
 }
 
+function clearRefusal(address: AddressState): AddressState {
+  return findAddressRefusal(address) === undefined ? address : { health: { kind: 'unknown' }, checkPhase: 'idle' };
+}
+
 function applyCheckResult(address: AddressState, result: CheckResult): AddressState {
   switch (result.type) {
     case 'probeSucceeded': {
@@ -96,6 +102,9 @@ function applyCheckResult(address: AddressState, result: CheckResult): AddressSt
 export function applyConnectionEvent(state: ConnectionState, event: ConnectionEvent): Transition {
   if (event.type === 'checkRequested') {
     return startProbes(state);
+  }
+  if (event.type === 'retryRequested') {
+    return startProbes({ ...state, local: clearRefusal(state.local), remote: clearRefusal(state.remote) });
   }
   if (event.type === 'networkChanged') {
     return { state: resetForNewNetwork(state), effects: [] };

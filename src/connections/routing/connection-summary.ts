@@ -2,7 +2,7 @@ import { hasErrorKind, ServiceError } from '@media-control/services/http/service
 
 import type { Route } from '@/database/schema/services';
 
-import { type ConnectionState, getActiveRoute, hasHealth, ROUTES } from './connection-state';
+import { type ConnectionState, findProxyRefusal, getActiveRoute, hasHealth, ROUTES } from './connection-state';
 
 export type ConnectionStatus = 'unknown' | 'ok' | 'unreachable' | 'unauthorised';
 
@@ -65,4 +65,9 @@ export function summariseConnection(state: ConnectionState): ConnectionSummary {
     activeRoute: 'none',
     error,
   };
+}
+
+/** Whether no route can be used because the service or its proxy has refused a credential. */
+export function isConnectionRefused(summary: ConnectionSummary | undefined): boolean {
+  return summary?.status === 'unauthorised' || findProxyRefusal(summary?.error) !== undefined;
 }

@@ -4,36 +4,22 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { router } from 'expo-router';
 import { Share } from 'react-native';
 
-import { startRuntime } from '@/connections/start-runtime';
 import { updateFamilySetup } from '@/database/repositories/family-repository';
 import { upsertRoutingRule } from '@/database/repositories/routing-rule-repository';
-import type { Platform } from '@/platform/platform';
 import { UNREQUESTED_MOVIE } from '@test/adapters/seerr';
 import { createConnectedPlatform, runEarlierLaunch } from '@test/connected-platform';
 import { createEmbyPlatform } from '@test/emby-platform';
-import { createFakeEntitlementProvider, createFakePlatform, PRO_ENTITLEMENT } from '@test/fakes/create-fake-platform';
-import { createFamily, createMemberPlatform, FAMILY_PIN } from '@test/family';
+import { createFakeEntitlementProvider, createFakePlatform } from '@test/fakes/create-fake-platform';
+import { createJoinedPlatform, FAMILY_PIN, storeFamily } from '@test/family';
 import { renderApp } from '@test/render-app';
 import { advanceTime, pressButton, selectMenuItem } from '@test/screen-actions';
+import { storeRefusal } from '@test/service-device';
 import { getServiceAt } from '@test/start-test-runtime';
 
 import { formatInviteCode, parseInviteCode } from './invite/invite-code';
 
 const WRONG_PIN = '1111';
 const EMPTY_HOME = { '(tabs)/(home)/index': () => null };
-
-async function storeFamily(platform: Platform) {
-  const runtime = await startRuntime(platform);
-  runtime.store.setState({ entitlement: PRO_ENTITLEMENT });
-  const family = await createFamily(runtime);
-  runtime.stop();
-  return family;
-}
-
-async function createJoinedPlatform(ownerPlatform?: Platform) {
-  const platform = ownerPlatform ?? (await createConnectedPlatform(['jellyfin', 'seerr'])).platform;
-  return createMemberPlatform(platform, (await storeFamily(platform)).invite);
-}
 
 async function enterPins(...pins: string[]) {
   for (const pin of pins) {
@@ -244,6 +230,16 @@ describe('a member', () => {
     await pressButton(/^Emby\W+Sign in$/);
 
     expect(app.getPathname()).toBe('/family-mode/sign-in');
+  });
+
+  test('reconnects with Retry after a temporary refusal', async () => {
+    const platform = await createJoinedPlatform();
+    await storeRefusal(platform, 'proxyCredentialRefused');
+    await renderApp({ platform, initialUrl: '/family-mode', routeOverrides: EMPTY_HOME });
+
+    await pressButton(/^Jellyfin.*Retry$/);
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
   });
 
   test('mounts only the allowed screens when every route is opened', async () => {

@@ -8,7 +8,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { intersection } from 'es-toolkit/array/intersection';
 
 import { forceWriteToService, writeToService } from '@/connections/call-service';
-import { findProxyRefusal } from '@/connections/routing/connection-state';
+import { isConnectionRefused } from '@/connections/routing/connection-summary';
 import type { Runtime } from '@/connections/runtime';
 import { getProxyHeaders, readServiceSecrets } from '@/connections/service-secrets';
 import { readRelaySubscription, writeRelaySubscription } from '@/database/repositories/alert-settings-repository';
@@ -38,8 +38,7 @@ function getSubscriptionVersion(
 /** Undefined for a service whose credential or proxy password was refused, which the companion would send again. */
 async function readWatchedService({ platform, store }: Runtime, service: Service): Promise<WatchedService | undefined> {
   const { id, type, addresses, secretRef } = service;
-  const summary = store.getState().connectionSnapshots[id]?.summary;
-  if (summary?.status === 'unauthorised' || findProxyRefusal(summary?.error)) {
+  if (isConnectionRefused(store.getState().connectionSnapshots[id]?.summary)) {
     return undefined;
   }
   const address = addresses.local ?? addresses.remote;

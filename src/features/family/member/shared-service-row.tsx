@@ -1,9 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { isConnectionRefused } from '@/connections/routing/connection-summary';
+import { useRuntime } from '@/connections/runtime-context';
 import { useConnectionSummary } from '@/connections/use-services';
 import type { Service } from '@/database/schema/services';
 import { getRemedyHref } from '@/features/service-state/remedies';
+import { describeRoute } from '@/features/services/describe-connection';
 import { ServiceLogo } from '@/features/services/service-logo';
 import { ServiceRow } from '@/features/services/service-row';
 import { useI18n } from '@/i18n/use-i18n';
@@ -16,14 +19,28 @@ import { canMemberSignIn } from '../sharing';
 export function SharedServiceRow({ service }: { service: Service }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
-  const isSignedOut = useConnectionSummary(service.id)?.status === 'unauthorised';
+  const { connections } = useRuntime();
+  const summary = useConnectionSummary(service.id);
+  const isSignedOut = summary?.status === 'unauthorised';
 
   function openSignIn(): void {
     router.push(getRemedyHref('memberSignIn', service));
   }
 
   if (!canMemberSignIn(service)) {
-    return <ServiceRow service={service} />;
+    // The refusal may have been temporary, and the member has no form in which to test the credential again.
+    return summary && isConnectionRefused(summary) ? (
+      <ListRow
+        leading={<ServiceLogo type={service.type} />}
+        title={service.name}
+        subtitle={describeRoute(service, summary, formatMessage)}
+        trailing={<Badge tone="accent" label={formatMessage('remedy.retry')} />}
+        hasChevron={false}
+        onPress={() => connections.getConnection(service.id).retryRefusedRoutes()}
+      />
+    ) : (
+      <ServiceRow service={service} />
+    );
   }
   return isSignedOut ? (
     <ListRow
