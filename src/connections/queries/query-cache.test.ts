@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math/range';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { upsertCachedQuery } from '@/database/repositories/cached-query-repository';
 import { createConnectedPlatform, runEarlierLaunch } from '@test/connected-platform';
@@ -81,11 +82,10 @@ test('an older result does not replace one that arrives while it is being read',
 test('an unused result that is not persisted leaves memory, although its query has restored results', async () => {
   const runtime = await startWithStoredResults();
   const { queryKey } = getOptions(runtime, 12);
-  runtime.queryClient.setDefaultOptions({ queries: { gcTime: 1_000 } });
-  jest.useFakeTimers();
+  runtime.queryClient.setDefaultOptions({ queries: { gcTime: 0 } });
 
   runtime.queryClient.setQueryData(queryKey, 'search result');
-  jest.advanceTimersByTime(1_000);
+  await delay(0);
 
   expect(runtime.queryClient.getQueryData(queryKey)).toBeUndefined();
 });
