@@ -10,6 +10,12 @@ test('sorts names without their leading article, case and accents', () => {
   expect(names).toEqual(['émigré', 'The Gilt', 'A Sword', 'Theory', 'Whorl']);
 });
 
+test('sorts the numbers in names by value', () => {
+  const titles = ['Whorl 10', 'Whorl 2'].map((name) => createIndexedTitle({ name }));
+
+  expect(sortTitles(titles, 'name').map(({ name }) => name)).toEqual(['Whorl 2', 'Whorl 10']);
+});
+
 test.each([
   ['recentlyAdded', 'addedAtMs'],
   ['year', 'year'],

@@ -10,6 +10,8 @@ test.each([
   ['AMELIE', 'Amélie'],
   ['café', 'Cafe Society'],
   ['tromso', 'Winter in Tromsø'],
+  ['κυνοδοντας', 'Κυνόδοντας'],
+  ['елки', 'Ёлки'],
   ['strasse', 'Die Straße'],
   ["ocean's 8", 'Ocean’s 8'],
   ['oceans', 'Ocean’s 8'],

@@ -20,8 +20,9 @@ export function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): 
   return [...itemsByKey.keys()].sort().flatMap((key) => itemsByKey.get(key) ?? []);
 }
 
-function padNumber(digits: string): string {
-  return digits.padStart(NUMBER_DIGIT_COUNT, '0');
+/** Makes the numbers in `text` sort by value. */
+export function padNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(NUMBER_DIGIT_COUNT, '0'));
 }
 
 /**
@@ -29,5 +30,5 @@ function padNumber(digits: string): string {
  * of its comparisons is a call into the platform.
  */
 export function sortByName<Item>(items: Item[], getName: (item: Item) => string): Item[] {
-  return sortByKey(items, (item) => normaliseSearchText(getName(item).replace(/\d+/g, padNumber)));
+  return sortByKey(items, (item) => normaliseSearchText(padNumbers(getName(item))));
 }
