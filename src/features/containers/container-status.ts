@@ -62,18 +62,18 @@ export function describeExitCause({ exitCode, isOutOfMemory }: Container, { form
 }
 
 /** "Healthy · up 6 days" or "Exited 12 minutes ago · out of memory". */
-export function describeStatus(container: Container, i18n: I18n): string {
+export function describeStatus(container: Container, i18n: I18n, formatDetails = joinDetails): string {
   const { formatMessage, formatAge } = i18n;
   const { state, stateDurationSec } = container;
   const status = getContainerStatus(container);
   const exitCause = status === 'crashed' || status === 'restarting' ? describeExitCause(container, i18n) : undefined;
 
   if (stateDurationSec === undefined || state === 'paused' || state === 'restarting') {
-    return joinDetails([formatMessage(`containers.status.${status}`), exitCause]);
+    return formatDetails([formatMessage(`containers.status.${status}`), exitCause]);
   }
   if (state === 'running') {
     return describeUptime(container, i18n);
   }
   const age = formatAge(0, stateDurationSec * millisecondsInSecond);
-  return joinDetails([formatMessage('containers.summary.stopped', { status, age }), exitCause]);
+  return formatDetails([formatMessage('containers.summary.stopped', { status, age }), exitCause]);
 }

@@ -10,6 +10,7 @@ import {
   type TileSummary,
 } from '@/features/command-centre/overview/overview-tile';
 import type { I18n } from '@/i18n/create-i18n';
+import { MISSING_FIGURE } from '@/i18n/missing-figure';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { listReadings, type SampledHost } from './host-samples';
@@ -25,7 +26,7 @@ function summariseHosts(hosts: SampledHost[], { formatMessage, formatPercent }: 
   );
   const fraction = meanBy(readings, ({ value }) => value);
   return {
-    value: readings.length > 0 ? formatPercent(fraction) : '–',
+    value: readings.length > 0 ? formatPercent(fraction) : MISSING_FIGURE,
     unit: formatMessage('hostStats.cpu'),
     detail: hosts.length === 1 ? hosts[0]?.name : formatMessage('hostStats.hostCount', { count: hosts.length }),
     meter: { fraction },

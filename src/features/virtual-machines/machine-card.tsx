@@ -22,6 +22,8 @@ import type { PowerTask } from './use-power-tasks';
 
 interface MachineCardProps extends PowerControlProps {
   serviceName: string;
+  /** The same for every card of a row, because they share its height. */
+  showsUsage: boolean;
   task?: PowerTask;
 }
 
@@ -40,7 +42,7 @@ function describeHardware({ kind, cpuCount, memoryTotalBytes }: VirtualMachine, 
   ]);
 }
 
-export function MachineCard({ serviceName, task, ...controlProps }: MachineCardProps): ReactNode {
+export function MachineCard({ serviceName, showsUsage, task, ...controlProps }: MachineCardProps): ReactNode {
   const i18n = useI18n();
   const { machine } = controlProps;
   const pendingAction = task?.error ? undefined : task?.action;
@@ -67,7 +69,7 @@ export function MachineCard({ serviceName, task, ...controlProps }: MachineCardP
         </View>
         <PowerControl {...controlProps} isPending={pendingAction !== undefined} />
       </View>
-      <MachineUsage machine={machine} />
+      {showsUsage && <MachineUsage machine={machine} />}
       {machine.isLocked && !pendingAction && (
         <Text variant="captionStrong" color="accent">
           {i18n.formatMessage('machines.locked')}

@@ -16,7 +16,7 @@ import { RecyclingList } from '@/ui/components/lists/recycling-list';
 import { useScreenScrollProps } from '@/ui/navigation/use-screen-scroll-props';
 
 import { MachineCard } from './machine-card';
-import { countMachines, createListRows, type MachineListRow } from './machine-rules';
+import { countMachines, createListRows, hasUsage, type MachineListRow } from './machine-rules';
 import { usePowerTasks } from './use-power-tasks';
 
 interface MachineListProps {
@@ -41,6 +41,7 @@ export function MachineList({ result, columnCount, switcher }: MachineListProps)
               key={machine.id}
               machine={machine}
               serviceName={service.name}
+              showsUsage={item.machines.some(hasUsage)}
               task={tasksByMachineId[machine.id]}
               isDisabled={isBlocked}
               onAction={(action) => void requestAction({ machine, action })}

@@ -32,6 +32,10 @@ export function listPowerActions({ state, canControlPower, isLocked }: VirtualMa
   return canControlPower && !isLocked ? ACTIONS_BY_STATE[state] : [];
 }
 
+export function hasUsage({ cpuFraction, memoryUsedBytes, memoryTotalBytes }: VirtualMachine): boolean {
+  return cpuFraction !== undefined && memoryUsedBytes !== undefined && memoryTotalBytes !== undefined;
+}
+
 export function countMachines(machines: VirtualMachine[]): { runningCount: number; totalCount: number } {
   return { runningCount: machines.filter(({ state }) => state === 'running').length, totalCount: machines.length };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MISSING_FIGURE } from '@/i18n/missing-figure';
 import { useI18n } from '@/i18n/use-i18n';
 import { ProgressBar } from '@/ui/components/status/progress-bar';
 import { Text } from '@/ui/components/text';
@@ -27,21 +28,22 @@ function Meter({ label, value, fraction }: { label: string; value: string; fract
   );
 }
 
-/** Renders nothing for a machine whose usage the service does not report. */
+/** A figure that the service does not report, as for a stopped machine, has an empty meter. */
 export function MachineUsage({ machine }: { machine: VirtualMachine }): ReactNode {
   const { formatMessage, formatPercent, formatMemory } = useI18n();
   const { cpuFraction, memoryUsedBytes, memoryTotalBytes } = machine;
 
-  if (cpuFraction === undefined || memoryUsedBytes === undefined || memoryTotalBytes === undefined) {
-    return null;
-  }
   return (
     <View style={styles.meters}>
-      <Meter label={formatMessage('machines.cpu')} value={formatPercent(cpuFraction)} fraction={cpuFraction} />
+      <Meter
+        label={formatMessage('machines.cpu')}
+        value={cpuFraction === undefined ? MISSING_FIGURE : formatPercent(cpuFraction)}
+        fraction={cpuFraction ?? 0}
+      />
       <Meter
         label={formatMessage('machines.memory')}
-        value={formatMemory(memoryUsedBytes)}
-        fraction={memoryUsedBytes / memoryTotalBytes}
+        value={memoryUsedBytes === undefined ? MISSING_FIGURE : formatMemory(memoryUsedBytes)}
+        fraction={memoryUsedBytes && memoryTotalBytes ? memoryUsedBytes / memoryTotalBytes : 0}
       />
     </View>
   );

@@ -1,9 +1,6 @@
-import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 
-import { joinDetails } from '@/i18n/join-details';
-
-import { useIsNarrow } from '../theme/use-is-narrow';
+import { useDetailFormatter } from '../use-detail-formatter';
 import { Text, type TextProps } from './text';
 
 interface DetailTextProps extends Pick<TextProps, 'color' | 'isTabular' | 'numberOfLines'> {
@@ -12,11 +9,11 @@ interface DetailTextProps extends Pick<TextProps, 'color' | 'isTabular' | 'numbe
 
 /** A caption of details. A narrow window gives each its own line, so that none breaks in the middle. */
 export function DetailText({ details, color = 'textSecondary', ...textProps }: DetailTextProps): ReactNode {
-  const isNarrow = useIsNarrow();
+  const formatDetails = useDetailFormatter();
 
   return (
     <Text variant="caption" color={color} {...textProps}>
-      {isNarrow ? compact(details).join('\n') : joinDetails(details)}
+      {formatDetails(details)}
     </Text>
   );
 }

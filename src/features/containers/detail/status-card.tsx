@@ -6,6 +6,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Button, type ButtonAction, type ButtonVariant } from '@/ui/components/controls/button';
 import { ButtonRow } from '@/ui/components/controls/button-row';
 import { useIsNarrow } from '@/ui/theme/use-is-narrow';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 import { describeStatus, getContainerStatus, getLifecycleActions, STATUS_TONES } from '../container-status';
 import { SummaryCard } from './summary-card';
@@ -24,9 +25,10 @@ interface StatusCardProps {
 export function StatusCard({ container, getButtonAction }: StatusCardProps): ReactNode {
   const i18n = useI18n();
   const isNarrow = useIsNarrow();
+  const formatDetails = useDetailFormatter();
   const status = getContainerStatus(container);
   const title = i18n.formatMessage(`containers.status.${status}`);
-  const description = describeStatus(container, i18n);
+  const description = describeStatus(container, i18n, formatDetails);
   const actions = getLifecycleActions(container);
 
   return (

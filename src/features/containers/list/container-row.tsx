@@ -11,6 +11,7 @@ import { Icon } from '@/ui/components/icon';
 import { Badge } from '@/ui/components/status/badge';
 import { StatusDot } from '@/ui/components/status/status-dot';
 import { Text } from '@/ui/components/text';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 import type { ContainerEntry } from '../container-entry';
 import { describeStatus, getContainerStatus, STATUS_TONES } from '../container-status';
@@ -28,6 +29,7 @@ interface ContainerRowProps {
 export const ContainerRow = memo(function ContainerRow({ serviceId, entry, isSelected }: ContainerRowProps): ReactNode {
   const { key, container, update } = entry;
   const i18n = useI18n();
+  const formatDetails = useDetailFormatter();
   const openContainer = useOpenContainer(serviceId, key);
 
   return (
@@ -43,10 +45,17 @@ export const ContainerRow = memo(function ContainerRow({ serviceId, entry, isSel
           <Text variant="headline" numberOfLines={2} style={styles.name}>
             {container.name}
           </Text>
-          {update && <Badge icon={ArrowUp} tone="accent" label={i18n.formatMessage('containers.updateBadge')} />}
+          {update && (
+            <Badge
+              icon={ArrowUp}
+              tone="accent"
+              isOnTint={isSelected}
+              label={i18n.formatMessage('containers.updateBadge')}
+            />
+          )}
         </View>
         <Text variant="caption" color="textSecondary">
-          {describeStatus(container, i18n)}
+          {describeStatus(container, i18n, formatDetails)}
         </Text>
       </View>
       <RowUsage container={container} />

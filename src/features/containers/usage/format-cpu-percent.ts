@@ -1,6 +1,5 @@
 import type { I18n } from '@/i18n/create-i18n';
-
-export const MISSING_FIGURE = '–';
+import { MISSING_FIGURE } from '@/i18n/missing-figure';
 
 /** Keeps one decimal, because most containers idle below 1%. */
 export function formatCpuPercent(cpuPercent: number | undefined, { formatNumber }: I18n): string {

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MISSING_FIGURE } from '@/i18n/missing-figure';
 import { useI18n } from '@/i18n/use-i18n';
 import { Sparkline } from '@/ui/components/charts/sparkline';
 import { Card } from '@/ui/components/layout/card';
 import { Text } from '@/ui/components/text';
 
-import { formatCpuPercent, MISSING_FIGURE } from './format-cpu-percent';
+import { formatCpuPercent } from './format-cpu-percent';
 import { useUsageSamples } from './usage-provider';
 
 const CHART_HEIGHT = 36;

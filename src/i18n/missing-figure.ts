@@ -1,0 +1,2 @@
+/** Shown in place of a number that is not available. */
+export const MISSING_FIGURE = '–';
