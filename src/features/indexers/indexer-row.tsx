@@ -13,6 +13,7 @@ import { Button } from '@/ui/components/controls/button';
 import { showToast } from '@/ui/components/feedback/show-toast';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { IconTile } from '@/ui/components/status/icon-tile';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 import { STATUS_TONES } from './describe-indexers';
 
@@ -21,6 +22,7 @@ const STATUS_ICONS = { healthy: Check, failing: X, untested: Minus, disabled: Pa
 export function IndexerRow({ service, indexer }: { service: Service; indexer: Indexer }): ReactNode {
   const { id, name, protocol, status, usage } = indexer;
   const { formatMessage } = useI18n();
+  const formatDetails = useDetailFormatter();
   const { mutate, isPending, writeBlock } = useServiceAction({
     service,
     capability: 'indexerManager',
@@ -33,16 +35,16 @@ export function IndexerRow({ service, indexer }: { service: Service; indexer: In
       }),
   });
   const latencyMs = status === 'healthy' ? usage?.responseTimeMs : undefined;
+  const health = joinDetails([
+    formatMessage(`indexers.status.${status}`),
+    latencyMs ? formatMessage('serviceTest.latency', { latencyMs }) : undefined,
+  ]);
 
   return (
     <ListRow
       leading={<IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />}
       title={name}
-      subtitle={joinDetails([
-        formatMessage(`indexers.status.${status}`),
-        protocol === 'usenet' ? formatMessage('releases.usenet') : undefined,
-        latencyMs ? formatMessage('serviceTest.latency', { latencyMs }) : undefined,
-      ])}
+      subtitle={formatDetails([health, protocol === 'usenet' ? formatMessage('releases.usenet') : undefined])}
       control={
         status !== 'disabled' && (
           <Button

@@ -11,9 +11,9 @@ export function formatSubtitleLanguage({ languageCode, languageName }: MissingSu
 }
 
 /** "S1 E2 · French · Forced" */
-export function describeSubtitle(subtitle: MissingSubtitle, i18n: I18n): string {
+export function describeSubtitle(subtitle: MissingSubtitle, i18n: I18n, formatDetails = joinDetails): string {
   const { episode, isForced, isHearingImpaired } = subtitle;
-  return joinDetails([
+  return formatDetails([
     episode && i18n.formatEpisodeNumber(episode.seasonNumber, episode.episodeNumber),
     formatSubtitleLanguage(subtitle, i18n),
     isForced ? i18n.formatMessage('subtitles.forced') : undefined,

@@ -13,6 +13,7 @@ import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { WriteBlockNote } from '@/features/service-state/write-block-note';
 import { useI18n } from '@/i18n/use-i18n';
+import { SkeletonBarChart, SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
@@ -56,13 +57,21 @@ function SubtitlesContent({ service, title, switcher }: CapabilityContentProps):
         items={pages.items}
         getKey={({ id }) => id}
         renderRow={(subtitle) => <SubtitleRow service={service} subtitle={subtitle} />}
-        pane={result.isLoading ? <DetailPaneSkeleton /> : pane}
+        pane={result.isLoading ? <DetailPaneSkeleton layout="chart" /> : pane}
         footer={pages.items.length > 0 && <PageFooter pages={pages} skeleton={<ListSkeleton />} empty={null} />}
         onEndReached={pages.loadNextPage}
         onRefresh={refreshQueries}
       >
         {switcher}
-        <QueryView result={{ ...result, data: list }} skeleton={<ListSkeleton rowCount={6} />}>
+        <QueryView
+          result={{ ...result, data: list }}
+          skeleton={
+            <ListSkeleton rowCount={5}>
+              {!hasDetailPane && <SkeletonBarChart />}
+              <SkeletonHeading />
+            </ListSkeleton>
+          }
+        >
           {(loadedList) => (
             <>
               <ServiceBanner results={[result]} />

@@ -5,10 +5,10 @@ import { useTitleByName } from '@/features/downloads/entries/use-entry-title';
 import { formatItemNumber } from '@/features/titles/format-item-number';
 import { TitleArtwork } from '@/features/titles/title-artwork';
 import { useOpenTitle } from '@/features/titles/use-open-title';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { ListRow, type ListRowProps } from '@/ui/components/lists/list-row';
 import { ArtworkProgress } from '@/ui/components/media/artwork-progress';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 const THUMBNAIL_WIDTH = 84;
 
@@ -20,13 +20,14 @@ interface PlaybackRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing'> {
 
 export function PlaybackRow({ item, progress, ...rowProps }: PlaybackRowProps): ReactNode {
   const i18n = useI18n();
+  const formatDetails = useDetailFormatter();
   const openTitle = useOpenTitle();
   const title = useTitleByName({ name: item.titleName, seasonNumber: item.episode?.seasonNumber });
 
   return (
     <ListRow
       {...rowProps}
-      title={joinDetails([item.titleName, formatItemNumber(item, i18n)])}
+      title={formatDetails([item.titleName, formatItemNumber(item, i18n)])}
       leading={
         <TitleArtwork image={item.thumbnail} shape="backdrop" width={THUMBNAIL_WIDTH}>
           {progress !== undefined && (

@@ -10,12 +10,14 @@ import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListGroup } from '@/ui/components/lists/list-group';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 import { PlaybackRow } from './playback-row';
 
 /** Renders nothing while nobody is watching, and while the sessions cannot be read. */
 export function SessionList({ service }: { service: Service }): ReactNode {
   const { formatMessage } = useI18n();
+  const formatDetails = useDetailFormatter();
   const { data: sessions = [], error } = useServiceQuery(
     trackedSessionsQuery,
     { service, parameters: {} },
@@ -34,9 +36,8 @@ export function SessionList({ service }: { service: Service }): ReactNode {
             key={id}
             item={item}
             progress={getWatchProgress(item)}
-            subtitle={joinDetails([
-              viewerName,
-              deviceName,
+            subtitle={formatDetails([
+              joinDetails([viewerName, deviceName]),
               formatMessage(`home.session.${isPaused ? 'paused' : playMethod}`),
             ])}
           />

@@ -12,6 +12,7 @@ import { QueryView } from '@/features/service-state/query-view';
 import { ServiceBanner } from '@/features/service-state/service-banner';
 import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
+import { SkeletonBarChart, SkeletonHeading } from '@/ui/components/feedback/skeleton-parts';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { SectionHeader } from '@/ui/components/layout/section-header';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
@@ -20,6 +21,7 @@ import { DetailPaneSkeleton } from '@/ui/navigation/detail-pane-skeleton';
 import { ListScreen } from '@/ui/navigation/list-screen';
 import { useHasDetailPane } from '@/ui/navigation/navigation-metrics';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 import { useNowMs } from '@/ui/use-now-ms';
 
 import { PlaybackRow } from './playback-row';
@@ -36,13 +38,15 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
   const { formatMessage, formatAge } = useI18n();
   const { refreshQueries } = useRefresh();
   const nowMs = useNowMs();
+  const formatDetails = useDetailFormatter();
+  const hasDetailPane = useHasDetailPane();
   const pages = useCursorPages(recentPlaysQuery, { service, parameters: {} });
   // Only the first page is polled.
   const result = useServiceQuery(recentPlaysQuery, { service, parameters: {} }, { pollIntervalMs: POLL_INTERVAL_MS });
   // The rows find their titles in the title index.
   useIndexRefresh([]);
   const plays = pages.items;
-  const hasPane = useHasDetailPane() && plays.length > 0;
+  const hasPane = hasDetailPane && plays.length > 0;
   const activity = (
     <>
       <SessionList service={service} />
@@ -60,18 +64,28 @@ function WatchHistoryContent({ service, title, switcher }: CapabilityContentProp
           <PlaybackRow
             item={item}
             progress={item.isPlayed ? undefined : progress}
-            subtitle={joinDetails([viewerName, deviceName, formatAge(endedAtMs, nowMs)])}
+            subtitle={formatDetails([joinDetails([viewerName, deviceName]), formatAge(endedAtMs, nowMs)])}
           />
         )}
-        pane={hasPane ? <DetailPane>{activity}</DetailPane> : result.isLoading && <DetailPaneSkeleton />}
+        pane={hasPane ? <DetailPane>{activity}</DetailPane> : result.isLoading && <DetailPaneSkeleton layout="chart" />}
         footer={
-          pages.items.length > 0 && <PageFooter pages={pages} skeleton={<ListSkeleton leading="tile" />} empty={null} />
+          pages.items.length > 0 && (
+            <PageFooter pages={pages} skeleton={<ListSkeleton leading="backdrop" />} empty={null} />
+          )
         }
         onEndReached={pages.loadNextPage}
         onRefresh={refreshQueries}
       >
         {switcher}
-        <QueryView result={result} skeleton={<ListSkeleton leading="tile" rowCount={6} />}>
+        <QueryView
+          result={result}
+          skeleton={
+            <ListSkeleton leading="backdrop" rowCount={6}>
+              {!hasDetailPane && <SkeletonBarChart />}
+              <SkeletonHeading />
+            </ListSkeleton>
+          }
+        >
           {() => (
             <>
               <ServiceBanner results={[result]} />

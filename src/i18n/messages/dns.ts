@@ -152,9 +152,9 @@ export const dnsMessages = defineMessages({
   },
   'dns.tile.unit': { en: 'blocked', fr: 'bloquées', es: 'bloqueadas', de: 'blockiert' },
   'dns.tile.detail': {
-    en: '{count, number} in {length} {unit, select, days {days} other {h}}',
-    fr: '{count, number} en {length} {unit, select, days {jours} other {h}}',
-    es: '{count, number} en {length} {unit, select, days {días} other {h}}',
-    de: '{count, number} in {length} {unit, select, days {Tagen} other {Std.}}',
+    en: '{count, number} in\u00A0{length}\u00A0{unit, select, days {days} other {h}}',
+    fr: '{count, number} en\u00A0{length}\u00A0{unit, select, days {jours} other {h}}',
+    es: '{count, number} en\u00A0{length}\u00A0{unit, select, days {días} other {h}}',
+    de: '{count, number} in\u00A0{length}\u00A0{unit, select, days {Tagen} other {Std.}}',
   },
 });

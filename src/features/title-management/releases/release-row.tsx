@@ -11,6 +11,7 @@ import { Icon } from '@/ui/components/icon';
 import { Badge } from '@/ui/components/status/badge';
 import { Text } from '@/ui/components/text';
 import type { ColorName } from '@/ui/theme/themes';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 const MIN_RELIABLE_SEEDER_COUNT = 5;
 
@@ -32,6 +33,7 @@ function getSeederColor(seederCount: number): ColorName {
 export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps): ReactNode {
   const { seederCount, publishedAtMs, customFormatScore = 0, languages = [], rejections = [] } = release;
   const { formatMessage, formatBytes, formatAge, locale } = useI18n();
+  const separator = useIsNarrow() ? '\n' : ' · ';
   const details = joinDetails([
     release.indexerName,
     publishedAtMs === undefined ? undefined : formatAge(publishedAtMs, nowMs),
@@ -57,7 +59,7 @@ export function ReleaseRow({ release, heading, nowMs, control }: ReleaseRowProps
               ? formatMessage('releases.usenet')
               : formatMessage('releases.seederCount', { count: seederCount ?? 0 })}
           </Text>
-          {` · ${details}`}
+          {separator + details}
         </Text>
         {languagesAndScore !== '' && (
           <Text variant="footnote" color="textSecondary">

@@ -8,7 +8,7 @@ import { ListGroup } from './list-group';
 
 interface ListSkeletonProps {
   rowCount?: number;
-  leading?: 'poster' | 'tile' | 'none';
+  leading?: 'poster' | 'backdrop' | 'tile' | 'none';
   hasProgressBar?: boolean;
   /** The placeholders of what is above the rows. */
   children?: ReactNode;
@@ -27,6 +27,7 @@ export function ListSkeleton({
         {range(rowCount).map((rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {leading === 'poster' && <SkeletonBlock width={46} height={69} radius="thumbnail" />}
+            {leading === 'backdrop' && <SkeletonBlock width={84} height={47} radius="backdrop" />}
             {leading === 'tile' && <SkeletonBlock width={34} height={34} radius="poster" />}
             <View style={styles.lines}>
               <SkeletonBlock width={rowIndex % 2 === 0 ? '55%' : '75%'} height={14} />
