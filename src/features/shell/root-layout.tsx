@@ -9,11 +9,20 @@ import { useDoctorMonitor } from '@/features/doctor/findings/use-doctor-monitor'
 import { useSyncMonitor } from '@/features/sync/use-sync-monitor';
 import { SetIsToastAtTopContext } from '@/ui/components/feedback/toast-position';
 import { Toaster } from '@/ui/components/feedback/toaster';
+import { useSidebarWidth } from '@/ui/navigation/navigation-metrics';
 import { useNavigationViews } from '@/ui/navigation/navigation-views';
 
 import { createNavigationTheme } from './navigation-theme';
 import { RootNavigator } from './root-navigator';
 import { ScreenBreadcrumbs } from './screen-breadcrumbs';
+import { useHasSidebar } from './use-has-sidebar';
+
+function RootToaster({ isAtTop }: { isAtTop: boolean }): ReactNode {
+  const sidebarWidth = useSidebarWidth();
+  const hasSidebar = useHasSidebar();
+  // A toast at the top lines up with the sheet below it, which is centred in the window.
+  return <Toaster isAtTop={isAtTop} leftInset={hasSidebar && !isAtTop ? sidebarWidth : 0} />;
+}
 
 export function RootLayout(): ReactNode {
   const { theme } = useUnistyles();
@@ -32,7 +41,7 @@ export function RootLayout(): ReactNode {
           </SetIsToastAtTopContext>
         </AlertMonitor>
         <AppLock>
-          <Toaster isAtTop={isToastAtTop} />
+          <RootToaster isAtTop={isToastAtTop} />
         </AppLock>
         <ScreenBreadcrumbs />
       </WindowFrame>

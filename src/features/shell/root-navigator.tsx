@@ -17,7 +17,7 @@ export function RootNavigator(): ReactNode {
   const options = useScreenOptions();
 
   return (
-    <StackNavigator layout={({ children }) => <SidebarLayout isEnabled={hasProfile}>{children}</SidebarLayout>}>
+    <StackNavigator layout={({ children }) => <SidebarLayout>{children}</SidebarLayout>}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       <Stack.Protected guard={hasProfile}>
         <Stack.Screen name="downloads/add" options={options.sheet} />

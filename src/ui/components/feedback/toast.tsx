@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useSidebarWidth } from '../../navigation/navigation-metrics';
 import { TextButton } from '../controls/text-button';
 import { ListRow } from '../lists/list-row';
 import { IconTile } from '../status/icon-tile';
@@ -26,10 +25,8 @@ export interface ToastProps {
 }
 
 export function Toast({ kind, title, message, action }: ToastProps): ReactNode {
-  const sidebarWidth = useSidebarWidth();
-
   return (
-    <View style={[styles.container, { marginLeft: sidebarWidth }]}>
+    <View style={styles.container}>
       <View style={styles.toast}>
         <ListRow
           leading={<IconTile {...TILE_PROPS[kind]} />}

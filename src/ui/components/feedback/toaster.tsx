@@ -17,8 +17,14 @@ function useBottomOffset(): number {
     : Math.max(tabBarOffset, keyboardHeight) + TAB_BAR_HEIGHT + spacing.md;
 }
 
+interface ToasterProps {
+  isAtTop?: boolean;
+  /** Toasts are centred between this distance from the window's left edge and its right edge. */
+  leftInset?: number;
+}
+
 /** Shows the latest toast of `showToast`. Mount it once, after the navigator. */
-export function Toaster({ isAtTop = false }: { isAtTop?: boolean }): ReactNode {
+export function Toaster({ isAtTop = false, leftInset = 0 }: ToasterProps): ReactNode {
   const topOffset = Math.max(useSafeAreaInsets().top, spacing.md);
   const bottomOffset = useBottomOffset();
 
@@ -26,6 +32,7 @@ export function Toaster({ isAtTop = false }: { isAtTop?: boolean }): ReactNode {
     <SonnerToaster
       position={isAtTop ? 'top-center' : 'bottom-center'}
       offset={isAtTop ? topOffset : bottomOffset}
+      positionerStyle={{ left: leftInset, right: 0, width: 'auto' }}
       visibleToasts={1}
     />
   );
