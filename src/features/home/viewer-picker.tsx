@@ -44,7 +44,7 @@ export function ViewerPicker({ choices, variant, isCompact = false }: ViewerPick
 
   const items = switchableChoices.flatMap(({ service, viewers, selectedViewer }) =>
     viewers.map((viewer) => ({
-      label: choices.length > 1 ? joinDetails([viewer.name, service.name]) : viewer.name,
+      label: switchableChoices.length > 1 ? joinDetails([viewer.name, service.name]) : viewer.name,
       isSelected: viewer === selectedViewer,
       onSelect: () => {
         playSelectionHaptic();

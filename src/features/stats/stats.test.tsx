@@ -20,7 +20,7 @@ async function openStats(types: FakeServiceType[]) {
 test('describes the taste of the chosen viewer', async () => {
   await openSampleStats();
 
-  await selectMenuItem('Watching as Alex', 'Sam · Jellyfin');
+  await selectMenuItem('Watching as Alex', 'Sam');
 
   expect(await screen.findByText('Sam’s taste')).toBeOnTheScreen();
   expect(screen.getByText(/comedy.* from the 20\d0s$/i)).toBeOnTheScreen();
@@ -29,7 +29,7 @@ test('describes the taste of the chosen viewer', async () => {
 test('a viewer without history still sees the library’s charts', async () => {
   await openSampleStats();
 
-  await selectMenuItem('Watching as Alex', 'Robin · Jellyfin');
+  await selectMenuItem('Watching as Alex', 'Robin');
 
   expect(await screen.findByText('Nothing watched yet')).toBeOnTheScreen();
   expect(await screen.findByRole('img', { name: LIBRARY_BAR })).toBeOnTheScreen();
@@ -37,7 +37,7 @@ test('a viewer without history still sees the library’s charts', async () => {
 
 test('leads a viewer without history to the Library', async () => {
   const app = await openSampleStats();
-  await selectMenuItem('Watching as Alex', 'Robin · Jellyfin');
+  await selectMenuItem('Watching as Alex', 'Robin');
 
   await pressButton('Find something to watch');
 
