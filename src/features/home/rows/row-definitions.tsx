@@ -54,6 +54,7 @@ const LIBRARY_LIMITS = { shelf: 20, grid: 100 };
 const REQUEST_LIMITS = { shelf: 10, grid: 100 };
 const SESSION_POLL_INTERVAL_MS = 10_000;
 const RECENTLY_ADDED_POLL_INTERVAL_MS = 30_000;
+const REQUEST_POLL_INTERVAL_MS = 30_000;
 
 function defineRow<Item>(definition: RowDefinition<Item>): RowDefinition<Item> {
   return definition;
@@ -117,7 +118,7 @@ export const HOME_ROWS = {
     href: '/requests',
     query: requestsQuery,
     limits: REQUEST_LIMITS,
-    pollIntervalMs: RECENTLY_ADDED_POLL_INTERVAL_MS,
+    pollIntervalMs: REQUEST_POLL_INTERVAL_MS,
     mergeLists: mergeLatestRequests,
     getKey: ({ serviceId, id }) => `${serviceId}/${id}`,
     renderCard: (request) => <RequestCard request={request} />,
