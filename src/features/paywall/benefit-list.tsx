@@ -9,14 +9,17 @@ import { Text } from '@/ui/components/text';
 
 import { PAID_FEATURES } from './paid-features';
 
-/** In a shorter window the details would push the plans out of view. */
 const MIN_DETAILED_WINDOW_HEIGHT = 760;
 
-export function BenefitList(): ReactNode {
+/** Shrinks so that the plans stay in view: a short window or a banner hides the details, and both hide the list. */
+export function BenefitList({ hasBanner }: { hasBanner: boolean }): ReactNode {
   const { formatMessage } = useI18n();
-  const isCompact = useWindowDimensions().height < MIN_DETAILED_WINDOW_HEIGHT;
+  const isShortWindow = useWindowDimensions().height < MIN_DETAILED_WINDOW_HEIGHT;
 
-  if (isCompact) {
+  if (isShortWindow && hasBanner) {
+    return null;
+  }
+  if (isShortWindow || hasBanner) {
     return (
       <View style={styles.compactList}>
         {PAID_FEATURES.map(({ id, icon }) => (

@@ -20,11 +20,13 @@ interface PaywallLayoutProps {
   headline: string;
   /** Shown below the scroll view. */
   footer?: ReactNode;
+  /** Whether a checkout failure's banner takes part of the height. */
+  hasBanner?: boolean;
   children: ReactNode;
 }
 
 /** Artwork, `headline` and the benefits above `children`. The artwork takes the height that is left over. */
-export function PaywallLayout({ headline, footer, children }: PaywallLayoutProps): ReactNode {
+export function PaywallLayout({ headline, footer, hasBanner = false, children }: PaywallLayoutProps): ReactNode {
   const productName = useI18n().formatMessage('paywall.productName');
   const widthStyle = useContentWidthStyle('readable');
   const { isPastThreshold, onScroll } = useScrollThreshold(OPAQUE_HEADER_OFFSET);
@@ -45,7 +47,7 @@ export function PaywallLayout({ headline, footer, children }: PaywallLayoutProps
             <Text role="heading" variant="title">
               {headline}
             </Text>
-            <BenefitList />
+            <BenefitList hasBanner={hasBanner} />
           </View>
           {children}
         </View>

@@ -33,6 +33,7 @@ export function PaywallScreen(): ReactNode {
     <PaywallLayout
       headline={formatMessage(feature ? `paywall.${feature.id}.headline` : 'paywall.headline')}
       footer={plans.selectedOffering && <PurchaseFooter offering={plans.selectedOffering} checkout={checkout} />}
+      hasBanner={checkout.failure !== undefined}
     >
       <PurchaseOptions plans={plans} checkout={checkout} />
     </PaywallLayout>
