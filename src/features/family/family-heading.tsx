@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { SHOWCASE_POSTERS } from '@/connections/showcase-posters';
@@ -7,9 +8,12 @@ import { PosterWall } from '@/ui/components/media/poster-wall';
 import { Text } from '@/ui/components/text';
 
 const SIZES = {
-  regular: { wallHeight: 140, posterWidth: 72, maxTextWidth: 340, titleVariant: 'title' },
-  large: { wallHeight: 300, posterWidth: 112, maxTextWidth: 720, titleVariant: 'largeTitle' },
+  regular: { maxWallHeight: 140, posterWidth: 72, maxTextWidth: 340, titleVariant: 'title' },
+  large: { maxWallHeight: 540, posterWidth: 112, maxTextWidth: 720, titleVariant: 'largeTitle' },
 } as const;
+const MIN_WALL_HEIGHT = 120;
+/** The part of the window's height that the poster wall leaves to the rest of the screen. */
+const RESERVED_HEIGHT = 534;
 const ILLUSTRATION_OVERLAP = 52;
 
 interface FamilyHeadingProps {
@@ -28,7 +32,8 @@ export function FamilyHeading({
   title,
   message,
 }: FamilyHeadingProps): ReactNode {
-  const { wallHeight, posterWidth, maxTextWidth, titleVariant } = SIZES[size];
+  const { maxWallHeight, posterWidth, maxTextWidth, titleVariant } = SIZES[size];
+  const wallHeight = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_WALL_HEIGHT, maxWallHeight);
 
   return (
     <View style={styles.heading}>

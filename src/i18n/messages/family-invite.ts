@@ -15,10 +15,10 @@ export const familyInviteMessages = defineMessages({
     de: 'Ein neues Konto ohne Adminrechte',
   },
   'family.member.existingAccount': {
-    en: 'Signs in with an account you’ve shared it with',
-    fr: 'Se connecte avec un compte déjà autorisé',
-    es: 'Inicia sesión con una cuenta ya autorizada',
-    de: 'Meldet sich mit einem freigegebenen Konto an',
+    en: 'An account that already has access',
+    fr: 'Un compte déjà autorisé',
+    es: 'Una cuenta ya autorizada',
+    de: 'Ein Konto, das schon Zugang hat',
   },
   'family.member.proxyNote': {
     en: 'Your own proxy sign-in is never shared. If this member needs one, enter theirs.',

@@ -56,7 +56,7 @@ export const familyMessages = defineMessages({
     en: 'Your keys stay with you',
     fr: 'Vos clés restent chez vous',
     es: 'Tus claves se quedan contigo',
-    de: 'Deine Schlüssel bleiben bei dir',
+    de: 'Schlüssel bleiben bei dir',
   },
   'family.benefit.keys.detail': {
     en: 'An invite holds only their own sign-in',
@@ -187,7 +187,7 @@ export const familyMessages = defineMessages({
     en: '4 to 6 digits. It ends family mode on a member’s device. Don’t reuse another PIN.',
     fr: '4 à 6 chiffres. Il met fin au mode famille chez un membre. Ne réutilisez pas un autre code.',
     es: 'De 4 a 6 dígitos. Sirve para salir del modo familiar. No reutilices otro PIN.',
-    de: '4 bis 6 Ziffern. Sie beendet den Familienmodus. Nutze sie nirgends sonst.',
+    de: '4 bis 6 Ziffern. Sie beendet den Familienmodus. Nutze sie nur hier.',
   },
   'family.pin.changed': { en: 'PIN changed', fr: 'Code PIN modifié', es: 'PIN cambiado', de: 'PIN geändert' },
   'family.pin.changed.message': {

@@ -15,11 +15,11 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { createFormResolver } from '@/ui/components/fields/create-form-resolver';
 import { Columns } from '@/ui/components/layout/columns';
-import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { Footnote } from '@/ui/components/lists/footnote';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { useUnsavedChangesGuard } from '@/ui/navigation/use-unsaved-changes-guard';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import type { Family } from '../setup/family';
 import { addMember, reconcileAccounts } from '../setup/family-actions';
@@ -36,7 +36,7 @@ const EMPTY_VALUES: MemberFormValues = { name: '', proxy: { username: '', passwo
 function MemberForm({ family }: { family: Family }): ReactNode {
   const router = useRouter();
   const { formatMessage } = useI18n();
-  const hasColumns = useHasColumns();
+  const isWide = useIsWide();
   const existingNames = family.members.map(({ name }) => name);
   const form = useForm({
     defaultValues: EMPTY_VALUES,
@@ -84,7 +84,7 @@ function MemberForm({ family }: { family: Family }): ReactNode {
               )}
             </>
           }
-          secondary={hasColumns && <MemberPreview />}
+          secondary={isWide && <MemberPreview />}
         />
       </FormScreen>
     </FormProvider>

@@ -8,9 +8,9 @@ import { useServices } from '@/connections/use-services';
 import { NoServiceMessage } from '@/features/service-state/no-service-message';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
-import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { FormScreen } from '@/ui/navigation/form-screen';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { FamilyHeading } from '../family-heading';
 import { isShareable } from '../sharing';
@@ -23,7 +23,7 @@ export function FamilyIntroduction(): ReactNode {
   const { formatMessage } = useI18n();
   const isUnlocked = useRuntimeState(canUsePaidFeatures);
   const hasShareableService = useServices().some(isShareable);
-  const hasColumns = useHasColumns();
+  const isWide = useIsWide();
 
   if (isUnlocked && !hasShareableService) {
     return (
@@ -49,7 +49,7 @@ export function FamilyIntroduction(): ReactNode {
     <FormScreen width="full" footer={startButton}>
       <FamilyHeading
         hasPosters
-        size={hasColumns ? 'large' : 'regular'}
+        size={isWide ? 'large' : 'regular'}
         illustration={<FamilyAvatar />}
         title={formatMessage('family.introduction.title')}
         message={formatMessage('family.introduction.message')}

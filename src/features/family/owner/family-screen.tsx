@@ -9,9 +9,9 @@ import { useServices } from '@/connections/use-services';
 import { useI18n } from '@/i18n/use-i18n';
 import { Banner } from '@/ui/components/feedback/banner';
 import { Columns } from '@/ui/components/layout/columns';
-import { useHasColumns } from '@/ui/components/layout/use-has-columns';
 import { ScreenHeader } from '@/ui/navigation/screen-header';
 import { ScrollScreen } from '@/ui/navigation/scroll-screen';
+import { useIsWide } from '@/ui/theme/use-is-wide';
 
 import { FamilyHeading } from '../family-heading';
 import { listOutdatedServices } from '../setup/account-plan';
@@ -65,7 +65,7 @@ function FamilyBanner({ family }: { family: Family }): ReactNode {
 
 export function FamilyScreen(): ReactNode {
   const { formatMessage } = useI18n();
-  const hasColumns = useHasColumns();
+  const isWide = useIsWide();
 
   return (
     <>
@@ -73,7 +73,7 @@ export function FamilyScreen(): ReactNode {
       <FamilyLoader>
         {(family) => (
           <ScrollScreen width="full">
-            {hasColumns && (
+            {isWide && (
               <FamilyHeading
                 hasPosters
                 illustration={<FamilyAvatar />}
