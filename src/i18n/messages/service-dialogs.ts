@@ -40,9 +40,9 @@ export const serviceDialogMessages = defineMessages({
     de: 'Zum erneuten Koppeln braucht dieses Gerät einen neuen Code. Deine Container laufen weiter.',
   },
   'serviceDialog.remove.message': {
-    en: 'Its addresses and sign-in are deleted from this device. Nothing changes on the server.',
-    fr: 'Ses adresses et ses identifiants seront supprimés de cet appareil. Rien ne change sur le serveur.',
-    es: 'Sus direcciones y credenciales se borrarán de este dispositivo. No cambia nada en el servidor.',
-    de: 'Adressen und Zugangsdaten werden von diesem Gerät gelöscht. Auf dem Server ändert sich nichts.',
+    en: 'Its addresses and sign-in are deleted from this device and any that sync with it. Nothing changes on the server.',
+    fr: 'Ses adresses et ses identifiants seront supprimés de cet appareil et des appareils synchronisés. Rien ne change sur le serveur.',
+    es: 'Sus direcciones y credenciales se borrarán de este dispositivo y de los sincronizados. No cambia nada en el servidor.',
+    de: 'Adressen und Zugangsdaten werden von diesem und allen synchronisierten Geräten gelöscht. Auf dem Server ändert sich nichts.',
   },
 });
