@@ -40,7 +40,7 @@ describe('scanner', () => {
     await act(async () => camera.scanCode(await companion.createPairingCode()));
     await pressButton('Approve and pair');
 
-    expect(await screen.findByText('5 services found')).toBeVisible();
+    expect(await screen.findByText('5 new services')).toBeVisible();
   });
 
   test('offers only the paste field when the camera permission is refused', async () => {
@@ -90,7 +90,7 @@ describe('scanner', () => {
 
     await pressButton(/^Leave/);
 
-    expect(await screen.findByText('5 services found')).toBeVisible();
+    expect(await screen.findByText('5 new services')).toBeVisible();
   });
 
   test('opens when the companion is chosen in the picker', async () => {

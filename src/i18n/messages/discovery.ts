@@ -9,10 +9,10 @@ export const discoveryMessages = defineMessages({
     de: 'Importiere, was auf diesem Server läuft',
   },
   'discovery.found.title': {
-    en: '{count, plural, one {# service found} other {# services found}}',
-    fr: '{count, plural, one {# service trouvé} other {# services trouvés}}',
-    es: '{count, plural, one {# servicio encontrado} other {# servicios encontrados}}',
-    de: '{count, plural, one {# Dienst gefunden} other {# Dienste gefunden}}',
+    en: '{count, plural, one {# new service} other {# new services}}',
+    fr: '{count, plural, one {# nouveau service} other {# nouveaux services}}',
+    es: '{count, plural, one {# servicio nuevo} other {# servicios nuevos}}',
+    de: '{count, plural, one {# neuer Dienst} other {# neue Dienste}}',
   },
   'discovery.found.message': {
     en: 'Choose what to add. Each one is tested first.',
@@ -105,7 +105,7 @@ export const discoveryMessages = defineMessages({
     de: 'Nur vom Server aus erreichbar. Gib die Adresse ein.',
   },
   'discovery.freeTier.title': {
-    en: 'The free plan includes one service',
+    en: 'One service is free',
     fr: 'La formule gratuite comprend un service',
     es: 'El plan gratuito incluye un servicio',
     de: 'Ein Dienst ist kostenlos',

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { describeServiceError } from '@/features/service-state/describe-service-error';
 import { ServiceLogo } from '@/features/services/service-logo';
 import type { FormatMessage, MessageId } from '@/i18n/catalog';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Spinner } from '@/ui/components/feedback/spinner';
 import { CheckboxRow } from '@/ui/components/lists/checkbox-row';
 import { ListRow } from '@/ui/components/lists/list-row';
 import { Badge, type BadgeProps } from '@/ui/components/status/badge';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 import type { ImportRow, ImportStatus } from './import-rows';
 
@@ -28,22 +28,19 @@ const BADGES: Partial<Record<ImportStatus, Omit<BadgeProps, 'label'> & { labelId
 /** The statuses that the user resolves in the Add Service form. */
 const FORM_STATUSES: ImportStatus[] = ['needsSignIn', 'keyRefused', 'failed', 'noAddress', 'limitReached'];
 
-function describeRow({ candidate, status, error }: ImportRow, formatMessage: FormatMessage): string {
+function listDetails({ candidate, status, error }: ImportRow, formatMessage: FormatMessage): (string | undefined)[] {
   const { name, url, addressProblem, apiKey } = candidate;
   if (error) {
-    return describeServiceError(error, name, formatMessage).title;
+    return [describeServiceError(error, name, formatMessage).title];
   }
   if (status === 'keyRefused' || status === 'testing') {
-    return formatMessage(`discovery.detail.${status}`);
+    return [formatMessage(`discovery.detail.${status}`)];
   }
   if (addressProblem) {
-    return formatMessage(`discovery.detail.${addressProblem}`);
+    return [formatMessage(`discovery.detail.${addressProblem}`)];
   }
   const hasKeyNote = status === 'selectable' && apiKey !== undefined;
-  return joinDetails([
-    url?.replace(SCHEME_PATTERN, ''),
-    hasKeyNote ? formatMessage('discovery.detail.keyFound') : undefined,
-  ]);
+  return [url?.replace(SCHEME_PATTERN, ''), hasKeyNote ? formatMessage('discovery.detail.keyFound') : undefined];
 }
 
 interface CandidateRowProps {
@@ -55,12 +52,13 @@ interface CandidateRowProps {
 
 export function CandidateRow({ row, isSelected, onToggle, onOpenForm }: CandidateRowProps): ReactNode {
   const { formatMessage } = useI18n();
+  const formatDetails = useDetailFormatter();
   const { candidate, status } = row;
   const badge = BADGES[status];
   const content = {
     leading: <ServiceLogo type={candidate.type} />,
     title: candidate.name,
-    subtitle: describeRow(row, formatMessage),
+    subtitle: formatDetails(listDetails(row, formatMessage)),
   };
 
   if (status === 'selectable') {
