@@ -23,7 +23,7 @@ export const syncMessages = defineMessages({
     de: 'Einmal einrichten, überall nutzen',
   },
   'sync.introduction.message': {
-    en: 'Keep your devices in step through your own server. Everything is encrypted before it leaves this one.',
+    en: 'Keep your devices in step through your own server. Everything is encrypted before it leaves this device.',
     fr: 'Synchronisez vos appareils via votre propre serveur. Tout est chiffré avant de quitter celui-ci.',
     es: 'Mantén tus dispositivos al día con tu propio servidor. Todo se cifra antes de salir de este.',
     de: 'Gleiche deine Geräte über deinen eigenen Server ab. Alles wird verschlüsselt, bevor es dieses Gerät verlässt.',

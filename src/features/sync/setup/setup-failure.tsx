@@ -1,6 +1,7 @@
 import { ServiceError } from '@media-control/services/http/service-error';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useRuntimeState } from '@/connections/runtime-context';
@@ -10,6 +11,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/components/controls/button';
 import { useConfirm } from '@/ui/components/feedback/use-confirm';
 import { Card } from '@/ui/components/layout/card';
+import { IconTile } from '@/ui/components/status/icon-tile';
 
 import { describeSyncError } from '../describe-sync-error';
 import type { SyncBackend } from '../engine/sync-configuration';
@@ -33,7 +35,7 @@ export function SetupFailure({ error, backend, serverName, onRetry }: SetupFailu
   const { setValue } = useFormContext<SetupValues>();
   const hasServices = useRuntimeState(({ ownServiceIds }) => ownServiceIds.length > 0);
 
-  const { title, message } = describeSyncError(error, formatMessage, serverName);
+  const { icon, title, message } = describeSyncError(error, formatMessage, serverName);
   const presentedFingerprint = error instanceof ServiceError ? error.details.presentedFingerprint : undefined;
   // A device without services has no data to replace the blob with.
   const canReplaceBlob = hasServices && error instanceof SyncError && UNREADABLE_BLOB_KINDS.includes(error.kind);
@@ -57,7 +59,12 @@ export function SetupFailure({ error, backend, serverName, onRetry }: SetupFailu
 
   return (
     <Card style={styles.card}>
-      <FailureText title={title} message={message} />
+      <View style={styles.summary}>
+        <IconTile icon={icon} tone="danger" />
+        <View style={styles.text}>
+          <FailureText title={title} message={message} />
+        </View>
+      </View>
       {backend.type === 'webdav' && presentedFingerprint !== undefined && (
         <CertificateApproval
           pinnedFingerprint={backend.address.fingerprint}
@@ -79,4 +86,6 @@ export function SetupFailure({ error, backend, serverName, onRetry }: SetupFailu
 
 const styles = StyleSheet.create((theme) => ({
   card: { gap: theme.spacing.md },
+  summary: { flexDirection: 'row', gap: theme.spacing.md },
+  text: { flex: 1 },
 }));
