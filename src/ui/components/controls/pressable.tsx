@@ -40,6 +40,8 @@ export function Pressable({
 }: PressableProps): ReactNode {
   const [isHovered, setIsHovered] = useState(false);
   const [isFocusRingVisible, setIsFocusRingVisible] = useState(false);
+  // The highlight would cover the tint of a selected row.
+  const hoveredStyle = feedback === 'opacity' || isSelected ? styles.hoveredOpacity : styles.highlighted;
 
   return (
     <NativePressable
@@ -59,7 +61,7 @@ export function Pressable({
         !isDisabled && styles.enabled,
         isFocusRingVisible && styles.focusRing(feedback === 'opacity' ? 2 : -2),
         style,
-        isHovered && !isDisabled && (feedback === 'opacity' ? styles.hoveredOpacity : styles.highlighted),
+        isHovered && !isDisabled && hoveredStyle,
         pressed && (feedback === 'opacity' ? styles.pressedOpacity : styles.highlighted),
         isDisabled && styles.disabled,
       ]}
