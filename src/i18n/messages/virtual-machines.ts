@@ -156,7 +156,7 @@ export const virtualMachineMessages = defineMessages({
     de: 'Keine virtuellen Maschinen',
   },
   'machines.empty.message': {
-    en: 'Those that you create in {service} appear here.',
+    en: 'Machines appear here as soon as you create them in {service}.',
     fr: 'Celles que vous créez dans {service} apparaissent ici.',
     es: 'Las que crees en {service} aparecerán aquí.',
     de: 'Was du in {service} anlegst, erscheint hier.',

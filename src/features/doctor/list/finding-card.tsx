@@ -33,17 +33,17 @@ export function FindingCard({ finding }: { finding: Finding }): ReactNode {
       <View style={styles.header}>
         <FindingArtwork diagnosis={diagnosis} />
         <View accessible style={styles.subject}>
-          <View style={styles.names}>
-            <Text variant="headline" numberOfLines={2}>
+          <View style={styles.nameLine}>
+            <Text variant="headline" numberOfLines={2} style={styles.name}>
               {subjectName}
             </Text>
-            {Boolean(subjectDetails) && (
-              <Text variant="caption" color="textSecondary">
-                {subjectDetails}
-              </Text>
-            )}
+            {diagnosis.downloadIds.length > 0 && <DoctorBadge cause={diagnosis.cause} />}
           </View>
-          {diagnosis.downloadIds.length > 0 && <DoctorBadge cause={diagnosis.cause} />}
+          {Boolean(subjectDetails) && (
+            <Text variant="caption" color="textSecondary">
+              {subjectDetails}
+            </Text>
+          )}
         </View>
       </View>
       <View accessible style={styles.cause}>
@@ -73,8 +73,9 @@ export function FindingCard({ finding }: { finding: Finding }): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   card: { gap: theme.spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
-  subject: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: theme.spacing.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  subject: { flex: 1, gap: theme.spacing.xxs },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   cause: { gap: theme.spacing.xs },
   fix: { flexDirection: 'row', gap: theme.spacing.sm },
   fixText: { flex: 1 },

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Finding } from '@/database/schema/findings';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { Card } from '@/ui/components/layout/card';
 import { Section } from '@/ui/components/layout/section';
@@ -14,6 +13,7 @@ import { Footnote } from '@/ui/components/lists/footnote';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { Text } from '@/ui/components/text';
 import { Sheet } from '@/ui/navigation/sheet';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 import { useNowMs } from '@/ui/use-now-ms';
 
 import { listEvidenceStats } from '../descriptions/describe-evidence';
@@ -42,6 +42,7 @@ export function ReviewSheet(): ReactNode {
 function FindingReview({ finding }: { finding: Finding }): ReactNode {
   const { id, diagnosis, isReviewed, failure } = finding;
   const i18n = useI18n();
+  const formatDetails = useDetailFormatter();
   const changeFinding = useChangeFinding(id);
   const text = useDiagnosisText(diagnosis);
   const stats = listEvidenceStats(diagnosis, useNowMs(), i18n);
@@ -56,7 +57,7 @@ function FindingReview({ finding }: { finding: Finding }): ReactNode {
   return (
     <Sheet
       title={i18n.formatMessage(hasFix ? 'doctor.review.fixTitle' : 'doctor.review.adviceTitle')}
-      subtitle={joinDetails([text.subjectName, text.status])}
+      subtitle={formatDetails([text.subjectName, text.status])}
       leading={<FindingArtwork diagnosis={diagnosis} />}
       footer={<ReviewButtons finding={finding} />}
     >
