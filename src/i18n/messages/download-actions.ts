@@ -15,10 +15,10 @@ export const downloadActionMessages = defineMessages({
     de: 'Weitere Peers suchen',
   },
   'downloads.action.reannounce.started': {
-    en: '{service} is asking the trackers for peers',
-    fr: '{service} demande des pairs aux trackers',
-    es: '{service} está pidiendo pares a los trackers',
-    de: '{service} fragt die Tracker nach Peers',
+    en: '{service} is looking for peers',
+    fr: '{service} cherche des pairs',
+    es: '{service} está buscando pares',
+    de: '{service} sucht Peers',
   },
   'downloads.action.recheck': {
     en: 'Check the files',

@@ -12,6 +12,8 @@ import { useIsWide } from '../theme/use-is-wide';
 
 // The height of a form sheet on the smallest iPad.
 const MAX_WIDE_SHEET_HEIGHT = 620;
+// The height of a one-line toast and a gap below it.
+const TOAST_CLEARANCE = 64;
 
 interface SheetProps extends Omit<SheetHeaderProps, 'onClose'> {
   /** Stays visible while the body scrolls. */
@@ -25,8 +27,9 @@ function useSheetLayout(): { maxHeight: number; paddingBottom: number } {
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   // iOS adds the safe area below a sheet's content. Android draws the content under the navigation bar.
   const systemPadding = Platform.OS === 'ios' && !isWide ? insets.bottom : 0;
+  const topMargin = isWide || keyboardHeight > 0 ? spacing.xl : TOAST_CLEARANCE;
   const availableHeight =
-    useWindowDimensions().height - insets.top - spacing.xl - Math.max(keyboardHeight, systemPadding);
+    useWindowDimensions().height - insets.top - topMargin - Math.max(keyboardHeight, systemPadding);
 
   return {
     maxHeight: isWide ? Math.min(availableHeight, MAX_WIDE_SHEET_HEIGHT) : availableHeight,
@@ -70,7 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     opacity: theme.opacities.disabled,
   },
   header: {
-    paddingTop: { compact: 28, wide: theme.spacing.lg },
+    paddingTop: { compact: theme.spacing.xl, wide: theme.spacing.lg },
     paddingBottom: theme.spacing.md,
     paddingHorizontal: theme.spacing.lg,
   },
