@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import type { ServiceResult } from '@/connections/queries/use-service-query';
 import { ServiceErrorMessage } from '@/features/service-state/service-error-message';
 import { TitleArtwork } from '@/features/titles/title-artwork';
-import { joinDetails } from '@/i18n/join-details';
 import { useI18n } from '@/i18n/use-i18n';
 import { StateMessage } from '@/ui/components/feedback/state-message';
 import { ListSkeleton } from '@/ui/components/lists/list-skeleton';
 import { Sheet } from '@/ui/navigation/sheet';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 const POSTER_WIDTH = 44;
 
@@ -21,10 +21,12 @@ interface TitleSheetProps {
 }
 
 export function TitleSheet({ heading, title, footer, children }: TitleSheetProps): ReactNode {
+  const formatDetails = useDetailFormatter();
+
   return (
     <Sheet
       title={heading}
-      subtitle={title && joinDetails([title.name, title.year])}
+      subtitle={title && formatDetails([title.name, title.year])}
       leading={<TitleArtwork shape="poster" image={title?.poster} width={POSTER_WIDTH} />}
       footer={footer}
     >

@@ -11,6 +11,7 @@ import { Pressable } from '@/ui/components/controls/pressable';
 import { Icon } from '@/ui/components/icon';
 import { Text } from '@/ui/components/text';
 import type { MenuItem } from '@/ui/native-views/native-views';
+import { useDetailFormatter } from '@/ui/use-detail-formatter';
 
 import type { TargetResolution } from '../match-rules';
 import { findSelectedProfile } from '../target-choice';
@@ -58,6 +59,7 @@ interface RuleTargetProps extends Pick<RuleRowProps, 'rule' | 'managerName'> {
 
 function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNode {
   const { formatMessage } = useI18n();
+  const formatDetails = useDetailFormatter();
   const isFound = resolution.kind === 'found';
   const color = isFound ? 'accent' : 'warning';
 
@@ -70,7 +72,10 @@ function RuleTarget({ rule, resolution, managerName }: RuleTargetProps): ReactNo
       )}
       <Text variant="captionStrong" color={color} style={styles.targetName}>
         {isFound
-          ? joinDetails([managerName, resolution.target.name, findSelectedProfile(resolution.target, rule)?.name])
+          ? formatDetails([
+              managerName,
+              joinDetails([resolution.target.name, findSelectedProfile(resolution.target, rule)?.name]),
+            ])
           : formatMessage(`routing.${resolution.kind}`)}
       </Text>
     </View>
