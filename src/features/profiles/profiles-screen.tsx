@@ -14,6 +14,7 @@ import { SplitView } from '@/ui/navigation/split-view';
 
 import { ProfileCard } from './profile-card';
 import { ProfilePane } from './profile-pane';
+import { SampleProfileCard } from './sample-profile-card';
 import { useOwnProfiles } from './use-profiles';
 
 export function ProfilesScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function ProfilesScreen(): ReactNode {
       <ScreenHeader title={formatMessage('profiles.title')} />
       <SplitView pane={hasDetailPane && activeProfile && <ProfilePane activeProfile={activeProfile} />}>
         <ScrollScreen width="full">
+          {activeProfile?.isSample && <SampleProfileCard />}
           {profiles?.map((profile) => (
             <ProfileCard key={profile.id} profile={profile} />
           ))}
