@@ -41,7 +41,7 @@ export function Pressable({
   const [isHovered, setIsHovered] = useState(false);
   const [isFocusRingVisible, setIsFocusRingVisible] = useState(false);
   // The highlight would cover the tint of a selected row.
-  const hoveredStyle = feedback === 'opacity' || isSelected ? styles.hoveredOpacity : styles.highlighted;
+  const hoveredStyle = feedback === 'opacity' ? styles.hoveredOpacity : !isSelected && styles.highlighted;
 
   return (
     <NativePressable
