@@ -32,7 +32,7 @@ const castEpisode = [...pauseEpisode, pressControl('player.cast'), waitForFade];
 
 defineScenes('player', {
   paused: { steps: pauseEpisode },
-  intro: { steps: [...pauseEpisode, rotateDevice, seekToFraction(0.08), waitForFade] },
+  intro: { steps: [...pauseEpisode, seekToFraction(0.08), rotateDevice, waitForFade] },
   countdown: { steps: [...pauseEpisode, seekToFraction(0.88), waitForFade] },
   countdownRotated: { steps: [...pauseEpisode, seekToFraction(0.88), rotateDevice, waitForFade] },
   subtitles: { seed: ['jellyfin'], steps: [...pauseEpisode, pressControl('player.picker.subtitles'), waitForFade] },
