@@ -185,6 +185,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['packages/tree-shaken/**/*.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'src/ui/theme/**', 'src/features/services/service-brands.ts'],

@@ -13,6 +13,6 @@ test('reduces a large title on a narrow window', () => {
 test.each([
   { fontScale: 1.15, expectedFontSize: 16 },
   { fontScale: 2, expectedFontSize: 9 },
-])('limits a standard title to 115% at font scale $fontScale', ({ fontScale, expectedFontSize }) => {
+])('limits the size of a standard title at font scale $fontScale', ({ fontScale, expectedFontSize }) => {
   expect(getAndroidTitleFont({ hasLargeTitle: false, isNarrow: false, fontScale }).fontSize).toBe(expectedFontSize);
 });

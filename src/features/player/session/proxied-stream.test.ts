@@ -56,9 +56,13 @@ test('does not allow AirPlay', async () => {
   expect(videoPlayer.getMedia()?.isAirPlayAllowed).toBe(false);
 });
 
+async function getPortByScheme({ isTls }: { isTls: boolean }) {
+  return isTls ? OTHER_PORT : STREAM_PROXY_PORT;
+}
+
 test("moves to the remote address's stream proxy with the route", async () => {
   const { platform, setReachable, startStreamProxy, getStreamUrl } = await startProxiedPlayback();
-  startStreamProxy.mockImplementation(async ({ isTls }) => (isTls ? OTHER_PORT : STREAM_PROXY_PORT));
+  startStreamProxy.mockImplementation(getPortByScheme);
 
   setReachable(LOCAL_ORIGIN, false);
   platform.setNetwork({ type: 'cellular' });
