@@ -46,7 +46,7 @@ test('follows a requested film from search to Recently Added', async ({ app, pag
     await pressButton(page, 'Back');
     await openTab(page, 'Downloads');
     await titleButton.filter({ has: page.getByRole('progressbar', { name: 'Downloading' }) }).click();
-    await pressButton(page, 'Go to film');
+    await pressButton(page, 'Open film');
 
     await expect(getTimelineStep(/^Downloading, current step/)).toBeVisible();
   });

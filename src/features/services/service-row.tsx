@@ -19,26 +19,25 @@ export function ServiceRow({ service, onPress }: { service: Service; onPress?: (
   const nowMs = useNowMs();
   const summary = useConnectionSummary(service.id);
   const status = summary?.status ?? 'unknown';
-  const hostKeyQuery = useQuery(getHostKeyQuery(useRuntime().database, service));
-  const rowProps = { leading: <ServiceLogo type={service.type} />, title: service.name, onPress };
-
   // The address probe does not see the host key, so its status alone would call a blocked server connected.
-  if (hostKeyQuery.data?.changedKey) {
-    return (
-      <ListRow
-        {...rowProps}
-        subtitle={i18n.formatMessage('hostKey.changed.title')}
-        trailing={<Badge tone="danger" label={i18n.formatMessage('hostKey.blocked')} />}
-      />
-    );
-  }
+  const hasHostKeyChanged = Boolean(useQuery(getHostKeyQuery(useRuntime().database, service)).data?.changedKey);
+  const isBlocked = hasHostKeyChanged || summary?.error?.details.reason === 'certificateChanged';
+  const connectionText =
+    summary && (describeLastContact(summary, nowMs, i18n) ?? describeRoute(service, summary, i18n.formatMessage));
+
   return (
     <ListRow
-      {...rowProps}
-      subtitle={
-        summary && (describeLastContact(summary, nowMs, i18n) ?? describeRoute(service, summary, i18n.formatMessage))
+      leading={<ServiceLogo type={service.type} />}
+      title={service.name}
+      subtitle={hasHostKeyChanged ? i18n.formatMessage('hostKey.changed.title') : connectionText}
+      trailing={
+        isBlocked ? (
+          <Badge tone="danger" label={i18n.formatMessage('hostKey.blocked')} />
+        ) : (
+          <Badge tone={STATUS_TONES[status]} label={i18n.formatMessage(`serviceForm.status.${status}`)} />
+        )
       }
-      trailing={<Badge tone={STATUS_TONES[status]} label={i18n.formatMessage(`serviceForm.status.${status}`)} />}
+      onPress={onPress}
     />
   );
 }

@@ -120,8 +120,8 @@ export const downloadActionMessages = defineMessages({
     es: 'Este torrent es privado. Su tracker puede exigir que lo sigas sembrando.',
     de: 'Dieser Torrent ist privat. Sein Tracker erwartet vielleicht, dass du weiter seedest.',
   },
-  'downloads.detail.open.movie': { en: 'Go to film', fr: 'Voir le film', es: 'Ir a la película', de: 'Zum Film' },
-  'downloads.detail.open.tv': { en: 'Go to series', fr: 'Voir la série', es: 'Ir a la serie', de: 'Zur Serie' },
+  'downloads.detail.open.movie': { en: 'Open film', fr: 'Voir le film', es: 'Ir a la película', de: 'Zum Film' },
+  'downloads.detail.open.tv': { en: 'Open series', fr: 'Voir la série', es: 'Ir a la serie', de: 'Zur Serie' },
   'downloads.detail.missing.title': {
     en: 'This download has gone',
     fr: 'Ce téléchargement n’existe plus',
