@@ -12,7 +12,10 @@ import type { BadgeProps } from '@/ui/components/status/badge';
 /** A library manager's search reports only that it holds a title (`added`), not whether the title has files. */
 export type TitleAvailability = Availability | 'added';
 
-const AVAILABILITY_STYLES: Record<Exclude<TitleAvailability, 'notRequested'>, Omit<Required<BadgeProps>, 'label'>> = {
+const AVAILABILITY_STYLES: Record<
+  Exclude<TitleAvailability, 'notRequested'>,
+  Required<Pick<BadgeProps, 'icon' | 'tone'>>
+> = {
   pending: { icon: Clock, tone: 'warning' },
   processing: { icon: ArrowDown, tone: 'accent' },
   added: { icon: Bookmark, tone: 'accent' },

@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import type { FormatMessage } from '@/i18n/catalog';
 import type { BadgeProps } from '@/ui/components/status/badge';
 
-const STATUS_STYLES: Record<RequestStatus, Omit<Required<BadgeProps>, 'label'>> = {
+const STATUS_STYLES: Record<RequestStatus, Required<Pick<BadgeProps, 'icon' | 'tone'>>> = {
   pending: { icon: Clock, tone: 'warning' },
   approved: { icon: ArrowDown, tone: 'accent' },
   available: { icon: Check, tone: 'success' },
