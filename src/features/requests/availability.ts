@@ -28,7 +28,7 @@ const AVAILABILITY_STYLES: Record<
 export function describeAvailability(
   availability: TitleAvailability,
   formatMessage: FormatMessage,
-): Required<BadgeProps> | undefined {
+): Required<Pick<BadgeProps, 'icon' | 'label' | 'tone'>> | undefined {
   return availability === 'notRequested'
     ? undefined
     : { ...AVAILABILITY_STYLES[availability], label: formatMessage(`availability.${availability}`) };

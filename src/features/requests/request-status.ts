@@ -17,6 +17,9 @@ const STATUS_STYLES: Record<RequestStatus, Required<Pick<BadgeProps, 'icon' | 't
 };
 
 /** The result suits both `Badge` and a card's `badge`. */
-export function describeRequestStatus(status: RequestStatus, formatMessage: FormatMessage): Required<BadgeProps> {
+export function describeRequestStatus(
+  status: RequestStatus,
+  formatMessage: FormatMessage,
+): Required<Pick<BadgeProps, 'icon' | 'label' | 'tone'>> {
   return { ...STATUS_STYLES[status], label: formatMessage(`requestStatus.${status}`) };
 }
