@@ -68,7 +68,7 @@ function UptimeContent({ service, title, switcher }: CapabilityContentProps): Re
       ) : (
         <ScrollScreen width="full" onRefresh={refreshQueries}>
           {switcher}
-          <QueryView result={result} skeleton={<UptimeSkeleton />}>
+          <QueryView result={result} skeleton={<UptimeSkeleton columnCount={columnCount} />}>
             {() => (
               <StateMessage
                 icon={HeartPulse}
@@ -102,9 +102,9 @@ function UptimeSummary({ monitors }: { monitors: Monitor[] }): ReactNode {
   );
 }
 
-function UptimeSkeleton(): ReactNode {
+function UptimeSkeleton({ columnCount }: { columnCount: number }): ReactNode {
   return (
-    <ListSkeleton leading="tile" rowCount={5}>
+    <ListSkeleton leading="tile" rowCount={5} columnCount={columnCount}>
       <Card style={styles.summary}>
         <SkeletonBlock width={104} height={34} radius="thumbnail" />
         <SkeletonBlock height={8} />
