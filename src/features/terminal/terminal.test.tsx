@@ -162,13 +162,18 @@ test('does not pin an approved key for a host that replaced the tested one', asy
   expect(await screen.findByText('Is this atlas?')).toBeOnTheScreen();
 });
 
-test('pressing Test sends no password to a saved service whose host key has changed', async () => {
+async function openSettingsAfterKeyChange() {
   const { platform, page } = await createSshPlatform();
   await renderApp({ platform, initialUrl: '/terminal' });
   await pressButton('Trust and connect');
   await screen.findByText('Connected · key verified');
   await selectMenuItem('More actions', 'Service settings');
   page.hostKey = { keyType: 'ssh-rsa', fingerprint: 'SHA256:second' };
+  return page;
+}
+
+test('pressing Test sends no password to a saved service whose host key has changed', async () => {
+  const page = await openSettingsAfterKeyChange();
   page.receivedMessages = [];
 
   await pressButton('Test');
@@ -178,12 +183,7 @@ test('pressing Test sends no password to a saved service whose host key has chan
 });
 
 test('shows a service whose host key has changed as blocked', async () => {
-  const { platform, page } = await createSshPlatform();
-  await renderApp({ platform, initialUrl: '/terminal' });
-  await pressButton('Trust and connect');
-  await screen.findByText('Connected · key verified');
-  await selectMenuItem('More actions', 'Service settings');
-  page.hostKey = { keyType: 'ssh-rsa', fingerprint: 'SHA256:second' };
+  await openSettingsAfterKeyChange();
 
   await pressButton('Test');
 
