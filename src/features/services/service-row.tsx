@@ -32,7 +32,7 @@ export function ServiceRow({ service, onPress }: { service: Service; onPress?: (
       subtitle={hasHostKeyChanged ? i18n.formatMessage('hostKey.changed.title') : connectionText}
       trailing={
         isBlocked ? (
-          <Badge tone="danger" label={i18n.formatMessage('hostKey.blocked')} />
+          <Badge tone="danger" label={i18n.formatMessage('serviceForm.status.blocked')} />
         ) : (
           <Badge tone={STATUS_TONES[status]} label={i18n.formatMessage(`serviceForm.status.${status}`)} />
         )

@@ -177,6 +177,7 @@ export const serviceFormMessages = defineMessages({
     es: 'No se ha podido quitar {service}',
     de: '{service} konnte nicht entfernt werden',
   },
+  'serviceForm.status.blocked': { en: 'Blocked', fr: 'Bloqué', es: 'Bloqueado', de: 'Gesperrt' },
   'serviceForm.status.unknown': { en: 'Checking', fr: 'Vérification', es: 'Comprobando', de: 'Wird geprüft' },
   'serviceForm.status.ok': { en: 'Connected', fr: 'Connecté', es: 'Conectado', de: 'Verbunden' },
   'serviceForm.lastSeen': {

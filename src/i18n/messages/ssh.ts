@@ -130,7 +130,6 @@ export const sshMessages = defineMessages({
     es: 'Aprobar y conectar',
     de: 'Vertrauen und verbinden',
   },
-  'hostKey.blocked': { en: 'Blocked', fr: 'Bloqué', es: 'Bloqueado', de: 'Gesperrt' },
   'hostKey.changed.title': {
     en: 'The host key has changed',
     fr: 'La clé d’hôte a changé',

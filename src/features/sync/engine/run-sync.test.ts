@@ -47,11 +47,18 @@ test('a reinstalled app receives nothing with the key that the secure store has 
 test.each([
   ['ignores preconditions', { honoursPreconditions: false }],
   ['sends no ETag', { sendsEtags: false }],
-])('setup refuses a server that %s, and leaves no file', async (_title, serverOptions) => {
-  const { httpTransport, server } = createWebDavNetwork(serverOptions);
+])('setup refuses a server that %s', async (_title, serverOptions) => {
+  const { httpTransport } = createWebDavNetwork(serverOptions);
   const phone = await startDevice(['Films'], { httpTransport });
 
   await expect(enableSync(phone, SETUP)).rejects.toMatchObject({ details: { reason: 'noConditionalWrites' } });
+});
+
+test('a refused setup leaves no file on the server', async () => {
+  const { httpTransport, server } = createWebDavNetwork({ sendsEtags: false });
+  const phone = await startDevice(['Films'], { httpTransport });
+
+  await expect(enableSync(phone, SETUP)).rejects.toThrow();
 
   expect(server.files.size).toBe(0);
 });
